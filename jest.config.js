@@ -1,0 +1,63 @@
+const swcTransform = {
+  '\\.(ts|mjs)$': [
+    '@swc/jest',
+    {
+      jsc: {
+        target: 'es2022',
+        parser: { syntax: 'typescript', decorators: true },
+        transform: { legacyDecorator: true, decoratorMetadata: true },
+      },
+    },
+  ],
+};
+const hermesSetupFile = '<rootDir>/dev/testing/removeNonHermesApis.ts';
+const modulePathIgnorePatterns = ['<rootDir>/[a-z0-9]+/(dist|build)/'];
+
+function createNodeProject(directory, setupFiles = []) {
+  return {
+    displayName: directory,
+    roots: [`<rootDir>/${directory}`],
+    testMatch: ['**/*.test.ts'],
+    transform: swcTransform,
+    modulePathIgnorePatterns,
+    setupFiles,
+  };
+}
+
+const untranspiledPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify',
+  '@notifee',
+  'lucide-react-native',
+  'd3-',
+  'internmap',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    createNodeProject('core', [hermesSetupFile]),
+    createNodeProject('backend'),
+    createNodeProject('frontend'),
+    createNodeProject('dev'),
+    {
+      displayName: 'mobile',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/mobile'],
+      testMatch: ['**/*.test.{ts,tsx}'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      transform: {
+        '^.+\\.(js|mjs|ts|tsx)$': [
+          'babel-jest',
+          { configFile: `${__dirname}/mobile/babel.config.js` },
+        ],
+      },
+      transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
+      modulePathIgnorePatterns,
+      setupFiles: [hermesSetupFile, '<rootDir>/dev/testing/mockNativeViews.ts'],
+    },
+  ],
+};
