@@ -1,0 +1,138 @@
+import axios, { type AxiosResponse, type GenericAbortSignal } from 'axios';
+import { strFromU8, strToU8 } from 'fflate';
+import { ApiError } from './ApiError';
+import { PURPOSE_PATH_SEGMENTS, type RequestPurpose } from './requestPurposes';
+
+const DEFAULT_TIMEOUT_MS = 20_000;
+/** An absolute path with no scheme, host, dot segment or query. */
+const PATH_PATTERN = /^\/([a-z]+)(\/[\w-]+(\.[a-z]+)?)*$/;
+
+export interface ApiRequest {
+  purpose: RequestPurpose;
+  path: string;
+  method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
+  query?: Record<string, string | number | undefined>;
+  /** A `Uint8Array` is sent as raw bytes, any other object as JSON. */
+  body?: object;
+  timeoutMs?: number;
+  signal?: GenericAbortSignal;
+}
+
+export interface NetworkActivity {
+  purpose: RequestPurpose;
+  sentByteCount: number;
+  receivedByteCount: number;
+}
+
+export interface ApiClientOptions {
+  getServerOrigin(): string | null;
+  isPurposeAllowed(purpose: RequestPurpose): boolean;
+  getAccessToken(): string | null;
+  recordActivity(activity: NetworkActivity): void;
+}
+
+/** The app's only way to the network. It reaches no origin but the backend's. */
+export class ApiClient {
+  constructor(private readonly options: ApiClientOptions) {}
+
+  /** Resolves to the parsed body, or to null for an empty one. Rejects with `ApiError`. */
+  async requestJson(request: ApiRequest): Promise<unknown> {
+    const { data, status } = await this.sendRequest<string>(request, 'text');
+    const body = data === '' ? null : parseJson(data);
+    if (body === undefined) {
+      // A captive portal answers every request with its own page.
+      throw new ApiError(
+        'unreachable',
+        `${request.path} answered status (${status}) with a body that is not JSON`,
+      );
+    }
+    return body;
+  }
+
+  async requestBytes(request: ApiRequest): Promise<Uint8Array> {
+    return new Uint8Array((await this.sendRequest<ArrayBuffer>(request, 'arraybuffer')).data);
+  }
+
+  private async sendRequest<Data extends string | ArrayBuffer>(
+    request: ApiRequest,
+    responseType: 'text' | 'arraybuffer',
+  ): Promise<AxiosResponse<Data>> {
+    const { purpose, path, body } = request;
+    const url = this.resolveUrl(request);
+    const accessToken = this.options.getAccessToken();
+    // axios sends a view's whole backing buffer, so the bytes are copied to an exact one.
+    const data =
+      body instanceof Uint8Array ? new Uint8Array(body).buffer : body && JSON.stringify(body);
+    const sentByteCount = url.length + countBytes(data ?? '');
+    let response: AxiosResponse<Data>;
+    try {
+      response = await axios.request<Data>({
+        url,
+        method: request.method ?? 'GET',
+        data,
+        headers: {
+          ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+          ...(data && {
+            'Content-Type':
+              typeof data === 'string' ? 'application/json' : 'application/octet-stream',
+          }),
+        },
+        responseType,
+        transformRequest: [],
+        transformResponse: [],
+        timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+        signal: request.signal,
+        maxRedirects: 0,
+        validateStatus: null,
+      });
+    } catch (error) {
+      this.options.recordActivity({ purpose, sentByteCount, receivedByteCount: 0 });
+      throw new ApiError('unreachable', `${path} got no response: ${String(error)}`);
+    }
+    this.options.recordActivity({
+      purpose,
+      sentByteCount,
+      receivedByteCount: countBytes(response.data),
+    });
+    if (response.status >= 300) {
+      throw new ApiError('rejected', `${path} answered status (${response.status})`, {
+        status: response.status,
+        code: readErrorCode(response.data),
+      });
+    }
+    return response;
+  }
+
+  private resolveUrl({ purpose, path, query }: ApiRequest): string {
+    const firstSegment = PATH_PATTERN.exec(path)?.[1] ?? '';
+    if (!PURPOSE_PATH_SEGMENTS[purpose].includes(firstSegment)) {
+      throw new Error(`path (${path}) is not a backend path of purpose (${purpose})`);
+    }
+    if (!this.options.isPurposeAllowed(purpose)) {
+      throw new ApiError('blocked', `purpose (${purpose}) is disabled in the privacy settings`);
+    }
+    const origin = this.options.getServerOrigin();
+    if (!origin) {
+      throw new ApiError('noServer', 'the server origin is not set');
+    }
+    return axios.getUri({ url: origin + path, params: query });
+  }
+}
+
+function countBytes(data: string | ArrayBuffer): number {
+  return typeof data === 'string' ? strToU8(data).length : data.byteLength;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function readErrorCode(data: string | ArrayBuffer): string | undefined {
+  const body = parseJson(typeof data === 'string' ? data : strFromU8(new Uint8Array(data)));
+  const code = (body as { code?: unknown } | null | undefined)?.code;
+  return typeof code === 'string' ? code : undefined;
+}

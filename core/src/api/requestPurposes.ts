@@ -1,0 +1,20 @@
+export const REQUEST_PURPOSES = [
+  'sync',
+  'placeSearch',
+  'mapTiles',
+  'weather',
+  'rates',
+  'flightStatus',
+] as const;
+
+export type RequestPurpose = (typeof REQUEST_PURPOSES)[number];
+
+/** The first path segments that each purpose may request, so a switch cannot be bypassed. */
+export const PURPOSE_PATH_SEGMENTS: Record<RequestPurpose, string[]> = {
+  sync: ['auth', 'account', 'sync', 'media', 'health'],
+  placeSearch: ['geo'],
+  mapTiles: ['tiles'],
+  weather: ['weather'],
+  rates: ['rates'],
+  flightStatus: ['flights'],
+};

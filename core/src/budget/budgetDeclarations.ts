@@ -1,0 +1,85 @@
+import * as z from 'zod';
+import { attachmentListSchema, listAttachmentMediaIds } from '../media/attachment';
+import { declareRecord } from '../records/declareRecord';
+import {
+  allowNull,
+  calendarDateSchema,
+  currencyCodeSchema,
+  decimalSchema,
+  idSchema,
+  longTextSchema,
+  nameSchema,
+  shortTextSchema,
+} from '../records/fieldSchemas';
+
+export const EXPENSE_CATEGORIES = [
+  'food',
+  'groceries',
+  'lodging',
+  'transport',
+  'activities',
+  'shopping',
+  'health',
+  'other',
+] as const;
+
+export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
+
+export const travelerDeclaration = declareRecord(
+  { tripId: idSchema, name: nameSchema },
+  { references: { tripId: 'trip' }, getTitle: traveler => traveler.name },
+);
+
+export const expenseDeclaration = declareRecord(
+  {
+    tripId: idSchema,
+    /** Negative for a refund. */
+    amount: decimalSchema,
+    currency: currencyCodeSchema,
+    /** Units of `homeCurrency` per unit of `currency`; null until a rate is known. */
+    rateToHome: allowNull(decimalSchema),
+    /** The currency that `rateToHome` and `chargedHomeAmount` refer to. */
+    homeCurrency: currencyCodeSchema,
+    chargedHomeAmount: allowNull(decimalSchema),
+    payerId: idSchema,
+    splitAmong: z.array(idSchema).min(1),
+    category: z.enum(EXPENSE_CATEGORIES).default('other'),
+    date: calendarDateSchema,
+    merchant: shortTextSchema,
+    tax: allowNull(decimalSchema),
+    tip: allowNull(decimalSchema),
+    notes: longTextSchema,
+    receiptDocId: allowNull(idSchema),
+    attachments: attachmentListSchema,
+  },
+  {
+    references: {
+      tripId: 'trip',
+      payerId: 'traveler',
+      splitAmong: 'traveler',
+      receiptDocId: 'document',
+    },
+    getTitle: expense => expense.merchant || `${expense.amount} ${expense.currency}`,
+    listSearchTexts: expense => [
+      expense.merchant,
+      `${expense.amount} ${expense.currency}`,
+      expense.notes,
+    ],
+    listMediaIds: expense => listAttachmentMediaIds(expense.attachments),
+  },
+);
+
+export const settlementPaymentDeclaration = declareRecord(
+  {
+    tripId: idSchema,
+    payerId: idSchema,
+    payeeId: idSchema,
+    amount: decimalSchema,
+    currency: currencyCodeSchema,
+    date: calendarDateSchema,
+  },
+  {
+    references: { tripId: 'trip', payerId: 'traveler', payeeId: 'traveler' },
+    getTitle: payment => `${payment.amount} ${payment.currency}`,
+  },
+);

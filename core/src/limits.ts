@@ -1,0 +1,20 @@
+const MEGABYTE = 1024 * 1024;
+const GIGABYTE = 1024 * MEGABYTE;
+
+export const LIMITS = {
+  tripDayCount: 3660,
+  shortTextLength: 1000,
+  longTextLength: 100_000,
+  imagePixelCount: 50_000_000,
+  storedImageSidePx: 2560,
+  mediaByteCount: 25 * MEGABYTE,
+  tripFileByteCount: GIGABYTE,
+  tripFileRecordCount: 50_000,
+  backupByteCount: 10 * GIGABYTE,
+  backupRecordCount: 1_000_000,
+  syncRequestRecordCount: 1000,
+  syncRequestByteCount: 5 * MEGABYTE,
+  recordByteCount: MEGABYTE,
+  accountByteCount: 5 * GIGABYTE,
+  tombstoneDayCount: 30,
+} as const;

@@ -1,0 +1,49 @@
+import type { SqlDatabase } from '../adapters/SqlDatabase';
+
+/** Entry n upgrades a database from version n to n + 1. A released entry never changes. */
+const MIGRATIONS: string[][] = [
+  [
+    `CREATE TABLE records (
+      type TEXT NOT NULL, id TEXT NOT NULL, trip_id TEXT, deleted INTEGER NOT NULL,
+      readable INTEGER NOT NULL, updated_at TEXT NOT NULL, changed_at REAL,
+      version_id TEXT NOT NULL, revision INTEGER NOT NULL, ancestors TEXT NOT NULL,
+      data TEXT NOT NULL, PRIMARY KEY (type, id))`,
+    'CREATE INDEX records_by_trip ON records (trip_id, type, deleted)',
+    'CREATE INDEX records_deleted ON records (updated_at) WHERE deleted = 1',
+    `CREATE TABLE outbox (
+      type TEXT NOT NULL, id TEXT NOT NULL, rejection_reason TEXT, PRIMARY KEY (type, id))`,
+    `CREATE TABLE search_texts (
+      text TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (id, type))`,
+    'CREATE INDEX search_texts_by_type ON search_texts (type)',
+    `CREATE TABLE media_references (
+      type TEXT NOT NULL, id TEXT NOT NULL, media_id TEXT NOT NULL, trip_id TEXT,
+      PRIMARY KEY (type, id, media_id)) WITHOUT ROWID`,
+    'CREATE INDEX media_references_by_trip ON media_references (trip_id)',
+    'CREATE TABLE local_values (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL)',
+  ],
+];
+
+export class NewerDatabaseError extends Error {
+  override readonly name = 'NewerDatabaseError';
+}
+
+/** Applies each pending migration in its own transaction. Never resets a database. */
+export async function migrateDatabase(
+  database: SqlDatabase,
+  migrations: string[][] = MIGRATIONS,
+): Promise<void> {
+  const [row] = await database.queryRows<{ user_version: number }>('PRAGMA user_version');
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > migrations.length) {
+    throw new NewerDatabaseError(
+      `database version (${storedVersion}) exceeds the supported version (${migrations.length})`,
+    );
+  }
+  for (const [index, statements] of migrations.entries()) {
+    if (index >= storedVersion) {
+      await database.executeBatch(
+        [...statements, `PRAGMA user_version = ${index + 1}`].map(sql => ({ sql })),
+      );
+    }
+  }
+}

@@ -1,0 +1,148 @@
+import type { SqlDatabase, SqlStatement } from '../adapters/SqlDatabase';
+import {
+  getDeclaration,
+  isRecordType,
+  type AnyRecord,
+  type RecordEnvelope,
+} from '../records/recordTypes';
+import { normalizeSearchText } from '../search/normalizeSearchText';
+
+interface RecordRow {
+  type: string;
+  id: string;
+  deleted: number;
+  updated_at: string;
+  changed_at: number | null;
+  version_id: string;
+  revision: number;
+  ancestors: string;
+  data: string;
+}
+
+export interface RecordKey {
+  type: string;
+  id: string;
+}
+
+/** Reads envelopes without validating `data`. `clauses` is the SQL after `FROM records`. */
+export async function queryEnvelopes(
+  database: SqlDatabase,
+  clauses: string,
+  parameters: (string | number)[] = [],
+): Promise<RecordEnvelope[]> {
+  const rows = await database.queryRows<RecordRow>(
+    `SELECT records.* FROM records ${clauses}`,
+    parameters,
+  );
+  return rows.map(row => ({
+    type: row.type,
+    id: row.id,
+    updatedAt: row.updated_at,
+    versionId: row.version_id,
+    ancestors: JSON.parse(row.ancestors),
+    revision: row.revision,
+    deleted: row.deleted === 1,
+    data: JSON.parse(row.data),
+    changedAt: row.changed_at,
+  }));
+}
+
+/** Reads and validates the records that this release can display. `condition` is a SQL expression. */
+export async function queryRecords(
+  database: SqlDatabase,
+  condition: string,
+  parameters: (string | number)[] = [],
+): Promise<AnyRecord[]> {
+  const records = (await queryEnvelopes(
+    database,
+    `WHERE readable = 1 AND (${condition})`,
+    parameters,
+  )) as AnyRecord[];
+  return records.map(
+    record =>
+      ({ ...record, data: getDeclaration(record.type).schema.parse(record.data) }) as AnyRecord,
+  );
+}
+
+/** Returns undefined when this release does not know `type` or `data` does not fit its schema. */
+export function parseRecordData(type: string, data: unknown): Record<string, unknown> | undefined {
+  return isRecordType(type) ? getDeclaration(type).schema.safeParse(data).data : undefined;
+}
+
+/** The trip that a record belongs to; for a trip, its own id. */
+export function getOwningTripId({
+  type,
+  id,
+  data,
+}: Pick<RecordEnvelope, 'type' | 'id' | 'data'>): string | null {
+  if (type === 'trip') {
+    return id;
+  }
+  return typeof data.tripId === 'string' ? data.tripId : null;
+}
+
+function listMediaIds(type: string, validData: Record<string, unknown> | undefined): string[] {
+  if (!validData || !isRecordType(type)) {
+    return [];
+  }
+  if (type === 'conflict') {
+    const loserType = String(validData.type);
+    return listMediaIds(loserType, parseRecordData(loserType, validData.data));
+  }
+  return getDeclaration(type).listMediaIds?.(validData) ?? [];
+}
+
+/**
+ * Statements that store `record` with its search text and media references. A record without
+ * `validData` is stored whole and synced, but not displayed.
+ */
+export function buildStoreStatements(
+  record: RecordEnvelope,
+  validData: Record<string, unknown> | undefined,
+): SqlStatement[] {
+  const { type, id } = record;
+  const tripId = getOwningTripId(record);
+  const searchTexts =
+    validData && !record.deleted && isRecordType(type)
+      ? getDeclaration(type).listSearchTexts?.(validData)
+      : undefined;
+  return [
+    {
+      sql: 'INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+      parameters: [
+        type,
+        id,
+        tripId,
+        Number(record.deleted),
+        Number(validData !== undefined),
+        record.updatedAt,
+        record.changedAt,
+        record.versionId,
+        record.revision,
+        JSON.stringify(record.ancestors),
+        JSON.stringify(record.data),
+      ],
+    },
+    searchTexts
+      ? {
+          sql: 'INSERT OR REPLACE INTO search_texts VALUES (?, ?, ?)',
+          parameters: [searchTexts.filter(Boolean).map(normalizeSearchText).join(' '), type, id],
+        }
+      : buildDeleteStatement('search_texts', record),
+    buildDeleteStatement('media_references', record),
+    ...listMediaIds(type, validData).map(mediaId => ({
+      sql: 'INSERT OR REPLACE INTO media_references VALUES (?, ?, ?, ?)',
+      parameters: [type, id, mediaId, tripId],
+    })),
+  ];
+}
+
+export function buildPurgeStatements(key: RecordKey): SqlStatement[] {
+  return ['records', 'search_texts', 'media_references', 'outbox'].map(table =>
+    buildDeleteStatement(table, key),
+  );
+}
+
+function buildDeleteStatement(table: string, { type, id }: RecordKey): SqlStatement {
+  return { sql: `DELETE FROM ${table} WHERE type = ? AND id = ?`, parameters: [type, id] };
+}

@@ -1,0 +1,36 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import type { Clock } from '../adapters/Clock';
+
+// A calendar date is `YYYY-MM-DD` text. Arithmetic runs in UTC, where every day has 24 hours.
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** `endDate − startDate` in days; negative when `endDate` is earlier. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
+/** Every date from `startDate` to `endDate`, inclusive. */
+export function listCalendarDates(startDate: string, endDate: string): string[] {
+  return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) =>
+    addCalendarDays(startDate, index),
+  );
+}
+
+export function isDateWithin(date: string, startDate: string, endDate: string): boolean {
+  return startDate <= date && date <= endDate;
+}
+
+/** The wall-clock time `YYYY-MM-DDTHH:mm` in `timeZone` at the instant `timeMs`. */
+export function getLocalDateTime(timeMs: number, timeZone: string): string {
+  const offsetMs = tzOffset(timeZone, new Date(timeMs)) * millisecondsInMinute;
+  return new Date(timeMs + offsetMs).toISOString().slice(0, 16);
+}
+
+/** The device's local date. */
+export function getToday(clock: Clock): string {
+  return getLocalDateTime(clock.getTimeMs(), clock.getTimeZone()).slice(0, 10);
+}

@@ -1,0 +1,62 @@
+import type { RecordType } from '../records/recordTypes';
+import { queryRecords } from '../storage/recordRows';
+import type { RecordStore } from '../storage/RecordStore';
+import type { Transaction } from '../storage/Transaction';
+
+export interface TypedRecordKey {
+  type: RecordType;
+  id: string;
+}
+
+/**
+ * Tombstones a record. A trip takes its live children along; they all get one `updatedAt`, later
+ * than any other in the trip, which tells them apart from children deleted earlier.
+ */
+export function deleteRecord(store: RecordStore, key: TypedRecordKey): Promise<void> {
+  return store.runTransaction(async transaction => {
+    if (key.type !== 'trip') {
+      await transaction.setDeleted(key, true);
+      return;
+    }
+    const records = await queryRecords(store.database, 'trip_id = ?', [key.id]);
+    const latestMs = records.reduce(
+      (maxMs, record) => Math.max(maxMs, Date.parse(record.updatedAt)),
+      transaction.timeMs,
+    );
+    const deletedAt = new Date(latestMs + 1).toISOString();
+    for (const record of records.filter(({ deleted }) => !deleted)) {
+      await transaction.setDeleted(record, true, deletedAt);
+    }
+  });
+}
+
+/** Restores a record and, if its trip is deleted, the trip with everything deleted along with it. */
+export function restoreRecord(store: RecordStore, { type, id }: TypedRecordKey): Promise<void> {
+  return store.runTransaction(async transaction => {
+    const [record] = await queryRecords(store.database, 'type = ? AND id = ?', [type, id]);
+    if (!record) {
+      throw new Error(`no record of type (${type}) has id (${id})`);
+    }
+    if (record.type === 'trip') {
+      return restoreTrip(store, transaction, id);
+    }
+    if ('tripId' in record.data && record.data.tripId) {
+      await restoreTrip(store, transaction, record.data.tripId);
+    }
+    if (record.deleted) {
+      await transaction.setDeleted(record, false);
+    }
+  });
+}
+
+async function restoreTrip(
+  store: RecordStore,
+  transaction: Transaction,
+  tripId: string,
+): Promise<void> {
+  const tombstones = await queryRecords(store.database, 'trip_id = ? AND deleted = 1', [tripId]);
+  const deletedAt = tombstones.find(record => record.type === 'trip')?.updatedAt;
+  for (const record of tombstones.filter(({ updatedAt }) => updatedAt === deletedAt)) {
+    await transaction.setDeleted(record, false);
+  }
+}

@@ -1,0 +1,3 @@
+import { runModules } from '../runModules';
+
+runModules(__dirname, '.generator.ts');
