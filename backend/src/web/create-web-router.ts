@@ -1,0 +1,24 @@
+import { PURPOSE_PATH_SEGMENTS } from '@stopfolio/core/api/requestPurposes';
+import { WEB_SECURITY_HEADERS } from '@stopfolio/core/api/webSecurityHeaders';
+import express, { Router } from 'express';
+import { extname, join, resolve } from 'node:path';
+
+const API_PATH_SEGMENTS = new Set(['docs', ...Object.values(PURPOSE_PATH_SEGMENTS).flat()]);
+
+/** Serves the computer app's files, and its index.html for the paths of its screens. */
+export function createWebRouter(webDirectory: string): Router {
+  const root = resolve(webDirectory);
+  return Router()
+    .use((request, response, next) => {
+      if (API_PATH_SEGMENTS.has(request.path.split('/')[1] ?? '')) {
+        return next('router');
+      }
+      response.set(WEB_SECURITY_HEADERS);
+      next();
+    })
+    .use('/assets', express.static(join(root, 'assets'), { immutable: true, maxAge: '1y' }))
+    .use(express.static(root, { redirect: false }))
+    .get('/{*screenPath}', (request, response, next) =>
+      extname(request.path) === '' ? response.sendFile('index.html', { root }) : next(),
+    );
+}
