@@ -26,7 +26,13 @@ export const EXPENSE_CATEGORIES = [
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
 export const travelerDeclaration = declareRecord(
-  { tripId: idSchema, name: nameSchema },
+  {
+    tripId: idSchema,
+    name: nameSchema,
+    order: z.number().default(0),
+    /** A removed traveler is archived, never deleted, so that every expense keeps its names. */
+    archived: z.boolean().default(false),
+  },
   { references: { tripId: 'trip' }, getTitle: traveler => traveler.name },
 );
 
@@ -41,8 +47,9 @@ export const expenseDeclaration = declareRecord(
     /** The currency that `rateToHome` and `chargedHomeAmount` refer to. */
     homeCurrency: currencyCodeSchema,
     chargedHomeAmount: allowNull(decimalSchema),
-    payerId: idSchema,
-    splitAmong: z.array(idSchema).min(1),
+    /** Null for a personal expense, which counts in the total and in nobody's balance. */
+    payerId: allowNull(idSchema),
+    splitAmong: z.array(idSchema).default([]),
     category: z.enum(EXPENSE_CATEGORIES).default('other'),
     date: calendarDateSchema,
     merchant: shortTextSchema,
@@ -51,6 +58,7 @@ export const expenseDeclaration = declareRecord(
     notes: longTextSchema,
     receiptDocId: allowNull(idSchema),
     attachments: attachmentListSchema,
+    createdAt: allowNull(z.iso.datetime()),
   },
   {
     references: {
@@ -81,5 +89,22 @@ export const settlementPaymentDeclaration = declareRecord(
   {
     references: { tripId: 'trip', payerId: 'traveler', payeeId: 'traveler' },
     getTitle: payment => `${payment.amount} ${payment.currency}`,
+  },
+);
+
+/**
+ * Converts amounts recorded in a trip's former home currency. It is written once, so a later rate
+ * refresh moves no total and no balance. Users never see or delete it.
+ */
+export const fixedRateDeclaration = declareRecord(
+  {
+    tripId: idSchema,
+    fromCurrency: currencyCodeSchema,
+    toCurrency: currencyCodeSchema,
+    rate: decimalSchema,
+  },
+  {
+    references: { tripId: 'trip' },
+    getTitle: ({ fromCurrency, toCurrency }) => `${fromCurrency}/${toCurrency}`,
   },
 );

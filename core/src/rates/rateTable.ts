@@ -1,0 +1,37 @@
+import Big from 'big.js';
+import * as z from 'zod';
+import { currencyCodeSchema } from '../records/fieldSchemas';
+
+/** The body of `GET /rates`. Each rate is units of its currency per unit of `base`. */
+export const rateTableSchema = z.object({
+  base: currencyCodeSchema,
+  rates: z.record(currencyCodeSchema, z.number().positive()),
+  /** ISO instant at which the server received the table from its provider. */
+  fetchedAt: z.iso.datetime(),
+});
+
+export type RateTable = z.output<typeof rateTableSchema>;
+
+const MIN_RATE = 1e-10;
+const MAX_RATE = 1e10;
+
+/** Whether a rate keeps at least ten significant digits when stored, in either direction. */
+export function isRateInRange(rate: Big): boolean {
+  return rate.gte(MIN_RATE) && rate.lte(MAX_RATE);
+}
+
+/** Units of `toCurrency` per unit of `fromCurrency`, or null when `table` lacks either. */
+export function findRate(
+  table: RateTable | null,
+  fromCurrency: string,
+  toCurrency: string,
+): string | null {
+  if (fromCurrency === toCurrency) {
+    return '1';
+  }
+  const [fromRate, toRate] = [fromCurrency, toCurrency].map(currency =>
+    currency === table?.base ? 1 : table?.rates[currency],
+  );
+  const rate = fromRate && toRate ? new Big(toRate).div(fromRate) : null;
+  return rate && isRateInRange(rate) ? rate.toFixed() : null;
+}
