@@ -1,4 +1,44 @@
-import { Module } from '@nestjs/common';
+import { Module, type DynamicModule, type OnApplicationShutdown } from '@nestjs/common';
+import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { ZodValidationPipe } from 'nestjs-zod';
+import { AccountModule } from './account/account.module';
+import { AccountRepository } from './account/account.repository';
+import { Persistence, ServerClock, ServerConfig, type AppDependencies } from './app.dependencies';
+import { AuthModule } from './auth/auth.module';
+import { SessionRepository } from './auth/session.repository';
+import { ApiExceptionFilter } from './common/api-exception.filter';
+import { HealthController } from './health/health.controller';
+import { MaintenanceModule } from './maintenance/maintenance.module';
+import { MediaModule } from './media/media.module';
+import { MediaStorage } from './media/media.storage';
+import { SyncModule } from './sync/sync.module';
+import { SyncRepository } from './sync/sync.repository';
 
-@Module({})
-export class AppModule {}
+@Module({
+  imports: [AuthModule, AccountModule, SyncModule, MediaModule, MaintenanceModule],
+  controllers: [HealthController],
+  providers: [
+    { provide: APP_PIPE, useClass: ZodValidationPipe },
+    { provide: APP_FILTER, useClass: ApiExceptionFilter },
+  ],
+})
+export class AppModule implements OnApplicationShutdown {
+  constructor(private readonly persistence: Persistence) {}
+
+  static register({ config, clock, persistence }: AppDependencies): DynamicModule {
+    const providers = [
+      { provide: ServerConfig, useValue: config },
+      { provide: ServerClock, useValue: clock },
+      { provide: Persistence, useValue: persistence },
+      { provide: AccountRepository, useValue: persistence.accountRepository },
+      { provide: SessionRepository, useValue: persistence.sessionRepository },
+      { provide: SyncRepository, useValue: persistence.syncRepository },
+      { provide: MediaStorage, useValue: persistence.mediaStorage },
+    ];
+    return { module: AppModule, global: true, providers, exports: providers };
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.persistence.closeConnections();
+  }
+}

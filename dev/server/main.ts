@@ -1,15 +1,43 @@
-import { NestFactory } from '@nestjs/core';
-import { AppModule } from '@stopfolio/backend/src/app.module';
-import { createWebRouter } from '@stopfolio/backend/src/web/create-web-router';
+import type { Persistence } from '@stopfolio/backend/src/app.dependencies';
+import { AuthService } from '@stopfolio/backend/src/auth/auth.service';
+import { createApplication } from '@stopfolio/backend/src/create-application';
+import express from 'express';
+import { join } from 'node:path';
+import { createSwitchRouter } from './createSwitchRouter';
+import { DEV_CONFIG } from './devConfig';
+import { createInMemoryPersistence } from './memory/createInMemoryPersistence';
+import { TEST_LOGIN } from './testLogin';
+
+const { DATABASE_URL, MEDIA_DIRECTORY, PORT, WEB_DIRECTORY } = process.env;
+
+async function createPersistence(): Promise<Persistence> {
+  if (!DATABASE_URL) {
+    return createInMemoryPersistence();
+  }
+  const { openPersistence } = await import('@stopfolio/backend/src/database/open-persistence');
+  return openPersistence(DATABASE_URL, MEDIA_DIRECTORY || join(__dirname, '../build/media'));
+}
 
 async function runDevServer(): Promise<void> {
-  const application = await NestFactory.create(AppModule, { logger: ['error'] });
-  if (process.env.WEB_DIRECTORY) {
-    application.use(createWebRouter(process.env.WEB_DIRECTORY));
+  const persistence = await createPersistence();
+  const application = await createApplication(
+    {
+      config: { ...DEV_CONFIG, webDirectory: WEB_DIRECTORY },
+      clock: { getTimeMs: Date.now },
+      persistence,
+    },
+    express().use(createSwitchRouter()),
+  );
+  if (!(await persistence.accountRepository.findAccountByEmail(TEST_LOGIN.email))) {
+    await application.get(AuthService).registerAccount(TEST_LOGIN);
   }
-  await application.listen(Number(process.env.PORT ?? 3001), '127.0.0.1');
+  await application.listen(Number(PORT || 3001), '127.0.0.1');
+  const origin = await application.getUrl();
+  console.log(`Development server: ${origin} (API reference at /docs)`);
+  console.log(`Storage: ${DATABASE_URL ? 'PostgreSQL' : 'in memory (set DATABASE_URL to keep data)'}`);
+  console.log(`Test login: ${TEST_LOGIN.email} / ${TEST_LOGIN.password}`);
   process.on('disconnect', () => process.exit());
-  process.send?.({ origin: await application.getUrl() });
+  process.send?.({ origin, processId: process.pid });
 }
 
 runDevServer().catch((error: Error) => {

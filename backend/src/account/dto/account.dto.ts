@@ -1,0 +1,12 @@
+import {
+  passwordChangeSchema,
+  passwordConfirmationSchema,
+  recoveryCodeSchema,
+} from '@stopfolio/core/account/accountSchemas';
+import { entitlementSchema } from '@stopfolio/core/pro/entitlement';
+import { createZodDto } from 'nestjs-zod';
+
+export class PasswordChangeDto extends createZodDto(passwordChangeSchema) {}
+export class PasswordConfirmationDto extends createZodDto(passwordConfirmationSchema) {}
+export class RecoveryCodeDto extends createZodDto(recoveryCodeSchema) {}
+export class EntitlementDto extends createZodDto(entitlementSchema) {}

@@ -1,0 +1,61 @@
+import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { ApiCreatedResponse, ApiOkResponse, ApiOperation, ApiTags } from '@nestjs/swagger';
+import { AllowGuests } from './allow-guests.decorator';
+import { AuthService } from './auth.service';
+import {
+  CredentialsDto,
+  RecoveryDto,
+  RefreshTokenDto,
+  RegistrationDto,
+  TokensDto,
+  TokensWithRecoveryCodeDto,
+} from './dto/auth.dto';
+import { LimitPasswordAttempts } from './rate-limit.guard';
+
+@ApiTags('auth')
+@Controller('auth')
+@AllowGuests()
+export class AuthController {
+  constructor(private readonly authService: AuthService) {}
+
+  @Post('register')
+  @LimitPasswordAttempts()
+  @ApiOperation({ summary: 'Creates an account and its first session' })
+  @ApiCreatedResponse({ type: TokensWithRecoveryCodeDto })
+  registerAccount(@Body() body: RegistrationDto): Promise<TokensWithRecoveryCodeDto> {
+    return this.authService.registerAccount(body);
+  }
+
+  @Post('login')
+  @HttpCode(HttpStatus.OK)
+  @LimitPasswordAttempts()
+  @ApiOperation({ summary: 'Opens a session' })
+  @ApiOkResponse({ type: TokensDto })
+  signIn(@Body() body: CredentialsDto): Promise<TokensDto> {
+    return this.authService.signIn(body);
+  }
+
+  @Post('refresh')
+  @HttpCode(HttpStatus.OK)
+  @ApiOperation({ summary: 'Issues a new access token and extends the session' })
+  @ApiOkResponse({ type: TokensDto })
+  refreshSession(@Body() body: RefreshTokenDto): Promise<TokensDto> {
+    return this.authService.refreshSession(body.refreshToken);
+  }
+
+  @Post('logout')
+  @HttpCode(HttpStatus.NO_CONTENT)
+  @ApiOperation({ summary: 'Revokes a session and its access tokens' })
+  signOut(@Body() body: RefreshTokenDto): Promise<void> {
+    return this.authService.signOut(body.refreshToken);
+  }
+
+  @Post('recover')
+  @HttpCode(HttpStatus.OK)
+  @LimitPasswordAttempts()
+  @ApiOperation({ summary: 'Resets the password, replaces the code and revokes every session' })
+  @ApiOkResponse({ type: TokensWithRecoveryCodeDto })
+  recoverAccount(@Body() body: RecoveryDto): Promise<TokensWithRecoveryCodeDto> {
+    return this.authService.recoverAccount(body);
+  }
+}

@@ -1,0 +1,47 @@
+import { and, eq, gt, lte } from 'drizzle-orm';
+import type { Database } from '../database/connect-database';
+import { accounts, sessions } from '../database/schema';
+import type { Session, SessionRepository } from './session.repository';
+
+export class PostgresSessionRepository implements SessionRepository {
+  constructor(private readonly database: Database) {}
+
+  createSession(session: Session, passwordHash: string): Promise<boolean> {
+    return this.database.transaction(async transaction => {
+      const [account] = await transaction
+        .select({ id: accounts.id })
+        .from(accounts)
+        .where(and(eq(accounts.id, session.accountId), eq(accounts.passwordHash, passwordHash)))
+        .for('share');
+      if (account) {
+        await transaction.insert(sessions).values(session);
+      }
+      return account !== undefined;
+    });
+  }
+
+  async hasSession(sessionId: string): Promise<boolean> {
+    return (await this.database.$count(sessions, eq(sessions.id, sessionId))) > 0;
+  }
+
+  async extendSession(
+    refreshTokenHash: string,
+    timeMs: number,
+    expiresAt: number,
+  ): Promise<Session | null> {
+    const [session] = await this.database
+      .update(sessions)
+      .set({ expiresAt })
+      .where(and(eq(sessions.refreshTokenHash, refreshTokenHash), gt(sessions.expiresAt, timeMs)))
+      .returning();
+    return session ?? null;
+  }
+
+  async deleteSession(refreshTokenHash: string): Promise<void> {
+    await this.database.delete(sessions).where(eq(sessions.refreshTokenHash, refreshTokenHash));
+  }
+
+  async deleteExpiredSessions(timeMs: number): Promise<void> {
+    await this.database.delete(sessions).where(lte(sessions.expiresAt, timeMs));
+  }
+}

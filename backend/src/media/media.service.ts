@@ -1,0 +1,122 @@
+import { HttpStatus, Injectable } from '@nestjs/common';
+import { LIMITS } from '@stopfolio/core/limits';
+import { randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
+import { ServerClock, ServerConfig } from '../app.dependencies';
+import { ApiException } from '../common/api-exception';
+import { SyncRepository, type AccountTransaction, type MediaRow } from '../sync/sync.repository';
+import { MediaStorage } from './media.storage';
+
+export interface MediaStream<Stream> {
+  stream: Stream;
+  /** For an upload, the declared length, or 0 when it is not known. */
+  byteCount: number;
+}
+
+@Injectable()
+export class MediaService {
+  constructor(
+    private readonly repository: SyncRepository,
+    private readonly storage: MediaStorage,
+    private readonly config: ServerConfig,
+    private readonly clock: ServerClock,
+  ) {}
+
+  /** Streams to a new file, then points the media id at it. Resolves to the stored byte count. */
+  async storeMedia(
+    accountId: string,
+    mediaId: string,
+    upload: MediaStream<AsyncIterable<Uint8Array>>,
+  ): Promise<number> {
+    const id = mediaId.toLowerCase();
+    assertMediaSize(upload.byteCount);
+    await this.repository.runTransaction(accountId, transaction =>
+      this.checkCapacity(transaction, id, upload.byteCount),
+    );
+    const row = { id, fileName: randomUUID(), byteCount: 0, uploadedAt: this.clock.getTimeMs() };
+    let unusedFileName: string | undefined = row.fileName;
+    try {
+      await this.storage.writeFile(accountId, row.fileName, countChunks(upload.stream, row));
+      unusedFileName = await this.repository.runTransaction(accountId, async transaction => {
+        const replaced = await this.checkCapacity(transaction, id, row.byteCount);
+        transaction.state.byteCount += row.byteCount - (replaced?.byteCount ?? 0);
+        transaction.state.needsMediaSweep = true;
+        await transaction.saveMedia(row);
+        return replaced?.fileName;
+      });
+    } finally {
+      if (unusedFileName) {
+        await this.storage.deleteFile(accountId, unusedFileName);
+      }
+    }
+    return row.byteCount;
+  }
+
+  async openMedia(accountId: string, mediaId: string): Promise<MediaStream<Readable>> {
+    const [row] = await this.listMedia(accountId, [mediaId]);
+    const stream = row && (await this.storage.openFile(accountId, row.fileName));
+    if (!stream) {
+      throw new ApiException(HttpStatus.NOT_FOUND, 'media_not_found', `no file has id (${mediaId})`);
+    }
+    return { stream, byteCount: row.byteCount };
+  }
+
+  async findMissingMediaIds(accountId: string, mediaIds: string[]): Promise<string[]> {
+    const storedIds = new Set<string>();
+    for (const { id, fileName } of await this.listMedia(accountId, mediaIds)) {
+      // After a restore, the database may name a file that the media directory lacks.
+      if ((await this.storage.getWriteTimeMs(accountId, fileName)) !== null) {
+        storedIds.add(id);
+      }
+    }
+    return mediaIds.filter(mediaId => !storedIds.has(mediaId.toLowerCase()));
+  }
+
+  private listMedia(accountId: string, mediaIds: string[]): Promise<MediaRow[]> {
+    return this.repository.runTransaction(accountId, transaction =>
+      transaction.listMedia(mediaIds.map(mediaId => mediaId.toLowerCase())),
+    );
+  }
+
+  /** Throws unless the file fits the account. Resolves to the row that it would replace. */
+  private async checkCapacity(
+    transaction: AccountTransaction,
+    mediaId: string,
+    byteCount: number,
+  ): Promise<MediaRow | undefined> {
+    const [replaced] = await transaction.listMedia([mediaId]);
+    const { accountByteLimit } = this.config;
+    if (transaction.state.byteCount + byteCount - (replaced?.byteCount ?? 0) > accountByteLimit) {
+      throw new ApiException(
+        HttpStatus.PAYLOAD_TOO_LARGE,
+        'account_full',
+        `the account would exceed its limit (${accountByteLimit} bytes)`,
+      );
+    }
+    return replaced;
+  }
+}
+
+async function* countChunks(
+  chunks: AsyncIterable<Uint8Array>,
+  counter: { byteCount: number },
+): AsyncIterable<Uint8Array> {
+  for await (const chunk of chunks) {
+    counter.byteCount += chunk.byteLength;
+    assertMediaSize(counter.byteCount);
+    yield chunk;
+  }
+  if (counter.byteCount === 0) {
+    throw new ApiException(HttpStatus.BAD_REQUEST, 'media_empty', 'the request body is empty');
+  }
+}
+
+function assertMediaSize(byteCount: number): void {
+  if (byteCount > LIMITS.mediaByteCount) {
+    throw new ApiException(
+      HttpStatus.PAYLOAD_TOO_LARGE,
+      'media_too_large',
+      `the file exceeds the limit (${LIMITS.mediaByteCount} bytes)`,
+    );
+  }
+}

@@ -1,0 +1,24 @@
+import { LIMITS } from '@stopfolio/core/limits';
+import {
+  pullResponseSchema,
+  pushedRecordSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from '@stopfolio/core/sync/protocol';
+import { createZodDto } from 'nestjs-zod';
+import * as z from 'zod';
+
+const timestampParameterSchema = z.coerce.number().int().nonnegative().default(0);
+
+export class PullQueryDto extends createZodDto(
+  z.object({ since: timestampParameterSchema, checkpoint: timestampParameterSchema }),
+) {}
+export class PullResponseDto extends createZodDto(pullResponseSchema) {}
+export class PushRequestDto extends createZodDto(pushRequestSchema) {}
+/** For the OpenAPI document: a request in which no record is rejected. */
+export class ValidPushRequestDto extends createZodDto(
+  pushRequestSchema.extend({
+    records: z.array(pushedRecordSchema).max(LIMITS.syncRequestRecordCount),
+  }),
+) {}
+export class PushResponseDto extends createZodDto(pushResponseSchema) {}

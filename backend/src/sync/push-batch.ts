@@ -1,0 +1,177 @@
+import { HttpStatus } from '@nestjs/common';
+import { LIMITS } from '@stopfolio/core/limits';
+import type { RecordKey } from '@stopfolio/core/storage/recordRows';
+import { ApiException } from '../common/api-exception';
+import { issueTimestamp } from './change-timestamps';
+import {
+  createConflictVersion,
+  createVersion,
+  isLaterVersion,
+  type Rejection,
+  type Version,
+} from './record-versions';
+import type { AccountTransaction, RecordRow } from './sync.repository';
+
+/** Bounds the server's memory when small pushed records name large stored ones. */
+const MAX_LOADED_BYTE_COUNT = 2 * LIMITS.syncRequestByteCount;
+/** Lets a full account still delete records. */
+const DELETION_HEADROOM_BYTE_COUNT = LIMITS.syncRequestByteCount;
+
+/** Resolves the versions of one push in memory, between one bulk read and one bulk write. */
+export class PushBatch {
+  private readonly loggedVersionIds = new Set<string>();
+  private readonly newVersionIds: string[] = [];
+  private readonly storedVersions = new Map<string, Version>();
+  private readonly loadedKeys = new Set<string>();
+  private readonly insertedRows = new Map<string, RecordRow>();
+  private readonly replacedRows = new Map<string, RecordRow>();
+  private readonly responseKeys = new Map<string, RecordKey>();
+
+  constructor(
+    private readonly transaction: AccountTransaction,
+    private readonly timeMs: number,
+    private readonly accountByteLimit: number,
+  ) {}
+
+  /** Reads everything that applying `versions` can touch, their conflict records included. */
+  async loadVersions(versions: Version[]): Promise<void> {
+    await this.readStoredState(versions);
+    const hasDuplicateKeys = new Set(versions.map(({ key }) => key)).size < versions.length;
+    const possibleLosers = versions.flatMap(version => {
+      const stored = this.storedVersions.get(version.key);
+      if (!hasDuplicateKeys && this.isUncontested(version, stored)) {
+        return [];
+      }
+      return stored ? [version, stored] : [version];
+    });
+    await this.readStoredState([...new Set(possibleLosers)].map(createConflictVersion));
+  }
+
+  applyVersion(version: Version): Rejection | null {
+    const isLogged = this.loggedVersionIds.has(version.versionId);
+    if ((!isLogged || this.isNewRevision(version)) && !this.fitsAccount(version)) {
+      return {
+        reason: 'account_full',
+        message: `the account would exceed its limit (${this.accountByteLimit} bytes)`,
+      };
+    }
+    this.mergeVersion(version);
+    if (isLogged && this.storedVersions.get(version.key)?.versionId !== version.versionId) {
+      // The response to the first attempt, which held the conflict record, may have been lost.
+      const conflict = createConflictVersion(version);
+      if (this.storedVersions.has(conflict.key)) {
+        this.responseKeys.set(conflict.key, conflict.record);
+      }
+    }
+    return null;
+  }
+
+  /** Writes the changes and returns the current state of every record that the push concerned. */
+  async saveChanges(): Promise<{ joinedJson: string; purged: RecordKey[] }> {
+    await this.transaction.insertRecords([...this.insertedRows.values()]);
+    await this.transaction.replaceRecords([...this.replacedRows.values()]);
+    await this.transaction.logVersionIds(this.newVersionIds);
+    const texts: string[] = [];
+    const purged: RecordKey[] = [];
+    for (const [key, { type, id }] of this.responseKeys) {
+      const stored = this.storedVersions.get(key);
+      if (stored) {
+        texts.push(stored.json);
+      } else {
+        purged.push({ type, id });
+      }
+    }
+    return { joinedJson: texts.join(','), purged };
+  }
+
+  private async readStoredState(versions: Version[]): Promise<void> {
+    if (versions.length === 0) {
+      return;
+    }
+    const versionIds = versions.flatMap(({ versionId, ancestors }) => [versionId, ...ancestors]);
+    for (const versionId of await this.transaction.findLoggedVersionIds(versionIds)) {
+      this.loggedVersionIds.add(versionId);
+    }
+    const keys = new Map(versions.map(version => [version.key, getRecordKey(version)]));
+    const texts = await this.transaction.findRecords([...keys.values()], MAX_LOADED_BYTE_COUNT);
+    if (!texts) {
+      throw new ApiException(
+        HttpStatus.PAYLOAD_TOO_LARGE,
+        'response_too_large',
+        `the stored records exceed the limit (${MAX_LOADED_BYTE_COUNT} bytes): push fewer at once`,
+      );
+    }
+    for (const json of texts) {
+      const stored = createVersion(JSON.parse(json), json);
+      this.storedVersions.set(stored.key, stored);
+      this.loadedKeys.add(stored.key);
+    }
+  }
+
+  private isUncontested(version: Version, stored: Version | undefined): boolean {
+    if (this.loggedVersionIds.has(version.versionId)) {
+      return stored?.versionId === version.versionId;
+    }
+    return (
+      !stored || (version.ancestors.includes(stored.versionId) && isLaterVersion(version, stored))
+    );
+  }
+
+  private isNewRevision({ key, versionId, record }: Version): boolean {
+    const stored = this.storedVersions.get(key);
+    return stored?.versionId === versionId && record.revision > stored.record.revision;
+  }
+
+  private fitsAccount({ record, byteCount }: Version): boolean {
+    const headroom = record.deleted ? DELETION_HEADROOM_BYTE_COUNT : 0;
+    return this.transaction.state.byteCount + byteCount <= this.accountByteLimit + headroom;
+  }
+
+  private mergeVersion(version: Version): void {
+    this.responseKeys.set(version.key, version.record);
+    if (this.loggedVersionIds.has(version.versionId)) {
+      if (this.isNewRevision(version)) {
+        this.storeVersion(version);
+      }
+      return;
+    }
+    this.logVersion(version);
+    const stored = this.storedVersions.get(version.key);
+    const [winner, loser] =
+      !stored || isLaterVersion(version, stored) ? [version, stored] : [stored, version];
+    if (loser && !loser.record.deleted && !winner.ancestors.includes(loser.versionId)) {
+      this.mergeVersion(createConflictVersion(loser));
+    }
+    if (winner === version) {
+      this.storeVersion(version);
+    }
+  }
+
+  private logVersion(version: Version): void {
+    for (const versionId of [version.versionId, ...version.ancestors]) {
+      if (!this.loggedVersionIds.has(versionId)) {
+        this.loggedVersionIds.add(versionId);
+        this.newVersionIds.push(versionId);
+      }
+    }
+  }
+
+  private storeVersion(version: Version): void {
+    const { state } = this.transaction;
+    const changedAt = issueTimestamp(state, this.timeMs);
+    const suffix = `,"changedAt":${changedAt}`;
+    const json = `${version.json.slice(0, -1)}${suffix}}`;
+    const byteCount = version.byteCount + suffix.length;
+    const replaced = this.storedVersions.get(version.key);
+    state.byteCount += byteCount - (replaced?.byteCount ?? 0);
+    state.needsMediaSweep ||= replaced !== undefined;
+    this.storedVersions.set(version.key, { ...version, json, byteCount });
+    const { type, id } = getRecordKey(version);
+    const rows = this.loadedKeys.has(version.key) ? this.replacedRows : this.insertedRows;
+    rows.set(version.key, { type, id, changedAt, deleted: version.record.deleted, json });
+  }
+}
+
+function getRecordKey({ record }: Version): RecordKey {
+  return { type: record.type, id: record.id.toLowerCase() };
+}

@@ -1,0 +1,110 @@
+import { HttpStatus, Injectable } from '@nestjs/common';
+import { days } from '@nestjs/throttler';
+import { LIMITS } from '@stopfolio/core/limits';
+import type { PullResponse, PushResponse } from '@stopfolio/core/sync/protocol';
+import * as z from 'zod';
+import { ServerClock, ServerConfig } from '../app.dependencies';
+import { ApiException } from '../common/api-exception';
+import { issueTimestamp } from './change-timestamps';
+import { PushBatch } from './push-batch';
+import { parseVersion } from './record-versions';
+import { SyncRepository, type AccountTransaction, type PageLimits } from './sync.repository';
+
+export const PAGE_LIMITS: PageLimits = {
+  recordCount: LIMITS.syncRequestRecordCount,
+  byteCount: LIMITS.syncRequestByteCount,
+};
+
+const reportedKeySchema = z.object({ type: z.string(), id: z.string() });
+
+/** Responses are JSON text: stored records are spliced in without being parsed. */
+@Injectable()
+export class SyncService {
+  constructor(
+    private readonly repository: SyncRepository,
+    private readonly config: ServerConfig,
+    private readonly clock: ServerClock,
+  ) {}
+
+  pushRecords(accountId: string, inputs: unknown[], checkpoint: number): Promise<string> {
+    const results = inputs.map(parseVersion);
+    return this.repository.runTransaction(accountId, async transaction => {
+      await assertCheckpoint(transaction, checkpoint);
+      await this.purgeTombstones(transaction);
+      const previousCheckpoint = transaction.state.checkpoint;
+      const batch = new PushBatch(transaction, this.clock.getTimeMs(), this.config.accountByteLimit);
+      await batch.loadVersions(results.filter(result => 'record' in result));
+      const rejected = results.flatMap((result, index) => {
+        const rejection = 'record' in result ? batch.applyVersion(result) : result;
+        return rejection
+          ? [{ index, ...reportedKeySchema.safeParse(inputs[index]).data, ...rejection }]
+          : [];
+      });
+      const { joinedJson, purged } = await batch.saveChanges();
+      return serializeResponse<PushResponse>(joinedJson, {
+        purged,
+        rejected,
+        checkpoint: transaction.state.checkpoint,
+        previousCheckpoint,
+      });
+    });
+  }
+
+  pullRecords(accountId: string, since: number, checkpoint: number): Promise<string> {
+    return this.repository.runTransaction(accountId, async transaction => {
+      await assertCheckpoint(transaction, checkpoint);
+      await this.purgeTombstones(transaction);
+      const { state } = transaction;
+      const { joinedJson, nextCursor } =
+        since < state.checkpoint
+          ? await transaction.readRecordPage(since, PAGE_LIMITS)
+          : { joinedJson: '', nextCursor: null };
+      return serializeResponse<PullResponse>(joinedJson, {
+        cursor: nextCursor ?? state.checkpoint,
+        hasMore: nextCursor !== null,
+        purgedThrough: state.purgedThrough,
+        checkpoint: state.checkpoint,
+      });
+    });
+  }
+
+  listAccountIdsToPurge(): Promise<string[]> {
+    return this.repository.listAccountIdsWithTombstones(this.getPurgeThreshold());
+  }
+
+  purgeAccount(accountId: string): Promise<void> {
+    return this.repository.runTransaction(accountId, transaction =>
+      this.purgeTombstones(transaction),
+    );
+  }
+
+  private async purgeTombstones(transaction: AccountTransaction): Promise<void> {
+    const purge = await transaction.deleteTombstones(this.getPurgeThreshold());
+    if (purge) {
+      const { state } = transaction;
+      issueTimestamp(state, this.clock.getTimeMs());
+      state.purgedThrough = Math.max(state.purgedThrough, purge.maxChangedAt);
+      state.byteCount -= purge.byteCount;
+      state.needsMediaSweep = true;
+    }
+  }
+
+  private getPurgeThreshold(): number {
+    return this.clock.getTimeMs() - days(LIMITS.tombstoneDayCount);
+  }
+}
+
+async function assertCheckpoint(transaction: AccountTransaction, checkpoint: number): Promise<void> {
+  const isCurrent = checkpoint === 0 || checkpoint === transaction.state.checkpoint;
+  if (!isCurrent && !(await transaction.hasCheckpoint(checkpoint))) {
+    throw new ApiException(
+      HttpStatus.GONE,
+      'unknown_checkpoint',
+      `checkpoint (${checkpoint}) was not issued by this database: push every record again`,
+    );
+  }
+}
+
+function serializeResponse<Body>(joinedJson: string, fields: Omit<Body, 'records'>): string {
+  return `{"records":[${joinedJson}],${JSON.stringify(fields).slice(1)}`;
+}
