@@ -28,6 +28,8 @@ export interface ApiClientOptions {
   getServerOrigin(): string | null;
   isPurposeAllowed(purpose: RequestPurpose): boolean;
   getAccessToken(): string | null;
+  /** Called when the server refuses the access token. Resolving to true repeats the request once. */
+  renewAccessToken?(): Promise<boolean>;
   recordActivity(activity: NetworkActivity): void;
 }
 
@@ -37,7 +39,7 @@ export class ApiClient {
 
   /** Resolves to the parsed body, or to null for an empty one. Rejects with `ApiError`. */
   async requestJson(request: ApiRequest): Promise<unknown> {
-    const { data, status } = await this.sendRequest<string>(request, 'text');
+    const { data, status } = await this.sendWithRenewal<string>(request, 'text');
     const body = data === '' ? null : parseJson(data);
     if (body === undefined) {
       // A captive portal answers every request with its own page.
@@ -50,7 +52,28 @@ export class ApiClient {
   }
 
   async requestBytes(request: ApiRequest): Promise<Uint8Array> {
-    return new Uint8Array((await this.sendRequest<ArrayBuffer>(request, 'arraybuffer')).data);
+    const { data, headers } = await this.sendWithRenewal<ArrayBuffer>(request, 'arraybuffer');
+    if (String(headers['content-type']).startsWith('text/html')) {
+      throw new ApiError('unreachable', `${request.path} answered with a captive portal's page`);
+    }
+    return new Uint8Array(data);
+  }
+
+  private async sendWithRenewal<Data extends string | ArrayBuffer>(
+    request: ApiRequest,
+    responseType: 'text' | 'arraybuffer',
+  ): Promise<AxiosResponse<Data>> {
+    try {
+      return await this.sendRequest<Data>(request, responseType);
+    } catch (error) {
+      const isTokenRefused = error instanceof ApiError && error.code === 'invalid_token';
+      // Renewal is itself a request to /auth, and must not wait for itself.
+      const canRenew = isTokenRefused && !request.path.startsWith('/auth/');
+      if (canRenew && (await this.options.renewAccessToken?.())) {
+        return this.sendRequest<Data>(request, responseType);
+      }
+      throw error;
+    }
   }
 
   private async sendRequest<Data extends string | ArrayBuffer>(

@@ -3,7 +3,7 @@ import {
   passwordConfirmationSchema,
   recoveryCodeSchema,
 } from '@stopfolio/core/account/accountSchemas';
-import { entitlementSchema } from '@stopfolio/core/pro/entitlement';
+import { entitlementSchema } from '@stopfolio/core/pro/proAccess';
 import { createZodDto } from 'nestjs-zod';
 
 export class PasswordChangeDto extends createZodDto(passwordChangeSchema) {}

@@ -1,0 +1,44 @@
+import type { FileStore } from '../adapters/FileStore';
+import type { KeyValueStore } from '../adapters/KeyValueStore';
+import type { ApiClient, ApiRequest } from '../api/ApiClient';
+import type { RecordStore } from '../storage/RecordStore';
+import type { Transaction } from '../storage/Transaction';
+
+/** A full page of records on a slow mobile connection. */
+const RECORD_TIMEOUT_MS = 120_000;
+
+export interface SyncDependencies {
+  store: RecordStore;
+  api: Pick<ApiClient, 'requestJson' | 'requestBytes'>;
+  fileStore: FileStore;
+  keyValueStore: KeyValueStore;
+}
+
+export interface SyncContext extends SyncDependencies {
+  /** Aborted at sign-out, after which nothing may be sent or written for that account. */
+  signal: NonNullable<ApiRequest['signal']>;
+}
+
+function assertActive({ signal }: SyncContext): void {
+  if (signal.aborted) {
+    throw new Error('sync was cancelled');
+  }
+}
+
+export function buildSyncRequest(
+  context: SyncContext,
+  request: Omit<ApiRequest, 'purpose' | 'signal'>,
+): ApiRequest {
+  assertActive(context);
+  return { purpose: 'sync', signal: context.signal, timeoutMs: RECORD_TIMEOUT_MS, ...request };
+}
+
+export function runSyncTransaction<Result>(
+  context: SyncContext,
+  build: (transaction: Transaction) => Result | Promise<Result>,
+): Promise<Result> {
+  return context.store.runTransaction(transaction => {
+    assertActive(context);
+    return build(transaction);
+  });
+}

@@ -1,0 +1,101 @@
+import { ZodError } from 'zod';
+import type { AccountSession } from '../account/AccountSession';
+import { ApiError } from '../api/ApiError';
+import { clearRejections } from './syncBacklog';
+import type { SyncDependencies } from './SyncContext';
+import { SyncRunner } from './SyncRunner';
+
+export type SyncFailure = 'blocked' | 'unreachable' | 'serverError' | 'storageError';
+
+export interface SyncActivity {
+  isSyncing: boolean;
+  /** Why the last attempt failed. It is retried automatically. */
+  failure: SyncFailure | null;
+}
+
+/** Keeps the device in sync for as long as the account is signed in. */
+export class SyncEngine {
+  private runner: SyncRunner | null = null;
+  private activity: SyncActivity = { isSyncing: false, failure: null };
+  private isInForeground = true;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly dependencies: SyncDependencies & { account: AccountSession }) {}
+
+  /** Returns the function that stops it. */
+  startSyncing(): () => Promise<void> {
+    const { account } = this.dependencies;
+    const followAccount = (): Promise<void> =>
+      this.setRunning(account.getState().status === 'signedIn');
+    const unsubscribe = account.subscribeToState(followAccount);
+    void followAccount();
+    return () => {
+      unsubscribe();
+      return this.setRunning(false);
+    };
+  }
+
+  /** Syncs at once, skipping any backoff. Never rejects: a failure shows in the activity. */
+  async syncNow(): Promise<void> {
+    await this.runner?.runAllTasks();
+  }
+
+  /** Like `syncNow`, and also offers again what the server has refused. */
+  async retryAll(): Promise<void> {
+    await clearRejections(this.dependencies.store);
+    await this.syncNow();
+  }
+
+  /** Polling pauses in the background, and returning to the foreground syncs. */
+  setForeground(isInForeground: boolean): void {
+    const hasReturned = isInForeground && !this.isInForeground;
+    this.isInForeground = isInForeground;
+    if (hasReturned) {
+      void this.syncNow();
+    }
+  }
+
+  /** The result keeps its identity until it changes. */
+  readonly getActivity = (): SyncActivity => this.activity;
+
+  readonly subscribeToActivity = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  private async setRunning(shouldRun: boolean): Promise<void> {
+    const { runner } = this;
+    if (shouldRun && !runner) {
+      this.runner = new SyncRunner(this.dependencies, {
+        isInForeground: () => this.isInForeground,
+        onStateChange: () => this.publishActivity(),
+      });
+      void this.syncNow();
+    } else if (!shouldRun && runner) {
+      this.runner = null;
+      this.publishActivity();
+      await runner.cancelTasks();
+    }
+  }
+
+  private publishActivity(): void {
+    const tasks = this.runner ? [this.runner.recordTask, ...this.runner.mediaTasks] : [];
+    const isSyncing = tasks.some(task => task.isRunning);
+    const error = tasks.find(task => task.lastError !== null)?.lastError;
+    const failure = error === undefined ? null : classifyError(error);
+    if (isSyncing !== this.activity.isSyncing || failure !== this.activity.failure) {
+      this.activity = { isSyncing, failure };
+      this.listeners.forEach(listener => listener());
+    }
+  }
+}
+
+function classifyError(error: unknown): SyncFailure {
+  if (!(error instanceof ApiError)) {
+    return error instanceof ZodError ? 'serverError' : 'storageError';
+  }
+  if (error.kind === 'rejected') {
+    return 'serverError';
+  }
+  return error.kind === 'blocked' ? 'blocked' : 'unreachable';
+}

@@ -1,0 +1,51 @@
+import { getToday } from '../time/calendarDates';
+import { sortTrips } from '../trips/tripProgress';
+import { setMediaState } from './mediaStates';
+import { findMediaMissingOnServer, MEDIA_TIMEOUT_MS, runTransfers } from './mediaTransfers';
+import { buildSyncRequest, runSyncTransaction, type SyncContext } from './SyncContext';
+
+interface MediaReference {
+  mediaId: string;
+  tripId: string | null;
+  isInTrash: number;
+}
+
+/** Downloads every file that this device lacks. Resolves to how many the server lacks too. */
+export async function downloadMedia(context: SyncContext): Promise<number> {
+  const mediaIds = await listAbsentMediaIds(context);
+  const unavailableIds = await findMediaMissingOnServer(context, mediaIds);
+  await runTransfers(
+    context,
+    mediaIds.filter(id => !unavailableIds.has(id)),
+    downloadFile,
+  );
+  return unavailableIds.size;
+}
+
+/**
+ * In order of need: documents of all trips, then current, upcoming and past trips, then the trash.
+ * Within a trip, gallery photos come last.
+ */
+async function listAbsentMediaIds({ store, fileStore }: SyncContext): Promise<string[]> {
+  const references = await store.database.queryRows<MediaReference>(
+    `SELECT media_id AS mediaId, records.trip_id AS tripId, deleted OR type = 'conflict' AS isInTrash
+     FROM media_references JOIN records USING (type, id) ORDER BY type = 'photo'`,
+  );
+  const fileIds = new Set(await fileStore.listFileIds());
+  const trips = sortTrips(await store.listRecords('trip'), getToday(store.clock));
+  const ranks = new Map([null, ...trips.map(trip => trip.id)].map((id, index) => [id, index]));
+  const getRank = ({ tripId, isInTrash }: MediaReference): number =>
+    isInTrash ? ranks.size : (ranks.get(tripId) ?? ranks.size);
+  const absentReferences = references
+    .filter(({ mediaId }) => !fileIds.has(mediaId))
+    .sort((left, right) => getRank(left) - getRank(right));
+  return [...new Set(absentReferences.map(({ mediaId }) => mediaId))];
+}
+
+async function downloadFile(context: SyncContext, mediaId: string): Promise<void> {
+  const bytes = await context.api.requestBytes(
+    buildSyncRequest(context, { path: `/media/${mediaId}`, timeoutMs: MEDIA_TIMEOUT_MS }),
+  );
+  await context.fileStore.writeFile(mediaId, bytes);
+  await runSyncTransaction(context, transaction => setMediaState(transaction, mediaId, 'stored'));
+}

@@ -1,0 +1,58 @@
+import { ApiError } from '../api/ApiError';
+import { MEDIA_QUERY_ID_COUNT, mediaIdListSchema } from './protocol';
+import { splitIntoChunks } from './splitIntoChunks';
+import { buildSyncRequest, type SyncContext } from './SyncContext';
+
+/** The largest file on a slow mobile connection. */
+export const MEDIA_TIMEOUT_MS = 15 * 60_000;
+
+const CONCURRENT_TRANSFER_COUNT = 3;
+const FILE_INDEPENDENT_STATUSES = [401, 408, 429, 502, 503, 504];
+
+export async function findMediaMissingOnServer(
+  context: SyncContext,
+  mediaIds: string[],
+): Promise<Set<string>> {
+  const missingIds = new Set<string>();
+  for (const ids of splitIntoChunks(mediaIds, MEDIA_QUERY_ID_COUNT)) {
+    const response = await context.api.requestJson(
+      buildSyncRequest(context, { method: 'POST', path: '/media/missing', body: { ids } }),
+    );
+    mediaIdListSchema.parse(response).ids.forEach(id => missingIds.add(id));
+  }
+  return missingIds;
+}
+
+/**
+ * Runs `transfer` for each id in order, a few at a time. One file's failure does not hold up the
+ * others; a failure of the connection ends the run. Rejects with the first error.
+ */
+export async function runTransfers(
+  context: SyncContext,
+  mediaIds: string[],
+  transfer: (context: SyncContext, mediaId: string) => Promise<void>,
+): Promise<void> {
+  const queue = [...mediaIds];
+  const errors: unknown[] = [];
+  const drainQueue = async (): Promise<void> => {
+    for (let id = queue.shift(); id && !context.signal.aborted; id = queue.shift()) {
+      await transfer(context, id).catch(error => {
+        errors.push(error);
+        if (affectsEveryFile(error)) {
+          queue.length = 0;
+        }
+      });
+    }
+  };
+  await Promise.all(Array.from({ length: CONCURRENT_TRANSFER_COUNT }, drainQueue));
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+}
+
+function affectsEveryFile(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.status === undefined || FILE_INDEPENDENT_STATUSES.includes(error.status))
+  );
+}

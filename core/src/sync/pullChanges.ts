@@ -1,0 +1,56 @@
+import type { SqlDatabase } from '../adapters/SqlDatabase';
+import type { RecordKey } from '../storage/recordRows';
+import { queryLocalVersions, storeServerRecords } from './localVersions';
+import { formatRecordKey, pullResponseSchema, type PullResponse } from './protocol';
+import { buildSyncRequest, runSyncTransaction, type SyncContext } from './SyncContext';
+import {
+  enqueueAllRecords,
+  loadPosition,
+  saveCursorCopy,
+  savePosition,
+  type SyncPosition,
+} from './syncPosition';
+
+export async function pullChanges(context: SyncContext): Promise<void> {
+  let position = await loadPosition(context);
+  do {
+    const query = { since: position.cursor, checkpoint: position.checkpoint };
+    const request = buildSyncRequest(context, { path: '/sync/pull', query });
+    const page = pullResponseSchema.parse(await context.api.requestJson(request));
+    position = await applyPage(context, position, page);
+  } while (position.hasMore);
+}
+
+async function applyPage(
+  context: SyncContext,
+  position: SyncPosition,
+  { records, ...nextPosition }: PullResponse,
+): Promise<SyncPosition> {
+  const { database } = context.store;
+  const { purgedThrough } = nextPosition;
+  await runSyncTransaction(context, async transaction => {
+    const versions = await queryLocalVersions(database, records);
+    if (purgedThrough > Math.max(position.cursor, position.purgedThrough)) {
+      // Tombstones were purged before this device saw them. A push of everything reveals which.
+      enqueueAllRecords(transaction);
+      const newRecords = records.filter(record => !versions.has(formatRecordKey(record)));
+      storeServerRecords(transaction, newRecords, versions);
+    } else {
+      storeServerRecords(transaction, records, versions);
+      (await listPurgedTombstones(database, purgedThrough))
+        .filter(key => !versions.has(formatRecordKey(key)))
+        .forEach(key => transaction.purgeRecord(key));
+    }
+    savePosition(transaction, nextPosition);
+  });
+  await saveCursorCopy(context, nextPosition);
+  return nextPosition;
+}
+
+function listPurgedTombstones(database: SqlDatabase, purgedThrough: number): Promise<RecordKey[]> {
+  return database.queryRows(
+    `SELECT type, id FROM records LEFT JOIN outbox USING (type, id)
+     WHERE deleted = 1 AND changed_at <= ? AND outbox.rowid IS NULL`,
+    [purgedThrough],
+  );
+}

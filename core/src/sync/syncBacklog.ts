@@ -1,0 +1,61 @@
+import { parseRecordData, queryEnvelopes } from '../storage/recordRows';
+import type { RecordStore } from '../storage/RecordStore';
+import { clearMediaStates, readMediaStates } from './mediaStates';
+import type { SyncDependencies } from './SyncContext';
+import { listLocalMediaIds } from './uploadMedia';
+
+export const LAST_SYNC_TIME_KEY = 'sync.completedAtMs';
+
+export interface SyncBacklog {
+  lastSyncTimeMs: number | null;
+  pendingRecordCount: number;
+  pendingFileCount: number;
+  /** Records and files that the server refused. They stay on this device. */
+  rejectedCount: number;
+  isAccountFull: boolean;
+  /** Records from a newer release, which are kept and synced but not displayed. */
+  unreadableRecordCount: number;
+}
+
+export async function readSyncBacklog(
+  dependencies: Pick<SyncDependencies, 'store' | 'fileStore'>,
+): Promise<SyncBacklog> {
+  const { store } = dependencies;
+  const countRows = async (clauses: string): Promise<number> => {
+    const sql = `SELECT count(*) AS rowCount FROM ${clauses}`;
+    return (await store.database.queryRows<{ rowCount: number }>(sql))[0]?.rowCount ?? 0;
+  };
+  const statesById = await readMediaStates(store);
+  const fileStates = (await listLocalMediaIds(dependencies)).map(id => statesById.get(id));
+  return {
+    lastSyncTimeMs: await store.getLocalValue<number>(LAST_SYNC_TIME_KEY),
+    pendingRecordCount: await countRows('outbox WHERE rejection_reason IS NULL'),
+    pendingFileCount: fileStates.filter(state => !state).length,
+    rejectedCount:
+      (await countRows('outbox WHERE rejection_reason IS NOT NULL')) +
+      fileStates.filter(state => state && state !== 'stored').length,
+    isAccountFull:
+      fileStates.includes('account_full') ||
+      (await countRows("outbox WHERE rejection_reason = 'account_full'")) > 0,
+    unreadableRecordCount: await countRows('records WHERE readable = 0 AND deleted = 0'),
+  };
+}
+
+/** Makes rejected records and files pending again. */
+export function clearRejections(store: RecordStore): Promise<void> {
+  return store.runTransaction(transaction => {
+    transaction.statements.push({
+      sql: 'UPDATE outbox SET rejection_reason = NULL WHERE rejection_reason IS NOT NULL',
+    });
+    clearMediaStates(transaction, 'failed');
+  });
+}
+
+/** Makes visible the records that an earlier release stored but could not read. */
+export function reindexUnreadableRecords(store: RecordStore): Promise<void> {
+  return store.runTransaction(async transaction => {
+    (await queryEnvelopes(store.database, 'WHERE readable = 0'))
+      .filter(record => parseRecordData(record.type, record.data))
+      .forEach(record => transaction.storeRemoteRecord(record));
+  });
+}
