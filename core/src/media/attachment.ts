@@ -21,3 +21,7 @@ export function listAttachmentMediaIds(attachments: Attachment[]): string[] {
     thumbnailId ? [mediaId, thumbnailId] : [mediaId],
   );
 }
+
+export function isImageAttachment(attachment: Attachment): boolean {
+  return attachment.mimeType !== 'application/pdf';
+}

@@ -1,0 +1,86 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface PixelSize {
+  width: number;
+  height: number;
+}
+
+/**
+ * The corners of a page, clockwise from the one that becomes its top left, as fractions of the
+ * image's width and height. The order therefore also holds the page's rotation.
+ */
+export type Quadrilateral = readonly [Point, Point, Point, Point];
+
+export const FULL_IMAGE_CORNERS: Quadrilateral = [
+  { x: 0, y: 0 },
+  { x: 1, y: 0 },
+  { x: 1, y: 1 },
+  { x: 0, y: 1 },
+];
+
+export function clampFraction(value: number): number {
+  return Math.min(1, Math.max(0, value));
+}
+
+export function getDistance(start: Point, end: Point): number {
+  return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+/** `index` wraps around. */
+export function getCorner(corners: Quadrilateral, index: number): Point {
+  return corners[index % 4]!;
+}
+
+export function mapCorners(
+  corners: Quadrilateral,
+  convert: (corner: Point, index: number) => Point,
+): Quadrilateral {
+  const [first, second, third, fourth] = corners;
+  return [convert(first, 0), convert(second, 1), convert(third, 2), convert(fourth, 3)];
+}
+
+export function scaleCorners(corners: Quadrilateral, { width, height }: PixelSize): Quadrilateral {
+  return mapCorners(corners, ({ x, y }) => ({ x: x * width, y: y * height }));
+}
+
+/** The same region, with the page turned clockwise by `quarterTurnCount` (0 to 3) × 90°. */
+export function rotateCorners(corners: Quadrilateral, quarterTurnCount: number): Quadrilateral {
+  return mapCorners(corners, (_, index) => getCorner(corners, index + 4 - quarterTurnCount));
+}
+
+/** Positive when `point` is on the right of the ray from `start` to `end`, with y pointing down. */
+function getCrossProduct(start: Point, end: Point, point: Point): number {
+  return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
+}
+
+export function getArea([first, second, third, fourth]: Quadrilateral): number {
+  return (getCrossProduct(first, second, third) + getCrossProduct(third, fourth, first)) / 2;
+}
+
+export function isConvexClockwise(corners: Quadrilateral): boolean {
+  return corners.every(
+    (corner, index) =>
+      getCrossProduct(corner, getCorner(corners, index + 1), getCorner(corners, index + 2)) > 0,
+  );
+}
+
+export function containsPoint(corners: Quadrilateral, point: Point): boolean {
+  return corners.every(
+    (corner, index) => getCrossProduct(corner, getCorner(corners, index + 1), point) >= 0,
+  );
+}
+
+export function scaleSize({ width, height }: PixelSize, scale: number): PixelSize {
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/** Never enlarges. */
+export function limitLongSide(size: PixelSize, maxSidePx: number): PixelSize {
+  return scaleSize(size, Math.min(1, maxSidePx / Math.max(size.width, size.height)));
+}

@@ -1,0 +1,128 @@
+import { v4 as createUuid } from 'uuid';
+import type { FileStore } from '../adapters/FileStore';
+import type { DecodedImage, ImageProcessor } from '../adapters/ImageProcessor';
+import type { IncomingFile } from '../adapters/IncomingFile';
+import { LIMITS } from '../limits';
+import type { Attachment } from './attachment';
+import { detectFormat, isImageFormat } from './fileFormats';
+import type { Quadrilateral } from './geometry';
+import { MediaError } from './MediaError';
+import { calculateCropSize } from './perspective';
+import { calculateStoredSize, calculateThumbnailSize } from './storedSizes';
+import { validateImage, validatePdf } from './validateMedia';
+
+const STORED_IMAGE_QUALITY = 0.88;
+const THUMBNAIL_QUALITY = 0.75;
+
+export interface MediaDependencies {
+  fileStore: FileStore;
+  imageProcessor: ImageProcessor;
+}
+
+/**
+ * Stores a PDF unchanged, or an image re-encoded without its metadata, and releases `file`.
+ * Rejects with a `MediaError` when the file is refused.
+ */
+export async function importAttachment(
+  dependencies: MediaDependencies,
+  file: IncomingFile,
+  { allowsPdf } = { allowsPdf: true },
+): Promise<Attachment> {
+  const { fileStore, imageProcessor } = dependencies;
+  const bytes = await consumeFile(file);
+  if (allowsPdf && detectFormat(bytes) === 'pdf') {
+    return storePdf(fileStore, bytes, file.name);
+  }
+  const image = await decodeValidImage(imageProcessor, bytes);
+  try {
+    return await storeImage(fileStore, image, file.name, null);
+  } finally {
+    image.releaseImage();
+  }
+}
+
+/** Reads the whole of `file`, within the size limit, and releases it whatever the outcome. */
+export async function consumeFile(file: IncomingFile): Promise<Uint8Array> {
+  try {
+    if (file.byteCount === 0) {
+      throw new MediaError('emptyFile', 'file.byteCount (0) must be positive');
+    }
+    if (file.byteCount > LIMITS.mediaByteCount) {
+      throw new MediaError(
+        'fileTooLarge',
+        `file.byteCount (${file.byteCount}) exceeds the limit (${LIMITS.mediaByteCount})`,
+      );
+    }
+    return await file.readBytes(0, file.byteCount);
+  } finally {
+    await file.releaseFile();
+  }
+}
+
+/** The caller releases the result. */
+export async function decodeValidImage(
+  imageProcessor: ImageProcessor,
+  bytes: Uint8Array,
+): Promise<DecodedImage> {
+  const format = detectFormat(bytes);
+  if (!isImageFormat(format)) {
+    throw new MediaError(
+      format === 'pdf' ? 'imageRequired' : 'unsupportedFormat',
+      `format (${format}) is not an image format`,
+    );
+  }
+  validateImage(bytes, format);
+  const image = await imageProcessor.decodeImage(bytes);
+  if (!image) {
+    throw new MediaError(
+      format === 'heif' ? 'unsupportedHeif' : 'corruptImage',
+      `${format} data (${bytes.length} bytes) could not be decoded`,
+    );
+  }
+  return image;
+}
+
+/** Stores the region `corners` of `image` (null: all of it), rectified, with its thumbnail. */
+export async function storeImage(
+  fileStore: FileStore,
+  image: DecodedImage,
+  name: string,
+  corners: Quadrilateral | null,
+): Promise<Attachment> {
+  const size = calculateStoredSize(corners ? calculateCropSize(corners, image) : image);
+  const [bytes, thumbnailBytes] = await Promise.all([
+    image.encodeJpeg({ size, corners, quality: STORED_IMAGE_QUALITY }),
+    image.encodeJpeg({ size: calculateThumbnailSize(size), corners, quality: THUMBNAIL_QUALITY }),
+  ]);
+  const [storedFile, thumbnail] = await Promise.all([
+    storeFile(fileStore, bytes, name),
+    storeFile(fileStore, thumbnailBytes, name),
+  ]);
+  return { ...storedFile, ...size, mimeType: 'image/jpeg', thumbnailId: thumbnail.mediaId };
+}
+
+async function storePdf(
+  fileStore: FileStore,
+  bytes: Uint8Array,
+  name: string,
+): Promise<Attachment> {
+  validatePdf(bytes);
+  const storedFile = await storeFile(fileStore, bytes, name);
+  return {
+    ...storedFile,
+    mimeType: 'application/pdf',
+    width: null,
+    height: null,
+    thumbnailId: null,
+  };
+}
+
+async function storeFile(
+  fileStore: FileStore,
+  bytes: Uint8Array,
+  name: string,
+): Promise<Pick<Attachment, 'mediaId' | 'name' | 'byteCount'>> {
+  const mediaId = createUuid();
+  await fileStore.writeFile(mediaId, bytes);
+  return { mediaId, name: name.trim().slice(0, LIMITS.shortTextLength), byteCount: bytes.length };
+}
