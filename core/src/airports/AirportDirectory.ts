@@ -1,0 +1,100 @@
+import { normalizeSearchText } from '../search/normalizeSearchText';
+
+export interface Airport {
+  /** IATA code. */
+  code: string;
+  name: string;
+  city: string;
+  countryCode: string;
+  timeZone: string;
+}
+
+export interface AirportTable {
+  timeZones: string[];
+  /** `code|name|city|countryCode|timeZoneIndex|keywords`, largest airports first. */
+  rows: string[];
+}
+
+interface SearchEntry {
+  airport: Airport;
+  city: string;
+  words: string[];
+}
+
+const WORD_SEPARATOR_PATTERN = /[\s,/()–-]+/;
+const MIN_QUERY_LENGTH = 2;
+
+export class AirportDirectory {
+  private readonly entriesByCode = new Map<string, { airport: Airport; keywords: string }>();
+  private searchEntries: SearchEntry[] | undefined;
+
+  constructor({ rows, timeZones }: AirportTable) {
+    for (const row of rows) {
+      const [code = '', name = '', city = '', countryCode = '', zoneIndex, keywords = ''] =
+        row.split('|');
+      const timeZone = timeZones[Number(zoneIndex)] ?? 'UTC';
+      this.entriesByCode.set(code, {
+        airport: { code, name, city, countryCode, timeZone },
+        keywords,
+      });
+    }
+  }
+
+  findByCode(code: string): Airport | undefined {
+    return this.entriesByCode.get(normalizeSearchText(code).toUpperCase())?.airport;
+  }
+
+  /** Ranks a matching code first, then a matching city, then whole words, then word prefixes. */
+  searchAirports(query: string, limit: number): Airport[] {
+    const { cityMatches, wordMatches, prefixMatches } = this.matchText(query);
+    const airports = [this.findByCode(query), ...cityMatches, ...wordMatches, ...prefixMatches];
+    return [...new Set(airports)].filter(airport => airport !== undefined).slice(0, limit);
+  }
+
+  /**
+   * The one airport that `text` names. Capitals are read as a code; other text must be unambiguous,
+   * because "Goa" is not GOA (Genoa) and "Tokyo" has two airports.
+   */
+  findByText(text: string): Airport | undefined {
+    const codeMatch = this.findByCode(text);
+    if (codeMatch && text === text.toUpperCase()) {
+      return codeMatch;
+    }
+    const { cityMatches, wordMatches } = this.matchText(text);
+    const matches = new Set([...(codeMatch ? [codeMatch] : []), ...cityMatches, ...wordMatches]);
+    return matches.size === 1 ? [...matches][0] : undefined;
+  }
+
+  private matchText(text: string): Record<`${'city' | 'word' | 'prefix'}Matches`, Airport[]> {
+    const queryWords = splitWords(text);
+    const query = queryWords.join('');
+    const candidates =
+      query.length < MIN_QUERY_LENGTH
+        ? []
+        : this.getSearchEntries().filter(
+            ({ city, words }) =>
+              city.startsWith(query) ||
+              queryWords.every(prefix => words.some(word => word.startsWith(prefix))),
+          );
+    const selectAirports = (predicate: (entry: SearchEntry) => boolean): Airport[] =>
+      candidates.filter(predicate).map(entry => entry.airport);
+    return {
+      cityMatches: selectAirports(({ city }) => city === query),
+      wordMatches: selectAirports(({ words }) => queryWords.every(word => words.includes(word))),
+      prefixMatches: selectAirports(() => true),
+    };
+  }
+
+  private getSearchEntries(): SearchEntry[] {
+    this.searchEntries ??= [...this.entriesByCode.values()].map(({ airport, keywords }) => ({
+      airport,
+      city: normalizeSearchText(airport.city),
+      words: splitWords(`${airport.code} ${airport.name} ${airport.city} ${keywords}`),
+    }));
+    return this.searchEntries;
+  }
+}
+
+function splitWords(text: string): string[] {
+  return text.split(WORD_SEPARATOR_PATTERN).map(normalizeSearchText).filter(Boolean);
+}

@@ -1,0 +1,55 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { RecordData } from '../records/recordTypes';
+import { countDaysBetween } from '../time/calendarDates';
+import { getDatePart, getInstantMs } from '../time/localDateTimes';
+
+export type CardData = RecordData<'card'>;
+export type CardTimes = Pick<
+  CardData,
+  'type' | 'dayDate' | 'startAt' | 'startTimeZone' | 'endAt' | 'endTimeZone'
+>;
+
+/** Flights and transport have an origin, a destination and a zone at each end. */
+export function hasRoute({ type }: Pick<CardData, 'type'>): boolean {
+  return type === 'flight' || type === 'transport';
+}
+
+/** The traveller is on board from start to end, which is not true of a rental car. */
+export function isJourney(card: Pick<CardData, 'type' | 'transportMode'>): boolean {
+  return card.type === 'flight' || (card.type === 'transport' && card.transportMode !== 'car');
+}
+
+export function getStartDate(card: Pick<CardTimes, 'startAt' | 'dayDate'>): string | null {
+  return getDatePart(card.startAt) ?? card.dayDate;
+}
+
+/** Calendar days from start to end as printed: the "+1" of a flight, or the nights of a stay. */
+export function getDayOffset(card: CardTimes): number | null {
+  const startDate = getStartDate(card);
+  const endDate = getDatePart(card.endAt);
+  return startDate && endDate ? countDaysBetween(startDate, endDate) : null;
+}
+
+/**
+ * Elapsed minutes, or null when a time is missing. A flight needs both zones; on the ground, an end
+ * without a zone shares that of the other end.
+ */
+export function getDurationMinutes(card: CardTimes): number | null {
+  const { startTimeZone, endTimeZone } = card;
+  if (card.type === 'flight' && !(startTimeZone && endTimeZone)) {
+    return null;
+  }
+  const startMs = getInstantMs(card.startAt, startTimeZone ?? endTimeZone ?? 'UTC');
+  const endMs = getInstantMs(card.endAt, endTimeZone ?? startTimeZone ?? 'UTC');
+  return startMs === null || endMs === null ? null : (endMs - startMs) / millisecondsInMinute;
+}
+
+/** True when `card` is a stay that includes the night after `date`. No check-out means one night. */
+export function isStayOnNight(card: CardTimes, date: string): boolean {
+  const startDate = getStartDate(card);
+  if (card.type !== 'hotel' || !startDate) {
+    return false;
+  }
+  const endDate = getDatePart(card.endAt);
+  return endDate ? startDate <= date && date < endDate : startDate === date;
+}

@@ -1,0 +1,37 @@
+import { tzOffset } from '@date-fns/tz/tzOffset';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+// A local date-time is wall-clock text: `YYYY-MM-DDTHH:mm`, or `YYYY-MM-DD` with no known time.
+
+export function getDatePart(localDateTime: string | null): string | null {
+  return localDateTime?.slice(0, 10) ?? null;
+}
+
+export function getTimePart(localDateTime: string | null): string | null {
+  return localDateTime?.slice(11) || null;
+}
+
+export function joinDateAndTime(date: string | null, time: string | null): string | null {
+  return date && time ? `${date}T${time}` : date;
+}
+
+/**
+ * The instant at which the clocks of `timeZone` show `localDateTime`; null without a time or with
+ * an unknown zone. A repeated time is its first occurrence and a skipped time moves forward.
+ */
+export function getInstantMs(localDateTime: string | null, timeZone: string): number | null {
+  if (!getTimePart(localDateTime)) {
+    return null;
+  }
+  const wallClockMs = Date.parse(`${localDateTime}:00Z`);
+  const getOffsetMs = (timeMs: number): number =>
+    tzOffset(timeZone, new Date(timeMs)) * millisecondsInMinute;
+  const earlierOffsetMs = getOffsetMs(wallClockMs - millisecondsInDay);
+  if (Number.isNaN(earlierOffsetMs)) {
+    return null;
+  }
+  const offsetMs = getOffsetMs(wallClockMs - earlierOffsetMs);
+  const isAfterTransition =
+    offsetMs !== earlierOffsetMs && getOffsetMs(wallClockMs - offsetMs) === offsetMs;
+  return wallClockMs - (isAfterTransition ? offsetMs : earlierOffsetMs);
+}

@@ -1,0 +1,108 @@
+import { getStartDate, isJourney } from '../cards/cardTimes';
+import type { Card, Stop } from '../records/recordTypes';
+import { isDateWithin } from '../time/calendarDates';
+import { getDatePart, getInstantMs } from '../time/localDateTimes';
+import { findStopOnDate, type DateRange } from '../trips/tripProgress';
+
+export interface Itinerary {
+  range: DateRange;
+  stops: Stop[];
+  cards: Card[];
+}
+
+export type CardEndpoint = 'start' | 'end';
+
+/** A card's appearance on one day. A card that ends on the day it starts has no `end` event. */
+export interface CardEvent {
+  card: Card;
+  endpoint: CardEndpoint;
+  /** The trip day that lists the event. */
+  date: string;
+  /** As printed on the ticket. Its date differs from `date` when it lies outside the trip. */
+  localDateTime: string;
+  timeZone: string | null;
+  /** Null without a time. When `timeZone` is null, the wall clock is read as UTC. */
+  timeMs: number | null;
+}
+
+/** The events inside the trip, by day and then in the order in which they happen. */
+export function listCardEvents(itinerary: Itinerary): CardEvent[] {
+  const { range, cards } = itinerary;
+  const isInTrip = (date: string | null): date is string =>
+    date !== null && isDateWithin(date, range.startDate, range.endDate);
+  const inferTimeZone = createTimeZoneResolver(itinerary);
+
+  const createEvent = (card: Card, endpoint: CardEndpoint, date: string): CardEvent => {
+    const localDateTime = card.data[`${endpoint}At`] ?? date;
+    const timeZone = card.data[`${endpoint}TimeZone`] ?? inferTimeZone(card, localDateTime);
+    const timeMs = getInstantMs(localDateTime, timeZone ?? 'UTC');
+    return { card, endpoint, date, localDateTime, timeZone, timeMs };
+  };
+
+  return cards
+    .flatMap(card => {
+      const startDate = [getStartDate(card.data), card.data.dayDate].find(isInTrip);
+      const endDate = getDatePart(card.data.endAt);
+      const hasEndEvent = isInTrip(endDate) && endDate !== getStartDate(card.data);
+      return [
+        ...(startDate ? [createEvent(card, 'start', startDate)] : []),
+        ...(hasEndEvent ? [createEvent(card, 'end', endDate)] : []),
+      ];
+    })
+    .sort(compareEvents);
+}
+
+/** Orders by start as printed, undated cards last, then by title. */
+export function compareCards(left: Card, right: Card): number {
+  const getSortKey = ({ data }: Card): string => data.startAt ?? data.dayDate ?? '~';
+  return (
+    compareCodeUnits(getSortKey(left), getSortKey(right)) ||
+    compareCodeUnits(left.data.title.toLowerCase(), right.data.title.toLowerCase()) ||
+    compareCodeUnits(left.id, right.id)
+  );
+}
+
+/** For an end without a zone: that of its stop, else of where the journeys put the traveller. */
+function createTimeZoneResolver({
+  stops,
+  cards,
+}: Itinerary): (card: Card, localDateTime: string) => string | null {
+  const journeys = cards
+    .filter(({ data }) => isJourney(data) && data.startAt)
+    .sort(compareCards)
+    .map(({ data }) => data);
+  return (card, localDateTime) =>
+    stops.find(stop => stop.id === card.data.stopId)?.data.timeZone ??
+    findStopOnDate(stops, localDateTime.slice(0, 10))?.data.timeZone ??
+    card.data.startTimeZone ??
+    journeys.filter(({ endAt }) => endAt && endAt <= localDateTime).at(-1)?.endTimeZone ??
+    journeys[0]?.startTimeZone ??
+    null;
+}
+
+function compareEvents(left: CardEvent, right: CardEvent): number {
+  return (
+    compareCodeUnits(left.date, right.date) ||
+    getDayRank(left) - getDayRank(right) ||
+    (left.timeMs ?? 0) - (right.timeMs ?? 0) ||
+    compareCards(left.card, right.card)
+  );
+}
+
+/** What began before the trip, untimed ends, timed events, untimed starts, untimed check-ins. */
+function getDayRank({ card, endpoint, date, localDateTime, timeMs }: CardEvent): number {
+  if (localDateTime < date) {
+    return 0;
+  }
+  if (timeMs !== null) {
+    return 2;
+  }
+  if (endpoint === 'end') {
+    return 1;
+  }
+  return card.data.type === 'hotel' ? 4 : 3;
+}
+
+function compareCodeUnits(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
