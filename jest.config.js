@@ -58,6 +58,7 @@ module.exports = {
       transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
       modulePathIgnorePatterns,
       setupFiles: [hermesSetupFile, '<rootDir>/dev/testing/mockNativeViews.ts'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/configureComponentTests.js'],
     },
   ],
 };

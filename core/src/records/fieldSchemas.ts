@@ -1,6 +1,9 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 
+// The browser's Content-Security-Policy forbids the code generation that zod would probe for.
+z.config({ jitless: true });
+
 export const idSchema = z.guid();
 export const calendarDateSchema = z.iso.date();
 export const currencyCodeSchema = z.string().regex(/^[A-Z]{3}$/);

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import {
   expenseDeclaration,
+  fixedRateDeclaration,
   settlementPaymentDeclaration,
   travelerDeclaration,
 } from '../budget/budgetDeclarations';
@@ -22,6 +23,7 @@ const DECLARATIONS = {
   expense: expenseDeclaration,
   traveler: travelerDeclaration,
   settlementPayment: settlementPaymentDeclaration,
+  fixedRate: fixedRateDeclaration,
   packingItem: packingItemDeclaration,
   photo: photoDeclaration,
   emergencyInfo: emergencyInfoDeclaration,

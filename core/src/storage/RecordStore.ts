@@ -9,6 +9,7 @@ import { Transaction, type StoreChange } from './Transaction';
 /** The device's database: synced records, and local values that never leave the device. */
 export class RecordStore {
   private readonly writeMutex = new Mutex();
+  private isClosed = false;
   private readonly listeners = new Set<(change: StoreChange) => void>();
 
   constructor(
@@ -66,6 +67,9 @@ export class RecordStore {
   ): Promise<Result> {
     const transaction = new Transaction(this.database, this.clock.getTimeMs());
     const result = await this.writeMutex.runExclusive(async () => {
+      if (this.isClosed) {
+        throw new Error('runTransaction was called after closeStore');
+      }
       const builtResult = await build(transaction);
       if (transaction.statements.length > 0) {
         await this.database.executeBatch(transaction.statements);
@@ -76,6 +80,12 @@ export class RecordStore {
       this.listeners.forEach(listener => listener(transaction.change));
     }
     return result;
+  }
+
+  /** Waits for the active transaction and refuses every later one. */
+  async closeStore(): Promise<void> {
+    this.isClosed = true;
+    await this.writeMutex.waitForUnlock();
   }
 
   /** Returns the function that unsubscribes. */

@@ -34,3 +34,15 @@ export function getLocalDateTime(timeMs: number, timeZone: string): string {
 export function getToday(clock: Clock): string {
   return getLocalDateTime(clock.getTimeMs(), clock.getTimeZone()).slice(0, 10);
 }
+
+/** The first day of the month that is `monthCount` months from the month of `date`. */
+export function addCalendarMonths(date: string, monthCount: number): string {
+  const instant = new Date(date);
+  instant.setUTCMonth(instant.getUTCMonth() + monthCount, 1);
+  return instant.toISOString().slice(0, 10);
+}
+
+/** Moves `YYYY-MM-DD` or `YYYY-MM-DDTHH:mm` by whole days and keeps the time. */
+export function shiftLocalDateTime(localDateTime: string, dayCount: number): string {
+  return addCalendarDays(localDateTime.slice(0, 10), dayCount) + localDateTime.slice(10);
+}

@@ -1,0 +1,110 @@
+import { LIMITS } from '../limits';
+import type { Attachment } from '../media/attachment';
+import type { Card, Stop, Trip } from '../records/recordTypes';
+import type { RecordStore } from '../storage/RecordStore';
+import type { EditBase, Transaction } from '../storage/Transaction';
+import { countDaysBetween, isDateWithin, shiftLocalDateTime } from '../time/calendarDates';
+import { assertNoIssues, findMissingFields } from '../validation/ValidationError';
+import type { DateRange } from './tripProgress';
+
+export interface TripInput {
+  name: string;
+  startDate: string | null;
+  endDate: string | null;
+  homeCurrency: string;
+  coverPhotoId: string | null;
+  /** A newly imported cover, which also joins the trip's gallery. */
+  importedCover: Attachment | null;
+}
+
+/** Throws `ValidationError`, or returns the dates. */
+export function validateTripInput(input: TripInput): DateRange {
+  const issues = findMissingFields(input, ['name', 'startDate', 'endDate']);
+  const startDate = input.startDate ?? '';
+  const endDate = input.endDate ?? '';
+  const dayCount = countDaysBetween(startDate, endDate) + 1;
+  if (dayCount < 1) {
+    issues.push({
+      field: 'endDate',
+      code: 'endBeforeStart',
+      message: `trip.endDate (${endDate}) must be on or after trip.startDate (${startDate})`,
+    });
+  }
+  if (dayCount > LIMITS.tripDayCount) {
+    issues.push({
+      field: 'endDate',
+      code: 'tripTooLong',
+      message: `trip length (${dayCount} days) exceeds the limit (${LIMITS.tripDayCount})`,
+      values: { limit: LIMITS.tripDayCount },
+    });
+  }
+  assertNoIssues(issues);
+  return { startDate, endDate };
+}
+
+/** The stops and cards that lie inside the trip's stored dates and would lie outside `range`. */
+export async function listRecordsLeavingRange(
+  store: RecordStore,
+  trip: Trip,
+  range: DateRange,
+): Promise<(Stop | Card)[]> {
+  const isLeaving = (date: string | null): boolean =>
+    date !== null &&
+    isDateWithin(date, trip.data.startDate, trip.data.endDate) &&
+    !isDateWithin(date, range.startDate, range.endDate);
+  const [stops, cards] = await Promise.all([
+    store.listRecords('stop', trip.id),
+    store.listRecords('card', trip.id),
+  ]);
+  return [
+    ...stops.filter(({ data }) => isLeaving(data.arrive) || isLeaving(data.depart)),
+    ...cards.filter(({ data }) => isLeaving(data.dayDate)),
+  ];
+}
+
+/** Stops and cards keep their dates unless `shiftDayCount` moves them all. */
+export async function saveTrip(
+  store: RecordStore,
+  input: TripInput,
+  base: EditBase | null,
+  shiftDayCount = 0,
+): Promise<Trip> {
+  const range = validateTripInput(input);
+  const { importedCover, ...fields } = input;
+  return store.runTransaction(async transaction => {
+    const creation = base ? {} : { createdAt: new Date(transaction.timeMs).toISOString() };
+    const trip = await transaction.saveRecord('trip', { ...fields, ...range, ...creation }, base);
+    if (importedCover) {
+      transaction.createRecord('photo', { tripId: trip.id, image: importedCover });
+    }
+    if (shiftDayCount !== 0) {
+      await shiftPlans(store, transaction, trip.id, shiftDayCount);
+    }
+    return trip;
+  });
+}
+
+async function shiftPlans(
+  store: RecordStore,
+  transaction: Transaction,
+  tripId: string,
+  dayCount: number,
+): Promise<void> {
+  const shiftDate = (date: string): string => shiftLocalDateTime(date, dayCount);
+  for (const { id, data } of await store.listRecords('stop', tripId)) {
+    await transaction.updateRecord('stop', id, {
+      arrive: shiftDate(data.arrive),
+      depart: shiftDate(data.depart),
+    });
+  }
+  for (const { id, data } of await store.listRecords('card', tripId)) {
+    const { dayDate, startAt, endAt } = data;
+    if (dayDate || startAt || endAt) {
+      await transaction.updateRecord('card', id, {
+        dayDate: dayDate && shiftDate(dayDate),
+        startAt: startAt && shiftDate(startAt),
+        endAt: endAt && shiftDate(endAt),
+      });
+    }
+  }
+}

@@ -1,0 +1,130 @@
+import {
+  chromium,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { STORAGE_KEYS } from '@stopfolio/core/adapters/KeyValueStore';
+import type { Settings } from '@stopfolio/core/settings/settings';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { getLaunchOptions } from './launchOptions';
+import { seedBrowserStorage, type SeedFunction } from './seedBrowserStorage';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+export const COMPUTER_VIEWPORT = { width: 1280, height: 800 };
+
+export interface DeviceOptions extends BrowserContextOptions {
+  /** The ISO instant at which the page's clock starts. Defaults to the real time. */
+  now?: string;
+  isPro?: boolean;
+  settings?: Partial<Settings>;
+  seed?: SeedFunction;
+  browserArguments?: string[];
+}
+
+/** One Chromium profile that runs the production build. Its storage survives `restartBrowser`. */
+export class BrowserDevice {
+  context!: BrowserContext;
+  page!: Page;
+  /** Every URL that a page, a worker or the service worker requested. */
+  readonly requestedUrls: string[] = [];
+  /** Uncaught errors and console errors, which include Content-Security-Policy violations. */
+  readonly errorMessages: string[] = [];
+  readonly profileDirectory = mkdtempSync(join(tmpdir(), 'stopfolio-profile-'));
+
+  constructor(
+    readonly origin: string,
+    private options: DeviceOptions,
+  ) {}
+
+  async startBrowser(): Promise<void> {
+    const { now = new Date().toISOString(), isPro, settings, seed } = this.options;
+    await this.launchContext(false);
+    const localItems = {
+      ...(isPro && {
+        [STORAGE_KEYS.entitlement]: JSON.stringify({
+          pro: true,
+          expiresAt: '2099-01-01T00:00:00.000Z',
+          checkedAt: new Date(now).toISOString(),
+        }),
+      }),
+      ...(settings && { [STORAGE_KEYS.settings]: JSON.stringify(settings) }),
+    };
+    const path =
+      (isPro || settings || seed) &&
+      (await seedBrowserStorage(this.context, this.origin, now, localItems, seed));
+    await this.page.goto(path || '/');
+  }
+
+  /** Waits until the service worker holds the app, then disconnects the network. */
+  async goOffline(): Promise<void> {
+    await this.waitForServiceWorker();
+    await this.context.setOffline(true);
+  }
+
+  goOnline(): Promise<void> {
+    return this.context.setOffline(false);
+  }
+
+  /** Replaces `context` and `page`, and resolves to the new page. */
+  async restartBrowser({
+    isOffline = false,
+    path = '/',
+    now = this.options.now,
+  } = {}): Promise<Page> {
+    await this.waitForServiceWorker();
+    await this.context.close();
+    this.options = { ...this.options, now };
+    await this.launchContext(isOffline);
+    await this.page.goto(path);
+    return this.page;
+  }
+
+  async closeBrowser(): Promise<void> {
+    await this.context.close();
+    rmSync(this.profileDirectory, { recursive: true, force: true, maxRetries: 3 });
+  }
+
+  private async waitForServiceWorker(): Promise<void> {
+    await this.page.waitForFunction(
+      () => navigator.serviceWorker.controller?.state === 'activated',
+      null,
+      { timeout: 120_000, polling: 100 },
+    );
+  }
+
+  private async launchContext(offline: boolean): Promise<void> {
+    const { now, isPro, settings, seed, browserArguments = [], ...contextOptions } = this.options;
+    const { executablePath, args = [] } = getLaunchOptions();
+    this.context = await chromium.launchPersistentContext(this.profileDirectory, {
+      executablePath,
+      args: [...args, ...browserArguments],
+      baseURL: this.origin,
+      viewport: PHONE_VIEWPORT,
+      locale: 'en-GB',
+      timezoneId: 'Europe/London',
+      offline,
+      ...contextOptions,
+    });
+    this.context.setDefaultTimeout(40_000);
+    this.context.on('request', request => this.requestedUrls.push(request.url()));
+    this.context.on('weberror', webError =>
+      this.errorMessages.push(webError.error().stack ?? webError.error().message),
+    );
+    this.context.on('console', message => {
+      // Chromium logs every failed request, and failing offline is expected.
+      if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+        this.errorMessages.push(message.text());
+      }
+    });
+    if (now) {
+      // The app reads the time only through `Date.now`, so timers can stay real.
+      await this.context.addInitScript(
+        `{ const getRealTimeMs = Date.now; Date.now = () => getRealTimeMs() + ${Date.parse(now) - Date.now()}; }`,
+      );
+    }
+    this.page = this.context.pages()[0] ?? (await this.context.newPage());
+  }
+}

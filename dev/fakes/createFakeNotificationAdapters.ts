@@ -1,0 +1,6 @@
+// PENDING(media)
+import type { NotificationAdapters } from '@stopfolio/mobile/src/adapters/NotificationAdapters';
+
+export function createFakeNotificationAdapters(): NotificationAdapters {
+  return {};
+}

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: 'test-results',
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  workers: '75%',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+});

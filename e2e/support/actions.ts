@@ -1,0 +1,100 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+const escapeRegExp = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+
+/** The topmost sheet or modal, or else the page. */
+async function getTopLayer(page: Page): Promise<Page | Locator> {
+  const dialogs = page.getByRole('dialog');
+  return (await dialogs.count()) > 0 ? dialogs.last() : page;
+}
+
+/** Screens beneath the current one stay in the DOM, hidden. */
+export function getVisibleText(scope: Page | Locator, text: string | RegExp) {
+  return scope.getByText(text).filter({ visible: true }).first();
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await expect(async () => {
+    await (
+      await getTopLayer(page)
+    )
+      .getByRole('button', { name, exact: true })
+      .first()
+      .click({ trial: true, timeout: 2000 });
+  }).toPass({ timeout: 40_000 });
+  await (await getTopLayer(page)).getByRole('button', { name, exact: true }).first().click();
+}
+
+export function fillField(page: Page, label: string, value: string) {
+  return page.getByRole('textbox', { name: label, exact: true }).last().fill(value);
+}
+
+async function openPicker(page: Page, label: string) {
+  await pressButton(page, new RegExp(`^${escapeRegExp(label)}: `));
+  return page.getByRole('dialog', { name: label, exact: true });
+}
+
+export async function pickDate(page: Page, label: string, date: string) {
+  const sheet = await openPicker(page, label);
+  await sheet.getByTestId('calendar-title').click();
+  const yearOffset =
+    Number(date.slice(0, 4)) - Number(await sheet.getByTestId('calendar-title').innerText());
+  for (let index = 0; index < Math.abs(yearOffset); index++) {
+    await sheet
+      .getByRole('button', { name: yearOffset > 0 ? 'Next year' : 'Previous year' })
+      .click();
+  }
+  await sheet.getByTestId(`cell-${date.slice(0, 7)}-01`).click();
+  await sheet.getByTestId(`cell-${date}`).click();
+}
+
+export async function pickTime(page: Page, label: string, time: string) {
+  const sheet = await openPicker(page, label);
+  await sheet.getByTestId(`cell-${time.slice(0, 2)}`).click();
+  await sheet.getByTestId(`cell-${time}`).click();
+}
+
+/** Picks the option whose label begins with `optionLabel`. */
+export async function pickOption(page: Page, label: string, optionLabel: string) {
+  const sheet = await openPicker(page, label);
+  await expect(sheet).toBeVisible();
+  if (await sheet.getByRole('textbox').isVisible()) {
+    await sheet.getByRole('textbox').fill(optionLabel);
+  }
+  await sheet
+    .getByRole('button', { name: new RegExp(`^${escapeRegExp(optionLabel)}`) })
+    .first()
+    .click();
+}
+
+export async function openTab(page: Page, name: string) {
+  await expect(page.getByRole('tablist')).toBeVisible();
+  const tab = page.getByRole('tab', { name, exact: true });
+  if (await tab.isVisible()) {
+    await tab.click();
+  } else {
+    await page.getByRole('tab', { name: 'More' }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await pressButton(page, name);
+  }
+}
+
+/** From Trip List; ends on the new trip. */
+export async function createTrip(page: Page, name: string, startDate: string, endDate: string) {
+  await pressButton(page, 'Create trip');
+  await fillField(page, 'Trip name', name);
+  await pickDate(page, 'Start date', startDate);
+  await pickDate(page, 'End date', endDate);
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+}
+
+/** From the Route tab. The stop begins on the day the previous one ends. */
+export async function addStop(page: Page, name: string, country: string, departDate: string) {
+  await pressButton(page, 'Add stop');
+  await fillField(page, 'Place', name);
+  await pickDate(page, 'Leave', departDate);
+  await pickOption(page, 'Country', country);
+  await pressButton(page, 'Save');
+  await expect(getVisibleText(page, `${name}, ${country}`)).toBeVisible();
+}

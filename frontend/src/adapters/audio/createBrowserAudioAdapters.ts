@@ -1,0 +1,6 @@
+// PENDING(budget)
+import type { AudioAdapters } from '@stopfolio/mobile/src/adapters/AudioAdapters';
+
+export function createBrowserAudioAdapters(): AudioAdapters {
+  return {};
+}

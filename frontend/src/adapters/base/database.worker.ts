@@ -1,0 +1,116 @@
+import initSqlite, {
+  type Database,
+  type PreparedStatement,
+  type SAHPoolUtil,
+} from '@sqlite.org/sqlite-wasm';
+import type { SqlDatabase, SqlStatement } from '@stopfolio/core/adapters/SqlDatabase';
+import { expose } from 'comlink';
+import { openDirectory } from './privateFileSystem';
+
+const DIRECTORY_NAME = 'database';
+const FILE_NAME = '/stopfolio.db';
+const RELEASE_TIMEOUT_MS = 10_000;
+const RELEASE_POLL_INTERVAL_MS = 20;
+
+type WorkerFileHandle = FileSystemFileHandle & {
+  createSyncAccessHandle(): Promise<{ close(): void }>;
+};
+
+/**
+ * A closed tab's worker can hold its file handles a little longer than its lock. The library removes
+ * its storage directory when it cannot open a file, so it starts only once every file is free.
+ */
+async function waitForReleasedFiles(
+  directory: FileSystemDirectoryHandle,
+  deadlineMs: number,
+): Promise<void> {
+  for await (const handle of directory.values()) {
+    if (handle.kind === 'directory') {
+      await waitForReleasedFiles(handle, deadlineMs);
+      continue;
+    }
+    try {
+      (await (handle as WorkerFileHandle).createSyncAccessHandle()).close();
+    } catch (error) {
+      if (performance.now() > deadlineMs) {
+        throw error;
+      }
+      await new Promise(resolve => setTimeout(resolve, RELEASE_POLL_INTERVAL_MS));
+      return waitForReleasedFiles(directory, deadlineMs);
+    }
+  }
+}
+
+async function openPool(): Promise<SAHPoolUtil> {
+  const [sqlite] = await Promise.all([
+    initSqlite(),
+    openDirectory(DIRECTORY_NAME).then(directory =>
+      waitForReleasedFiles(directory, performance.now() + RELEASE_TIMEOUT_MS),
+    ),
+  ]);
+  return sqlite.installOpfsSAHPoolVfs({ directory: DIRECTORY_NAME, initialCapacity: 3 });
+}
+
+// Only the pool VFS is used. The others would each start a worker of their own.
+Object.assign(globalThis, {
+  sqlite3ApiConfig: {
+    disable: { vfs: { kvvfs: true, opfs: true, 'opfs-vfs': true, 'opfs-wl': true } },
+  },
+});
+
+let pool: Promise<SAHPoolUtil> | undefined;
+let connection: Database | undefined;
+
+async function getConnection(): Promise<Database> {
+  pool ??= openPool().catch(error => {
+    pool = undefined;
+    throw error;
+  });
+  const { OpfsSAHPoolDb } = await pool;
+  connection ??= new OpfsSAHPoolDb(FILE_NAME).exec(
+    'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE; PRAGMA secure_delete = ON',
+  );
+  return connection;
+}
+
+function executeStatements(database: Database, statements: SqlStatement[]): void {
+  const preparedStatements = new Map<string, PreparedStatement>();
+  try {
+    for (const { sql, parameters } of statements) {
+      const statement = preparedStatements.get(sql) ?? database.prepare(sql);
+      preparedStatements.set(sql, statement);
+      (parameters?.length ? statement.bind(parameters) : statement).stepReset();
+    }
+  } finally {
+    preparedStatements.forEach(statement => statement.finalize());
+  }
+}
+
+expose({
+  async queryRows<Row>(sql: string, parameters: (string | number)[] = []) {
+    return (await getConnection()).selectObjects(
+      sql,
+      parameters.length > 0 ? parameters : undefined,
+    ) as Row[];
+  },
+  async executeBatch(statements) {
+    const database = await getConnection();
+    try {
+      executeStatements(database, [{ sql: 'BEGIN' }, ...statements, { sql: 'COMMIT' }]);
+    } catch (error) {
+      // Closing rolls back. An explicit ROLLBACK would fail, and hide `error`, after a full disk.
+      database.close();
+      connection = undefined;
+      throw error;
+    }
+  },
+  async deleteDatabase() {
+    connection?.close();
+    connection = undefined;
+    pool = pool?.then(async openedPool => {
+      await openedPool.wipeFiles();
+      return openedPool;
+    });
+    await pool;
+  },
+} satisfies SqlDatabase);

@@ -1,0 +1,22 @@
+/** Holds files that an export or an import needs only briefly. */
+export const TEMPORARY_DIRECTORY_NAME = 'temporary';
+
+/** Opens or creates a top-level directory of the origin private file system. */
+export async function openDirectory(name: string): Promise<FileSystemDirectoryHandle> {
+  return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
+}
+
+export async function deleteDirectory(name: string): Promise<void> {
+  await (
+    await navigator.storage.getDirectory()
+  )
+    .removeEntry(name, { recursive: true })
+    .catch(ignoreNotFound);
+}
+
+export function ignoreNotFound(error: Error): null {
+  if (error.name !== 'NotFoundError') {
+    throw error;
+  }
+  return null;
+}

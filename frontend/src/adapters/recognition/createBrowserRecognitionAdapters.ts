@@ -1,0 +1,6 @@
+// PENDING(receipts)
+import type { RecognitionAdapters } from '@stopfolio/mobile/src/adapters/RecognitionAdapters';
+
+export function createBrowserRecognitionAdapters(): RecognitionAdapters {
+  return {};
+}

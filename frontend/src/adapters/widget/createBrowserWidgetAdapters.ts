@@ -1,0 +1,6 @@
+// PENDING(native)
+import type { WidgetAdapters } from '@stopfolio/mobile/src/adapters/WidgetAdapters';
+
+export function createBrowserWidgetAdapters(): WidgetAdapters {
+  return {};
+}

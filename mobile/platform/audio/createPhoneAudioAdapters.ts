@@ -1,0 +1,6 @@
+// PENDING(budget)
+import type { AudioAdapters } from '../../src/adapters/AudioAdapters';
+
+export function createPhoneAudioAdapters(): AudioAdapters {
+  return {};
+}

@@ -1,0 +1,6 @@
+// PENDING(maps)
+import type { MapAdapters } from '../../src/adapters/MapAdapters';
+
+export function createPhoneMapAdapters(): MapAdapters {
+  return {};
+}

@@ -1,0 +1,6 @@
+// PENDING(media)
+import type { NotificationAdapters } from '../../src/adapters/NotificationAdapters';
+
+export function createPhoneNotificationAdapters(): NotificationAdapters {
+  return {};
+}

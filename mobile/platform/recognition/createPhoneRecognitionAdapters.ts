@@ -1,0 +1,6 @@
+// PENDING(receipts)
+import type { RecognitionAdapters } from '../../src/adapters/RecognitionAdapters';
+
+export function createPhoneRecognitionAdapters(): RecognitionAdapters {
+  return {};
+}

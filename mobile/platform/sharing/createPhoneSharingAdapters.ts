@@ -1,0 +1,6 @@
+// PENDING(sharing)
+import type { SharingAdapters } from '../../src/adapters/SharingAdapters';
+
+export function createPhoneSharingAdapters(): SharingAdapters {
+  return {};
+}

@@ -1,0 +1,2 @@
+// PENDING(budget)
+export type AudioAdapters = object;

@@ -1,0 +1,2 @@
+// PENDING(media)
+export type NotificationAdapters = object;

@@ -1,0 +1,2 @@
+// PENDING(receipts)
+export type RecognitionAdapters = object;

@@ -1,0 +1,2 @@
+// PENDING(native)
+export type WidgetAdapters = object;

@@ -1,0 +1,88 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import type { EditorFormState } from '../../hooks/useEditorForm';
+import { useQuestion } from '../../hooks/useQuestion';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { Notice } from '../Notice';
+import { PillButton } from '../PillButton';
+import { Screen, type ScreenProps } from '../Screen';
+import { ScrollContent } from '../ScrollContent';
+import { FormSubmitContext } from '../TextField';
+
+export interface EditorScreenProps extends Omit<ScreenProps, 'footer'> {
+  form: EditorFormState;
+  saveLabel?: string;
+}
+
+/** A form with a fixed Save button, which asks before changes are dropped. In a modal, pass `onClose`. */
+export function EditorScreen({
+  form,
+  saveLabel,
+  onClose,
+  children,
+  ...screenProps
+}: EditorScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { questionSheet, askQuestion } = useQuestion();
+
+  async function confirmLeaving(leaveEditor: () => void): Promise<void> {
+    if (form.hasUnsavedChanges()) {
+      const answer = await askQuestion({
+        title: t('editor.discardTitle'),
+        message: t('editor.discardMessage'),
+        choices: [{ value: 'discard', label: t('editor.discard'), variant: 'danger' }],
+        cancelLabel: t('editor.keepEditing'),
+      });
+      if (!answer) {
+        return;
+      }
+      form.discardChanges();
+    }
+    leaveEditor();
+  }
+
+  return (
+    <Screen
+      {...screenProps}
+      onClose={onClose && (() => confirmLeaving(onClose))}
+      footer={
+        <>
+          {form.errorMessage ? <Notice tone="danger" message={form.errorMessage} /> : null}
+          <PillButton
+            label={saveLabel ?? t('save')}
+            isBusy={form.isSaving}
+            onPress={form.submitForm}
+          />
+        </>
+      }>
+      {/* On a phone the return key only closes the keyboard. */}
+      <FormSubmitContext value={Platform.OS === 'web' ? form.submitForm : undefined}>
+        <ScrollContent>
+          {form.isDraftRestored && (
+            <Notice
+              tone="accent"
+              message={t('editor.draftRestored')}
+              action={{ label: t('editor.discardDraft'), onPress: form.discardChanges }}
+            />
+          )}
+          {children}
+        </ScrollContent>
+      </FormSubmitContext>
+      {!onClose && <NavigationGuard isActive={form.isDirty} confirmLeaving={confirmLeaving} />}
+      {questionSheet}
+    </Screen>
+  );
+}
+
+interface NavigationGuardProps {
+  isActive: boolean;
+  confirmLeaving: (leaveEditor: () => void) => void;
+}
+
+function NavigationGuard({ isActive, confirmLeaving }: NavigationGuardProps): null {
+  const navigation = useAppNavigation();
+  usePreventRemove(isActive, ({ data }) => confirmLeaving(() => navigation.dispatch(data.action)));
+  return null;
+}

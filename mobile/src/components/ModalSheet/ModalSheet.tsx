@@ -1,0 +1,120 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../../hooks/useIsWide';
+import { radius, shadows, sizes, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from '../AppText';
+import { Column } from '../Column';
+import { EmergencyButton } from '../EmergencyButton';
+import { IconButton } from '../IconButton';
+import { Row } from '../Row';
+import { UndoSnackbar } from '../UndoSnackbar';
+
+export interface ModalSheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays visible under the scrolling content. */
+  footer?: ReactNode;
+  /** The sheet takes a fixed height and leaves scrolling to a list among `children`. */
+  hasOwnScrolling?: boolean;
+  children?: ReactNode;
+}
+
+/** Open while mounted: a bottom sheet on a phone, a centred dialog in a wide window. */
+export function ModalSheet({
+  title,
+  onClose,
+  footer,
+  hasOwnScrolling,
+  children,
+}: ModalSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.backdrop,
+          isWide && styles.centered,
+          { backgroundColor: colors.backdrop, paddingTop: insets.top },
+        ]}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+        />
+        <View
+          style={[
+            styles.sheet,
+            isWide && styles.dialog,
+            hasOwnScrolling && styles.tall,
+            { backgroundColor: colors.panel, paddingBottom: isWide ? 0 : insets.bottom },
+          ]}>
+          <Row style={styles.header}>
+            <AppText
+              variant="heading"
+              role="heading"
+              aria-level={2}
+              numberOfLines={3}
+              style={styles.title}>
+              {title}
+            </AppText>
+            {/* Reversed, so that the first focus lands on Close. */}
+            <Row style={styles.buttons}>
+              <IconButton icon={X} tone="neutral" label={t('close')} onPress={onClose} />
+              <EmergencyButton />
+            </Row>
+          </Row>
+          {hasOwnScrolling ? (
+            <Column fills style={styles.content}>
+              {children}
+            </Column>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <Column style={styles.content}>{footer}</Column> : null}
+        </View>
+        <UndoSnackbar />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centered: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: sizes.sheetWidth,
+    maxHeight: '94%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    boxShadow: shadows.sheet,
+  },
+  dialog: { borderRadius: radius.sheet },
+  tall: { height: '86%' },
+  header: { padding: spacing.screen, paddingBottom: spacing.sm },
+  title: { flex: 1 },
+  buttons: { flexDirection: 'row-reverse' },
+  content: {
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,2 @@
+// PENDING(sync)
+export const account = {};

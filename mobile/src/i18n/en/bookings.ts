@@ -1,0 +1,2 @@
+// PENDING(sharing)
+export const bookings = {};

@@ -1,0 +1,2 @@
+// PENDING(media)
+export const documents = {};

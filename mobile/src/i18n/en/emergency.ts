@@ -1,0 +1,2 @@
+// PENDING(cards)
+export const emergency = {};

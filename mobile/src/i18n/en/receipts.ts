@@ -1,0 +1,2 @@
+// PENDING(receipts)
+export const receipts = {};

@@ -1,0 +1,2 @@
+// PENDING(lead)
+export const search = {};

@@ -1,0 +1,1 @@
+export const trash = { title: 'Recently deleted', subtitle: 'Kept for 30 days' };

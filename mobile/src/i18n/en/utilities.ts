@@ -1,0 +1,2 @@
+// PENDING(budget)
+export const utilities = {};

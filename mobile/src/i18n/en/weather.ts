@@ -1,0 +1,2 @@
+// PENDING(maps)
+export const weather = {};

@@ -1,0 +1,2 @@
+// PENDING(native)
+export const widgets = {};

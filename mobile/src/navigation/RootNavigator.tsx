@@ -1,0 +1,77 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
+import { useTheme } from '../theme/useTheme';
+import { createLazyComponent } from './createLazyComponent';
+import { linking } from './linking';
+import { ROOT_ROUTES } from './routes';
+
+/** Leaves the first screen's reads and render uncontended. */
+const BACKGROUND_TASK_DELAY_MS = 400;
+const START_STATE = { routes: [{ name: 'TripList' }] };
+
+const Stack = createNativeStackNavigator();
+const BackgroundTasks = createLazyComponent(
+  async () => (await import('../services/BackgroundTasks')).BackgroundTasks,
+);
+
+/** A screen starts afresh when navigation changes which records it is about. */
+function getScreenKey(params: object = {}): string {
+  return Object.entries(params)
+    .filter(([name]) => name.endsWith('Id'))
+    .join();
+}
+
+const SCREENS = Object.entries(ROOT_ROUTES).map(([name, { component }]) => {
+  const Component = component as ComponentType<object>;
+  return (
+    <Stack.Screen key={name} name={name}>
+      {({ route }) => (
+        <ErrorBoundary key={getScreenKey(route.params)} FallbackComponent={RecoveryScreen}>
+          <Component {...route.params} />
+        </ErrorBoundary>
+      )}
+    </Stack.Screen>
+  );
+});
+
+export interface RootNavigatorProps {
+  ignoresInitialLink: boolean;
+  children?: ReactNode;
+}
+
+export function RootNavigator({ ignoresInitialLink, children }: RootNavigatorProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const [runsTasks, setRunsTasks] = useState(false);
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setRunsTasks(true), BACKGROUND_TASK_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={ignoresInitialLink ? START_STATE : undefined}
+      theme={navigationTheme}
+      documentTitle={{ formatter: () => t('appName') }}>
+      {runsTasks && (
+        <ErrorBoundary fallback={null}>
+          <BackgroundTasks />
+        </ErrorBoundary>
+      )}
+      <Stack.Navigator initialRouteName="TripList" screenOptions={{ headerShown: false }}>
+        {SCREENS}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}

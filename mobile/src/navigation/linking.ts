@@ -1,0 +1,22 @@
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+  ParamListBase,
+} from '@react-navigation/native';
+import { TRIP_TAB_NAMES } from '../screens/trips/routes';
+import { ROOT_ROUTES } from './routes';
+
+export const linking: LinkingOptions<Record<string, NavigatorScreenParams<ParamListBase>>> = {
+  prefixes: ['stopfolio://'],
+  config: {
+    // Puts Trip List under a deep link, so that Back always has somewhere to go.
+    initialRouteName: 'TripList',
+    screens: {
+      ...Object.fromEntries(Object.entries(ROOT_ROUTES).map(([name, { path }]) => [name, path])),
+      TripDetail: {
+        path: ROOT_ROUTES.TripDetail.path,
+        screens: Object.fromEntries(TRIP_TAB_NAMES.map(name => [name, name.toLowerCase()])),
+      },
+    },
+  },
+};

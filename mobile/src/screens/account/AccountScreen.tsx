@@ -1,0 +1,6 @@
+// PENDING(sync)
+import type { ReactNode } from 'react';
+
+export function AccountScreen(): ReactNode {
+  return null;
+}

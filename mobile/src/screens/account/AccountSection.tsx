@@ -1,0 +1,6 @@
+// PENDING(sync)
+import type { ReactNode } from 'react';
+
+export function AccountSection(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PENDING(maps)
+import type { ReactNode } from 'react';
+
+export function MapCaptureTask(): ReactNode {
+  return null;
+}

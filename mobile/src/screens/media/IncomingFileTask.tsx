@@ -1,0 +1,6 @@
+// PENDING(media)
+import type { ReactNode } from 'react';
+
+export function IncomingFileTask(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PENDING(media)
+import type { ReactNode } from 'react';
+
+export function NotificationSection(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PENDING(lead)
+import type { ReactNode } from 'react';
+
+export function PrivacyScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PENDING(budget)
+import type { ReactNode } from 'react';
+
+export function ProSection(): ReactNode {
+  return null;
+}

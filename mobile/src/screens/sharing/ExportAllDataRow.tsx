@@ -1,0 +1,6 @@
+// PENDING(sharing)
+import type { ReactNode } from 'react';
+
+export function ExportAllDataRow(): ReactNode {
+  return null;
+}

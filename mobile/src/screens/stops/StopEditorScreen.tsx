@@ -1,0 +1,167 @@
+import type { Stop, Trip } from '@stopfolio/core/records/recordTypes';
+import { findSoleTimeZone } from '@stopfolio/core/regions/regions';
+import { createStopInput, renameStop, saveStop } from '@stopfolio/core/trips/saveStop';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CountryField } from '../../components/CountryField';
+import { DateField } from '../../components/DateField';
+import { EditorScreen } from '../../components/EditorScreen';
+import { FieldRow } from '../../components/FieldRow';
+import { Panel } from '../../components/Panel';
+import { PillButton } from '../../components/PillButton';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { TextField } from '../../components/TextField';
+import { TimeZoneField } from '../../components/TimeZoneField';
+import { useFormatters } from '../../format/useFormatters';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useQuestion } from '../../hooks/useQuestion';
+import { useOpenedRecord, useRecords } from '../../hooks/useStoreQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useServices } from '../../services/useServices';
+import { PlaceSuggestions } from '../maps/PlaceSuggestions';
+import { AffectedRecordList } from '../trips/AffectedRecordList';
+
+export interface StopEditorScreenProps {
+  tripId: string;
+  stopId?: string;
+}
+
+export function StopEditorScreen({ tripId, stopId }: StopEditorScreenProps): ReactNode {
+  const trip = useOpenedRecord('trip', tripId);
+  const stop = useOpenedRecord('stop', stopId);
+  const stops = useRecords('stop', tripId);
+  if (!trip || !stops || (stopId && !stop)) {
+    return <RecordPlaceholder isMissing={trip === null || (Boolean(stopId) && stop === null)} />;
+  }
+  return <StopForm trip={trip} stops={stops} stop={stop ?? null} />;
+}
+
+function StopForm({
+  trip,
+  stops,
+  stop,
+}: {
+  trip: Trip;
+  stops: Stop[];
+  stop: Stop | null;
+}): ReactNode {
+  const { t } = useTranslation('trips');
+  const navigation = useAppNavigation();
+  const { store } = useServices();
+  const { formatDateRange } = useFormatters();
+  const form = useEditorForm({
+    draftKey: `stop:${stop?.id ?? trip.id}`,
+    initialValues: createStopInput(trip, stops, stop),
+    base: stop,
+    errorNamespace: 'trips',
+    save: (values, base) => saveStop(store, trip, values, base),
+    onSaved: () => navigation.goBack(),
+  });
+  const { values } = form;
+  const [isNameEdited, setIsNameEdited] = useState(false);
+  return (
+    <EditorScreen
+      title={t(stop ? 'stops.editTitle' : 'stops.newTitle')}
+      subtitle={t('stops.tripDates', {
+        dates: formatDateRange(trip.data.startDate, trip.data.endDate, 'short'),
+      })}
+      form={form}>
+      <Panel>
+        <TextField
+          label={t('stops.name')}
+          placeholder={t('stops.namePlaceholder')}
+          autoFocus={!stop}
+          {...form.bindField('name')}
+          onChange={name => {
+            setIsNameEdited(true);
+            form.setValues(renameStop(values, name));
+          }}
+        />
+        {(isNameEdited || values.lat === null) && (
+          <PlaceSuggestions
+            query={values.name}
+            onSelect={({ name, lat, lon, timeZone, countryCode }) => {
+              setIsNameEdited(false);
+              form.setValues({ name, lat, lon, timeZone, countryCode });
+            }}
+          />
+        )}
+        <FieldRow>
+          <DateField
+            label={t('stops.arrive')}
+            highlightedRange={trip.data}
+            {...form.bindField('arrive')}
+          />
+          <DateField
+            label={t('stops.depart')}
+            highlightedRange={{ ...trip.data, startDate: values.arrive ?? trip.data.startDate }}
+            {...form.bindField('depart')}
+          />
+        </FieldRow>
+      </Panel>
+      <Panel>
+        <CountryField
+          label={t('stops.country')}
+          {...form.bindField('countryCode')}
+          onChange={countryCode =>
+            countryCode !== values.countryCode &&
+            form.setValues({
+              countryCode,
+              timeZone: findSoleTimeZone(countryCode),
+              lat: null,
+              lon: null,
+            })
+          }
+          onClear={() => form.setValues({ countryCode: null })}
+        />
+        <TimeZoneField
+          label={t('stops.timeZone')}
+          help={t('stops.timeZoneHelp')}
+          countryCode={values.countryCode}
+          {...form.bindField('timeZone')}
+          onClear={() => form.setValues({ timeZone: null })}
+        />
+      </Panel>
+      {stop && (
+        <DeleteStopButton
+          stop={stop}
+          onDeleted={() => {
+            form.discardChanges();
+            navigation.goBack();
+          }}
+        />
+      )}
+    </EditorScreen>
+  );
+}
+
+function DeleteStopButton({ stop, onDeleted }: { stop: Stop; onDeleted: () => void }): ReactNode {
+  const { t } = useTranslation('trips');
+  const cards = useRecords('card', stop.data.tripId)?.filter(card => card.data.stopId === stop.id);
+  const { questionSheet, askQuestion } = useQuestion();
+  const deleteWithUndo = useDeleteWithUndo();
+  if (!cards) {
+    return null;
+  }
+  const deleteStop = async (): Promise<void> => {
+    const isConfirmed =
+      cards.length === 0 ||
+      (await askQuestion({
+        title: t('stops.deleteTitle', { name: stop.data.name }),
+        message: t('stops.deleteMessage', { count: cards.length }),
+        details: <AffectedRecordList records={cards} />,
+        choices: [{ value: 'delete', label: t('stops.delete'), variant: 'danger' }],
+      }));
+    if (isConfirmed) {
+      await deleteWithUndo(stop, onDeleted);
+    }
+  };
+  return (
+    <>
+      <PillButton variant="danger" icon={Trash} label={t('stops.delete')} onPress={deleteStop} />
+      {questionSheet}
+    </>
+  );
+}

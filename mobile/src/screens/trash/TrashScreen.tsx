@@ -1,0 +1,6 @@
+// PENDING(lead)
+import type { ReactNode } from 'react';
+
+export function TrashScreen(): ReactNode {
+  return null;
+}

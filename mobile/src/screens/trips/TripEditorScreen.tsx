@@ -1,0 +1,104 @@
+import type { Trip } from '@stopfolio/core/records/recordTypes';
+import { saveTrip, validateTripInput, type TripInput } from '@stopfolio/core/trips/saveTrip';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CurrencyField } from '../../components/CurrencyField';
+import { DateField } from '../../components/DateField';
+import { EditorScreen } from '../../components/EditorScreen';
+import { FieldRow } from '../../components/FieldRow';
+import { Panel } from '../../components/Panel';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { TextField } from '../../components/TextField';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useOpenedRecord } from '../../hooks/useStoreQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useServices } from '../../services/useServices';
+import { CoverPhotoField } from '../media/CoverPhotoField';
+import { useHomeCurrency } from '../settings/useHomeCurrency';
+import { useDateChangeQuestion } from './useDateChangeQuestion';
+
+export interface TripEditorScreenProps {
+  tripId?: string;
+}
+
+export function TripEditorScreen({ tripId }: TripEditorScreenProps): ReactNode {
+  const trip = useOpenedRecord('trip', tripId);
+  return tripId && !trip ? (
+    <RecordPlaceholder isMissing={trip === null} />
+  ) : (
+    <TripForm trip={trip ?? null} />
+  );
+}
+
+function TripForm({ trip }: { trip: Trip | null }): ReactNode {
+  const { t } = useTranslation('trips');
+  const navigation = useAppNavigation();
+  const { store, adapters } = useServices();
+  const defaultCurrency = useHomeCurrency();
+  const { questionSheet, askForShiftDayCount } = useDateChangeQuestion();
+  const {
+    name = '',
+    startDate = null,
+    endDate = null,
+    homeCurrency = defaultCurrency,
+    coverPhotoId = null,
+  } = trip?.data ?? {};
+  const form = useEditorForm<TripInput, Trip>({
+    draftKey: `trip:${trip?.id ?? 'new'}`,
+    initialValues: { name, startDate, endDate, homeCurrency, coverPhotoId, importedCover: null },
+    base: trip,
+    errorNamespace: 'trips',
+    async save(values, base) {
+      const shiftDayCount = trip ? await askForShiftDayCount(trip, validateTripInput(values)) : 0;
+      return shiftDayCount === null ? null : saveTrip(store, values, base, shiftDayCount);
+    },
+    onSaved(savedTrip) {
+      if (trip) {
+        navigation.goBack();
+      } else {
+        void adapters.requestPersistentStorage();
+        navigation.replace('TripDetail', { tripId: savedTrip.id });
+      }
+    },
+  });
+  const { values } = form;
+  const pickedRange = values.startDate
+    ? { startDate: values.startDate, endDate: values.endDate ?? values.startDate }
+    : null;
+  return (
+    <EditorScreen title={t(trip ? 'editor.editTitle' : 'editor.newTitle')} form={form}>
+      <Panel>
+        <TextField
+          label={t('editor.name')}
+          placeholder={t('editor.namePlaceholder')}
+          autoFocus={!trip}
+          {...form.bindField('name')}
+        />
+        <FieldRow>
+          <DateField
+            label={t('editor.startDate')}
+            highlightedRange={pickedRange}
+            {...form.bindField('startDate')}
+          />
+          <DateField
+            label={t('editor.endDate')}
+            highlightedRange={pickedRange}
+            {...form.bindField('endDate')}
+          />
+        </FieldRow>
+        <CurrencyField
+          label={t('editor.homeCurrency')}
+          help={t('editor.homeCurrencyHelp')}
+          {...form.bindField('homeCurrency')}
+        />
+      </Panel>
+      <CoverPhotoField
+        mediaId={values.coverPhotoId}
+        onChange={image =>
+          form.setValues({ coverPhotoId: image?.mediaId ?? null, importedCover: image })
+        }
+      />
+      {questionSheet}
+    </EditorScreen>
+  );
+}

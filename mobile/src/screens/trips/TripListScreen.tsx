@@ -1,0 +1,120 @@
+import Luggage from 'lucide-react-native/icons/luggage';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Trip } from '@stopfolio/core/records/recordTypes';
+import { Column } from '../../components/Column';
+import { EmptyState } from '../../components/EmptyState';
+import { FloatingAddButton } from '../../components/FloatingAddButton';
+import { IconButton } from '../../components/IconButton';
+import { LoadingState } from '../../components/LoadingState';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Section } from '../../components/Section';
+import { VirtualList } from '../../components/VirtualList';
+import { useFormatters } from '../../format/useFormatters';
+import { useToday } from '../../hooks/useCurrentTime';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useRecords } from '../../hooks/useStoreQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme/tokens';
+import { NowAndNext } from '../cards/NowAndNext';
+import { ImportTripButton } from '../sharing/ImportTripButton';
+import { buildTripListRows } from './buildTripListRows';
+import { TripPanel } from './TripPanel';
+
+const WIDE_COLUMN_COUNT = 3;
+
+export function TripListScreen(): ReactNode {
+  const { t } = useTranslation(['trips', 'common']);
+  const navigation = useAppNavigation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const trips = useRecords('trip');
+  const createAction = { label: t('create'), onPress: () => navigation.navigate('TripEditor') };
+  return (
+    <Screen
+      isRoot
+      width="wide"
+      title={t('listTitle')}
+      subtitle={formatDate(today, 'weekday')}
+      actions={
+        <>
+          <IconButton
+            icon={Search}
+            label={t('common:search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+          <IconButton
+            icon={Settings}
+            label={t('common:settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }>
+      {!trips && <LoadingState />}
+      {trips?.length === 0 && (
+        <ScrollContent>
+          <EmptyState
+            icon={Luggage}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ ...createAction, icon: Plus }}
+          />
+          <ImportTripButton />
+        </ScrollContent>
+      )}
+      {trips && trips.length > 0 && (
+        <>
+          <TripGrid trips={trips} today={today} />
+          <FloatingAddButton {...createAction} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function TripGrid({ trips, today }: { trips: Trip[]; today: string }): ReactNode {
+  const { t } = useTranslation('trips');
+  const isWide = useIsWide();
+  const rows = useMemo(
+    () => buildTripListRows(trips, today, isWide ? WIDE_COLUMN_COUNT : 1),
+    [trips, today, isWide],
+  );
+  const Line = isWide ? Row : Column;
+  return (
+    <VirtualList
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.phase}
+      ListFooterComponent={<ImportTripButton />}
+      ListFooterComponentStyle={styles.footer}
+      renderItem={({ item: { phase, startsPhase, cells } }) => (
+        <Column gap="sm" style={styles.row}>
+          {startsPhase && <Section title={t(`phases.${phase}`)} />}
+          <Line gap="md" align={isWide ? 'flex-start' : undefined}>
+            {cells.map((trip, index) => (
+              <Column key={index} fills={isWide}>
+                {trip && <TripPanel trip={trip} phase={phase} />}
+              </Column>
+            ))}
+            {phase === 'current' && cells[0] && (
+              <Column fills={isWide}>
+                <NowAndNext trip={cells[0]} />
+              </Column>
+            )}
+          </Line>
+        </Column>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.xs },
+  footer: { paddingTop: spacing.md },
+});

@@ -1,0 +1,6 @@
+// PENDING(native)
+import type { ReactNode } from 'react';
+
+export function CountdownSection(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PENDING(native)
+import type { ReactNode } from 'react';
+
+export function WidgetTask(): ReactNode {
+  return null;
+}

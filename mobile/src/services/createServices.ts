@@ -1,0 +1,50 @@
+import { ApiClient } from '@stopfolio/core/api/ApiClient';
+import { NetworkLog } from '@stopfolio/core/api/NetworkLog';
+import { isPurposeAllowed } from '@stopfolio/core/settings/settings';
+import { openRecordStore, type RecordStore } from '@stopfolio/core/storage/RecordStore';
+import type { QueryClient } from '@tanstack/react-query';
+import type { PlatformAdapters } from '../adapters/PlatformAdapters';
+import { createFormatters, type Formatters } from '../format/createFormatters';
+import { createAccountServices, type AccountServices } from './createAccountServices';
+import { createProServices, type ProServices } from './createProServices';
+import { createQueryClient } from './createQueryClient';
+import { createSettingsStore, type SettingsStore } from './createSettingsStore';
+
+export interface BaseServices {
+  adapters: PlatformAdapters;
+  store: RecordStore;
+  settings: SettingsStore;
+  apiClient: ApiClient;
+}
+
+export interface AppServices extends BaseServices {
+  account: AccountServices;
+  pro: ProServices;
+  formatters: Formatters;
+  queryClient: QueryClient;
+}
+
+/** Opens the device's storage. Makes no network request. */
+export async function createServices(adapters: PlatformAdapters): Promise<AppServices> {
+  const [store, settings] = await Promise.all([
+    openRecordStore(adapters.database, adapters.clock),
+    createSettingsStore(adapters.keyValueStore),
+  ]);
+  const networkLog = new NetworkLog(store);
+  const apiClient = new ApiClient({
+    getServerOrigin: () => settings.getState().serverOrigin ?? adapters.device.defaultServerOrigin,
+    isPurposeAllowed: purpose => isPurposeAllowed(settings.getState(), purpose),
+    getAccessToken: () => account.getAccessToken(),
+    recordActivity: activity => networkLog.recordActivity(activity),
+  });
+  const baseServices = { adapters, store, settings, apiClient };
+  const account: AccountServices = await createAccountServices(baseServices);
+  const pro = await createProServices(baseServices, account);
+  return {
+    ...baseServices,
+    account,
+    pro,
+    formatters: createFormatters(adapters.device.locale),
+    queryClient: createQueryClient(store),
+  };
+}

@@ -1,0 +1,17 @@
+import { createContext, useContext } from 'react';
+import type { AppServices } from './createServices';
+
+export interface AppContext extends AppServices {
+  /** Unmounts every screen, erases the device's data and starts again on the empty Trip List. */
+  eraseDevice(): void;
+}
+
+export const ServicesContext = createContext<AppContext | null>(null);
+
+export function useServices(): AppContext {
+  const services = useContext(ServicesContext);
+  if (!services) {
+    throw new Error('useServices must be called below ServicesContext');
+  }
+  return services;
+}
