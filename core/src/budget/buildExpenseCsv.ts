@@ -1,0 +1,80 @@
+import Papa from 'papaparse';
+import { serializeAmount } from '../money/minorUnits';
+import type { ExpenseCategory } from './budgetDeclarations';
+import { convertExpense } from './convertExpense';
+import type { Budget } from './loadBudget';
+import { splitAmount } from './splitAmount';
+
+export const CSV_COLUMNS = [
+  'date',
+  'merchant',
+  'category',
+  'amount',
+  'currency',
+  'rate',
+  'homeAmount',
+  'homeCurrency',
+  'tax',
+  'tip',
+  'notes',
+  'payer',
+] as const;
+
+export type CsvColumn = (typeof CSV_COLUMNS)[number];
+
+export interface CsvLabels {
+  getColumnTitle(column: CsvColumn): string;
+  getShareColumnTitle(travelerName: string): string;
+  getCategoryName(category: ExpenseCategory): string;
+  getTravelerName(travelerId: string): string;
+}
+
+const RATE_SIGNIFICANT_DIGIT_COUNT = 12;
+/** Whatever a spreadsheet would evaluate, except a negative number. */
+const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)([\t\r]|\s*[=+\-@＝＋－＠])/;
+
+/** One row per expense, oldest first, and one share column per traveler. UTF-8 with a BOM. */
+export function buildExpenseCsv(budget: Budget, labels: CsvLabels): string {
+  const { homeCurrency, expenses, fixedRates } = budget;
+  const travelerIds = listReferencedTravelerIds(budget);
+  const rows = expenses.map(({ data }) => {
+    const value = convertExpense(data, homeCurrency, fixedRates);
+    const rate = Number(data.amount) === 0 ? null : value?.div(data.amount);
+    const shares =
+      value && data.payerId
+        ? splitAmount(value, homeCurrency, data.payerId, data.splitAmong)
+        : null;
+    const cells: Record<CsvColumn, string | null | undefined> = {
+      ...data,
+      category: labels.getCategoryName(data.category),
+      rate: rate?.prec(RATE_SIGNIFICANT_DIGIT_COUNT).toFixed(),
+      homeAmount: value && serializeAmount(value, homeCurrency),
+      homeCurrency,
+      payer: data.payerId && labels.getTravelerName(data.payerId),
+    };
+    return [
+      ...CSV_COLUMNS.map(column => cells[column]),
+      ...travelerIds
+        .map(travelerId => shares?.get(travelerId))
+        .map(share => share && serializeAmount(share, homeCurrency)),
+    ];
+  });
+  const header = [
+    ...CSV_COLUMNS.map(column => labels.getColumnTitle(column)),
+    ...travelerIds.map(id => labels.getShareColumnTitle(labels.getTravelerName(id))),
+  ];
+  const csv = Papa.unparse([header, ...rows.reverse()], {
+    escapeFormulae: FORMULA_PATTERN,
+    // Some spreadsheets also split at these.
+    quotes: cell => /[;\t]/.test(cell),
+  });
+  return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;
+}
+
+function listReferencedTravelerIds({ travelers, expenses }: Budget): string[] {
+  const referencedIds = new Set(
+    expenses.flatMap(({ data }) => (data.payerId ? [data.payerId, ...data.splitAmong] : [])),
+  );
+  const orderedIds = travelers.map(({ id }) => id).filter(id => referencedIds.has(id));
+  return [...new Set([...orderedIds, ...referencedIds])];
+}

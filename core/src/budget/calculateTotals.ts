@@ -1,0 +1,61 @@
+import Big from 'big.js';
+import { roundToCurrency, serializeAmount } from '../money/minorUnits';
+import type { Expense } from '../records/recordTypes';
+import { addToSum, sumAmounts } from './amountSums';
+import type { ExpenseCategory } from './budgetDeclarations';
+import { convertExpense } from './convertExpense';
+import type { Budget } from './loadBudget';
+
+export interface CategoryTotal {
+  category: ExpenseCategory;
+  amount: string;
+  /** Its part of all spending, from 0 to 1; 0 when its refunds exceed its expenses. */
+  fraction: number;
+}
+
+/** Amounts are in the home currency, net of refunds. */
+export interface BudgetTotals {
+  total: string;
+  /** Largest first. */
+  categoryTotals: CategoryTotal[];
+  totalsByDate: Map<string, string>;
+  /** Outside every total until they have a rate. */
+  unconvertedExpenses: Expense[];
+}
+
+/** Sums rounded amounts, so the rows that the user sees add up to the total. */
+export function calculateTotals({ homeCurrency, expenses, fixedRates }: Budget): BudgetTotals {
+  const categorySums = new Map<ExpenseCategory, Big>();
+  const dateSums = new Map<string, Big>();
+  const unconvertedExpenses: Expense[] = [];
+  for (const expense of expenses) {
+    const value = convertExpense(expense.data, homeCurrency, fixedRates);
+    if (value) {
+      const homeAmount = roundToCurrency(value, homeCurrency);
+      addToSum(categorySums, expense.data.category, homeAmount);
+      addToSum(dateSums, expense.data.date, homeAmount);
+    } else {
+      unconvertedExpenses.push(expense);
+    }
+  }
+  const positiveTotal = sumAmounts([...categorySums.values()].filter(sum => sum.gt(0)));
+  return {
+    total: serializeAmount(sumAmounts([...categorySums.values()]), homeCurrency),
+    categoryTotals: [...categorySums]
+      .sort(([, leftSum], [, rightSum]) => rightSum.cmp(leftSum))
+      .map(([category, sum]) => ({
+        category,
+        amount: serializeAmount(sum, homeCurrency),
+        fraction: sum.gt(0) ? sum.div(positiveTotal).toNumber() : 0,
+      })),
+    totalsByDate: new Map(
+      [...dateSums].map(([date, sum]) => [date, serializeAmount(sum, homeCurrency)]),
+    ),
+    unconvertedExpenses,
+  };
+}
+
+/** The mean over `dayCount` days, in the currency of `total`. */
+export function calculateDailyAverage(total: string, currency: string, dayCount: number): string {
+  return serializeAmount(new Big(total).div(Math.max(dayCount, 1)), currency);
+}

@@ -1,0 +1,97 @@
+import type { Attachment } from '../media/attachment';
+import { getRateTable } from '../rates/rateCache';
+import type { RateTable } from '../rates/rateTable';
+import type { Expense, Stop, Trip } from '../records/recordTypes';
+import { findCountry } from '../regions/regions';
+import type { RecordStore } from '../storage/RecordStore';
+import { findStopOnDate } from '../trips/tripProgress';
+import type { ExpenseCategory } from './budgetDeclarations';
+import { loadBudget, type Budget } from './loadBudget';
+import { listActiveTravelers } from './travelers';
+
+/** The expense form's values. Amounts are unsigned text, as typed. */
+export interface ExpenseDraft {
+  isRefund: boolean;
+  amount: string;
+  currency: string;
+  /** A quote of `getQuotedPair`. Blank keeps the stored rate, or else takes the table's. */
+  rateQuote: string;
+  chargedHomeAmount: string;
+  payerId: string | null;
+  splitAmong: string[];
+  category: ExpenseCategory;
+  date: string;
+  merchant: string;
+  tax: string;
+  tip: string;
+  notes: string;
+  receiptDocId: string | null;
+  attachments: Attachment[];
+}
+
+/** What a draft is prefilled from and interpreted against. */
+export interface ExpenseContext {
+  trip: Trip;
+  stops: Stop[];
+  budget: Budget;
+  rateTable: RateTable | null;
+}
+
+export async function loadExpenseContext(store: RecordStore, trip: Trip): Promise<ExpenseContext> {
+  const [stops, budget, rateTable] = await Promise.all([
+    store.listRecords('stop', trip.id),
+    loadBudget(store, trip),
+    getRateTable(store),
+  ]);
+  return { trip, stops, budget, rateTable };
+}
+
+/** Presets the currency of the stop on `date`, the latest payer, and everyone as participants. */
+export function createExpenseDraft({ stops, budget }: ExpenseContext, date: string): ExpenseDraft {
+  const travelerIds = listActiveTravelers(budget.travelers).map(({ id }) => id);
+  const latestPayerId = budget.expenses
+    .map(({ data }) => data.payerId)
+    .find(payerId => payerId !== null && travelerIds.includes(payerId));
+  const country = findCountry(findStopOnDate(stops, date)?.data.countryCode);
+  return {
+    isRefund: false,
+    amount: '',
+    currency: country?.currency ?? budget.homeCurrency,
+    rateQuote: '',
+    chargedHomeAmount: '',
+    payerId: latestPayerId ?? travelerIds[0] ?? null,
+    splitAmong: travelerIds,
+    category: 'food',
+    date,
+    merchant: '',
+    tax: '',
+    tip: '',
+    notes: '',
+    receiptDocId: null,
+    attachments: [],
+  };
+}
+
+export function convertExpenseToDraft({ data }: Expense, homeCurrency: string): ExpenseDraft {
+  return {
+    isRefund: data.amount.startsWith('-'),
+    amount: removeSign(data.amount),
+    currency: data.currency,
+    rateQuote: '',
+    chargedHomeAmount: data.homeCurrency === homeCurrency ? removeSign(data.chargedHomeAmount) : '',
+    payerId: data.payerId,
+    splitAmong: data.splitAmong,
+    category: data.category,
+    date: data.date,
+    merchant: data.merchant,
+    tax: removeSign(data.tax),
+    tip: removeSign(data.tip),
+    notes: data.notes,
+    receiptDocId: data.receiptDocId,
+    attachments: data.attachments,
+  };
+}
+
+export function removeSign(amount: string | null): string {
+  return amount?.replace('-', '') ?? '';
+}
