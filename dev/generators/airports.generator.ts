@@ -1,5 +1,7 @@
-// Writes the airport table: codes and zones from airport-data-js, cities from OurAirports.
+// Writes the airport table: codes from airport-data-js, cities from OurAirports, zones from geo-tz.
+import { rawTimeZones } from '@vvo/tzdb';
 import { findAirports } from 'airport-data-js';
+import { find as findTimeZonesAt } from 'geo-tz/all';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import SERVED_CITIES from './airportCities.json';
@@ -10,6 +12,8 @@ interface OurAirportsRow {
   name: string;
   municipality: string;
   iso_country: string;
+  latitude_deg: string;
+  longitude_deg: string;
   keywords: string;
   scheduled_service: string;
 }
@@ -37,11 +41,14 @@ function getCity(code: string, name: string, municipality = ''): string {
   );
 }
 
-function normalizeTimeZone(timeZone: string): string {
-  const id = timeZone.replaceAll(' ', '');
-  // Throws a RangeError for an unknown zone.
-  new Intl.DateTimeFormat('en', { timeZone: id });
-  return id;
+/** Some stated zones are hours off. One is replaced when no source's coordinates lie in it. */
+function getTimeZone(statedZone: string, countryCode: string, points: unknown[][]): string {
+  const zones = points
+    .flatMap(([lat, lon]) => findTimeZonesAt(Number(lat), Number(lon)))
+    .filter(id =>
+      rawTimeZones.some(zone => zone.countryCode === countryCode && zone.group.includes(id)),
+    );
+  return zones.includes(statedZone) ? statedZone : (zones[0] ?? statedZone);
 }
 
 async function writeAirportTable(): Promise<void> {
@@ -60,7 +67,7 @@ async function writeAirportTable(): Promise<void> {
         airport.details?.scheduled_service === 'yes' ||
         airport.type === 'large_airport',
     )
-    .map(({ iata, airport, country_code, time, type, details }) => {
+    .map(({ iata, airport, country_code, time, type, latitude, longitude, details }) => {
       const name = (details?.name ?? airport).trim();
       const isLarge = (details?.type ?? type) === 'large_airport';
       const city = getCity(iata, name, details?.municipality);
@@ -73,7 +80,10 @@ async function writeAirportTable(): Promise<void> {
         name,
         city,
         countryCode: country_code,
-        timeZone: normalizeTimeZone(time),
+        timeZone: getTimeZone(time, country_code, [
+          ...(details ? [[details.latitude_deg, details.longitude_deg]] : []),
+          [latitude, longitude],
+        ]),
         keywords: [...new Set(keywords)].join(' '),
         sizeRank: SIZE_ORDER.indexOf(type) + SIZE_ORDER.indexOf(details?.type ?? ''),
       };
