@@ -1,0 +1,257 @@
+import { LIMITS } from '@stopfolio/core/limits';
+import {
+  createAccountFixture,
+  createEditFixture,
+  createRecordFixture,
+} from '@stopfolio/dev/sync/apiFixtures';
+import { DAY_MS, setUpTestServer } from '@stopfolio/dev/sync/startTestServer';
+import { STORAGE_KINDS } from '@stopfolio/dev/sync/testStorage';
+
+const ACCOUNT_BYTE_LIMIT = 13_500_000;
+
+const createRecords = (length, overrides) =>
+  Array.from({ length }, () => createRecordFixture(overrides));
+const createLargeRecords = length =>
+  createRecords(length, { data: { notes: 'x'.repeat(1_000_000) } });
+
+describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
+  const server = setUpTestServer(storageKind, { accountByteLimit: ACCOUNT_BYTE_LIMIT });
+  let account;
+  let base;
+
+  beforeEach(async () => {
+    account = await createAccountFixture(server.origin);
+    base = createRecordFixture();
+  });
+
+  describe('merging', () => {
+    test('returns pushed records with increasing timestamps, even when the clock steps back', async () => {
+      const first = await account.pushRecords([base]);
+      expect(first).toEqual({
+        records: [{ ...base, changedAt: server.clock.timeMs }],
+        purged: [],
+        rejected: [],
+        checkpoint: server.clock.timeMs,
+        previousCheckpoint: 0,
+      });
+      server.clock.timeMs -= 5000;
+      const other = createRecordFixture({ type: 'typeOfANewerRelease' });
+      await account.pushRecords([other], first.checkpoint);
+      const checkpoint = first.checkpoint + 1;
+      expect(await account.pullRecords(first.checkpoint, first.checkpoint)).toEqual({
+        records: [{ ...other, changedAt: checkpoint }],
+        cursor: checkpoint,
+        hasMore: false,
+        purgedThrough: 0,
+        checkpoint,
+      });
+    });
+
+    test('a repeated version or a known ancestor changes nothing', async () => {
+      const edit = createEditFixture(base);
+      const { records, checkpoint } = await account.pushRecords([edit]);
+      expect(await account.pushRecords([edit])).toMatchObject({ records, checkpoint });
+      expect(await account.pushRecords([base])).toMatchObject({ records, checkpoint });
+    });
+
+    test.each([true, false])(
+      'keeps the earlier edit as a conflict (arrives first: %s)',
+      async arrivesFirst => {
+        const loser = createEditFixture(base, { data: { title: 'Earlier' } });
+        const winner = createEditFixture(base, { data: { title: 'Later' } }, 2000);
+        await account.pushRecords([arrivesFirst ? loser : winner]);
+        await account.pushRecords([arrivesFirst ? winner : loser]);
+        const { records } = await account.pullRecords();
+        const { type, id, updatedAt, data } = loser;
+        const conflict = { type: 'conflict', data: { type, id, updatedAt, data } };
+        expect(records).toMatchObject(arrivesFirst ? [conflict, winner] : [winner, conflict]);
+        expect((await account.pushRecords([loser])).records).toMatchObject([winner, conflict]);
+        expect((await account.pullRecords()).records).toEqual(records);
+      },
+    );
+
+    test('a tie goes to the greater versionId, and a losing tombstone leaves no conflict', async () => {
+      const winner = { ...base, versionId: 'ffffffff-0000-4000-8000-000000000000' };
+      await account.pushRecords([winner]);
+      await account.pushRecords([{ ...base, deleted: true }]);
+      expect((await account.pullRecords()).records).toMatchObject([winner]);
+    });
+
+    test("a greater revision replaces its version but never a user's edit", async () => {
+      const located = { ...base, revision: 1, data: { lat: 38.7 } };
+      await account.pushRecords([base]);
+      expect((await account.pushRecords([located])).records).toMatchObject([located]);
+      const edit = createEditFixture(base);
+      await account.pushRecords([edit]);
+      expect((await account.pushRecords([{ ...located, revision: 2 }])).records).toMatchObject([
+        edit,
+      ]);
+    });
+
+    test('simultaneous pushes of one record keep every version', async () => {
+      const edits = [1, 2, 3, 4, 5, 6].map(index =>
+        createEditFixture(base, { data: { index } }, index),
+      );
+      await Promise.all(edits.map(edit => account.pushRecords([edit])));
+      const { records } = await account.pullRecords();
+      expect(records.filter(record => record.type === 'card')).toMatchObject([edits[5]]);
+      expect(new Set(records.map(record => record.changedAt)).size).toBe(6);
+    });
+  });
+
+  describe('history', () => {
+    test('purges a tombstone after 30 days and refuses its earlier versions', async () => {
+      const { checkpoint } = await account.pushRecords([
+        createEditFixture(base, { deleted: true }),
+      ]);
+      server.clock.timeMs += 30 * DAY_MS - 1;
+      expect((await account.pullRecords()).records).toHaveLength(1);
+      server.clock.timeMs += 1;
+      expect(await account.pullRecords()).toMatchObject({
+        records: [],
+        purgedThrough: checkpoint,
+        checkpoint: server.clock.timeMs,
+      });
+      expect(await account.pushRecords([base])).toMatchObject({
+        records: [],
+        purged: [{ type: base.type, id: base.id }],
+      });
+    });
+
+    test('maintenance purges the tombstones of an idle account', async () => {
+      await account.pushRecords([{ ...base, deleted: true }]);
+      expect(await server.dumpDatabase()).toContain(base.id);
+      server.clock.timeMs += 30 * DAY_MS;
+      await server.runMaintenance();
+      expect(await server.dumpDatabase()).not.toContain(base.id);
+    });
+
+    test('answers 410 to a checkpoint lost in a restore, also after later writes', async () => {
+      const restoreBackup = await server.createBackup();
+      const { checkpoint } = await account.pushRecords([base]);
+      await restoreBackup();
+      server.clock.timeMs += 1000;
+      await account.pushRecords(createRecords(1));
+      await account.agent.get('/sync/pull').query({ checkpoint }).expect(410);
+      await account.agent
+        .post('/sync/push')
+        .send({ records: [base], checkpoint })
+        .expect(410);
+      expect((await account.pullRecords()).records).toHaveLength(1);
+    });
+
+    test("an account neither reads nor changes another's records", async () => {
+      const other = await createAccountFixture(server.origin);
+      const { checkpoint } = await account.pushRecords([base]);
+      expect((await other.pullRecords()).records).toEqual([]);
+      await other.agent.get('/sync/pull').query({ checkpoint }).expect(410);
+      const sameIds = { ...base, data: { title: 'Mine' } };
+      expect((await other.pushRecords([sameIds])).records).toMatchObject([sameIds]);
+      await other.pushRecords([createEditFixture(base, { deleted: true })]);
+      expect((await account.pullRecords()).records).toMatchObject([base]);
+    });
+  });
+
+  describe('unusual input', () => {
+    test('applies duplicate ids in one push in order, whatever their case', async () => {
+      const edit = createEditFixture(base, { ancestors: [base.versionId, base.versionId] });
+      const rival = createEditFixture(base, { id: base.id.toUpperCase() }, 500);
+      expect((await account.pushRecords([base, base, edit, rival])).rejected).toEqual([]);
+      expect((await account.pullRecords()).records).toMatchObject([edit, { type: 'conflict' }]);
+    });
+
+    test('returns NUL, broken surrogates and special keys unchanged', async () => {
+      const data = JSON.parse('{"__proto__":{"a":1},"k\\u0000":"a\\u0000b"}');
+      Object.assign(data, { broken: '\ud83d x \udc00', text: '東京 🧳\n\r\u2028"\\ \'; --' });
+      await account.pushRecords([{ ...base, data }]);
+      expect(JSON.stringify((await account.pullRecords()).records[0].data)).toBe(
+        JSON.stringify(data),
+      );
+    });
+
+    test('rejects each invalid record and stores the others', async () => {
+      const invalidFields = [
+        { id: 'x' },
+        { type: 'a\u0000' },
+        { type: '\ud800' },
+        { updatedAt: '2027-02-30T00:00:00Z' },
+        { revision: 1e30 },
+        { ancestors: ['x'] },
+        { data: [] },
+        { data: undefined },
+        { data: JSON.parse(`${'{"a":'.repeat(100)}1${'}'.repeat(100)}`) },
+      ];
+      const invalidRecords = [null, 'text', ...invalidFields.map(createRecordFixture)];
+      const { records, rejected } = await account.pushRecords([...invalidRecords, base]);
+      expect(records).toMatchObject([base]);
+      expect(rejected).toMatchObject(
+        invalidRecords.map((_, index) => ({ index, reason: 'invalid_record' })),
+      );
+    });
+
+    test.each(['', '{', '[]', '{"records":{}}', '{"records":[],"checkpoint":1e300}'])(
+      'answers 400 to the body %j',
+      async body => {
+        await account.agent.post('/sync/push').type('json').send(body).expect(400);
+      },
+    );
+
+    test.each(['since=x', 'since=-1', 'since=1.5', 'since=1&since=2', 'checkpoint=1e30'])(
+      'answers 400 to the query %s',
+      async query => {
+        await account.agent.get(`/sync/pull?${query}`).expect(400);
+      },
+    );
+  });
+
+  describe('limits', () => {
+    test('takes 1,000 records in a request or a page', async () => {
+      const records = createRecords(1001);
+      await account.agent.post('/sync/push').send({ records }).expect(400, /1000/);
+      await account.pushRecords(records.slice(0, 1000));
+      expect((await account.pullRecords()).hasMore).toBe(false);
+      await account.pushRecords(records.slice(1000));
+      const page = await account.pullRecords();
+      expect([page.records.length, page.hasMore]).toEqual([1000, true]);
+      expect(await account.pullRecords(page.cursor)).toMatchObject({
+        records: records.slice(1000),
+        hasMore: false,
+      });
+    });
+
+    test('refuses a request over 5 MB and a record over 1 MB', async () => {
+      await account.agent
+        .post('/sync/push')
+        .send({ records: createLargeRecords(6) })
+        .expect(413, /5242880/);
+      const oversized = createRecordFixture({
+        data: { notes: 'é'.repeat(LIMITS.recordByteCount / 2) },
+      });
+      expect((await account.pushRecords([oversized, base])).rejected).toMatchObject([
+        {
+          id: oversized.id,
+          reason: 'record_too_large',
+          message: expect.stringContaining('1048576'),
+        },
+      ]);
+      expect((await account.pullRecords()).records).toMatchObject([base]);
+    });
+
+    test('bounds responses and the account by size, and still accepts a deletion', async () => {
+      const records = createLargeRecords(14);
+      const rejections = [];
+      for (const record of records) {
+        rejections.push(...(await account.pushRecords([record])).rejected);
+      }
+      expect(rejections).toMatchObject([{ id: records[13].id, reason: 'account_full' }]);
+      const page = await account.pullRecords();
+      expect([page.records.length, page.hasMore]).toEqual([5, true]);
+      const smallCopies = records.map(record => ({ ...record, data: {} }));
+      await account.agent.post('/sync/push').send({ records: smallCopies }).expect(413);
+      const tombstone = createEditFixture(records[0], { deleted: true });
+      expect((await account.pushRecords([tombstone])).rejected).toEqual([]);
+      server.clock.timeMs += 31 * DAY_MS;
+      expect((await account.pushRecords([records[13]])).rejected).toEqual([]);
+    });
+  });
+});

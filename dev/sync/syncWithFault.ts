@@ -1,0 +1,66 @@
+import { pullResponseSchema } from '@stopfolio/core/sync/protocol';
+import { interceptRequests, startDevice, syncDevices, type TestDevice } from './TestDevice';
+
+export const FAULT_KINDS = [
+  'none',
+  'lostRequest',
+  'lostResponse',
+  'crashBeforeCommit',
+  'crashBeforeCursorCopy',
+  'concurrentWrite',
+] as const;
+
+export interface Fault {
+  kind: (typeof FAULT_KINDS)[number];
+  /** The request of the cycle at which the fault occurs. */
+  requestIndex: number;
+  /** Pages are cut to this length, so that faults also fall between pages. */
+  pageLength: number;
+}
+
+const INJECTED_ERROR = new Error('injected fault');
+
+function truncatePage<Body>(body: Body, pageLength: number): Body {
+  const { records } = pullResponseSchema.parse(body);
+  const page = records.slice(0, pageLength);
+  return page.length < records.length
+    ? { ...body, records: page, cursor: page.at(-1)?.changedAt, hasMore: true }
+    : body;
+}
+
+/** Runs one sync with `fault`, and resolves to the device after a restart. */
+export async function syncWithFault(
+  device: TestDevice,
+  fault: Fault,
+  writeConcurrently: () => Promise<void>,
+): Promise<TestDevice> {
+  let requestCount = 0;
+  const keyValueStore = Object.create(device.keyValueStore);
+  const faultyDevice = interceptRequests(
+    { ...device, keyValueStore },
+    async ({ path }, sendRequest) => {
+      const kind = requestCount++ === fault.requestIndex ? fault.kind : 'none';
+      if (kind === 'lostRequest') {
+        throw INJECTED_ERROR;
+      }
+      const body = await sendRequest();
+      if (kind === 'lostResponse') {
+        throw INJECTED_ERROR;
+      } else if (kind === 'crashBeforeCommit') {
+        device.database.writeError = INJECTED_ERROR;
+      } else if (kind === 'crashBeforeCursorCopy') {
+        keyValueStore.setItem = () => Promise.reject(INJECTED_ERROR);
+      } else if (kind === 'concurrentWrite') {
+        await writeConcurrently();
+      }
+      return path === '/sync/pull' ? truncatePage(body, fault.pageLength) : body;
+    },
+  );
+  await syncDevices(faultyDevice).catch(error => {
+    if (error !== INJECTED_ERROR) {
+      throw error;
+    }
+  });
+  device.database.writeError = null;
+  return startDevice(device);
+}

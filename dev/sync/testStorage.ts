@@ -1,0 +1,67 @@
+import type { Persistence } from '@stopfolio/backend/src/app.dependencies';
+import { openPersistence } from '@stopfolio/backend/src/database/open-persistence';
+import * as schema from '@stopfolio/backend/src/database/schema';
+import { createInMemoryPersistence } from '../server/memory/createInMemoryPersistence';
+import type { InMemoryTables } from '../server/memory/InMemoryTables';
+import { createTestDatabase, runSql } from './createTestDatabase';
+import { inspect } from 'node:util';
+
+export const STORAGE_KINDS = ['memory', 'PostgreSQL'] as const;
+
+export type StorageKind = (typeof STORAGE_KINDS)[number];
+
+export interface TestStorage {
+  persistence: Persistence;
+  /** Resolves to the function that restores the database to its present state. */
+  createBackup(): Promise<() => Promise<void>>;
+  /** Everything in the database, as text. */
+  dumpDatabase(): Promise<string>;
+  deleteStorage(): Promise<void>;
+}
+
+// `accounts` sorts first, so it is restored before the tables that refer to it.
+const TABLE_NAMES = Object.keys(schema).sort();
+
+export async function createTestStorage(kind: StorageKind): Promise<TestStorage> {
+  return kind === 'memory' ? createMemoryStorage() : createPostgresStorage();
+}
+
+function createMemoryStorage(): TestStorage {
+  const tables: InMemoryTables = new Map();
+  return {
+    persistence: createInMemoryPersistence(tables),
+    createBackup: async () => {
+      const backup = structuredClone(tables);
+      return async () => {
+        tables.clear();
+        structuredClone(backup).forEach((entry, accountId) => tables.set(accountId, entry));
+      };
+    },
+    dumpDatabase: async () => inspect(tables, { depth: null, maxArrayLength: null }),
+    deleteStorage: async () => tables.clear(),
+  };
+}
+
+async function createPostgresStorage(): Promise<TestStorage> {
+  const { databaseUrl, mediaDirectory, dropDatabase } = await createTestDatabase();
+  let backupCount = 0;
+  return {
+    persistence: await openPersistence(databaseUrl, mediaDirectory),
+    createBackup: async () => {
+      const prefix = `backup_${backupCount++}_`;
+      const copies = TABLE_NAMES.map(name => `CREATE TABLE ${prefix}${name} AS TABLE ${name}`);
+      await runSql(databaseUrl, copies.join(';'));
+      return async () => {
+        const inserts = TABLE_NAMES.map(
+          name => `DELETE FROM ${name}; INSERT INTO ${name} TABLE ${prefix}${name}`,
+        );
+        await runSql(databaseUrl, inserts.join(';'));
+      };
+    },
+    dumpDatabase: async () => {
+      const selects = TABLE_NAMES.map(name => `SELECT ${name}::text AS row FROM ${name}`);
+      return JSON.stringify(await runSql(databaseUrl, selects.join(' UNION ALL ')));
+    },
+    deleteStorage: dropDatabase,
+  };
+}
