@@ -92,6 +92,16 @@ export class Transaction {
     );
   }
 
+  /** Gives a record these values whether it is live, deleted or absent. */
+  async overwriteRecord<Type extends RecordType>(
+    type: Type,
+    id: string,
+    input: RecordInput<Type>,
+  ): Promise<StoredRecord<Type>> {
+    const stored = await this.findEnvelope({ type, id });
+    return stored ? this.saveRecord(type, input, stored) : this.createRecord(type, input, id);
+  }
+
   /** A user's direct edit of the stored version, such as a toggle or a reorder. */
   async updateRecord<Type extends RecordType>(
     type: Type,

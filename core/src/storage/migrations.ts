@@ -13,8 +13,8 @@ const MIGRATIONS: string[][] = [
     `CREATE TABLE outbox (
       type TEXT NOT NULL, id TEXT NOT NULL, rejection_reason TEXT, PRIMARY KEY (type, id))`,
     `CREATE TABLE search_texts (
-      text TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (id, type))`,
-    'CREATE INDEX search_texts_by_type ON search_texts (type)',
+      text TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (type, id))
+      WITHOUT ROWID`,
     `CREATE TABLE media_references (
       type TEXT NOT NULL, id TEXT NOT NULL, media_id TEXT NOT NULL, trip_id TEXT,
       PRIMARY KEY (type, id, media_id)) WITHOUT ROWID`,

@@ -1,5 +1,5 @@
-import type { RecordType } from '../records/recordTypes';
-import { queryRecords } from '../storage/recordRows';
+import type { RecordInput, RecordType } from '../records/recordTypes';
+import { getOwningTripId, queryEnvelopes, queryRecords } from '../storage/recordRows';
 import type { RecordStore } from '../storage/RecordStore';
 import type { Transaction } from '../storage/Transaction';
 
@@ -30,8 +30,15 @@ export function deleteRecord(store: RecordStore, key: TypedRecordKey): Promise<v
   });
 }
 
-/** Restores a record and, if its trip is deleted, the trip with everything deleted along with it. */
-export function restoreRecord(store: RecordStore, { type, id }: TypedRecordKey): Promise<void> {
+/**
+ * Restores a record and, if its trip is deleted, the trip with everything deleted along with it.
+ * `replacementTrip` is created when the trip has already been purged.
+ */
+export function restoreRecord(
+  store: RecordStore,
+  { type, id }: TypedRecordKey,
+  replacementTrip?: RecordInput<'trip'>,
+): Promise<void> {
   return store.runTransaction(async transaction => {
     const [record] = await queryRecords(store.database, 'type = ? AND id = ?', [type, id]);
     if (!record) {
@@ -40,8 +47,16 @@ export function restoreRecord(store: RecordStore, { type, id }: TypedRecordKey):
     if (record.type === 'trip') {
       return restoreTrip(store, transaction, id);
     }
-    if ('tripId' in record.data && record.data.tripId) {
-      await restoreTrip(store, transaction, record.data.tripId);
+    const tripId = getOwningTripId(record);
+    if (tripId) {
+      const [trip] = await queryEnvelopes(store.database, "WHERE type = 'trip' AND id = ?", [
+        tripId,
+      ]);
+      if (trip) {
+        await restoreTrip(store, transaction, tripId);
+      } else if (replacementTrip) {
+        transaction.createRecord('trip', replacementTrip, tripId);
+      }
     }
     if (record.deleted) {
       await transaction.setDeleted(record, false);

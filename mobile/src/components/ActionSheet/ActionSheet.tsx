@@ -23,9 +23,9 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
   return (
     <ModalSheet title={title} onClose={onClose}>
       <View>
-        {actions.map(({ label, description, icon, isDestructive, onPress }) => (
+        {actions.map(({ label, description, icon, isDestructive, onPress }, index) => (
           <ListRow
-            key={label}
+            key={index}
             title={label}
             description={description}
             icon={icon}

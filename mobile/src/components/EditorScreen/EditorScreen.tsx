@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { EditorFormState } from '../../hooks/useEditorForm';
-import { useQuestion } from '../../hooks/useQuestion';
+import { useDiscardQuestion } from '../../hooks/useDiscardQuestion';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
@@ -25,23 +25,7 @@ export function EditorScreen({
   ...screenProps
 }: EditorScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { questionSheet, askQuestion } = useQuestion();
-
-  async function confirmLeaving(leaveEditor: () => void): Promise<void> {
-    if (form.hasUnsavedChanges()) {
-      const answer = await askQuestion({
-        title: t('editor.discardTitle'),
-        message: t('editor.discardMessage'),
-        choices: [{ value: 'discard', label: t('editor.discard'), variant: 'danger' }],
-        cancelLabel: t('editor.keepEditing'),
-      });
-      if (!answer) {
-        return;
-      }
-      form.discardChanges();
-    }
-    leaveEditor();
-  }
+  const { questionSheet, confirmLeaving } = useDiscardQuestion(form);
 
   return (
     <Screen

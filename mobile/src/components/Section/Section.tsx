@@ -7,11 +7,13 @@ import { Row } from '../Row';
 
 export interface SectionProps {
   title: string;
+  /** A sentence under the title. */
+  note?: string;
   trailing?: ReactNode;
   children?: ReactNode;
 }
 
-export function Section({ title, trailing, children }: SectionProps): ReactNode {
+export function Section({ title, note, trailing, children }: SectionProps): ReactNode {
   return (
     <Column gap="sm">
       <Row justify="space-between" style={styles.heading}>
@@ -20,11 +22,17 @@ export function Section({ title, trailing, children }: SectionProps): ReactNode 
         </AppText>
         {trailing}
       </Row>
+      {note ? (
+        <AppText variant="help" style={styles.note}>
+          {note}
+        </AppText>
+      ) : null}
       {children}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.xs },
   heading: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
 });

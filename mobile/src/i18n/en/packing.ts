@@ -1,2 +1,33 @@
-// PENDING(lead)
-export const packing = {};
+export const packing = {
+  progressLabel: 'Packing progress',
+  percent: '{{percent}}%',
+  packedCount: '{{packedCount}} of {{itemCount}} packed',
+  groupCount: '{{packedCount}}/{{itemCount}}',
+  empty: { title: 'No items', message: 'Add things above, or start from another trip’s list.' },
+  addItems: 'Add items',
+  addPlaceholder: 'Passport, charger, socks',
+  alreadyListed: 'That’s already on the list.',
+  category: 'Category',
+  newCategory: 'New category',
+  categoryName: 'Category name',
+  uncategorized: 'Other',
+  suggestedCategories: {
+    essentials: 'Essentials',
+    clothes: 'Clothes',
+    toiletries: 'Toiletries',
+    electronics: 'Electronics',
+    health: 'Health',
+  },
+  editItem: 'Edit {{name}}',
+  editTitle: 'Edit item',
+  name: 'Item',
+  copy: {
+    action: 'Copy from another trip',
+    itemCount_one: '{{count}} item',
+    itemCount_other: '{{count}} items',
+    done_zero: 'You already have everything on that list.',
+    done_one: '{{count}} item added',
+    done_other: '{{count}} items added',
+    none: 'Your other trips have no packing list yet.',
+  },
+};

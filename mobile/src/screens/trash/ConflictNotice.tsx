@@ -1,10 +1,26 @@
-// PENDING(lead)
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useConflicts } from './useConflicts';
 
 export interface ConflictNoticeProps {
   recordId: string;
 }
 
-export function ConflictNotice(_props: ConflictNoticeProps): ReactNode {
-  return null;
+export function ConflictNotice({ recordId }: ConflictNoticeProps): ReactNode {
+  const { t } = useTranslation('trash');
+  const { conflicts, comparisonSheet, compareVersions } = useConflicts(recordId);
+  const details = conflicts?.[0];
+  return (
+    <>
+      {details && (
+        <Notice
+          tone="warning"
+          message={t('conflicts.notice')}
+          action={{ label: t('conflicts.compare'), onPress: () => compareVersions(details) }}
+        />
+      )}
+      {comparisonSheet}
+    </>
+  );
 }

@@ -1,6 +1,102 @@
-// PENDING(lead)
+import { RECORD_TYPES, type AnyRecord } from '@stopfolio/core/records/recordTypes';
+import { restoreRecord } from '@stopfolio/core/trash/deleteRecord';
+import { listTrash } from '@stopfolio/core/trash/listTrash';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadingState } from '../../components/LoadingState';
+import { Panel } from '../../components/Panel';
+import { PillButton } from '../../components/PillButton';
+import { getRecordTitle, RecordRow } from '../../components/RecordRow';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { showSnackbar } from '../../components/UndoSnackbar';
+import { VirtualList } from '../../components/VirtualList';
+import { useAgeFormatter } from '../../format/useFormatters';
+import { useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useCurrentTime';
+import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { useServices } from '../../services/useServices';
+import { spacing } from '../../theme/tokens';
+import { useHomeCurrency } from '../settings/useHomeCurrency';
+import { useConflicts } from './useConflicts';
 
 export function TrashScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation(['trash', 'common']);
+  const { store } = useServices();
+  const formatAge = useAgeFormatter();
+  const today = useToday();
+  const homeCurrency = useHomeCurrency();
+  const records = useStoreQuery({
+    key: ['trash', today],
+    recordTypes: RECORD_TYPES,
+    read: listTrash,
+  });
+  const { conflicts, comparisonSheet, compareVersions } = useConflicts();
+  const getCaption = (record: AnyRecord): string =>
+    `${t(`common:recordTypes.${record.type}`)} · ${formatAge(Date.parse(record.updatedAt))}`;
+  const restoreFromTrash = useAction(async (record: AnyRecord) => {
+    await restoreRecord(store, record, {
+      name: t('recoveredTripName'),
+      startDate: today,
+      endDate: today,
+      homeCurrency,
+    });
+    showSnackbar({ text: t('restored', { kind: t(`common:recordTypes.${record.type}`) }) });
+  });
+
+  return (
+    <Screen title={t('title')} subtitle={t('subtitle')}>
+      {!records || !conflicts ? (
+        <LoadingState />
+      ) : records.length + conflicts.length === 0 ? (
+        <EmptyState icon={Trash} title={t('empty.title')} message={t('empty.message')} />
+      ) : (
+        <VirtualList
+          data={records}
+          keyExtractor={record => record.type + record.id}
+          ListHeaderComponentStyle={styles.header}
+          ListHeaderComponent={
+            conflicts.length === 0 ? null : (
+              <Section title={t('conflicts.title')}>
+                <Panel isList>
+                  {conflicts.map(details => (
+                    <RecordRow
+                      key={details.conflict.id}
+                      record={details.loser}
+                      tone="warning"
+                      caption={getCaption(details.loser)}
+                      onPress={() => compareVersions(details)}
+                    />
+                  ))}
+                </Panel>
+              </Section>
+            )
+          }
+          renderItem={({ item }) => (
+            <Panel isList>
+              <RecordRow
+                record={item}
+                tone="neutral"
+                caption={getCaption(item)}
+                action={
+                  <PillButton
+                    variant="tinted"
+                    label={t('restore')}
+                    aria-label={t('restoreLabel', { title: getRecordTitle(item) })}
+                    onPress={() => restoreFromTrash(item)}
+                  />
+                }
+              />
+            </Panel>
+          )}
+        />
+      )}
+      {comparisonSheet}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.xl } });

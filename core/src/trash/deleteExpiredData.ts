@@ -1,0 +1,54 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import type { FileStore } from '../adapters/FileStore';
+import type { RecordKey } from '../storage/recordRows';
+import type { RecordStore } from '../storage/RecordStore';
+import { getTrashCutoff } from './listTrash';
+
+const UNREFERENCED_FILES_KEY = 'unreferencedFiles';
+
+/** Purges old tombstones on a device that has never synced. Once it has, only the server purges. */
+export function purgeGuestTombstones(store: RecordStore): Promise<void> {
+  return store.runTransaction(async transaction => {
+    const expiredKeys = await store.database.queryRows<RecordKey>(
+      `SELECT type, id FROM records WHERE deleted = 1 AND updated_at < ?
+        AND (SELECT count(*) FROM outbox) = (SELECT count(*) FROM records)`,
+      [getTrashCutoff(transaction.timeMs)],
+    );
+    expiredKeys.forEach(key => transaction.purgeRecord(key));
+  });
+}
+
+/**
+ * Deletes media that no record, draft or queue has named for a day. The delay protects a file that
+ * is written just before its record.
+ */
+export async function deleteUnreferencedFiles(
+  store: RecordStore,
+  mediaFiles: FileStore,
+): Promise<void> {
+  const fileIds = await mediaFiles.listFileIds();
+  await store.runTransaction(async transaction => {
+    const references = await store.database.queryRows<{ media_id: string }>(
+      'SELECT DISTINCT media_id FROM media_references',
+    );
+    const referencedIds = new Set(references.map(row => row.media_id));
+    const localValues = await store.database.queryRows<{ value: string }>(
+      'SELECT key || value AS value FROM local_values WHERE key <> ?',
+      [UNREFERENCED_FILES_KEY],
+    );
+    const previousTimesMs =
+      await store.getLocalValue<Record<string, number>>(UNREFERENCED_FILES_KEY);
+    const firstSeenTimesMs: Record<string, number> = {};
+    for (const fileId of fileIds.filter(
+      id => !referencedIds.has(id) && !localValues.some(({ value }) => value.includes(id)),
+    )) {
+      const firstSeenMs = previousTimesMs?.[fileId] ?? transaction.timeMs;
+      if (transaction.timeMs - firstSeenMs >= millisecondsInDay) {
+        await mediaFiles.deleteFile(fileId);
+      } else {
+        firstSeenTimesMs[fileId] = firstSeenMs;
+      }
+    }
+    transaction.setLocalValue(UNREFERENCED_FILES_KEY, firstSeenTimesMs);
+  });
+}
