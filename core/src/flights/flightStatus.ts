@@ -8,8 +8,9 @@ const airportTimeSchema = z.iso.datetime({ local: true, precision: -1 }).length(
 const labelSchema = allowNull(z.string().trim().max(20));
 
 const flightEndpointSchema = z.object({
-  airport: z.string().regex(/^[A-Z]{3}$/),
-  scheduledAt: airportTimeSchema,
+  /** The scheduled airport's IATA code. Only the sole leg of a flight may omit it. */
+  airport: allowNull(z.string().regex(/^[A-Z]{3}$/)),
+  scheduledAt: allowNull(airportTimeSchema),
   /** The estimate before the event and the actual time after it. */
   expectedAt: allowNull(airportTimeSchema),
   terminal: labelSchema,

@@ -43,21 +43,27 @@ export function fitRouteViewport(route: RoutePoint[], size: Size): Viewport {
   return fitViewport(route, size, Math.min(size.width, size.height) * ROUTE_PADDING_RATIO);
 }
 
-/** A marker that would cover an earlier one, as on a return to the first stop, is omitted. */
-export function drawRoute(route: RoutePoint[], viewport: Viewport): RouteDrawing {
+export function projectRoute(route: RoutePoint[], viewport: Viewport): (RoutePoint & Point)[] {
   const center = projectCoordinates(viewport.center);
   const worldSize = getWorldSize(viewport.zoom);
-  const diameter = 2 * ROUTE_METRICS.markerRadius;
-  const boxes = alignRoute(route, viewport.center.lon).map(point => {
+  return alignRoute(route, viewport.center.lon).map(point => {
     const { x, y } = projectCoordinates(point);
     return {
       ...point,
       x: (x - center.x) * worldSize + viewport.width / 2,
       y: (y - center.y) * worldSize + viewport.height / 2,
-      width: diameter,
-      height: diameter,
     };
   });
+}
+
+/** A marker that would cover an earlier one, as on a return to the first stop, is omitted. */
+export function drawRoute(route: RoutePoint[], viewport: Viewport): RouteDrawing {
+  const diameter = 2 * ROUTE_METRICS.markerRadius;
+  const boxes = projectRoute(route, viewport).map(point => ({
+    ...point,
+    width: diameter,
+    height: diameter,
+  }));
   const visibleBoxes: typeof boxes = [];
   for (const box of boxes) {
     if (

@@ -8,6 +8,8 @@ import {
 /** The world is `TILE_SIZE × 2^zoom` points wide. */
 export const TILE_SIZE = 256;
 export const STREET_ZOOM = 16;
+export const CITY_ZOOM = 13;
+export const WORLD_CAMERA: MapCamera = { center: { lat: 32, lon: 15 }, zoom: 1.5 };
 
 const MAX_LATITUDE = 85.0511;
 const SINGLE_POINT_ZOOM = 6;

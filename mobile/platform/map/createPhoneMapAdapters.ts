@@ -1,6 +1,21 @@
-// PENDING(maps)
+import { Platform } from 'react-native';
+import Config from 'react-native-config';
 import type { MapAdapters } from '../../src/adapters/MapAdapters';
+import { createLazyComponent } from '../../src/navigation/createLazyComponent';
+import { createSnapshotCapturer } from './createSnapshotCapturer';
 
 export function createPhoneMapAdapters(): MapAdapters {
-  return {};
+  // Mounting Google's map without a key crashes the app.
+  if (Platform.OS === 'android' && !Config.GOOGLE_MAPS_API_KEY) {
+    return { mapRenderer: null };
+  }
+  return {
+    mapRenderer: {
+      vendor: Platform.OS === 'ios' ? 'Apple' : 'Google',
+      MapView: createLazyComponent(async () => (await import('./SystemMapView')).SystemMapView),
+      // Both maps draw their own logo and legal notice.
+      fetchAttribution: async () => '',
+      ...createSnapshotCapturer(),
+    },
+  };
 }

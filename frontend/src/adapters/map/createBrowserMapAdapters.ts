@@ -1,6 +1,15 @@
-// PENDING(maps)
+import { fetchTileAttribution } from '@stopfolio/core/maps/mapTiles';
 import type { MapAdapters } from '@stopfolio/mobile/src/adapters/MapAdapters';
+import { createLazyComponent } from '@stopfolio/mobile/src/navigation/createLazyComponent';
 
 export function createBrowserMapAdapters(): MapAdapters {
-  return {};
+  return {
+    mapRenderer: {
+      vendor: null,
+      MapView: createLazyComponent(async () => (await import('./MapLibreView')).MapLibreView),
+      fetchAttribution: fetchTileAttribution,
+      captureSnapshot: async (request, apiClient) =>
+        (await import('./composeSnapshot')).composeSnapshot(request, apiClient),
+    },
+  };
 }

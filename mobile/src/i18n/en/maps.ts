@@ -1,2 +1,59 @@
-// PENDING(maps)
-export const maps = {};
+export const maps = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  consent: {
+    title: 'Show street maps from {{vendor}}?',
+    message:
+      '{{vendor}} will see the areas around your stops and the addresses on your cards. The outline map sends nothing. You can change this in Settings, under Privacy.',
+    accept: 'Use {{vendor}} Maps',
+    decline: 'Keep the outline',
+  },
+  search: {
+    suggestions: 'Suggested places',
+    searching: 'Searching…',
+    empty: 'No place by that name.',
+    failed: 'Place search isn’t working right now.',
+    unreachable: 'Place search is unavailable offline.',
+    blocked: 'Place search is switched off in Privacy.',
+    stopHint: 'You can still save this stop and choose its country and time zone below.',
+  },
+  card: {
+    streetMapLabel: 'Street map around {{title}}',
+    outlineLabel: 'Outline map around {{title}}',
+    saved: 'Map saved for offline use',
+    pending: 'Street map not saved yet. It downloads while you’re online.',
+    absent: 'Street maps are unavailable on this server.',
+    off: 'Street maps are off on this device.',
+    movePin: 'Move pin',
+    locating: 'Finding it on the map…',
+    notFound: 'Location not found – set on map',
+    reasons: {
+      notFound: 'Check the address, or place the pin yourself.',
+      serviceAbsent: 'Address search is unavailable on this server.',
+      requestFailed: 'Address search didn’t answer. We’ll keep trying.',
+      unreachable: 'We’ll look for it when you’re back online.',
+      blocked: 'Place search is switched off in Privacy.',
+    },
+  },
+  pin: {
+    title: 'Set on map',
+    search: 'Place or coordinates',
+    searchHint: 'You can still move the map, or enter coordinates such as 35.0116, 135.7681.',
+    help: 'Move the map until the pin is in the right place.',
+    outlineHelp: 'No streets to show right now. For an exact pin, enter its coordinates.',
+    save: 'Save pin',
+  },
+  route: {
+    title: 'Route map',
+    label: 'Route map: {{stops}}',
+    pro: 'Pro',
+    locked: 'See every stop on one map, zoom in, and save it for offline use.',
+    noLocatedStops: 'The map appears once a stop has a location. Open a stop and pick its place.',
+    expand: 'Open full map',
+    save: 'Save offline map',
+    saved: 'Offline map saved {{age}}',
+    outdated: 'Your route has changed since the offline map was saved {{age}}.',
+    outline: 'This outline map is always available offline.',
+    saveFailed: 'The map couldn’t be saved. Check your connection and free space, then try again.',
+  },
+};

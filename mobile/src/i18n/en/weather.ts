@@ -1,2 +1,30 @@
-// PENDING(maps)
-export const weather = {};
+export const weather = {
+  title: '{{name}} forecast',
+  startsOn: 'The forecast for {{name}} starts on {{date}}.',
+  unlocated: 'No location yet. Open this stop and pick its place to get the map and weather.',
+  dayLabel: '{{date}}: {{condition}}, high {{high}}, low {{low}}',
+  states: {
+    loading: 'Loading…',
+    noDays: 'Not published for these days yet',
+    blocked: 'Switched off in Privacy',
+    unreachable: 'Unavailable offline',
+    serviceAbsent: 'Unavailable on this server',
+    requestFailed: 'Unavailable right now',
+  },
+  badge: { offline: 'Weather · Unavailable offline', unavailable: 'Weather unavailable' },
+  conditions: {
+    clear: 'Clear',
+    partlyCloudy: 'Partly cloudy',
+    overcast: 'Overcast',
+    fog: 'Fog',
+    drizzle: 'Drizzle',
+    rain: 'Rain',
+    freezingRain: 'Freezing rain',
+    snow: 'Snow',
+    thunderstorm: 'Thunderstorm',
+    unknown: 'Conditions unknown',
+  },
+  temperature: { celsius: '{{degrees}}°C', fahrenheit: '{{degrees}}°F' },
+  unitLabel: 'Temperature',
+  units: { celsius: 'Celsius', fahrenheit: 'Fahrenheit' },
+};

@@ -1,0 +1,72 @@
+import type { FileStore } from '../adapters/FileStore';
+import { findFlightQuery } from '../flights/flightLegs';
+import { FLIGHT_STATUS_KEY_PREFIX, getFlightStatusKey } from '../flights/flightStatusCache';
+import type { AnyRecord } from '../records/recordTypes';
+import { queryRecords } from '../storage/recordRows';
+import type { RecordStore } from '../storage/RecordStore';
+import { FORECAST_KEY_PREFIX, getForecastKey } from '../weather/forecastCache';
+import { GEOCODE_FAILURE_KEY_PREFIX } from './cardLocations';
+import { findCoordinates } from './coordinates';
+import {
+  getCardSnapshotKey,
+  getRouteSnapshotKey,
+  SNAPSHOT_KEY_PREFIX,
+  type MapSnapshot,
+} from './mapSnapshots';
+
+const VALUE_KEY_PREFIXES = [
+  GEOCODE_FAILURE_KEY_PREFIX,
+  FORECAST_KEY_PREFIX,
+  FLIGHT_STATUS_KEY_PREFIX,
+];
+
+/**
+ * Removes the map images, forecasts and flight statuses that no record needs; a record in
+ * "Recently deleted" keeps its own. Also forgets images whose file is gone, as after a restore from
+ * the phone's backup, so that they are captured again.
+ */
+export async function pruneLookupCaches(
+  store: RecordStore,
+  snapshotFiles: FileStore,
+): Promise<void> {
+  const unusedFileIds = await store.runTransaction(async transaction => {
+    const fileIds = new Set(await snapshotFiles.listFileIds());
+    const snapshots = await store.listLocalValues<MapSnapshot>(SNAPSHOT_KEY_PREFIX);
+    const valueMaps = await Promise.all(
+      VALUE_KEY_PREFIXES.map(prefix => store.listLocalValues(prefix)),
+    );
+    const valueKeys = valueMaps.flatMap(values => [...values.keys()]);
+    if (snapshots.size + valueKeys.length === 0) {
+      return fileIds;
+    }
+    const records = await queryRecords(store.database, "type IN ('trip', 'stop', 'card')", []);
+    const neededKeys = new Set((records as AnyRecord[]).flatMap(listCacheKeys));
+    valueKeys
+      .filter(key => !neededKeys.has(key))
+      .forEach(key => transaction.setLocalValue(key, null));
+    for (const [key, { fileId }] of snapshots) {
+      if (neededKeys.has(key) && fileIds.has(fileId)) {
+        fileIds.delete(fileId);
+      } else {
+        transaction.setLocalValue(key, null);
+      }
+    }
+    return fileIds;
+  });
+  await Promise.all([...unusedFileIds].map(fileId => snapshotFiles.deleteFile(fileId)));
+}
+
+function listCacheKeys(record: AnyRecord): (string | null)[] {
+  if (record.type !== 'stop' && record.type !== 'card') {
+    return [getRouteSnapshotKey(record.id)];
+  }
+  const coordinates = findCoordinates(record.data);
+  if (record.type === 'stop') {
+    return [coordinates && getForecastKey(coordinates)];
+  }
+  const flightQuery = findFlightQuery(record.data);
+  return [
+    coordinates ? getCardSnapshotKey(coordinates) : GEOCODE_FAILURE_KEY_PREFIX + record.id,
+    flightQuery && getFlightStatusKey(flightQuery),
+  ];
+}

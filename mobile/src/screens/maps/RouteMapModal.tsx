@@ -1,0 +1,33 @@
+import type { RoutePoint } from '@stopfolio/core/maps/routePoints';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '../../components/Column';
+import { FullScreenModal } from '../../components/FullScreenModal';
+import { Screen } from '../../components/Screen';
+import { spacing } from '../../theme/tokens';
+import { FittedRouteMap } from './FittedRouteMap';
+import { MapFrame } from './MapFrame';
+
+export interface RouteMapModalProps {
+  tripName: string;
+  route: RoutePoint[];
+  onClose: () => void;
+}
+
+export function RouteMapModal({ tripName, route, onClose }: RouteMapModalProps): ReactNode {
+  const { t } = useTranslation('maps');
+  const insets = useSafeAreaInsets();
+  return (
+    <FullScreenModal label={t('route.title')} onClose={onClose}>
+      <Screen title={t('route.title')} subtitle={tripName} width="full" onClose={onClose}>
+        <Column fills style={[styles.content, { marginBottom: insets.bottom }]}>
+          <MapFrame>{size => <FittedRouteMap route={route} size={size} isInteractive />}</MapFrame>
+        </Column>
+      </Screen>
+    </FullScreenModal>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: spacing.screen, paddingTop: spacing.xs } });
