@@ -33,6 +33,7 @@ const untranspiledPackages = [
   'lucide-react-native',
   'd3-',
   'internmap',
+  'uuid',
 ];
 
 module.exports = {

@@ -70,11 +70,15 @@ export class InMemoryDatabase implements SqlDatabase {
   }
 }
 
-export async function createInMemoryDatabase(fileBytes?: Uint8Array): Promise<InMemoryDatabase> {
+export function loadSqlite(): Promise<SqlJsStatic> {
   // The loader constructs a TextDecoder, which the Hermes test setup removes.
   const previousGlobals = { TextDecoder: globalThis.TextDecoder };
   Object.assign(globalThis, { TextDecoder });
   const sqlitePromise = initSqlJs();
   Object.assign(globalThis, previousGlobals);
-  return new InMemoryDatabase(await sqlitePromise, fileBytes);
+  return sqlitePromise;
+}
+
+export async function createInMemoryDatabase(fileBytes?: Uint8Array): Promise<InMemoryDatabase> {
+  return new InMemoryDatabase(await loadSqlite(), fileBytes);
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -13,11 +14,29 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   onPress?: () => void;
 }
 
+/** Props that run `handlers[key]` for a key pressed in a browser. */
+export function getKeyHandlerProps(handlers: Record<string, (() => void) | undefined>): object {
+  const onKeyDown = (event: { key: string; preventDefault(): void }): void => {
+    if (handlers[event.key]) {
+      event.preventDefault();
+      handlers[event.key]?.();
+    }
+  };
+  return Platform.OS === 'web' ? { onKeyDown } : {};
+}
+
 /** A button, unless `role` says otherwise, with the app's press feedback. */
 export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
+  // react-native-web presses only buttons on Space; checkboxes, switches and tabs need it too.
+  const keyProps =
+    pressableProps.role &&
+    pressableProps.role !== 'button' &&
+    !pressableProps.disabled &&
+    getKeyHandlerProps({ ' ': onPress });
   return (
     <Pressable
       role="button"
+      {...keyProps}
       {...pressableProps}
       onPress={() => onPress?.()}
       style={({ pressed }) => [

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
+import { getKeyHandlerProps } from '../../components/Touchable';
 import { spacing } from '../../theme/tokens';
 
 export interface ReorderHandleProps {
@@ -56,15 +57,7 @@ export function ReorderHandle({
       <GestureDetector gesture={panGesture}>
         <View
           collapsable={false}
-          {...{
-            onKeyDown: (event: { nativeEvent: { key: string }; preventDefault(): void }) => {
-              const move = moves.find(({ key }) => key === event.nativeEvent.key);
-              if (move) {
-                event.preventDefault();
-                move.onPress();
-              }
-            },
-          }}>
+          {...getKeyHandlerProps(Object.fromEntries(moves.map(move => [move.key, move.onPress])))}>
           <IconButton
             icon={GripVertical}
             tone="plain"

@@ -5,7 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Route from 'lucide-react-native/icons/route';
-import Tickets from 'lucide-react-native/icons/tickets';
+import Ticket from 'lucide-react-native/icons/ticket';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ComponentType, ReactNode } from 'react';
@@ -20,7 +20,7 @@ import { CardsTab } from '../cards/CardsTab';
 import { TRIP_TAB_NAMES, type TripTabName, type TripTabProps } from './routes';
 
 const TABS: Record<TripTabName, { icon: IconGlyph; Content: ComponentType<TripTabProps> }> = {
-  Cards: { icon: Tickets, Content: CardsTab },
+  Cards: { icon: Ticket, Content: CardsTab },
   Timeline: {
     icon: CalendarDays,
     Content: createLazyComponent(async () => (await import('../timeline/TimelineTab')).TimelineTab),
