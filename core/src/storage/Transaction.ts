@@ -147,6 +147,12 @@ export class Transaction {
     this.stageRecord(record, parseRecordData(record.type, record.data));
   }
 
+  /** Stores a record from a file in its own version, and queues it for sync. */
+  importRecord(record: RecordEnvelope): void {
+    this.storeRemoteRecord(record);
+    this.addOutboxEntry(record);
+  }
+
   /** Removes every trace of a record from this device. */
   purgeRecord(key: RecordKey): void {
     this.statements.push(...buildPurgeStatements(key));
@@ -216,12 +222,16 @@ export class Transaction {
 
   private enqueueRecord<Result>(record: RecordEnvelope): Result {
     this.stageRecord(record, record.data);
+    this.addOutboxEntry(record);
+    return record as Result;
+  }
+
+  private addOutboxEntry(record: RecordKey): void {
     this.statements.push({
       sql: 'INSERT OR REPLACE INTO outbox (type, id) VALUES (?, ?)',
       parameters: [record.type, record.id],
     });
     this.change.hasOutboxEntries = true;
-    return record as Result;
   }
 
   private stageRecord(
