@@ -1,9 +1,9 @@
-// PENDING(budget)
-import type { Billing } from '@stopfolio/core/pro/Billing';
 import type { BaseAdapters } from '@stopfolio/mobile/src/adapters/BaseAdapters';
+import { FakeBilling } from './FakeBilling';
 
-export function createFakeBilling(
-  _adapters: Pick<BaseAdapters, 'clock' | 'keyValueStore'>,
-): Billing {
-  throw new Error('createFakeBilling is pending');
+export function createFakeBilling({
+  clock,
+  keyValueStore,
+}: Pick<BaseAdapters, 'clock' | 'keyValueStore'>): FakeBilling {
+  return new FakeBilling(clock, keyValueStore);
 }

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { serializeAmount } from '../money/minorUnits';
 import type { ExpenseCategory } from './budgetDeclarations';
-import { convertExpense } from './convertExpense';
+import { convertExpense, findEffectiveRate } from './convertExpense';
 import type { Budget } from './loadBudget';
 import { splitAmount } from './splitAmount';
 
@@ -29,7 +29,6 @@ export interface CsvLabels {
   getTravelerName(travelerId: string): string;
 }
 
-const RATE_SIGNIFICANT_DIGIT_COUNT = 12;
 /** Whatever a spreadsheet would evaluate, except a negative number. */
 const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)([\t\r]|\s*[=+\-@＝＋－＠])/;
 
@@ -39,7 +38,6 @@ export function buildExpenseCsv(budget: Budget, labels: CsvLabels): string {
   const travelerIds = listReferencedTravelerIds(budget);
   const rows = expenses.map(({ data }) => {
     const value = convertExpense(data, homeCurrency, fixedRates);
-    const rate = Number(data.amount) === 0 ? null : value?.div(data.amount);
     const shares =
       value && data.payerId
         ? splitAmount(value, homeCurrency, data.payerId, data.splitAmong)
@@ -47,7 +45,7 @@ export function buildExpenseCsv(budget: Budget, labels: CsvLabels): string {
     const cells: Record<CsvColumn, string | null | undefined> = {
       ...data,
       category: labels.getCategoryName(data.category),
-      rate: rate?.prec(RATE_SIGNIFICANT_DIGIT_COUNT).toFixed(),
+      rate: findEffectiveRate(data, budget),
       homeAmount: value && serializeAmount(value, homeCurrency),
       homeCurrency,
       payer: data.payerId && labels.getTravelerName(data.payerId),

@@ -1,7 +1,10 @@
 import Big from 'big.js';
 import { serializeAmount } from '../money/minorUnits';
+import { isRateInRange } from '../rates/rateTable';
 import type { RecordData } from '../records/recordTypes';
 import type { Budget, FixedRate } from './loadBudget';
+
+const RATE_SIGNIFICANT_DIGIT_COUNT = 12;
 
 export type ExpenseValue = Pick<
   RecordData<'expense'>,
@@ -37,6 +40,15 @@ export function convertExpense(
     return new Big(expense.chargedHomeAmount);
   }
   return expense.rateToHome === null ? null : new Big(expense.amount).times(expense.rateToHome);
+}
+
+/** Units of the home currency per unit spent, after any bank charge; null without a usable rate. */
+export function findEffectiveRate(expense: ExpenseValue, budget: Budget): string | null {
+  const pricedExpense =
+    Number(expense.amount) === 0 ? { ...expense, amount: '1', chargedHomeAmount: null } : expense;
+  const value = convertExpense(pricedExpense, budget.homeCurrency, budget.fixedRates);
+  const rate = value?.div(pricedExpense.amount);
+  return rate && isRateInRange(rate) ? rate.prec(RATE_SIGNIFICANT_DIGIT_COUNT).toFixed() : null;
 }
 
 /** What the expense adds to the trip's total, or null when it is outside the total. */

@@ -1,8 +1,8 @@
 import type { Attachment } from '../media/attachment';
 import { getRateTable } from '../rates/rateCache';
 import type { RateTable } from '../rates/rateTable';
+import { findStopCurrency } from '../rates/tripCurrencies';
 import type { Expense, Stop, Trip } from '../records/recordTypes';
-import { findCountry } from '../regions/regions';
 import type { RecordStore } from '../storage/RecordStore';
 import { findStopOnDate } from '../trips/tripProgress';
 import type { ExpenseCategory } from './budgetDeclarations';
@@ -46,17 +46,21 @@ export async function loadExpenseContext(store: RecordStore, trip: Trip): Promis
   return { trip, stops, budget, rateTable };
 }
 
+/** Today, or the last day of a trip that is over. */
+export function getDefaultExpenseDate({ data: { endDate } }: Trip, today: string): string {
+  return today < endDate ? today : endDate;
+}
+
 /** Presets the currency of the stop on `date`, the latest payer, and everyone as participants. */
 export function createExpenseDraft({ stops, budget }: ExpenseContext, date: string): ExpenseDraft {
   const travelerIds = listActiveTravelers(budget.travelers).map(({ id }) => id);
   const latestPayerId = budget.expenses
     .map(({ data }) => data.payerId)
     .find(payerId => payerId !== null && travelerIds.includes(payerId));
-  const country = findCountry(findStopOnDate(stops, date)?.data.countryCode);
   return {
     isRefund: false,
     amount: '',
-    currency: country?.currency ?? budget.homeCurrency,
+    currency: findStopCurrency(findStopOnDate(stops, date)) ?? budget.homeCurrency,
     rateQuote: '',
     chargedHomeAmount: '',
     payerId: latestPayerId ?? travelerIds[0] ?? null,

@@ -1,12 +1,22 @@
-// PENDING(budget)
+import type { Billing } from '@stopfolio/core/pro/Billing';
+import { openEntitlementStore, type EntitlementStore } from '@stopfolio/core/pro/EntitlementStore';
 import type { AccountServices } from './createAccountServices';
 import type { BaseServices } from './createServices';
 
-export type ProServices = object;
+export interface ProServices {
+  billing: Billing;
+  entitlementStore: EntitlementStore;
+}
 
 export async function createProServices(
-  _services: BaseServices,
-  _account: AccountServices,
+  { adapters }: BaseServices,
+  account: AccountServices,
 ): Promise<ProServices> {
-  return {};
+  const billing = adapters.createBilling(() => account.fetchEntitlement());
+  const entitlementStore = await openEntitlementStore({
+    billing,
+    keyValueStore: adapters.keyValueStore,
+    reportEntitlement: entitlement => account.reportEntitlement(entitlement),
+  });
+  return { billing, entitlementStore };
 }

@@ -1,11 +1,127 @@
-// PENDING(budget)
-import type { ReactNode } from 'react';
+import {
+  convertExpenseToDraft,
+  createExpenseDraft,
+  getDefaultExpenseDate,
+  type ExpenseContext,
+  type ExpenseDraft,
+} from '@stopfolio/core/budget/expenseDraft';
+import { saveExpense } from '@stopfolio/core/budget/saveExpense';
+import type { Expense, Trip } from '@stopfolio/core/records/recordTypes';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EditorScreen } from '../../components/EditorScreen';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { SegmentedSwitch } from '../../components/SegmentedSwitch';
+import { useToday } from '../../hooks/useCurrentTime';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useOpenedRecord, useRecord } from '../../hooks/useStoreQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useServices } from '../../services/useServices';
+import { AttachmentsField } from '../media/AttachmentsField';
+import { ConflictNotice } from '../trash/ConflictNotice';
+import { ExpenseFields } from './ExpenseFields';
+import { useExpenseContext } from './useBudget';
 
 export interface ExpenseEditorScreenProps {
   tripId: string;
   expenseId?: string;
 }
 
-export function ExpenseEditorScreen(_props: ExpenseEditorScreenProps): ReactNode {
-  return null;
+export function ExpenseEditorScreen({ tripId, expenseId }: ExpenseEditorScreenProps): ReactNode {
+  const trip = useOpenedRecord('trip', tripId);
+  return trip ? (
+    <ExpenseLoader trip={trip} expenseId={expenseId} />
+  ) : (
+    <RecordPlaceholder isMissing={trip === null} />
+  );
+}
+
+function ExpenseLoader({ trip, expenseId }: { trip: Trip; expenseId?: string }): ReactNode {
+  const context = useExpenseContext(trip);
+  const expense = useOpenedRecord('expense', expenseId);
+  return context && (expense || !expenseId) ? (
+    <ExpenseForm key={expenseId} context={context} expense={expense ?? null} />
+  ) : (
+    <RecordPlaceholder isMissing={Boolean(expenseId) && expense === null} />
+  );
+}
+
+interface ExpenseFormProps {
+  context: ExpenseContext;
+  expense: Expense | null;
+}
+
+function ExpenseForm({ context, expense }: ExpenseFormProps): ReactNode {
+  const { t } = useTranslation('budget');
+  const navigation = useAppNavigation();
+  const { store } = useServices();
+  const today = useToday();
+  const deleteWithUndo = useDeleteWithUndo();
+  const receipt = useRecord('document', expense?.data.receiptDocId);
+  const [initialValues] = useState(() =>
+    expense
+      ? convertExpenseToDraft(expense, context.budget.homeCurrency)
+      : createExpenseDraft(context, getDefaultExpenseDate(context.trip, today)),
+  );
+  const form = useEditorForm<ExpenseDraft, Expense>({
+    draftKey: `expense:${expense?.id ?? `new:${context.trip.id}`}`,
+    initialValues,
+    base: expense,
+    errorNamespace: 'budget',
+    save: (draft, base) =>
+      store.runTransaction(transaction =>
+        saveExpense(transaction, draft, context, expense && { ...expense, ...base }),
+      ),
+    onSaved: () => navigation.goBack(),
+  });
+
+  function leaveDeletedExpense(): void {
+    form.discardChanges();
+    navigation.goBack();
+  }
+
+  const kind = form.values.isRefund ? 'refund' : 'expense';
+  return (
+    <EditorScreen
+      title={t(`editor.${expense ? 'editTitle' : 'newTitle'}.${kind}`)}
+      form={form}
+      actions={
+        expense && (
+          <IconButton
+            icon={Trash}
+            label={t('editor.delete')}
+            onPress={() => deleteWithUndo(expense, leaveDeletedExpense)}
+          />
+        )
+      }>
+      {expense && <ConflictNotice recordId={expense.id} />}
+      <SegmentedSwitch
+        label={t('editor.kind')}
+        options={[
+          { value: 'expense', label: t('expense') },
+          { value: 'refund', label: t('refund') },
+        ]}
+        value={kind}
+        onChange={value => form.setValues({ isRefund: value === 'refund' })}
+      />
+      <ExpenseFields form={form} context={context} storedExpense={expense} autoFocus={!expense} />
+      {receipt && (
+        <Panel isList>
+          <ListRow
+            icon={ReceiptText}
+            title={t('editor.openReceipt')}
+            caption={receipt.data.title}
+            onPress={() => navigation.navigate('DocumentDetail', { documentId: receipt.id })}
+          />
+        </Panel>
+      )}
+      <AttachmentsField {...form.bindField('attachments')} />
+    </EditorScreen>
+  );
 }

@@ -1,5 +1,8 @@
-// PENDING(budget)
-import type { ProFeature } from '@stopfolio/core/pro/proAccess';
+import { hasProAccess, type ProFeature } from '@stopfolio/core/pro/proAccess';
+import { useSyncExternalStore } from 'react';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTime';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useServices } from '../../services/useServices';
 
 export interface ProAccess {
   hasAccess: boolean;
@@ -7,6 +10,17 @@ export interface ProAccess {
   runWithAccess: (action: () => void) => void;
 }
 
-export function useProAccess(_feature: ProFeature): ProAccess {
-  return { hasAccess: true, runWithAccess: action => action() };
+export function useHasProAccess(): boolean {
+  const { subscribeToChanges, getEntitlement } = useServices().pro.entitlementStore;
+  const timeMs = useCurrentTimeMs();
+  return useSyncExternalStore(subscribeToChanges, () => hasProAccess(getEntitlement(), timeMs));
+}
+
+export function useProAccess(feature: ProFeature): ProAccess {
+  const navigation = useAppNavigation();
+  const hasAccess = useHasProAccess();
+  return {
+    hasAccess,
+    runWithAccess: action => (hasAccess ? action() : navigation.navigate('Paywall', { feature })),
+  };
 }

@@ -1,0 +1,83 @@
+import { STORAGE_KEYS, type KeyValueStore } from '../adapters/KeyValueStore';
+import type { Billing, Entitlement, PurchaseResult } from './Billing';
+import { entitlementSchema } from './proAccess';
+
+export interface EntitlementDependencies {
+  billing: Billing;
+  keyValueStore: KeyValueStore;
+  /** Sends a store's answer to the account, where the user's computers read it. */
+  reportEntitlement(entitlement: Entitlement): Promise<void>;
+}
+
+/** The last entitlement that `Billing` confirmed. Only a successful answer replaces it. */
+export class EntitlementStore {
+  private readonly listeners = new Set<() => void>();
+  /** Lets a slow check detect that a purchase or a later check has superseded it. */
+  private sequenceNumber = 0;
+
+  constructor(
+    private readonly dependencies: EntitlementDependencies,
+    private entitlement: Entitlement | null,
+  ) {}
+
+  readonly getEntitlement = (): Entitlement | null => this.entitlement;
+
+  /** Returns the function that unsubscribes. */
+  readonly subscribeToChanges = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Never rejects: a failed check keeps the stored entitlement. */
+  async checkEntitlement(): Promise<void> {
+    const sequenceNumber = ++this.sequenceNumber;
+    const entitlement = await this.dependencies.billing.getEntitlement().catch(() => null);
+    if (entitlement && sequenceNumber === this.sequenceNumber) {
+      await this.storeEntitlement(entitlement);
+    }
+  }
+
+  async purchaseProduct(productId: string): Promise<PurchaseResult['status']> {
+    const result = await this.dependencies.billing.purchase(productId);
+    if (result.status === 'purchased') {
+      await this.storeEntitlement(result.entitlement);
+    }
+    return result.status;
+  }
+
+  async restorePurchases(): Promise<Entitlement> {
+    const entitlement = await this.dependencies.billing.restore();
+    await this.storeEntitlement(entitlement);
+    return entitlement;
+  }
+
+  /** A failed write or report must not fail a paid purchase; the next check repeats both. */
+  private async storeEntitlement(entitlement: Entitlement): Promise<void> {
+    const { billing, keyValueStore } = this.dependencies;
+    this.sequenceNumber++;
+    this.entitlement = entitlement;
+    this.listeners.forEach(listener => listener());
+    if (billing.hasStore) {
+      this.dependencies.reportEntitlement(entitlement).catch(() => undefined);
+    }
+    await keyValueStore
+      .setItem(STORAGE_KEYS.entitlement, JSON.stringify(entitlement))
+      .catch(() => undefined);
+  }
+}
+
+export async function openEntitlementStore(
+  dependencies: EntitlementDependencies,
+): Promise<EntitlementStore> {
+  const storedText = await dependencies.keyValueStore.getItem(STORAGE_KEYS.entitlement);
+  return new EntitlementStore(dependencies, parseStoredEntitlement(storedText));
+}
+
+/** The value is a cache of the store's answer, so a damaged one must not stop the app starting. */
+function parseStoredEntitlement(text: string | null): Entitlement | null {
+  try {
+    return text === null ? null : entitlementSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}

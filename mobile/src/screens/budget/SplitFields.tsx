@@ -1,0 +1,104 @@
+import { convertExpense } from '@stopfolio/core/budget/convertExpense';
+import { divideInCurrency } from '@stopfolio/core/money/minorUnits';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipField } from '../../components/ChipField';
+import { FieldFrame } from '../../components/FieldFrame';
+import { FilterChip } from '../../components/FilterChip';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { Row } from '../../components/Row';
+import { useMoneyFormatter } from '../../format/useMoneyFormatter';
+import type { ExpenseFieldGroupProps } from './expenseForm';
+import { TravelersSheet } from './TravelersSheet';
+
+export function SplitFields({ form, context, preview }: ExpenseFieldGroupProps): ReactNode {
+  const { t } = useTranslation('budget');
+  const formatMoney = useMoneyFormatter();
+  const { homeCurrency, travelers, fixedRates } = context.budget;
+  const { payerId, splitAmong, isRefund } = form.values;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [initialIds] = useState([payerId, ...splitAmong]);
+  const listedIds = [...initialIds, payerId, ...splitAmong];
+  const options = travelers
+    .filter(({ id, data }) => !data.archived || listedIds.includes(id))
+    .map(({ id, data }) => ({ value: id, label: data.name }));
+
+  function describeShare(): string | undefined {
+    if (payerId === null && splitAmong.length === 0) {
+      return t('editor.personal');
+    }
+    const value = convertExpense(preview, homeCurrency, fixedRates);
+    if (!value || value.eq(0) || splitAmong.length < 2) {
+      return undefined;
+    }
+    const share = divideInCurrency(value, splitAmong.length, homeCurrency);
+    return t('editor.share', { amount: formatMoney(share.toFixed(), homeCurrency) });
+  }
+
+  function toggleParticipant(travelerId: string): void {
+    const otherIds = splitAmong.filter(id => id !== travelerId);
+    form.setValues({
+      splitAmong: splitAmong.includes(travelerId) ? otherIds : [...otherIds, travelerId],
+    });
+  }
+
+  return (
+    <>
+      {options.length === 0 ? (
+        <Panel isList>
+          <ListRow
+            icon={Users}
+            title={t('editor.startSplitting')}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </Panel>
+      ) : (
+        <Panel>
+          <ChipField
+            label={t(isRefund ? 'editor.refundRecipient' : 'editor.payer')}
+            options={options}
+            {...form.bindField('payerId')}
+          />
+          <FieldFrame
+            label={t('editor.splitAmong')}
+            help={describeShare()}
+            error={form.bindField('splitAmong').error}>
+            <Row wraps role="group" aria-label={t('editor.splitAmong')}>
+              {options.map(({ value, label }) => (
+                <FilterChip
+                  key={value}
+                  label={label}
+                  isSelected={splitAmong.includes(value)}
+                  onPress={() => toggleParticipant(value)}
+                />
+              ))}
+              <IconButton
+                icon={UserPlus}
+                tone="neutral"
+                label={t('travelers.add')}
+                onPress={() => setIsSheetOpen(true)}
+              />
+            </Row>
+          </FieldFrame>
+        </Panel>
+      )}
+      {isSheetOpen && (
+        <TravelersSheet
+          tripId={context.trip.id}
+          travelers={travelers}
+          onAdded={({ id }) =>
+            form.setValues({
+              payerId: payerId ?? id,
+              splitAmong: [...new Set([...splitAmong, id])],
+            })
+          }
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
