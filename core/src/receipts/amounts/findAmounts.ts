@@ -1,0 +1,101 @@
+import type { ReceiptRow } from '../layout/ReceiptRow';
+import { classifyLabel, type AmountRole } from './classifyLabel';
+import type { NumberToken } from './findNumberTokens';
+import { isPriceFormatted, readTokenValue, type NumberFormat } from './numberFormat';
+
+export interface Amount extends NumberToken {
+  /** Unsigned thousandths. */
+  value: number;
+  role: AmountRole;
+  /** False for a bare integer where prices have a fraction. */
+  isPrice: boolean;
+  /** Shares its label with other amounts, as in a tax table or an item's price and line total. */
+  isTabular: boolean;
+  isLastInRow: boolean;
+}
+
+/** Turns the numbers of each row into amounts with the role that their labels give them. */
+export function findAmounts(
+  rows: ReceiptRow[],
+  tokens: NumberToken[],
+  format: NumberFormat,
+): Amount[] {
+  const amountsByRow = rows.map(row =>
+    labelAmounts(
+      row,
+      tokens.filter(token => token.row === row),
+      format,
+    ),
+  );
+  const getVacantLabelRole = (row: ReceiptRow | undefined): AmountRole =>
+    row && amountsByRow[row.index]?.length === 0 && row.cells.length <= 3 && !/\d{3}/.test(row.text)
+      ? classifyLabel(row.text)
+      : 'item';
+  const amounts = amountsByRow.flat().map(amount => {
+    // A label can be printed on the row above its amount.
+    const hasLabel = amount.role !== 'item' || /\p{L}{4}/u.test(amount.row.text);
+    return hasLabel || amount.isTabular
+      ? amount
+      : { ...amount, role: getVacantLabelRole(rows[amount.row.index - 1]) };
+  });
+  return restoreLostSeparators(amounts, format);
+}
+
+function labelAmounts(row: ReceiptRow, rowTokens: NumberToken[], format: NumberFormat): Amount[] {
+  const priceTokens = rowTokens.filter(
+    (token, index) =>
+      isPriceFormatted(token, format) &&
+      // A bare integer counts only as the last number of its row.
+      (/\D/.test(token.text) || token.currencyMark?.isDistinct || index === rowTokens.length - 1),
+  );
+  const tokens = priceTokens.length > 0 ? priceTokens : rowTokens.slice(-1);
+  const labels = tokens.map((token, index) =>
+    row.text.slice(tokens[index - 1]?.end ?? 0, token.start),
+  );
+  const isUnlabeled = (index: number): boolean =>
+    index > 0 && index < tokens.length && !/\p{L}{4}|[\u3040-\ud7af]{2}/u.test(labels[index] ?? '');
+  let role: AmountRole = 'item';
+  return tokens.flatMap((token, index) => {
+    const ownRole = classifyNearestLabel(labels[index] ?? '');
+    role = ownRole === 'item' && isUnlabeled(index) ? role : ownRole;
+    // Right-to-left scripts put the label after the amount.
+    if (index === 0 && !/\p{L}{4}/u.test(labels[0] ?? '') && role === 'item') {
+      role = classifyLabel(row.text.slice(token.end, tokens[1]?.start));
+    }
+    // Beside an item, `2 150.00` is a quantity and a price.
+    const text = role === 'item' ? token.text.replace(/^\d+ (?=\d+\.)/, '') : token.text;
+    const value = readTokenValue(text, format);
+    const amount = {
+      ...token,
+      role,
+      isPrice: priceTokens.length > 0,
+      isTabular: isUnlabeled(index) || isUnlabeled(index + 1),
+      isLastInRow: index === tokens.length - 1,
+    };
+    return value === null ? [] : [{ ...amount, value }];
+  });
+}
+
+/** In `Items 4   Total`, the words before the count describe the count. */
+function classifyNearestLabel(label: string): AmountRole {
+  const role = classifyLabel(label);
+  if (role !== 'count' && role !== 'unrelated') {
+    return role;
+  }
+  const nearestLabel = label
+    .split(/\d+|\t/)
+    .reverse()
+    .find(part => /\p{L}{3}|[\u3040-\ud7af]/u.test(part));
+  const nearestRole = classifyLabel(nearestLabel ?? '');
+  return nearestRole === 'item' ? role : nearestRole;
+}
+
+/** Reads `975` as 9.75 when the receipt also prints 9.75: a faint separator is often missed. */
+function restoreLostSeparators(amounts: Amount[], format: NumberFormat): Amount[] {
+  const prices = new Set(amounts.filter(amount => amount.isPrice).map(amount => amount.value));
+  return amounts.map(amount => {
+    const value = amount.value / 10 ** format.fractionDigitCount;
+    const hasLostSeparator = !amount.isPrice && amount.text.length > 2 && prices.has(value);
+    return hasLostSeparator ? { ...amount, value, isPrice: true } : amount;
+  });
+}

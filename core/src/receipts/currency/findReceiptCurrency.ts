@@ -1,0 +1,82 @@
+import { findCountry } from '../../regions/regions';
+import type { NumberToken } from '../amounts/findNumberTokens';
+import { getSpanCorners, type ReceiptRow } from '../layout/ReceiptRow';
+import type { Finding } from '../ParsedReceipt';
+import { FORMER_CURRENCIES } from '../vocabulary/currencySymbols';
+import { listCurrencyMarks, type CurrencyMark } from './currencyMarks';
+import type { CountryScore } from './rankCountries';
+
+export interface CurrencyEvidence {
+  rows: ReceiptRow[];
+  tokens: NumberToken[];
+  countries: CountryScore[];
+  date: string | null;
+}
+
+/** A mark at the total beats the place; marks elsewhere may belong to a converted amount. */
+const SCORES = { atTotal: 6, atNumber: 1.5, heading: 1.5, weakMark: 0.4, place: 5, likeliest: 0.2 };
+const MAX_MARK_COUNT = 4;
+const MIN_CERTAIN_MARGIN = 2;
+
+/** `totalTokens` are the places where the total is printed, once it is known. */
+export function findReceiptCurrency(
+  { rows, tokens, countries, date }: CurrencyEvidence,
+  totalTokens: NumberToken[] = [],
+): Finding<string> | null {
+  const scores = scorePlaces(countries, date);
+  const totalMarks = listMarks(totalTokens).filter(mark => mark.isDistinct);
+  const numberMarks = listMarks(tokens);
+  const headingMarks = rows.flatMap(listCurrencyMarks).filter(isHeading);
+  const marks = [...totalMarks, ...numberMarks, ...headingMarks];
+  for (const currency of new Set(marks.flatMap(mark => mark.currencies))) {
+    const countMarks = (list: CurrencyMark[]): number =>
+      Math.min(MAX_MARK_COUNT, list.filter(mark => mark.currencies.includes(currency)).length);
+    const markScore =
+      SCORES.atTotal * Math.min(1, countMarks(totalMarks)) +
+      SCORES.atNumber * countMarks(numberMarks.filter(mark => mark.isDistinct)) +
+      SCORES.weakMark * countMarks(numberMarks.filter(mark => !mark.isDistinct)) +
+      SCORES.heading * Math.min(1, countMarks(headingMarks)) +
+      SCORES.likeliest * Number(marks.some(mark => mark.currencies[0] === currency));
+    scores.set(currency, (scores.get(currency) ?? 0) + markScore);
+  }
+  const [best, runnerUp] = [...scores].sort(([, first], [, second]) => second - first);
+  if (!best) {
+    return null;
+  }
+  const [value, score] = best;
+  const source = marks.find(mark => mark.isDistinct && mark.currencies.includes(value));
+  return {
+    value,
+    isCertain: score - (runnerUp?.[1] ?? 0) >= MIN_CERTAIN_MARGIN,
+    corners: source && getSpanCorners(source.row, source),
+  };
+}
+
+function listMarks(tokens: NumberToken[]): CurrencyMark[] {
+  return tokens.flatMap(token => token.currencyMark ?? []);
+}
+
+/** A mark that stands alone in its column or in brackets, as above a column of prices. */
+function isHeading({ row, start, end, isDistinct }: CurrencyMark): boolean {
+  return (
+    isDistinct &&
+    /(^|[\t(])$/.test(row.text.slice(0, start)) &&
+    /^($|[\t)])/.test(row.text.slice(end))
+  );
+}
+
+function scorePlaces(countries: CountryScore[], date: string | null): Map<string, number> {
+  const scale = Math.min(1, SCORES.place / (countries[0]?.score ?? 1));
+  const scores = new Map<string, number>();
+  for (const { countryCode, score } of countries) {
+    const former = FORMER_CURRENCIES[countryCode];
+    const currency =
+      former && date && date < former.replacedOn
+        ? former.currency
+        : findCountry(countryCode)?.currency;
+    if (currency && !scores.has(currency)) {
+      scores.set(currency, score * scale);
+    }
+  }
+  return scores;
+}

@@ -1,0 +1,36 @@
+import type { ReceiptRow } from '../layout/ReceiptRow';
+import { REFUND_TERMS } from '../vocabulary/headerTerms';
+import { splitWords } from '../vocabulary/splitWords';
+import { TermMatcher } from '../vocabulary/TermMatcher';
+import type { Finding } from '../ParsedReceipt';
+import type { Total } from './findTotal';
+
+const REFUND_MATCHER = new TermMatcher([REFUND_TERMS], { allowsEdits: false });
+/** A longer row that mentions refunds is the shop's policy. */
+const MAX_TITLE_LETTER_COUNT = 14;
+const MAX_IDEOGRAPHIC_TITLE_LENGTH = 6;
+
+/** A refund has a negative total, or says so in its title or at its total. One sign is a doubt. */
+export function detectRefund(rows: ReceiptRow[], { occurrences }: Total): Finding<boolean> {
+  const [source] = occurrences;
+  // Payments are often printed as negative amounts on an ordinary sale.
+  const hasNegativeTotal = ['due', 'total'].includes(source.role)
+    ? source.isNegative
+    : occurrences.every(amount => amount.isNegative);
+  const hasRefundLabel = [
+    ...rows.slice(0, source.row.index).filter(isTitle),
+    ...occurrences.map(({ row }) => row),
+  ].some(row => REFUND_MATCHER.listMatches(row.text).length > 0);
+  return {
+    value: hasNegativeTotal || hasRefundLabel,
+    isCertain: hasNegativeTotal === hasRefundLabel,
+  };
+}
+
+function isTitle({ text }: ReceiptRow): boolean {
+  const letters = splitWords(text).join('');
+  const maxLength = /[\u3040-\ud7af]/.test(letters)
+    ? MAX_IDEOGRAPHIC_TITLE_LENGTH
+    : MAX_TITLE_LETTER_COUNT;
+  return letters.length <= maxLength && !/\d|\b(no|non|not|kein\w*|sin|pas)\b|不/i.test(text);
+}

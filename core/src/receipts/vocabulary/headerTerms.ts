@@ -1,0 +1,32 @@
+import type { TermTable } from './TermMatcher';
+
+export type HeaderConcept = 'legalForm' | 'trade' | 'address' | 'boilerplate';
+
+export const HEADER_TERMS: TermTable<HeaderConcept> = {
+  legalForm: `ltd, limited, llc, inc, plc, corp, corporation, pty, pte, pvt, sdn bhd, sdn, bhd, berhad, s/b, plt, gmbh, ag,
+    kg, ohg, sarl, sas, srl, spa, snc, sl, sa, lda, ltda, bv, nv, ab, aps, oy, oü, uab, sia, sro, doo, kft, sp z oo, şti,
+    ооо, tnhh, 有限公司, 株式会社, 주식회사, บริษัท, شركة, בע"מ`,
+  trade: `company, co, enterprise, enterprises, trading, store, stores, shop, centre, center, house!, brothers, perniagaan,
+    kedai, syarikat, toko, tienda, loja, магазин, 商店, 商行, 本店`,
+  address: `street, st, road, rd, avenue, ave, av, blvd, lane, drive!, hwy, highway, floor!, level!, lot, unit, suite!, strasse,
+    str, platz, gasse, allee!, rue, quai, calle!, avda, avenida, rua, via, viale!, piazza!, corso!, straat, gatan, vägen,
+    ul, ulica!, náměstí, utca, cad, mah, jalan, jln, jl, taman!, bandar, lorong, đường, ул, 地址, 住所, 丁目, 주소, ถนน, شارع`,
+  boilerplate: `receipt, invoice, bill, order, table, check, chk, guest, guests, server!, cashier, customer, copy, reprint,
+    duplicate, tel, fax, phone!, email!, www, http, https!, com, reg, gst, vat, abn, tax, date, time, thank, thanks,
+    welcome, dine in, take away, takeout, eat in, cash, total, qty, terminal, open, hours!, survey, feedback, number,
+    posted!, co no, company no, rechnung, quittung, beleg, kassenbon, bon, tisch!, willkommen, danke, telefon, uid, ticket,
+    facture, bienvenue, merci!, siret, factura, fatura, recibo, nif, cif, mesa, bienvenido, gracias, scontrino,
+    documento, vendita, iva, welkom, kvitto, välkommen, org nr, paragon, nip, účtenka, doklad, račun!, oib, nyugta, fiş,
+    απόδειξη, αφμ, чек, struk!, resit!, hóa đơn, 領収, レシート, 明細, ありがと, 毎度, 電話, 发票, 收据, 小票, 结单, 账单, 欢迎, 收银, 民国, 证明,
+    영수증, 사업자, ใบเสร็จ, ใบกำกับ, فاتورة, חשבונית, קבלה`,
+};
+
+export const REFUND_TERMS: TermTable<'refund'> = {
+  refund: `refund!, refunded!, return!, credit note, total refund, refund total, refund receipt, return receipt, refund due,
+    gutschrift, erstattung, rückgabe!, remboursement, avoir!, reembolso, devolución!, devolução!, nota de crédito, rimborso, reso,
+    terugbetaling, återköp, zwrot!, vratka, iade, επιστροφή, возврат, hoàn tiền, 返金, 返品, 退款, 환불, คืนเงิน, استرجاع, זיכוי`,
+};
+
+/** Words that can precede the merchant's name on its row. */
+export const GREETING_PATTERN =
+  /^(welcome ?to|thanks?( ?you)? ?for ?(shopping|dining|visiting|choosing)( ?(at|with))?|(herzlich )?willkommen (bei|im)|bienvenue (chez|au|[aà])|bienvenidos? a|benvenuti (da|al?)|welkom bij|v[aä]lkommen till|欢迎光临|歡迎光臨|상호명?|매장명)[ :]*/i;

@@ -1,0 +1,38 @@
+import { expose, proxy } from 'comlink';
+import runtimeScriptUrl from 'onnxruntime-web/ort-wasm-simd-threaded.mjs?url';
+import * as ort from 'onnxruntime-web/wasm';
+import { LineDetector } from './LineDetector';
+import { LineReader } from './LineReader';
+
+export interface SessionOptions {
+  model: ArrayBuffer;
+  runtime: ArrayBuffer;
+  threadCount: number;
+}
+
+function createSession({
+  model,
+  runtime,
+  threadCount,
+}: SessionOptions): Promise<ort.InferenceSession> {
+  ort.env.wasm.wasmPaths = { mjs: runtimeScriptUrl };
+  ort.env.wasm.wasmBinary = runtime;
+  ort.env.wasm.numThreads = threadCount;
+  return ort.InferenceSession.create(model, {
+    logSeverityLevel: 3,
+    // Idle threads that spin would take processor time from the other workers.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+  });
+}
+
+/** The thread count is fixed per worker, so each worker takes one of the two roles. */
+const workerApi = {
+  createDetector: async (options: SessionOptions) =>
+    proxy(new LineDetector(await createSession(options))),
+  createReader: async (options: SessionOptions, dictionary: string) =>
+    proxy(new LineReader(await createSession(options), dictionary)),
+};
+
+export type RecognitionWorkerApi = typeof workerApi;
+
+expose(workerApi);
