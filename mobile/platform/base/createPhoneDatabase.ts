@@ -4,57 +4,63 @@ import SQLite from 'react-native-sqlite-storage';
 /** On iOS, `Library` is part of the user's own backup; the default location is not. */
 const DATABASE_LOCATION = { name: 'stopfolio.db', location: 'Library' } as const;
 
-/** The library's published types omit `sqlBatch`. */
-interface Connection extends SQLite.SQLiteDatabase {
-  sqlBatch(
-    statements: [string, SqlValue[]][],
-    onSuccess: () => void,
-    onFailure: (error: unknown) => void,
-  ): void;
+type Callbacks<Result> = [
+  onSuccess: (result: Result) => void,
+  onFailure: (reason: { message: string } | string) => void,
+];
+
+/** The library's published types omit `sqlBatch` and misstate the callback of `executeSql`. */
+interface Connection {
+  executeSql(sql: string, parameters: SqlValue[], ...callbacks: Callbacks<SQLite.ResultSet>): void;
+  sqlBatch(statements: [string, SqlValue[]][], ...callbacks: Callbacks<void>): void;
 }
 
-SQLite.enablePromise(true);
-
-/** The library rejects with plain objects and strings. */
-function throwAsError(reason: { message?: string } | string): never {
-  throw new Error(typeof reason === 'string' ? reason : reason.message);
+/** The library's own promise mode resolves `openDatabase` even when opening fails. */
+function callLibrary<Result = void>(
+  call: (...callbacks: Callbacks<Result>) => void,
+): Promise<Result> {
+  return new Promise((resolve, reject) =>
+    call(resolve, reason =>
+      reject(new Error(typeof reason === 'string' ? reason : reason.message)),
+    ),
+  );
 }
 
 export function createPhoneDatabase(): SqlDatabase {
-  let connection: Promise<Connection> | undefined;
+  let connection: Promise<unknown> | undefined;
 
   function getConnection(): Promise<Connection> {
-    connection ??= (SQLite.openDatabase({ ...DATABASE_LOCATION }) as Promise<Connection>).catch(
-      reason => {
-        connection = undefined;
-        return throwAsError(reason);
-      },
-    );
-    return connection;
+    connection ??= callLibrary<unknown>((...callbacks) =>
+      SQLite.openDatabase({ ...DATABASE_LOCATION }, ...(callbacks as Callbacks<void>)),
+    ).catch(error => {
+      connection = undefined;
+      throw error;
+    });
+    return connection as Promise<Connection>;
   }
 
   return {
     async queryRows(sql, parameters = []) {
-      const [result] = await (
-        await getConnection()
-      )
-        .executeSql(sql, parameters)
-        .catch(throwAsError);
-      return result.rows.raw();
+      const openConnection = await getConnection();
+      const { rows } = await callLibrary<SQLite.ResultSet>((...callbacks) =>
+        openConnection.executeSql(sql, parameters, ...callbacks),
+      );
+      return rows.raw();
     },
     async executeBatch(statements) {
       const openConnection = await getConnection();
-      await new Promise<void>((resolve, reject) =>
+      await callLibrary((...callbacks) =>
         openConnection.sqlBatch(
           statements.map(({ sql, parameters = [] }) => [sql, parameters]),
-          resolve,
-          reject,
+          ...callbacks,
         ),
-      ).catch(throwAsError);
+      );
     },
-    async deleteDatabase() {
+    deleteDatabase() {
       connection = undefined;
-      await SQLite.deleteDatabase({ ...DATABASE_LOCATION }).catch(throwAsError);
+      return callLibrary((...callbacks) =>
+        SQLite.deleteDatabase({ ...DATABASE_LOCATION }, ...callbacks),
+      );
     },
   };
 }
