@@ -31,7 +31,7 @@ export function createPhoneDatabase(): SqlDatabase {
 
   function getConnection(): Promise<Connection> {
     connection ??= callLibrary<unknown>((...callbacks) =>
-      SQLite.openDatabase({ ...DATABASE_LOCATION }, ...(callbacks as Callbacks<void>)),
+      SQLite.openDatabase({ ...DATABASE_LOCATION }, ...callbacks),
     ).catch(error => {
       connection = undefined;
       throw error;
