@@ -4,6 +4,7 @@ import { countDaysBetween } from '../time/calendarDates';
 import { getDatePart, getInstantMs } from '../time/localDateTimes';
 
 export type CardData = RecordData<'card'>;
+export type CardEndpoint = 'start' | 'end';
 export type CardTimes = Pick<
   CardData,
   'type' | 'dayDate' | 'startAt' | 'startTimeZone' | 'endAt' | 'endTimeZone'
@@ -21,6 +22,11 @@ export function isJourney(card: Pick<CardData, 'type' | 'transportMode'>): boole
 
 export function getStartDate(card: Pick<CardTimes, 'startAt' | 'dayDate'>): string | null {
   return getDatePart(card.startAt) ?? card.dayDate;
+}
+
+/** The local date-time of one end. A card without a start begins on its day. */
+export function getLocalEndpoint(card: CardTimes, endpoint: CardEndpoint): string | null {
+  return endpoint === 'start' ? (card.startAt ?? card.dayDate) : card.endAt;
 }
 
 /** Calendar days from start to end as printed: the "+1" of a flight, or the nights of a stay. */

@@ -84,6 +84,14 @@ export function moveCard(store: RecordStore, card: Card, tripId: string): Promis
   });
 }
 
+/** Undoes `moveCard`, given the card as it was before. */
+export function revertCardMove(store: RecordStore, card: Card): Promise<Card> {
+  const { tripId, dayDate, stopId } = card.data;
+  return store.runTransaction(transaction =>
+    transaction.updateRecord('card', card.id, { tripId, dayDate, stopId }),
+  );
+}
+
 async function getTrip(store: RecordStore, tripId: string): Promise<Trip> {
   const trip = await store.getRecord('trip', tripId);
   if (!trip) {
@@ -132,6 +140,7 @@ function createOutsideTripIssue({ dayDate }: CardSchedule, range: DateRange): Va
     field: 'startDate',
     code: 'cardOutsideTrip',
     message: `card.dayDate (${dayDate}) must be between ${range.startDate} and ${range.endDate}`,
+    values: { date: String(dayDate) },
   };
 }
 

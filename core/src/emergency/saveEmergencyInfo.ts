@@ -6,6 +6,10 @@ export type EmergencyForm = RecordData<'emergencyInfo'>;
 
 export const BLOOD_TYPES = ['A+', 'A−', 'B+', 'B−', 'AB+', 'AB−', 'O+', 'O−'];
 
+export function hasEmergencyInfo({ contacts, ...texts }: EmergencyForm): boolean {
+  return contacts.length > 0 || Object.values(texts).some(Boolean);
+}
+
 /** Drops blank contacts. `base` is the version that the editor opened, if there was one. */
 export function saveEmergencyInfo(
   store: RecordStore,

@@ -1,4 +1,4 @@
-import { getStartDate, isJourney } from '../cards/cardTimes';
+import { getStartDate, isJourney, type CardEndpoint } from '../cards/cardTimes';
 import type { Card, Stop } from '../records/recordTypes';
 import { isDateWithin } from '../time/calendarDates';
 import { getDatePart, getInstantMs } from '../time/localDateTimes';
@@ -9,8 +9,6 @@ export interface Itinerary {
   stops: Stop[];
   cards: Card[];
 }
-
-export type CardEndpoint = 'start' | 'end';
 
 /** A card's appearance on one day. A card that ends on the day it starts has no `end` event. */
 export interface CardEvent {
@@ -50,6 +48,10 @@ export function listCardEvents(itinerary: Itinerary): CardEvent[] {
       ];
     })
     .sort(compareEvents);
+}
+
+export function getEventKey({ card, endpoint }: CardEvent): string {
+  return `${card.id}/${endpoint}`;
 }
 
 /** Orders by start as printed, undated cards last, then by title. */

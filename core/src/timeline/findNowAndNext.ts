@@ -10,7 +10,7 @@ const MIN_CURRENT_MINUTES = 60;
 /** Until 04:00, "tonight" is the night that began on the previous date. */
 const NIGHT_END_MS = 4 * millisecondsInHour;
 
-export interface NowAndNext {
+export interface NowAndNextCards {
   /** The journey or reservation in progress. */
   current: CardEvent | null;
   /** The next departure, reservation or return. An untimed one follows its day's timed ones. */
@@ -23,7 +23,7 @@ export function findNowAndNext(
   itinerary: Itinerary,
   nowMs: number,
   deviceTimeZone: string,
-): NowAndNext {
+): NowAndNextCards {
   const events = listCardEvents(itinerary)
     .filter(isAppointment)
     .map(event =>

@@ -1,2 +1,32 @@
-// PENDING(cards)
-export const emergency = {};
+export const emergency = {
+  title: 'Emergency',
+  editTitle: 'Emergency info',
+  edit: 'Edit emergency info',
+  country: 'Emergency numbers for',
+  chooseCountry: 'Choose a country',
+  noNumbers: 'No local numbers to show. From a mobile phone, try 112 or 911.',
+  services: { police: 'Police', ambulance: 'Ambulance', fire: 'Fire' },
+  call: 'Call {{name}}, {{number}}',
+  contacts: 'Emergency contacts',
+  tripContacts: 'Trip contacts',
+  medical: 'Medical',
+  insurance: 'Insurance',
+  copyPolicyNumber: 'Copy policy number',
+  empty: {
+    title: 'Help others help you',
+    message: 'Add who to call, your blood type, allergies, medications and insurance.',
+    action: 'Add emergency info',
+  },
+  fields: {
+    contactName: 'Contact {{number}} name',
+    contactPhone: 'Contact {{number}} phone',
+    bloodType: 'Blood type',
+    allergies: 'Allergies',
+    medications: 'Medications',
+    insurer: 'Insurer',
+    policyNumber: 'Policy number',
+    insurerPhone: 'Insurer phone',
+  },
+  addContact: 'Add contact',
+  removeContact: 'Remove contact {{number}}',
+};

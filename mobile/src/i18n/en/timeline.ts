@@ -1,2 +1,5 @@
-// PENDING(cards)
-export const timeline = {};
+export const timeline = {
+  freeDay: 'Free day',
+  freeDays: 'Free days {{first}}–{{last}}',
+  stayingAt: 'Staying at {{title}}',
+};

@@ -1,10 +1,28 @@
-// PENDING(cards)
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { Screen } from '../../components/Screen';
+import { useRecord } from '../../hooks/useStoreQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { CardMenu } from './view/CardMenu';
+import { CardView } from './view/CardView';
 
 export interface CardDetailScreenProps {
   cardId: string;
 }
 
-export function CardDetailScreen(_props: CardDetailScreenProps): ReactNode {
-  return null;
+export function CardDetailScreen({ cardId }: CardDetailScreenProps): ReactNode {
+  const { t } = useTranslation('cards');
+  const navigation = useAppNavigation();
+  const card = useRecord('card', cardId);
+  if (!card) {
+    return <RecordPlaceholder isMissing={card === null} />;
+  }
+  return (
+    <Screen
+      title={t(`types.${card.data.type}`)}
+      actions={<CardMenu card={card} onRemoved={navigation.goBack} />}>
+      <CardView card={card} />
+    </Screen>
+  );
 }

@@ -1,11 +1,94 @@
-// PENDING(cards)
-import type { ReactNode } from 'react';
+import { CARD_TYPES } from '@stopfolio/core/cards/cardDeclaration';
+import { createCardForm } from '@stopfolio/core/cards/cardForm';
+import type { CardData } from '@stopfolio/core/cards/cardTimes';
+import { calendarDateSchema } from '@stopfolio/core/records/fieldSchemas';
+import type { Card, Stop, Trip } from '@stopfolio/core/records/recordTypes';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EditorScreen } from '../../components/EditorScreen';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useOpenedRecord } from '../../hooks/useStoreQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { FlightStatusPanel } from '../flights/FlightStatusPanel';
+import { AttachmentsField } from '../media/AttachmentsField';
+import { useStops } from '../stops/useStops';
+import { CardFields } from './editor/CardFields';
+import { useSubmitCards } from './editor/useSubmitCards';
+import type { CardRouteParams } from './routes';
 
-export interface CardEditorScreenProps {
-  tripId: string;
-  cardId?: string;
+export type CardEditorScreenProps = CardRouteParams['CardEditor'];
+
+export function CardEditorScreen({
+  tripId,
+  cardId,
+  sourceCardId,
+  type,
+  date,
+}: CardEditorScreenProps): ReactNode {
+  const trip = useOpenedRecord('trip', tripId);
+  const stops = useStops(tripId);
+  const templateId = cardId ?? sourceCardId;
+  const template = useOpenedRecord('card', templateId);
+  if (!trip || !stops || (templateId && !template)) {
+    return (
+      <RecordPlaceholder isMissing={trip === null || (Boolean(templateId) && template === null)} />
+    );
+  }
+  const initialData = template?.data ?? {
+    type: CARD_TYPES.find(cardType => cardType === type),
+    dayDate: calendarDateSchema.safeParse(date).data,
+  };
+  return (
+    <CardEditor
+      trip={trip}
+      stops={stops}
+      card={(cardId && template) || null}
+      sourceCardId={sourceCardId}
+      initialData={initialData}
+    />
+  );
 }
 
-export function CardEditorScreen(_props: CardEditorScreenProps): ReactNode {
-  return null;
+interface CardEditorProps {
+  trip: Trip;
+  stops: Stop[];
+  card: Card | null;
+  sourceCardId: string | undefined;
+  initialData: Partial<CardData>;
+}
+
+function CardEditor({ trip, stops, card, sourceCardId, initialData }: CardEditorProps): ReactNode {
+  const { t } = useTranslation('cards');
+  const navigation = useAppNavigation();
+  const { questionSheet, submitCards } = useSubmitCards(trip);
+  const [initialValues] = useState(() => createCardForm(initialData, stops));
+  const form = useEditorForm({
+    draftKey: card ? `card:${card.id}` : `card:new:${sourceCardId ?? trip.id}`,
+    initialValues,
+    base: card,
+    errorNamespace: 'cards',
+    save: (values, base) => submitCards([{ form: values, base, sourceCardId }]),
+    onSaved: () => navigation.goBack(),
+  });
+  return (
+    <EditorScreen
+      title={t(card ? 'editor.editTitle' : 'editor.newTitle')}
+      subtitle={trip.data.name}
+      form={form}>
+      <CardFields
+        range={trip.data}
+        stops={stops}
+        values={form.values}
+        onChange={form.setValues}
+        getError={field => form.bindField(field).error}
+      />
+      <AttachmentsField
+        value={form.values.attachments}
+        onChange={attachments => form.setValues({ attachments })}
+      />
+      {card?.data.type === 'flight' && <FlightStatusPanel card={card} />}
+      {questionSheet}
+    </EditorScreen>
+  );
 }

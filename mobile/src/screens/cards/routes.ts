@@ -2,7 +2,14 @@ import { defineRoute, type RouteTable } from '../../navigation/defineRoute';
 
 export type CardRouteParams = {
   CardDetail: { cardId: string };
-  CardEditor: { tripId: string; cardId?: string };
+  /** Edits `cardId`, duplicates `sourceCardId`, or starts a card of `type` on `date`. */
+  CardEditor: {
+    tripId: string;
+    cardId?: string;
+    sourceCardId?: string;
+    type?: string;
+    date?: string;
+  };
 };
 
 export const cardRoutes: RouteTable<CardRouteParams> = {

@@ -1,11 +1,64 @@
-// PENDING(cards)
 import type { Trip } from '@stopfolio/core/records/recordTypes';
-import type { ReactNode } from 'react';
+import { buildTimeline } from '@stopfolio/core/timeline/buildTimeline';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LoadingState } from '../../components/LoadingState';
+import { VirtualList } from '../../components/VirtualList';
+import { useToday } from '../../hooks/useCurrentTime';
+import { sizes } from '../../theme/tokens';
+import { useItinerary } from '../cards/useItinerary';
+import { buildTimelineItems, findScrollIndex, type TimelineItem } from './buildTimelineItems';
+import { DayEntry, FreeDaysEntry, StopEntry, UnscheduledEntry } from './timelineEntries';
 
 export interface TimelineTabProps {
   trip: Trip;
 }
 
-export function TimelineTab(_props: TimelineTabProps): ReactNode {
-  return null;
+export function TimelineTab({ trip }: TimelineTabProps): ReactNode {
+  const today = useToday();
+  const itinerary = useItinerary(trip);
+  const timeline = useMemo(() => itinerary && buildTimeline(itinerary), [itinerary]);
+  const [expandedDate, setExpandedDate] = useState<string | null>(null);
+  const items = useMemo(
+    () => timeline && buildTimelineItems(timeline, expandedDate),
+    [timeline, expandedDate],
+  );
+  if (!items) {
+    return <LoadingState />;
+  }
+
+  function renderItem(item: TimelineItem): ReactNode {
+    switch (item.kind) {
+      case 'stop':
+        return <StopEntry stop={item.stop} />;
+      case 'day':
+        return <DayEntry tripId={trip.id} day={item.day} isToday={item.day.date === today} />;
+      case 'freeDays':
+        return (
+          <FreeDaysEntry
+            row={item}
+            today={today}
+            isExpanded={item.isExpanded}
+            onToggle={() => setExpandedDate(item.isExpanded ? null : item.firstDay.date)}
+          />
+        );
+      case 'unscheduled':
+        return <UnscheduledEntry card={item.card} isFirst={item.isFirst} />;
+    }
+  }
+
+  return (
+    <VirtualList
+      data={items}
+      initialScrollIndex={findScrollIndex(items, today)}
+      keyExtractor={item => item.key}
+      getItemType={item => item.kind}
+      ItemSeparatorComponent={null}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  item: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
+});
