@@ -1,6 +1,7 @@
 import type { Clock } from '@stopfolio/core/adapters/Clock';
 import type { AccountRepository } from './account/account.repository';
 import type { SessionRepository } from './auth/session.repository';
+import type { LookupProviders } from './lookups/lookup-providers';
 import type { MediaStorage } from './media/media.storage';
 import type { SyncRepository } from './sync/sync.repository';
 
@@ -38,4 +39,5 @@ export interface AppDependencies {
   config: ServerConfig;
   clock: ServerClock;
   persistence: Persistence;
+  lookupProviders: LookupProviders;
 }

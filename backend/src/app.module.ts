@@ -8,6 +8,7 @@ import { AuthModule } from './auth/auth.module';
 import { SessionRepository } from './auth/session.repository';
 import { ApiExceptionFilter } from './common/api-exception.filter';
 import { HealthController } from './health/health.controller';
+import { LookupsModule } from './lookups/lookups.module';
 import { MaintenanceModule } from './maintenance/maintenance.module';
 import { MediaModule } from './media/media.module';
 import { MediaStorage } from './media/media.storage';
@@ -25,7 +26,7 @@ import { SyncRepository } from './sync/sync.repository';
 export class AppModule implements OnApplicationShutdown {
   constructor(private readonly persistence: Persistence) {}
 
-  static register({ config, clock, persistence }: AppDependencies): DynamicModule {
+  static register({ config, clock, persistence, lookupProviders }: AppDependencies): DynamicModule {
     const providers = [
       { provide: ServerConfig, useValue: config },
       { provide: ServerClock, useValue: clock },
@@ -35,7 +36,8 @@ export class AppModule implements OnApplicationShutdown {
       { provide: SyncRepository, useValue: persistence.syncRepository },
       { provide: MediaStorage, useValue: persistence.mediaStorage },
     ];
-    return { module: AppModule, global: true, providers, exports: providers };
+    const imports = [LookupsModule.register(lookupProviders)];
+    return { module: AppModule, global: true, imports, providers, exports: providers };
   }
 
   onApplicationShutdown(): Promise<void> {

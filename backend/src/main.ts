@@ -5,6 +5,7 @@ import { runCommand } from './common/run-command';
 import { parseEnvironment, serverEnvironmentSchema } from './config/environment';
 import { createApplication } from './create-application';
 import { openPersistence } from './database/open-persistence';
+import { createConfiguredProviders } from './lookups/create-configured-providers';
 
 const WEB_DIRECTORY = join(__dirname, '../../frontend/dist');
 
@@ -20,6 +21,7 @@ runCommand(async () => {
       webDirectory: WEB_DIRECTORY,
     },
     clock: { getTimeMs: Date.now },
+    lookupProviders: createConfiguredProviders(process.env),
     persistence: await openPersistence(environment.DATABASE_URL, environment.MEDIA_DIRECTORY),
   });
   await application.enableShutdownHooks().listen(environment.PORT, environment.HOST);

@@ -3,6 +3,7 @@ import { AuthService } from '@stopfolio/backend/src/auth/auth.service';
 import { createApplication } from '@stopfolio/backend/src/create-application';
 import express from 'express';
 import { join } from 'node:path';
+import { createFakeProviders } from '../providers/createFakeProviders';
 import { createSwitchRouter } from './createSwitchRouter';
 import { DEV_CONFIG } from './devConfig';
 import { createInMemoryPersistence } from './memory/createInMemoryPersistence';
@@ -24,6 +25,7 @@ async function runDevServer(): Promise<void> {
     {
       config: { ...DEV_CONFIG, webDirectory: WEB_DIRECTORY },
       clock: { getTimeMs: Date.now },
+      lookupProviders: createFakeProviders(),
       persistence,
     },
     express().use(createSwitchRouter()),
@@ -34,7 +36,9 @@ async function runDevServer(): Promise<void> {
   await application.listen(Number(PORT || 3001), '127.0.0.1');
   const origin = await application.getUrl();
   console.log(`Development server: ${origin} (API reference at /docs)`);
-  console.log(`Storage: ${DATABASE_URL ? 'PostgreSQL' : 'in memory (set DATABASE_URL to keep data)'}`);
+  console.log(
+    `Storage: ${DATABASE_URL ? 'PostgreSQL' : 'in memory (set DATABASE_URL to keep data)'}`,
+  );
   console.log(`Test login: ${TEST_LOGIN.email} / ${TEST_LOGIN.password}`);
   process.on('disconnect', () => process.exit());
   process.send?.({ origin, processId: process.pid });

@@ -3,6 +3,7 @@ import { createApplication } from '@stopfolio/backend/src/create-application';
 import { MaintenanceService } from '@stopfolio/backend/src/maintenance/maintenance.service';
 import express from 'express';
 import { FakeClock } from '../fakes/FakeClock';
+import { createFakeProviders } from '../providers/createFakeProviders';
 import { createSwitchRouter } from '../server/createSwitchRouter';
 import { DEV_CONFIG } from '../server/devConfig';
 import { createTestStorage, type StorageKind, type TestStorage } from './testStorage';
@@ -20,12 +21,18 @@ export interface TestServer extends TestStorage {
 export async function startTestServer(
   storageKind: StorageKind,
   config: Partial<ServerConfig> = {},
+  lookupProviders = createFakeProviders(),
 ): Promise<TestServer> {
   const storage = await createTestStorage(storageKind);
   // Starts at the real time, which is what the modification times of media files use.
   const clock = new FakeClock(new Date().toISOString());
   const application = await createApplication(
-    { config: { ...DEV_CONFIG, ...config }, clock, persistence: storage.persistence },
+    {
+      config: { ...DEV_CONFIG, ...config },
+      clock,
+      persistence: storage.persistence,
+      lookupProviders,
+    },
     express().use(createSwitchRouter()),
   );
   await application.listen(0, '127.0.0.1');

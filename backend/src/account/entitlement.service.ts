@@ -1,11 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { days } from '@nestjs/throttler';
 import type { Entitlement } from '@stopfolio/core/pro/Billing';
+import { OPEN_ENDED_LIFETIME_MS } from '@stopfolio/core/pro/reportedEntitlement';
 import { ServerClock } from '../app.dependencies';
 import type { Principal } from '../auth/principal';
 import { AccountRepository, OPERATOR_SOURCE, type EntitlementRow } from './account.repository';
-
-const OPEN_ENDED_LIFETIME_MS = days(45);
 
 /** Keeps one report per device, so a tablet on another store cannot cancel the phone's purchase. */
 @Injectable()
