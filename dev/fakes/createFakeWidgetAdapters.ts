@@ -1,6 +1,6 @@
-// PENDING(native)
 import type { WidgetAdapters } from '@stopfolio/mobile/src/adapters/WidgetAdapters';
+import { FakeWidgetPublisher } from './FakeWidgetPublisher';
 
 export function createFakeWidgetAdapters(): WidgetAdapters {
-  return {};
+  return { widgetPublisher: new FakeWidgetPublisher() };
 }

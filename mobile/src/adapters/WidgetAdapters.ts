@@ -1,2 +1,6 @@
-// PENDING(native)
-export type WidgetAdapters = object;
+import type { WidgetPublisher } from '@stopfolio/core/adapters/WidgetPublisher';
+
+export interface WidgetAdapters {
+  /** Null in a browser, which has neither widgets nor a lock screen. */
+  widgetPublisher: WidgetPublisher | null;
+}

@@ -1,6 +1,5 @@
-// PENDING(native)
 import type { WidgetAdapters } from '@stopfolio/mobile/src/adapters/WidgetAdapters';
 
 export function createBrowserWidgetAdapters(): WidgetAdapters {
-  return {};
+  return { widgetPublisher: null };
 }

@@ -1,0 +1,46 @@
+import type { LocalNotification } from '../adapters/NotificationScheduler';
+import type { Trip } from '../records/recordTypes';
+import { addCalendarDays } from '../time/calendarDates';
+import { getInstantMs } from '../time/localDateTimes';
+import { DEPARTURE_WINDOW_MS, type Departure } from './departures';
+
+const COUNTDOWN_DAY_COUNTS = [30, 14, 7, 6, 5, 4, 3, 2, 1];
+
+export interface CountdownOptions {
+  nowMs: number;
+  deviceTimeZone: string;
+  formatDayCount: (dayCount: number) => string;
+}
+
+/** One at 09:00 on each countdown day before a trip, and one eight hours before each departure. */
+export function planCountdownNotifications(
+  trips: Trip[],
+  departures: Departure[],
+  { nowMs, deviceTimeZone, formatDayCount }: CountdownOptions,
+): LocalNotification[] {
+  const dayNotifications = trips.flatMap(({ id, data }) =>
+    COUNTDOWN_DAY_COUNTS.map(dayCount => {
+      const date = addCalendarDays(data.startDate, -dayCount);
+      return {
+        id: `${id}-${dayCount}`,
+        title: data.name,
+        body: formatDayCount(dayCount),
+        triggerAtMs: getInstantMs(`${date}T09:00`, deviceTimeZone) ?? 0,
+        expiresAtMs: getInstantMs(`${date}T23:59`, deviceTimeZone) ?? 0,
+        path: `/trips/${id}/cards`,
+      };
+    }),
+  );
+  const departureNotifications = departures.map(({ title, caption, departureMs, path }) => ({
+    id: path,
+    title,
+    body: caption,
+    triggerAtMs: departureMs - DEPARTURE_WINDOW_MS,
+    expiresAtMs: departureMs,
+    countsDownToMs: departureMs,
+    path,
+  }));
+  return [...dayNotifications, ...departureNotifications].filter(
+    ({ expiresAtMs }) => expiresAtMs > nowMs,
+  );
+}

@@ -1,0 +1,47 @@
+import { getPackingProgress, type PackingProgress } from '../packing/packingList';
+import type { Trip } from '../records/recordTypes';
+import type { RecordStore } from '../storage/RecordStore';
+import { getInstantMs } from '../time/localDateTimes';
+import { listCardEvents, type CardEvent } from '../timeline/cardEvents';
+import { sortTrips } from '../trips/tripProgress';
+
+/** More than one, so that widgets and notifications move on while the app stays closed. */
+const MAX_TRIP_COUNT = 3;
+
+export interface UpcomingTrip {
+  trip: Trip;
+  packing: PackingProgress;
+  /** Without contacts. An event with no known zone is read in the device's. */
+  events: CardEvent[];
+}
+
+/** The trips that have not ended, soonest first. */
+export async function listUnfinishedTrips(store: RecordStore, today: string): Promise<Trip[]> {
+  const trips = await store.listRecords('trip');
+  return sortTrips(trips, today).filter(trip => trip.data.endDate >= today);
+}
+
+export async function readUpcomingTrips(
+  store: RecordStore,
+  today: string,
+): Promise<UpcomingTrip[]> {
+  const trips = await listUnfinishedTrips(store, today);
+  return Promise.all(trips.slice(0, MAX_TRIP_COUNT).map(trip => readUpcomingTrip(store, trip)));
+}
+
+async function readUpcomingTrip(store: RecordStore, trip: Trip): Promise<UpcomingTrip> {
+  const [stops, cards, packingItems] = await Promise.all([
+    store.listRecords('stop', trip.id),
+    store.listRecords('card', trip.id),
+    store.listRecords('packingItem', trip.id),
+  ]);
+  const deviceTimeZone = store.clock.getTimeZone();
+  const events = listCardEvents({ range: trip.data, stops, cards })
+    .filter(event => event.card.data.type !== 'contact')
+    .map(event =>
+      event.timeZone
+        ? event
+        : { ...event, timeMs: getInstantMs(event.localDateTime, deviceTimeZone) },
+    );
+  return { trip, events, packing: getPackingProgress(packingItems) };
+}

@@ -1,0 +1,85 @@
+import { getInstantMs } from '../time/localDateTimes';
+import type { CardEvent } from '../timeline/cardEvents';
+import { getLockScreenTitle } from './lockScreenTitle';
+import type { UpcomingTrip } from './upcomingTrips';
+
+/** Swift and Kotlin ignore a summary of any other version. */
+export const WIDGET_SUMMARY_VERSION = 1;
+const MAX_CARD_COUNT = 12;
+
+export interface WidgetCard {
+  title: string;
+  caption: string;
+  /** A widget shows the first card whose `dueMs` is in the future. */
+  dueMs: number;
+  path: string;
+}
+
+export interface WidgetTrip {
+  name: string;
+  startDate: string;
+  endDate: string;
+  dateRangeText: string;
+  packedCount: number;
+  itemCount: number;
+  path: string;
+  packingPath: string;
+  cards: WidgetCard[];
+}
+
+/** Everything that widgets and voice shortcuts know. It is visible on a locked screen. */
+export interface WidgetSummary {
+  version: number;
+  /** Widgets need Pro; voice shortcuts do not. */
+  isLocked: boolean;
+  /** A widget shows the first trip that has not ended. */
+  trips: WidgetTrip[];
+}
+
+export interface SummaryOptions {
+  nowMs: number;
+  deviceTimeZone: string;
+  isLocked: boolean;
+  formatDateRange: (startDate: string, endDate: string) => string;
+  formatCaption: (event: CardEvent) => string;
+}
+
+export function buildWidgetSummary(
+  upcomingTrips: UpcomingTrip[],
+  options: SummaryOptions,
+): WidgetSummary {
+  return {
+    version: WIDGET_SUMMARY_VERSION,
+    isLocked: options.isLocked,
+    trips: upcomingTrips.map(({ trip: { id, data }, packing, events }) => ({
+      name: data.name,
+      startDate: data.startDate,
+      endDate: data.endDate,
+      dateRangeText: options.formatDateRange(data.startDate, data.endDate),
+      packedCount: packing.packedCount,
+      itemCount: packing.itemCount,
+      path: `/trips/${id}/cards`,
+      packingPath: `/trips/${id}/packing`,
+      cards: listNextCards(events, options),
+    })),
+  };
+}
+
+function listNextCards(
+  events: CardEvent[],
+  { nowMs, deviceTimeZone, formatCaption }: SummaryOptions,
+): WidgetCard[] {
+  const getDueMs = (event: CardEvent): number =>
+    event.timeMs ?? getInstantMs(`${event.date}T23:59`, event.timeZone ?? deviceTimeZone) ?? 0;
+  return events
+    .map(event => ({ event, dueMs: getDueMs(event) }))
+    .filter(({ dueMs }) => dueMs > nowMs)
+    .sort((left, right) => left.dueMs - right.dueMs)
+    .slice(0, MAX_CARD_COUNT)
+    .map(({ event, dueMs }) => ({
+      title: getLockScreenTitle(event.card),
+      caption: formatCaption(event),
+      dueMs,
+      path: `/cards/${event.card.id}`,
+    }));
+}

@@ -1,0 +1,24 @@
+import type { WidgetPublisher } from '@stopfolio/core/adapters/WidgetPublisher';
+import type { Departure } from '@stopfolio/core/widgets/departures';
+import type { WidgetSummary } from '@stopfolio/core/widgets/widgetSummary';
+
+export class FakeWidgetPublisher implements WidgetPublisher {
+  supportsLiveActivity = true;
+  summary: WidgetSummary | null = null;
+  departure: Departure | null = null;
+
+  async publishSummary(summary: WidgetSummary): Promise<void> {
+    this.summary = summary;
+  }
+
+  async publishDeparture(departure: Departure | null): Promise<void> {
+    this.departure = departure;
+  }
+
+  async clearWidgets(): Promise<void> {
+    this.summary = null;
+    this.departure = null;
+  }
+
+  flushShortcutLinks(): void {}
+}
