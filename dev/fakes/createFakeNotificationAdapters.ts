@@ -1,6 +1,6 @@
-// PENDING(media)
 import type { NotificationAdapters } from '@stopfolio/mobile/src/adapters/NotificationAdapters';
+import { FakeNotificationScheduler } from './FakeNotificationScheduler';
 
 export function createFakeNotificationAdapters(): NotificationAdapters {
-  return {};
+  return { notificationScheduler: new FakeNotificationScheduler() };
 }

@@ -1,3 +1,6 @@
+import { LIMITS } from '../limits';
+import { ValidationError } from '../validation/ValidationError';
+
 export type MediaErrorCode =
   | 'emptyFile'
   | 'fileTooLarge'
@@ -8,14 +11,17 @@ export type MediaErrorCode =
   | 'corruptImage'
   | 'corruptPdf';
 
-/** A file was refused. Nothing was written. */
-export class MediaError extends Error {
-  override readonly name = 'MediaError';
+const MESSAGE_VALUES = {
+  megabyteLimit: LIMITS.mediaByteCount / 2 ** 20,
+  megapixelLimit: LIMITS.imagePixelCount / 1e6,
+};
 
+/** A file was refused. Nothing was written. */
+export class MediaError extends ValidationError {
   constructor(
     readonly code: MediaErrorCode,
     message: string,
   ) {
-    super(message);
+    super([{ field: 'file', code, message, values: MESSAGE_VALUES }]);
   }
 }

@@ -15,7 +15,7 @@ const STORED_IMAGE_QUALITY = 0.88;
 const THUMBNAIL_QUALITY = 0.75;
 
 export interface MediaDependencies {
-  fileStore: FileStore;
+  mediaFiles: FileStore;
   imageProcessor: ImageProcessor;
 }
 
@@ -28,14 +28,14 @@ export async function importAttachment(
   file: IncomingFile,
   { allowsPdf } = { allowsPdf: true },
 ): Promise<Attachment> {
-  const { fileStore, imageProcessor } = dependencies;
+  const { mediaFiles, imageProcessor } = dependencies;
   const bytes = await consumeFile(file);
   if (allowsPdf && detectFormat(bytes) === 'pdf') {
-    return storePdf(fileStore, bytes, file.name);
+    return storePdf(mediaFiles, bytes, file.name);
   }
   const image = await decodeValidImage(imageProcessor, bytes);
   try {
-    return await storeImage(fileStore, image, file.name, null);
+    return await storeImage(mediaFiles, image, file.name, null);
   } finally {
     image.releaseImage();
   }
@@ -84,7 +84,7 @@ export async function decodeValidImage(
 
 /** Stores the region `corners` of `image` (null: all of it), rectified, with its thumbnail. */
 export async function storeImage(
-  fileStore: FileStore,
+  mediaFiles: FileStore,
   image: DecodedImage,
   name: string,
   corners: Quadrilateral | null,
@@ -95,19 +95,19 @@ export async function storeImage(
     image.encodeJpeg({ size: calculateThumbnailSize(size), corners, quality: THUMBNAIL_QUALITY }),
   ]);
   const [storedFile, thumbnail] = await Promise.all([
-    storeFile(fileStore, bytes, name),
-    storeFile(fileStore, thumbnailBytes, name),
+    storeFile(mediaFiles, bytes, name),
+    storeFile(mediaFiles, thumbnailBytes, name),
   ]);
   return { ...storedFile, ...size, mimeType: 'image/jpeg', thumbnailId: thumbnail.mediaId };
 }
 
 async function storePdf(
-  fileStore: FileStore,
+  mediaFiles: FileStore,
   bytes: Uint8Array,
   name: string,
 ): Promise<Attachment> {
   validatePdf(bytes);
-  const storedFile = await storeFile(fileStore, bytes, name);
+  const storedFile = await storeFile(mediaFiles, bytes, name);
   return {
     ...storedFile,
     mimeType: 'application/pdf',
@@ -118,11 +118,11 @@ async function storePdf(
 }
 
 async function storeFile(
-  fileStore: FileStore,
+  mediaFiles: FileStore,
   bytes: Uint8Array,
   name: string,
 ): Promise<Pick<Attachment, 'mediaId' | 'name' | 'byteCount'>> {
   const mediaId = createUuid();
-  await fileStore.writeFile(mediaId, bytes);
+  await mediaFiles.writeFile(mediaId, bytes);
   return { mediaId, name: name.trim().slice(0, LIMITS.shortTextLength), byteCount: bytes.length };
 }

@@ -1,2 +1,5 @@
-// PENDING(media)
-export type NotificationAdapters = object;
+import type { NotificationScheduler } from '@stopfolio/core/adapters/NotificationScheduler';
+
+export interface NotificationAdapters {
+  notificationScheduler: NotificationScheduler;
+}

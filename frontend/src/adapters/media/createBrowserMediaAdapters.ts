@@ -1,6 +1,21 @@
-// PENDING(media)
 import type { MediaAdapters } from '@stopfolio/mobile/src/adapters/MediaAdapters';
+import { createLazyComponent } from '@stopfolio/mobile/src/navigation/createLazyComponent';
+import { pickBrowserFiles } from './pickBrowserFiles';
+import { subscribeToIncomingFiles } from './subscribeToIncomingFiles';
 
 export function createBrowserMediaAdapters(): MediaAdapters {
-  return {};
+  return {
+    imageCapturer: {
+      CameraView: createLazyComponent(async () => (await import('./BrowserCameraView')).BrowserCameraView),
+      pickImages: ({ allowsMultiple }) => pickBrowserFiles({ accept: 'image/*', multiple: allowsMultiple }),
+      pickPdfs: () => pickBrowserFiles({ accept: 'application/pdf', multiple: true }),
+      systemScanner: null,
+    },
+    imageProcessor: {
+      decodeImage: async bytes => (await import('./decodeInWorker')).decodeInWorker(bytes),
+    },
+    PdfViewer: createLazyComponent(async () => (await import('./pdf/BrowserPdfViewer')).BrowserPdfViewer),
+    subscribeToIncomingFiles,
+    openSystemSettings: null,
+  };
 }

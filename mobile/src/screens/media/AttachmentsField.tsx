@@ -1,12 +1,69 @@
-// PENDING(media)
 import type { Attachment } from '@stopfolio/core/media/attachment';
-import type { ReactNode } from 'react';
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import Images from 'lucide-react-native/icons/images';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../components/Column';
+import { FieldFrame } from '../../components/FieldFrame';
+import { Row } from '../../components/Row';
+import { showSnackbar } from '../../components/UndoSnackbar';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useCaptureFlow } from '../capture/useCaptureFlow';
+import { AttachmentList } from './AttachmentList';
+import { ImportProgress } from './ImportProgress';
+import { TileButton } from './TileButton';
+import { useIncomingFiles } from './useIncomingFiles';
 
 export interface AttachmentsFieldProps {
   value: Attachment[];
   onChange: (attachments: Attachment[]) => void;
+  /** A document's images are cropped to the page. */
+  subject?: 'photo' | 'document';
 }
 
-export function AttachmentsField(_props: AttachmentsFieldProps): ReactNode {
-  return null;
+export function AttachmentsField({ value, onChange, subject = 'photo' }: AttachmentsFieldProps): ReactNode {
+  const { t } = useTranslation('media');
+  const isWide = useIsWide();
+  // An import outlasts the render that started it. Null once the form has closed.
+  const latestProps = useRef<AttachmentsFieldProps | null>(null);
+  useEffect(() => {
+    latestProps.current = { value, onChange };
+    return () => {
+      latestProps.current = null;
+    };
+  }, [value, onChange]);
+
+  function addAttachments(attachments: Attachment[]): void {
+    const field = latestProps.current;
+    if (field) {
+      field.value = [...field.value, ...attachments];
+      field.onChange(field.value);
+    } else {
+      showSnackbar({ text: t('field.closedEarly') });
+    }
+  }
+
+  const capture = useCaptureFlow({ subject, allowsPdf: true, onPage: page => addAttachments([page]) });
+  useIncomingFiles(capture.addFiles, addAttachments);
+  const isDocument = subject === 'document';
+  const dropHelp = isWide ? t('field.dropHelp') : undefined;
+
+  return (
+    <FieldFrame
+      label={t(isDocument ? 'field.pages' : 'field.attachments')}
+      help={capture.openPdfPicker ? dropHelp : t('field.openHelp')}>
+      <Column gap="sm">
+        <AttachmentList attachments={value} onRemove={removed => onChange(value.filter(({ mediaId }) => mediaId !== removed.mediaId))} />
+        {capture.isImporting && <ImportProgress />}
+        <Row gap="sm" align="stretch">
+          <TileButton icon={isDocument ? ScanLine : Camera} label={t(isDocument ? 'field.scan' : 'field.camera')} onPress={capture.openCamera} />
+          <TileButton icon={Images} label={t('field.library')} onPress={capture.openLibrary} />
+          {capture.openPdfPicker && <TileButton icon={FileText} label={t('field.pdf')} onPress={capture.openPdfPicker} />}
+        </Row>
+        {capture.overlay}
+      </Column>
+    </FieldFrame>
+  );
 }

@@ -1,0 +1,30 @@
+import { getDocument, GlobalWorkerOptions, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
+
+GlobalWorkerOptions.workerSrc = workerUrl;
+
+/** Serves PDF.js its data files from two bundled modules, which the service worker holds. */
+class BundledDataFactory {
+  async fetch({ kind, filename }: { kind: string; filename: string }): Promise<Uint8Array> {
+    const { DATA_URLS } = await (kind === 'cMapUrl' ? import('./characterMaps') : import('./decodersAndFonts'));
+    const [, dataUrl] = Object.entries(DATA_URLS).find(([path]) => path.endsWith(`/${filename}`)) ?? [];
+    if (!dataUrl) {
+      throw new Error(`no bundled PDF.js resource has filename (${filename})`);
+    }
+    return Uint8Array.from(atob(dataUrl.slice(dataUrl.indexOf(',') + 1)), character => character.charCodeAt(0));
+  }
+}
+
+/** Resolves to every page. Aborting `signal` frees the document and its worker. */
+export async function openPdf(bytes: Uint8Array, signal: AbortSignal): Promise<PDFPageProxy[]> {
+  signal.throwIfAborted();
+  const loadingTask = getDocument({
+    data: bytes,
+    isEvalSupported: false,
+    useWorkerFetch: false,
+    BinaryDataFactory: BundledDataFactory,
+  });
+  signal.addEventListener('abort', () => void loadingTask.destroy());
+  const pdf = await loadingTask.promise;
+  return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
+}

@@ -1,0 +1,37 @@
+import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
+import { Linking } from 'react-native';
+import RNFS from 'react-native-fs';
+import type { MediaAdapters } from '../../src/adapters/MediaAdapters';
+import { convertFileUrlToPath, createTemporaryPath, openTemporaryFile } from './openTemporaryFile';
+
+/** Reports the files that other apps open in this one, at cold and at warm start. */
+export function observeOpenedFiles(): MediaAdapters['subscribeToIncomingFiles'] {
+  let isInitialUrlHandled = false;
+  return ({ onFiles, onError }) => {
+    function handleUrl(url: string | null | undefined): void {
+      if (url && /^(file|content):\/\//.test(url)) {
+        copyOpenedFile(url).then(file => onFiles([file], 'system'), onError);
+      }
+    }
+    if (!isInitialUrlHandled) {
+      isInitialUrlHandled = true;
+      Linking.getInitialURL().then(handleUrl, onError);
+    }
+    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+    return () => subscription.remove();
+  };
+}
+
+/** A `content://` URL has no size and cannot be read in ranges until it has been copied. */
+async function copyOpenedFile(url: string): Promise<IncomingFile> {
+  const source = url.startsWith('file:') ? convertFileUrlToPath(url) : url;
+  const path = createTemporaryPath();
+  // iOS leaves its own copy in the app's Inbox, where it would stay and be backed up.
+  if (source.includes('/Documents/Inbox/')) {
+    await RNFS.moveFile(source, path);
+  } else {
+    await RNFS.copyFile(source, path);
+  }
+  const [fileName] = /[^/:]+\.\w+$/.exec(decodeURIComponent(url)) ?? [];
+  return openTemporaryFile(path, fileName);
+}
