@@ -36,6 +36,11 @@ export function getDayOffset(card: CardTimes): number | null {
   return startDate && endDate ? countDaysBetween(startDate, endDate) : null;
 }
 
+/** The card occupies the traveller from start to end: a journey, or a booking within one day. */
+export function isContinuous(card: CardData): boolean {
+  return isJourney(card) || getDayOffset(card) === 0;
+}
+
 /**
  * Elapsed minutes, or null when a time is missing. A flight needs both zones; on the ground, an end
  * without a zone shares that of the other end.

@@ -39,6 +39,10 @@ export function buildEmailUrl(text: string): string | null {
     : null;
 }
 
+export function hasLocation(card: CardData): boolean {
+  return Boolean(card.address || card.localAddress) || card.lat !== null;
+}
+
 /**
  * Opens the system's maps app on a phone and OpenStreetMap elsewhere. The target is the card's pin,
  * else its address, else where a journey departs. Null when the card has none of them.

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import type { Card, Trip } from '../records/recordTypes';
+import type { Card, Stop, Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import type { EditBase, Transaction } from '../storage/Transaction';
 import { countDaysBetween, isDateWithin } from '../time/calendarDates';
@@ -53,7 +53,7 @@ export function saveCards(
       const schedule = resolveSchedule(form, stops);
       const isOutsideTrip = schedule.dayDate !== null && !findDayInTrip(schedule, range);
       const keepsDate = base && source && getStartDate(source) === form.startDate;
-      assertNoIssues([...findMissingFields(form, ['title']), ...findTimeIssues(form, schedule)]);
+      assertNoIssues(findCardIssues(form, stops));
       if (isOutsideTrip && resolution === 'extendTrip') {
         range = await extendTrip(transaction, tripId, range, schedule);
       } else if (isOutsideTrip && !resolution && !keepsDate) {
@@ -68,6 +68,13 @@ export function saveCards(
     }
     return cards;
   });
+}
+
+export function findCardIssues(form: CardForm, stops: Stop[]): ValidationIssue[] {
+  return [
+    ...findMissingFields(form, ['title']),
+    ...findTimeIssues(form, resolveSchedule(form, stops)),
+  ];
 }
 
 /** Keeps the card's dates and zones. Its day and stop are derived again in the target trip. */

@@ -1,5 +1,5 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { getDayOffset, getDurationMinutes, isJourney, isStayOnNight } from '../cards/cardTimes';
+import { getDurationMinutes, isContinuous, isJourney, isStayOnNight } from '../cards/cardTimes';
 import type { Card } from '../records/recordTypes';
 import { getLocalDateTime } from '../time/calendarDates';
 import { getInstantMs } from '../time/localDateTimes';
@@ -66,8 +66,7 @@ function isInProgress({ card, endpoint, timeMs }: CardEvent, nowMs: number): boo
   if (timeMs === null || timeMs > nowMs) {
     return false;
   }
-  const lastsUntilEnd =
-    endpoint === 'start' && (isJourney(card.data) || getDayOffset(card.data) === 0);
+  const lastsUntilEnd = endpoint === 'start' && isContinuous(card.data);
   const durationMinutes = lastsUntilEnd ? (getDurationMinutes(card.data) ?? 0) : 0;
   return nowMs < timeMs + Math.max(durationMinutes, MIN_CURRENT_MINUTES) * millisecondsInMinute;
 }

@@ -3,6 +3,7 @@ export const cards = {
   addOnDay: 'Add a card on {{date}}',
   paste: 'Paste',
   grouping: { label: 'Group cards by', type: 'Type', day: 'Day' },
+  filter: { label: 'Show cards of type', all: 'All' },
   empty: {
     title: 'No cards yet',
     message: 'Add hotels, flights and reservations, and they’ll be here even with no signal.',
@@ -46,7 +47,7 @@ export const cards = {
   minutes: '{{count}} min',
   route: '{{origin}} → {{destination}}',
   until: 'until {{time}}',
-  arrives: 'arrives {{time}}',
+
   zoneTime: '{{city}} time',
   attachmentCount_one: '{{count}} file',
   attachmentCount_other: '{{count}} files',
@@ -102,6 +103,8 @@ export const cards = {
     },
     airportPlaceholder: 'Airport code, name or city',
     noStop: 'No stop',
+    added: 'Card added',
+    open: 'Open',
     timeZoneHelp: 'Enter times as printed on the ticket.',
     addLocalScript: 'Add local script for the driver',
     outsideTrip: {
@@ -122,6 +125,7 @@ export const cards = {
     },
     call: 'Call',
     directions: 'Directions',
+    directionsTo: 'Directions to {{name}}',
     showToDriver: 'Show to driver',
     duplicate: 'Duplicate',
     move: 'Move to another trip',

@@ -10,6 +10,7 @@ export const emergency = {
   contacts: 'Emergency contacts',
   tripContacts: 'Trip contacts',
   medical: 'Medical',
+  rhesus: { positive: '+ (positive)', negative: '− (negative)' },
   insurance: 'Insurance',
   copyPolicyNumber: 'Copy policy number',
   empty: {

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../components/EditorScreen';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { showSnackbar } from '../../components/UndoSnackbar';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useOpenedRecord } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -69,7 +70,18 @@ function CardEditor({ trip, stops, card, sourceCardId, initialData }: CardEditor
     base: card,
     errorNamespace: 'cards',
     save: (values, base) => submitCards([{ form: values, base, sourceCardId }]),
-    onSaved: () => navigation.goBack(),
+    onSaved: ([savedCard]) => {
+      navigation.goBack();
+      if (savedCard && !card) {
+        showSnackbar({
+          text: t('editor.added'),
+          action: {
+            label: t('editor.open'),
+            onPress: () => navigation.navigate('CardDetail', { cardId: savedCard.id }),
+          },
+        });
+      }
+    },
   });
   return (
     <EditorScreen

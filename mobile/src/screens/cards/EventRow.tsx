@@ -1,9 +1,8 @@
-import { getTimePart } from '@stopfolio/core/time/localDateTimes';
 import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Column';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
-import { useFormatters } from '../../format/useFormatters';
 import { getCardIcon } from './cardIcons';
 import { useCardFormatters } from './useCardFormatters';
 
@@ -12,9 +11,7 @@ export interface EventRowProps extends Pick<ListRowProps, 'tone' | 'onPress' | '
 }
 
 export function EventRow({ event, ...rowProps }: EventRowProps): ReactNode {
-  const { formatTime } = useFormatters();
-  const { describeEvent } = useCardFormatters();
-  const time = getTimePart(event.localDateTime);
+  const { describeEvent, listEventTimes } = useCardFormatters();
   return (
     <ListRow
       {...rowProps}
@@ -22,11 +19,16 @@ export function EventRow({ event, ...rowProps }: EventRowProps): ReactNode {
       title={event.card.data.title}
       caption={describeEvent(event)}
       trailing={
-        time && (
-          <AppText variant="code" maxFontSizeMultiplier={1.4}>
-            {formatTime(time)}
-          </AppText>
-        )
+        <Column gap="xxs" align="flex-end">
+          {listEventTimes(event).map((time, index) => (
+            <AppText
+              key={index}
+              variant={index === 0 ? 'code' : 'caption'}
+              maxFontSizeMultiplier={1.4}>
+              {time}
+            </AppText>
+          ))}
+        </Column>
       }
     />
   );

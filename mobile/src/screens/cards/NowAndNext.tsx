@@ -1,5 +1,6 @@
+import { BOARDING_FIELDS } from '@stopfolio/core/cards/cardFields';
+import { getLocalEndpoint, getStartDate } from '@stopfolio/core/cards/cardTimes';
 import type { Card, Trip } from '@stopfolio/core/records/recordTypes';
-import { getTimePart } from '@stopfolio/core/time/localDateTimes';
 import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
@@ -11,11 +12,12 @@ import { IconTile } from '../../components/IconTile';
 import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../format/useFormatters';
-import { useCurrentTimeMs } from '../../hooks/useCurrentTime';
+import { useCurrentTimeMs, useToday } from '../../hooks/useCurrentTime';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme/tokens';
 import { getCardIcon } from './cardIcons';
 import { ConfirmationTag } from './ConfirmationTag';
+import { getFieldLabelKey } from './getFieldLabelKey';
 import { joinFacts, useCardFormatters } from './useCardFormatters';
 import { useItinerary } from './useItinerary';
 import { useNowAndNext } from './useNowAndNext';
@@ -30,9 +32,11 @@ export interface NowAndNextProps {
 export function NowAndNext({ trip, onOpenCard }: NowAndNextProps): ReactNode {
   const { t } = useTranslation('cards');
   const navigation = useAppNavigation();
-  const { formatDate, formatTime } = useFormatters();
-  const { describeEvent, formatDateTime, formatDuration } = useCardFormatters();
+  const { formatDate } = useFormatters();
+  const { describeEvent, formatDateTime, formatDuration, getEndpointLabel, listEventTimes } =
+    useCardFormatters();
   const nowMs = useCurrentTimeMs();
+  const today = useToday();
   const { current, next, stay } = useNowAndNext(useItinerary(trip)) ?? {};
   if (!current && !next && !stay) {
     return null;
@@ -40,45 +44,65 @@ export function NowAndNext({ trip, onOpenCard }: NowAndNextProps): ReactNode {
 
   const openCard =
     onOpenCard ?? ((cardId: string) => navigation.navigate('CardDetail', { cardId }));
-  const renderRow = ({ id, data }: Card, label: string, caption: string | null): ReactNode => (
-    <Touchable onPress={() => openCard(id)} style={styles.row}>
-      <IconTile
-        icon={getCardIcon(data)}
-        tone={id === (current ?? next)?.card.id ? 'filled' : 'accent'}
-      />
-      <Column fills gap="xxs">
-        <AppText variant="badge" color="accentText">
-          {label}
-        </AppText>
-        <AppText variant="rowTitle" numberOfLines={2}>
-          {data.title}
-        </AppText>
-        {caption ? <AppText variant="caption">{caption}</AppText> : null}
-        <ConfirmationTag confirmation={data.confirmation} />
-      </Column>
-    </Touchable>
-  );
-  const renderEvent = (event: CardEvent, label: string): ReactNode => {
-    const time = getTimePart(event.localDateTime);
-    return renderRow(event.card, label, joinFacts(time && formatTime(time), describeEvent(event)));
-  };
-  const formatCountdown = ({ timeMs, date }: CardEvent): string =>
-    timeMs !== null && timeMs - nowMs < millisecondsInDay
+
+  function renderRow({ id, data }: Card, label: string, caption: string | null): ReactNode {
+    const boardingText = joinFacts(
+      ...BOARDING_FIELDS.map(
+        field => data[field] && `${t(getFieldLabelKey(data, field))} ${data[field]}`,
+      ),
+    );
+    return (
+      <Touchable onPress={() => openCard(id)} style={styles.row}>
+        <IconTile
+          icon={getCardIcon(data)}
+          tone={id === (current ?? next)?.card.id ? 'filled' : 'accent'}
+        />
+        <Column fills gap="xxs">
+          <AppText variant="badge" color="accentText">
+            {label}
+          </AppText>
+          <AppText variant="rowTitle" numberOfLines={2}>
+            {data.title}
+          </AppText>
+          {caption ? <AppText variant="caption">{caption}</AppText> : null}
+          {boardingText ? <AppText variant="help">{boardingText}</AppText> : null}
+          <ConfirmationTag confirmation={data.confirmation} />
+        </Column>
+      </Touchable>
+    );
+  }
+
+  function renderEvent(event: CardEvent, label: string): ReactNode {
+    return renderRow(
+      event.card,
+      label,
+      joinFacts(listEventTimes(event).join('–'), describeEvent(event)),
+    );
+  }
+
+  function renderStay(card: Card): ReactNode {
+    const endpoint = getStartDate(card.data) === today ? 'start' : 'end';
+    const localDateTime = getLocalEndpoint(card.data, endpoint);
+    return renderRow(
+      card,
+      t('nowAndNext.stay'),
+      localDateTime && `${getEndpointLabel(card.data, endpoint)} ${formatDateTime(localDateTime)}`,
+    );
+  }
+
+  function formatCountdown({ timeMs, date }: CardEvent): string {
+    return timeMs !== null && timeMs - nowMs < millisecondsInDay
       ? t('nowAndNext.countdown', {
           duration: formatDuration((timeMs - nowMs) / millisecondsInMinute),
         })
       : formatDate(date, 'weekday');
+  }
 
   return (
     <Panel isList role="region" aria-label={t('nowAndNext.title')}>
       {current && renderEvent(current, t('nowAndNext.current'))}
       {next && renderEvent(next, joinFacts(t('nowAndNext.next'), formatCountdown(next)))}
-      {stay &&
-        renderRow(
-          stay,
-          t('nowAndNext.stay'),
-          stay.data.endAt && t('until', { time: formatDateTime(stay.data.endAt) }),
-        )}
+      {stay && renderStay(stay)}
     </Panel>
   );
 }

@@ -2,6 +2,7 @@ import {
   getDayOffset,
   getLocalEndpoint,
   hasRoute,
+  isContinuous,
   isJourney,
   type CardData,
   type CardEndpoint,
@@ -24,7 +25,9 @@ export interface CardFormatters {
   formatDateTime: (localDateTime: string) => string;
   /** Start and end on one line. */
   formatPeriod: (card: CardData) => string;
-  /** Says what happens, leaving out the event's own day and time. */
+  /** The event's time, if it has one, followed by the end time of a journey or reservation. */
+  listEventTimes: (event: CardEvent) => string[];
+  /** Says what happens, leaving out the event's day and times. */
   describeEvent: (event: CardEvent) => string;
 }
 
@@ -90,12 +93,17 @@ export function useCardFormatters(): CardFormatters {
       const nightCount = getDayOffset(card);
       return nightCount ? t('nights', { count: nightCount }) : null;
     }
-    if (isJourney(card)) {
-      const time = getTimePart(card.endAt);
-      return joinFacts(time && t('arrives', { time: formatTime(time) }), formatDayOffset(card));
-    }
-    const time = formatEnd(card);
-    return time && t('until', { time });
+    return card.endAt && !isContinuous(card)
+      ? t('until', { time: formatDate(card.endAt, 'weekday') })
+      : null;
+  }
+
+  function listEventTimes({ card: { data }, endpoint, localDateTime }: CardEvent): string[] {
+    const hasEndTime = endpoint === 'start' && isContinuous(data) && getTimePart(localDateTime);
+    return [localDateTime, hasEndTime ? data.endAt : null]
+      .map(getTimePart)
+      .filter(time => time !== null)
+      .map(formatTime);
   }
 
   function describeEvent({ card: { data }, endpoint, date, localDateTime }: CardEvent): string {
@@ -106,7 +114,7 @@ export function useCardFormatters(): CardFormatters {
       isLabelled && getEndpointLabel(data, endpoint),
       getDatePart(localDateTime) !== date && formatDate(localDateTime, 'weekday'),
       origin && destination ? t('route', { origin, destination }) : origin || destination,
-      endpoint === 'start' && describeEnd(data),
+      endpoint === 'start' && (isJourney(data) ? formatDayOffset(data) : describeEnd(data)),
     );
   }
 
@@ -116,6 +124,7 @@ export function useCardFormatters(): CardFormatters {
     formatDayOffset,
     formatDateTime,
     formatPeriod,
+    listEventTimes,
     describeEvent,
   };
 }

@@ -20,7 +20,9 @@ export function EmergencyDetails({ info }: EmergencyDetailsProps): ReactNode {
             <LabeledValue
               variant="keyFigure"
               label={t('fields.bloodType')}
-              value={info.bloodType}
+              value={info.bloodType.replace(/[+−]$/, sign =>
+                t(sign === '+' ? 'rhesus.positive' : 'rhesus.negative'),
+              )}
             />
             <LabeledValue variant="section" label={t('fields.allergies')} value={info.allergies} />
             <LabeledValue

@@ -82,7 +82,7 @@ interface EndpointProps extends CardFormProps {
 
 function EndpointFields({ endpoint, range, schedule, ...formProps }: EndpointProps): ReactNode {
   const { t } = useTranslation('cards');
-  const { getEndpointLabel } = useCardFormatters();
+  const { getEndpointLabel, formatDayOffset } = useCardFormatters();
   const { values, onChange, getError } = formProps;
   const dateField = `${endpoint}Date` as const;
   const timeField = `${endpoint}Time` as const;
@@ -114,6 +114,7 @@ function EndpointFields({ endpoint, range, schedule, ...formProps }: EndpointPro
           {hasTime && (
             <TimeField
               label={hasPlainLabels ? t('fields.time') : t('fields.endpointTime', labelValues)}
+              help={hasDate ? undefined : formatDayOffset(schedule)}
               value={values[timeField]}
               onChange={time => onChange({ [timeField]: time })}
               onClear={() => onChange({ [timeField]: null })}

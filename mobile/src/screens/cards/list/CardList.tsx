@@ -1,10 +1,11 @@
+import { CARD_TYPES, type CardType } from '@stopfolio/core/cards/cardDeclaration';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import type { Itinerary } from '@stopfolio/core/timeline/cardEvents';
 import { getTripProgress } from '@stopfolio/core/trips/tripProgress';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import Tickets from 'lucide-react-native/icons/tickets';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/Column';
@@ -24,6 +25,7 @@ import { NowAndNext } from '../NowAndNext';
 import { buildCardListItems } from './buildCardListItems';
 import { CardPanel } from './CardPanel';
 import { GroupHeading } from './GroupHeading';
+import { TypeFilter } from './TypeFilter';
 
 const GROUPINGS = ['type', 'day'] as const;
 
@@ -46,9 +48,13 @@ export function CardList({
   const { cardGrouping } = useSettings();
   const updateSettings = useUpdateSettings();
   const { runWithAccess } = useProAccess('smartPaste');
+  const [pickedType, setPickedType] = useState<CardType | null>(null);
+  const types = CARD_TYPES.filter(type => itinerary.cards.some(card => card.data.type === type));
+  const typeFilter =
+    types.length > 1 && pickedType && types.includes(pickedType) ? pickedType : null;
   const items = useMemo(
-    () => buildCardListItems(itinerary, cardGrouping),
-    [itinerary, cardGrouping],
+    () => buildCardListItems(itinerary, cardGrouping, typeFilter),
+    [itinerary, cardGrouping, typeFilter],
   );
 
   const startsToday =
@@ -56,7 +62,11 @@ export function CardList({
   const addAction = {
     label: t('add'),
     onPress: () =>
-      navigation.navigate('CardEditor', { tripId: trip.id, ...(startsToday && { date: today }) }),
+      navigation.navigate('CardEditor', {
+        tripId: trip.id,
+        ...(typeFilter && { type: typeFilter }),
+        ...(startsToday && { date: today }),
+      }),
   };
   const pasteButton = (
     <PillButton
@@ -98,7 +108,14 @@ export function CardList({
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => (item.kind === 'card' ? item.card.data.type : item.kind)}
-        ListHeaderComponent={<NowAndNext trip={trip} onOpenCard={onOpenCard} />}
+        ListHeaderComponent={
+          <Column>
+            <NowAndNext trip={trip} onOpenCard={onOpenCard} />
+            {types.length > 1 && (
+              <TypeFilter types={types} value={typeFilter} onChange={setPickedType} />
+            )}
+          </Column>
+        }
         renderItem={({ item }) =>
           'card' in item ? (
             <CardPanel

@@ -16,14 +16,19 @@ export type CardItem =
 export type CardListItem = (HeadingItem | CardItem) & { key: string };
 
 /** Flattens the groups into the rows of a virtualized list. */
-export function buildCardListItems(itinerary: Itinerary, grouping: 'type' | 'day'): CardListItem[] {
+export function buildCardListItems(
+  itinerary: Itinerary,
+  grouping: 'type' | 'day',
+  typeFilter: CardType | null,
+): CardListItem[] {
+  const listedCards = itinerary.cards.filter(card => !typeFilter || card.data.type === typeFilter);
   if (grouping === 'type') {
-    return groupCardsByType(itinerary.cards).flatMap(({ type, cards }): CardListItem[] => [
+    return groupCardsByType(listedCards).flatMap(({ type, cards }): CardListItem[] => [
       { kind: 'typeHeading', key: type, type, cardCount: cards.length },
       ...cards.map(createCardItem),
     ]);
   }
-  const { days, unscheduledCards } = buildTimeline(itinerary);
+  const { days, unscheduledCards } = buildTimeline({ ...itinerary, cards: listedCards });
   const dayItems = days
     .filter(day => !isFreeDay(day))
     .flatMap((day): CardListItem[] => [

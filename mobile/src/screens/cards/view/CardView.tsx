@@ -2,6 +2,7 @@ import {
   buildDirectionsUrl,
   buildEmailUrl,
   buildPhoneUrl,
+  hasLocation,
 } from '@stopfolio/core/cards/contactUrls';
 import type { Card } from '@stopfolio/core/records/recordTypes';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
@@ -34,9 +35,7 @@ export interface CardViewProps {
 export function CardView({ card }: CardViewProps): ReactNode {
   const { t } = useTranslation('cards');
   const { data } = card;
-  const hasDetails = [data.address, data.localName, data.localAddress, data.phone, data.email].some(
-    Boolean,
-  );
+  const hasDetails = hasLocation(data) || Boolean(data.localName || data.phone || data.email);
   return (
     <ScrollContent>
       <ConflictNotice recordId={card.id} />
@@ -75,9 +74,9 @@ export function CardView({ card }: CardViewProps): ReactNode {
             url={buildEmailUrl(data.email)}
             copyLabel={t('view.copy.email')}
           />
+          <CardMap card={card} />
         </Panel>
       )}
-      <CardMap card={card} />
     </ScrollContent>
   );
 }
@@ -89,7 +88,7 @@ function CardActions({ card }: CardViewProps): ReactNode {
   const { data } = card;
   const phoneUrl = buildPhoneUrl(data.phone);
   const directionsUrl = buildDirectionsUrl(data, Platform.OS);
-  const hasDestination = Boolean(data.address || data.localAddress || data.localName);
+  const hasDestination = hasLocation(data) || Boolean(data.localName);
   if (!phoneUrl && !directionsUrl && !hasDestination) {
     return null;
   }
@@ -99,7 +98,11 @@ function CardActions({ card }: CardViewProps): ReactNode {
         {directionsUrl ? (
           <ActionTile
             icon={Navigation}
-            label={t('view.directions')}
+            label={
+              hasLocation(data)
+                ? t('view.directions')
+                : t('view.directionsTo', { name: data.originCode || data.origin })
+            }
             onPress={() => openUrl(directionsUrl)}
           />
         ) : null}
