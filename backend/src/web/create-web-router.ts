@@ -1,16 +1,14 @@
-import { PURPOSE_PATH_SEGMENTS } from '@stopfolio/core/api/requestPurposes';
+import { API_PATH_PATTERN } from '@stopfolio/core/api/requestPurposes';
 import { WEB_SECURITY_HEADERS } from '@stopfolio/core/api/webSecurityHeaders';
 import express, { Router } from 'express';
 import { extname, join, resolve } from 'node:path';
-
-const API_PATH_SEGMENTS = new Set(['docs', ...Object.values(PURPOSE_PATH_SEGMENTS).flat()]);
 
 /** Serves the computer app's files, and its index.html for the paths of its screens. */
 export function createWebRouter(webDirectory: string): Router {
   const root = resolve(webDirectory);
   return Router()
     .use((request, response, next) => {
-      if (API_PATH_SEGMENTS.has(request.path.split('/')[1] ?? '')) {
+      if (API_PATH_PATTERN.test(request.path)) {
         return next('router');
       }
       response.set(WEB_SECURITY_HEADERS);

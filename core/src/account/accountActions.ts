@@ -17,7 +17,7 @@ import type { AccountSession } from './AccountSession';
 
 // Each action rejects with `ValidationError` for a fault in a field, and otherwise with `ApiError`.
 
-export interface AccountServices {
+export interface AccountClients {
   api: Pick<ApiClient, 'requestJson'>;
   account: AccountSession;
 }
@@ -29,74 +29,74 @@ export interface JoinOptions {
 
 /** Resolves to the recovery code, which the server does not show again. */
 export async function registerAccount(
-  services: AccountServices,
+  clients: AccountClients,
   input: Credentials & JoinOptions,
 ): Promise<string> {
   const body = parseAccountInput(registrationSchema, input);
-  return readRecoveryCode(await joinAccount(services, '/auth/register', body, input));
+  return readRecoveryCode(await joinAccount(clients, '/auth/register', body, input));
 }
 
 export async function signIn(
-  services: AccountServices,
+  clients: AccountClients,
   input: Credentials & JoinOptions,
 ): Promise<void> {
-  await joinAccount(services, '/auth/login', parseAccountInput(loginSchema, input), input);
+  await joinAccount(clients, '/auth/login', parseAccountInput(loginSchema, input), input);
 }
 
 /** Signs in with a new password. Resolves to the recovery code that replaces the used one. */
 export async function recoverAccount(
-  services: AccountServices,
+  clients: AccountClients,
   input: Recovery & JoinOptions,
 ): Promise<string> {
   const body = parseAccountInput(recoverySchema, input);
-  return readRecoveryCode(await joinAccount(services, '/auth/recover', body, input));
+  return readRecoveryCode(await joinAccount(clients, '/auth/recover', body, input));
 }
 
 export async function changePassword(
-  services: AccountServices,
+  clients: AccountClients,
   input: PasswordChange,
 ): Promise<void> {
   const body = parseAccountInput(passwordChangeSchema, input);
-  await sendForm(services, 'PUT', '/account/password', body);
+  await sendForm(clients, 'PUT', '/account/password', body);
 }
 
 export async function replaceRecoveryCode(
-  services: AccountServices,
+  clients: AccountClients,
   input: PasswordConfirmation,
 ): Promise<string> {
   const body = parseAccountInput(passwordConfirmationSchema, input);
-  return readRecoveryCode(await sendForm(services, 'POST', '/account/recovery-code', body));
+  return readRecoveryCode(await sendForm(clients, 'POST', '/account/recovery-code', body));
 }
 
 /** Deletes everything on the server and signs out. Local data stays. */
 export async function deleteAccount(
-  services: AccountServices,
+  clients: AccountClients,
   input: PasswordConfirmation,
 ): Promise<void> {
   const body = parseAccountInput(passwordConfirmationSchema, input);
-  await sendForm(services, 'DELETE', '/account', body);
-  await services.account.signOut();
+  await sendForm(clients, 'DELETE', '/account', body);
+  await clients.account.signOut();
 }
 
 async function joinAccount(
-  services: AccountServices,
+  clients: AccountClients,
   path: string,
   body: { email: string },
   { mergesLocalData }: JoinOptions,
 ): Promise<unknown> {
-  const { account } = services;
+  const { account } = clients;
   const ownerEmail = mergesLocalData ? null : await account.findOtherOwner(body.email);
   if (ownerEmail) {
     throw new OtherOwnerError(ownerEmail);
   }
   const origin = account.getServerOrigin();
-  const response = await sendForm(services, 'POST', path, body);
+  const response = await sendForm(clients, 'POST', path, body);
   await account.startSession({ ...tokensSchema.parse(response), origin, email: body.email });
   return response;
 }
 
 function sendForm(
-  { api }: AccountServices,
+  { api }: AccountClients,
   method: ApiRequest['method'],
   path: string,
   body: object,

@@ -37,6 +37,10 @@ export interface ApiClientOptions {
 export class ApiClient {
   constructor(private readonly options: ApiClientOptions) {}
 
+  getServerOrigin(): string | null {
+    return this.options.getServerOrigin();
+  }
+
   /** Resolves to the parsed body, or to null for an empty one. Rejects with `ApiError`. */
   async requestJson(request: ApiRequest): Promise<unknown> {
     const { data, status } = await this.sendWithRenewal<string>(request, 'text');

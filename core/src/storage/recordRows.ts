@@ -81,7 +81,10 @@ export function getOwningTripId({
   return typeof data.tripId === 'string' ? data.tripId : null;
 }
 
-function listMediaIds(type: string, validData: Record<string, unknown> | undefined): string[] {
+export function listMediaIds(
+  type: string,
+  validData: Record<string, unknown> | undefined,
+): string[] {
   if (!validData || !isRecordType(type)) {
     return [];
   }

@@ -2,7 +2,7 @@ import type { StoreChange } from '../storage/Transaction';
 import { downloadMedia } from './downloadMedia';
 import { hasClearedMediaStates } from './mediaStates';
 import { RetryingTask } from './RetryingTask';
-import { LAST_SYNC_TIME_KEY } from './syncBacklog';
+import { LAST_SYNC_TIME_KEY } from './syncPosition';
 import { runSyncTransaction, type SyncContext, type SyncDependencies } from './SyncContext';
 import { syncRecords } from './syncRecords';
 import { uploadMedia } from './uploadMedia';

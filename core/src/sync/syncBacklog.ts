@@ -1,15 +1,17 @@
 import { parseRecordData, queryEnvelopes } from '../storage/recordRows';
 import type { RecordStore } from '../storage/RecordStore';
 import { clearMediaStates, readMediaStates } from './mediaStates';
+import { listLiveMediaReferences } from './offlineReadiness';
 import type { SyncDependencies } from './SyncContext';
+import { LAST_SYNC_TIME_KEY } from './syncPosition';
 import { listLocalMediaIds } from './uploadMedia';
-
-export const LAST_SYNC_TIME_KEY = 'sync.completedAtMs';
 
 export interface SyncBacklog {
   lastSyncTimeMs: number | null;
   pendingRecordCount: number;
   pendingFileCount: number;
+  /** Files of live records that have yet to be downloaded. */
+  absentFileCount: number;
   /** Records and files that the server refused. They stay on this device. */
   rejectedCount: number;
   isAccountFull: boolean;
@@ -26,11 +28,14 @@ export async function readSyncBacklog(
     return (await store.database.queryRows<{ rowCount: number }>(sql))[0]?.rowCount ?? 0;
   };
   const statesById = await readMediaStates(store);
-  const fileStates = (await listLocalMediaIds(dependencies)).map(id => statesById.get(id));
+  const localIds = new Set(await listLocalMediaIds(dependencies));
+  const fileStates = [...localIds].map(id => statesById.get(id));
+  const liveIds = new Set((await listLiveMediaReferences(store)).map(({ mediaId }) => mediaId));
   return {
     lastSyncTimeMs: await store.getLocalValue<number>(LAST_SYNC_TIME_KEY),
     pendingRecordCount: await countRows('outbox WHERE rejection_reason IS NULL'),
     pendingFileCount: fileStates.filter(state => !state).length,
+    absentFileCount: [...liveIds].filter(id => !localIds.has(id)).length,
     rejectedCount:
       (await countRows('outbox WHERE rejection_reason IS NOT NULL')) +
       fileStates.filter(state => state && state !== 'stored').length,

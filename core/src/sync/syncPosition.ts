@@ -4,6 +4,7 @@ import type { Transaction } from '../storage/Transaction';
 import { clearMediaStates } from './mediaStates';
 import type { SyncContext } from './SyncContext';
 
+export const LAST_SYNC_TIME_KEY = 'sync.completedAtMs';
 const POSITION_KEY = 'sync.position';
 
 /** How far this device has followed the account's history. */
@@ -53,4 +54,5 @@ export function resetSync(transaction: Transaction): void {
   enqueueAllRecords(transaction);
   clearMediaStates(transaction, 'all');
   savePosition(transaction, INITIAL_POSITION);
+  transaction.setLocalValue(LAST_SYNC_TIME_KEY, null);
 }

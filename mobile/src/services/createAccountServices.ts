@@ -1,9 +1,16 @@
-// PENDING(sync)
+import { openAccountSession, type AccountSession } from '@stopfolio/core/account/AccountSession';
 import type { Entitlement } from '@stopfolio/core/pro/Billing';
+import { entitlementSchema } from '@stopfolio/core/pro/proAccess';
+import { SyncEngine } from '@stopfolio/core/sync/SyncEngine';
 import type { BaseServices } from './createServices';
 
+const ENTITLEMENT_REQUEST = { purpose: 'sync', path: '/account/entitlement' } as const;
+
 export interface AccountServices {
+  session: AccountSession;
+  syncEngine: SyncEngine;
   getAccessToken(): string | null;
+  renewAccessToken(): Promise<boolean>;
   /** Rejects while signed out. */
   fetchEntitlement(): Promise<Entitlement>;
   /** Does nothing while signed out. */
@@ -12,11 +19,41 @@ export interface AccountServices {
   stopSync(): Promise<void>;
 }
 
-export async function createAccountServices(_services: BaseServices): Promise<AccountServices> {
+export async function createAccountServices({
+  adapters: { secretStore, keyValueStore, mediaFiles },
+  store,
+  apiClient,
+}: BaseServices): Promise<AccountServices> {
+  const session = await openAccountSession({
+    store,
+    secretStore,
+    getServerOrigin: () => apiClient.getServerOrigin(),
+    getApi: () => apiClient,
+  });
+  const isSignedIn = (): boolean => session.getState().status === 'signedIn';
   return {
-    getAccessToken: () => null,
-    fetchEntitlement: () => Promise.reject(new Error('signed out')),
-    reportEntitlement: async () => {},
-    stopSync: async () => {},
+    session,
+    syncEngine: new SyncEngine({
+      store,
+      keyValueStore,
+      api: apiClient,
+      fileStore: mediaFiles,
+      account: session,
+    }),
+    getAccessToken: () => session.getAccessToken(),
+    renewAccessToken: () => session.renewAccessToken(),
+    async fetchEntitlement() {
+      if (!isSignedIn()) {
+        throw new Error('fetchEntitlement requires a signed-in account');
+      }
+      return entitlementSchema.parse(await apiClient.requestJson(ENTITLEMENT_REQUEST));
+    },
+    async reportEntitlement(body) {
+      if (isSignedIn()) {
+        await apiClient.requestJson({ ...ENTITLEMENT_REQUEST, method: 'PUT', body });
+      }
+    },
+    // Sync has stopped before signOut writes anything, so a full disk must not prevent the erase.
+    stopSync: () => session.signOut().catch(() => undefined),
   };
 }

@@ -35,6 +35,7 @@ export async function createServices(adapters: PlatformAdapters): Promise<AppSer
     getServerOrigin: () => settings.getState().serverOrigin ?? adapters.device.defaultServerOrigin,
     isPurposeAllowed: purpose => isPurposeAllowed(settings.getState(), purpose),
     getAccessToken: () => account.getAccessToken(),
+    renewAccessToken: () => account.renewAccessToken(),
     recordActivity: activity => networkLog.recordActivity(activity),
   });
   const baseServices = { adapters, store, settings, apiClient };

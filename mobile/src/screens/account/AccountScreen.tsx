@@ -1,6 +1,85 @@
-// PENDING(sync)
-import type { ReactNode } from 'react';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useAction } from '../../hooks/useAction';
+import { useQuestion } from '../../hooks/useQuestion';
+import { useServices } from '../../services/useServices';
+import { PasswordSheet, type PasswordSheetProps } from './PasswordSheet';
+import { SyncPanel } from './SyncPanel';
+import { useAccountState, useSyncBacklog } from './useAccount';
 
 export function AccountScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation('account');
+  const { account, eraseDevice } = useServices();
+  const { status } = useAccountState();
+  const {
+    pendingRecordCount = 0,
+    pendingFileCount = 0,
+    rejectedCount = 0,
+  } = useSyncBacklog() ?? {};
+  const { questionSheet, askQuestion } = useQuestion();
+  const [action, setAction] = useState<PasswordSheetProps['action']>();
+
+  const signOut = useAction(async () => {
+    const count = pendingRecordCount + pendingFileCount + rejectedCount;
+    const answer = await askQuestion({
+      title: t('signOut.question'),
+      message: t('signOut.message'),
+      details: count > 0 && <Notice tone="warning" message={t('signOut.unsynced', { count })} />,
+      choices: [
+        { value: 'keep', label: t('signOut.keep') },
+        { value: 'erase', label: t('signOut.erase'), variant: 'danger' },
+      ],
+    });
+    if (answer === 'keep') {
+      await account.session.signOut();
+    } else if (answer === 'erase') {
+      eraseDevice();
+    }
+  });
+
+  return (
+    <Screen title={t('title')}>
+      <ScrollContent>
+        <SyncPanel />
+        {status === 'signedIn' && (
+          <Panel isList>
+            <ListRow
+              icon={KeyRound}
+              title={t('changePassword.title')}
+              onPress={() => setAction('changePassword')}
+            />
+            <ListRow
+              icon={LifeBuoy}
+              title={t('replaceRecoveryCode.title')}
+              onPress={() => setAction('replaceRecoveryCode')}
+            />
+          </Panel>
+        )}
+        {status !== 'guest' && (
+          <Panel isList>
+            <ListRow icon={LogOut} tone="neutral" title={t('signOut.title')} onPress={signOut} />
+            {status === 'signedIn' && (
+              <ListRow
+                icon={Trash}
+                tone="danger"
+                title={t('deleteAccount.title')}
+                onPress={() => setAction('deleteAccount')}
+              />
+            )}
+          </Panel>
+        )}
+      </ScrollContent>
+      {questionSheet}
+      {action && <PasswordSheet action={action} onClose={() => setAction(undefined)} />}
+    </Screen>
+  );
 }

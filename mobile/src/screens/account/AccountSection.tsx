@@ -1,6 +1,15 @@
-// PENDING(sync)
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Section } from '../../components/Section';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { SyncPanel } from './SyncPanel';
 
 export function AccountSection(): ReactNode {
-  return null;
+  const { t } = useTranslation('account');
+  const navigation = useAppNavigation();
+  return (
+    <Section title={t('sectionTitle')}>
+      <SyncPanel onOpenAccount={() => navigation.navigate('Account')} />
+    </Section>
+  );
 }

@@ -1,0 +1,116 @@
+import { recoverAccount, registerAccount, signIn } from '@stopfolio/core/account/accountActions';
+import { OtherOwnerError } from '@stopfolio/core/account/accountErrors';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Notice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { SegmentedSwitch } from '../../components/SegmentedSwitch';
+import { TextField } from '../../components/TextField';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { FormSheet } from './FormSheet';
+import { PasswordField } from './PasswordField';
+import { useAccountClients, useAccountState } from './useAccount';
+
+const JOIN_ACTIONS = { register: registerAccount, signIn, recover: recoverAccount };
+const TAB_MODES = ['register', 'signIn'] as const;
+
+export interface SignInSheetProps {
+  onClose: () => void;
+}
+
+export function SignInSheet({ onClose }: SignInSheetProps): ReactNode {
+  const { t } = useTranslation('account');
+  const clients = useAccountClients();
+  const state = useAccountState();
+  const email = state.status === 'guest' ? '' : state.email;
+  const [mode, setMode] = useState<keyof typeof JOIN_ACTIONS>(email ? 'signIn' : 'register');
+  const [ownerEmail, setOwnerEmail] = useState<string>();
+  const [recoveryCode, setRecoveryCode] = useState<string>();
+  const form = useEditorForm({
+    draftKey: null,
+    errorNamespace: 'account',
+    initialValues: { email, password: '', recoveryCode: '', newPassword: '' },
+    async save(values) {
+      try {
+        return await JOIN_ACTIONS[mode](clients, {
+          ...values,
+          mergesLocalData: ownerEmail !== undefined,
+        });
+      } catch (error) {
+        const needsConsent = error instanceof OtherOwnerError;
+        setOwnerEmail(needsConsent ? error.ownerEmail : undefined);
+        if (!needsConsent) {
+          throw error;
+        }
+        return null;
+      }
+    },
+    onSaved: newCode => (newCode ? setRecoveryCode(newCode) : onClose()),
+  });
+  const sheetProps = { title: t(`join.${mode}.title`), form, recoveryCode, onClose };
+
+  function changeMode(nextMode: typeof mode): void {
+    setMode(nextMode);
+    // Clears the errors of the previous mode.
+    form.setValues(form.values);
+  }
+
+  if (ownerEmail) {
+    return (
+      <FormSheet {...sheetProps} submitButton={{ label: t('join.merge') }}>
+        <Notice tone="warning" message={t('join.otherOwner', { ownerEmail })} />
+      </FormSheet>
+    );
+  }
+  return (
+    <FormSheet {...sheetProps} submitButton={{ label: t(`join.${mode}.submit`) }}>
+      {mode !== 'recover' && (
+        <SegmentedSwitch
+          label={t('join.modeLabel')}
+          options={TAB_MODES.map(value => ({ value, label: t(`join.${value}.tab`) }))}
+          value={mode}
+          onChange={changeMode}
+        />
+      )}
+      <AppText color="textSecondary">{t(`join.${mode}.message`)}</AppText>
+      <TextField
+        label={t('fields.email')}
+        inputMode="email"
+        autoComplete="username"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.bindField('email')}
+      />
+      {mode === 'recover' ? (
+        <>
+          <TextField
+            isCode
+            label={t('fields.recoveryCode')}
+            autoCapitalize="characters"
+            {...form.bindField('recoveryCode')}
+          />
+          <PasswordField isNew label={t('fields.newPassword')} {...form.bindField('newPassword')} />
+          <PillButton
+            variant="text"
+            label={t('join.backToSignIn')}
+            onPress={() => changeMode('signIn')}
+          />
+        </>
+      ) : (
+        <PasswordField
+          isNew={mode === 'register'}
+          label={t('fields.password')}
+          {...form.bindField('password')}
+        />
+      )}
+      {mode === 'signIn' && (
+        <PillButton
+          variant="text"
+          label={t('join.forgotPassword')}
+          onPress={() => changeMode('recover')}
+        />
+      )}
+    </FormSheet>
+  );
+}
