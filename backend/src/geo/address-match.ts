@@ -27,7 +27,9 @@ export function matchesAddress(
   bias: Coordinates | null,
 ): boolean {
   const addressWords = splitWords(address);
-  const areaWords = splitWords(`${feature.city} ${feature.state} ${feature.country}`);
+  const areaWords = splitWords(
+    [feature.district, feature.city, feature.state, feature.country].join(),
+  );
   const isNamed = (words: string[]): boolean =>
     words.filter(word => containsWord(addressWords, word)).length > words.length / 2;
   const isTitleNamed = (title: string): boolean => {

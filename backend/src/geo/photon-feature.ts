@@ -11,6 +11,7 @@ export const photonFeatureSchema = z
       housenumber: textSchema,
       street: textSchema,
       postcode: textSchema,
+      district: textSchema,
       city: textSchema,
       state: textSchema,
       country: textSchema,

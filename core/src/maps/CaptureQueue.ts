@@ -2,6 +2,7 @@ import type { ApiClient } from '../api/ApiClient';
 import type { Card } from '../records/recordTypes';
 import { RetryingTask } from '../sync/RetryingTask';
 import { geocodeCard, listCardsToGeocode, recordGeocodeFailures } from './cardLocations';
+import type { Coordinates } from './coordinates';
 import { isServiceAbsent } from './isServiceAbsent';
 import {
   getCardSnapshotKey,
@@ -28,6 +29,9 @@ export interface CaptureQueueOptions extends Pick<SnapshotDependencies, 'store' 
 export class CaptureQueue {
   private cards: Promise<Card[]> | null = null;
   private isStopped = false;
+  private attemptCount = 0;
+  /** Sends a failed position to the back, so that one outside the tile set blocks no other. */
+  private readonly attemptNumbers = new Map<string, number>();
   private readonly geocodeTask = new RetryingTask(
     () => this.geocodeBatch(),
     () => {},
@@ -87,10 +91,14 @@ export class CaptureQueue {
     if (!captureSnapshot) {
       return;
     }
+    const positions = await listUncapturedPositions(store, await this.listCards());
+    const getAttemptNumber = (position: Coordinates): number =>
+      this.attemptNumbers.get(getCardSnapshotKey(position)) ?? 0;
     await this.runBatch(
       this.captureTask,
-      await listUncapturedPositions(store, await this.listCards()),
+      positions.sort((left, right) => getAttemptNumber(left) - getAttemptNumber(right)),
       async center => {
+        this.attemptNumbers.set(getCardSnapshotKey(center), ++this.attemptCount);
         await saveSnapshot({ store, snapshotFiles, captureSnapshot }, getCardSnapshotKey(center), {
           viewport: { center, zoom: STREET_ZOOM, ...imageSize },
           route: [],

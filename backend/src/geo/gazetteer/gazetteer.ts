@@ -8,8 +8,8 @@ import { NameIndex } from './name-index';
 const MAX_QUALIFIER_WORD_COUNT = 6;
 // A score is an entry's prominence less these penalties.
 const LOWERCASE_CODE_PENALTY = 1.5;
-const PREFIX_PENALTY = 3;
-const ALTERNATE_NAME_PENALTY = 1;
+const PREFIX_PENALTY = 2.7;
+const ALTERNATE_NAME_PENALTY = 1.6;
 
 export interface GazetteerMatch {
   place: Place;

@@ -22,6 +22,10 @@ export function LiveMap(props: MapViewProps): ReactNode {
   const { t } = useTranslation('maps');
   const [hasFailed, setHasFailed] = useState(false);
   const availableStreetMap = useStreetMap();
+  if (hasFailed && !availableStreetMap) {
+    // The street map gets another attempt when the connection returns.
+    setHasFailed(false);
+  }
   const streetMap = hasFailed ? null : availableStreetMap;
   const maxZoom = streetMap ? MAX_TILE_ZOOM : OUTLINE_ZOOMS.max;
   const zoom = Math.min(camera.zoom, maxZoom);
@@ -31,7 +35,7 @@ export function LiveMap(props: MapViewProps): ReactNode {
   return (
     <>
       {/* A fixed map keeps the outline beneath it, to show the route while the streets load. */}
-      {(streetMap === null || !onCameraChange) && (
+      {(!streetMap || !onCameraChange) && (
         <OutlineMapView {...props} camera={{ center: camera.center, zoom }} />
       )}
       {streetMap && (

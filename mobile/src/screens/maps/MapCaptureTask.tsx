@@ -3,6 +3,7 @@ import { pruneLookupCaches } from '@stopfolio/core/maps/pruneLookupCaches';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSettings } from '../../hooks/useSettings';
 import { useServices } from '../../services/useServices';
 import { getSnapshotSize } from './getSnapshotSize';
 import { MAP_ASPECT_RATIOS } from './mapTokens';
@@ -18,6 +19,8 @@ function subscribeToAppState(listener: () => void): () => void {
 export function MapCaptureTask(): ReactNode {
   const { store, apiClient, adapters } = useServices();
   const { snapshotFiles } = adapters;
+  // Another server may have the providers that this one lacks.
+  const { serverOrigin } = useSettings();
   const renderer = useMapRenderer();
   const canGeocode = useLookupBlocker('placeSearch') === null;
   const isInForeground = useSyncExternalStore(
@@ -46,7 +49,7 @@ export function MapCaptureTask(): ReactNode {
     });
     void queue.processBacklog();
     return () => void queue.stopQueue();
-  }, [isActive, store, snapshotFiles, apiClient, canGeocode, renderer]);
+  }, [isActive, store, snapshotFiles, apiClient, canGeocode, renderer, serverOrigin]);
 
   return renderer?.CaptureHost ? <renderer.CaptureHost /> : null;
 }

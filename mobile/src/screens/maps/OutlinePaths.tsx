@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 
+const LAND_OPACITY = 0.2;
+
 export interface OutlinePathsProps {
   viewport: Viewport;
 }
@@ -24,8 +26,8 @@ export function OutlinePaths({ viewport }: OutlinePathsProps): ReactNode {
   );
   return (
     <Svg testID="outline-map" width={width} height={height} style={StyleSheet.absoluteFill}>
-      <Path d={landPath} fill={colors.panel} stroke={colors.borderStrong} strokeLinejoin="round" />
-      <Path d={borderPath} fill="none" stroke={colors.borderStrong} strokeLinejoin="round" />
+      <Path d={landPath} fill={colors.accent} fillOpacity={LAND_OPACITY} />
+      <Path d={borderPath} fill="none" stroke={colors.accentTint} strokeLinejoin="round" />
     </Svg>
   );
 }
