@@ -1,0 +1,22 @@
+import type { BookingField, BookingFields } from '../Booking';
+
+/** A text may print a leg twice: in a summary and in detail, or once per passenger. */
+export function mergeRepeatedLegs(legs: BookingFields[]): BookingFields[] {
+  const mergedLegs: BookingFields[] = [];
+  for (const leg of legs) {
+    const original = mergedLegs.find(other => isSameLeg(other, leg));
+    if (original) {
+      for (const field of Object.keys(leg) as BookingField[]) {
+        original[field] ??= leg[field];
+      }
+    } else {
+      mergedLegs.push({ ...leg });
+    }
+  }
+  return mergedLegs;
+}
+
+function isSameLeg(left: BookingFields, right: BookingFields): boolean {
+  const isEqual = (field: BookingField): boolean => left[field]?.value === right[field]?.value;
+  return isEqual('startDate') && isEqual(left.startTime ? 'startTime' : 'flightNumber');
+}

@@ -1,0 +1,66 @@
+import type { BookingKind } from '../Booking';
+import { findTokenSpans, type Token, type TokenizedText } from '../text/Token';
+import {
+  getBucket,
+  listContextFeatures,
+  readContentSymbols,
+  type Candidate,
+} from './contextFeatures';
+import { hasAirlineDesignator } from './kindFeatures';
+
+const CODE_LABEL_SYMBOLS = new Set([
+  'booking',
+  'confirmation',
+  'number',
+  'codeLabel',
+  'reference',
+  'locator',
+]);
+/** Letter sequences that words of the supported languages rarely have. */
+const UNPRONOUNCEABLE_PATTERN =
+  /[^aeiouy]{4}|q[^u]|(.)\1\1|[jvwxz][^aeiouy]|[^aeiounrl][jxz]|^[^aeiousy][^aeiouyhlrn]/;
+const NEARBY_TOKEN_COUNT = 16;
+const MAX_CANDIDATE_COUNT = 600;
+
+/** Tokens that could be a confirmation or a flight number. A code may consist of letters only. */
+export function listCodeCandidates({ tokens }: TokenizedText, kind: BookingKind): Candidate[] {
+  const isFlight = kind === 'flight';
+  return findTokenSpans(tokens, (token, index) => isCodeCandidate(tokens, token, index))
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(span => {
+      const token = tokens[span.firstIndex] as Token;
+      const form = token.symbol === 'word' ? 'letters' : 'alphanumeric';
+      const shape = `${token.symbol}.${token.shape}`;
+      const contextFeatures = listContextFeatures(tokens, span);
+      const nearbySymbols = tokens
+        .slice(
+          Math.max(0, span.firstIndex - NEARBY_TOKEN_COUNT),
+          span.firstIndex + NEARBY_TOKEN_COUNT,
+        )
+        .map(({ symbol }) => symbol);
+      const features = [
+        ...contextFeatures,
+        ...contextFeatures
+          .filter(feature => /^(?:bias|left|right|around|label:|lineLength)/.test(feature))
+          .map(feature => `${form}/${feature}`),
+        `shape:${shape}+${isFlight}`,
+        `length:${shape}+${getBucket(token.value.length, [3, 4, 5, 6, 8, 12])}`,
+        `designator:${hasAirlineDesignator(token)}+${isFlight}`,
+        `nearTime:${token.symbol}+${nearbySymbols.includes('time')}`,
+        `nearAirport:${token.symbol}+${nearbySymbols.includes('airportCode')}`,
+        `position:${getBucket(span.firstIndex, [15, 60, 200])}`,
+        `unpronounceable:${form}+${UNPRONOUNCEABLE_PATTERN.test(token.text)}`,
+      ];
+      return { ...span, features: [...new Set(features)] };
+    });
+}
+
+function isCodeCandidate(tokens: Token[], { symbol, text }: Token, index: number): boolean {
+  return (
+    symbol === 'code' ||
+    symbol === 'flightCode' ||
+    (symbol === 'word' &&
+      /^[a-z]{5,10}$/.test(text) &&
+      readContentSymbols(tokens, index - 1, -1).some(label => CODE_LABEL_SYMBOLS.has(label)))
+  );
+}

@@ -1,0 +1,49 @@
+import type { Token } from '../text/Token';
+import { AIRLINE_DESIGNATORS } from '../vocabulary/airlineDesignators';
+import { isKeyword } from '../vocabulary/findConcept';
+
+const VALUE_SYMBOLS = new Set([
+  'date',
+  'time',
+  'code',
+  'flightCode',
+  'airportCode',
+  'airlineFlightCode',
+]);
+const OPENING_SYMBOL_COUNT = 10;
+const NEARBY_SYMBOL_COUNT = 4;
+
+/** Describes a whole text by its concepts; those in its opening or near a date or time count extra. */
+export function listKindFeatures(tokens: Token[]): string[] {
+  const symbols = tokens
+    .map(token => (hasAirlineDesignator(token) ? 'airlineFlightCode' : token.symbol))
+    .filter(symbol => isKeyword(symbol) || VALUE_SYMBOLS.has(symbol));
+  const features = new Set(['bias']);
+  const counts = new Map<string, number>();
+  symbols.forEach((symbol, index) => {
+    counts.set(symbol, (counts.get(symbol) ?? 0) + 1);
+    if (index < OPENING_SYMBOL_COUNT) {
+      features.add(`opening:${symbol}`);
+    }
+    if (symbol === 'date' || symbol === 'time') {
+      symbols
+        .slice(Math.max(0, index - NEARBY_SYMBOL_COUNT), index + NEARBY_SYMBOL_COUNT)
+        .forEach(nearbySymbol => features.add(`near:${nearbySymbol}`));
+      features.add(`pair:${symbols[index - 1]}+${symbol}`);
+    }
+  });
+  for (const [symbol, count] of counts) {
+    features.add(`has:${symbol}`);
+    if (count >= 2 && count >= symbols.length / 40) {
+      features.add(`frequent:${symbol}`);
+    }
+  }
+  return [...features];
+}
+
+export function hasAirlineDesignator({ symbol, value }: Token): boolean {
+  return (
+    symbol === 'flightCode' &&
+    AIRLINE_DESIGNATORS.has(value.slice(0, /^[a-z]{3}/.test(value) ? 3 : 2))
+  );
+}

@@ -1,0 +1,118 @@
+import type { BookingFamily } from '../Booking';
+import { getSymbol, type Span, type Token, type TokenizedText } from '../text/Token';
+import {
+  addFamilyFeatures,
+  getBucket,
+  listContextFeatures,
+  readLineSymbols,
+  type Candidate,
+} from './contextFeatures';
+
+/** Symbols that can begin or end the name of a business or a place. */
+const NOUN_SYMBOLS = new Set([
+  'word',
+  'lodging',
+  'restaurant',
+  'venue',
+  'station',
+  'airport',
+  'port',
+  'street',
+  'event',
+  'seat',
+  'bus',
+]);
+/** Symbols that can be inside a name, and can also border one. */
+const LINK_SYMBOLS = new Set([
+  'article',
+  'de',
+  'of',
+  'and',
+  'by',
+  'a',
+  'al',
+  'as',
+  'an',
+  'en',
+  'in',
+  'on',
+  'at',
+  'no',
+  'with',
+  'digits',
+  'code',
+  'airportCode',
+  'room',
+  'terminal',
+  'coach',
+  'ferry',
+  'breakfast',
+  'night',
+  '-',
+  '.',
+  '/',
+]);
+const LEADING_SYMBOLS = new Set(['article', 'a', 'al', 'de', 'as', 'airportCode']);
+const MAX_NAME_TOKEN_COUNT = 9;
+/** Names come early; the rest of a long text is terms and conditions. */
+const MAX_TOKEN_COUNT = 1500;
+const MAX_CANDIDATE_COUNT = 1200;
+
+/** Runs of words that could name a hotel, a restaurant, an event or an end of a journey. */
+export function listNameCandidates({ tokens }: TokenizedText, family: BookingFamily): Candidate[] {
+  const spans = findNameSpans(tokens);
+  const keys = spans.map(span => getNameKey(tokens, span));
+  const counts = new Map<string, number>();
+  keys.forEach(key => counts.set(key, (counts.get(key) ?? 0) + 1));
+
+  return spans.map((span, spanIndex) => {
+    const symbols = tokens.slice(span.firstIndex, span.lastIndex + 1).map(token => token.symbol);
+    const lineEndIndex = span.lastIndex + readLineSymbols(tokens, span.lastIndex + 1, 1).length + 1;
+    const repeatBucket = getBucket(counts.get(keys[spanIndex] ?? '') ?? 0, [1, 2]);
+    const features = [
+      ...listContextFeatures(tokens, span),
+      ...symbols.map(symbol => `inside:${symbol}`),
+      ...readLineSymbols(tokens, lineEndIndex + 1, 1)
+        .slice(0, 7)
+        .map(symbol => `below:${symbol}`),
+      `first:${symbols[0]}`,
+      `last:${symbols.at(-1)}`,
+      `pattern:${symbols
+        .filter((symbol, index) => symbol !== symbols[index - 1])
+        .slice(0, 4)
+        .join('+')}`,
+      `length:${symbols.length}`,
+      `repeats:${repeatBucket}+${Math.min(symbols.length, 3)}`,
+      `position:${getBucket(span.firstIndex, [0, 10, 30, 80, 200])}`,
+    ];
+    return { ...span, features: addFamilyFeatures(features, family) };
+  });
+}
+
+/** Equal for spans that spell the same name. */
+export function getNameKey(tokens: Token[], { firstIndex, lastIndex }: Span): string {
+  return tokens
+    .slice(firstIndex, lastIndex + 1)
+    .map(token => token.text)
+    .join(' ');
+}
+
+function findNameSpans(tokens: Token[]): Span[] {
+  const isNoun = (index: number): boolean => NOUN_SYMBOLS.has(getSymbol(tokens, index));
+  const spans: Span[] = [];
+  for (let firstIndex = 0; firstIndex < Math.min(tokens.length, MAX_TOKEN_COUNT); firstIndex++) {
+    const canStart = isNoun(firstIndex) || LEADING_SYMBOLS.has(getSymbol(tokens, firstIndex));
+    if (!canStart || isNoun(firstIndex - 1) || getSymbol(tokens, firstIndex - 1) === 'prose') {
+      continue;
+    }
+    for (let lastIndex = firstIndex; lastIndex < firstIndex + MAX_NAME_TOKEN_COUNT; lastIndex++) {
+      if (!isNoun(lastIndex) && !LINK_SYMBOLS.has(getSymbol(tokens, lastIndex))) {
+        break;
+      }
+      if (isNoun(lastIndex) && !isNoun(lastIndex + 1)) {
+        spans.push({ firstIndex, lastIndex });
+      }
+    }
+  }
+  return spans.slice(0, MAX_CANDIDATE_COUNT);
+}

@@ -1,0 +1,108 @@
+import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
+import { AIRLINE_DESIGNATORS } from '../vocabulary/airlineDesignators';
+import { findConcept } from '../vocabulary/findConcept';
+import type { TextMatch, TextScanner } from './TextScanner';
+import type { Token } from './Token';
+
+const CURRENCY = String.raw`(?:[€$£¥₹]|\b(?:eur|usd|gbp|chf|sek|nok|dkk|pln|czk|huf|aud|cad|nzd|brl|mxn|inr|jpy|thb|euros?|rs|kr)\b)`;
+const AMOUNT = String.raw`\d{1,9}(?:[.,]\d{2,3}){0,4}`;
+const MONEY_PATTERN = new RegExp(
+  String.raw`(?:\b(?:us|au|ca|nz|r)(?=\$))?${CURRENCY}\.? ?${AMOUNT}|\b(?<!:)${AMOUNT} ?${CURRENCY}(?! ?\d)`,
+  'g',
+);
+const DURATION_PATTERN =
+  /\b\d{1,2} ?(?:h|hrs?|hours?|std\.?|u|uur),? ?\d{1,2} ?(?:m|mins?|minutes?)\b|\b(?<![:.])\d{1,3} ?(?:hours?|minut[a-z]+|mins?|stunden?|heures|horas|ore(?! \d))\b/g;
+const UTC_OFFSET_PATTERN =
+  /\b(?:utc|gmt) ?[+-]\d{1,2}(?::?\d\d)?\b|[+-](?<=:\d\d:\d\d.)\d\d:\d\d\b|\+\d\d:\d\d\b/g;
+const DAY_OFFSET_PATTERN =
+  /\(?\+ ?([12])(?: ?(?:days?|d|tage?|jours?|j|dias?|giorno|dag)\b)?(?![ .-]?\(?\d| [a-z]{4})\)?/g;
+const INTERNATIONAL_PHONE_PATTERN = /\(?\+\d{1,3}\)?(?:[ .-]{0,2}\(?\d{1,12}\)?){1,7}/g;
+const LABELLED_PHONE_PATTERN =
+  /(?=[(\d])(?<=\b(?:tel[a-z]{0,7}|phone(?: number)?|call(?: us)?(?: on| at)?|mobile?|fax)\.? ?:?\s?)\(?\d[\d ()./-]{5,16}\d/g;
+const SPACED_FLIGHT_NUMBER_PATTERN =
+  /\b([a-z][a-z\d]|\d[a-z]|ezy|ejy|ezs|eju)[ \t-](\d{1,4})\b(?![.,:/-]\d)/g;
+const GROUPED_DIGITS_PATTERN = /\b\d{3,4}(?:[. ]\d{3,4}){2,3}\b/g;
+
+const MERIDIEM = String.raw`(?: ?([ap])\.? ?m\b\.?|([ap])\b)`;
+const HOUR_UNIT = String.raw` ?(?:h|hrs?|uhr|uur|u|horas|hours|heures)\b`;
+const HOUR = String.raw`\b(?<!\d[.,:])([01]?\d|2[0-4])`;
+/** The groups are hour, minute and the two spellings of the meridiem. */
+const TIME_PATTERNS = Object.entries({
+  colon: String.raw`${HOUR}:([0-5]\d)(?::\d\d)?(?:${MERIDIEM}|${HOUR_UNIT}|(?!\d))`,
+  letter: String.raw`${HOUR} ?[hu] ?([0-5]\d)\b`,
+  suffixed: String.raw`${HOUR}(?:\.([0-5]\d))?(?: ?([ap])\.?m\b\.?| ?(?:uhr|uur)\b)`,
+  dotted: String.raw`${HOUR}\.([0-5]\d)(?:${HOUR_UNIT}|\b(?![.,]\d| ?%))`,
+  hour: String.raw`${HOUR} ?h\b`,
+  compact: String.raw`\b([01]\d|2[0-3])([0-5]\d)(?: ?(?:hrs?|h)\b|\b(?<=(?:\b(?:dep|arr)[a-z]{0,6}\.?:?|\bat|\x01(?: [a-z]{6} hk\d)?)\s(?:\d{4}[\s-])?\d{3}[05]))`,
+}).map(([shape, source]) => ({ shape, pattern: new RegExp(source, 'g') }));
+const NOON_PATTERN = /\b(?:12 )?(?:noon|midday|mediodia|mezzogiorno|meio-dia)\b/g;
+
+export function createToken(
+  match: TextMatch,
+  symbol: string,
+  shape = '',
+  value = match.text,
+): Token {
+  return { symbol, text: match.text, start: match.start, end: match.end, shape, value };
+}
+
+/** Runs before dates are read, because the digit groups of a phone number can look like one. */
+export function findPhoneTokens(scanner: TextScanner): Token[] {
+  return [
+    ...scanner.consumeMatches(INTERNATIONAL_PHONE_PATTERN, ({ text }) =>
+      isPossiblePhoneNumber(text.replace(/^\(/, '')),
+    ),
+    ...scanner.consumeMatches(LABELLED_PHONE_PATTERN),
+  ].map(match => createToken(match, 'phoneNumber'));
+}
+
+/** Finds the values that can contain spaces or punctuation, other than dates and phone numbers. */
+export function findValueTokens(scanner: TextScanner, foldedText: string): Token[] {
+  const consumeTokens = (pattern: RegExp, symbol: string): Token[] =>
+    scanner.consumeMatches(pattern).map(match => createToken(match, symbol, '', match.groups[0]));
+  return [
+    ...consumeTokens(MONEY_PATTERN, 'money'),
+    ...consumeTokens(DURATION_PATTERN, 'timeSpan'),
+    ...consumeTokens(UTC_OFFSET_PATTERN, 'zone'),
+    ...TIME_PATTERNS.flatMap(({ shape, pattern }) =>
+      scanner
+        .consumeMatches(pattern)
+        .map(match => createToken(match, 'time', shape, readTime(match))),
+    ),
+    ...scanner
+      .consumeMatches(NOON_PATTERN)
+      .map(match => createToken(match, 'time', 'suffixed', '12:00')),
+    ...consumeTokens(DAY_OFFSET_PATTERN, 'dayOffset'),
+    ...scanner
+      .consumeMatches(GROUPED_DIGITS_PATTERN)
+      .map(match => createToken(match, 'code', 'digits')),
+    ...scanner
+      .consumeMatches(SPACED_FLIGHT_NUMBER_PATTERN, match =>
+        isSpacedFlightNumber(match, foldedText),
+      )
+      .map(match => createToken(match, 'flightCode', 'spaced', match.groups.join(''))),
+  ];
+}
+
+function readTime({
+  groups: [hourText, minute = '00', longMeridiem, shortMeridiem],
+}: TextMatch): string {
+  const meridiem = longMeridiem ?? shortMeridiem;
+  const printedHour = Number(hourText);
+  const hour =
+    meridiem && printedHour <= 12 ? (printedHour % 12) + (meridiem === 'p' ? 12 : 0) : printedHour;
+  return hour === 24 ? '23:59' : `${String(hour).padStart(2, '0')}:${minute}`;
+}
+
+/** "LH 809" is one value; "to 12" and "of 2" are not, although both prefixes could be airlines. */
+function isSpacedFlightNumber(
+  { start, groups: [prefix = '', digits = ''] }: TextMatch,
+  foldedText: string,
+): boolean {
+  const isWord = findConcept(prefix) !== undefined;
+  if (AIRLINE_DESIGNATORS.has(prefix)) {
+    return !isWord || digits.length >= 3;
+  }
+  const precedingWords = foldedText.slice(Math.max(0, start - 20), start).split(/[^a-z]+/);
+  return !isWord && precedingWords.some(word => findConcept(word) === 'flight');
+}

@@ -1,0 +1,76 @@
+import type { AirportDirectory } from '@stopfolio/core/airports/AirportDirectory';
+import { BOOKING_FAMILIES } from '@stopfolio/core/bookings/Booking';
+import { listCodeCandidates } from '@stopfolio/core/bookings/features/codeCandidates';
+import {
+  listAddressCandidates,
+  listPhoneCandidates,
+} from '@stopfolio/core/bookings/features/contactCandidates';
+import type { Candidate } from '@stopfolio/core/bookings/features/contextFeatures';
+import { listKindFeatures } from '@stopfolio/core/bookings/features/kindFeatures';
+import { listNameCandidates } from '@stopfolio/core/bookings/features/nameCandidates';
+import {
+  listScheduleCandidates,
+  listStateFeatures,
+  type ScheduleState,
+  type ScheduleSymbol,
+} from '@stopfolio/core/bookings/features/scheduleCandidates';
+import type { ModelTask } from '@stopfolio/core/bookings/model/LinearModel';
+import { tokenizeText } from '@stopfolio/core/bookings/text/tokenizeText';
+import type { Example } from '../examples/generateExample';
+import type { TrainingRow } from './fitModel';
+
+/** Runs the app's candidate search on `example`, and labels each candidate from its annotations. */
+export function listTrainingRows(
+  example: Example,
+  airports: AirportDirectory,
+): Partial<Record<ModelTask, TrainingRow[]>> {
+  const source = tokenizeText(example.text, example.referenceDate, airports);
+  const kindRows = [{ features: listKindFeatures(source.tokens), label: example.kind }];
+  if (example.kind === 'none') {
+    return { kind: kindRows };
+  }
+  const family = BOOKING_FAMILIES[example.kind];
+
+  const findLabel = (candidate: Candidate, roles: string[], isExact = false): string => {
+    const start = source.tokens[candidate.firstIndex]?.start ?? 0;
+    const end = source.tokens[candidate.lastIndex]?.end ?? 0;
+    const annotation = example.annotations.find(
+      item =>
+        roles.includes(item.role) &&
+        (isExact ? item.start === start && item.end === end : item.start < end && start < item.end),
+    );
+    return annotation?.role ?? 'other';
+  };
+  const labelCandidates = (
+    candidates: Candidate[],
+    roles: string[],
+    isExact = false,
+  ): TrainingRow[] =>
+    candidates.map(candidate => ({
+      features: candidate.features,
+      label: findLabel(candidate, roles, isExact),
+    }));
+  const labelSchedule = (symbol: ScheduleSymbol): TrainingRow[] => {
+    let state: ScheduleState = 'none';
+    return listScheduleCandidates(source, symbol, family).map(candidate => {
+      const label = findLabel(candidate, ['start', 'end']);
+      const features = [...candidate.features, ...listStateFeatures(candidate, state)];
+      state = label === 'start' || label === 'end' ? label : state;
+      return { features, label };
+    });
+  };
+
+  return {
+    kind: kindRows,
+    date: labelSchedule('date'),
+    time: labelSchedule('time'),
+    code: labelCandidates(listCodeCandidates(source, example.kind), [
+      'confirmation',
+      'orderNumber',
+      'flightNumber',
+    ]),
+    name: labelCandidates(listNameCandidates(source, family), ['title', 'location'], true),
+    address: labelCandidates(listAddressCandidates(source, family), ['address']),
+    phone: labelCandidates(listPhoneCandidates(source, family), ['phone']),
+  };
+}
