@@ -20,10 +20,10 @@ export async function listReceiptAttachments(
 
 /** A JPEG sized for print, or null when the device lacks the image. */
 export async function loadPrintImage(
-  { fileStore, imageProcessor }: MediaDependencies,
+  { mediaFiles, imageProcessor }: MediaDependencies,
   mediaId: string,
 ): Promise<Uint8Array | null> {
-  const bytes = await fileStore.readFile(mediaId);
+  const bytes = await mediaFiles.readFile(mediaId);
   const image = bytes && (await imageProcessor.decodeImage(bytes));
   try {
     return (
