@@ -19,6 +19,8 @@ export const DOCUMENT_KINDS = [
   'other',
 ] as const;
 
+export const DEFAULT_REMINDER_DAY_COUNT = 90;
+
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const documentDeclaration = declareRecord(
@@ -30,7 +32,7 @@ export const documentDeclaration = declareRecord(
     pages: attachmentListSchema,
     number: shortTextSchema,
     expiresOn: allowNull(calendarDateSchema),
-    reminderDaysBefore: z.int().min(0).max(3660).default(90),
+    reminderDaysBefore: z.int().min(0).max(3660).default(DEFAULT_REMINDER_DAY_COUNT),
     recognizedText: longTextSchema,
   },
   {

@@ -1,5 +1,7 @@
+import { listDocuments } from '../documents/listDocuments';
 import type { Card, Expense, TravelDocument } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
+import { compareCards } from '../timeline/cardEvents';
 import type { Attachment } from './attachment';
 
 export type AttachmentOwner = Card | Expense | TravelDocument;
@@ -23,4 +25,18 @@ export function attachToRecord(
         : { attachments: [...owner.data.attachments, ...attachments] },
     );
   });
+}
+
+/** A trip's cards by day, then its documents, then its expenses from the latest. */
+export async function listAttachmentOwners(store: RecordStore, tripId: string): Promise<AttachmentOwner[]> {
+  const [cards, documents, expenses] = await Promise.all([
+    store.listRecords('card', tripId),
+    listDocuments(store, tripId),
+    store.listRecords('expense', tripId),
+  ]);
+  return [
+    ...cards.sort(compareCards),
+    ...documents.filter(({ data }) => data.kind !== 'receipt'),
+    ...expenses.sort((left, right) => right.data.date.localeCompare(left.data.date)),
+  ];
 }

@@ -34,3 +34,8 @@ export async function detectFileFormat(file: IncomingFile): Promise<FileFormat> 
 export function isImageFormat(format: FileFormat): format is ImageFormat {
   return format !== 'pdf' && format !== 'zip' && format !== 'unknown';
 }
+
+/** True for a damaged trip file too, so that Import reports it. */
+export async function isTripFile(file: IncomingFile): Promise<boolean> {
+  return /\.stopfolio$/i.test(file.name) || (await detectFileFormat(file)) === 'zip';
+}

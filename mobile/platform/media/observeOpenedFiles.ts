@@ -1,3 +1,4 @@
+import { createEventBuffer } from '@stopfolio/core/adapters/createEventBuffer';
 import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
 import { Linking } from 'react-native';
 import RNFS from 'react-native-fs';
@@ -6,20 +7,15 @@ import { convertFileUrlToPath, createTemporaryPath, openTemporaryFile } from './
 
 /** Reports the files that other apps open in this one, at cold and at warm start. */
 export function observeOpenedFiles(): MediaAdapters['subscribeToIncomingFiles'] {
-  let isInitialUrlHandled = false;
-  return ({ onFiles, onError }) => {
-    function handleUrl(url: string | null | undefined): void {
+  const urls = createEventBuffer<string | null | undefined>();
+  void Linking.getInitialURL().then(urls.emitEvent);
+  Linking.addEventListener('url', ({ url }) => urls.emitEvent(url));
+  return ({ onFiles, onError }) =>
+    urls.setListener(url => {
       if (url && /^(file|content):\/\//.test(url)) {
         copyOpenedFile(url).then(file => onFiles([file], 'system'), onError);
       }
-    }
-    if (!isInitialUrlHandled) {
-      isInitialUrlHandled = true;
-      Linking.getInitialURL().then(handleUrl, onError);
-    }
-    const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
-    return () => subscription.remove();
-  };
+    });
 }
 
 /** A `content://` URL has no size and cannot be read in ranges until it has been copied. */

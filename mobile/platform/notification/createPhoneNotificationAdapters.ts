@@ -9,10 +9,12 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createEventBuffer } from '@stopfolio/core/adapters/createEventBuffer';
 import type {
   LocalNotification,
   NotificationGroup,
   NotificationPermission,
+  NotificationScheduler,
 } from '@stopfolio/core/adapters/NotificationScheduler';
 import { planScheduleUpdate } from '@stopfolio/core/notifications/notificationSchedules';
 import { Mutex } from 'async-mutex';
@@ -93,15 +95,12 @@ export function createPhoneNotificationAdapters(): NotificationAdapters {
   };
 }
 
-/** Starts listening at once, and holds a press until the app has subscribed. */
-function observePresses(): (listener: (path: string) => void) => () => void {
-  let activeListener: ((path: string) => void) | null = null;
-  let heldPath: string | null = null;
+function observePresses(): NotificationScheduler['subscribeToPresses'] {
+  const paths = createEventBuffer<string>();
 
   function reportPath(path: unknown): void {
     if (typeof path === 'string') {
-      heldPath = activeListener ? null : path;
-      activeListener?.(path);
+      paths.emitEvent(path);
     }
   }
   async function handleEvent({ type, detail }: Event): Promise<void> {
@@ -116,13 +115,7 @@ function observePresses(): (listener: (path: string) => void) => () => void {
   if (Platform.OS === 'android') {
     void notifee.getInitialNotification().then(initial => reportPath(initial?.notification.data?.path));
   }
-  return listener => {
-    activeListener = listener;
-    reportPath(heldPath);
-    return () => {
-      activeListener = null;
-    };
-  };
+  return paths.setListener;
 }
 
 function convertNotification(group: NotificationGroup, notification: LocalNotification): Notification {

@@ -1,7 +1,7 @@
 import type { MediaAdapters } from '@stopfolio/mobile/src/adapters/MediaAdapters';
 import { createLazyComponent } from '@stopfolio/mobile/src/navigation/createLazyComponent';
 import { pickBrowserFiles } from './pickBrowserFiles';
-import { subscribeToIncomingFiles } from './subscribeToIncomingFiles';
+import { observeIncomingFiles } from './observeIncomingFiles';
 
 export function createBrowserMediaAdapters(): MediaAdapters {
   return {
@@ -15,7 +15,7 @@ export function createBrowserMediaAdapters(): MediaAdapters {
       decodeImage: async bytes => (await import('./decodeInWorker')).decodeInWorker(bytes),
     },
     PdfViewer: createLazyComponent(async () => (await import('./pdf/BrowserPdfViewer')).BrowserPdfViewer),
-    subscribeToIncomingFiles,
+    subscribeToIncomingFiles: observeIncomingFiles(),
     openSystemSettings: null,
   };
 }

@@ -87,7 +87,7 @@ export const media = {
     newDocumentHelp: 'A boarding pass, visa, policy or other paper',
     trip: 'Or add it to something in this trip',
     emptyTrip: 'This trip has no cards, expenses or documents yet.',
-    added: 'Added to {{title}}',
+    added: { card: 'Added to the card', expense: 'Added to the expense', document: 'Added to the document' },
     emptyTitle: 'No file to add',
     emptyMessage: 'Open or drop the file again.',
     failed: 'That file couldn’t be opened. Save it to this device and try again.',

@@ -1,10 +1,86 @@
-// PENDING(media)
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Trash from 'lucide-react-native/icons/trash';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Panel } from '../../components/Panel';
+import { PillButton } from '../../components/PillButton';
+import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { showSnackbar } from '../../components/UndoSnackbar';
+import { useAction } from '../../hooks/useAction';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useRecord } from '../../hooks/useStoreQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useServices } from '../../services/useServices';
+import { AttachmentItems } from '../media/AttachmentItems';
+import { ConflictNotice } from '../trash/ConflictNotice';
+import { ExpiryPanel } from './ExpiryPanel';
+import { MaskedNumber } from './MaskedNumber';
 
 export interface DocumentDetailScreenProps {
   documentId: string;
 }
 
-export function DocumentDetailScreen(_props: DocumentDetailScreenProps): ReactNode {
-  return null;
+export function DocumentDetailScreen({ documentId }: DocumentDetailScreenProps): ReactNode {
+  const { t } = useTranslation(['documents', 'common']);
+  const navigation = useAppNavigation();
+  const deleteWithUndo = useDeleteWithUndo();
+  const document = useRecord('document', documentId);
+  const trip = useRecord('trip', document?.data.tripId);
+  if (!document) {
+    return <RecordPlaceholder isMissing={document === null} />;
+  }
+  const { tripId, kind, title, pages, number } = document.data;
+  const openEditor = (): void => navigation.navigate('DocumentEditor', { documentId });
+
+  return (
+    <Screen
+      title={title}
+      subtitle={[t(`kinds.${kind}`), tripId ? trip?.data.name : t('editor.allTrips')].filter(fact => fact && fact !== title).join(' · ')}
+      actions={<IconButton icon={Pencil} label={t('common:edit')} onPress={openEditor} />}>
+      <ScrollContent>
+        <ConflictNotice recordId={documentId} />
+        <Panel>
+          <AttachmentItems attachments={pages} />
+          {pages.length === 0 && <PillButton variant="tinted" icon={ScanLine} label={t('detail.noPages')} onPress={openEditor} />}
+          {number ? <DocumentNumber number={number} /> : null}
+        </Panel>
+        <ExpiryPanel document={document} />
+        <PillButton variant="danger" icon={Trash} label={t('detail.delete')} onPress={() => deleteWithUndo(document, navigation.goBack)} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+/** Masks the number again when the user leaves the screen or the app. */
+function DocumentNumber({ number }: { number: string }): ReactNode {
+  const { t } = useTranslation(['documents', 'common']);
+  const { clipboard } = useServices().adapters;
+  const [isRevealed, setIsRevealed] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = AppState.addEventListener('change', () => setIsRevealed(false));
+      return () => {
+        subscription.remove();
+        setIsRevealed(false);
+      };
+    }, []),
+  );
+  const copyNumber = useAction(async () => {
+    await clipboard.writeText(number);
+    showSnackbar({ text: t('common:copied') });
+  });
+  return (
+    <MaskedNumber
+      revealedNumber={isRevealed ? number : null}
+      action={<IconButton icon={Copy} tone="neutral" label={t('detail.copyNumber')} onPress={copyNumber} />}
+      onPress={() => setIsRevealed(!isRevealed)}
+    />
+  );
 }

@@ -1,77 +1,16 @@
-import { isImageAttachment, type Attachment } from '@stopfolio/core/media/attachment';
-import FileText from 'lucide-react-native/icons/file-text';
-import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Column } from '../../components/Column';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
-import { Row } from '../../components/Row';
-import { useFormatters } from '../../format/useFormatters';
-import { sizes, spacing } from '../../theme/tokens';
-import { ImageViewerModal } from './ImageViewerModal';
-import { PdfViewerModal } from './PdfViewerModal';
-import { Thumbnail } from './Thumbnail';
+import type { Attachment } from '@stopfolio/core/media/attachment';
+import type { ReactNode } from 'react';
+import { Panel } from '../../components/Panel';
+import { AttachmentItems } from './AttachmentItems';
 
 export interface AttachmentListProps {
   attachments: Attachment[];
-  onRemove?: (attachment: Attachment) => void;
 }
 
-/** Photos as thumbnails and PDFs as rows. A press opens the full-screen viewer. */
-export function AttachmentList({ attachments, onRemove }: AttachmentListProps): ReactNode {
-  const { t } = useTranslation('media');
-  const { formatByteCount } = useFormatters();
-  const [openedMediaId, setOpenedMediaId] = useState<string>();
-  if (attachments.length === 0) {
-    return null;
-  }
-  const images = attachments.filter(isImageAttachment);
-  const pdfs = attachments.filter(attachment => !isImageAttachment(attachment));
-  const openedImage = images.find(({ mediaId }) => mediaId === openedMediaId);
-  const openedPdf = pdfs.find(({ mediaId }) => mediaId === openedMediaId);
-
-  const renderRemoveButton = (attachment: Attachment, name: string): ReactNode =>
-    onRemove && <IconButton icon={X} tone="neutral" label={t('field.remove', { name })} onPress={() => onRemove(attachment)} />;
-
-  return (
-    <Column gap="sm">
-      {images.length > 0 && (
-        <Row wraps gap="sm">
-          {images.map((image, index) => {
-            const name = image.name || t('attachment.photo', { number: index + 1 });
-            return (
-              <View key={image.mediaId} style={styles.cell}>
-                <Thumbnail image={image} name={name} onPress={() => setOpenedMediaId(image.mediaId)} />
-                <View style={styles.corner}>{renderRemoveButton(image, name)}</View>
-              </View>
-            );
-          })}
-        </Row>
-      )}
-      {pdfs.map(pdf => {
-        const name = pdf.name || t('attachment.pdf');
-        return (
-          <ListRow
-            key={pdf.mediaId}
-            icon={FileText}
-            title={name}
-            caption={formatByteCount(pdf.byteCount)}
-            aria-label={t('attachment.open', { name })}
-            trailing={onRemove && null}
-            action={renderRemoveButton(pdf, name)}
-            onPress={() => setOpenedMediaId(pdf.mediaId)}
-          />
-        );
-      })}
-      {openedImage && <ImageViewerModal images={images} image={openedImage} onChange={setOpenedMediaId} />}
-      {openedPdf && <PdfViewerModal attachment={openedPdf} onClose={() => setOpenedMediaId(undefined)} />}
-    </Column>
+export function AttachmentList({ attachments }: AttachmentListProps): ReactNode {
+  return attachments.length > 0 && (
+    <Panel>
+      <AttachmentItems attachments={attachments} />
+    </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { width: '31%', maxWidth: sizes.cover },
-  corner: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
-});

@@ -7,11 +7,12 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/Column';
 import { FieldFrame } from '../../components/FieldFrame';
+import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { showSnackbar } from '../../components/UndoSnackbar';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useCaptureFlow } from '../capture/useCaptureFlow';
-import { AttachmentList } from './AttachmentList';
+import { AttachmentItems } from './AttachmentItems';
 import { ImportProgress } from './ImportProgress';
 import { TileButton } from './TileButton';
 import { useIncomingFiles } from './useIncomingFiles';
@@ -51,11 +52,11 @@ export function AttachmentsField({ value, onChange, subject = 'photo' }: Attachm
   const dropHelp = isWide ? t('field.dropHelp') : undefined;
 
   return (
-    <FieldFrame
+    <Panel><FieldFrame
       label={t(isDocument ? 'field.pages' : 'field.attachments')}
       help={capture.openPdfPicker ? dropHelp : t('field.openHelp')}>
       <Column gap="sm">
-        <AttachmentList attachments={value} onRemove={removed => onChange(value.filter(({ mediaId }) => mediaId !== removed.mediaId))} />
+        <AttachmentItems attachments={value} onRemove={removed => onChange(value.filter(({ mediaId }) => mediaId !== removed.mediaId))} />
         {capture.isImporting && <ImportProgress />}
         <Row gap="sm" align="stretch">
           <TileButton icon={isDocument ? ScanLine : Camera} label={t(isDocument ? 'field.scan' : 'field.camera')} onPress={capture.openCamera} />
@@ -64,6 +65,6 @@ export function AttachmentsField({ value, onChange, subject = 'photo' }: Attachm
         </Row>
         {capture.overlay}
       </Column>
-    </FieldFrame>
+    </FieldFrame></Panel>
   );
 }

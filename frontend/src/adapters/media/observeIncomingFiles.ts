@@ -1,4 +1,5 @@
-import type { IncomingFileListener } from '@stopfolio/mobile/src/adapters/MediaAdapters';
+import { createEventBuffer } from '@stopfolio/core/adapters/createEventBuffer';
+import type { MediaAdapters } from '@stopfolio/mobile/src/adapters/MediaAdapters';
 import { createBrowserFile } from './createBrowserFile';
 
 declare global {
@@ -8,14 +9,13 @@ declare global {
   }
 }
 
-export function subscribeToIncomingFiles({ onFiles, onError }: IncomingFileListener): () => void {
-  const controller = new AbortController();
-  const options = { signal: controller.signal };
+export function observeIncomingFiles(): MediaAdapters['subscribeToIncomingFiles'] {
+  const transfers = createEventBuffer<File[]>();
 
   function receiveFiles(event: Event, transfer: DataTransfer | null): void {
     if (transfer?.files.length) {
       event.preventDefault();
-      onFiles(Array.from(transfer.files, createBrowserFile), 'page');
+      transfers.emitEvent([...transfer.files]);
     }
   }
 
@@ -33,14 +33,16 @@ export function subscribeToIncomingFiles({ onFiles, onError }: IncomingFileListe
     }
   }
 
-  window.addEventListener('dragover', allowFileDrop, options);
-  window.addEventListener('drop', event => receiveFiles(event, event.dataTransfer), options);
-  window.addEventListener('paste', handlePaste, options);
+  window.addEventListener('dragover', allowFileDrop);
+  window.addEventListener('drop', event => receiveFiles(event, event.dataTransfer));
+  window.addEventListener('paste', handlePaste);
+  return ({ onFiles, onError }) => {
   window.launchQueue?.setConsumer(launch => {
     Promise.all(launch.files.map(handle => handle.getFile())).then(
       files => onFiles(files.map(createBrowserFile), 'system'),
       onError,
     );
   });
-  return () => controller.abort();
+  return transfers.setListener(files => onFiles(files.map(createBrowserFile), 'page'));
+};
 }

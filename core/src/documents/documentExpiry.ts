@@ -1,0 +1,39 @@
+import type { TravelDocument, Trip } from '../records/recordTypes';
+import { addCalendarMonths, countDaysBetween } from '../time/calendarDates';
+
+const PASSPORT_VALIDITY_MONTH_COUNT = 6;
+
+export interface DocumentExpiry {
+  status: 'valid' | 'expiring' | 'expired';
+  expiresOn: string;
+  remainingDayCount: number;
+}
+
+export interface PassportWarning {
+  passport: TravelDocument;
+  expiresOn: string;
+  reason: 'beforeTripEnd' | 'withinSixMonths';
+}
+
+/** A document is valid through its expiry date, and expiring from the day of its reminder. */
+export function getDocumentExpiry({ data }: TravelDocument, today: string): DocumentExpiry | null {
+  const { expiresOn, reminderDaysBefore } = data;
+  if (!expiresOn) {
+    return null;
+  }
+  const remainingDayCount = countDaysBetween(today, expiresOn);
+  const unexpiredStatus = remainingDayCount <= reminderDaysBefore ? 'expiring' : 'valid';
+  return { status: remainingDayCount < 0 ? 'expired' : unexpiredStatus, expiresOn, remainingDayCount };
+}
+
+/** `documents` are those that apply to `trip`. A trip that has ended has no warnings. */
+export function listPassportWarnings(trip: Trip, documents: TravelDocument[], today: string): PassportWarning[] {
+  const { endDate } = trip.data;
+  const requiredDate = addCalendarMonths(endDate, PASSPORT_VALIDITY_MONTH_COUNT);
+  return documents.flatMap((passport): PassportWarning[] => {
+    const { kind, expiresOn } = passport.data;
+    return kind === 'passport' && expiresOn && expiresOn < requiredDate && today <= endDate
+      ? [{ passport, expiresOn, reason: expiresOn < endDate ? 'beforeTripEnd' : 'withinSixMonths' }]
+      : [];
+  });
+}

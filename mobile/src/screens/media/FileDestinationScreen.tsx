@@ -1,0 +1,105 @@
+import { attachToRecord, listAttachmentOwners, type AttachmentOwner } from '@stopfolio/core/media/attachToRecord';
+import { sortTrips } from '@stopfolio/core/trips/tripProgress';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Column } from '../../components/Column';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { RecordRow } from '../../components/RecordRow';
+import { Screen } from '../../components/Screen';
+import { SelectField } from '../../components/SelectField';
+import { showSnackbar } from '../../components/UndoSnackbar';
+import { VirtualList } from '../../components/VirtualList';
+import { useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useCurrentTime';
+import { useRecords, useStoreQuery } from '../../hooks/useStoreQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useServices } from '../../services/useServices';
+import { spacing } from '../../theme/tokens';
+import { useArrivalStore } from './arrivalStore';
+import { AttachmentList } from './AttachmentList';
+
+export function FileDestinationScreen(): ReactNode {
+  const { t } = useTranslation('media');
+  const navigation = useAppNavigation();
+  const { store } = useServices();
+  const { attachments, addToOpenForm, openTripId } = useArrivalStore();
+  const trips = sortTrips(useRecords('trip') ?? [], useToday());
+  const [chosenTripId, setTripId] = useState(openTripId);
+  const tripId = chosenTripId ?? trips[0]?.id;
+  const owners = useStoreQuery({
+    key: ['attachmentOwners', tripId],
+    recordTypes: ['card', 'expense', 'document'],
+    read: async () => (tripId ? listAttachmentOwners(store, tripId) : []),
+  });
+
+  function closeScreen(): void {
+    navigation.goBack();
+    useArrivalStore.setState({ attachments: [] }, true);
+  }
+  const addToRecord = useAction(async (owner: AttachmentOwner) => {
+    await attachToRecord(store, owner, attachments);
+    closeScreen();
+    showSnackbar({ text: t(`incoming.added.${owner.type}`) });
+  });
+
+  const header = (
+    <Column gap="md" style={styles.header}>
+      <Panel>
+        <AttachmentList attachments={attachments} />
+      </Panel>
+      <Panel isList>
+        {addToOpenForm && (
+          <ListRow
+            icon={Pencil}
+            title={t('incoming.openForm')}
+            onPress={() => {
+              addToOpenForm(attachments);
+              closeScreen();
+            }}
+          />
+        )}
+        <ListRow
+          icon={FilePlus}
+          title={t('incoming.newDocument')}
+          description={t('incoming.newDocumentHelp')}
+          onPress={() => navigation.replace('DocumentEditor', { ...(tripId && { tripId }), pageId: attachments[0]?.mediaId })}
+        />
+      </Panel>
+      {tripId ? (
+        <SelectField
+          label={t('incoming.trip')}
+          help={owners?.length === 0 ? t('incoming.emptyTrip') : undefined}
+          options={trips.map(trip => ({ value: trip.id, label: trip.data.name }))}
+          value={tripId}
+          onChange={setTripId}
+        />
+      ) : null}
+    </Column>
+  );
+
+  return (
+    <Screen title={t('incoming.title')}>
+      {attachments.length === 0 ? (
+        <EmptyState icon={FilePlus} title={t('incoming.emptyTitle')} message={t('incoming.emptyMessage')} />
+      ) : (
+        <VirtualList
+          data={owners}
+          keyExtractor={owner => owner.id}
+          ListHeaderComponent={header}
+          renderItem={({ item }) => (
+            <Panel isList>
+              <RecordRow record={item} onPress={() => addToRecord(item)} />
+            </Panel>
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });
