@@ -1,0 +1,122 @@
+import { createBlankImage, createPdf, createTaggedPhoto, describePhoto, METADATA_TEXT } from '@stopfolio/dev/media/mediaFixtures';
+import { seedTrainCard } from '@stopfolio/dev/media/seedMedia';
+import { createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
+import { toBuffer } from 'bwip-js';
+import { readFileSync } from 'node:fs';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { fillField, getVisibleText, pressButton } from './support/actions';
+import { pickFiles, readStoredMedia, transferFiles } from './support/files';
+import { expect, test } from './support/fixtures';
+
+const QR_TEXT = 'TICKET:HX48-20931;COACH:14;SEAT:62;VALID:2027-06-03;SIGNATURE:9f2c41d07be3a8561c';
+const PDF417_TEXT = 'M1SILVA/ANA           EQ7KX2P LISBCNZZ 0410 154Y014A0025 100';
+
+const drawCode = (bcid, text) => toBuffer({ bcid, text, scale: 4, padding: 10, backgroundcolor: 'ffffff' });
+
+async function seedCardEditor(store) {
+  const trip = await createTripFixture(store);
+  return `/trips/${trip.id}/edit-card/${(await seedTrainCard(store, trip.id)).id}`;
+}
+
+async function expectScannableCode(page, expectedText) {
+  await expect
+    .poll(async () => (await readBarcodes(await page.screenshot())).map(code => code.text))
+    .toContain(expectedText);
+}
+
+test.beforeAll(() => {
+  const wasmBinary = readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm'));
+  prepareZXingModule({ overrides: { wasmBinary } });
+});
+
+test('case 27: a rail ticket’s pages and codes scan from the screen after an offline restart', async ({ openDevice }) => {
+  const device = await openDevice({ seed: seedCardEditor, deviceScaleFactor: 2 });
+  const cardId = device.page.url().split('/').pop();
+  const qrCode = await drawCode('qrcode', QR_TEXT);
+  const pdf417Code = await drawCode('pdf417', PDF417_TEXT);
+  const ticket = await createPdf([
+    { text: 'Outward', image: { bytes: qrCode, widthPt: 160 } },
+    { text: 'Return', image: { bytes: pdf417Code, widthPt: 300 } },
+  ]);
+  await pickFiles(device.page, 'PDF', { 'ticket.pdf': ticket });
+  await pickFiles(device.page, 'Photos', { 'qr.png': qrCode, 'pass.png': pdf417Code });
+  await expect(device.page.getByRole('button', { name: /^Open .*\.(pdf|png)/ })).toHaveCount(3);
+  await pressButton(device.page, 'Save');
+  await expect(device.page).not.toHaveURL(/edit-card/);
+
+  const page = await device.restartBrowser({ isOffline: true, path: `/cards/${cardId}` });
+  await pressButton(page, 'Open ticket.pdf');
+  await expectScannableCode(page, QR_TEXT);
+  const secondPage = page.getByRole('group', { name: 'Page 2' });
+  await secondPage.evaluate(element => element.scrollIntoView());
+  await expect(getVisibleText(page, 'Page 2 of 2')).toBeVisible();
+  await expectScannableCode(page, PDF417_TEXT);
+  const { width } = await secondPage.boundingBox();
+  await pressButton(page, 'Zoom in');
+  await expect.poll(async () => (await secondPage.boundingBox()).width).toBe(width * 1.5);
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Open qr.png');
+  await expect(getVisibleText(page, '1 of 2')).toBeVisible();
+  await expectScannableCode(page, QR_TEXT);
+  await pressButton(page, 'Next photo');
+  await expectScannableCode(page, PDF417_TEXT);
+});
+
+test('case 27: an expense takes a dropped PDF invoice, which opens offline', async ({ openDevice }) => {
+  const device = await openDevice({ seed: async store => `/trips/${(await createTripFixture(store)).id}/budget` });
+  const { page } = device;
+  await device.goOffline();
+  await pressButton(page, 'Add expense');
+  await fillField(page, 'Amount', '240');
+  await page.getByRole('textbox', { name: /merchant|what|where/i }).fill('Hotel Mar');
+  await transferFiles(page, 'drop', { 'invoice.pdf': await createPdf([{ text: 'Invoice 2041' }]) });
+  await expect(page.getByRole('button', { name: 'Open invoice.pdf' })).toBeVisible();
+  await pressButton(page, 'Save');
+  await pressButton(page, /Hotel Mar/);
+  await pressButton(page, 'Open invoice.pdf');
+  await expect(page.getByRole('group', { name: 'Page 1' })).toContainText('Invoice 2041');
+});
+
+test('a pasted GPS-tagged photo is stored upright, with no EXIF, XMP or IPTC data', async ({ openDevice }) => {
+  const { page } = await openDevice({ seed: seedCardEditor });
+  const photo = await createTaggedPhoto();
+  expect((await describePhoto(photo)).metadataKinds).toEqual(['exif', 'xmp', 'iptc']);
+  await expect(page.getByRole('button', { name: 'Camera' })).toBeVisible();
+  await transferFiles(page, 'paste', { 'view.jpg': photo });
+  await expect(page.getByRole('button', { name: 'Open view.jpg' })).toBeVisible();
+
+  const storedFiles = await readStoredMedia(page);
+  expect(storedFiles).toHaveLength(2);
+  for (const bytes of storedFiles) {
+    expect(await describePhoto(bytes)).toEqual({ width: 200, height: 300, metadataKinds: [], isTopLeftRed: true });
+    expect(bytes.includes(METADATA_TEXT)).toBe(false);
+  }
+});
+
+test('damaged and oversized files are refused by name, and the others are added', async ({ openDevice }) => {
+  const { page } = await openDevice({ seed: seedCardEditor });
+  const png = await createBlankImage(4000, 3000).png().toBuffer();
+  await pickFiles(page, 'Photos', {
+    'cut.pdf': (await createPdf([{ text: 'Ticket' }])).subarray(0, 400),
+    'noise.png': Buffer.from(png).fill(7, 40, png.length - 20),
+    'huge.jpg': Buffer.alloc(25 * 1024 * 1024 + 1),
+    'good.png': png,
+  });
+  await expect(
+    getVisibleText(page, /cut\.pdf: This PDF is damaged.*noise\.png: This picture is damaged.*huge\.jpg: .* The limit is 25 MB/s),
+  ).toBeVisible();
+  const storedPhotos = await Promise.all((await readStoredMedia(page)).map(describePhoto));
+  expect(storedPhotos).toMatchObject([{ width: 2560, height: 1920 }, { width: 480, height: 360 }]);
+});
+
+test('a PDF dropped outside a form asks where it goes', async ({ openDevice }) => {
+  const { page } = await openDevice({ seed: async store => void (await seedCardEditor(store)) });
+  await expect(getVisibleText(page, 'Summer trip')).toBeVisible();
+  await transferFiles(page, 'drop', { 'Vietnam e-visa.pdf': await createPdf([{ text: 'Visa' }]) });
+  await pressButton(page, /^New document/);
+  await page.getByRole('radio', { name: 'Visa' }).click();
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('heading', { name: 'Vietnam e-visa' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open Vietnam e-visa.pdf' })).toBeVisible();
+});
