@@ -1,6 +1,6 @@
-import { createBlankImage, createPdf, createTaggedPhoto, describePhoto, METADATA_TEXT } from '@stopfolio/dev/media/mediaFixtures';
-import { seedTrainCard } from '@stopfolio/dev/media/seedMedia';
-import { createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
+import { createBlankImage, createPdf, createTaggedPhoto, describePhoto, METADATA_TEXT } from '../dev/media/mediaFixtures';
+import { seedTrainCard } from '../dev/media/seedMedia';
+import { createTripFixture } from '../dev/testing/storeFixtures';
 import { toBuffer } from 'bwip-js';
 import { readFileSync } from 'node:fs';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';

@@ -1,6 +1,6 @@
-import { encodeJpeg } from '@stopfolio/dev/media/mediaFixtures';
-import { drawPagePhoto } from '@stopfolio/dev/media/pagePhotos';
-import { createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
+import { encodeJpeg } from '../dev/media/mediaFixtures';
+import { drawPagePhoto } from '../dev/media/pagePhotos';
+import { createTripFixture } from '../dev/testing/storeFixtures';
 import { writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { fillField, getVisibleText, pickDate, pressButton } from './support/actions';

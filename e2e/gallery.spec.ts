@@ -1,6 +1,6 @@
-import { createBlankImage } from '@stopfolio/dev/media/mediaFixtures';
-import { seedImage, seedTrainCard } from '@stopfolio/dev/media/seedMedia';
-import { createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
+import { createBlankImage } from '../dev/media/mediaFixtures';
+import { seedImage, seedTrainCard } from '../dev/media/seedMedia';
+import { createTripFixture } from '../dev/testing/storeFixtures';
 import { getVisibleText, pressButton } from './support/actions';
 import { pickFiles } from './support/files';
 import { expect, test } from './support/fixtures';

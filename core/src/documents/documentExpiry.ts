@@ -1,5 +1,8 @@
+import { addMonths } from 'date-fns/addMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import type { TravelDocument, Trip } from '../records/recordTypes';
-import { addCalendarMonths, countDaysBetween } from '../time/calendarDates';
+import { countDaysBetween } from '../time/calendarDates';
 
 const PASSPORT_VALIDITY_MONTH_COUNT = 6;
 
@@ -29,7 +32,7 @@ export function getDocumentExpiry({ data }: TravelDocument, today: string): Docu
 /** `documents` are those that apply to `trip`. A trip that has ended has no warnings. */
 export function listPassportWarnings(trip: Trip, documents: TravelDocument[], today: string): PassportWarning[] {
   const { endDate } = trip.data;
-  const requiredDate = addCalendarMonths(endDate, PASSPORT_VALIDITY_MONTH_COUNT);
+  const requiredDate = formatISO(addMonths(parseISO(endDate), PASSPORT_VALIDITY_MONTH_COUNT), { representation: 'date' });
   return documents.flatMap((passport): PassportWarning[] => {
     const { kind, expiresOn } = passport.data;
     return kind === 'passport' && expiresOn && expiresOn < requiredDate && today <= endDate

@@ -35,7 +35,7 @@ export function createSelection(imageCorners: Quadrilateral | null, quarterTurnC
 export function getImageCorners(selection: CropSelection): Quadrilateral | null {
   return selection.quarterTurnCount === 0 && isWholeImage(selection)
     ? null
-    : turnSelectionTo(selection, 0).corners;
+    : rotateCorners(turnSelectionTo(selection, 0).corners, selection.quarterTurnCount);
 }
 
 export function isWholeImage({ corners }: CropSelection): boolean {
