@@ -1,4 +1,10 @@
-import { createBlankImage, createPdf, createTaggedPhoto, describePhoto, METADATA_TEXT } from '../dev/media/mediaFixtures';
+import {
+  createBlankImage,
+  createPdf,
+  createTaggedPhoto,
+  describePhoto,
+  METADATA_TEXT,
+} from '../dev/media/mediaFixtures';
 import { seedTrainCard } from '../dev/media/seedMedia';
 import { createTripFixture } from '../dev/testing/storeFixtures';
 import { toBuffer } from 'bwip-js';
@@ -11,7 +17,8 @@ import { expect, test } from './support/fixtures';
 const QR_TEXT = 'TICKET:HX48-20931;COACH:14;SEAT:62;VALID:2027-06-03;SIGNATURE:9f2c41d07be3a8561c';
 const PDF417_TEXT = 'M1SILVA/ANA           EQ7KX2P LISBCNZZ 0410 154Y014A0025 100';
 
-const drawCode = (bcid, text) => toBuffer({ bcid, text, scale: 4, padding: 10, backgroundcolor: 'ffffff' });
+const drawCode = (bcid, text) =>
+  toBuffer({ bcid, text, scale: 4, padding: 10, backgroundcolor: 'ffffff' });
 
 async function seedCardEditor(store) {
   const trip = await createTripFixture(store);
@@ -29,7 +36,9 @@ test.beforeAll(() => {
   prepareZXingModule({ overrides: { wasmBinary } });
 });
 
-test('case 27: a rail ticket’s pages and codes scan from the screen after an offline restart', async ({ openDevice }) => {
+test('case 27: a rail ticket’s pages and codes scan from the screen after an offline restart', async ({
+  openDevice,
+}) => {
   const device = await openDevice({ seed: seedCardEditor, deviceScaleFactor: 2 });
   const cardId = device.page.url().split('/').pop();
   const qrCode = await drawCode('qrcode', QR_TEXT);
@@ -63,8 +72,12 @@ test('case 27: a rail ticket’s pages and codes scan from the screen after an o
   await expectScannableCode(page, PDF417_TEXT);
 });
 
-test('case 27: an expense takes a dropped PDF invoice, which opens offline', async ({ openDevice }) => {
-  const device = await openDevice({ seed: async store => `/trips/${(await createTripFixture(store)).id}/budget` });
+test('case 27: an expense takes a dropped PDF invoice, which opens offline', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({
+    seed: async store => `/trips/${(await createTripFixture(store)).id}/budget`,
+  });
   const { page } = device;
   await device.goOffline();
   await pressButton(page, 'Add expense');
@@ -78,7 +91,9 @@ test('case 27: an expense takes a dropped PDF invoice, which opens offline', asy
   await expect(page.getByRole('group', { name: 'Page 1' })).toContainText('Invoice 2041');
 });
 
-test('a pasted GPS-tagged photo is stored upright, with no EXIF, XMP or IPTC data', async ({ openDevice }) => {
+test('a pasted GPS-tagged photo is stored upright, with no EXIF, XMP or IPTC data', async ({
+  openDevice,
+}) => {
   const { page } = await openDevice({ seed: seedCardEditor });
   const photo = await createTaggedPhoto();
   expect((await describePhoto(photo)).metadataKinds).toEqual(['exif', 'xmp', 'iptc']);
@@ -89,12 +104,19 @@ test('a pasted GPS-tagged photo is stored upright, with no EXIF, XMP or IPTC dat
   const storedFiles = await readStoredMedia(page);
   expect(storedFiles).toHaveLength(2);
   for (const bytes of storedFiles) {
-    expect(await describePhoto(bytes)).toEqual({ width: 200, height: 300, metadataKinds: [], isTopLeftRed: true });
+    expect(await describePhoto(bytes)).toEqual({
+      width: 200,
+      height: 300,
+      metadataKinds: [],
+      isTopLeftRed: true,
+    });
     expect(bytes.includes(METADATA_TEXT)).toBe(false);
   }
 });
 
-test('damaged and oversized files are refused by name, and the others are added', async ({ openDevice }) => {
+test('damaged and oversized files are refused by name, and the others are added', async ({
+  openDevice,
+}) => {
   const { page } = await openDevice({ seed: seedCardEditor });
   const png = await createBlankImage(4000, 3000).png().toBuffer();
   await pickFiles(page, 'Photos', {
@@ -104,10 +126,16 @@ test('damaged and oversized files are refused by name, and the others are added'
     'good.png': png,
   });
   await expect(
-    getVisibleText(page, /cut\.pdf: This PDF is damaged.*noise\.png: This picture is damaged.*huge\.jpg: .* The limit is 25 MB/s),
+    getVisibleText(
+      page,
+      /cut\.pdf: This PDF is damaged.*noise\.png: This picture is damaged.*huge\.jpg: .* The limit is 25 MB/s,
+    ),
   ).toBeVisible();
   const storedPhotos = await Promise.all((await readStoredMedia(page)).map(describePhoto));
-  expect(storedPhotos).toMatchObject([{ width: 2560, height: 1920 }, { width: 480, height: 360 }]);
+  expect(storedPhotos).toMatchObject([
+    { width: 2560, height: 1920 },
+    { width: 480, height: 360 },
+  ]);
 });
 
 test('a PDF dropped outside a form asks where it goes', async ({ openDevice }) => {

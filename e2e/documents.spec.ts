@@ -8,7 +8,8 @@ import { pickFiles, readStoredMedia } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const seedDocumentsTab = async store => `/trips/${(await createTripFixture(store)).id}/documents`;
-const createTablePhoto = seed => encodeJpeg(drawPagePhoto('wooden table', seed, { width: 720, height: 960 }));
+const createTablePhoto = seed =>
+  encodeJpeg(drawPagePhoto('wooden table', seed, { width: 720, height: 960 }));
 
 /** Headless Chromium denies notifications, so the page gets a `Notification` that records them. */
 function installNotificationRecorder() {
@@ -22,7 +23,9 @@ function installNotificationRecorder() {
   };
 }
 
-test('acceptance check 9: a passport expiring in 60 days has a badge and a scheduled notification', async ({ openDevice }) => {
+test('acceptance check 9: a passport expiring in 60 days has a badge and a scheduled notification', async ({
+  openDevice,
+}) => {
   const device = await openDevice({ now: '2027-05-20T12:00:00Z', seed: seedDocumentsTab });
   let { page } = device;
   await page.addInitScript(installNotificationRecorder);
@@ -54,17 +57,31 @@ test('acceptance check 9: a passport expiring in 60 days has a badge and a sched
   await expect(getVisibleText(page, 'You were reminded on 21 May 2027')).toBeVisible();
 });
 
-test('case 29: a two-page insurance scan needs no card, is cropped, and opens offline', async ({ openDevice }, testInfo) => {
+test('case 29: a two-page insurance scan needs no card, is cropped, and opens offline', async ({
+  openDevice,
+}, testInfo) => {
   const videoPath = testInfo.outputPath('camera.mjpeg');
   writeFileSync(videoPath, await createTablePhoto(1));
   const device = await openDevice({
     seed: seedDocumentsTab,
-    browserArguments: ['--use-fake-ui-for-media-stream', '--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${videoPath}`],
+    browserArguments: [
+      '--use-fake-ui-for-media-stream',
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${videoPath}`,
+    ],
   });
   let { page } = device;
   await pressButton(page, 'Add document');
   await page.getByRole('radio', { name: 'Insurance' }).click();
-  for (const buttonName of ['Scan', 'Take photo', 'Add another', 'Take photo', 'Rotate', 'Use scan', 'Save']) {
+  for (const buttonName of [
+    'Scan',
+    'Take photo',
+    'Add another',
+    'Take photo',
+    'Rotate',
+    'Use scan',
+    'Save',
+  ]) {
     await pressButton(page, buttonName);
   }
   await expect(getVisibleText(page, '2 files')).toBeVisible();
@@ -82,10 +99,20 @@ test('case 29: a two-page insurance scan needs no card, is cropped, and opens of
   page = await device.restartBrowser({ isOffline: true, path: page.url() });
   await pressButton(page, /^Insurance/);
   await pressButton(page, 'Open Photo 2');
-  await expect.poll(() => page.getByRole('dialog').locator('img').last().evaluate(image => image.naturalWidth)).toBeGreaterThan(500);
+  await expect
+    .poll(() =>
+      page
+        .getByRole('dialog')
+        .locator('img')
+        .last()
+        .evaluate(image => image.naturalWidth),
+    )
+    .toBeGreaterThan(500);
 });
 
-test('with the camera denied, several library pictures are cropped in turn, by pointer or keyboard', async ({ openDevice }) => {
+test('with the camera denied, several library pictures are cropped in turn, by pointer or keyboard', async ({
+  openDevice,
+}) => {
   const { page } = await openDevice({
     seed: seedDocumentsTab,
     browserArguments: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream=deny'],
@@ -94,7 +121,10 @@ test('with the camera denied, several library pictures are cropped in turn, by p
   await pressButton(page, 'Scan');
   await expect(getVisibleText(page, 'Camera access is off')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Enter manually' })).toBeVisible();
-  await pickFiles(page, 'Choose from library', { 'front.jpg': await createTablePhoto(2), 'back.jpg': await createTablePhoto(3) });
+  await pickFiles(page, 'Choose from library', {
+    'front.jpg': await createTablePhoto(2),
+    'back.jpg': await createTablePhoto(3),
+  });
 
   await pressButton(page, 'No crop');
   const topLeft = page.getByRole('slider', { name: 'Top left corner' });

@@ -7,11 +7,15 @@ import { expect, test } from './support/fixtures';
 
 const createPhoto = color => createBlankImage(400, 300, color).jpeg().toBuffer();
 
-test('the gallery shows card photos and added ones, with swipe, zoom and "Set as cover"', async ({ openDevice }) => {
+test('the gallery shows card photos and added ones, with swipe, zoom and "Set as cover"', async ({
+  openDevice,
+}) => {
   const { page } = await openDevice({
     async seed(store, mediaFiles) {
       const trip = await createTripFixture(store);
-      await seedTrainCard(store, trip.id, [await seedImage(mediaFiles, 'berth.jpg', await createPhoto('teal'))]);
+      await seedTrainCard(store, trip.id, [
+        await seedImage(mediaFiles, 'berth.jpg', await createPhoto('teal')),
+      ]);
       return `/trips/${trip.id}/gallery`;
     },
   });
@@ -28,7 +32,9 @@ test('the gallery shows card photos and added ones, with swipe, zoom and "Set as
 
   await expect(async () => {
     await page.mouse.dblclick(195, 400);
-    await expect.poll(async () => (await images.last().boundingBox()).width, { timeout: 5000 }).toBeGreaterThan(1000);
+    await expect
+      .poll(async () => (await images.last().boundingBox()).width, { timeout: 5000 })
+      .toBeGreaterThan(1000);
   }).toPass();
 
   const coverUri = await images.last().getAttribute('src');
@@ -36,13 +42,21 @@ test('the gallery shows card photos and added ones, with swipe, zoom and "Set as
   await pressButton(page, 'Close');
   await expect(getVisibleText(page, /^Cover$/)).toBeVisible();
   await pressButton(page, 'Back');
-  await expect(page.getByRole('button', { name: /Summer trip/ }).locator('img')).toHaveAttribute('src', coverUri);
+  await expect(page.getByRole('button', { name: /Summer trip/ }).locator('img')).toHaveAttribute(
+    'src',
+    coverUri,
+  );
 });
 
 test('a cover photo is chosen in the trip editor', async ({ openDevice }) => {
-  const { page } = await openDevice({ seed: async store => `/edit-trip/${(await createTripFixture(store)).id}` });
+  const { page } = await openDevice({
+    seed: async store => `/edit-trip/${(await createTripFixture(store)).id}`,
+  });
   await pickFiles(page, 'Choose photo', { 'harbor.jpg': await createPhoto('navy') });
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();
   await pressButton(page, 'Save');
-  await expect(page.getByRole('button', { name: /Summer trip/ }).locator('img')).toHaveJSProperty('naturalWidth', 400);
+  await expect(page.getByRole('button', { name: /Summer trip/ }).locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    400,
+  );
 });

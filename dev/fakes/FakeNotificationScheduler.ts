@@ -25,7 +25,10 @@ export class FakeNotificationScheduler implements NotificationScheduler {
     return this.permission;
   }
 
-  async replaceNotifications(group: NotificationGroup, notifications: LocalNotification[]): Promise<void> {
+  async replaceNotifications(
+    group: NotificationGroup,
+    notifications: LocalNotification[],
+  ): Promise<void> {
     this.schedules.set(group, this.permission === 'granted' ? notifications : []);
   }
 

@@ -13,7 +13,10 @@ export function createFakeMediaAdapters(): MediaAdapters {
       decodeImage: async bytes => ({
         width: 300,
         height: 400,
-        readPixels: async size => ({ ...size, data: new Uint8Array(size.width * size.height * 4).fill(255) }),
+        readPixels: async size => ({
+          ...size,
+          data: new Uint8Array(size.width * size.height * 4).fill(255),
+        }),
         encodeJpeg: async () => bytes,
         releaseImage: () => {},
       }),

@@ -6,10 +6,16 @@ import sharp from 'sharp';
 export const METADATA_TEXT = 'Alfama hideout';
 
 export function encodeJpeg({ data, width, height }: RgbaImage): Promise<Buffer> {
-  return sharp(data, { raw: { width, height, channels: 4 } }).jpeg({ quality: 90 }).toBuffer();
+  return sharp(data, { raw: { width, height, channels: 4 } })
+    .jpeg({ quality: 90 })
+    .toBuffer();
 }
 
-export function createBlankImage(width: number, height: number, background = 'white'): ReturnType<typeof sharp> {
+export function createBlankImage(
+  width: number,
+  height: number,
+  background = 'white',
+): ReturnType<typeof sharp> {
   return sharp({ create: { width, height, channels: 4, background } });
 }
 
@@ -21,14 +27,22 @@ export async function createTaggedPhoto(): Promise<Buffer> {
     .withMetadata({ orientation: 6 })
     .withExifMerge({
       IFD0: { ImageDescription: METADATA_TEXT },
-      IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '38/1 42/1 41/1', GPSLongitudeRef: 'W', GPSLongitude: '9/1 7/1 48/1' },
+      IFD3: {
+        GPSLatitudeRef: 'N',
+        GPSLatitude: '38/1 42/1 41/1',
+        GPSLongitudeRef: 'W',
+        GPSLongitude: '9/1 7/1 48/1',
+      },
     })
     .withXmp(`<x:xmpmeta xmlns:x="adobe:ns:meta/">${METADATA_TEXT}</x:xmpmeta>`)
     .jpeg()
     .toBuffer();
   const city = `\x1c\x02\x5a\0${String.fromCharCode(METADATA_TEXT.length)}${METADATA_TEXT}`;
   const resource = `Photoshop 3.0\x008BIM\x04\x04\0\0\0\0\0${String.fromCharCode(city.length)}${city}\0`;
-  const iptcSegment = Buffer.from(`\xff\xed\0${String.fromCharCode(resource.length + 2)}${resource}`, 'latin1');
+  const iptcSegment = Buffer.from(
+    `\xff\xed\0${String.fromCharCode(resource.length + 2)}${resource}`,
+    'latin1',
+  );
   return Buffer.concat([jpeg.subarray(0, 2), iptcSegment, jpeg.subarray(2)]);
 }
 

@@ -27,7 +27,9 @@ function hashNumbers(first: number, second: number): number {
 function createPagePainter(paper: Color, ink: Color): Painter {
   return (x, y) => {
     const isOnTextLine = Math.abs(x - 0.5) < 0.42 && Math.abs(y - 0.5) < 0.44 && (y * 28) % 1 < 0.4;
-    return isOnTextLine && hashNumbers(x * 90, y * 28) > 0.55 && hashNumbers(x * 6, y * 28) > 0.25 ? ink : paper;
+    return isOnTextLine && hashNumbers(x * 90, y * 28) > 0.55 && hashNumbers(x * 6, y * 28) > 0.25
+      ? ink
+      : paper;
   };
 }
 
@@ -41,7 +43,8 @@ export const SCENES = {
   'wooden table': { paintTable: paintWood, paintPage: paintReceipt },
   'white table': { paintTable: () => [228, 226, 218], paintPage: paintReceipt },
   'checked cloth': {
-    paintTable: (x, y) => ((Math.floor(x * 9) + Math.floor(y * 12)) % 2 ? [170, 40, 45] : [210, 195, 175]),
+    paintTable: (x, y) =>
+      (Math.floor(x * 9) + Math.floor(y * 12)) % 2 ? [170, 40, 45] : [210, 195, 175],
     paintPage: paintReceipt,
   },
   'plate and phone': {
@@ -55,9 +58,13 @@ export const SCENES = {
   },
   'thumb on the edge': {
     paintTable: () => [70, 75, 82],
-    paintPage: (x, y) => (Math.hypot(x * 0.5, y - 0.9) < 0.13 ? [205, 150, 125] : paintReceipt(x, y)),
+    paintPage: (x, y) =>
+      Math.hypot(x * 0.5, y - 0.9) < 0.13 ? [205, 150, 125] : paintReceipt(x, y),
   },
-  'dark passport': { paintTable: () => [222, 218, 208], paintPage: createPagePainter([96, 28, 44], [150, 118, 50]) },
+  'dark passport': {
+    paintTable: () => [222, 218, 208],
+    paintPage: createPagePainter([96, 28, 44], [150, 118, 50]),
+  },
 } satisfies Record<string, { paintTable: Painter; paintPage: Painter }>;
 
 export type SceneName = keyof typeof SCENES;
@@ -67,7 +74,9 @@ export function drawPagePhoto(sceneName: SceneName, seed: number, size: PixelSiz
   const { paintTable, paintPage }: { paintTable: Painter; paintPage: Painter } = SCENES[sceneName];
   const { width, height } = size;
   const corners = choosePageCorners(seed, width / height);
-  const [a, b, c, d, e, f, g, h, i] = invertMatrix(calculateHomography(scaleCorners(corners, size), { width: 1, height: 1 }));
+  const [a, b, c, d, e, f, g, h, i] = invertMatrix(
+    calculateHomography(scaleCorners(corners, size), { width: 1, height: 1 }),
+  );
   const shadowY = 0.5 + hashNumbers(seed, 7);
   const data = new Uint8ClampedArray(width * height * 4).fill(255);
   for (let y = 0; y < height; y++) {
@@ -88,10 +97,12 @@ export function drawPagePhoto(sceneName: SceneName, seed: number, size: PixelSiz
 }
 
 function choosePageCorners(seed: number, aspectRatio: number): Quadrilateral {
-  const chooseValue = (index: number, min: number, max: number): number => min + (max - min) * hashNumbers(seed, index);
+  const chooseValue = (index: number, min: number, max: number): number =>
+    min + (max - min) * hashNumbers(seed, index);
   const angle = chooseValue(1, -0.4, 0.4);
   return mapCorners(FULL_IMAGE_CORNERS, corner => {
-    const x = (corner.x - 0.5) * chooseValue(2, 0.28, 0.42) * (corner.y ? 1 : chooseValue(3, 0.75, 1));
+    const x =
+      (corner.x - 0.5) * chooseValue(2, 0.28, 0.42) * (corner.y ? 1 : chooseValue(3, 0.75, 1));
     const y = (corner.y - 0.5) * chooseValue(4, 0.55, 0.74);
     return {
       x: chooseValue(5, 0.47, 0.53) + (x * Math.cos(angle) - y * Math.sin(angle)) / aspectRatio,
@@ -102,5 +113,7 @@ function choosePageCorners(seed: number, aspectRatio: number): Quadrilateral {
 
 /** The largest distance between matching corners, as a fraction of the image. */
 export function measureCornerError(actual: Quadrilateral | null, expected: Quadrilateral): number {
-  return actual ? Math.max(...actual.map((corner, index) => getDistance(corner, getCorner(expected, index)))) : Infinity;
+  return actual
+    ? Math.max(...actual.map((corner, index) => getDistance(corner, getCorner(expected, index))))
+    : Infinity;
 }

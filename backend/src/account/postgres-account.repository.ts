@@ -42,7 +42,9 @@ export class PostgresAccountRepository implements AccountRepository {
         );
       if (rowCount === 1 && secrets.passwordHash) {
         const isRevoked = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
-        await transaction.delete(sessions).where(and(eq(sessions.accountId, expected.id), isRevoked));
+        await transaction
+          .delete(sessions)
+          .where(and(eq(sessions.accountId, expected.id), isRevoked));
       }
       return rowCount === 1;
     });

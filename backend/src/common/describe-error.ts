@@ -3,7 +3,13 @@
  * database and parser errors quote the user's data in it.
  */
 export function describeError(error: unknown): string {
-  const { constructor, message = '', stack = '', code, cause } = Object(error) as Partial<NodeJS.ErrnoException>;
+  const {
+    constructor,
+    message = '',
+    stack = '',
+    code,
+    cause,
+  } = Object(error) as Partial<NodeJS.ErrnoException>;
   const frames = stack
     .replace(message, '')
     .split('\n')

@@ -29,7 +29,11 @@ export class DirectoryMediaStorage implements MediaStorage {
   ): Promise<void> {
     const directory = join(this.root, accountId);
     await mkdir(directory, DIRECTORY_OPTIONS);
-    await writeFile(join(directory, fileName), chunks, { flag: 'wx', mode: FILE_MODE, flush: true });
+    await writeFile(join(directory, fileName), chunks, {
+      flag: 'wx',
+      mode: FILE_MODE,
+      flush: true,
+    });
     const directoryHandle = await open(directory);
     await directoryHandle.sync().finally(() => directoryHandle.close());
   }

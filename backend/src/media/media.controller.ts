@@ -100,6 +100,10 @@ async function* readBody(request: Request): AsyncIterable<Uint8Array> {
   try {
     yield* request.iterator({ destroyOnReturn: false });
   } catch {
-    throw new ApiException(HttpStatus.BAD_REQUEST, 'upload_aborted', 'the request body ended early');
+    throw new ApiException(
+      HttpStatus.BAD_REQUEST,
+      'upload_aborted',
+      'the request body ended early',
+    );
   }
 }

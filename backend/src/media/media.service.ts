@@ -56,7 +56,11 @@ export class MediaService {
     const [row] = await this.listMedia(accountId, [mediaId]);
     const stream = row && (await this.storage.openFile(accountId, row.fileName));
     if (!stream) {
-      throw new ApiException(HttpStatus.NOT_FOUND, 'media_not_found', `no file has id (${mediaId})`);
+      throw new ApiException(
+        HttpStatus.NOT_FOUND,
+        'media_not_found',
+        `no file has id (${mediaId})`,
+      );
     }
     return { stream, byteCount: row.byteCount };
   }

@@ -32,7 +32,11 @@ export class SyncService {
       await assertCheckpoint(transaction, checkpoint);
       await this.purgeTombstones(transaction);
       const previousCheckpoint = transaction.state.checkpoint;
-      const batch = new PushBatch(transaction, this.clock.getTimeMs(), this.config.accountByteLimit);
+      const batch = new PushBatch(
+        transaction,
+        this.clock.getTimeMs(),
+        this.config.accountByteLimit,
+      );
       await batch.loadVersions(results.filter(result => 'record' in result));
       const rejected = results.flatMap((result, index) => {
         const rejection = 'record' in result ? batch.applyVersion(result) : result;
@@ -94,7 +98,10 @@ export class SyncService {
   }
 }
 
-async function assertCheckpoint(transaction: AccountTransaction, checkpoint: number): Promise<void> {
+async function assertCheckpoint(
+  transaction: AccountTransaction,
+  checkpoint: number,
+): Promise<void> {
   const isCurrent = checkpoint === 0 || checkpoint === transaction.state.checkpoint;
   if (!isCurrent && !(await transaction.hasCheckpoint(checkpoint))) {
     throw new ApiException(

@@ -26,13 +26,23 @@ export function getDocumentExpiry({ data }: TravelDocument, today: string): Docu
   }
   const remainingDayCount = countDaysBetween(today, expiresOn);
   const unexpiredStatus = remainingDayCount <= reminderDaysBefore ? 'expiring' : 'valid';
-  return { status: remainingDayCount < 0 ? 'expired' : unexpiredStatus, expiresOn, remainingDayCount };
+  return {
+    status: remainingDayCount < 0 ? 'expired' : unexpiredStatus,
+    expiresOn,
+    remainingDayCount,
+  };
 }
 
 /** `documents` are those that apply to `trip`. A trip that has ended has no warnings. */
-export function listPassportWarnings(trip: Trip, documents: TravelDocument[], today: string): PassportWarning[] {
+export function listPassportWarnings(
+  trip: Trip,
+  documents: TravelDocument[],
+  today: string,
+): PassportWarning[] {
   const { endDate } = trip.data;
-  const requiredDate = formatISO(addMonths(parseISO(endDate), PASSPORT_VALIDITY_MONTH_COUNT), { representation: 'date' });
+  const requiredDate = formatISO(addMonths(parseISO(endDate), PASSPORT_VALIDITY_MONTH_COUNT), {
+    representation: 'date',
+  });
   return documents.flatMap((passport): PassportWarning[] => {
     const { kind, expiresOn } = passport.data;
     return kind === 'passport' && expiresOn && expiresOn < requiredDate && today <= endDate

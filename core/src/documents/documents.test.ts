@@ -25,16 +25,27 @@ test.each([
   ['passport', '2028-02-29', '2027-05-01', []],
   ['passport', '2027-10-01', '2027-09-01', []],
   ['visa', '2027-10-01', '2027-05-01', []],
-])('a %s valid until %s, seen on %s for a trip that ends on 31 August, warns of %j', (kind, expiresOn, today, reasons) => {
-  const warnings = listPassportWarnings({ data: { endDate: '2027-08-31' } }, [{ data: { kind, expiresOn } }], today);
-  expect(warnings.map(({ reason }) => reason)).toEqual(reasons);
-});
+])(
+  'a %s valid until %s, seen on %s for a trip that ends on 31 August, warns of %j',
+  (kind, expiresOn, today, reasons) => {
+    const warnings = listPassportWarnings(
+      { data: { endDate: '2027-08-31' } },
+      [{ data: { kind, expiresOn } }],
+      today,
+    );
+    expect(warnings.map(({ reason }) => reason)).toEqual(reasons);
+  },
+);
 
 test('case 29: a trip lists its own documents and those for all trips, with no card', async () => {
   const { store } = await createStoreFixture();
   const [trip, otherTrip] = [await createTripFixture(store), await createTripFixture(store)];
   const receipt = await seedDocument(store, { kind: 'receipt', tripId: trip.id });
-  const insurance = await saveDocument(store, createDocumentInput({ tripId: trip.id, kind: 'insurance', title: 'Policy' }), null);
+  const insurance = await saveDocument(
+    store,
+    createDocumentInput({ tripId: trip.id, kind: 'insurance', title: 'Policy' }),
+    null,
+  );
   const passport = await seedDocument(store, {});
   await seedDocument(store, { kind: 'visa', tripId: otherTrip.id });
   expect(groupDocuments(await listDocuments(store, trip.id))).toEqual([
@@ -46,7 +57,9 @@ test('case 29: a trip lists its own documents and those for all trips, with no c
 
 test('a document needs a kind and a title', async () => {
   const { store } = await createStoreFixture();
-  await expect(saveDocument(store, createDocumentInput({ title: ' ' }), null)).rejects.toMatchObject({
+  await expect(
+    saveDocument(store, createDocumentInput({ title: ' ' }), null),
+  ).rejects.toMatchObject({
     issues: [{ field: 'kind' }, { field: 'title' }],
   });
 });
@@ -57,7 +70,9 @@ describe.each(DEVICE_TIME_ZONES)('reminders in %s', timeZone => {
 
   async function listReminderTimes(localDateTime) {
     Object.assign(clock, { timeZone, timeMs: getInstantMs(localDateTime, timeZone) });
-    return (await planReminders(store)).map(reminder => getLocalDateTime(getReminderTimeMs(reminder, timeZone), timeZone));
+    return (await planReminders(store)).map(reminder =>
+      getLocalDateTime(getReminderTimeMs(reminder, timeZone), timeZone),
+    );
   }
 
   test('fall at 09:00, and end with the document', async () => {
@@ -73,7 +88,9 @@ describe.each(DEVICE_TIME_ZONES)('reminders in %s', timeZone => {
     const { id } = await seedDocument(store, { expiresOn: '2027-07-19' });
     expect(await listReminderTimes('2027-05-20T09:00')).toEqual(['2027-05-21T09:00']);
     expect(await listReminderTimes('2027-05-25T08:00')).toEqual(['2027-05-21T09:00']);
-    await store.runTransaction(transaction => transaction.updateRecord('document', id, { expiresOn: '2027-07-20' }));
+    await store.runTransaction(transaction =>
+      transaction.updateRecord('document', id, { expiresOn: '2027-07-20' }),
+    );
     expect(await listReminderTimes('2027-05-25T08:59')).toEqual(['2027-05-25T09:00']);
   });
 });

@@ -10,13 +10,19 @@ export interface DocumentGroup {
 }
 
 /** A trip's own documents and those for all trips; without `tripId`, every document. */
-export async function listDocuments(store: RecordStore, tripId?: string): Promise<TravelDocument[]> {
+export async function listDocuments(
+  store: RecordStore,
+  tripId?: string,
+): Promise<TravelDocument[]> {
   const scopes = tripId ? [tripId, null] : [undefined];
   const documents = await Promise.all(scopes.map(scope => store.listRecords('document', scope)));
-  return documents.flat().sort(
-    ({ data: left }, { data: right }) =>
-      DOCUMENT_KINDS.indexOf(left.kind) - DOCUMENT_KINDS.indexOf(right.kind) || left.title.localeCompare(right.title),
-  );
+  return documents
+    .flat()
+    .sort(
+      ({ data: left }, { data: right }) =>
+        DOCUMENT_KINDS.indexOf(left.kind) - DOCUMENT_KINDS.indexOf(right.kind) ||
+        left.title.localeCompare(right.title),
+    );
 }
 
 /** Receipts come last, since a trip can have hundreds. */

@@ -33,11 +33,16 @@ export function planReminders(store: RecordStore): Promise<DocumentReminder[]> {
       }
       const storedReminder = storedReminders.find(
         reminder =>
-          reminder.documentId === id && reminder.expiresOn === expiresOn && reminder.reminderDaysBefore === reminderDaysBefore,
+          reminder.documentId === id &&
+          reminder.expiresOn === expiresOn &&
+          reminder.reminderDaysBefore === reminderDaysBefore,
       );
       const dueDate = addCalendarDays(expiresOn, -reminderDaysBefore);
-      const remindOn = storedReminder?.remindOn ?? (dueDate < earliestDate ? earliestDate : dueDate);
-      return remindOn > expiresOn ? [] : [{ documentId: id, kind, expiresOn, reminderDaysBefore, remindOn }];
+      const remindOn =
+        storedReminder?.remindOn ?? (dueDate < earliestDate ? earliestDate : dueDate);
+      return remindOn > expiresOn
+        ? []
+        : [{ documentId: id, kind, expiresOn, reminderDaysBefore, remindOn }];
     });
 
     if (JSON.stringify(reminders) !== JSON.stringify(storedReminders)) {

@@ -33,9 +33,13 @@ export function getDefaultTripId(kind: DocumentKind, openedTripId: string | null
   return kind === 'passport' ? null : openedTripId;
 }
 
-export async function saveDocument(store: RecordStore, input: DocumentInput, base: EditBase | null): Promise<TravelDocument> {
+export async function saveDocument(
+  store: RecordStore,
+  input: DocumentInput,
+  base: EditBase | null,
+): Promise<TravelDocument> {
   // The kind has no default: it decides whether a shared trip leaves the document out.
-assertNoIssues(findMissingFields(input, ['kind', 'title']));
+  assertNoIssues(findMissingFields(input, ['kind', 'title']));
   return store.runTransaction(transaction =>
     transaction.saveRecord('document', { ...input, kind: input.kind! }, base),
   );

@@ -9,11 +9,17 @@ test('lists each photo once, and neither PDFs nor document scans', async () => {
   const { store } = await createStoreFixture();
   const trip = await createTripFixture(store);
   const berth = await createImage('berth');
-  await seedTrainCard(store, trip.id, [berth, { ...(await createImage('ticket')), mimeType: 'application/pdf' }]);
+  await seedTrainCard(store, trip.id, [
+    berth,
+    { ...(await createImage('ticket')), mimeType: 'application/pdf' },
+  ]);
   await seedTrainCard(store, trip.id, [berth]);
   await seedDocument(store, { tripId: trip.id, pages: [await createImage('passport')] });
   await addTripPhoto(store, trip.id, await createImage('beach'));
-  expect((await listGalleryPhotos(store, trip.id)).map(({ image }) => image.name)).toEqual(['beach', 'berth']);
+  expect((await listGalleryPhotos(store, trip.id)).map(({ image }) => image.name)).toEqual([
+    'beach',
+    'berth',
+  ]);
 });
 
 test('deleting the cover photo clears the cover, and undoing brings both back', async () => {

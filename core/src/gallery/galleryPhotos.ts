@@ -9,7 +9,10 @@ export interface GalleryPhoto {
 }
 
 /** The trip's own photos, newest first, then its cards' photos by day. Each file appears once. */
-export async function listGalleryPhotos(store: RecordStore, tripId: string): Promise<GalleryPhoto[]> {
+export async function listGalleryPhotos(
+  store: RecordStore,
+  tripId: string,
+): Promise<GalleryPhoto[]> {
   const [trip, photos, cards] = await Promise.all([
     store.getRecord('trip', tripId),
     store.listRecords('photo', tripId),
@@ -27,26 +30,47 @@ export async function listGalleryPhotos(store: RecordStore, tripId: string): Pro
   photos.forEach(photo => addPhoto(photo.data.image, photo));
   cards
     .filter(card => card.data.attachments.length > 0)
-    .sort((left, right) => (left.data.dayDate ?? '').localeCompare(right.data.dayDate ?? '') || left.id.localeCompare(right.id))
+    .sort(
+      (left, right) =>
+        (left.data.dayDate ?? '').localeCompare(right.data.dayDate ?? '') ||
+        left.id.localeCompare(right.id),
+    )
     .forEach(card => card.data.attachments.forEach(image => addPhoto(image, card)));
   return [...photosByMediaId.values()];
 }
 
-export function addTripPhoto(store: RecordStore, tripId: string, image: Attachment): Promise<Photo> {
+export function addTripPhoto(
+  store: RecordStore,
+  tripId: string,
+  image: Attachment,
+): Promise<Photo> {
   return store.runTransaction(transaction => transaction.createRecord('photo', { tripId, image }));
 }
 
-export function setCoverPhoto(store: RecordStore, tripId: string, coverPhotoId: string | null): Promise<Trip> {
-  return store.runTransaction(transaction => transaction.updateRecord('trip', tripId, { coverPhotoId }));
+export function setCoverPhoto(
+  store: RecordStore,
+  tripId: string,
+  coverPhotoId: string | null,
+): Promise<Trip> {
+  return store.runTransaction(transaction =>
+    transaction.updateRecord('trip', tripId, { coverPhotoId }),
+  );
 }
 
 /** Deletes or restores a trip's photo, together with its role as the cover. */
-export function setPhotoDeleted(store: RecordStore, photo: Photo, isCover: boolean, isDeleted: boolean): Promise<void> {
+export function setPhotoDeleted(
+  store: RecordStore,
+  photo: Photo,
+  isCover: boolean,
+  isDeleted: boolean,
+): Promise<void> {
   return store.runTransaction(async transaction => {
     await transaction.setDeleted(photo, isDeleted);
     if (isCover) {
       const { tripId, image } = photo.data;
-      await transaction.updateRecord('trip', tripId, { coverPhotoId: isDeleted ? null : image.mediaId });
+      await transaction.updateRecord('trip', tripId, {
+        coverPhotoId: isDeleted ? null : image.mediaId,
+      });
     }
   });
 }

@@ -28,7 +28,10 @@ export function attachToRecord(
 }
 
 /** A trip's cards by day, then its documents, then its expenses from the latest. */
-export async function listAttachmentOwners(store: RecordStore, tripId: string): Promise<AttachmentOwner[]> {
+export async function listAttachmentOwners(
+  store: RecordStore,
+  tripId: string,
+): Promise<AttachmentOwner[]> {
   const [cards, documents, expenses] = await Promise.all([
     store.listRecords('card', tripId),
     listDocuments(store, tripId),

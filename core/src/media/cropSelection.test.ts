@@ -2,21 +2,34 @@ import { createSelection, getImageCorners, moveCorner, rotateSelection } from '.
 import { FULL_IMAGE_CORNERS } from './geometry';
 import { calculateHomography, invertMatrix } from './perspective';
 
-const CORNERS = [{ x: 0.25, y: 0.125 }, { x: 0.75, y: 0.25 }, { x: 0.875, y: 0.875 }, { x: 0.125, y: 0.75 }];
+const CORNERS = [
+  { x: 0.25, y: 0.125 },
+  { x: 0.75, y: 0.25 },
+  { x: 0.875, y: 0.875 },
+  { x: 0.125, y: 0.75 },
+];
 
 function projectPoint([a, b, c, d, e, f, g, h, i], { x, y }) {
   const weight = g * x + h * y + i;
-  return { x: expect.closeTo((a * x + b * y + c) / weight, 9), y: expect.closeTo((d * x + e * y + f) / weight, 9) };
+  return {
+    x: expect.closeTo((a * x + b * y + c) / weight, 9),
+    y: expect.closeTo((d * x + e * y + f) / weight, 9),
+  };
 }
 
 test('the homography and its inverse map corners onto corners', () => {
   const homography = calculateHomography(CORNERS, { width: 1, height: 1 });
   expect(CORNERS).toEqual(FULL_IMAGE_CORNERS.map(corner => projectPoint(homography, corner)));
-  expect(FULL_IMAGE_CORNERS).toEqual(CORNERS.map(corner => projectPoint(invertMatrix(homography), corner)));
+  expect(FULL_IMAGE_CORNERS).toEqual(
+    CORNERS.map(corner => projectPoint(invertMatrix(homography), corner)),
+  );
 });
 
 test('a clockwise turn keeps the region and makes its bottom left the top left', () => {
-  expect(getImageCorners(rotateSelection(createSelection(CORNERS)))).toEqual([CORNERS[3], ...CORNERS.slice(0, 3)]);
+  expect(getImageCorners(rotateSelection(createSelection(CORNERS)))).toEqual([
+    CORNERS[3],
+    ...CORNERS.slice(0, 3),
+  ]);
 });
 
 test('the whole image needs no resampling unless it is turned', () => {

@@ -27,8 +27,14 @@ export function rotateSelection({ corners, quarterTurnCount }: CropSelection): C
 }
 
 /** `imageCorners` refer to the unturned image; null selects all of it. */
-export function createSelection(imageCorners: Quadrilateral | null, quarterTurnCount = 0): CropSelection {
-  return turnSelectionTo({ corners: imageCorners ?? FULL_IMAGE_CORNERS, quarterTurnCount: 0 }, quarterTurnCount);
+export function createSelection(
+  imageCorners: Quadrilateral | null,
+  quarterTurnCount = 0,
+): CropSelection {
+  return turnSelectionTo(
+    { corners: imageCorners ?? FULL_IMAGE_CORNERS, quarterTurnCount: 0 },
+    quarterTurnCount,
+  );
 }
 
 /** The selection in the unturned image; null when it leaves the image as it is. */
@@ -39,11 +45,17 @@ export function getImageCorners(selection: CropSelection): Quadrilateral | null 
 }
 
 export function isWholeImage({ corners }: CropSelection): boolean {
-  return corners.every((corner, index) => getDistance(corner, getCorner(FULL_IMAGE_CORNERS, index)) === 0);
+  return corners.every(
+    (corner, index) => getDistance(corner, getCorner(FULL_IMAGE_CORNERS, index)) === 0,
+  );
 }
 
 /** Ignores a move that would fold or collapse the page. */
-export function moveCorner(selection: CropSelection, cornerIndex: number, target: Point): CropSelection {
+export function moveCorner(
+  selection: CropSelection,
+  cornerIndex: number,
+  target: Point,
+): CropSelection {
   const corners = mapCorners(selection.corners, (corner, index) =>
     index === cornerIndex ? { x: clampFraction(target.x), y: clampFraction(target.y) } : corner,
   );

@@ -7,7 +7,8 @@ const HEIF_HEADER_BYTE_COUNT = 64 * 1024;
 
 const READERS: Record<ImageFormat, (bytes: Uint8Array, view: DataView) => number> = {
   jpeg: readJpegPixelCount,
-  png: (bytes, view) => (findLastText(bytes, 'IEND') < 0 ? 0 : view.getUint32(16) * view.getUint32(20)),
+  png: (bytes, view) =>
+    findLastText(bytes, 'IEND') < 0 ? 0 : view.getUint32(16) * view.getUint32(20),
   gif: (_bytes, view) => view.getUint16(6, true) * view.getUint16(8, true),
   webp: readWebpPixelCount,
   avif: readHeifPixelCount,

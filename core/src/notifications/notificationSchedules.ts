@@ -32,7 +32,9 @@ export function planScheduleUpdate(options: {
   const schedule = [...due, ...pending];
   const scheduledIds = new Set(schedule.map(({ id }) => id));
   const deliveredKeys = new Set(
-    previousSchedule.filter(({ triggerAtMs }) => triggerAtMs <= deliveredUntilMs).map(getContentKey),
+    previousSchedule
+      .filter(({ triggerAtMs }) => triggerAtMs <= deliveredUntilMs)
+      .map(getContentKey),
   );
   return {
     schedule,

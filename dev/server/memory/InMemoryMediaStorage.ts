@@ -3,7 +3,10 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 export class InMemoryMediaStorage implements MediaStorage {
-  private readonly accounts = new Map<string, Map<string, { bytes: Buffer; writeTimeMs: number }>>();
+  private readonly accounts = new Map<
+    string,
+    Map<string, { bytes: Buffer; writeTimeMs: number }>
+  >();
 
   async writeFile(
     accountId: string,

@@ -27,7 +27,13 @@ export type InMemoryTables = Map<string, AccountTables>;
 /** Copies `source`, or without it creates empty tables. Rows are immutable and are shared. */
 export function createSyncTables(source?: SyncTables): SyncTables {
   return {
-    state: { checkpoint: 0, purgedThrough: 0, byteCount: 0, needsMediaSweep: false, ...source?.state },
+    state: {
+      checkpoint: 0,
+      purgedThrough: 0,
+      byteCount: 0,
+      needsMediaSweep: false,
+      ...source?.state,
+    },
     checkpoints: new Set(source?.checkpoints),
     versionIds: new Set(source?.versionIds),
     records: new Map(source?.records),

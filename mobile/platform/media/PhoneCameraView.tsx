@@ -1,7 +1,12 @@
 import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, StyleSheet } from 'react-native';
-import { Camera, useCameraDevice, useCameraPermission, usePhotoOutput } from 'react-native-vision-camera';
+import {
+  Camera,
+  useCameraDevice,
+  useCameraPermission,
+  usePhotoOutput,
+} from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../src/adapters/MediaAdapters';
 import { openTemporaryFile } from './openTemporaryFile';
 
@@ -13,7 +18,9 @@ export function PhoneCameraView({ isTorchOn, onStateChange }: CameraViewProps): 
   const [isInForeground, setIsInForeground] = useState(true);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => setIsInForeground(state !== 'background'));
+    const subscription = AppState.addEventListener('change', state =>
+      setIsInForeground(state !== 'background'),
+    );
     return () => subscription.remove();
   }, []);
 

@@ -7,7 +7,9 @@ import { observeOpenedFiles } from './observeOpenedFiles';
 export function createPhoneMediaAdapters(): MediaAdapters {
   return {
     imageCapturer: {
-      CameraView: createLazyComponent(async () => (await import('./PhoneCameraView')).PhoneCameraView),
+      CameraView: createLazyComponent(
+        async () => (await import('./PhoneCameraView')).PhoneCameraView,
+      ),
       pickImages: async ({ allowsMultiple }) =>
         (await import('./pickLibraryImages')).pickLibraryImages(allowsMultiple),
       pickPdfs: null,

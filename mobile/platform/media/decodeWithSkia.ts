@@ -8,7 +8,12 @@ import {
   type SkImage,
 } from '@shopify/react-native-skia';
 import type { DecodedImage } from '@stopfolio/core/adapters/ImageProcessor';
-import { FULL_IMAGE_CORNERS, scaleCorners, type PixelSize, type Quadrilateral } from '@stopfolio/core/media/geometry';
+import {
+  FULL_IMAGE_CORNERS,
+  scaleCorners,
+  type PixelSize,
+  type Quadrilateral,
+} from '@stopfolio/core/media/geometry';
 import { calculateHomography, invertMatrix } from '@stopfolio/core/media/perspective';
 
 /** Skia's codec applies the EXIF orientation. */

@@ -3,7 +3,11 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { convertFileUrlToPath, openTemporaryFile } from './openTemporaryFile';
 
 export async function pickLibraryImages(allowsMultiple: boolean): Promise<IncomingFile[]> {
-  const { errorCode, errorMessage, assets = [] } = await launchImageLibrary({
+  const {
+    errorCode,
+    errorMessage,
+    assets = [],
+  } = await launchImageLibrary({
     mediaType: 'photo',
     selectionLimit: allowsMultiple ? 0 : 1,
     // These make the picker convert HEIF, which Skia cannot decode, and leave room for a crop.
@@ -16,6 +20,8 @@ export async function pickLibraryImages(allowsMultiple: boolean): Promise<Incomi
     throw new Error(`launchImageLibrary failed with errorCode (${errorCode}): ${errorMessage}`);
   }
   return Promise.all(
-    assets.flatMap(({ uri, fileName }) => (uri ? [openTemporaryFile(convertFileUrlToPath(uri), fileName)] : [])),
+    assets.flatMap(({ uri, fileName }) =>
+      uri ? [openTemporaryFile(convertFileUrlToPath(uri), fileName)] : [],
+    ),
   );
 }

@@ -6,7 +6,9 @@ import { convertFileUrlToPath, createTemporaryPath, openTemporaryFile } from './
 
 export async function scanWithSystemScanner(): Promise<IncomingFile[]> {
   if (!(await VisionCamera.requestCameraPermission())) {
-    throw new Error(`cameraPermissionStatus (${VisionCamera.cameraPermissionStatus}) must be authorized`);
+    throw new Error(
+      `cameraPermissionStatus (${VisionCamera.cameraPermissionStatus}) must be authorized`,
+    );
   }
   const { scannedImages = [] } = await DocumentScanner.scanDocument({ croppedImageQuality: 95 });
   return Promise.all(

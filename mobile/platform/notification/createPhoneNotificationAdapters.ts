@@ -26,7 +26,10 @@ import { i18n } from '../../src/i18n/i18n';
 const HAS_ASKED_KEY = 'hasAsked';
 /** Notifee rejects a trigger that has passed by the time it is validated. */
 const MIN_TRIGGER_DELAY_MS = 5000;
-const CHANNEL_IMPORTANCES = { documentExpiry: AndroidImportance.HIGH, countdown: AndroidImportance.DEFAULT };
+const CHANNEL_IMPORTANCES = {
+  documentExpiry: AndroidImportance.HIGH,
+  countdown: AndroidImportance.DEFAULT,
+};
 
 export function createPhoneNotificationAdapters(): NotificationAdapters {
   const storage = createAsyncStorage('notifications');
@@ -45,7 +48,10 @@ export function createPhoneNotificationAdapters(): NotificationAdapters {
     return canAsk ? 'undetermined' : 'denied';
   }
 
-  async function updateSchedule(group: NotificationGroup, notifications: LocalNotification[]): Promise<void> {
+  async function updateSchedule(
+    group: NotificationGroup,
+    notifications: LocalNotification[],
+  ): Promise<void> {
     const timeMs = Date.now() + MIN_TRIGGER_DELAY_MS;
     const { schedule, immediate, pending, removedIds } = planScheduleUpdate({
       group,
@@ -113,12 +119,17 @@ function observePresses(): NotificationScheduler['subscribeToPresses'] {
   notifee.onBackgroundEvent(handleEvent);
   // iOS reports the press that started the app as an event.
   if (Platform.OS === 'android') {
-    void notifee.getInitialNotification().then(initial => reportPath(initial?.notification.data?.path));
+    void notifee
+      .getInitialNotification()
+      .then(initial => reportPath(initial?.notification.data?.path));
   }
   return paths.setListener;
 }
 
-function convertNotification(group: NotificationGroup, notification: LocalNotification): Notification {
+function convertNotification(
+  group: NotificationGroup,
+  notification: LocalNotification,
+): Notification {
   const { id, title, body, path, triggerAtMs, expiresAtMs, countsDownToMs } = notification;
   // On Android, Notifee reads the title and the body as HTML.
   const encodeText = Platform.OS === 'android' ? escapeHtml : String;

@@ -36,7 +36,8 @@ export function BrowserCameraView({ isTorchOn, onStateChange }: CameraViewProps)
         video.srcObject = stream;
         return videoTrack;
       },
-      (error: Error) => onStateChange({ status: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' }),
+      (error: Error) =>
+        onStateChange({ status: error.name === 'NotAllowedError' ? 'denied' : 'unavailable' }),
     );
     return () => void trackPromise.then(videoTrack => videoTrack?.stop());
   }, [onStateChange]);

@@ -6,15 +6,20 @@ import { observeIncomingFiles } from './observeIncomingFiles';
 export function createBrowserMediaAdapters(): MediaAdapters {
   return {
     imageCapturer: {
-      CameraView: createLazyComponent(async () => (await import('./BrowserCameraView')).BrowserCameraView),
-      pickImages: ({ allowsMultiple }) => pickBrowserFiles({ accept: 'image/*', multiple: allowsMultiple }),
+      CameraView: createLazyComponent(
+        async () => (await import('./BrowserCameraView')).BrowserCameraView,
+      ),
+      pickImages: ({ allowsMultiple }) =>
+        pickBrowserFiles({ accept: 'image/*', multiple: allowsMultiple }),
       pickPdfs: () => pickBrowserFiles({ accept: 'application/pdf', multiple: true }),
       systemScanner: null,
     },
     imageProcessor: {
       decodeImage: async bytes => (await import('./decodeInWorker')).decodeInWorker(bytes),
     },
-    PdfViewer: createLazyComponent(async () => (await import('./pdf/BrowserPdfViewer')).BrowserPdfViewer),
+    PdfViewer: createLazyComponent(
+      async () => (await import('./pdf/BrowserPdfViewer')).BrowserPdfViewer,
+    ),
     subscribeToIncomingFiles: observeIncomingFiles(),
     openSystemSettings: null,
   };

@@ -1,5 +1,10 @@
 import type { JpegRequest, RgbaImage } from '@stopfolio/core/adapters/ImageProcessor';
-import { scaleCorners, scaleSize, type PixelSize, type Quadrilateral } from '@stopfolio/core/media/geometry';
+import {
+  scaleCorners,
+  scaleSize,
+  type PixelSize,
+  type Quadrilateral,
+} from '@stopfolio/core/media/geometry';
 import { calculateCropSize, calculateHomography } from '@stopfolio/core/media/perspective';
 import { expose, transfer } from 'comlink';
 import { warpPixels } from './warpPixels';
@@ -7,7 +12,10 @@ import { warpPixels } from './warpPixels';
 const bitmaps = new Map<string, ImageBitmap>();
 
 function createContext({ width, height }: PixelSize): OffscreenCanvasRenderingContext2D {
-  return new OffscreenCanvas(width, height).getContext('2d', { alpha: false, willReadFrequently: true })!;
+  return new OffscreenCanvas(width, height).getContext('2d', {
+    alpha: false,
+    willReadFrequently: true,
+  })!;
 }
 
 function drawScaled(bitmap: ImageBitmap, size: PixelSize): OffscreenCanvasRenderingContext2D {
@@ -21,11 +29,24 @@ function drawScaled(bitmap: ImageBitmap, size: PixelSize): OffscreenCanvasRender
 }
 
 /** A canvas has only affine transforms, so the perspective is resampled by `warpPixels`. */
-function drawRegion(bitmap: ImageBitmap, size: PixelSize, corners: Quadrilateral): OffscreenCanvasRenderingContext2D {
+function drawRegion(
+  bitmap: ImageBitmap,
+  size: PixelSize,
+  corners: Quadrilateral,
+): OffscreenCanvasRenderingContext2D {
   const scale = size.width / calculateCropSize(corners, bitmap).width;
   const sourceSize = scaleSize(bitmap, scale > 0.5 ? 1 : scale * 1.5);
-  const source = drawScaled(bitmap, sourceSize).getImageData(0, 0, sourceSize.width, sourceSize.height);
-  const pixels = warpPixels(source, calculateHomography(scaleCorners(corners, sourceSize), size), size);
+  const source = drawScaled(bitmap, sourceSize).getImageData(
+    0,
+    0,
+    sourceSize.width,
+    sourceSize.height,
+  );
+  const pixels = warpPixels(
+    source,
+    calculateHomography(scaleCorners(corners, sourceSize), size),
+    size,
+  );
   const context = createContext(size);
   context.putImageData(new ImageData(pixels, size.width), 0, 0);
   return context;
@@ -42,14 +63,21 @@ const api = {
   },
 
   readPixels(imageId: string, size: PixelSize): RgbaImage {
-    const { data } = drawScaled(bitmaps.get(imageId)!, size).getImageData(0, 0, size.width, size.height);
+    const { data } = drawScaled(bitmaps.get(imageId)!, size).getImageData(
+      0,
+      0,
+      size.width,
+      size.height,
+    );
     return transfer({ ...size, data }, [data.buffer]);
   },
 
   async encodeJpeg(imageId: string, { size, corners, quality }: JpegRequest): Promise<Uint8Array> {
     const bitmap = bitmaps.get(imageId)!;
     const { canvas } = corners ? drawRegion(bitmap, size, corners) : drawScaled(bitmap, size);
-    const buffer = await (await canvas.convertToBlob({ type: 'image/jpeg', quality })).arrayBuffer();
+    const buffer = await (
+      await canvas.convertToBlob({ type: 'image/jpeg', quality })
+    ).arrayBuffer();
     return transfer(new Uint8Array(buffer), [buffer]);
   },
 

@@ -5,7 +5,9 @@ import { createBrowserFile } from './createBrowserFile';
 declare global {
   interface Window {
     /** Delivers the files that the system opens in the installed app. Chromium only. */
-    launchQueue?: { setConsumer(consumer: (launch: { files: FileSystemFileHandle[] }) => void): void };
+    launchQueue?: {
+      setConsumer(consumer: (launch: { files: FileSystemFileHandle[] }) => void): void;
+    };
   }
 }
 
@@ -37,12 +39,12 @@ export function observeIncomingFiles(): MediaAdapters['subscribeToIncomingFiles'
   window.addEventListener('drop', event => receiveFiles(event, event.dataTransfer));
   window.addEventListener('paste', handlePaste);
   return ({ onFiles, onError }) => {
-  window.launchQueue?.setConsumer(launch => {
-    Promise.all(launch.files.map(handle => handle.getFile())).then(
-      files => onFiles(files.map(createBrowserFile), 'system'),
-      onError,
-    );
-  });
-  return transfers.setListener(files => onFiles(files.map(createBrowserFile), 'page'));
-};
+    window.launchQueue?.setConsumer(launch => {
+      Promise.all(launch.files.map(handle => handle.getFile())).then(
+        files => onFiles(files.map(createBrowserFile), 'system'),
+        onError,
+      );
+    });
+    return transfers.setListener(files => onFiles(files.map(createBrowserFile), 'page'));
+  };
 }

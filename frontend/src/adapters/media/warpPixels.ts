@@ -7,7 +7,8 @@ const ALTERNATE_CHANNELS = 0x00ff00ff;
 /** Interpolates packed pixels, two channels per multiplication. `weight` is from 0 to 256. */
 function mixPixels(first: number, second: number, weight: number): number {
   const evenChannels =
-    Math.imul(first & ALTERNATE_CHANNELS, 256 - weight) + Math.imul(second & ALTERNATE_CHANNELS, weight);
+    Math.imul(first & ALTERNATE_CHANNELS, 256 - weight) +
+    Math.imul(second & ALTERNATE_CHANNELS, weight);
   const oddChannels =
     Math.imul((first >> 8) & ALTERNATE_CHANNELS, 256 - weight) +
     Math.imul((second >> 8) & ALTERNATE_CHANNELS, weight);

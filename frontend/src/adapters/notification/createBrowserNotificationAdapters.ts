@@ -3,7 +3,10 @@ import type {
   NotificationGroup,
   NotificationPermission,
 } from '@stopfolio/core/adapters/NotificationScheduler';
-import { NOTIFICATION_GROUPS, planScheduleUpdate } from '@stopfolio/core/notifications/notificationSchedules';
+import {
+  NOTIFICATION_GROUPS,
+  planScheduleUpdate,
+} from '@stopfolio/core/notifications/notificationSchedules';
 import type { NotificationAdapters } from '@stopfolio/mobile/src/adapters/NotificationAdapters';
 
 const STORAGE_KEY_PREFIX = 'stopfolio.notifications.';
@@ -58,7 +61,8 @@ export function createBrowserNotificationAdapters(): NotificationAdapters {
         return readPermission();
       },
       replaceNotifications: async (group, notifications) => updateSchedule(group, notifications),
-      cancelAllNotifications: async () => NOTIFICATION_GROUPS.forEach(group => updateSchedule(group, [])),
+      cancelAllNotifications: async () =>
+        NOTIFICATION_GROUPS.forEach(group => updateSchedule(group, [])),
       subscribeToPresses(listener) {
         pressListeners.add(listener);
         return () => pressListeners.delete(listener);

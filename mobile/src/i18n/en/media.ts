@@ -34,7 +34,8 @@ export const media = {
     missingTitle: 'This file isn’t on this device yet',
     missingMessage: 'It will appear here once it has synced from the device that added it.',
     pdfFailedTitle: 'This PDF can’t be shown',
-    pdfFailedMessage: 'It may be locked with a password or damaged. Add an unlocked copy or a screenshot of it.',
+    pdfFailedMessage:
+      'It may be locked with a password or damaged. Add an unlocked copy or a screenshot of it.',
   },
   camera: {
     titles: { photo: 'Camera', document: 'Scan document', receipt: 'Scan receipt' },
@@ -53,7 +54,8 @@ export const media = {
     },
     unavailable: {
       title: 'No camera available',
-      message: 'This device has no camera, or another app is using it. You can carry on without it.',
+      message:
+        'This device has no camera, or another app is using it. You can carry on without it.',
     },
   },
   crop: {
@@ -75,7 +77,12 @@ export const media = {
       bottomLeft: 'Bottom left corner',
     },
     cornerPosition: '{{x}}% from the left, {{y}}% from the top',
-    moves: { ArrowLeft: 'Move left', ArrowRight: 'Move right', ArrowUp: 'Move up', ArrowDown: 'Move down' },
+    moves: {
+      ArrowLeft: 'Move left',
+      ArrowRight: 'Move right',
+      ArrowUp: 'Move up',
+      ArrowDown: 'Move down',
+    },
     discardTitle: 'Discard this scan?',
     discardMessage: 'The picture you just took hasn’t been saved.',
     discard: 'Discard scan',
@@ -87,7 +94,11 @@ export const media = {
     newDocumentHelp: 'A boarding pass, visa, policy or other paper',
     trip: 'Or add it to something in this trip',
     emptyTrip: 'This trip has no cards, expenses or documents yet.',
-    added: { card: 'Added to the card', expense: 'Added to the expense', document: 'Added to the document' },
+    added: {
+      card: 'Added to the card',
+      expense: 'Added to the expense',
+      document: 'Added to the document',
+    },
     emptyTitle: 'No file to add',
     emptyMessage: 'Open or drop the file again.',
     failed: 'That file couldn’t be opened. Save it to this device and try again.',
@@ -99,7 +110,8 @@ export const media = {
     emptyFile: 'This file is empty.',
     fileTooLarge: 'This file is too large. The limit is {{megabyteLimit}} MB.',
     tooManyPixels: 'This picture is too large. The limit is {{megapixelLimit}} megapixels.',
-    unsupportedFormat: 'This kind of file can’t be added. Use a JPEG, PNG or WebP picture, or a PDF.',
+    unsupportedFormat:
+      'This kind of file can’t be added. Use a JPEG, PNG or WebP picture, or a PDF.',
     imageRequired: 'A PDF can’t be used here. Choose a photo or a screenshot.',
     unsupportedHeif: 'HEIC photos can’t be read here. Save it as a JPEG and add it again.',
     corruptImage: 'This picture is damaged or incomplete, so it wasn’t added.',

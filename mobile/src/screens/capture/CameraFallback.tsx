@@ -13,14 +13,24 @@ export interface CameraFallbackProps {
   onManualEntry?: () => void;
 }
 
-export function CameraFallback({ status, onLibrary, onManualEntry }: CameraFallbackProps): ReactNode {
+export function CameraFallback({
+  status,
+  onLibrary,
+  onManualEntry,
+}: CameraFallbackProps): ReactNode {
   const { t } = useTranslation('media');
   const { openSystemSettings } = useServices().adapters;
   return (
     <ScrollContent>
-      <EmptyState icon={CameraOff} title={t(`camera.${status}.title`)} message={t(`camera.${status}.message`)} />
+      <EmptyState
+        icon={CameraOff}
+        title={t(`camera.${status}.title`)}
+        message={t(`camera.${status}.message`)}
+      />
       <PillButton icon={Images} label={t('camera.library')} onPress={onLibrary} />
-      {onManualEntry && <PillButton variant="outlined" label={t('camera.manualEntry')} onPress={onManualEntry} />}
+      {onManualEntry && (
+        <PillButton variant="outlined" label={t('camera.manualEntry')} onPress={onManualEntry} />
+      )}
       {status === 'denied' && openSystemSettings && (
         <PillButton variant="text" label={t('camera.openSettings')} onPress={openSystemSettings} />
       )}

@@ -29,7 +29,13 @@ export interface CameraStepProps extends Omit<CameraFallbackProps, 'status'> {
   onClose: () => void;
 }
 
-export function CameraStep({ subject, pageCount, onPhoto, onClose, ...fallbackProps }: CameraStepProps): ReactNode {
+export function CameraStep({
+  subject,
+  pageCount,
+  onPhoto,
+  onClose,
+  ...fallbackProps
+}: CameraStepProps): ReactNode {
   const { t } = useTranslation(['media', 'common']);
   const { colors } = useTheme();
   const { CameraView } = useServices().adapters.imageCapturer;
@@ -42,7 +48,11 @@ export function CameraStep({ subject, pageCount, onPhoto, onClose, ...fallbackPr
 
   const controls = (
     <>
-      {subject !== 'photo' && <AppText variant="help" align="center">{t('camera.hint')}</AppText>}
+      {subject !== 'photo' && (
+        <AppText variant="help" align="center">
+          {t('camera.hint')}
+        </AppText>
+      )}
       <Row>
         <Column fills align="center">
           <IconButton icon={Images} label={t('camera.library')} onPress={fallbackProps.onLibrary} />
@@ -57,7 +67,9 @@ export function CameraStep({ subject, pageCount, onPhoto, onClose, ...fallbackPr
           </View>
         </Touchable>
         <Column fills align="center">
-          {pageCount > 0 && <PillButton variant="outlined" label={t('common:done')} onPress={onClose} />}
+          {pageCount > 0 && (
+            <PillButton variant="outlined" label={t('common:done')} onPress={onClose} />
+          )}
         </Column>
       </Row>
     </>

@@ -14,7 +14,12 @@ export interface CaptureModalProps extends Omit<CameraStepProps, 'pageCount'> {
 }
 
 /** Crops the first image of `queue`, or shows the camera when there is none. */
-export function CaptureModal({ queue, onQueueChange, onPage, ...cameraProps }: CaptureModalProps): ReactNode {
+export function CaptureModal({
+  queue,
+  onQueueChange,
+  onPage,
+  ...cameraProps
+}: CaptureModalProps): ReactNode {
   const { t } = useTranslation('media');
   const { questionSheet, askQuestion } = useQuestion();
   const [pageCount, setPageCount] = useState(0);
@@ -53,7 +58,11 @@ export function CaptureModal({ queue, onQueueChange, onPage, ...cameraProps }: C
         <CropStep
           key={fileIndex}
           file={file}
-          subtitle={isFromCamera || fileCount === 1 ? undefined : t('viewer.position', { number: fileIndex + 1, total: fileCount })}
+          subtitle={
+            isFromCamera || fileCount === 1
+              ? undefined
+              : t('viewer.position', { number: fileIndex + 1, total: fileCount })
+          }
           isFromCamera={isFromCamera}
           onPage={async (page, addsAnother) => {
             await onPage(page);

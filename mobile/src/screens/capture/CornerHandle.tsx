@@ -22,7 +22,13 @@ const MOVES = [
   { name: 'ArrowDown', x: 0, y: 0.01 },
 ] as const;
 
-export function CornerHandle({ label, corner, imageSize, onMove, onDragChange }: CornerHandleProps): ReactNode {
+export function CornerHandle({
+  label,
+  corner,
+  imageSize,
+  onMove,
+  onDragChange,
+}: CornerHandleProps): ReactNode {
   const { t } = useTranslation('media');
   const pointerOffset = useRef({ x: 0, y: 0 });
   const left = corner.x * imageSize.width;
@@ -36,7 +42,9 @@ export function CornerHandle({ label, corner, imageSize, onMove, onDragChange }:
     }
   }
   // React Native's View types omit key events.
-  const keyboardProps = { onKeyDown: (event: { nativeEvent: { key: string } }) => applyMove(event.nativeEvent.key) };
+  const keyboardProps = {
+    onKeyDown: (event: { nativeEvent: { key: string } }) => applyMove(event.nativeEvent.key),
+  };
 
   return (
     <View

@@ -23,7 +23,8 @@ export function CropEditor({ source, selection, areaSize, onChange }: CropEditor
   const { t } = useTranslation('media');
   const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
   const { image, previewUri } = source;
-  const turnedSize = selection.quarterTurnCount % 2 === 0 ? image : { width: image.height, height: image.width };
+  const turnedSize =
+    selection.quarterTurnCount % 2 === 0 ? image : { width: image.height, height: image.width };
   const size = scaleSize(
     turnedSize,
     Math.min(

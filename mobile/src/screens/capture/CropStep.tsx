@@ -1,6 +1,12 @@
 import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
 import type { Attachment } from '@stopfolio/core/media/attachment';
-import { createSelection, getImageCorners, isWholeImage, rotateSelection, type CropSelection } from '@stopfolio/core/media/cropSelection';
+import {
+  createSelection,
+  getImageCorners,
+  isWholeImage,
+  rotateSelection,
+  type CropSelection,
+} from '@stopfolio/core/media/cropSelection';
 import { storeImage } from '@stopfolio/core/media/importAttachment';
 import Camera from 'lucide-react-native/icons/camera';
 import Crop from 'lucide-react-native/icons/crop';
@@ -34,7 +40,14 @@ export interface CropStepProps {
   onClose: () => void;
 }
 
-export function CropStep({ file, subtitle, isFromCamera, onPage, onSkip, onClose }: CropStepProps): ReactNode {
+export function CropStep({
+  file,
+  subtitle,
+  isFromCamera,
+  onPage,
+  onSkip,
+  onClose,
+}: CropStepProps): ReactNode {
   const { t } = useTranslation('media');
   const { colors } = useTheme();
   const { mediaFiles } = useServices().adapters;
@@ -49,7 +62,11 @@ export function CropStep({ file, subtitle, isFromCamera, onPage, onSkip, onClose
   const [isSaving, startSaving] = useTransition();
   const savePage = useAction(
     async (addsAnother: boolean) =>
-      source && onPage(await storeImage(mediaFiles, source.image, file.name, getImageCorners(selection)), addsAnother),
+      source &&
+      onPage(
+        await storeImage(mediaFiles, source.image, file.name, getImageCorners(selection)),
+        addsAnother,
+      ),
   );
   const isUncropped = isWholeImage(selection);
   const offersAutoCrop = isUncropped && detectedCorners !== null;
@@ -61,30 +78,69 @@ export function CropStep({ file, subtitle, isFromCamera, onPage, onSkip, onClose
         {t(isUncropped ? 'crop.notFound' : detectedCorners ? 'crop.found' : 'crop.adjust')}
       </AppText>
       <Row gap="sm" align="stretch">
-        <TileButton {...tileProps} icon={isFromCamera ? Camera : SkipForward} label={t(isFromCamera ? 'crop.retake' : 'crop.skip')} onPress={onSkip} />
-        <TileButton {...tileProps} icon={RotateCw} label={t('crop.rotate')} onPress={() => setSelection(rotateSelection(selection))} />
+        <TileButton
+          {...tileProps}
+          icon={isFromCamera ? Camera : SkipForward}
+          label={t(isFromCamera ? 'crop.retake' : 'crop.skip')}
+          onPress={onSkip}
+        />
+        <TileButton
+          {...tileProps}
+          icon={RotateCw}
+          label={t('crop.rotate')}
+          onPress={() => setSelection(rotateSelection(selection))}
+        />
         {(offersAutoCrop || !isUncropped) && (
           <TileButton
             {...tileProps}
             icon={offersAutoCrop ? Crop : Maximize}
             label={t(offersAutoCrop ? 'crop.autoCrop' : 'crop.wholeImage')}
-            onPress={() => setSelection(createSelection(offersAutoCrop ? detectedCorners : null, selection.quarterTurnCount))}
+            onPress={() =>
+              setSelection(
+                createSelection(
+                  offersAutoCrop ? detectedCorners : null,
+                  selection.quarterTurnCount,
+                ),
+              )
+            }
           />
         )}
       </Row>
       <FieldRow>
         {isFromCamera && (
-          <PillButton variant="outlined" label={t('crop.addAnother')} disabled={isSaving} onPress={() => startSaving(() => savePage(true))} />
+          <PillButton
+            variant="outlined"
+            label={t('crop.addAnother')}
+            disabled={isSaving}
+            onPress={() => startSaving(() => savePage(true))}
+          />
         )}
-        <PillButton label={t('crop.confirm')} isBusy={isSaving} onPress={() => startSaving(() => savePage(false))} />
+        <PillButton
+          label={t('crop.confirm')}
+          isBusy={isSaving}
+          onPress={() => startSaving(() => savePage(false))}
+        />
       </FieldRow>
     </>
   );
 
   return (
-    <Screen title={t('crop.title')} subtitle={subtitle} onClose={onClose} footer={source && controls}>
+    <Screen
+      title={t('crop.title')}
+      subtitle={subtitle}
+      onClose={onClose}
+      footer={source && controls}>
       {source ? (
-        <MeasuredArea renderContent={size => <CropEditor source={source} selection={selection} areaSize={size} onChange={setSelection} />} />
+        <MeasuredArea
+          renderContent={size => (
+            <CropEditor
+              source={source}
+              selection={selection}
+              areaSize={size}
+              onChange={setSelection}
+            />
+          )}
+        />
       ) : (
         <LoadingState />
       )}

@@ -35,7 +35,13 @@ export interface CaptureFlow {
   overlay: ReactNode;
 }
 
-export function useCaptureFlow({ subject, allowsPdf = false, onPage, onFinish, onManualEntry }: CaptureFlowOptions): CaptureFlow {
+export function useCaptureFlow({
+  subject,
+  allowsPdf = false,
+  onPage,
+  onFinish,
+  onManualEntry,
+}: CaptureFlowOptions): CaptureFlow {
   const { pickImages, pickPdfs, systemScanner } = useServices().adapters.imageCapturer;
   const { allowsGoogleScanner } = useSettings();
   const { importFiles, isImporting } = useAttachmentImport({ allowsPdf });
@@ -71,7 +77,8 @@ export function useCaptureFlow({ subject, allowsPdf = false, onPage, onFinish, o
   }
 
   async function openCamera(): Promise<void> {
-    const usesSystemScanner = cropsImages && systemScanner && (!systemScanner.needsConsent || allowsGoogleScanner);
+    const usesSystemScanner =
+      cropsImages && systemScanner && (!systemScanner.needsConsent || allowsGoogleScanner);
     // The app's own camera takes over when the scanner cannot run, and explains a denied permission.
     const pages = usesSystemScanner ? await systemScanner.scanPages().catch(() => null) : null;
     if (pages) {
@@ -82,7 +89,9 @@ export function useCaptureFlow({ subject, allowsPdf = false, onPage, onFinish, o
     }
   }
 
-  const addPickedFiles = useAction(async (filesPromise: Promise<IncomingFile[]>) => addFiles(await filesPromise));
+  const addPickedFiles = useAction(async (filesPromise: Promise<IncomingFile[]>) =>
+    addFiles(await filesPromise),
+  );
   const openLibrary = (): Promise<void> => addPickedFiles(pickImages({ allowsMultiple: true }));
 
   return {
@@ -99,7 +108,9 @@ export function useCaptureFlow({ subject, allowsPdf = false, onPage, onFinish, o
         onPhoto={photo => addFiles([photo])}
         onPage={onPage}
         onLibrary={openLibrary}
-        onManualEntry={onManualEntry || subject === 'document' ? () => closeFlow(onManualEntry) : undefined}
+        onManualEntry={
+          onManualEntry || subject === 'document' ? () => closeFlow(onManualEntry) : undefined
+        }
         onClose={() => closeFlow()}
       />
     ),

@@ -18,7 +18,10 @@ export interface CropSource {
 }
 
 /** Decodes `file` and finds its page. The pixels are released on unmount. */
-export function useCropSource(file: IncomingFile, onError: (error: unknown) => void): CropSource | undefined {
+export function useCropSource(
+  file: IncomingFile,
+  onError: (error: unknown) => void,
+): CropSource | undefined {
   const { imageProcessor } = useServices().adapters;
   const [source, setSource] = useState<CropSource>();
   const reportError = useEffectEvent(onError);
@@ -26,7 +29,9 @@ export function useCropSource(file: IncomingFile, onError: (error: unknown) => v
   useEffect(() => {
     let isMounted = true;
     const imagePromise = consumeFile(file).then(bytes => decodeValidImage(imageProcessor, bytes));
-    const preparation = imagePromise.then(prepareSource).then(setSource, error => isMounted && reportError(error));
+    const preparation = imagePromise
+      .then(prepareSource)
+      .then(setSource, error => isMounted && reportError(error));
     return () => {
       isMounted = false;
       void Promise.allSettled([imagePromise, preparation]).then(
@@ -42,7 +47,15 @@ export function useCropSource(file: IncomingFile, onError: (error: unknown) => v
 async function prepareSource(image: DecodedImage): Promise<CropSource> {
   const [detectedCorners, previewBytes] = await Promise.all([
     detectPageCorners(image),
-    image.encodeJpeg({ size: limitLongSide(image, PREVIEW_SIDE_PX), corners: null, quality: PREVIEW_QUALITY }),
+    image.encodeJpeg({
+      size: limitLongSide(image, PREVIEW_SIDE_PX),
+      corners: null,
+      quality: PREVIEW_QUALITY,
+    }),
   ]);
-  return { image, detectedCorners, previewUri: `data:image/jpeg;base64,${fromByteArray(previewBytes)}` };
+  return {
+    image,
+    detectedCorners,
+    previewUri: `data:image/jpeg;base64,${fromByteArray(previewBytes)}`,
+  };
 }

@@ -42,17 +42,31 @@ export function DocumentDetailScreen({ documentId }: DocumentDetailScreenProps):
   return (
     <Screen
       title={title}
-      subtitle={[t(`kinds.${kind}`), tripId ? trip?.data.name : t('editor.allTrips')].filter(fact => fact && fact !== title).join(' · ')}
+      subtitle={[t(`kinds.${kind}`), tripId ? trip?.data.name : t('editor.allTrips')]
+        .filter(fact => fact && fact !== title)
+        .join(' · ')}
       actions={<IconButton icon={Pencil} label={t('common:edit')} onPress={openEditor} />}>
       <ScrollContent>
         <ConflictNotice recordId={documentId} />
         <Panel>
           <AttachmentItems attachments={pages} />
-          {pages.length === 0 && <PillButton variant="tinted" icon={ScanLine} label={t('detail.noPages')} onPress={openEditor} />}
+          {pages.length === 0 && (
+            <PillButton
+              variant="tinted"
+              icon={ScanLine}
+              label={t('detail.noPages')}
+              onPress={openEditor}
+            />
+          )}
           {number ? <DocumentNumber number={number} /> : null}
         </Panel>
         <ExpiryPanel document={document} />
-        <PillButton variant="danger" icon={Trash} label={t('detail.delete')} onPress={() => deleteWithUndo(document, navigation.goBack)} />
+        <PillButton
+          variant="danger"
+          icon={Trash}
+          label={t('detail.delete')}
+          onPress={() => deleteWithUndo(document, navigation.goBack)}
+        />
       </ScrollContent>
     </Screen>
   );
@@ -79,7 +93,14 @@ function DocumentNumber({ number }: { number: string }): ReactNode {
   return (
     <MaskedNumber
       revealedNumber={isRevealed ? number : null}
-      action={<IconButton icon={Copy} tone="neutral" label={t('detail.copyNumber')} onPress={copyNumber} />}
+      action={
+        <IconButton
+          icon={Copy}
+          tone="neutral"
+          label={t('detail.copyNumber')}
+          onPress={copyNumber}
+        />
+      }
       onPress={() => setIsRevealed(!isRevealed)}
     />
   );

@@ -1,5 +1,10 @@
 import { DOCUMENT_KINDS, type DocumentKind } from '@stopfolio/core/documents/documentDeclaration';
-import { createDocumentInput, getDefaultTripId, saveDocument, type DocumentInput } from '@stopfolio/core/documents/saveDocument';
+import {
+  createDocumentInput,
+  getDefaultTripId,
+  saveDocument,
+  type DocumentInput,
+} from '@stopfolio/core/documents/saveDocument';
 import type { TravelDocument } from '@stopfolio/core/records/recordTypes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +33,12 @@ export interface DocumentFormProps {
 const ALL_TRIPS = 'all';
 const REMINDER_DAY_COUNTS = [0, 1, 7, 14, 30, 60, 90, 180, 270, 365];
 
-export function DocumentForm({ draftKey, document, initialData, onSaved }: DocumentFormProps): ReactNode {
+export function DocumentForm({
+  draftKey,
+  document,
+  initialData,
+  onSaved,
+}: DocumentFormProps): ReactNode {
   const { t } = useTranslation('documents');
   const { store } = useServices();
   const trips = useRecords('trip') ?? [];
@@ -50,7 +60,8 @@ export function DocumentForm({ draftKey, document, initialData, onSaved }: Docum
   const { values, bindField, setValues } = form;
 
   function changeKind(kind: DocumentKind): void {
-    const hasOwnTitle = values.title !== '' && values.title !== (values.kind && t(`kinds.${values.kind}`));
+    const hasOwnTitle =
+      values.title !== '' && values.title !== (values.kind && t(`kinds.${values.kind}`));
     setValues({
       kind,
       ...(!hasOwnTitle && { title: kind === 'other' ? '' : t(`kinds.${kind}`) }),
@@ -63,7 +74,11 @@ export function DocumentForm({ draftKey, document, initialData, onSaved }: Docum
       <Panel>
         <ChipField
           label={t('editor.kind')}
-          options={DOCUMENT_KINDS.map(kind => ({ value: kind, label: t(`kinds.${kind}`), icon: DOCUMENT_ICONS[kind] }))}
+          options={DOCUMENT_KINDS.map(kind => ({
+            value: kind,
+            label: t(`kinds.${kind}`),
+            icon: DOCUMENT_ICONS[kind],
+          }))}
           {...bindField('kind')}
           onChange={changeKind}
         />
@@ -88,11 +103,19 @@ export function DocumentForm({ draftKey, document, initialData, onSaved }: Docum
           />
         )}
         <FieldRow>
-          <DateField label={t('editor.expiresOn')} placeholder={t('editor.noExpiry')} {...bindField('expiresOn')} onClear={() => setValues({ expiresOn: null })} />
+          <DateField
+            label={t('editor.expiresOn')}
+            placeholder={t('editor.noExpiry')}
+            {...bindField('expiresOn')}
+            onClear={() => setValues({ expiresOn: null })}
+          />
           {values.expiresOn ? (
             <SelectField
               label={t('editor.reminder')}
-              options={REMINDER_DAY_COUNTS.map(count => ({ value: String(count), label: t('editor.reminderLead', { count }) }))}
+              options={REMINDER_DAY_COUNTS.map(count => ({
+                value: String(count),
+                label: t('editor.reminderLead', { count }),
+              }))}
               value={String(values.reminderDaysBefore)}
               valueText={t('editor.reminderLead', { count: values.reminderDaysBefore })}
               onChange={dayCount => setValues({ reminderDaysBefore: Number(dayCount) })}
@@ -101,7 +124,10 @@ export function DocumentForm({ draftKey, document, initialData, onSaved }: Docum
         </FieldRow>
         <SelectField
           label={t('editor.trip')}
-          options={[{ value: ALL_TRIPS, label: t('editor.allTrips') }, ...trips.map(({ id, data }) => ({ value: id, label: data.name }))]}
+          options={[
+            { value: ALL_TRIPS, label: t('editor.allTrips') },
+            ...trips.map(({ id, data }) => ({ value: id, label: data.name })),
+          ]}
           value={values.tripId ?? ALL_TRIPS}
           onChange={tripId => {
             setIsTripChosen(true);

@@ -21,16 +21,31 @@ export function DocumentNotices({ trip, documents, today }: DocumentNoticesProps
   const { formatDate } = useFormatters();
   const { permission, grantAction } = useNotificationPermission();
   const warnings = trip ? listPassportWarnings(trip, documents, today) : [];
-  const offersReminders = permission === 'undetermined' && documents.some(({ data }) => (data.expiresOn ?? '') > today);
+  const offersReminders =
+    permission === 'undetermined' && documents.some(({ data }) => (data.expiresOn ?? '') > today);
   if (warnings.length === 0 && !offersReminders) {
     return null;
   }
   return (
     <Column gap="sm" style={styles.notices}>
       {warnings.map(({ passport, expiresOn, reason }) => (
-        <Notice key={passport.id} tone="warning" message={t(`passportWarning.${reason}`, { title: passport.data.title, date: formatDate(expiresOn) })} />
+        <Notice
+          key={passport.id}
+          tone="warning"
+          message={t(`passportWarning.${reason}`, {
+            title: passport.data.title,
+            date: formatDate(expiresOn),
+          })}
+        />
       ))}
-      {offersReminders && <Notice tone="raised" icon={Bell} message={t('notifications.description.undetermined')} action={grantAction} />}
+      {offersReminders && (
+        <Notice
+          tone="raised"
+          icon={Bell}
+          message={t('notifications.description.undetermined')}
+          action={grantAction}
+        />
+      )}
     </Column>
   );
 }

@@ -17,7 +17,10 @@ export function DocumentRow({ document, today }: DocumentRowProps): ReactNode {
   const { t } = useTranslation('documents');
   const navigation = useAppNavigation();
   const { kind, title, pages } = document.data;
-  const facts = [t(`kinds.${kind}`), pages.length > 0 && t('list.fileCount', { count: pages.length })];
+  const facts = [
+    t(`kinds.${kind}`),
+    pages.length > 0 && t('list.fileCount', { count: pages.length }),
+  ];
   return (
     <Panel isList>
       <ListRow

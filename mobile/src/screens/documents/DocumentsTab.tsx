@@ -34,7 +34,14 @@ export function DocumentsTab({ trip }: DocumentsTabProps): ReactNode {
     return <LoadingState />;
   }
   if (documents.length === 0) {
-    return <EmptyState icon={FileText} title={t('list.emptyTitle')} message={t('list.emptyMessage')} action={addAction} />;
+    return (
+      <EmptyState
+        icon={FileText}
+        title={t('list.emptyTitle')}
+        message={t('list.emptyMessage')}
+        action={addAction}
+      />
+    );
   }
   const rows = groupDocuments(documents).flatMap(group => [
     t(`list.groups.${trip && group.name === 'oneTrip' ? 'thisTrip' : group.name}`),
@@ -47,7 +54,13 @@ export function DocumentsTab({ trip }: DocumentsTabProps): ReactNode {
         keyExtractor={row => (typeof row === 'string' ? row : row.id)}
         getItemType={row => typeof row}
         ListHeaderComponent={<DocumentNotices trip={trip} documents={documents} today={today} />}
-        renderItem={({ item }) => (typeof item === 'string' ? <Section title={item} /> : <DocumentRow document={item} today={today} />)}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <Section title={item} />
+          ) : (
+            <DocumentRow document={item} today={today} />
+          )
+        }
       />
       <FloatingAddButton {...addAction} />
     </Column>

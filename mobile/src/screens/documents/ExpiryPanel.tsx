@@ -1,5 +1,10 @@
 import { getDocumentExpiry } from '@stopfolio/core/documents/documentExpiry';
-import { getReminderTimeMs, REMINDER_TIME, REMINDERS_KEY, type DocumentReminder } from '@stopfolio/core/documents/planReminders';
+import {
+  getReminderTimeMs,
+  REMINDER_TIME,
+  REMINDERS_KEY,
+  type DocumentReminder,
+} from '@stopfolio/core/documents/planReminders';
 import type { TravelDocument } from '@stopfolio/core/records/recordTypes';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -47,14 +52,27 @@ function ReminderNotice({ document }: ExpiryPanelProps): ReactNode {
   const { clock } = useServices().adapters;
   const timeMs = useCurrentTimeMs();
   const { permission, grantAction } = useNotificationPermission();
-  const reminder = useLocalValue<DocumentReminder[]>(REMINDERS_KEY)?.find(({ documentId }) => documentId === document.id);
+  const reminder = useLocalValue<DocumentReminder[]>(REMINDERS_KEY)?.find(
+    ({ documentId }) => documentId === document.id,
+  );
   if (permission && permission !== 'granted') {
-    return <Notice icon={BellOff} message={t(`notifications.description.${permission}`)} action={grantAction} />;
+    return (
+      <Notice
+        icon={BellOff}
+        message={t(`notifications.description.${permission}`)}
+        action={grantAction}
+      />
+    );
   }
   if (!reminder) {
     return null;
   }
   const isPending = getReminderTimeMs(reminder, clock.getTimeZone()) > timeMs;
   const values = { date: formatDate(reminder.remindOn), time: formatTime(REMINDER_TIME) };
-  return <Notice icon={Bell} message={t(isPending ? 'detail.reminderScheduled' : 'detail.reminderSent', values)} />;
+  return (
+    <Notice
+      icon={Bell}
+      message={t(isPending ? 'detail.reminderScheduled' : 'detail.reminderSent', values)}
+    />
+  );
 }

@@ -27,7 +27,10 @@ export function MaskedNumber({ revealedNumber, action, onPress }: MaskedNumberPr
   return (
     <FieldFrame label={t('editor.number')}>
       <Row>
-        <Touchable aria-label={revealedNumber ?? t('detail.showNumber')} style={[styles.number, { backgroundColor: colors.panelInset }]} onPress={onPress}>
+        <Touchable
+          aria-label={revealedNumber ?? t('detail.showNumber')}
+          style={[styles.number, { backgroundColor: colors.panelInset }]}
+          onPress={onPress}>
           <AppText variant="code" style={styles.text}>
             {revealedNumber ?? MASK}
           </AppText>

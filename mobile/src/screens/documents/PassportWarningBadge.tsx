@@ -14,5 +14,9 @@ export interface PassportWarningBadgeProps {
 export function PassportWarningBadge({ trip }: PassportWarningBadgeProps): ReactNode {
   const { t } = useTranslation('documents');
   const warnings = listPassportWarnings(trip, useDocuments(trip.id) ?? [], useToday());
-  return warnings.length > 0 && <StatusBadge tone="warning" icon={CircleAlert} label={t('passportWarning.badge')} />;
+  return (
+    warnings.length > 0 && (
+      <StatusBadge tone="warning" icon={CircleAlert} label={t('passportWarning.badge')} />
+    )
+  );
 }

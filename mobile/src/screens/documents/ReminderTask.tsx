@@ -13,7 +13,10 @@ export function ReminderTask(): ReactNode {
   const { permission, checkedAtMs } = useNotificationPermission();
   const openPath = useLinkTo();
 
-  useEffect(() => notificationScheduler.subscribeToPresses(openPath), [notificationScheduler, openPath]);
+  useEffect(
+    () => notificationScheduler.subscribeToPresses(openPath),
+    [notificationScheduler, openPath],
+  );
 
   useEffect(() => {
     async function scheduleReminders(): Promise<void> {
@@ -34,7 +37,9 @@ export function ReminderTask(): ReactNode {
     const startScheduling = (): void => void scheduleReminders().catch(() => undefined);
     if (permission) {
       startScheduling();
-      return store.subscribeToChanges(change => change.recordTypes.has('document') && startScheduling());
+      return store.subscribeToChanges(
+        change => change.recordTypes.has('document') && startScheduling(),
+      );
     }
   }, [permission, checkedAtMs, store, notificationScheduler, clock, formatters, t]);
 

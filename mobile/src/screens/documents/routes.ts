@@ -8,11 +8,20 @@ export type DocumentRouteParams = {
 };
 
 export const documentRoutes: RouteTable<DocumentRouteParams> = {
-  DocumentList: defineRoute('documents', async () => (await import('./DocumentListScreen')).DocumentListScreen),
+  DocumentList: defineRoute(
+    'documents',
+    async () => (await import('./DocumentListScreen')).DocumentListScreen,
+  ),
   DocumentDetail: defineRoute(
     'documents/:documentId',
     async () => (await import('./DocumentDetailScreen')).DocumentDetailScreen,
   ),
-  DocumentEditor: defineRoute('document-editor', async () => (await import('./DocumentEditorScreen')).DocumentEditorScreen),
-  FileDestination: defineRoute('add-file', async () => (await import('../media/FileDestinationScreen')).FileDestinationScreen),
+  DocumentEditor: defineRoute(
+    'document-editor',
+    async () => (await import('./DocumentEditorScreen')).DocumentEditorScreen,
+  ),
+  FileDestination: defineRoute(
+    'add-file',
+    async () => (await import('../media/FileDestinationScreen')).FileDestinationScreen,
+  ),
 };

@@ -49,7 +49,12 @@ export function GalleryTab({ trip }: GalleryTabProps): ReactNode {
   }
   if (photos.length === 0) {
     return (
-      <EmptyState icon={Images} title={t('emptyTitle')} message={t('emptyMessage')} action={{ label: t('add'), isBusy: isImporting, onPress: openLibrary }} />
+      <EmptyState
+        icon={Images}
+        title={t('emptyTitle')}
+        message={t('emptyMessage')}
+        action={{ label: t('add'), isBusy: isImporting, onPress: openLibrary }}
+      />
     );
   }
   const openedPhoto = photos.find(({ image }) => image.mediaId === openedMediaId);
@@ -82,7 +87,14 @@ export function GalleryTab({ trip }: GalleryTabProps): ReactNode {
         )}
       />
       <FloatingAddButton label={t('add')} onPress={openLibrary} />
-      {openedPhoto && <GalleryViewer trip={trip} photos={photos} photo={openedPhoto} onChange={setOpenedMediaId} />}
+      {openedPhoto && (
+        <GalleryViewer
+          trip={trip}
+          photos={photos}
+          photo={openedPhoto}
+          onChange={setOpenedMediaId}
+        />
+      )}
     </Column>
   );
 }

@@ -1,4 +1,8 @@
-import { setCoverPhoto, setPhotoDeleted, type GalleryPhoto } from '@stopfolio/core/gallery/galleryPhotos';
+import {
+  setCoverPhoto,
+  setPhotoDeleted,
+  type GalleryPhoto,
+} from '@stopfolio/core/gallery/galleryPhotos';
 import type { Photo, Trip } from '@stopfolio/core/records/recordTypes';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -17,11 +21,18 @@ export interface GalleryViewerProps extends Pick<ImageViewerModalProps, 'onChang
   photo: GalleryPhoto;
 }
 
-export function GalleryViewer({ trip, photos, photo: { image, owner, isCover }, onChange }: GalleryViewerProps): ReactNode {
+export function GalleryViewer({
+  trip,
+  photos,
+  photo: { image, owner, isCover },
+  onChange,
+}: GalleryViewerProps): ReactNode {
   const { t } = useTranslation(['gallery', 'common']);
   const { store } = useServices();
   const navigation = useAppNavigation();
-  const toggleCover = useAction(() => setCoverPhoto(store, trip.id, isCover ? null : image.mediaId));
+  const toggleCover = useAction(() =>
+    setCoverPhoto(store, trip.id, isCover ? null : image.mediaId),
+  );
   const restorePhoto = useAction((photo: Photo) => setPhotoDeleted(store, photo, isCover, false));
   const deletePhoto = useAction(async (photo: Photo) => {
     await setPhotoDeleted(store, photo, isCover, true);
@@ -45,11 +56,20 @@ export function GalleryViewer({ trip, photos, photo: { image, owner, isCover }, 
       onChange={onChange}
       actions={
         <>
-          <PillButton variant={isCover ? 'outlined' : 'filled'} label={t(isCover ? 'removeCover' : 'setCover')} onPress={toggleCover} />
+          <PillButton
+            variant={isCover ? 'outlined' : 'filled'}
+            label={t(isCover ? 'removeCover' : 'setCover')}
+            onPress={toggleCover}
+          />
           {owner.type === 'card' ? (
             <PillButton variant="outlined" label={t('openCard')} onPress={openCard} />
           ) : (
-            <IconButton icon={Trash} tone="danger" label={t('delete')} onPress={() => deletePhoto(owner)} />
+            <IconButton
+              icon={Trash}
+              tone="danger"
+              label={t('delete')}
+              onPress={() => deletePhoto(owner)}
+            />
           )}
         </>
       }

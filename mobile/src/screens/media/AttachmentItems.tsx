@@ -33,7 +33,14 @@ export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps)
   const openedPdf = pdfs.find(({ mediaId }) => mediaId === openedMediaId);
 
   const renderRemoveButton = (attachment: Attachment, name: string): ReactNode =>
-    onRemove && <IconButton icon={X} tone="neutral" label={t('field.remove', { name })} onPress={() => onRemove(attachment)} />;
+    onRemove && (
+      <IconButton
+        icon={X}
+        tone="neutral"
+        label={t('field.remove', { name })}
+        onPress={() => onRemove(attachment)}
+      />
+    );
 
   return (
     <Column gap="sm">
@@ -43,7 +50,11 @@ export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps)
             const name = image.name || t('attachment.photo', { number: index + 1 });
             return (
               <View key={image.mediaId} style={styles.cell}>
-                <Thumbnail image={image} name={name} onPress={() => setOpenedMediaId(image.mediaId)} />
+                <Thumbnail
+                  image={image}
+                  name={name}
+                  onPress={() => setOpenedMediaId(image.mediaId)}
+                />
                 <View style={styles.corner}>{renderRemoveButton(image, name)}</View>
               </View>
             );
@@ -65,8 +76,12 @@ export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps)
           />
         );
       })}
-      {openedImage && <ImageViewerModal images={images} image={openedImage} onChange={setOpenedMediaId} />}
-      {openedPdf && <PdfViewerModal attachment={openedPdf} onClose={() => setOpenedMediaId(undefined)} />}
+      {openedImage && (
+        <ImageViewerModal images={images} image={openedImage} onChange={setOpenedMediaId} />
+      )}
+      {openedPdf && (
+        <PdfViewerModal attachment={openedPdf} onClose={() => setOpenedMediaId(undefined)} />
+      )}
     </Column>
   );
 }

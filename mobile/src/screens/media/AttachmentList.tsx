@@ -8,9 +8,11 @@ export interface AttachmentListProps {
 }
 
 export function AttachmentList({ attachments }: AttachmentListProps): ReactNode {
-  return attachments.length > 0 && (
-    <Panel>
-      <AttachmentItems attachments={attachments} />
-    </Panel>
+  return (
+    attachments.length > 0 && (
+      <Panel>
+        <AttachmentItems attachments={attachments} />
+      </Panel>
+    )
   );
 }

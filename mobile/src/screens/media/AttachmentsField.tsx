@@ -24,7 +24,11 @@ export interface AttachmentsFieldProps {
   subject?: 'photo' | 'document';
 }
 
-export function AttachmentsField({ value, onChange, subject = 'photo' }: AttachmentsFieldProps): ReactNode {
+export function AttachmentsField({
+  value,
+  onChange,
+  subject = 'photo',
+}: AttachmentsFieldProps): ReactNode {
   const { t } = useTranslation('media');
   const isWide = useIsWide();
   // An import outlasts the render that started it. Null once the form has closed.
@@ -46,25 +50,42 @@ export function AttachmentsField({ value, onChange, subject = 'photo' }: Attachm
     }
   }
 
-  const capture = useCaptureFlow({ subject, allowsPdf: true, onPage: page => addAttachments([page]) });
+  const capture = useCaptureFlow({
+    subject,
+    allowsPdf: true,
+    onPage: page => addAttachments([page]),
+  });
   useIncomingFiles(capture.addFiles, addAttachments);
   const isDocument = subject === 'document';
   const dropHelp = isWide ? t('field.dropHelp') : undefined;
 
   return (
-    <Panel><FieldFrame
-      label={t(isDocument ? 'field.pages' : 'field.attachments')}
-      help={capture.openPdfPicker ? dropHelp : t('field.openHelp')}>
-      <Column gap="sm">
-        <AttachmentItems attachments={value} onRemove={removed => onChange(value.filter(({ mediaId }) => mediaId !== removed.mediaId))} />
-        {capture.isImporting && <ImportProgress />}
-        <Row gap="sm" align="stretch">
-          <TileButton icon={isDocument ? ScanLine : Camera} label={t(isDocument ? 'field.scan' : 'field.camera')} onPress={capture.openCamera} />
-          <TileButton icon={Images} label={t('field.library')} onPress={capture.openLibrary} />
-          {capture.openPdfPicker && <TileButton icon={FileText} label={t('field.pdf')} onPress={capture.openPdfPicker} />}
-        </Row>
-        {capture.overlay}
-      </Column>
-    </FieldFrame></Panel>
+    <Panel>
+      <FieldFrame
+        label={t(isDocument ? 'field.pages' : 'field.attachments')}
+        help={capture.openPdfPicker ? dropHelp : t('field.openHelp')}>
+        <Column gap="sm">
+          <AttachmentItems
+            attachments={value}
+            onRemove={removed =>
+              onChange(value.filter(({ mediaId }) => mediaId !== removed.mediaId))
+            }
+          />
+          {capture.isImporting && <ImportProgress />}
+          <Row gap="sm" align="stretch">
+            <TileButton
+              icon={isDocument ? ScanLine : Camera}
+              label={t(isDocument ? 'field.scan' : 'field.camera')}
+              onPress={capture.openCamera}
+            />
+            <TileButton icon={Images} label={t('field.library')} onPress={capture.openLibrary} />
+            {capture.openPdfPicker && (
+              <TileButton icon={FileText} label={t('field.pdf')} onPress={capture.openPdfPicker} />
+            )}
+          </Row>
+          {capture.overlay}
+        </Column>
+      </FieldFrame>
+    </Panel>
   );
 }

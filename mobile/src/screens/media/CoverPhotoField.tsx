@@ -36,9 +36,22 @@ export function CoverPhotoField({ mediaId, onChange }: CoverPhotoFieldProps): Re
       <FieldFrame label={t('cover.label')} help={mediaId ? undefined : t('cover.help')}>
         <Row>
           <Column fills>
-            <PillButton variant="tinted" icon={ImagePlus} label={t(mediaId ? 'cover.change' : 'cover.choose')} isBusy={isImporting} onPress={choosePhoto} />
+            <PillButton
+              variant="tinted"
+              icon={ImagePlus}
+              label={t(mediaId ? 'cover.change' : 'cover.choose')}
+              isBusy={isImporting}
+              onPress={choosePhoto}
+            />
           </Column>
-          {mediaId ? <IconButton icon={Trash} tone="neutral" label={t('cover.remove')} onPress={() => onChange(null)} /> : null}
+          {mediaId ? (
+            <IconButton
+              icon={Trash}
+              tone="neutral"
+              label={t('cover.remove')}
+              onPress={() => onChange(null)}
+            />
+          ) : null}
         </Row>
       </FieldFrame>
     </Panel>

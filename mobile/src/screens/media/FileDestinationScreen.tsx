@@ -1,4 +1,8 @@
-import { attachToRecord, listAttachmentOwners, type AttachmentOwner } from '@stopfolio/core/media/attachToRecord';
+import {
+  attachToRecord,
+  listAttachmentOwners,
+  type AttachmentOwner,
+} from '@stopfolio/core/media/attachToRecord';
 import { sortTrips } from '@stopfolio/core/trips/tripProgress';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -67,7 +71,12 @@ export function FileDestinationScreen(): ReactNode {
           icon={FilePlus}
           title={t('incoming.newDocument')}
           description={t('incoming.newDocumentHelp')}
-          onPress={() => navigation.replace('DocumentEditor', { ...(tripId && { tripId }), pageId: attachments[0]?.mediaId })}
+          onPress={() =>
+            navigation.replace('DocumentEditor', {
+              ...(tripId && { tripId }),
+              pageId: attachments[0]?.mediaId,
+            })
+          }
         />
       </Panel>
       {tripId ? (
@@ -85,7 +94,11 @@ export function FileDestinationScreen(): ReactNode {
   return (
     <Screen title={t('incoming.title')}>
       {attachments.length === 0 ? (
-        <EmptyState icon={FilePlus} title={t('incoming.emptyTitle')} message={t('incoming.emptyMessage')} />
+        <EmptyState
+          icon={FilePlus}
+          title={t('incoming.emptyTitle')}
+          message={t('incoming.emptyMessage')}
+        />
       ) : (
         <VirtualList
           data={owners}

@@ -26,7 +26,13 @@ export interface ImageViewerModalProps {
   onChange: (mediaId: string | undefined) => void;
 }
 
-export function ImageViewerModal({ images, image, title, actions, onChange }: ImageViewerModalProps): ReactNode {
+export function ImageViewerModal({
+  images,
+  image,
+  title,
+  actions,
+  onChange,
+}: ImageViewerModalProps): ReactNode {
   const { t } = useTranslation('media');
   const isWide = useIsWide();
   const index = images.indexOf(image);
@@ -39,14 +45,21 @@ export function ImageViewerModal({ images, image, title, actions, onChange }: Im
     <FullScreenModal label={shownTitle} onClose={closeViewer}>
       <Screen
         title={shownTitle}
-        subtitle={hasSeveral ? t('viewer.position', { number: index + 1, total: images.length }) : undefined}
+        subtitle={
+          hasSeveral ? t('viewer.position', { number: index + 1, total: images.length }) : undefined
+        }
         width="full"
         onClose={closeViewer}
         footer={
           <>
             <Row>
               {hasSeveral && (
-                <IconButton icon={ChevronLeft} label={t('viewer.previous')} disabled={index === 0} onPress={() => showImage(index - 1)} />
+                <IconButton
+                  icon={ChevronLeft}
+                  label={t('viewer.previous')}
+                  disabled={index === 0}
+                  onPress={() => showImage(index - 1)}
+                />
               )}
               <Column fills>
                 <AppText variant="help" align="center">
@@ -54,13 +67,26 @@ export function ImageViewerModal({ images, image, title, actions, onChange }: Im
                 </AppText>
               </Column>
               {hasSeveral && (
-                <IconButton icon={ChevronRight} label={t('viewer.next')} disabled={index === images.length - 1} onPress={() => showImage(index + 1)} />
+                <IconButton
+                  icon={ChevronRight}
+                  label={t('viewer.next')}
+                  disabled={index === images.length - 1}
+                  onPress={() => showImage(index + 1)}
+                />
               )}
             </Row>
-            {actions && <Row wraps justify="center">{actions}</Row>}
+            {actions && (
+              <Row wraps justify="center">
+                {actions}
+              </Row>
+            )}
           </>
         }>
-        <MeasuredArea renderContent={size => <ZoomGallery images={images} index={index} size={size} onIndexChange={showImage} />} />
+        <MeasuredArea
+          renderContent={size => (
+            <ZoomGallery images={images} index={index} size={size} onIndexChange={showImage} />
+          )}
+        />
       </Screen>
     </FullScreenModal>
   );

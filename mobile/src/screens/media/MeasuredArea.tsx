@@ -13,7 +13,9 @@ export function MeasuredArea({ renderContent }: MeasuredAreaProps): ReactNode {
     <View
       style={styles.area}
       // In a browser, a screen beneath the current one has no size.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize({ width: layout.width, height: layout.height })}>
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width > 0 && setSize({ width: layout.width, height: layout.height })
+      }>
       {size && <View style={StyleSheet.absoluteFill}>{renderContent(size)}</View>}
     </View>
   );

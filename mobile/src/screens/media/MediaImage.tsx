@@ -25,7 +25,13 @@ export function MediaImage({ mediaId, style }: MediaImageProps): ReactNode {
         </View>
       ) : (
         uri && (
-          <Image key={uri} source={{ uri }} accessibilityIgnoresInvertColors style={StyleSheet.absoluteFill} onError={() => setFailedUri(uri)} />
+          <Image
+            key={uri}
+            source={{ uri }}
+            accessibilityIgnoresInvertColors
+            style={StyleSheet.absoluteFill}
+            onError={() => setFailedUri(uri)}
+          />
         )
       )}
     </View>

@@ -5,5 +5,11 @@ import { EmptyState } from '../../components/EmptyState';
 
 export function MissingFileState(): ReactNode {
   const { t } = useTranslation('media');
-  return <EmptyState icon={CloudDownload} title={t('viewer.missingTitle')} message={t('viewer.missingMessage')} />;
+  return (
+    <EmptyState
+      icon={CloudDownload}
+      title={t('viewer.missingTitle')}
+      message={t('viewer.missingMessage')}
+    />
+  );
 }

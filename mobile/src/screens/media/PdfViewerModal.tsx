@@ -14,7 +14,10 @@ export interface PdfViewerModalProps {
   onClose: () => void;
 }
 
-export function PdfViewerModal({ attachment: { mediaId, name }, onClose }: PdfViewerModalProps): ReactNode {
+export function PdfViewerModal({
+  attachment: { mediaId, name },
+  onClose,
+}: PdfViewerModalProps): ReactNode {
   const { t } = useTranslation('media');
   const { PdfViewer, mediaFiles } = useServices().adapters;
   const uri = useMediaUri(mediaId);
@@ -23,7 +26,8 @@ export function PdfViewerModal({ attachment: { mediaId, name }, onClose }: PdfVi
   const readBytes = useCallback(() => mediaFiles.readFile(mediaId), [mediaFiles, mediaId]);
   const handleError = useCallback(() => setHasFailed(true), []);
   const handlePageChange = useCallback(
-    (pageIndex: number, total: number) => setSubtitle(t('viewer.pagePosition', { number: pageIndex + 1, total })),
+    (pageIndex: number, total: number) =>
+      setSubtitle(t('viewer.pagePosition', { number: pageIndex + 1, total })),
     [t],
   );
   const title = name || t('attachment.pdf');
@@ -32,9 +36,20 @@ export function PdfViewerModal({ attachment: { mediaId, name }, onClose }: PdfVi
     <FullScreenModal label={title} onClose={onClose}>
       <Screen title={title} subtitle={subtitle} width="full" onClose={onClose}>
         {uri === null && <MissingFileState />}
-        {hasFailed && <EmptyState icon={FileX} title={t('viewer.pdfFailedTitle')} message={t('viewer.pdfFailedMessage')} />}
+        {hasFailed && (
+          <EmptyState
+            icon={FileX}
+            title={t('viewer.pdfFailedTitle')}
+            message={t('viewer.pdfFailedMessage')}
+          />
+        )}
         {uri && !hasFailed ? (
-          <PdfViewer uri={uri} readBytes={readBytes} onPageChange={handlePageChange} onError={handleError} />
+          <PdfViewer
+            uri={uri}
+            readBytes={readBytes}
+            onPageChange={handlePageChange}
+            onError={handleError}
+          />
         ) : null}
       </Screen>
     </FullScreenModal>

@@ -19,7 +19,10 @@ export function Thumbnail({ image, name, onPress }: ThumbnailProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Touchable aria-label={t('attachment.open', { name })} onPress={onPress}>
-      <MediaImage mediaId={image.thumbnailId ?? image.mediaId} style={[styles.image, { borderColor: colors.border }]} />
+      <MediaImage
+        mediaId={image.thumbnailId ?? image.mediaId}
+        style={[styles.image, { borderColor: colors.border }]}
+      />
     </Touchable>
   );
 }

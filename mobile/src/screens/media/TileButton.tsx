@@ -15,7 +15,9 @@ export interface TileButtonProps extends TouchableProps {
 export function TileButton({ icon, label, style, ...touchableProps }: TileButtonProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Touchable {...touchableProps} style={[styles.tile, { backgroundColor: colors.accentTint }, style]}>
+    <Touchable
+      {...touchableProps}
+      style={[styles.tile, { backgroundColor: colors.accentTint }, style]}>
       <Icon glyph={icon} color="accentText" />
       <AppText variant="label" color="accentText" align="center">
         {label}

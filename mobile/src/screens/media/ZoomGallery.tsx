@@ -58,5 +58,10 @@ function FittedImage({ image, size }: { image: Attachment; size: PixelSize }): R
       </View>
     );
   }
-  return <MediaImage mediaId={image.mediaId} style={fitContainer((image.width ?? 1) / (image.height ?? 1), size)} />;
+  return (
+    <MediaImage
+      mediaId={image.mediaId}
+      style={fitContainer((image.width ?? 1) / (image.height ?? 1), size)}
+    />
+  );
 }

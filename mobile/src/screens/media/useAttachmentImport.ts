@@ -11,13 +11,17 @@ const MAX_SHOWN_ERROR_COUNT = 3;
 export interface AttachmentImport {
   isImporting: boolean;
   /** Imports one file at a time. A refused file is reported to the user, and the rest go on. */
-  importFiles: (files: IncomingFile[], onImported: (attachment: Attachment) => unknown) => Promise<void>;
+  importFiles: (
+    files: IncomingFile[],
+    onImported: (attachment: Attachment) => unknown,
+  ) => Promise<void>;
 }
 
 export function useFileErrorMessage(): (file: IncomingFile, error: unknown) => string {
   const { t } = useTranslation('media');
   const { describeError } = useErrorMessages('media');
-  return ({ name }, error) => (name ? t('fileError', { name, message: describeError(error) }) : describeError(error));
+  return ({ name }, error) =>
+    name ? t('fileError', { name, message: describeError(error) }) : describeError(error);
 }
 
 export function useAttachmentImport(options: { allowsPdf: boolean }): AttachmentImport {

@@ -16,7 +16,10 @@ export function getActiveReceiver(): FileReceiver | undefined {
 }
 
 /** While the screen is focused, dropped and pasted files go to `onFiles`. Trip files never do. */
-export function useIncomingFiles(onFiles: FileReceiver['onFiles'], onAttachments?: FileReceiver['onAttachments']): void {
+export function useIncomingFiles(
+  onFiles: FileReceiver['onFiles'],
+  onAttachments?: FileReceiver['onAttachments'],
+): void {
   const isFocused = useIsFocused();
   useEffect(() => {
     const receiver = { onFiles, onAttachments };

@@ -26,12 +26,23 @@ export function NotificationSection(): ReactNode {
             icon={Bell}
             title={t('notifications.permission')}
             description={t(`notifications.description.${permission}`)}
-            trailing={<StatusBadge tone={STATUS_TONES[permission]} label={t(`notifications.status.${permission}`)} />}>
-            {permission === 'granted' && Platform.OS === 'web' && <AppText variant="help">{t('notifications.browserNote')}</AppText>}
+            trailing={
+              <StatusBadge
+                tone={STATUS_TONES[permission]}
+                label={t(`notifications.status.${permission}`)}
+              />
+            }>
+            {permission === 'granted' && Platform.OS === 'web' && (
+              <AppText variant="help">{t('notifications.browserNote')}</AppText>
+            )}
           </ListRow>
         )}
         {grantAction && <PillButton variant="tinted" {...grantAction} />}
-        <ListRow icon={FileText} title={t('notifications.documents')} onPress={() => navigation.navigate('DocumentList')} />
+        <ListRow
+          icon={FileText}
+          title={t('notifications.documents')}
+          onPress={() => navigation.navigate('DocumentList')}
+        />
       </Panel>
     </Section>
   );

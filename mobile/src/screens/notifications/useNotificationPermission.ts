@@ -19,13 +19,20 @@ export interface NotificationPermissionState {
 export function useNotificationPermission(): NotificationPermissionState {
   const { t } = useTranslation('documents');
   const { notificationScheduler, openSystemSettings } = useServices().adapters;
-  const { data: permission, dataUpdatedAt: checkedAtMs, refetch } = useQuery({
+  const {
+    data: permission,
+    dataUpdatedAt: checkedAtMs,
+    refetch,
+  } = useQuery({
     queryKey: ['notificationPermission'],
     queryFn: () => notificationScheduler.getPermission(),
     staleTime: Infinity,
   });
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', state => state === 'active' && refetch());
+    const subscription = AppState.addEventListener(
+      'change',
+      state => state === 'active' && refetch(),
+    );
     return () => subscription.remove();
   }, [refetch]);
 
@@ -36,7 +43,14 @@ export function useNotificationPermission(): NotificationPermissionState {
   const grantActions = {
     granted: undefined,
     undetermined: { label: t('notifications.turnOn'), onPress: requestPermission },
-    denied: openSystemSettings ? { label: t('notifications.openSettings'), onPress: openSystemSettings } : undefined,
+    denied: openSystemSettings
+      ? { label: t('notifications.openSettings'), onPress: openSystemSettings }
+      : undefined,
   };
-  return { permission, checkedAtMs, requestPermission, grantAction: permission && grantActions[permission] };
+  return {
+    permission,
+    checkedAtMs,
+    requestPermission,
+    grantAction: permission && grantActions[permission],
+  };
 }

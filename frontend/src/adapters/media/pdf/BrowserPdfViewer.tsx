@@ -46,8 +46,18 @@ export function BrowserPdfViewer({ readBytes, onPageChange, onError }: PdfViewer
         )}
       />
       <Row justify="center">
-        <IconButton icon={ZoomOut} label={t('viewer.zoomOut')} disabled={zoomLevel === 0} onPress={() => setZoomLevel(zoomLevel - 1)} />
-        <IconButton icon={ZoomIn} label={t('viewer.zoomIn')} disabled={zoomLevel === MAX_ZOOM_LEVEL} onPress={() => setZoomLevel(zoomLevel + 1)} />
+        <IconButton
+          icon={ZoomOut}
+          label={t('viewer.zoomOut')}
+          disabled={zoomLevel === 0}
+          onPress={() => setZoomLevel(zoomLevel - 1)}
+        />
+        <IconButton
+          icon={ZoomIn}
+          label={t('viewer.zoomIn')}
+          disabled={zoomLevel === MAX_ZOOM_LEVEL}
+          onPress={() => setZoomLevel(zoomLevel + 1)}
+        />
       </Row>
     </Column>
   );

@@ -33,8 +33,13 @@ export function PdfPage({ page, width, height, isNearViewport, onError }: PdfPag
       Math.max(MIN_PIXEL_RATIO, devicePixelRatio),
       Math.sqrt(MAX_CANVAS_PIXEL_COUNT / (width * height)),
     );
-    const viewport = page.getViewport({ scale: (width * pixelRatio) / page.getViewport({ scale: 1 }).width });
-    const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
+    const viewport = page.getViewport({
+      scale: (width * pixelRatio) / page.getViewport({ scale: 1 }).width,
+    });
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: viewport.width,
+      height: viewport.height,
+    });
     canvas.style.cssText = 'display: block; width: 100%; height: 100%';
     const renderTask = page.render({ canvas, viewport });
     Promise.all([page.getTextContent(), renderTask.promise]).then(
@@ -55,7 +60,14 @@ export function PdfPage({ page, width, height, isNearViewport, onError }: PdfPag
       role="group"
       aria-label={t('viewer.page', { number: page.pageNumber })}
       aria-busy={renderedWidth !== width}
-      style={{ width, height, flex: 'none', marginInline: 'auto', background: 'white', boxShadow: shadows.panel }}
+      style={{
+        width,
+        height,
+        flex: 'none',
+        marginInline: 'auto',
+        background: 'white',
+        boxShadow: shadows.panel,
+      }}
     />
   );
 }

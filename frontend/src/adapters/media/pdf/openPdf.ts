@@ -1,4 +1,8 @@
-import { getDocument, GlobalWorkerOptions, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  getDocument,
+  GlobalWorkerOptions,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 
 GlobalWorkerOptions.workerSrc = workerUrl;
@@ -6,12 +10,17 @@ GlobalWorkerOptions.workerSrc = workerUrl;
 /** Serves PDF.js its data files from two bundled modules, which the service worker holds. */
 class BundledDataFactory {
   async fetch({ kind, filename }: { kind: string; filename: string }): Promise<Uint8Array> {
-    const { DATA_URLS } = await (kind === 'cMapUrl' ? import('./characterMaps') : import('./decodersAndFonts'));
-    const [, dataUrl] = Object.entries(DATA_URLS).find(([path]) => path.endsWith(`/${filename}`)) ?? [];
+    const { DATA_URLS } = await (kind === 'cMapUrl'
+      ? import('./characterMaps')
+      : import('./decodersAndFonts'));
+    const [, dataUrl] =
+      Object.entries(DATA_URLS).find(([path]) => path.endsWith(`/${filename}`)) ?? [];
     if (!dataUrl) {
       throw new Error(`no bundled PDF.js resource has filename (${filename})`);
     }
-    return Uint8Array.from(atob(dataUrl.slice(dataUrl.indexOf(',') + 1)), character => character.charCodeAt(0));
+    return Uint8Array.from(atob(dataUrl.slice(dataUrl.indexOf(',') + 1)), character =>
+      character.charCodeAt(0),
+    );
   }
 }
 
