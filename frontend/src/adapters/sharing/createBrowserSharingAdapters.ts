@@ -1,4 +1,5 @@
 import type { SharingAdapters } from '@stopfolio/mobile/src/adapters/SharingAdapters';
+import { pickBrowserFiles } from '../media/pickBrowserFiles';
 import { browserFileSharer } from './browserFileSharer';
 import { BrowserHtmlPreview } from './BrowserHtmlPreview';
 import { browserPdfWriter } from './browserPdfWriter';
@@ -8,6 +9,7 @@ export function createBrowserSharingAdapters(): SharingAdapters {
     fileSharer: browserFileSharer,
     pdfWriter: browserPdfWriter,
     HtmlPreview: BrowserHtmlPreview,
-    pickTripFile: null,
+    // Any name is accepted, because mail and chat apps rename attachments.
+    pickTripFile: async () => (await pickBrowserFiles({ accept: '', multiple: false }))[0] ?? null,
   };
 }
