@@ -1,6 +1,6 @@
-// PENDING(budget)
 import type { AudioAdapters } from '@stopfolio/mobile/src/adapters/AudioAdapters';
 
+/** Every clip ends at once, in silence. */
 export function createFakeAudioAdapters(): AudioAdapters {
-  return {};
+  return { audioPlayer: { playClip: async () => {}, stopClip: () => {} } };
 }

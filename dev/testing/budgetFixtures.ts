@@ -49,14 +49,14 @@ export class BudgetFixture {
       refreshedAtMs: this.clock.timeMs,
     };
     await this.store.setLocalValue(RATE_CACHE_KEY, cache);
-    await completeMissingRates(this.store, this.trip);
+    await completeMissingRates(this.store);
   }
 
   async changeHomeCurrency(homeCurrency: string): Promise<void> {
     this.trip = await this.store.runTransaction(transaction =>
       transaction.updateRecord('trip', this.trip.id, { homeCurrency }),
     );
-    await completeMissingRates(this.store, this.trip);
+    await completeMissingRates(this.store);
   }
 }
 

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { roundToCurrency, serializeAmount } from '../money/minorUnits';
-import type { Expense } from '../records/recordTypes';
+import type { Expense, Trip } from '../records/recordTypes';
+import { listCalendarDates } from '../time/calendarDates';
 import { addToSum, sumAmounts } from './amountSums';
 import type { ExpenseCategory } from './budgetDeclarations';
 import { convertExpense } from './convertExpense';
@@ -55,7 +56,13 @@ export function calculateTotals({ homeCurrency, expenses, fixedRates }: Budget):
   };
 }
 
-/** The mean over `dayCount` days, in the currency of `total`. */
-export function calculateDailyAverage(total: string, currency: string, dayCount: number): string {
-  return serializeAmount(new Big(total).div(Math.max(dayCount, 1)), currency);
+/** Mean spending per trip day so far, without what was paid in advance; null when there is none. */
+export function calculateDailyAverage(
+  { totalsByDate }: BudgetTotals,
+  { data: { startDate, endDate, homeCurrency } }: Trip,
+  today: string,
+): string | null {
+  const elapsedDates = listCalendarDates(startDate, endDate).filter(date => date <= today);
+  const sum = sumAmounts(elapsedDates.map(date => new Big(totalsByDate.get(date) ?? 0)));
+  return sum.gt(0) ? serializeAmount(sum.div(elapsedDates.length), homeCurrency) : null;
 }

@@ -1,25 +1,59 @@
-import { getRateTable } from '../rates/rateCache';
+import { getRateTable, RATE_CACHE_KEY } from '../rates/rateCache';
 import { findRate, type RateTable } from '../rates/rateTable';
-import type { Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import type { Transaction } from '../storage/Transaction';
 import { findFixedRate } from './convertExpense';
 import { loadBudget, type Budget } from './loadBudget';
 
+const WATCHED_RECORD_TYPES = ['trip', 'expense', 'settlementPayment'];
+
+/** Runs `completeMissingRates` now and after each relevant write. Returns the function that stops. */
+export function watchForMissingRates(store: RecordStore): () => void {
+  // After a failure the expenses stay marked as outside the total, and the next write retries.
+  const startCompletion = (): void => void completeMissingRates(store).catch(() => undefined);
+  startCompletion();
+  return store.subscribeToChanges(({ recordTypes, localKeys }) => {
+    if (localKeys.has(RATE_CACHE_KEY) || WATCHED_RECORD_TYPES.some(type => recordTypes.has(type))) {
+      startCompletion();
+    }
+  });
+}
+
 /**
  * Gives the cached table's rates to expenses saved without one, and fixes a rate for each former
- * home currency of `trip`. No stored rate changes.
+ * home currency of a trip. No stored rate changes.
  */
-export async function completeMissingRates(store: RecordStore, trip: Trip): Promise<void> {
+export async function completeMissingRates(store: RecordStore): Promise<void> {
   const table = await getRateTable(store);
   if (!table) {
     return;
   }
-  await store.runTransaction(async transaction => {
-    const budget = await loadBudget(store, trip);
-    await fillExpenseRates(transaction, budget, table);
-    createFixedRates(transaction, trip.id, budget, table);
-  });
+  for (const tripId of await listCandidateTripIds(store)) {
+    await store.runTransaction(async transaction => {
+      const trip = await store.getRecord('trip', tripId);
+      if (trip) {
+        const budget = await loadBudget(store, trip);
+        await fillExpenseRates(transaction, budget, table);
+        createFixedRates(transaction, tripId, budget, table);
+      }
+    });
+  }
+}
+
+/**
+ * The trips with an expense that lacks a rate, or with an amount recorded in another home currency.
+ * It matches JSON text, as Android's SQLite has no JSON functions, so that no other trip is parsed.
+ */
+async function listCandidateTripIds({ database }: RecordStore): Promise<string[]> {
+  const homeCurrency = `substr(trip.data, instr(trip.data, '"homeCurrency":"') + 16, 3)`;
+  const rows = await database.queryRows<{ id: string }>(
+    `SELECT id FROM records trip WHERE type = 'trip' AND deleted = 0 AND EXISTS (
+      SELECT 1 FROM records WHERE trip_id = trip.id AND deleted = 0
+        AND type IN ('expense', 'settlementPayment')
+        AND (instr(data, '"rateToHome":null') > 0 OR instr(data,
+          CASE type WHEN 'expense' THEN '"homeCurrency":"' ELSE '"currency":"' END || ${homeCurrency}) = 0))`,
+  );
+  return rows.map(({ id }) => id);
 }
 
 async function fillExpenseRates(

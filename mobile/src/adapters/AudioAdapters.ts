@@ -1,2 +1,5 @@
-// PENDING(budget)
-export type AudioAdapters = object;
+import type { AudioPlayer } from '@stopfolio/core/adapters/AudioPlayer';
+
+export interface AudioAdapters {
+  audioPlayer: AudioPlayer;
+}

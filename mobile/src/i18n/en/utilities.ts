@@ -2,7 +2,8 @@ export const utilities = {
   summary: {
     localTime: 'Now in {{name}}',
     noStopsTitle: 'Tools that work offline',
-    noStopsMessage: 'Add stops on the Route tab, and they open in the local currency and language.',
+    noStopsMessage:
+      'Give your stops a country and a time zone on the Route tab to get the local time, currency and language here.',
   },
   rates: {
     title: 'Exchange rates',
@@ -24,6 +25,7 @@ export const utilities = {
     result: '{{amount}} is about',
     commonAmounts: 'At a glance',
     noTable: 'Conversion is off until exchange rates have been downloaded once.',
+    download: 'Download rates',
     noRate: 'The latest rates don’t cover {{fromCurrency}} to {{toCurrency}}.',
   },
   clock: {
@@ -48,14 +50,16 @@ export const utilities = {
     subtitle: 'Tap a phrase to hear it',
     language: 'Language',
     search: 'Search phrases',
-    category: 'Category',
-    all: 'All',
+    topic: 'Topic',
+    noMatches: 'No phrase matches',
+    showAll: 'Show all phrases',
     showLarge: 'Show in large type: {{meaning}}',
     play: 'Play',
     playbackFailed: 'That phrase couldn’t be played. Try again.',
     disclaimer:
       'Translations are written by AI and the voices are synthetic. For a serious allergy, also carry a card checked by a native speaker.',
     categories: {
+      all: 'All topics',
       basics: 'Basics',
       transport: 'Transport',
       lodging: 'Lodging',

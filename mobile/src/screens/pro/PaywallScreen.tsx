@@ -1,11 +1,96 @@
-// PENDING(budget)
-import type { ProFeature } from '@stopfolio/core/pro/proAccess';
-import type { ReactNode } from 'react';
+import { PRO_FEATURES, type ProFeature } from '@stopfolio/core/pro/proAccess';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipField } from '../../components/ChipField';
+import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import { PillButton } from '../../components/PillButton';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useServices } from '../../services/useServices';
+import { FEATURE_ICONS } from './featureIcons';
+import { FeaturePreview } from './FeaturePreview';
+import { PlanList } from './PlanList';
+import { ProStatusRow } from './ProStatusRow';
+import { PurchaseControls } from './PurchaseControls';
+import { useHasProAccess } from './useProAccess';
 
 export interface PaywallScreenProps {
   feature?: ProFeature;
 }
 
-export function PaywallScreen(_props: PaywallScreenProps): ReactNode {
-  return null;
+export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
+  const { t } = useTranslation(['pro', 'common']);
+  const navigation = useAppNavigation();
+  const { billing } = useServices().pro;
+  const hasAccess = useHasProAccess();
+  // `feature` comes from the URL, so it may be any text.
+  const [previewedFeature, setPreviewedFeature] = useState(
+    PRO_FEATURES.find(candidate => candidate === feature) ?? PRO_FEATURES[0],
+  );
+  const [selectedId, setSelectedId] = useState<string>();
+  const isSelling = billing.hasStore && !hasAccess;
+  const {
+    data: products = [],
+    isFetching,
+    refetch,
+  } = useQuery({
+    queryKey: ['billingProducts'],
+    queryFn: () => billing.getProducts(),
+    enabled: isSelling,
+  });
+  const product = products.find(({ id }) => id === selectedId) ?? products[0];
+
+  function closePaywall(): void {
+    // The user may have left while the store was answering.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle')}
+      footer={
+        hasAccess ? (
+          <PillButton label={t('continue')} onPress={closePaywall} />
+        ) : (
+          <>
+            {isSelling && !product && !isFetching && (
+              <Notice
+                tone="warning"
+                message={t('plans.unavailable')}
+                action={{ label: t('common:tryAgain'), onPress: refetch }}
+              />
+            )}
+            <PurchaseControls product={product} onUnlocked={closePaywall} />
+          </>
+        )
+      }>
+      <ScrollContent>
+        {hasAccess && (
+          <Panel isList>
+            <ProStatusRow />
+          </Panel>
+        )}
+        <FeaturePreview feature={previewedFeature} />
+        <ChipField
+          label={t('featureList')}
+          options={PRO_FEATURES.map(value => ({
+            value,
+            label: t(`features.${value}.title`),
+            icon: FEATURE_ICONS[value],
+          }))}
+          value={previewedFeature}
+          onChange={setPreviewedFeature}
+        />
+        {isSelling && product && (
+          <PlanList products={products} selectedId={product.id} onSelect={setSelectedId} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -1,10 +1,133 @@
-// PENDING(budget)
-import type { ReactNode } from 'react';
+import { parseOptionalAmountField } from '@stopfolio/core/budget/parseAmountField';
+import { findRate } from '@stopfolio/core/rates/rateTable';
+import { chooseForeignCurrency, listTripCurrencies } from '@stopfolio/core/rates/tripCurrencies';
+import { convertAmount, listCommonAmounts } from '@stopfolio/core/utilities/currencyConverter';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountField } from '../../components/AmountField';
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Column';
+import { CurrencyField } from '../../components/CurrencyField';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Section } from '../../components/Section';
+import { useMoneyFormatter } from '../../format/useMoneyFormatter';
+import { useAction } from '../../hooks/useAction';
+import { useToday } from '../../hooks/useCurrentTime';
+import { useErrorMessages } from '../../hooks/useErrorMessages';
+import { typography } from '../../theme/tokens';
+import { useRateFormatter } from '../rates/useRateFormatter';
+import { useRateCache, useRateDateText, useRateRefresh } from '../rates/useRates';
+import { createUtilityScreen, type UtilityProps } from './createUtilityScreen';
 
-export interface ConverterScreenProps {
-  tripId: string;
-}
+export const ConverterScreen = createUtilityScreen(Converter);
 
-export function ConverterScreen(_props: ConverterScreenProps): ReactNode {
-  return null;
+function Converter({ trip, stops }: UtilityProps): ReactNode {
+  const { t } = useTranslation('utilities');
+  const formatMoney = useMoneyFormatter();
+  const formatRate = useRateFormatter();
+  const { describeIssue } = useErrorMessages('budget');
+  const cache = useRateCache();
+  const rateDateText = useRateDateText(cache?.table);
+  const refresh = useRateRefresh();
+  const refreshRates = useAction(() => refresh.mutateAsync(), 'utilities');
+  const [amountText, setAmountText] = useState('');
+  const [fromCurrency, setFromCurrency] = useState(chooseForeignCurrency(trip, stops, useToday()));
+  const [toCurrency, setToCurrency] = useState(trip.data.homeCurrency);
+  const suggestedCodes = listTripCurrencies(trip, stops);
+  const rate = cache ? findRate(cache.table, fromCurrency, toCurrency) : null;
+  const { amount, issues } = parseOptionalAmountField('amount', amountText, fromCurrency);
+
+  function swapCurrencies(): void {
+    setFromCurrency(toCurrency);
+    setToCurrency(fromCurrency);
+  }
+
+  return (
+    <Screen title={t('converter.shortTitle')} subtitle={cache ? rateDateText : undefined}>
+      <ScrollContent>
+        {cache === null && (
+          <Notice
+            tone="warning"
+            message={t('converter.noTable')}
+            action={{ label: t('converter.download'), onPress: refreshRates }}
+          />
+        )}
+        <Panel>
+          <Row align="flex-end">
+            <Column fills>
+              <CurrencyField
+                label={t('converter.from')}
+                suggestedCodes={suggestedCodes}
+                value={fromCurrency}
+                onChange={currency =>
+                  currency === toCurrency ? swapCurrencies() : setFromCurrency(currency)
+                }
+              />
+            </Column>
+            <IconButton
+              icon={ArrowRightLeft}
+              tone="accent"
+              label={t('converter.swap')}
+              onPress={swapCurrencies}
+            />
+            <Column fills>
+              <CurrencyField
+                label={t('converter.to')}
+                suggestedCodes={suggestedCodes}
+                value={toCurrency}
+                onChange={currency =>
+                  currency === fromCurrency ? swapCurrencies() : setToCurrency(currency)
+                }
+              />
+            </Column>
+          </Row>
+          <AmountField
+            label={t('converter.amount')}
+            placeholder="0"
+            readOnly={cache === null}
+            value={amountText}
+            error={issues.map(describeIssue)[0]}
+            onChange={setAmountText}
+            style={typography.keyCode}
+          />
+          {rate !== null && (
+            <Column gap="xxs" aria-live="polite">
+              <AppText variant="label" color="textSecondary">
+                {t('converter.result', { amount: formatMoney(amount ?? '0', fromCurrency) })}
+              </AppText>
+              <AppText variant="keyCode" color="accentText" selectable testID="converted-amount">
+                {formatMoney(convertAmount(amount ?? '0', rate, toCurrency), toCurrency)}
+              </AppText>
+              <AppText variant="caption">{formatRate(rate, fromCurrency, toCurrency)}</AppText>
+            </Column>
+          )}
+          {cache && rate === null && (
+            <Notice tone="warning" message={t('converter.noRate', { fromCurrency, toCurrency })} />
+          )}
+        </Panel>
+        {rate !== null && (
+          <Section title={t('converter.commonAmounts')}>
+            <Panel>
+              {listCommonAmounts(fromCurrency).map(commonAmount => (
+                <Row key={commonAmount} justify="space-between">
+                  <AppText variant="code" color="textSecondary">
+                    {formatMoney(commonAmount, fromCurrency)}
+                  </AppText>
+                  <AppText variant="code">
+                    {formatMoney(convertAmount(commonAmount, rate, toCurrency), toCurrency)}
+                  </AppText>
+                </Row>
+              ))}
+            </Panel>
+          </Section>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
 }

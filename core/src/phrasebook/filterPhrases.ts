@@ -1,0 +1,11 @@
+import { normalizeSearchText } from '../search/normalizeSearchText';
+import type { Phrase } from './loadPhrases';
+
+/** Keeps the phrases that contain every word of `query`. The id makes "allergy" find "allergic". */
+export function filterPhrases(phrases: Phrase[], query: string): Phrase[] {
+  const words = query.split(/\s+/).map(normalizeSearchText);
+  return phrases.filter(({ id, meaning, text, pronunciation }) => {
+    const searchText = [id, meaning, text, pronunciation].map(normalizeSearchText).join(' ');
+    return words.every(word => searchText.includes(word));
+  });
+}

@@ -1,0 +1,51 @@
+import type { Stop } from '../records/recordTypes';
+import { findCurrentOrNextStop, sortStops } from '../trips/tripProgress';
+
+/** Each country is listed once, under the language that serves a visitor best. */
+export const LANGUAGE_DETAILS = {
+  ar: {
+    nativeName: 'العربية',
+    countryCodes: 'AE BH DZ EG EH IQ JO KW LB LY MA MR OM PS QA SA SD SY TN YE',
+  },
+  cs: { nativeName: 'Čeština', countryCodes: 'CZ' },
+  de: { nativeName: 'Deutsch', countryCodes: 'AT CH DE LI' },
+  el: { nativeName: 'Ελληνικά', countryCodes: 'CY GR' },
+  en: { nativeName: 'English', countryCodes: 'AU CA GB IE NZ SG US ZA' },
+  es: {
+    nativeName: 'Español',
+    countryCodes: 'AR BO CL CO CR CU DO EC ES GQ GT HN MX NI PA PE PR PY SV UY VE',
+  },
+  fr: {
+    nativeName: 'Français',
+    countryCodes:
+      'BE BF BI BJ BL CD CF CG CI CM DJ FR GA GF GN GP HT KM LU MC MF MG ML MQ NC NE PF PM RE SN TD TG WF YT',
+  },
+  hi: { nativeName: 'हिन्दी', countryCodes: 'IN' },
+  id: { nativeName: 'Bahasa Indonesia', countryCodes: 'ID' },
+  it: { nativeName: 'Italiano', countryCodes: 'IT SM VA' },
+  ja: { nativeName: '日本語', countryCodes: 'JP' },
+  ko: { nativeName: '한국어', countryCodes: 'KP KR' },
+  nl: { nativeName: 'Nederlands', countryCodes: 'AW BQ CW NL SR' },
+  pl: { nativeName: 'Polski', countryCodes: 'PL' },
+  pt: { nativeName: 'Português', countryCodes: 'AO BR CV GW MZ PT ST TL' },
+  ru: { nativeName: 'Русский', countryCodes: 'BY KG KZ RU' },
+  sv: { nativeName: 'Svenska', countryCodes: 'AX SE' },
+  th: { nativeName: 'ไทย', countryCodes: 'TH' },
+  tr: { nativeName: 'Türkçe', countryCodes: 'TR' },
+  vi: { nativeName: 'Tiếng Việt', countryCodes: 'VN' },
+  zh: { nativeName: '中文', countryCodes: 'CN TW' },
+};
+
+export type PhrasebookLanguage = keyof typeof LANGUAGE_DETAILS;
+
+export const PHRASEBOOK_LANGUAGES = Object.keys(LANGUAGE_DETAILS) as PhrasebookLanguage[];
+
+/** The language of the current or next stop; English where the phrasebook has none for it. */
+export function chooseLanguage(stops: Stop[], today: string): PhrasebookLanguage {
+  const stop = findCurrentOrNextStop(stops, today) ?? sortStops(stops).at(-1);
+  const countryCode = stop?.data.countryCode;
+  const language = PHRASEBOOK_LANGUAGES.find(
+    candidate => countryCode && LANGUAGE_DETAILS[candidate].countryCodes.includes(countryCode),
+  );
+  return language ?? 'en';
+}

@@ -1,0 +1,4 @@
+export default import.meta.glob('../../../../../mobile/assets/audio/raw/phrase_vi_*.mp3', {
+  query: '?inline',
+  eager: true,
+});

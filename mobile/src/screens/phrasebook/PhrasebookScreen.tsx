@@ -1,0 +1,108 @@
+import { filterPhrases } from '@stopfolio/core/phrasebook/filterPhrases';
+import { loadPhrases } from '@stopfolio/core/phrasebook/loadPhrases';
+import {
+  chooseLanguage,
+  LANGUAGE_DETAILS,
+  PHRASEBOOK_LANGUAGES,
+} from '@stopfolio/core/phrasebook/phrasebookLanguages';
+import { PHRASE_CATEGORIES, type PhraseCategory } from '@stopfolio/core/phrasebook/phraseIds';
+import { useQuery } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { EmptyState } from '../../components/EmptyState';
+import { FieldRow } from '../../components/FieldRow';
+import { LoadingState } from '../../components/LoadingState';
+import { Panel } from '../../components/Panel';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SearchField } from '../../components/SearchField';
+import { Section } from '../../components/Section';
+import { SelectField } from '../../components/SelectField';
+import { useToday } from '../../hooks/useCurrentTime';
+import { createUtilityScreen, type UtilityProps } from '../utilities/createUtilityScreen';
+import { PhraseRow } from './PhraseRow';
+import { usePhrasePlayer } from './usePhrasePlayer';
+
+export const PhrasebookScreen = createUtilityScreen(Phrasebook);
+
+function Phrasebook({ stops }: UtilityProps): ReactNode {
+  const { t } = useTranslation('utilities');
+  const { playingPhrase, playPhrase } = usePhrasePlayer();
+  const [language, setLanguage] = useState(chooseLanguage(stops, useToday()));
+  const [topic, setTopic] = useState<PhraseCategory | 'all'>('all');
+  const [query, setQuery] = useState('');
+  const { data: phrases } = useQuery({
+    queryKey: ['phrases', language],
+    queryFn: () => loadPhrases(language),
+    staleTime: Infinity,
+    throwOnError: true,
+  });
+  const matches = filterPhrases(phrases ?? [], query);
+  const sections = PHRASE_CATEGORIES.filter(category => topic === 'all' || topic === category)
+    .map(category => ({
+      category,
+      phrases: matches.filter(phrase => phrase.category === category),
+    }))
+    .filter(section => section.phrases.length > 0);
+  const languageOptions = PHRASEBOOK_LANGUAGES.map(value => ({
+    value,
+    label: t(`phrasebook.languages.${value}`),
+    caption: LANGUAGE_DETAILS[value].nativeName,
+  })).sort((left, right) => left.label.localeCompare(right.label));
+
+  function showAllPhrases(): void {
+    setTopic('all');
+    setQuery('');
+  }
+
+  return (
+    <Screen title={t('phrasebook.title')} subtitle={t('phrasebook.subtitle')}>
+      <ScrollContent>
+        <FieldRow>
+          <SelectField
+            label={t('phrasebook.language')}
+            options={languageOptions}
+            value={language}
+            onChange={setLanguage}
+          />
+          <SelectField
+            label={t('phrasebook.topic')}
+            options={(['all', ...PHRASE_CATEGORIES] as const).map(value => ({
+              value,
+              label: t(`phrasebook.categories.${value}`),
+            }))}
+            value={topic}
+            onChange={setTopic}
+          />
+        </FieldRow>
+        <SearchField label={t('phrasebook.search')} value={query} onChange={setQuery} />
+        {!phrases && <LoadingState />}
+        {phrases && sections.length === 0 && (
+          <EmptyState
+            icon={SearchX}
+            title={t('phrasebook.noMatches')}
+            action={{ label: t('phrasebook.showAll'), onPress: showAllPhrases }}
+          />
+        )}
+        {sections.map(section => (
+          <Section key={section.category} title={t(`phrasebook.categories.${section.category}`)}>
+            <Panel isList>
+              {section.phrases.map(phrase => (
+                <PhraseRow
+                  key={phrase.id}
+                  language={language}
+                  phrase={phrase}
+                  isPlaying={phrase === playingPhrase}
+                  onPlay={() => playPhrase(phrase)}
+                />
+              ))}
+            </Panel>
+          </Section>
+        ))}
+        <AppText variant="help">{t('phrasebook.disclaimer')}</AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}
