@@ -16,7 +16,6 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
-import { SegmentedSwitch } from '../../components/SegmentedSwitch';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useEditorForm } from '../../hooks/useEditorForm';
@@ -26,6 +25,7 @@ import { useServices } from '../../services/useServices';
 import { AttachmentsField } from '../media/AttachmentsField';
 import { ConflictNotice } from '../trash/ConflictNotice';
 import { ExpenseFields } from './ExpenseFields';
+import { ExpenseKindSwitch } from './ExpenseKindSwitch';
 import { useExpenseContext } from './useBudget';
 
 export interface ExpenseEditorScreenProps {
@@ -46,18 +46,18 @@ function ExpenseLoader({ trip, expenseId }: { trip: Trip; expenseId?: string }):
   const context = useExpenseContext(trip);
   const expense = useOpenedRecord('expense', expenseId);
   return context && (expense || !expenseId) ? (
-    <ExpenseForm key={expenseId} context={context} expense={expense ?? null} />
+    <ExpenseEditor key={expenseId} context={context} expense={expense ?? null} />
   ) : (
     <RecordPlaceholder isMissing={Boolean(expenseId) && expense === null} />
   );
 }
 
-interface ExpenseFormProps {
+interface ExpenseEditorProps {
   context: ExpenseContext;
   expense: Expense | null;
 }
 
-function ExpenseForm({ context, expense }: ExpenseFormProps): ReactNode {
+function ExpenseEditor({ context, expense }: ExpenseEditorProps): ReactNode {
   const { t } = useTranslation('budget');
   const navigation = useAppNavigation();
   const { store } = useServices();
@@ -101,15 +101,7 @@ function ExpenseForm({ context, expense }: ExpenseFormProps): ReactNode {
         )
       }>
       {expense && <ConflictNotice recordId={expense.id} />}
-      <SegmentedSwitch
-        label={t('editor.kind')}
-        options={[
-          { value: 'expense', label: t('expense') },
-          { value: 'refund', label: t('refund') },
-        ]}
-        value={kind}
-        onChange={value => form.setValues({ isRefund: value === 'refund' })}
-      />
+      <ExpenseKindSwitch form={form} />
       <ExpenseFields form={form} context={context} storedExpense={expense} autoFocus={!expense} />
       {receipt && (
         <Panel isList>

@@ -88,7 +88,7 @@ function Phrasebook({ stops }: UtilityProps): ReactNode {
         )}
         {sections.map(section => (
           <Section key={section.category} title={t(`phrasebook.categories.${section.category}`)}>
-            <Panel isList>
+            <Panel isList testID={`phrases-${language}`}>
               {section.phrases.map(phrase => (
                 <PhraseRow
                   key={phrase.id}

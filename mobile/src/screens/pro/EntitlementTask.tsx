@@ -3,13 +3,15 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../services/useServices';
+import { useAccountState } from '../account/useAccount';
 import { useHasProAccess } from './useProAccess';
 
-/** Checks at start, hourly, on foreground, on reconnection and when the entitlement expires. */
+/** Checks at start, hourly, and on foreground, reconnection, sign-in and expiry. */
 export function EntitlementTask(): null {
   const { entitlementStore } = useServices().pro;
   const isOnline = useIsOnline();
   const hasAccess = useHasProAccess();
+  const accountState = useAccountState();
   useEffect(() => {
     const checkEntitlement = (): void => void entitlementStore.checkEntitlement();
     checkEntitlement();
@@ -23,6 +25,6 @@ export function EntitlementTask(): null {
       clearInterval(timer);
       subscription.remove();
     };
-  }, [entitlementStore, isOnline, hasAccess]);
+  }, [entitlementStore, isOnline, hasAccess, accountState]);
   return null;
 }
