@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { createAccountFixture } from '../dev/sync/apiFixtures';
 import { createTripFixture } from '../dev/testing/storeFixtures';
+import { fillCredentials } from './support/account';
 import {
   createTrip,
   fillField,
@@ -125,8 +127,9 @@ test('case 6: the date survives a time zone change in the list, the editor and t
   await expect(page.getByRole('button', { name: 'Date: 1 Mar 2027' })).toBeVisible();
 });
 
-test('the computer Paywall previews every feature and points to the phone', async ({
+test("the computer Paywall previews every feature and restores the phone's purchase", async ({
   openDevice,
+  serverOrigin,
 }) => {
   const { page } = await openDevice({ now: NOW, seed: seedBudget('EUR') });
   await pressButton(page, 'Scan receipt');
@@ -136,6 +139,13 @@ test('the computer Paywall previews every feature and points to the phone', asyn
     await expect(page.getByRole('img', { name: `${feature} preview` })).toBeVisible();
   }
   await expect(getVisibleText(page, /^Buy Pro in Stopfolio on your phone/)).toBeVisible();
+
+  const account = await createAccountFixture(serverOrigin);
+  const report = { pro: true, expiresAt: '2099-01-01T12:00:00.000Z', checkedAt: NOW };
+  await account.agent.put('/account/entitlement').send(report).expect(204);
   await pressButton(page, 'Restore purchase');
-  await expect(getVisibleText(page, /^Sign in first/)).toBeVisible();
+  await page.getByText('I have an account').click();
+  await fillCredentials(page, account);
+  await page.keyboard.press('Enter');
+  await expect(getVisibleText(page, 'Valid through 1 Jan 2099')).toBeVisible();
 });

@@ -98,7 +98,6 @@ export const pro = {
   restore: 'Restore purchase',
   privacy: 'Privacy',
   continue: 'Continue',
-  signIn: 'Sign in',
   buyOnPhone:
     'Buy Pro in Stopfolio on your phone. Sign in to the same account here to use it on this computer.',
   outcomes: {
@@ -109,7 +108,6 @@ export const pro = {
       'The purchase didn’t go through. If the store charged you, use Restore purchase.',
     nothingToRestore: 'No active Pro subscription was found for this account.',
     restoreFailed: 'Your purchase couldn’t be checked. Check your connection and try again.',
-    signInRequired: 'Sign in first, with the account that you use on your phone.',
   },
   status: {
     active: 'Pro is active',

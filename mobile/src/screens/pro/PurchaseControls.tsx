@@ -1,11 +1,12 @@
 import type { BillingProduct } from '@stopfolio/core/pro/Billing';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/useServices';
+import { SignInSheet } from '../account/SignInSheet';
+import { useAccountState } from '../account/useAccount';
 import { usePriceFormatter } from './usePriceFormatter';
 import { usePurchase } from './usePurchase';
 
@@ -17,18 +18,18 @@ export interface PurchaseControlsProps {
 
 export function PurchaseControls({ product, onUnlocked }: PurchaseControlsProps): ReactNode {
   const { t } = useTranslation('pro');
-  const navigation = useAppNavigation();
+  const accountStatus = useAccountState().status;
   const { hasStore } = useServices().pro.billing;
   const formatPrice = usePriceFormatter();
   const { activeAction, problem, purchaseProduct, restorePurchases } = usePurchase(onUnlocked);
-  const signInAction = { label: t('signIn'), onPress: () => navigation.navigate('Account') };
+  const [isSigningIn, setIsSigningIn] = useState(false);
+  const canRestore = hasStore || accountStatus === 'signedIn';
   return (
     <>
       {problem && (
         <Notice
           tone={problem.endsWith('Failed') ? 'danger' : 'warning'}
           message={t(`outcomes.${problem}`)}
-          action={problem === 'signInRequired' ? signInAction : undefined}
         />
       )}
       {(product || !hasStore) && (
@@ -49,8 +50,9 @@ export function PurchaseControls({ product, onUnlocked }: PurchaseControlsProps)
         label={t('restore')}
         isBusy={activeAction === 'restore'}
         disabled={activeAction !== null}
-        onPress={restorePurchases}
+        onPress={canRestore ? restorePurchases : () => setIsSigningIn(true)}
       />
+      {isSigningIn && <SignInSheet onClose={() => setIsSigningIn(false)} />}
     </>
   );
 }

@@ -5,8 +5,7 @@ import { showSnackbar } from '../../components/UndoSnackbar';
 import { useServices } from '../../services/useServices';
 
 /** How a purchase or a restore ended without unlocking Pro. */
-export type PurchaseProblem =
-  'pending' | 'purchaseFailed' | 'nothingToRestore' | 'restoreFailed' | 'signInRequired';
+export type PurchaseProblem = 'pending' | 'purchaseFailed' | 'nothingToRestore' | 'restoreFailed';
 
 type Outcome = PurchaseProblem | 'purchased' | 'restored' | 'cancelled';
 
@@ -19,7 +18,7 @@ export interface Purchase {
 
 export function usePurchase(onUnlocked: () => void): Purchase {
   const { t } = useTranslation('pro');
-  const { pro, account, adapters } = useServices();
+  const { pro, adapters } = useServices();
   const [activeAction, setActiveAction] = useState<Purchase['activeAction']>(null);
   const [problem, setProblem] = useState<PurchaseProblem | null>(null);
 
@@ -40,9 +39,6 @@ export function usePurchase(onUnlocked: () => void): Purchase {
   }
 
   async function restoreEntitlement(): Promise<Outcome> {
-    if (!pro.billing.hasStore && account.getAccessToken() === null) {
-      return 'signInRequired';
-    }
     const entitlement = await pro.entitlementStore.restorePurchases();
     return hasProAccess(entitlement, adapters.clock.getTimeMs()) ? 'restored' : 'nothingToRestore';
   }
