@@ -1,3 +1,4 @@
+import { HttpStatus } from '@nestjs/common';
 import type { Persistence } from '@stopfolio/backend/src/app.dependencies';
 import { AuthService } from '@stopfolio/backend/src/auth/auth.service';
 import { createApplication } from '@stopfolio/backend/src/create-application';
@@ -30,9 +31,14 @@ async function runDevServer(): Promise<void> {
     },
     express().use(createSwitchRouter()),
   );
-  if (!(await persistence.accountRepository.findAccountByEmail(TEST_LOGIN.email))) {
-    await application.get(AuthService).registerAccount(TEST_LOGIN);
-  }
+  await application
+    .get(AuthService)
+    .registerAccount(TEST_LOGIN)
+    .catch(error => {
+      if (error.status !== HttpStatus.CONFLICT) {
+        throw error;
+      }
+    });
   await application.listen(Number(PORT || 3001), '127.0.0.1');
   const origin = await application.getUrl();
   console.log(`Development server: ${origin} (API reference at /docs)`);

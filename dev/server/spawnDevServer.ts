@@ -9,6 +9,8 @@ export interface SpawnOptions {
   webDirectory?: string;
   /** Without it, the server keeps its data in memory. */
   databaseUrl?: string;
+  /** Used with `databaseUrl`. */
+  mediaDirectory?: string;
 }
 
 export interface DevServerProcess {
@@ -29,6 +31,7 @@ export async function spawnDevServer(options: SpawnOptions = {}): Promise<DevSer
       PORT: String(options.port ?? 0),
       WEB_DIRECTORY: options.webDirectory && resolve(options.webDirectory),
       DATABASE_URL: options.databaseUrl,
+      MEDIA_DIRECTORY: options.mediaDirectory,
     },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });

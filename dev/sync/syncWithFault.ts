@@ -44,6 +44,8 @@ export async function syncWithFault(
         throw INJECTED_ERROR;
       }
       const body = await sendRequest();
+      // Timers fire in order, so the previous page is stored first on every run.
+      await new Promise(resolve => setTimeout(resolve));
       if (kind === 'lostResponse') {
         throw INJECTED_ERROR;
       } else if (kind === 'crashBeforeCommit') {

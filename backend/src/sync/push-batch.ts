@@ -5,9 +5,11 @@ import { ApiException } from '../common/api-exception';
 import { issueTimestamp } from './change-timestamps';
 import {
   createConflictVersion,
-  createVersion,
   isLaterVersion,
+  parseStoredVersion,
+  stampVersion,
   type Rejection,
+  type StoredVersion,
   type Version,
 } from './record-versions';
 import type { AccountTransaction, RecordRow } from './sync.repository';
@@ -21,7 +23,7 @@ const DELETION_HEADROOM_BYTE_COUNT = LIMITS.syncRequestByteCount;
 export class PushBatch {
   private readonly loggedVersionIds = new Set<string>();
   private readonly newVersionIds: string[] = [];
-  private readonly storedVersions = new Map<string, Version>();
+  private readonly storedVersions = new Map<string, StoredVersion>();
   private readonly loadedKeys = new Set<string>();
   private readonly insertedRows = new Map<string, RecordRow>();
   private readonly replacedRows = new Map<string, RecordRow>();
@@ -67,21 +69,21 @@ export class PushBatch {
   }
 
   /** Writes the changes and returns the current state of every record that the push concerned. */
-  async saveChanges(): Promise<{ joinedJson: string; purged: RecordKey[] }> {
+  async saveChanges(): Promise<{ stored: StoredVersion[]; purged: RecordKey[] }> {
     await this.transaction.insertRecords([...this.insertedRows.values()]);
     await this.transaction.replaceRecords([...this.replacedRows.values()]);
     await this.transaction.logVersionIds(this.newVersionIds);
-    const texts: string[] = [];
+    const stored: StoredVersion[] = [];
     const purged: RecordKey[] = [];
     for (const [key, { type, id }] of this.responseKeys) {
-      const stored = this.storedVersions.get(key);
-      if (stored) {
-        texts.push(stored.json);
+      const version = this.storedVersions.get(key);
+      if (version) {
+        stored.push(version);
       } else {
         purged.push({ type, id });
       }
     }
-    return { joinedJson: texts.join(','), purged };
+    return { stored, purged };
   }
 
   private async readStoredState(versions: Version[]): Promise<void> {
@@ -102,7 +104,7 @@ export class PushBatch {
       );
     }
     for (const json of texts) {
-      const stored = createVersion(JSON.parse(json), json);
+      const stored = parseStoredVersion(json);
       this.storedVersions.set(stored.key, stored);
       this.loadedKeys.add(stored.key);
     }
@@ -158,14 +160,12 @@ export class PushBatch {
 
   private storeVersion(version: Version): void {
     const { state } = this.transaction;
-    const changedAt = issueTimestamp(state, this.timeMs);
-    const suffix = `,"changedAt":${changedAt}`;
-    const json = `${version.json.slice(0, -1)}${suffix}}`;
-    const byteCount = version.byteCount + suffix.length;
+    const stored = stampVersion(version, issueTimestamp(state, this.timeMs));
+    const { changedAt, json, byteCount } = stored;
     const replaced = this.storedVersions.get(version.key);
     state.byteCount += byteCount - (replaced?.byteCount ?? 0);
     state.needsMediaSweep ||= replaced !== undefined;
-    this.storedVersions.set(version.key, { ...version, json, byteCount });
+    this.storedVersions.set(version.key, stored);
     const { type, id } = getRecordKey(version);
     const rows = this.loadedKeys.has(version.key) ? this.replacedRows : this.insertedRows;
     rows.set(version.key, { type, id, changedAt, deleted: version.record.deleted, json });

@@ -24,12 +24,16 @@ export interface Version {
   byteCount: number;
 }
 
+export interface StoredVersion extends Version {
+  changedAt: number;
+}
+
 export interface Rejection {
   reason: RejectionReason;
   message: string;
 }
 
-export function createVersion(record: PushedRecord, json = JSON.stringify(record)): Version {
+function createVersion(record: PushedRecord, json = JSON.stringify(record)): Version {
   return {
     key: formatRecordKey(record),
     versionId: record.versionId.toLowerCase(),
@@ -38,6 +42,17 @@ export function createVersion(record: PushedRecord, json = JSON.stringify(record
     json,
     byteCount: Buffer.byteLength(json),
   };
+}
+
+export function parseStoredVersion(json: string): StoredVersion {
+  const record = JSON.parse(json);
+  return { ...createVersion(record, json), changedAt: record.changedAt };
+}
+
+export function stampVersion(version: Version, changedAt: number): StoredVersion {
+  const suffix = `,"changedAt":${changedAt}`;
+  const json = `${version.json.slice(0, -1)}${suffix}}`;
+  return { ...version, changedAt, json, byteCount: version.byteCount + suffix.length };
 }
 
 export function parseVersion(input: unknown): Version | Rejection {

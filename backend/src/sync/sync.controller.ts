@@ -34,9 +34,9 @@ export class SyncController {
   @ApiOkResponse({ type: PushResponseDto })
   pushRecords(
     @CurrentPrincipal() { accountId }: Principal,
-    @Body() { records, checkpoint }: PushRequestDto,
+    @Body() body: PushRequestDto,
   ): Promise<string> {
-    return this.syncService.pushRecords(accountId, records, checkpoint);
+    return this.syncService.pushRecords(accountId, body);
   }
 
   @Get('pull')

@@ -1,13 +1,13 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { days } from '@nestjs/throttler';
 import { LIMITS } from '@stopfolio/core/limits';
-import type { PullResponse, PushResponse } from '@stopfolio/core/sync/protocol';
+import type { PullResponse, PushRequest, PushResponse } from '@stopfolio/core/sync/protocol';
 import * as z from 'zod';
 import { ServerClock, ServerConfig } from '../app.dependencies';
 import { ApiException } from '../common/api-exception';
 import { issueTimestamp } from './change-timestamps';
 import { PushBatch } from './push-batch';
-import { parseVersion } from './record-versions';
+import { parseVersion, type Rejection, type StoredVersion, type Version } from './record-versions';
 import { SyncRepository, type AccountTransaction, type PageLimits } from './sync.repository';
 
 export const PAGE_LIMITS: PageLimits = {
@@ -26,7 +26,10 @@ export class SyncService {
     private readonly clock: ServerClock,
   ) {}
 
-  pushRecords(accountId: string, inputs: unknown[], checkpoint: number): Promise<string> {
+  pushRecords(
+    accountId: string,
+    { records: inputs, checkpoint, omitEcho }: PushRequest,
+  ): Promise<string> {
     const results = inputs.map(parseVersion);
     return this.repository.runTransaction(accountId, async transaction => {
       await assertCheckpoint(transaction, checkpoint);
@@ -44,8 +47,10 @@ export class SyncService {
           ? [{ index, ...reportedKeySchema.safeParse(inputs[index]).data, ...rejection }]
           : [];
       });
-      const { joinedJson, purged } = await batch.saveChanges();
+      const { stored, purged } = await batch.saveChanges();
+      const { joinedJson, confirmed } = separateEchoes(stored, omitEcho ? results : []);
       return serializeResponse<PushResponse>(joinedJson, {
+        confirmed,
         purged,
         rejected,
         checkpoint: transaction.state.checkpoint,
@@ -110,6 +115,26 @@ async function assertCheckpoint(
       `checkpoint (${checkpoint}) was not issued by this database: push every record again`,
     );
   }
+}
+
+/** A record that is stored exactly as in `pushed` needs only its timestamp sent back. */
+function separateEchoes(
+  stored: StoredVersion[],
+  pushed: (Version | Rejection)[],
+): { joinedJson: string; confirmed: PushResponse['confirmed'] } {
+  const indexes = new Map(
+    pushed.map((result, index) => ['record' in result && result.record, index]),
+  );
+  return {
+    joinedJson: stored
+      .filter(({ record }) => !indexes.has(record))
+      .map(({ json }) => json)
+      .join(),
+    confirmed: stored.flatMap(({ record, changedAt }) => {
+      const index = indexes.get(record);
+      return index === undefined ? [] : { index, changedAt };
+    }),
+  };
 }
 
 function serializeResponse<Body>(joinedJson: string, fields: Omit<Body, 'records'>): string {

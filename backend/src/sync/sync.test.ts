@@ -29,6 +29,7 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
       const first = await account.pushRecords([base]);
       expect(first).toEqual({
         records: [{ ...base, changedAt: server.clock.timeMs }],
+        confirmed: [],
         purged: [],
         rejected: [],
         checkpoint: server.clock.timeMs,
@@ -44,6 +45,17 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
         hasMore: false,
         purgedThrough: 0,
         checkpoint,
+      });
+    });
+
+    test('with omitEcho, returns only the timestamp of a record stored as sent', async () => {
+      const edit = createEditFixture(base);
+      await account.pushRecords([edit]);
+      const records = [base, createRecordFixture()];
+      const { body } = await account.agent.post('/sync/push').send({ records, omitEcho: true });
+      expect(body).toMatchObject({
+        records: [edit],
+        confirmed: [{ index: 1, changedAt: body.checkpoint }],
       });
     });
 

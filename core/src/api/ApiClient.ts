@@ -12,8 +12,8 @@ export interface ApiRequest {
   path: string;
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   query?: Record<string, string | number | undefined>;
-  /** A `Uint8Array` is sent as raw bytes, any other object as JSON. */
-  body?: object;
+  /** A `Uint8Array` is sent as raw bytes, any other object as JSON. A string is JSON text. */
+  body?: object | string;
   timeoutMs?: number;
   signal?: GenericAbortSignal;
 }
@@ -87,9 +87,7 @@ export class ApiClient {
     const { purpose, path, body } = request;
     const url = this.resolveUrl(request);
     const accessToken = this.options.getAccessToken();
-    // axios sends a view's whole backing buffer, so the bytes are copied to an exact one.
-    const data =
-      body instanceof Uint8Array ? new Uint8Array(body).buffer : body && JSON.stringify(body);
+    const data = body && serializeBody(body);
     const sentByteCount = url.length + countBytes(data ?? '');
     let response: AxiosResponse<Data>;
     try {
@@ -144,6 +142,14 @@ export class ApiClient {
     }
     return axios.getUri({ url: origin + path, params: query });
   }
+}
+
+function serializeBody(body: object | string): string | ArrayBuffer {
+  if (body instanceof Uint8Array) {
+    // axios sends a view's whole backing buffer, so the bytes are copied to an exact one.
+    return new Uint8Array(body).buffer;
+  }
+  return typeof body === 'string' ? body : JSON.stringify(body);
 }
 
 function countBytes(data: string | ArrayBuffer): number {

@@ -1,7 +1,7 @@
 import type { SqlDatabase } from '../adapters/SqlDatabase';
 import type { RecordKey } from '../storage/recordRows';
 import type { Transaction } from '../storage/Transaction';
-import { formatRecordKey, type PushedRecord, type ServerRecord } from './protocol';
+import { formatRecordKey, type ServerRecord } from './protocol';
 import { splitIntoChunks } from './splitIntoChunks';
 
 const IDS_PER_QUERY = 500;
@@ -18,6 +18,16 @@ export interface LocalVersion extends RecordKey {
 /** Keyed by `formatRecordKey`. Valid only within the transaction that read it. */
 export type LocalVersions = Map<string, LocalVersion>;
 
+/** A `LocalVersion` as JSON. One joined value leaves SQLite much faster than thousands of cells. */
+export const LOCAL_VERSION_SQL = `printf(
+  '{"type":"%s","id":"%s","rowId":%d,"versionId":"%s","revision":%d,"changedAt":%s,"outboxRowId":%s}',
+  type, id, records.rowid, version_id, revision,
+  ifnull(CAST(changed_at AS INTEGER), 'null'), ifnull(outbox.rowid, 'null'))`;
+
+export function parseLocalVersions(joinedJson: string | null | undefined): LocalVersion[] {
+  return JSON.parse(`[${joinedJson ?? ''}]`);
+}
+
 export async function queryLocalVersions(
   database: SqlDatabase,
   keys: RecordKey[],
@@ -26,20 +36,21 @@ export async function queryLocalVersions(
   for (const type of new Set(keys.map(key => key.type))) {
     const ids = new Set(keys.filter(key => key.type === type).map(key => key.id));
     for (const chunk of splitIntoChunks([...ids], IDS_PER_QUERY)) {
-      const rows = await database.queryRows<LocalVersion>(
-        `SELECT type, id, records.rowid AS rowId, version_id AS versionId, revision,
-           changed_at AS changedAt, outbox.rowid AS outboxRowId
+      const [row] = await database.queryRows<{ versions: string | null }>(
+        `SELECT group_concat(${LOCAL_VERSION_SQL}) AS versions
          FROM records LEFT JOIN outbox USING (type, id)
          WHERE type = ? AND id IN (${chunk.map(() => '?').join()})`,
         [type, ...chunk],
       );
-      rows.forEach(row => versions.set(formatRecordKey(row), row));
+      parseLocalVersions(row?.versions).forEach(local =>
+        versions.set(formatRecordKey(local), local),
+      );
     }
   }
   return versions;
 }
 
-export function isSameVersion(local: LocalVersion, record: PushedRecord): boolean {
+export function isSameVersion(local: LocalVersion, record: LocalVersion | ServerRecord): boolean {
   return local.versionId === record.versionId && local.revision === record.revision;
 }
 
@@ -56,16 +67,22 @@ export function storeServerRecords(
     }
     if (!local || !isSameVersion(local, record)) {
       transaction.storeRemoteRecord(record);
+    } else if (record.revision === 0) {
+      confirmVersion(transaction, local, record.changedAt);
     } else if (local.changedAt !== record.changedAt) {
       // Two devices can fill different values into the same revision of one version.
-      if (record.revision > 0) {
-        transaction.storeRemoteRecord(record);
-      } else {
-        transaction.statements.push({
-          sql: 'UPDATE records SET changed_at = ? WHERE rowid = ?',
-          parameters: [record.changedAt, local.rowId],
-        });
-      }
+      transaction.storeRemoteRecord(record);
     }
   }
+}
+
+export function confirmVersion(
+  transaction: Transaction,
+  local: LocalVersion,
+  changedAt: number,
+): void {
+  transaction.statements.push({
+    sql: 'UPDATE records SET changed_at = ? WHERE rowid = ?',
+    parameters: [changedAt, local.rowId],
+  });
 }

@@ -34,14 +34,18 @@ export const pushRequestSchema = z.object({
   // Records are validated one by one, so that an invalid one does not block the others.
   records: z.array(z.unknown()).max(LIMITS.syncRequestRecordCount),
   checkpoint: timestampSchema.default(0),
+  omitEcho: z.boolean().default(false).describe('List records stored as sent in confirmed'),
 });
+
+const requestIndexSchema = z.int().describe('Position in the records of the request');
 
 export const pushResponseSchema = z.object({
   records: z.array(serverRecordSchema),
+  confirmed: z.array(z.object({ index: requestIndexSchema, changedAt: timestampSchema })),
   purged: z.array(recordKeySchema),
   rejected: z.array(
     z.object({
-      index: z.int().describe('Position in the records of the request'),
+      index: requestIndexSchema,
       type: z.string().optional(),
       id: z.string().optional(),
       reason: z.string(),
@@ -49,7 +53,7 @@ export const pushResponseSchema = z.object({
     }),
   ),
   checkpoint: timestampSchema,
-  previousCheckpoint: timestampSchema.describe('records holds every change after this timestamp'),
+  previousCheckpoint: timestampSchema.describe('The response covers every change after this one'),
 });
 
 export const pullResponseSchema = z.object({
@@ -65,6 +69,7 @@ export const storedMediaSchema = z.object({ byteCount: z.int() });
 
 export type PushedRecord = z.output<typeof pushedRecordSchema>;
 export type ServerRecord = z.output<typeof serverRecordSchema>;
+export type PushRequest = z.output<typeof pushRequestSchema>;
 export type PushResponse = z.output<typeof pushResponseSchema>;
 export type PullResponse = z.output<typeof pullResponseSchema>;
 

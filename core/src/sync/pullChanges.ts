@@ -11,14 +11,28 @@ import {
   type SyncPosition,
 } from './syncPosition';
 
+/** Each page is downloaded while the one before it is being stored. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   let position = await loadPosition(context);
-  do {
-    const query = { since: position.cursor, checkpoint: position.checkpoint };
-    const request = buildSyncRequest(context, { path: '/sync/pull', query });
-    const page = pullResponseSchema.parse(await context.api.requestJson(request));
-    position = await applyPage(context, position, page);
-  } while (position.hasMore);
+  let page: PullResponse | null = await fetchPage(context, position);
+  while (page) {
+    const nextPage: Promise<PullResponse> | null = page.hasMore ? fetchPage(context, page) : null;
+    const nextPosition = applyPage(context, position, page);
+    await Promise.allSettled([nextPage, nextPosition]);
+    position = await nextPosition;
+    page = await nextPage;
+  }
+}
+
+async function fetchPage(
+  context: SyncContext,
+  { cursor, checkpoint }: SyncPosition,
+): Promise<PullResponse> {
+  const request = buildSyncRequest(context, {
+    path: '/sync/pull',
+    query: { since: cursor, checkpoint },
+  });
+  return pullResponseSchema.parse(await context.api.requestJson(request));
 }
 
 async function applyPage(
@@ -27,7 +41,11 @@ async function applyPage(
   { records, ...nextPosition }: PullResponse,
 ): Promise<SyncPosition> {
   const { database } = context.store;
-  const { purgedThrough } = nextPosition;
+  const { purgedThrough, hasMore } = nextPosition;
+  if (hasMore) {
+    // Yields to the event loop, which sends the next request and lets the UI draw.
+    await new Promise<void>(resolve => setTimeout(resolve));
+  }
   await runSyncTransaction(context, async transaction => {
     const versions = await queryLocalVersions(database, records);
     if (purgedThrough > Math.max(position.cursor, position.purgedThrough)) {

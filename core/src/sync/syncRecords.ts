@@ -1,6 +1,7 @@
 import { ApiError } from '../api/ApiError';
+import { hasPendingRecords } from './outboxBatch';
 import { pullChanges } from './pullChanges';
-import { hasPendingRecords, pushOutbox } from './pushOutbox';
+import { pushOutbox } from './pushOutbox';
 import { runSyncTransaction, type SyncContext } from './SyncContext';
 import { resetSync } from './syncPosition';
 

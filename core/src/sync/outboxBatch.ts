@@ -1,0 +1,48 @@
+import type { SqlDatabase } from '../adapters/SqlDatabase';
+import { LIMITS } from '../limits';
+import { LOCAL_VERSION_SQL, parseLocalVersions, type LocalVersion } from './localVersions';
+
+/** Far below the request limit, so that a batch also completes on a slow connection. */
+const BATCH_BYTE_COUNT = LIMITS.recordByteCount;
+
+const PENDING_ROWS_SQL = `FROM outbox CROSS JOIN records USING (type, id)
+  WHERE rejection_reason IS NULL ORDER BY outbox.rowid`;
+
+/** Splices the stored JSON into the wire format. No other column holds a character to escape. */
+const RECORD_JSON_SQL = `printf(
+  '{"type":"%s","id":"%s","updatedAt":"%s","versionId":"%s","ancestors":%s,"revision":%d,"deleted":%s,"data":%s}',
+  type, id, updated_at, version_id, ancestors, revision, CASE WHEN deleted THEN ? ELSE ? END, data)`;
+
+export interface OutboxBatch {
+  /** A JSON array of the records. */
+  recordsJson: string;
+  /** In the order of the array. */
+  versions: LocalVersion[];
+}
+
+export async function hasPendingRecords(database: SqlDatabase): Promise<boolean> {
+  return (await database.queryRows(`SELECT 1 ${PENDING_ROWS_SQL} LIMIT 1`)).length > 0;
+}
+
+/** The oldest pending records, or null when there are none. */
+export async function readOutboxBatch(
+  database: SqlDatabase,
+  maxRecordCount: number,
+): Promise<OutboxBatch | null> {
+  const rowsSql = `${PENDING_ROWS_SQL} LIMIT ${maxRecordCount}`;
+  const [size] = await database.queryRows<{ byteCount: number }>(
+    `SELECT total(byte_count) AS byteCount
+     FROM (SELECT length(CAST(data AS BLOB)) + length(ancestors) AS byte_count ${rowsSql})`,
+  );
+  if (maxRecordCount > 1 && size && size.byteCount > BATCH_BYTE_COUNT) {
+    return readOutboxBatch(database, Math.ceil(maxRecordCount / 2));
+  }
+  const [row] = await database.queryRows<{ records: string | null; versions: string | null }>(
+    `SELECT group_concat(record) AS records, group_concat(version) AS versions
+     FROM (SELECT ${RECORD_JSON_SQL} AS record, ${LOCAL_VERSION_SQL} AS version ${rowsSql})`,
+    [String(true), String(false)],
+  );
+  return row?.records
+    ? { recordsJson: `[${row.records}]`, versions: parseLocalVersions(row.versions) }
+    : null;
+}

@@ -1,0 +1,143 @@
+import {
+  changePassword,
+  deleteAccount,
+  registerAccount,
+  signIn,
+} from '@stopfolio/core/account/accountActions';
+import { STORAGE_KEYS } from '@stopfolio/core/adapters/KeyValueStore';
+import { readSyncBacklog } from '@stopfolio/core/sync/syncBacklog';
+import { SyncEngine } from '@stopfolio/core/sync/SyncEngine';
+import supertest from 'supertest';
+import { SWITCHES_PATH } from '../server/serverSwitches';
+import { createInMemoryDatabase } from '../testing/InMemoryDatabase';
+import { createCredentials } from './apiFixtures';
+import { addCard } from './cardFixtures';
+import { setUpTestServer } from './startTestServer';
+import {
+  createDevice,
+  createSignedInDevices,
+  interceptRequests,
+  listEnvelopes,
+  startDevice,
+  syncDevices,
+} from './TestDevice';
+
+const server = setUpTestServer('memory');
+let credentials;
+let phone;
+let tablet;
+
+const setSwitches = switches =>
+  supertest(server.origin).put(SWITCHES_PATH).send(switches).expect(200);
+
+async function restartWithExpiredToken(device) {
+  const session = JSON.parse(await device.secretStore.getItem(STORAGE_KEYS.session));
+  await device.secretStore.setItem(
+    STORAGE_KEYS.session,
+    JSON.stringify({ ...session, accessToken: 'expired' }),
+  );
+  return startDevice(device);
+}
+
+beforeEach(async () => {
+  await setSwitches({});
+  credentials = createCredentials();
+  [phone, tablet] = await createSignedInDevices(server.origin, 2, credentials);
+});
+
+test("signing in uploads a guest's records", async () => {
+  const guest = await createDevice(server.origin);
+  await addCard(guest);
+  await signIn(guest, { ...credentials, email: ` ${credentials.email.toUpperCase()} ` });
+  await syncDevices(guest, tablet);
+  expect(await listEnvelopes(tablet)).toHaveLength(1);
+});
+
+test('an expired token is renewed, once for concurrent callers', async () => {
+  const { api, account } = await restartWithExpiredToken(phone);
+  expect(await api.requestJson({ purpose: 'sync', path: '/sync/pull' })).toMatchObject({
+    records: [],
+  });
+  const requestJson = jest.spyOn(api, 'requestJson');
+  expect(await Promise.all([1, 2].map(() => account.renewAccessToken()))).toEqual([true, true]);
+  expect(requestJson).toHaveBeenCalledTimes(1);
+});
+
+test('case 24: a revoked session keeps the records and the outbox, offline and online', async () => {
+  await addCard(phone);
+  await changePassword(tablet, { ...credentials, newPassword: 'a new password' });
+  phone = await restartWithExpiredToken(phone);
+  for (const switches of [{ isOffline: true }, { refusalStatus: 503, delayMs: 1 }]) {
+    await setSwitches(switches);
+    await expect(syncDevices(phone)).rejects.toMatchObject({ status: switches.refusalStatus });
+    expect(phone.account.getState().status).toBe('signedIn');
+  }
+  await setSwitches({});
+  await expect(syncDevices(phone)).rejects.toMatchObject({ status: 401 });
+  phone = await startDevice(phone);
+  expect(phone.account.getState()).toEqual({ status: 'signInRequired', email: credentials.email });
+  expect(await readSyncBacklog(phone)).toMatchObject({ pendingRecordCount: 1 });
+  await signIn(phone, { ...credentials, password: 'a new password' });
+  await syncDevices(phone, tablet);
+  expect(await listEnvelopes(tablet)).toHaveLength(1);
+});
+
+test('case 61: registering again on a server that lost the account uploads everything', async () => {
+  await addCard(phone);
+  await syncDevices(phone);
+  await deleteAccount(tablet, credentials);
+  await expect(syncDevices(phone)).rejects.toMatchObject({ status: 401 });
+  await registerAccount(phone, credentials);
+  await signIn(tablet, credentials);
+  await syncDevices(phone, tablet);
+  expect(await listEnvelopes(tablet)).toHaveLength(1);
+});
+
+test("one account's records go to another only with consent", async () => {
+  await addCard(phone);
+  await phone.account.signOut();
+  phone = await startDevice(phone);
+  expect([phone.account.getState().status, phone.secretStore.items.size]).toEqual(['guest', 0]);
+  const other = createCredentials();
+  await expect(registerAccount(phone, other)).rejects.toMatchObject({
+    ownerEmail: credentials.email,
+  });
+  await registerAccount(phone, { ...other, mergesLocalData: true });
+  await signIn(tablet, other);
+  await syncDevices(phone, tablet);
+  expect(await listEnvelopes(tablet)).toHaveLength(1);
+});
+
+test('tokens serve neither another server nor a reinstalled app', async () => {
+  const moved = await startDevice({ ...phone, origin: 'https://other.example' });
+  const reinstalled = await startDevice({ ...phone, database: await createInMemoryDatabase() });
+  expect([moved, reinstalled].map(({ account }) => account.getAccessToken())).toEqual([null, null]);
+});
+
+test('a response that arrives after sign-out is not stored', async () => {
+  await addCard(tablet);
+  await syncDevices(tablet);
+  let signOut;
+  const engine = new SyncEngine(
+    interceptRequests(phone, async (_request, sendRequest) => {
+      const body = await sendRequest();
+      signOut = phone.account.signOut();
+      return body;
+    }),
+  );
+  engine.startSyncing();
+  await engine.syncNow();
+  await expect(signOut).resolves.toBeUndefined();
+  expect(await listEnvelopes(phone)).toEqual([]);
+});
+
+test.each([
+  [{ email: '' }, 'email', 'required'],
+  [{ email: 'ana@example,com' }, 'email', 'invalidAccountEmail'],
+  [{ password: 'short' }, 'password', 'passwordTooShort'],
+  [{}, 'email', 'emailTaken'],
+])('registration with %j reports %s as %s', async (fields, field, code) => {
+  await expect(registerAccount(phone, { ...credentials, ...fields })).rejects.toMatchObject({
+    issues: [{ field, code }],
+  });
+});
