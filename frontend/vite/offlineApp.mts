@@ -34,13 +34,6 @@ export function createOfflineAppPlugins(): Plugin[] {
       // Text recognition is large, so it is cached after the first start instead of delaying it.
       globIgnores: ['**/*.map', '**/*.onnx', '**/ort-*.wasm', 'manifest.webmanifest', 'icon-*.png'],
       maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
-      runtimeCaching: [
-        {
-          urlPattern: /\.onnx$|\/ort-[^/]*\.wasm$/,
-          handler: 'CacheFirst',
-          options: { cacheName: 'recognition', matchOptions: { ignoreVary: true } },
-        },
-      ],
       navigateFallbackDenylist: [API_PATH_PATTERN],
     },
   });

@@ -3,11 +3,14 @@ import type {
   NavigatorScreenParams,
   ParamListBase,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { TRIP_TAB_NAMES } from '../screens/trips/routes';
 import { ROOT_ROUTES } from './routes';
 
 export const linking: LinkingOptions<Record<string, NavigatorScreenParams<ParamListBase>>> = {
   prefixes: ['stopfolio://'],
+  // The default gives up after 150 ms, which loses a widget's link on a slow cold start.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     // Puts Trip List under a deep link, so that Back always has somewhere to go.
     initialRouteName: 'TripList',
