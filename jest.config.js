@@ -19,6 +19,8 @@ function createNodeProject(directory, setupFiles = []) {
     roots: [`<rootDir>/${directory}`],
     testMatch: ['**/*.test.ts'],
     transform: swcTransform,
+    // A global look-up inside Jest's sandbox is slow enough to dominate image processing.
+    sandboxInjectedGlobals: ['Math'],
     modulePathIgnorePatterns,
     setupFiles,
   };

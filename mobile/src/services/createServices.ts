@@ -30,6 +30,8 @@ export async function createServices(adapters: PlatformAdapters): Promise<AppSer
     openRecordStore(adapters.database, adapters.clock),
     createSettingsStore(adapters.keyValueStore),
   ]);
+  // Removes what a killed app left behind. The next start tries again after a failure.
+  adapters.deleteTemporaryFiles().catch(() => undefined);
   const networkLog = new NetworkLog(store);
   const apiClient = new ApiClient({
     getServerOrigin: () => settings.getState().serverOrigin ?? adapters.device.defaultServerOrigin,

@@ -16,6 +16,7 @@ export async function eraseDeviceData({
     adapters.mediaFiles.deleteAllFiles(),
     adapters.snapshotFiles.deleteAllFiles(),
     adapters.deleteTemporaryFiles(),
+    adapters.notificationScheduler.cancelAllNotifications(),
     adapters.keyValueStore.clearItems(),
   ]);
   const failure = results.find(result => result.status === 'rejected');

@@ -15,6 +15,7 @@ export interface SnackbarMessage {
 
 const PLAIN_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
+const READING_MS_PER_CHARACTER = 80;
 
 const useSnackbarStore = create<{ message: SnackbarMessage | null; hostIds: string[] }>(() => ({
   message: null,
@@ -47,7 +48,10 @@ export function UndoSnackbar(): ReactNode {
     if (message) {
       const timer = setTimeout(
         () => showSnackbar(null),
-        message.action ? ACTION_DURATION_MS : PLAIN_DURATION_MS,
+        Math.max(
+          message.action ? ACTION_DURATION_MS : PLAIN_DURATION_MS,
+          message.text.length * READING_MS_PER_CHARACTER,
+        ),
       );
       return () => clearTimeout(timer);
     }
