@@ -7,13 +7,13 @@ export class FakeWidgetPublisher implements WidgetPublisher {
   summary: WidgetSummary | null = null;
   departure: Departure | null = null;
 
-  async publishSummary(summary: WidgetSummary): Promise<void> {
+  publishSummary = async (summary: WidgetSummary): Promise<void> => {
     this.summary = summary;
-  }
+  };
 
-  async publishDeparture(departure: Departure | null): Promise<void> {
+  publishDeparture = async (departure: Departure | null): Promise<void> => {
     this.departure = departure;
-  }
+  };
 
   async clearWidgets(): Promise<void> {
     this.summary = null;

@@ -1,8 +1,8 @@
 import type { LocalNotification } from '../adapters/NotificationScheduler';
-import type { Trip } from '../records/recordTypes';
 import { addCalendarDays } from '../time/calendarDates';
 import { getInstantMs } from '../time/localDateTimes';
 import { DEPARTURE_WINDOW_MS, type Departure } from './departures';
+import type { UpcomingTrip } from './upcomingTrips';
 
 const COUNTDOWN_DAY_COUNTS = [30, 14, 7, 6, 5, 4, 3, 2, 1];
 
@@ -14,11 +14,11 @@ export interface CountdownOptions {
 
 /** One at 09:00 on each countdown day before a trip, and one eight hours before each departure. */
 export function planCountdownNotifications(
-  trips: Trip[],
+  upcomingTrips: UpcomingTrip[],
   departures: Departure[],
   { nowMs, deviceTimeZone, formatDayCount }: CountdownOptions,
 ): LocalNotification[] {
-  const dayNotifications = trips.flatMap(({ id, data }) =>
+  const dayNotifications = upcomingTrips.flatMap(({ trip: { id, data } }) =>
     COUNTDOWN_DAY_COUNTS.map(dayCount => {
       const date = addCalendarDays(data.startDate, -dayCount);
       return {

@@ -43,11 +43,7 @@ async function readPublishedState({
     tripId,
     summary: buildWidgetSummary(upcomingTrips, options),
     departure: findImminentDeparture(departures, clock.timeMs),
-    notifications: planCountdownNotifications(
-      upcomingTrips.map(({ trip }) => trip),
-      departures,
-      options,
-    ),
+    notifications: planCountdownNotifications(upcomingTrips, departures, options),
   };
 }
 

@@ -4,6 +4,8 @@ export const widgets = {
     title: 'Lock Screen countdown',
     description:
       'A month, two weeks and every day of the last week before a trip, and eight hours before each departure.',
+    denied: 'The countdown needs notifications, which are turned off for Stopfolio.',
+    openSettings: 'Open phone settings',
   },
   liveActivity: {
     title: 'Live Activity',
@@ -15,7 +17,7 @@ export const widgets = {
     unlocked: 'Touch and hold your Home Screen, then add a Stopfolio widget.',
     locked: 'Days to go, packing progress and your next booking on the Home Screen.',
   },
-  proBadge: 'Pro',
+  proCaption: 'Pro',
   checkIn: 'Check-in {{time}}',
   checkOut: 'Check-out {{time}}',
   end: 'Ends {{time}}',
