@@ -18,10 +18,10 @@ export function TimelineTab({ trip }: TimelineTabProps): ReactNode {
   const today = useToday();
   const itinerary = useItinerary(trip);
   const timeline = useMemo(() => itinerary && buildTimeline(itinerary), [itinerary]);
-  const [expandedDate, setExpandedDate] = useState<string | null>(null);
+  const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const items = useMemo(
-    () => timeline && buildTimelineItems(timeline, expandedDate),
-    [timeline, expandedDate],
+    () => timeline && buildTimelineItems(timeline, expandedKey),
+    [timeline, expandedKey],
   );
   if (!items) {
     return <LoadingState />;
@@ -39,7 +39,7 @@ export function TimelineTab({ trip }: TimelineTabProps): ReactNode {
             row={item}
             today={today}
             isExpanded={item.isExpanded}
-            onToggle={() => setExpandedDate(item.isExpanded ? null : item.firstDay.date)}
+            onToggle={() => setExpandedKey(item.isExpanded ? null : item.key)}
           />
         );
       case 'unscheduled':

@@ -9,10 +9,10 @@ export type TimelineItem = { key: string } & (
   | { kind: 'unscheduled'; card: Card; isFirst: boolean }
 );
 
-/** The rows of the virtualized list. The free run that begins on `expandedDate` lists its days. */
+/** The rows of the virtualized list. The free run with `expandedKey` lists its days. */
 export function buildTimelineItems(
   { rows, unscheduledCards }: Timeline,
-  expandedDate: string | null,
+  expandedKey: string | null,
 ): TimelineItem[] {
   const scheduledItems = rows.flatMap((row): TimelineItem[] => {
     if (row.kind === 'day') {
@@ -20,10 +20,11 @@ export function buildTimelineItems(
     }
     const { firstDay } = row;
     const laterDays = row.days.slice(1);
-    const isExpanded = firstDay.date === expandedDate;
+    const key = `${firstDay.date}/${row.lastDay.date}`;
+    const isExpanded = key === expandedKey;
     return [
       ...listStopItems(firstDay),
-      { ...row, key: `free/${firstDay.date}`, isExpanded },
+      { ...row, key, isExpanded },
       ...(isExpanded
         ? [createDayItem(firstDay), ...laterDays.flatMap(listDayItems)]
         : laterDays.flatMap(listStopItems)),

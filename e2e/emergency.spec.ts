@@ -1,0 +1,83 @@
+import { writeSampleTrip } from '../dev/samples/writeSampleTrip';
+import { ROOT_ROUTES } from '../mobile/src/navigation/routes';
+import { TRIP_TAB_NAMES } from '../mobile/src/screens/trips/routes';
+import { fillField, openTab, pickOption, pressButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+const FIELDS = {
+  'Contact 1 name': 'Marit',
+  'Contact 1 phone': '+31 6 5550 1234',
+  Allergies: 'Sesame, penicillin',
+  Medications: 'Adrenaline pen',
+  Insurer: 'Globe Cover',
+  'Policy number': 'GC-551-209',
+  'Insurer phone': '+31 20 555 0177',
+};
+const EXPECTED_TEXTS = [...Object.values(FIELDS), 'AB−', 'Japan', '110', '119', 'Yuki Tanaka'];
+
+async function expectEmergencyCardInOneTap(page) {
+  await pressButton(page, 'Emergency');
+  const card = page.getByRole('dialog', { name: 'Emergency', exact: true });
+  await expect
+    .poll(async () => {
+      const cardText = await card.innerText();
+      return EXPECTED_TEXTS.filter(text => !cardText.includes(text));
+    })
+    .toEqual([]);
+  await card.getByRole('button', { name: 'Close' }).click();
+}
+
+test('acceptance check 12: offline, the Emergency Card is one tap from Budget and every other screen', async ({
+  openDevice,
+}) => {
+  const routeParams = { shortcut: 'next-trip' };
+  const device = await openDevice({
+    now: '2027-06-04T03:00:00Z',
+    isPro: true,
+    seed: async store => {
+      const { id: tripId } = await writeSampleTrip(store, '2027-06-01');
+      const [card] = await store.listRecords('card');
+      const document = await store.runTransaction(transaction =>
+        transaction.createRecord('document', { tripId, kind: 'passport', title: 'Passport' }),
+      );
+      Object.assign(routeParams, { tripId, cardId: card.id, documentId: document.id });
+      return `/trips/${tripId}/budget`;
+    },
+  });
+  await device.goOffline();
+  const { page } = device;
+  await pressButton(page, 'Emergency');
+  await pressButton(page, 'Add emergency info');
+  for (const [label, value] of Object.entries(FIELDS)) {
+    await fillField(page, label, value);
+  }
+  await pickOption(page, 'Blood type', 'AB−');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeHidden();
+  await page.reload();
+
+  for (const tabName of TRIP_TAB_NAMES) {
+    await test.step(tabName, async () => {
+      await openTab(page, tabName);
+      await expectEmergencyCardInOneTap(page);
+    });
+  }
+  for (const [routeName, { path }] of Object.entries(ROOT_ROUTES)) {
+    await test.step(routeName, async () => {
+      await page.goto(
+        `/${path.replace(/\/:\w+\?/g, '').replace(/:(\w+)/g, (_, name) => routeParams[name])}`,
+      );
+      await expectEmergencyCardInOneTap(page);
+    });
+  }
+
+  await test.step('a sheet above a half-filled form', async () => {
+    await page.goto(`/trips/${routeParams.tripId}/edit-card`);
+    await fillField(page, 'Title', 'Half-filled');
+    await pressButton(page, /^Check-in date/);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await expectEmergencyCardInOneTap(page);
+    await page.getByTestId('cell-2027-06-08').click();
+    await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Half-filled');
+  });
+});
