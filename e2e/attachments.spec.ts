@@ -82,7 +82,7 @@ test('case 27: an expense takes a dropped PDF invoice, which opens offline', asy
   await device.goOffline();
   await pressButton(page, 'Add expense');
   await fillField(page, 'Amount', '240');
-  await page.getByRole('textbox', { name: /merchant|what|where/i }).fill('Hotel Mar');
+  await fillField(page, 'Merchant', 'Hotel Mar');
   await transferFiles(page, 'drop', { 'invoice.pdf': await createPdf([{ text: 'Invoice 2041' }]) });
   await expect(page.getByRole('button', { name: 'Open invoice.pdf' })).toBeVisible();
   await pressButton(page, 'Save');

@@ -1,6 +1,6 @@
 import { createSelection, getImageCorners, moveCorner, rotateSelection } from './cropSelection';
 import { FULL_IMAGE_CORNERS } from './geometry';
-import { calculateHomography, invertMatrix } from './perspective';
+import { calculateCropSize, calculateHomography, invertMatrix } from './perspective';
 
 const CORNERS = [
   { x: 0.25, y: 0.125 },
@@ -42,3 +42,19 @@ test('a corner stays inside the image and cannot fold the page', () => {
   expect(moveCorner(selection, 0, { x: -3, y: -1 }).corners[0]).toEqual({ x: 0, y: 0 });
   expect(moveCorner(selection, 0, { x: 0.7, y: 0.7 })).toBe(selection);
 });
+
+test.each([0, 15, 35])(
+  'a 2:3 page photographed at a tilt of %i° is cropped to 2:3',
+  tiltDegrees => {
+    const tilt = (tiltDegrees * Math.PI) / 180;
+    const corners = FULL_IMAGE_CORNERS.map(({ x, y }) => {
+      const scale = 3000 / (5 - (y - 0.5) * 3 * Math.sin(tilt));
+      return {
+        x: 0.5 + ((x - 0.5) * 2 * scale) / 3000,
+        y: 0.5 + ((y - 0.5) * 3 * Math.cos(tilt) * scale) / 4000,
+      };
+    });
+    const { width, height } = calculateCropSize(corners, { width: 3000, height: 4000 });
+    expect(width / height).toBeCloseTo(2 / 3, 3);
+  },
+);

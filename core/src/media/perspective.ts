@@ -1,9 +1,20 @@
-import { getDistance, scaleCorners, type PixelSize, type Quadrilateral } from './geometry';
+import {
+  getDistance,
+  mapCorners,
+  scaleCorners,
+  type PixelSize,
+  type Quadrilateral,
+} from './geometry';
 
 /** Row-major; maps (x, y, 1) to homogeneous coordinates. */
 export type Matrix3 = [number, number, number, number, number, number, number, number, number];
 
-/** Maps the rectangle from (0, 0) to `outputSize` onto `corners` (Heckbert's closed form). */
+/** Of a phone's main camera, as a fraction of the photo's long side. */
+const TYPICAL_FOCAL_LENGTH = 0.75;
+/** Bounds the error for a region that is not a rectangle in reality, such as a torn receipt. */
+const MAX_STRETCH = 1.6;
+
+/** Maps the rectangle from (0, 0) to `outputSize` onto `corners`. */
 export function calculateHomography(corners: Quadrilateral, outputSize: PixelSize): Matrix3 {
   const [topLeft, topRight, bottomRight, bottomLeft] = corners;
   const right = { x: topRight.x - bottomRight.x, y: topRight.y - bottomRight.y };
@@ -37,11 +48,22 @@ export function invertMatrix([a, b, c, d, e, f, g, h, i]: Matrix3): Matrix3 {
   return adjugate.flat().map(value => value / determinant) as Matrix3;
 }
 
-/** The size at which the region keeps the resolution of its sides nearest to the camera. */
+/** The size that keeps the region's resolution and restores the page's true proportions. */
 export function calculateCropSize(corners: Quadrilateral, imageSize: PixelSize): PixelSize {
-  const [topLeft, topRight, bottomRight, bottomLeft] = scaleCorners(corners, imageSize);
+  const centeredCorners = scaleCorners(
+    mapCorners(corners, ({ x, y }) => ({ x: x - 0.5, y: y - 0.5 })),
+    imageSize,
+  );
+  const [topLeft, topRight, bottomRight, bottomLeft] = centeredCorners;
+  const width = Math.max(getDistance(topLeft, topRight), getDistance(bottomLeft, bottomRight));
+  const height = Math.max(getDistance(topLeft, bottomLeft), getDistance(topRight, bottomRight));
+
+  // The homography's first two columns are the page's sides in space.
+  const [a, b, , d, e, , g, h] = calculateHomography(centeredCorners, { width: 1, height: 1 });
+  const focalLength = TYPICAL_FOCAL_LENGTH * Math.max(imageSize.width, imageSize.height);
+  const aspectRatio = Math.hypot(a, d, g * focalLength) / Math.hypot(b, e, h * focalLength);
   return {
-    width: Math.max(getDistance(topLeft, topRight), getDistance(bottomLeft, bottomRight)),
-    height: Math.max(getDistance(topLeft, bottomLeft), getDistance(topRight, bottomRight)),
+    width: Math.min(width * MAX_STRETCH, Math.max(width, height * aspectRatio)),
+    height: Math.min(height * MAX_STRETCH, Math.max(height, width / aspectRatio)),
   };
 }

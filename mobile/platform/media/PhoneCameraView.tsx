@@ -3,16 +3,18 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AppState, StyleSheet } from 'react-native';
 import {
   Camera,
-  useCameraDevice,
+  getDefaultCameraDevice,
   useCameraPermission,
   usePhotoOutput,
+  type CameraDevice,
 } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../src/adapters/MediaAdapters';
 import { openTemporaryFile } from './openTemporaryFile';
 
 export function PhoneCameraView({ isTorchOn, onStateChange }: CameraViewProps): ReactNode {
   const { hasPermission, requestPermission } = useCameraPermission();
-  const device = useCameraDevice('back');
+  const [device, setDevice] = useState<CameraDevice>();
+  const [isRunning, setIsRunning] = useState(false);
   // The default on iOS is HEIF, which Skia cannot decode.
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
   const [isInForeground, setIsInForeground] = useState(true);
@@ -25,15 +27,19 @@ export function PhoneCameraView({ isTorchOn, onStateChange }: CameraViewProps): 
   }, []);
 
   useEffect(() => {
-    if (!hasPermission) {
+    const reportUnavailable = (): void => onStateChange({ status: 'unavailable' });
+    if (hasPermission) {
+      getDefaultCameraDevice('back').then(
+        camera => (camera ? setDevice(camera) : reportUnavailable()),
+        reportUnavailable,
+      );
+    } else {
       requestPermission().then(
         isGranted => isGranted || onStateChange({ status: 'denied' }),
-        () => onStateChange({ status: 'unavailable' }),
+        reportUnavailable,
       );
-    } else if (!device) {
-      onStateChange({ status: 'unavailable' });
     }
-  }, [hasPermission, device, requestPermission, onStateChange]);
+  }, [hasPermission, requestPermission, onStateChange]);
 
   async function takePhoto(): Promise<IncomingFile> {
     const { filePath } = await photoOutput.capturePhotoToFile({ flashMode: 'off' }, {});
@@ -52,8 +58,12 @@ export function PhoneCameraView({ isTorchOn, onStateChange }: CameraViewProps): 
       isActive={isInForeground}
       resizeMode="contain"
       enableNativeTapToFocusGesture={device.supportsFocusMetering}
-      {...(hasTorch && { torchMode: isTorchOn ? 'on' : 'off' })}
-      onStarted={() => onStateChange({ status: 'ready', hasTorch, takePhoto })}
+      {...(hasTorch && isRunning && { torchMode: isTorchOn ? 'on' : 'off' })}
+      onStarted={() => {
+        setIsRunning(true);
+        onStateChange({ status: 'ready', hasTorch, takePhoto });
+      }}
+      onStopped={() => setIsRunning(false)}
       onError={() => onStateChange({ status: 'unavailable' })}
     />
   );

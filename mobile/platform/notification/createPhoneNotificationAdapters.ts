@@ -26,9 +26,10 @@ import { i18n } from '../../src/i18n/i18n';
 const HAS_ASKED_KEY = 'hasAsked';
 /** Notifee rejects a trigger that has passed by the time it is validated. */
 const MIN_TRIGGER_DELAY_MS = 5000;
-const CHANNEL_IMPORTANCES = {
-  documentExpiry: AndroidImportance.HIGH,
-  countdown: AndroidImportance.DEFAULT,
+const CHANNEL_OPTIONS = {
+  documentExpiry: { importance: AndroidImportance.HIGH, sound: 'default' },
+  // It often starts at night.
+  countdown: { importance: AndroidImportance.DEFAULT, vibration: false },
 };
 
 export function createPhoneNotificationAdapters(): NotificationAdapters {
@@ -65,7 +66,7 @@ export function createPhoneNotificationAdapters(): NotificationAdapters {
     }
     if (schedule.length > 0) {
       const name = i18n.t(`documents:notifications.channels.${group}`);
-      await notifee.createChannel({ id: group, name, importance: CHANNEL_IMPORTANCES[group] });
+      await notifee.createChannel({ id: group, name, ...CHANNEL_OPTIONS[group] });
     }
     for (const notification of immediate) {
       await notifee.displayNotification(convertNotification(group, notification));
@@ -138,6 +139,7 @@ function convertNotification(
     title: encodeText(title),
     body: encodeText(body),
     data: { path },
+    ios: group === 'documentExpiry' ? { sound: 'default' } : {},
     android: {
       channelId: group,
       smallIcon: 'ic_notification',

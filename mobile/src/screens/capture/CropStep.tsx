@@ -24,6 +24,7 @@ import { Screen } from '../../components/Screen';
 import { showSnackbar } from '../../components/UndoSnackbar';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../services/useServices';
+import { sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { MeasuredArea } from '../media/MeasuredArea';
 import { TileButton } from '../media/TileButton';
@@ -111,6 +112,7 @@ export function CropStep({
           <PillButton
             variant="outlined"
             label={t('crop.addAnother')}
+            style={{ minHeight: sizes.control }}
             disabled={isSaving}
             onPress={() => startSaving(() => savePage(true))}
           />

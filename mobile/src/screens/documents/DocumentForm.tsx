@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { ChipField } from '../../components/ChipField';
 import { DateField } from '../../components/DateField';
 import { EditorScreen } from '../../components/EditorScreen';
-import { FieldRow } from '../../components/FieldRow';
 import { Panel } from '../../components/Panel';
 import { SelectField } from '../../components/SelectField';
 import { TextField } from '../../components/TextField';
@@ -102,26 +101,24 @@ export function DocumentForm({
             }}
           />
         )}
-        <FieldRow>
-          <DateField
-            label={t('editor.expiresOn')}
-            placeholder={t('editor.noExpiry')}
-            {...bindField('expiresOn')}
-            onClear={() => setValues({ expiresOn: null })}
+        <DateField
+          label={t('editor.expiresOn')}
+          placeholder={t('editor.noExpiry')}
+          {...bindField('expiresOn')}
+          onClear={() => setValues({ expiresOn: null })}
+        />
+        {values.expiresOn ? (
+          <SelectField
+            label={t('editor.reminder')}
+            options={REMINDER_DAY_COUNTS.map(count => ({
+              value: String(count),
+              label: t('editor.reminderLead', { count }),
+            }))}
+            value={String(values.reminderDaysBefore)}
+            valueText={t('editor.reminderLead', { count: values.reminderDaysBefore })}
+            onChange={dayCount => setValues({ reminderDaysBefore: Number(dayCount) })}
           />
-          {values.expiresOn ? (
-            <SelectField
-              label={t('editor.reminder')}
-              options={REMINDER_DAY_COUNTS.map(count => ({
-                value: String(count),
-                label: t('editor.reminderLead', { count }),
-              }))}
-              value={String(values.reminderDaysBefore)}
-              valueText={t('editor.reminderLead', { count: values.reminderDaysBefore })}
-              onChange={dayCount => setValues({ reminderDaysBefore: Number(dayCount) })}
-            />
-          ) : null}
-        </FieldRow>
+        ) : null}
         <SelectField
           label={t('editor.trip')}
           options={[

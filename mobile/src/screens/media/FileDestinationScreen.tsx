@@ -18,6 +18,7 @@ import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
 import { showSnackbar } from '../../components/UndoSnackbar';
 import { VirtualList } from '../../components/VirtualList';
+import { useFormatters } from '../../format/useFormatters';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useRecords, useStoreQuery } from '../../hooks/useStoreQuery';
@@ -28,7 +29,8 @@ import { useArrivalStore } from './arrivalStore';
 import { AttachmentList } from './AttachmentList';
 
 export function FileDestinationScreen(): ReactNode {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation(['media', 'common']);
+  const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const { store } = useServices();
   const { attachments, addToOpenForm, openTripId } = useArrivalStore();
@@ -40,6 +42,11 @@ export function FileDestinationScreen(): ReactNode {
     recordTypes: ['card', 'expense', 'document'],
     read: async () => (tripId ? listAttachmentOwners(store, tripId) : []),
   });
+
+  function describeOwner({ type, data }: AttachmentOwner): string {
+    const date = (type === 'card' && data.dayDate) || (type === 'expense' && data.date);
+    return [t(`common:recordTypes.${type}`), date && formatDate(date)].filter(Boolean).join(' · ');
+  }
 
   function closeScreen(): void {
     navigation.goBack();
@@ -53,9 +60,7 @@ export function FileDestinationScreen(): ReactNode {
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <Panel>
-        <AttachmentList attachments={attachments} />
-      </Panel>
+      <AttachmentList attachments={attachments} />
       <Panel isList>
         {addToOpenForm && (
           <ListRow
@@ -106,7 +111,11 @@ export function FileDestinationScreen(): ReactNode {
           ListHeaderComponent={header}
           renderItem={({ item }) => (
             <Panel isList>
-              <RecordRow record={item} onPress={() => addToRecord(item)} />
+              <RecordRow
+                record={item}
+                caption={describeOwner(item)}
+                onPress={() => addToRecord(item)}
+              />
             </Panel>
           )}
         />
