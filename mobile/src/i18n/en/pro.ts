@@ -91,6 +91,7 @@ export const pro = {
     },
     buy: 'Buy for {{price}}',
     renewal: 'Renews automatically. Cancel any time.',
+    termsTitle: 'Subscription terms',
     terms:
       'Payment is charged to your App Store or Google Play account. The subscription renews at the same price unless you cancel in your store account at least 24 hours before the period ends. If Pro ends, everything you saved stays readable.',
     unavailable: 'The store can’t be reached, so prices aren’t available. Check your connection.',

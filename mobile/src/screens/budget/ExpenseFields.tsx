@@ -1,4 +1,3 @@
-import { EXPENSE_CATEGORIES } from '@stopfolio/core/budget/budgetDeclarations';
 import { parseExpenseDraft } from '@stopfolio/core/budget/parseExpenseDraft';
 import { listTripCurrencies } from '@stopfolio/core/rates/tripCurrencies';
 import type { Expense } from '@stopfolio/core/records/recordTypes';
@@ -6,7 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/AmountField';
-import { ChipField } from '../../components/ChipField';
 import { CurrencyField } from '../../components/CurrencyField';
 import { DateField } from '../../components/DateField';
 import { FieldRow } from '../../components/FieldRow';
@@ -14,7 +12,7 @@ import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { TextField } from '../../components/TextField';
 import { useMoneyFormatter } from '../../format/useMoneyFormatter';
-import { CATEGORY_ICONS } from './categoryIcons';
+import { CategoryField } from './CategoryField';
 import { ConversionFields } from './ConversionFields';
 import type { ExpenseFormProps } from './expenseForm';
 import { SplitFields } from './SplitFields';
@@ -97,18 +95,15 @@ export function ExpenseFields({
         </FieldRow>
         {decorateField(
           'category',
-          <ChipField
-            label={t('editor.category')}
-            options={EXPENSE_CATEGORIES.map(value => ({
-              value,
-              label: t(`categories.${value}`),
-              icon: CATEGORY_ICONS[value],
-            }))}
-            {...form.bindField('category')}
-          />,
+          <CategoryField label={t('editor.category')} {...form.bindField('category')} />,
         )}
       </Panel>
-      <SplitFields form={form} context={context} preview={preview} />
+      <SplitFields
+        isStored={storedExpense !== null}
+        form={form}
+        context={context}
+        preview={preview}
+      />
       {showsDetails ? (
         <Panel>
           <FieldRow>

@@ -2,7 +2,7 @@ import { convertExpense } from '@stopfolio/core/budget/convertExpense';
 import { divideInCurrency } from '@stopfolio/core/money/minorUnits';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipField } from '../../components/ChipField';
 import { FieldFrame } from '../../components/FieldFrame';
@@ -15,13 +15,21 @@ import { useMoneyFormatter } from '../../format/useMoneyFormatter';
 import type { ExpenseFieldGroupProps } from './expenseForm';
 import { TravelersSheet } from './TravelersSheet';
 
-export function SplitFields({ form, context, preview }: ExpenseFieldGroupProps): ReactNode {
+export interface SplitFieldsProps extends ExpenseFieldGroupProps {
+  /** A stored expense keeps a traveler who is removed from the trip. */
+  isStored: boolean;
+}
+
+export function SplitFields({ form, context, preview, isStored }: SplitFieldsProps): ReactNode {
   const { t } = useTranslation('budget');
   const formatMoney = useMoneyFormatter();
   const { homeCurrency, travelers, fixedRates } = context.budget;
   const { payerId, splitAmong, isRefund } = form.values;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [initialIds] = useState([payerId, ...splitAmong]);
+  // The sheet reports after a database write, by when the closure's values may be outdated.
+  const latestValues = useRef(form.values);
+  latestValues.current = form.values;
   const listedIds = [...initialIds, payerId, ...splitAmong];
   const options = travelers
     .filter(({ id, data }) => !data.archived || listedIds.includes(id))
@@ -37,6 +45,20 @@ export function SplitFields({ form, context, preview }: ExpenseFieldGroupProps):
     }
     const share = divideInCurrency(value, splitAmong.length, homeCurrency);
     return t('editor.share', { amount: formatMoney(share.toFixed(), homeCurrency) });
+  }
+
+  function includeTraveler(travelerId: string): void {
+    form.setValues({
+      payerId: latestValues.current.payerId ?? travelerId,
+      splitAmong: [...new Set([...latestValues.current.splitAmong, travelerId])],
+    });
+  }
+
+  function excludeTraveler(travelerId: string): void {
+    form.setValues({
+      splitAmong: latestValues.current.splitAmong.filter(id => id !== travelerId),
+      ...(latestValues.current.payerId === travelerId && { payerId: null }),
+    });
   }
 
   function toggleParticipant(travelerId: string): void {
@@ -90,12 +112,8 @@ export function SplitFields({ form, context, preview }: ExpenseFieldGroupProps):
         <TravelersSheet
           tripId={context.trip.id}
           travelers={travelers}
-          onAdded={({ id }) =>
-            form.setValues({
-              payerId: payerId ?? id,
-              splitAmong: [...new Set([...splitAmong, id])],
-            })
-          }
+          onAdded={includeTraveler}
+          onRemoved={isStored ? undefined : excludeTraveler}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

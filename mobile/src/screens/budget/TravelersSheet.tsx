@@ -26,7 +26,8 @@ import { useServices } from '../../services/useServices';
 export interface TravelersSheetProps {
   tripId: string;
   travelers: Traveler[];
-  onAdded?: (traveler: Traveler) => void;
+  onAdded?: (travelerId: string) => void;
+  onRemoved?: (travelerId: string) => void;
   onClose: () => void;
 }
 
@@ -34,6 +35,7 @@ export function TravelersSheet({
   tripId,
   travelers,
   onAdded,
+  onRemoved,
   onClose,
 }: TravelersSheetProps): ReactNode {
   const { t } = useTranslation(['budget', 'common']);
@@ -48,6 +50,7 @@ export function TravelersSheet({
   const restoreTraveler = useAction((id: string) => setTravelerArchived(store, id, false));
   const removeTraveler = useAction(async ({ id, data }: Traveler) => {
     await setTravelerArchived(store, id, true);
+    onRemoved?.(id);
     showSnackbar({
       text: t('travelers.removed', { name: data.name }),
       action: { label: t('common:undo'), onPress: () => restoreTraveler(id) },
@@ -63,7 +66,7 @@ export function TravelersSheet({
         setRenamedTraveler(null);
       } else {
         const traveler = await addTraveler(store, tripId, name);
-        onAdded?.(traveler);
+        onAdded?.(traveler.id);
       }
       return true;
     } catch (error) {

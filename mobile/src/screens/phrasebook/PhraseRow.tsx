@@ -13,17 +13,17 @@ import { ModalSheet } from '../../components/ModalSheet';
 import { PillButton } from '../../components/PillButton';
 import { spacing } from '../../theme/tokens';
 import { PhraseText } from './PhraseText';
+import { useClipPlayback } from './useClipPlayback';
 
 export interface PhraseRowProps {
   language: PhrasebookLanguage;
   phrase: Phrase;
-  isPlaying: boolean;
-  onPlay: () => void;
 }
 
-export function PhraseRow({ language, phrase, isPlaying, onPlay }: PhraseRowProps): ReactNode {
+export function PhraseRow({ language, phrase }: PhraseRowProps): ReactNode {
   const { t } = useTranslation('utilities');
   const [isEnlarged, setIsEnlarged] = useState(false);
+  const { isPlaying, playClip } = useClipPlayback(phrase.clipFileName);
   const { meaning, text, pronunciation } = phrase;
   return (
     <>
@@ -31,7 +31,8 @@ export function PhraseRow({ language, phrase, isPlaying, onPlay }: PhraseRowProp
         icon={Volume2}
         tone={isPlaying ? 'filled' : 'accent'}
         title={meaning}
-        onPress={onPlay}
+        onPress={playClip}
+        trailing={null}
         action={
           <IconButton
             icon={Maximize2}
@@ -51,7 +52,7 @@ export function PhraseRow({ language, phrase, isPlaying, onPlay }: PhraseRowProp
         <ModalSheet
           title={meaning}
           onClose={() => setIsEnlarged(false)}
-          footer={<PillButton icon={Volume2} label={t('phrasebook.play')} onPress={onPlay} />}>
+          footer={<PillButton icon={Volume2} label={t('phrasebook.play')} onPress={playClip} />}>
           <Column style={styles.enlarged}>
             <PhraseText language={language} variant="display" align="center" selectable>
               {text}

@@ -8,7 +8,7 @@ import {
 import { PHRASE_CATEGORIES, type PhraseCategory } from '@stopfolio/core/phrasebook/phraseIds';
 import { useQuery } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
@@ -21,15 +21,16 @@ import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
 import { SelectField } from '../../components/SelectField';
 import { useToday } from '../../hooks/useCurrentTime';
+import { useServices } from '../../services/useServices';
 import { createUtilityScreen, type UtilityProps } from '../utilities/createUtilityScreen';
 import { PhraseRow } from './PhraseRow';
-import { usePhrasePlayer } from './usePhrasePlayer';
 
 export const PhrasebookScreen = createUtilityScreen(Phrasebook);
 
 function Phrasebook({ stops }: UtilityProps): ReactNode {
   const { t } = useTranslation('utilities');
-  const { playingPhrase, playPhrase } = usePhrasePlayer();
+  const { audioPlayer } = useServices().adapters;
+  useEffect(() => () => audioPlayer.stopClip(), [audioPlayer]);
   const [language, setLanguage] = useState(chooseLanguage(stops, useToday()));
   const [topic, setTopic] = useState<PhraseCategory | 'all'>('all');
   const [query, setQuery] = useState('');
@@ -90,13 +91,7 @@ function Phrasebook({ stops }: UtilityProps): ReactNode {
           <Section key={section.category} title={t(`phrasebook.categories.${section.category}`)}>
             <Panel isList testID={`phrases-${language}`}>
               {section.phrases.map(phrase => (
-                <PhraseRow
-                  key={phrase.id}
-                  language={language}
-                  phrase={phrase}
-                  isPlaying={phrase === playingPhrase}
-                  onPlay={() => playPhrase(phrase)}
-                />
+                <PhraseRow key={phrase.id} language={language} phrase={phrase} />
               ))}
             </Panel>
           </Section>

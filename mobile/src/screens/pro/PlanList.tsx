@@ -37,6 +37,7 @@ export function PlanList({ products, selectedId, onSelect }: PlanListProps): Rea
           />
         ))}
       </Panel>
+      <AppText variant="label">{t('plans.termsTitle')}</AppText>
       <AppText variant="help">{t('plans.terms')}</AppText>
       <PillButton
         variant="text"
