@@ -7,20 +7,21 @@ import { Column } from '../../components/Column';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { StatusBadge } from '../../components/StatusBadge';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { MapFrame } from './MapFrame';
 import { MAP_ASPECT_RATIOS } from './mapTokens';
 import { RouteCover } from './RouteCover';
 
 export interface LockedRouteMapProps {
   stops: Stop[];
-  onPress: () => void;
 }
 
 /** The preview of the route map that a user without Pro sees. */
-export function LockedRouteMap({ stops, onPress }: LockedRouteMapProps): ReactNode {
+export function LockedRouteMap({ stops }: LockedRouteMapProps): ReactNode {
   const { t } = useTranslation('maps');
+  const navigation = useAppNavigation();
   return (
-    <Panel onPress={onPress}>
+    <Panel onPress={() => navigation.navigate('Paywall', { feature: 'routeMap' })}>
       <MapFrame aspectRatio={MAP_ASPECT_RATIOS.locked}>
         {() => <RouteCover stops={stops} />}
       </MapFrame>

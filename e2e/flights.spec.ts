@@ -1,0 +1,48 @@
+import { getVisibleText, pressButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+import { getDateAfter, seedTrip } from './support/maps';
+
+const seed = seedTrip({
+  cards: [
+    {
+      type: 'flight',
+      title: 'To Bodø',
+      flightNumber: 'zz 410',
+      originCode: 'TRD',
+      destinationCode: 'BOO',
+      startAt: `${getDateAfter(3)}T09:25`,
+    },
+  ],
+});
+
+test('acceptance check 11: without Pro, "Check status" shows the Paywall’s flight status preview', async ({
+  openDevice,
+}) => {
+  const { page, requestedUrls } = await openDevice({ seed });
+  await pressButton(page, 'Check status');
+  await expect(page.getByRole('img', { name: 'Flight status preview' })).toBeInViewport();
+  expect(requestedUrls.filter(url => url.includes('/flights/'))).toEqual([]);
+});
+
+test('case 22: the status is that of the card’s leg, and offline it is kept with its age', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ isPro: true, seed });
+  await device.goOffline();
+  await pressButton(device.page, 'Check status');
+  await expect(getVisibleText(device.page, 'Unavailable offline')).toBeVisible();
+
+  await device.goOnline();
+  await pressButton(device.page, 'Check status');
+  await expect(getVisibleText(device.page, 'Delayed')).toBeVisible();
+  await expect(getVisibleText(device.page, '10:00')).toBeVisible();
+  await expect(device.page.getByText(/OSL|Landed|Unavailable offline/)).toHaveCount(0);
+
+  const page = await device.restartBrowser({
+    isOffline: true,
+    path: device.page.url(),
+    now: new Date(Date.now() + 2.5 * 3_600_000).toISOString(),
+  });
+  await expect(getVisibleText(page, 'Checked 2 hours ago')).toBeVisible();
+  await expect(getVisibleText(page, 'Gate 31')).toBeVisible();
+});
