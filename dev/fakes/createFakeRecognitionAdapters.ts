@@ -1,6 +1,6 @@
-// PENDING(receipts)
 import type { RecognitionAdapters } from '@stopfolio/mobile/src/adapters/RecognitionAdapters';
 
+/** Sees no text. A test that needs some replaces `recognizeText`. */
 export function createFakeRecognitionAdapters(): RecognitionAdapters {
-  return {};
+  return { textRecognizer: { recognizeText: async () => [] } };
 }

@@ -23,7 +23,9 @@ import { findTotal } from './total/findTotal';
 
 /** Bounds on the work for a picture of dense text. A metre of receipt has about 600 words. */
 const MAX_BOX_COUNT = 2000;
-const MAX_BOX_TEXT_LENGTH = 160;
+const MAX_BOX_TEXT_LENGTH = 120;
+const MAX_ROW_BOX_COUNT = 24;
+const MAX_NUMBER_COUNT = 1000;
 
 /** Reads an expense from the text boxes of any engine. `total` is null when there is no receipt. */
 export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedReceipt {
@@ -33,7 +35,7 @@ export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedR
   const date = findDate(rows, countries[0]?.countryCode ?? null, context);
 
   // The currency decides how numbers are read, and the mark at the total decides the currency.
-  const tokens = rows.flatMap(findNumberTokens);
+  const tokens = rows.flatMap(findNumberTokens).slice(-MAX_NUMBER_COUNT);
   const evidence = { rows, tokens, countries, date: date?.value ?? null };
   const likelyCurrency = findReceiptCurrency(evidence)?.value ?? null;
   const amounts = findAmounts(rows, tokens, detectNumberFormat(tokens, likelyCurrency));
@@ -84,7 +86,9 @@ function readRows(boxes: TextBox[]): ReceiptRow[] {
     )
     .slice(0, MAX_BOX_COUNT)
     .map(box => ({ ...box, text: box.text.slice(0, MAX_BOX_TEXT_LENGTH) }));
-  return buildRows(usableBoxes).map(createRow);
+  return buildRows(usableBoxes).map((rowBoxes, index) =>
+    createRow(rowBoxes.slice(0, MAX_ROW_BOX_COUNT), index),
+  );
 }
 
 function isSelectable({ isPrice, value, role }: Amount): boolean {

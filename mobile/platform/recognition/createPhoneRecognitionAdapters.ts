@@ -1,6 +1,10 @@
-// PENDING(receipts)
 import type { RecognitionAdapters } from '../../src/adapters/RecognitionAdapters';
 
 export function createPhoneRecognitionAdapters(): RecognitionAdapters {
-  return {};
+  return {
+    textRecognizer: {
+      recognizeText: async request =>
+        (await import('./recognizePhoneText')).recognizePhoneText(request),
+    },
+  };
 }

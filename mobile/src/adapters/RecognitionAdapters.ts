@@ -1,2 +1,5 @@
-// PENDING(receipts)
-export type RecognitionAdapters = object;
+import type { TextRecognizer } from '@stopfolio/core/receipts/TextRecognizer';
+
+export interface RecognitionAdapters {
+  textRecognizer: TextRecognizer;
+}

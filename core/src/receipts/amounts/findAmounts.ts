@@ -1,5 +1,9 @@
 import type { ReceiptRow } from '../layout/ReceiptRow';
-import { classifyLabel, type AmountRole } from './classifyLabel';
+import {
+  createLabelClassifier,
+  type AmountRole,
+  type LabelClassifier,
+} from './createLabelClassifier';
 import type { NumberToken } from './findNumberTokens';
 import { isPriceFormatted, readTokenValue, type NumberFormat } from './numberFormat';
 
@@ -14,17 +18,23 @@ export interface Amount extends NumberToken {
   isLastInRow: boolean;
 }
 
+/** Labels that often stand before a plain number, such as a card's last digits. */
+const NON_MONEY_ROLES: AmountRole[] = ['item', 'count', 'unrelated', 'payment'];
+const MAX_PRICE_SUM_RATIO = 2;
+
 /** Turns the numbers of each row into amounts with the role that their labels give them. */
 export function findAmounts(
   rows: ReceiptRow[],
   tokens: NumberToken[],
   format: NumberFormat,
 ): Amount[] {
+  const classifyLabel = createLabelClassifier(rows.map(row => row.text).join('\n'));
   const amountsByRow = rows.map(row =>
     labelAmounts(
       row,
       tokens.filter(token => token.row === row),
       format,
+      classifyLabel,
     ),
   );
   const getVacantLabelRole = (row: ReceiptRow | undefined): AmountRole =>
@@ -33,7 +43,7 @@ export function findAmounts(
       : 'item';
   const amounts = amountsByRow.flat().map(amount => {
     // A label can be printed on the row above its amount.
-    const hasLabel = amount.role !== 'item' || /\p{L}{4}/u.test(amount.row.text);
+    const hasLabel = amount.role !== 'item' || /\p{L}{4}|\d.*[\t:].*\d/u.test(amount.row.text);
     return hasLabel || amount.isTabular
       ? amount
       : { ...amount, role: getVacantLabelRole(rows[amount.row.index - 1]) };
@@ -41,7 +51,12 @@ export function findAmounts(
   return restoreLostSeparators(amounts, format);
 }
 
-function labelAmounts(row: ReceiptRow, rowTokens: NumberToken[], format: NumberFormat): Amount[] {
+function labelAmounts(
+  row: ReceiptRow,
+  rowTokens: NumberToken[],
+  format: NumberFormat,
+  classifyLabel: LabelClassifier,
+): Amount[] {
   const priceTokens = rowTokens.filter(
     (token, index) =>
       isPriceFormatted(token, format) &&
@@ -56,7 +71,7 @@ function labelAmounts(row: ReceiptRow, rowTokens: NumberToken[], format: NumberF
     index > 0 && index < tokens.length && !/\p{L}{4}|[\u3040-\ud7af]{2}/u.test(labels[index] ?? '');
   let role: AmountRole = 'item';
   return tokens.flatMap((token, index) => {
-    const ownRole = classifyNearestLabel(labels[index] ?? '');
+    const ownRole = classifyNearestLabel(labels[index] ?? '', classifyLabel);
     role = ownRole === 'item' && isUnlabeled(index) ? role : ownRole;
     // Right-to-left scripts put the label after the amount.
     if (index === 0 && !/\p{L}{4}/u.test(labels[0] ?? '') && role === 'item') {
@@ -77,7 +92,7 @@ function labelAmounts(row: ReceiptRow, rowTokens: NumberToken[], format: NumberF
 }
 
 /** In `Items 4   Total`, the words before the count describe the count. */
-function classifyNearestLabel(label: string): AmountRole {
+function classifyNearestLabel(label: string, classifyLabel: LabelClassifier): AmountRole {
   const role = classifyLabel(label);
   if (role !== 'count' && role !== 'unrelated') {
     return role;
@@ -90,12 +105,23 @@ function classifyNearestLabel(label: string): AmountRole {
   return nearestRole === 'item' ? role : nearestRole;
 }
 
-/** Reads `975` as 9.75 when the receipt also prints 9.75: a faint separator is often missed. */
+/**
+ * A faint separator is often missed. `975` is 9.75 when the receipt also prints 9.75, or when it is
+ * labeled as money and 975 is out of all proportion to the prices.
+ */
 function restoreLostSeparators(amounts: Amount[], format: NumberFormat): Amount[] {
-  const prices = new Set(amounts.filter(amount => amount.isPrice).map(amount => amount.value));
+  const prices = amounts.filter(({ text }) => /[.,]/.test(text)).map(amount => amount.value);
+  const priceSum = prices.reduce((sum, price) => sum + price, 0);
   return amounts.map(amount => {
     const value = amount.value / 10 ** format.fractionDigitCount;
-    const hasLostSeparator = !amount.isPrice && amount.text.length > 2 && prices.has(value);
+    const isOutOfProportion =
+      !NON_MONEY_ROLES.includes(amount.role) && amount.value > MAX_PRICE_SUM_RATIO * priceSum;
+    const hasLostSeparator =
+      format.fractionDigitCount > 0 &&
+      /^\d{3,6}$/.test(amount.text) &&
+      !prices.includes(amount.value) &&
+      (prices.includes(value) ||
+        (isOutOfProportion && !format.hasWholePrices && value <= MAX_PRICE_SUM_RATIO * priceSum));
     return hasLostSeparator ? { ...amount, value, isPrice: true } : amount;
   });
 }

@@ -25,7 +25,9 @@ export function detectNumberFormat(tokens: NumberToken[], currency: string | nul
   if (minorDigitCount === 3 && threeDigitCount >= fractionalCount) {
     return { fractionDigitCount: 3, decimalSeparator: null, hasWholePrices: false };
   }
-  const markedCount = tokens.filter(token => token.currencyMark && /^\d+$/.test(token.text)).length;
+  const markedCount = tokens.filter(
+    token => token.currencyMark?.isDistinct && /^\d+$/.test(token.text),
+  ).length;
   if (fractionalCount <= threeDigitCount + markedCount) {
     return { fractionDigitCount: 0, decimalSeparator: null, hasWholePrices: true };
   }

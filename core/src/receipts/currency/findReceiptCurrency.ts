@@ -1,5 +1,8 @@
 import { findCountry } from '../../regions/regions';
+import { getMinorDigitCount } from '../../money/minorUnits';
+import type { Amount } from '../amounts/findAmounts';
 import type { NumberToken } from '../amounts/findNumberTokens';
+import { UNIT } from '../amounts/numberFormat';
 import { getSpanCorners, type ReceiptRow } from '../layout/ReceiptRow';
 import type { Finding } from '../ParsedReceipt';
 import { FORMER_CURRENCIES } from '../vocabulary/currencySymbols';
@@ -18,13 +21,14 @@ const SCORES = { atTotal: 6, atNumber: 1.5, heading: 1.5, weakMark: 0.4, place: 
 const MAX_MARK_COUNT = 4;
 const MIN_CERTAIN_MARGIN = 2;
 
-/** `totalTokens` are the places where the total is printed, once it is known. */
+/** `totals` are the places where the total is printed, once it is known. */
 export function findReceiptCurrency(
   { rows, tokens, countries, date }: CurrencyEvidence,
-  totalTokens: NumberToken[] = [],
+  totals: Amount[] = [],
 ): Finding<string> | null {
   const scores = scorePlaces(countries, date);
-  const totalMarks = listMarks(totalTokens).filter(mark => mark.isDistinct);
+  const labeledTotals = totals.filter((amount, index) => index === 0 || amount.role !== 'item');
+  const totalMarks = listMarks(labeledTotals).filter(mark => mark.isDistinct);
   const numberMarks = listMarks(tokens);
   const headingMarks = rows.flatMap(listCurrencyMarks).filter(isHeading);
   const marks = [...totalMarks, ...numberMarks, ...headingMarks];
@@ -39,7 +43,10 @@ export function findReceiptCurrency(
       SCORES.likeliest * Number(marks.some(mark => mark.currencies[0] === currency));
     scores.set(currency, (scores.get(currency) ?? 0) + markScore);
   }
-  const [best, runnerUp] = [...scores].sort(([, first], [, second]) => second - first);
+  const hasFraction = totals.some(({ value }) => value % UNIT !== 0);
+  const [best, runnerUp] = [...scores]
+    .filter(([currency]) => !hasFraction || getMinorDigitCount(currency) > 0)
+    .sort(([, first], [, second]) => second - first);
   if (!best) {
     return null;
   }

@@ -1,13 +1,13 @@
 import { findCountry } from '../../regions/regions';
 import { COUNTRY_PATTERNS, COUNTRY_TERMS, GENERIC_DOMAINS } from '../vocabulary/countryClues';
-import { TermMatcher } from '../vocabulary/TermMatcher';
+import { listTerms, TermMatcher } from '../vocabulary/TermMatcher';
 
 export interface CountryScore {
   countryCode: string;
   score: number;
 }
 
-const CLUE_MATCHER = new TermMatcher([COUNTRY_TERMS], { allowsEdits: false });
+const CLUE_MATCHER = new TermMatcher(listTerms([COUNTRY_TERMS]));
 const DOMAIN_PATTERN = /(?:ww\.|@|\/\/)[\w.-]{2,60}\.([a-z]{2})(?![\w.])/gi;
 const VAT_NUMBER_PATTERN =
   /\b(BE|CZ|DE|DK|EE|ES|FI|FR|GB|HR|HU|IE|IT|LT|NL|PL|PT|RO|SE) ?\d{8,12}/g;

@@ -2,10 +2,10 @@ import { addCalendarDays, countDaysBetween, isDateWithin } from '../../time/cale
 import { getSpanConfidence, getSpanCorners, type ReceiptRow } from '../layout/ReceiptRow';
 import type { Finding, ReceiptContext } from '../ParsedReceipt';
 import { DATE_LABELS } from '../vocabulary/dateTerms';
-import { TermMatcher } from '../vocabulary/TermMatcher';
+import { listTerms, TermMatcher } from '../vocabulary/TermMatcher';
 import { listDateReadings } from './listDateReadings';
 
-const LABEL_MATCHER = new TermMatcher([DATE_LABELS], { allowsEdits: false });
+const LABEL_MATCHER = new TermMatcher(listTerms([DATE_LABELS]));
 const TIME_PATTERN = /\d ?[:時时h] ?[0-5]\d/;
 const WEIGHTS = {
   purchaseLabel: 1.5,
@@ -16,6 +16,7 @@ const WEIGHTS = {
   future: -5,
   perYearOfAge: -0.04,
 };
+const MAX_READING_COUNT = 200;
 const MAX_AGE_YEARS = 30;
 const MAX_FUTURE_YEARS = 2;
 const MIN_CERTAIN_MARGIN = 1;
@@ -43,7 +44,8 @@ export function findDate(
     )
     .filter(
       ({ date }) => getAgeYears(date) < MAX_AGE_YEARS && getAgeYears(date) > -MAX_FUTURE_YEARS,
-    );
+    )
+    .slice(0, MAX_READING_COUNT);
   const [best, ...others] = readings
     .map(reading => {
       const { date, row } = reading;

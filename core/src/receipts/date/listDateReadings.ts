@@ -54,11 +54,11 @@ const DATE_FORMS: [RegExp, ReadFields][] = [
     ([day, month, year]) => [[Number(year), Number(month), Number(day)]],
   ],
   [
-    /(^|\D)(\d{1,2})(?:st|nd|rd|th|er)?[\s./-]{0,2}(?:de )?([\p{L}0][\p{L}\p{M}.1]{1,12}?)(?: de)?[\s.,/`-]{0,3}(2[05]\d\d|\d\d(?![\d:]|[.,]\d))/giu,
+    /(^|\D)(\d{1,2})(?:st|nd|rd|th|er)?[\s./-]{0,2}(?:de )?([\p{L}0][\p{L}\p{M}.1]{1,12}?)(?: de)?[\s.,/`-]{0,3}(2[05]\d\d(?!:)|\d\d(?![\d:]|[.,]\d)|\d\d(?=\d\d:))/giu,
     ([day, name, year = ''], countryCode) => expandYear(year, findMonth(name), day, countryCode),
   ],
   [
-    /(^|\P{L})([\p{L}0]\p{L}[\p{L}1]\p{L}{0,7})[ ./-]{0,2}(\d{1,2})(?:st|nd|rd|th)?[ .,:/`"-]{1,3}(20\d\d|\d\d(?![\d:]))/giu,
+    /(^|\P{L})([\p{L}0]\p{L}[\p{L}1]\p{L}{0,7})[ ./-]{0,2}(\d{1,2})(?:st|nd|rd|th)?[ .,:/`"-]{1,3}(20\d\d(?!:)|\d\d(?![\d:])|\d\d(?=\d\d:))/giu,
     ([name, day, year = ''], countryCode) => expandYear(year, findMonth(name), day, countryCode),
   ],
   [

@@ -35,10 +35,15 @@ export function createRow(boxes: PlacedBox[], index: number): ReceiptRow {
   return { index, text, cells };
 }
 
-/** Restores a zero that was read as a letter beside a decimal separator, as in `RMO.5O`. */
+/** Undoes common misreadings: `1 , 071` and `10--04`, `14-10` for 14.10, and `RMO.5O` for RM0.50. */
 function repairDigits(text: string): string {
   return text
-    .replace(/[OD](?=[.,] ?\d\d(?![\d/-]))/g, (letter, offset: number) =>
+    .replace(/(\d) ([.,:]) ?(?=\d)/g, '$1$2')
+    .replace(/(\d)([.,-])[.,-](?=\d)/g, '$1$2')
+    .replace(/^((?:\p{Sc}|\p{Lu}{2,3} )?\d{1,4})[-· ](\d\d)$/u, '$1.$2')
+    .replace(/(\d)[用丹]$/, '$1円')
+    .replace(/(\d\/)[(|!](?=\d)/g, '$1')
+    .replace(/[OD](?=[.,] ?(?:\d[\dO]|O\d)(?![\d/-]))/g, (letter, offset: number) =>
       /(^|\d|\P{L}\p{L}{0,2}|^\p{L}{2})$/u.test(text.slice(0, offset)) &&
       !/N$/i.test(text.slice(0, offset))
         ? '0'

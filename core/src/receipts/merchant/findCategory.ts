@@ -1,9 +1,9 @@
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '../../budget/budgetDeclarations';
 import { BUSINESS_TERMS, PURCHASE_TERMS } from '../vocabulary/categoryTerms';
-import { TermMatcher } from '../vocabulary/TermMatcher';
+import { listTerms, TermMatcher } from '../vocabulary/TermMatcher';
 
-export const BUSINESS_MATCHER = new TermMatcher([BUSINESS_TERMS], { allowsEdits: false });
-const PURCHASE_MATCHER = new TermMatcher([PURCHASE_TERMS], { allowsEdits: false });
+export const BUSINESS_MATCHER = new TermMatcher(listTerms([BUSINESS_TERMS]));
+const PURCHASE_MATCHER = new TermMatcher(listTerms([PURCHASE_TERMS]));
 const MERCHANT_WEIGHT = 2;
 
 export function findCategory(merchant: string, text: string): ExpenseCategory {

@@ -1,11 +1,7 @@
 import type { Amount } from '../amounts/findAmounts';
-import {
-  getSpanConfidence,
-  getSpanCorners,
-  type ReceiptRow,
-  type Span,
-} from '../layout/ReceiptRow';
+import { getSpanCorners, type ReceiptRow } from '../layout/ReceiptRow';
 import type { Finding } from '../ParsedReceipt';
+import type { TextCorners } from '../TextRecognizer';
 import { splitWords } from '../vocabulary/splitWords';
 import { isGenericName, listNameLines, type NameLine } from './listNameLines';
 
@@ -14,98 +10,112 @@ const WEIGHTS = {
   legalForm: 3,
   trade: 1.5,
   greeting: 2,
-  repeated: 1.5,
+  repeated: 1.3,
+  spellsOutLogo: 2.2,
+  inHostName: 1.5,
+  aboveAddress: 0.7,
   perRelativeHeight: 1,
-  perEarlierName: -0.8,
-  belowAddress: -3,
+  perEarlierName: -0.9,
+  belowCompany: -1.5,
+  belowAddress: -2.5,
   address: -3,
   boilerplate: -5,
   generic: -2,
   short: -1.5,
-  fieldLabel: -2,
+  annotation: -2.5,
   perDigitShare: -6,
   perMissingConfidence: -8,
 };
-const MAX_RELATIVE_HEIGHT = 2;
-const MIN_SCORE = -2.5;
-const MIN_CERTAIN_SCORE = 1;
-const MIN_CERTAIN_CONFIDENCE = 0.85;
+const MAX_EARLIER_NAME_COUNT = 2;
+const MAX_RELATIVE_HEIGHT = 1.8;
+const MIN_SCORE = -1.5;
+const MIN_CERTAIN_SCORE = 1.5;
+const MIN_CERTAIN_CONFIDENCE = 0.9;
+const HOST_NAME_PATTERN =
+  /(?:ww\. ?|\/\/(?!w+\.)|@(?!gmail|hotmail|yahoo|outlook))([a-z][a-z\d-]{3,40})\.[a-z]{2}/gi;
 
-const getRowSpan = (row: ReceiptRow): Span => ({ start: 0, end: row.text.length });
-const getRowHeight = (row: ReceiptRow): number => Math.max(...row.cells.map(cell => cell.height));
 /** An ideograph or a Hangul syllable carries about as much as two letters. */
 const countLetters = (text: string): number =>
-  (text.match(/[\p{L}&]/gu)?.length ?? 0) + (text.match(/[\u3040-\ud7af]/g)?.length ?? 0);
+  (text.match(/[\p{L}&]/gu)?.length ?? 0) + (text.match(/[&\u3040-\ud7af]/g)?.length ?? 0);
 
 /** Picks the merchant's name from the rows above the first price. */
 export function findMerchant(rows: ReceiptRow[], amounts: Amount[]): Finding<string> | null {
-  const firstPrice = amounts.find(
-    ({ row, text, end }) =>
-      row.index > 1 &&
-      /\d[.,]\d\d$/.test(text) &&
-      row.text.length - end < 5 &&
-      row.cells.length > 1,
-  );
-  const headerRows = rows.slice(
-    0,
-    Math.min(MAX_HEADER_ROW_COUNT, firstPrice?.row.index ?? Infinity),
-  );
-  const lines = listNameLines(headerRows).filter(line => countLetters(line.name) >= 3);
-  const medianHeight =
-    rows.map(getRowHeight).sort((first, second) => first - second)[rows.length >> 1] ?? 1;
+  const firstPrice = amounts.find(isLinePrice);
+  const headerRowCount = Math.min(MAX_HEADER_ROW_COUNT, firstPrice?.row.index ?? Infinity);
+  const lines = listNameLines(rows, headerRowCount).filter(line => countLetters(line.name) >= 3);
   const rowLetters = rows.map(row => splitWords(row.text).join(''));
+  const hostNames = rows.flatMap(row =>
+    [...row.text.matchAll(HOST_NAME_PATTERN)].map(([, name = '']) => splitWords(name).join('')),
+  );
   const [best] = lines
     .map((line, index) => {
-      const letters = splitWords(line.name).join('');
       const isRepeated =
-        countLetters(letters) > 3 &&
+        countLetters(line.letters) > 4 &&
         rowLetters.some(
-          (other, rowIndex) => rowIndex !== line.row.index && other.includes(letters),
+          (letters, rowIndex) => rowIndex !== line.row.index && letters.includes(line.letters),
         );
-      const confidence = getSpanConfidence(line.row, getRowSpan(line.row));
       const score =
         scoreWording(line) +
-        scorePosition(lines.slice(0, index)) +
+        scorePosition(line, lines.slice(0, index), lines[index + 1]) +
         WEIGHTS.repeated * Number(isRepeated) +
-        WEIGHTS.perRelativeHeight *
-          Math.min(MAX_RELATIVE_HEIGHT, getRowHeight(line.row) / medianHeight) +
-        WEIGHTS.perMissingConfidence *
-          (1 - Math.max(...line.row.cells.map(cell => cell.box.confidence ?? 1)));
-      return { ...line, score, confidence };
+        WEIGHTS.inHostName * Number(hostNames.some(name => line.letters.includes(name))) +
+        WEIGHTS.perRelativeHeight * Math.min(MAX_RELATIVE_HEIGHT, line.height) +
+        WEIGHTS.perMissingConfidence * (1 - line.confidence);
+      return { ...line, score };
     })
     .sort((first, second) => second.score - first.score);
   if (!best || best.score < MIN_SCORE) {
     return null;
   }
-  const top = getSpanCorners(best.row, getRowSpan(best.row));
-  const bottom = getSpanCorners(best.lastRow, getRowSpan(best.lastRow));
   return {
     value: best.name,
     isCertain: best.score >= MIN_CERTAIN_SCORE && best.confidence >= MIN_CERTAIN_CONFIDENCE,
-    corners: top && bottom && [top[0], top[1], bottom[2], bottom[3]],
+    corners: getLineCorners(best),
   };
+}
+
+function isLinePrice({ row, text, end, currencyMark }: Amount): boolean {
+  const isMoney = /\d[.,]\d\d$|\d[.,]\d00$/.test(text) || Boolean(currencyMark?.isDistinct);
+  return isMoney && row.index > 1 && row.text.length - end < 5 && row.text.includes('\t');
+}
+
+function getLineCorners({ row, lastRow }: NameLine): TextCorners | undefined {
+  const top = getSpanCorners(row, { start: 0, end: row.text.length });
+  const bottom = getSpanCorners(lastRow, { start: 0, end: lastRow.text.length });
+  return top && bottom && [top[0], top[1], bottom[2], bottom[3]];
 }
 
 function scoreWording({ name, concepts, followsGreeting }: NameLine): number {
   const hasLegalForm = concepts.includes('legalForm') && countLetters(name) > 6;
+  // A number can begin a name, but several suggest a reference or an address.
+  const digitCount = name.replace(/^\d{1,4}(?=[ -]?\p{L}{3})/u, '').replace(/\D/g, '').length;
   return (
     (hasLegalForm ? WEIGHTS.legalForm : WEIGHTS.trade * Number(concepts.includes('trade'))) +
     WEIGHTS.greeting * Number(followsGreeting) +
-    WEIGHTS.address * Number(concepts.includes('address') && !hasLegalForm) +
+    WEIGHTS.address * Number(concepts.includes('address')) * (hasLegalForm ? 0.4 : 1) +
     WEIGHTS.boilerplate * Number(concepts.includes('boilerplate')) * (hasLegalForm ? 0.4 : 1) +
     WEIGHTS.generic * Number(isGenericName(name)) +
     WEIGHTS.short * Number(countLetters(name) < 4) +
-    WEIGHTS.fieldLabel * Number(name.includes(':')) +
-    (WEIGHTS.perDigitShare * name.replace(/\D/g, '').length) / name.length
+    WEIGHTS.annotation * Number(/^\(|[:!]|\bno\.?$/i.test(name)) +
+    (WEIGHTS.perDigitShare * digitCount) / name.length
   );
 }
 
-function scorePosition(earlierLines: NameLine[]): number {
-  const earlierNames = earlierLines.filter(line => scoreWording(line) > -1);
-  const isBelowAddress =
-    earlierNames.length > 0 &&
-    earlierLines.some(line => line.concepts.includes('address') && /\d/.test(line.row.text));
+function scorePosition(line: NameLine, earlierLines: NameLine[], nextLine?: NameLine): number {
+  const isAddress = ({ concepts, row }: NameLine): boolean =>
+    concepts.includes('address') && /\d/.test(row.text);
+  const earlierNames = earlierLines.filter(earlier => scoreWording(earlier) > -1);
+  if (earlierNames.length > 0 && earlierLines.some(isAddress)) {
+    return WEIGHTS.perEarlierName * earlierNames.length + WEIGHTS.belowAddress;
+  }
+  const spellsOutLogo = earlierNames.some(
+    ({ letters }) => letters.length > 3 && line.letters.includes(letters),
+  );
   return (
-    WEIGHTS.perEarlierName * earlierNames.length + WEIGHTS.belowAddress * Number(isBelowAddress)
+    WEIGHTS.perEarlierName * Math.min(MAX_EARLIER_NAME_COUNT, earlierNames.length) +
+    WEIGHTS.belowCompany *
+      Number(earlierNames.some(({ concepts }) => concepts.includes('legalForm'))) +
+    WEIGHTS.spellsOutLogo * Number(spellsOutLogo) +
+    WEIGHTS.aboveAddress * Number(nextLine !== undefined && isAddress(nextLine))
   );
 }

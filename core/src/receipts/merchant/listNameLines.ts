@@ -1,36 +1,55 @@
 import type { ReceiptRow } from '../layout/ReceiptRow';
-import { GREETING_PATTERN, HEADER_TERMS, type HeaderConcept } from '../vocabulary/headerTerms';
+import { BUSINESS_TERMS } from '../vocabulary/categoryTerms';
+import {
+  GREETING_PATTERN,
+  NAME_AND_ADDRESS_TERMS,
+  STOCK_PHRASE_TERMS,
+  type HeaderConcept,
+} from '../vocabulary/headerTerms';
 import { splitWords } from '../vocabulary/splitWords';
-import { TermMatcher } from '../vocabulary/TermMatcher';
-import { BUSINESS_MATCHER } from './findCategory';
+import { listTerms, TermMatcher } from '../vocabulary/TermMatcher';
 
 /** A row, or a pair of rows, read as a possible name. */
 export interface NameLine {
   name: string;
+  /** The name's folded letters, without spaces. */
+  letters: string;
   row: ReceiptRow;
   lastRow: ReceiptRow;
   concepts: HeaderConcept[];
   followsGreeting: boolean;
+  /** Relative to the receipt's median row. */
+  height: number;
+  confidence: number;
 }
 
-export const HEADER_MATCHER = new TermMatcher([HEADER_TERMS], { allowsEdits: true });
+const EXACT_MATCHER = new TermMatcher(
+  listTerms([NAME_AND_ADDRESS_TERMS, { trade: Object.values(BUSINESS_TERMS).join() }]),
+);
+const TOLERANT_MATCHER = new TermMatcher(listTerms([STOCK_PHRASE_TERMS], { allowsEdits: true }));
 const MAX_NAME_LENGTH = 80;
+const MIN_LOGO_HEIGHT = 1.2;
+const MIN_LEGIBLE_CONFIDENCE = 0.8;
 /** A registration or branch number after the name, with whatever follows it. */
-const TRAILING_NUMBER_PATTERN = /\s*([(（<][^()]{0,10}\d{4,}|#\s?\d|\s\S{0,4}\d{5,}).*$/;
+const TRAILING_NUMBER_PATTERN = /\s*([({<[][^()]{0,12}\d{4,}|#\s?\d|\s\S{0,4}\d{5,}).*$/;
 const DECORATION_PATTERN = /^[^\p{L}\p{N}(&]+|[^\p{L}\p{M}\p{N}.)&]+$/gu;
+/** A postal code before a town, or a house number after a street. */
+const ADDRESS_PATTERN =
+  /(^|[ ,-])\d{2}[- ]?\d{3} ?\p{L}{3}|\p{L}{4}\.? \d{1,3}[a-z]?,|\d[号號楼樓]|[市区區].*\d/u;
 
-export function listNameLines(rows: ReceiptRow[]): NameLine[] {
-  const lines = rows.map(createNameLine);
+const getRowHeight = (row: ReceiptRow): number => Math.max(...row.cells.map(cell => cell.height));
+
+export function listNameLines(rows: ReceiptRow[], headerRowCount: number): NameLine[] {
+  const heights = rows.map(getRowHeight).sort((first, second) => first - second);
+  const medianHeight = heights[rows.length >> 1] ?? 1;
+  const lines = rows.slice(0, headerRowCount).map(row => createNameLine(row, medianHeight));
   return lines.map((line, index) => {
     const next = lines[index + 1];
-    return next && isContinuedBy(line, next)
-      ? {
-          ...line,
-          name: `${line.name} ${next.name}`,
-          lastRow: next.row,
-          concepts: [...line.concepts, ...next.concepts],
-        }
-      : line;
+    if (!next || !isContinuedBy(line, next)) {
+      return line;
+    }
+    const concepts = [...line.concepts, ...next.concepts];
+    return { ...line, name: `${line.name} ${next.name}`, lastRow: next.row, concepts };
   });
 }
 
@@ -38,17 +57,22 @@ export function listNameLines(rows: ReceiptRow[]): NameLine[] {
 export function isGenericName(name: string): boolean {
   const words = splitWords(name).filter(word => word.length > 1);
   return (
+    words.length > 0 &&
     words.length <= 3 &&
     words.every(word => /^[a-z]{2,11}$/.test(word) && listConcepts(word).length > 0)
   );
 }
 
-function createNameLine(row: ReceiptRow): NameLine {
+function createNameLine(row: ReceiptRow, medianHeight: number): NameLine {
+  const confidence = Math.max(...row.cells.map(cell => cell.box.confidence ?? 1));
+  // A logo beside the name is read as a stray character or two.
   const text = row.cells
+    .filter(({ box }) => box.text.length > 2 || (box.confidence ?? 1) >= MIN_LEGIBLE_CONFIDENCE)
     .map(cell => cell.box.text.normalize('NFKC'))
     .join(' ')
     .replace(/\p{C}/gu, '')
     .replace(/\s+/g, ' ')
+    .replace(/ ?['’`] ?(?=s\b)/gi, "'")
     .replace(DECORATION_PATTERN, '');
   const name = text
     .replace(GREETING_PATTERN, '')
@@ -57,30 +81,44 @@ function createNameLine(row: ReceiptRow): NameLine {
     .replace(DECORATION_PATTERN, '');
   return {
     name,
+    letters: splitWords(name).join(''),
     row,
     lastRow: row,
-    concepts: listConcepts(name),
+    concepts: [
+      ...listConcepts(name),
+      ...(ADDRESS_PATTERN.test(text) ? (['address'] as const) : []),
+    ],
     followsGreeting: GREETING_PATTERN.test(text),
+    height: getRowHeight(row) / medianHeight,
+    confidence,
   };
 }
 
 function listConcepts(text: string): HeaderConcept[] {
-  const concepts = HEADER_MATCHER.listMatches(text);
-  return BUSINESS_MATCHER.listMatches(text).length > 0 ? [...concepts, 'trade'] : concepts;
+  return [...EXACT_MATCHER.listMatches(text), ...TOLERANT_MATCHER.listMatches(text)];
+}
+
+function isNamePart({ name, concepts, confidence }: NameLine): boolean {
+  return (
+    /\p{L}{2}/u.test(name) &&
+    !/\d{3}/.test(name) &&
+    confidence >= MIN_LEGIBLE_CONFIDENCE &&
+    !concepts.includes('address') &&
+    !concepts.includes('boilerplate')
+  );
 }
 
 function isContinuedBy(line: NameLine, next: NameLine): boolean {
-  const isNamePart = ({ name, concepts }: NameLine): boolean =>
-    /\p{L}{2}/u.test(name) &&
-    !/\d{3}/.test(name) &&
-    !concepts.includes('address') &&
-    !concepts.includes('boilerplate');
+  const isTwoLineLogo =
+    Math.min(line.height, next.height) >= MIN_LOGO_HEIGHT &&
+    line.name.length + next.name.length < 28;
   return (
     isNamePart(line) &&
     isNamePart(next) &&
+    !next.letters.includes(line.letters) &&
     (line.name.endsWith('&') ||
-      next.name.startsWith('&') ||
-      (next.concepts.length > 0 && isGenericName(next.name)) ||
-      (line.concepts.includes('trade') && isGenericName(line.name)))
+      /^(&|(and|of|de|di|du|am|und) )/.test(next.name) ||
+      isGenericName(next.name) ||
+      (!line.concepts.includes('legalForm') && (isGenericName(line.name) || isTwoLineLogo)))
   );
 }

@@ -1,4 +1,4 @@
-import type { AmountRole } from '../amounts/classifyLabel';
+import type { AmountRole } from '../amounts/createLabelClassifier';
 import type { Amount } from '../amounts/findAmounts';
 import { UNIT } from '../amounts/numberFormat';
 
@@ -20,6 +20,7 @@ const ADJUSTMENT_FACTORS: Partial<Record<AmountRole, number[]>> = {
   item: [1, -1],
 };
 const MAX_ADJUSTMENT_COUNT = 6;
+const CASH_STEP = 0.05 * UNIT;
 const MAX_ITEM_COUNT = 150;
 const TAX_RATE_RANGE = [0.02, 0.28] as const;
 
@@ -40,6 +41,8 @@ export function findDerivations(column: Amount[]): Derivation[] {
       const match = sums.find(sum => sum.value === amount.value && sum.value !== base.value);
       if (match) {
         derivations.push({ base, adjustments: match.adjustments, result: amount });
+      } else if (isRoundedTotal(base, amount)) {
+        derivations.push({ base, adjustments: [], result: amount });
       }
       const factors = amount.value < base.value ? listFactors(amount) : [0];
       sums = sums.flatMap(sum =>
@@ -51,6 +54,16 @@ export function findDerivations(column: Amount[]): Derivation[] {
     }
     return derivations;
   });
+}
+
+/** Rounding to 0.05 explains a second total even when the rounding row is misread. */
+function isRoundedTotal(base: Amount, result: Amount): boolean {
+  return (
+    ['due', 'total'].includes(result.role) &&
+    base.value % CASH_STEP !== 0 &&
+    result.value % CASH_STEP === 0 &&
+    Math.abs(result.value - base.value) < CASH_STEP
+  );
 }
 
 function listFactors({ role, isNegative }: Amount): number[] {
@@ -87,14 +100,14 @@ export function listNetPayments(amounts: Amount[]): number[] {
   });
 }
 
-/** Whether a round sum and the change from it follow `column[index]`, whatever their labels. */
+/** Whether a sum and its change, one of them round, follow `column[index]`, whatever their labels. */
 export function isFollowedByChange(column: Amount[], index: number): boolean {
   const following = column.slice(index + 1, index + MAX_ADJUSTMENT_COUNT);
-  return following.some(
-    (tendered, offset) =>
-      tendered.value % (5 * UNIT) === 0 &&
-      tendered.value - (following[offset + 1]?.value ?? NaN) === column[index]?.value,
-  );
+  return following.some(({ value: tendered }, offset) => {
+    const change = following[offset + 1]?.value ?? NaN;
+    const isRound = tendered % (5 * UNIT) === 0 || change % (50 * UNIT) === 0;
+    return isRound && tendered - change === column[index]?.value;
+  });
 }
 
 /** Maps `net + tax` to the tax, for neighboring prices that stand in the ratio of a tax rate. */

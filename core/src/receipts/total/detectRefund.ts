@@ -1,11 +1,11 @@
 import type { ReceiptRow } from '../layout/ReceiptRow';
 import { REFUND_TERMS } from '../vocabulary/headerTerms';
 import { splitWords } from '../vocabulary/splitWords';
-import { TermMatcher } from '../vocabulary/TermMatcher';
+import { listTerms, TermMatcher } from '../vocabulary/TermMatcher';
 import type { Finding } from '../ParsedReceipt';
 import type { Total } from './findTotal';
 
-const REFUND_MATCHER = new TermMatcher([REFUND_TERMS], { allowsEdits: false });
+const REFUND_MATCHER = new TermMatcher(listTerms([REFUND_TERMS]));
 /** A longer row that mentions refunds is the shop's policy. */
 const MAX_TITLE_LETTER_COUNT = 14;
 const MAX_IDEOGRAPHIC_TITLE_LENGTH = 6;

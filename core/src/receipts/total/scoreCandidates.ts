@@ -1,4 +1,4 @@
-import type { AmountRole } from '../amounts/classifyLabel';
+import type { AmountRole } from '../amounts/createLabelClassifier';
 import type { Amount } from '../amounts/findAmounts';
 import {
   findDerivations,
@@ -51,6 +51,7 @@ const WEIGHTS = {
   itemSum: 2,
   netPlusTax: 1.5,
   superseded: -4,
+  intermediate: -1.5,
   tendered: -3,
   magnitude: 2.5,
 };
@@ -66,6 +67,9 @@ export function scoreCandidates(amounts: Amount[], currency: string | null): Tot
     column.filter((_, index) => check(column, index)).map(amount => amount.value);
   const itemSums = selectValues(isItemSum);
   const valuesBeforeChange = selectValues(isFollowedByChange);
+  const netValues = column
+    .filter(({ role, isTabular }) => ROLE_SCORES[role] >= ROLE_SCORES.total && !isTabular)
+    .map(({ value }) => value - (taxesByGross.get(value)?.value ?? NaN));
   const referenceValue = getReferenceValue(column);
   const hasChange = amounts.some(amount => amount.role === 'change' && amount.value > 0);
   const scoreLabel = (amount: Amount): number => scoreOccurrence(amount, currency);
@@ -98,7 +102,9 @@ export function scoreCandidates(amounts: Amount[], currency: string | null): Tot
         arithmeticScore +
         WEIGHTS.secondLabel * Number(roles.size > 1) +
         WEIGHTS.repetition * Math.min(MAX_REPETITION_COUNT, Math.max(0, rowCount - 1)) +
-        WEIGHTS.superseded * Number(isSuperseded(occurrences, derivations)) +
+        WEIGHTS.superseded *
+          Number(isSuperseded(occurrences, derivations) || netValues.includes(value)) +
+        WEIGHTS.intermediate * Number(isIntermediate(best, column, hasChange)) +
         WEIGHTS.tendered *
           Number(
             hasChange && ['cash', 'payment'].includes(best.role) && !netPayments.includes(value),
@@ -115,7 +121,9 @@ export function scoreCandidates(amounts: Amount[], currency: string | null): Tot
       ['due', 'total', 'subtotal', 'amount', 'net', 'count'].includes(base.role) ||
       (base.role === 'item' && (isLabeled || isItemSum(column, column.indexOf(base))));
     const canBeTotal = result.role === 'cash' ? isLabeled : ROLE_SCORES[result.role] >= 0;
-    return isBaseSum && canBeTotal && (isLabeled || 2 * result.value > base.value);
+    const isPlausible =
+      isLabeled || (2 * result.value > base.value && base.role !== 'due' && !result.isTabular);
+    return isBaseSum && canBeTotal && isPlausible;
   }
 }
 
@@ -144,6 +152,18 @@ function isSuperseded(occurrences: Amount[], derivations: Derivation[]): boolean
         ({ row, role, isTabular }) =>
           row.index > result.row.index && !isTabular && ROLE_SCORES[role] >= ROLE_SCORES.payment,
       ),
+  );
+}
+
+/** True for a weakly labeled amount that a larger total or an exact payment follows. */
+function isIntermediate(amount: Amount, column: Amount[], hasChange: boolean): boolean {
+  const finalRoles = hasChange ? ['due', 'total'] : ['due', 'total', 'payment'];
+  return (
+    ROLE_SCORES[amount.role] < ROLE_SCORES.payment &&
+    column.some(
+      ({ row, role, value }) =>
+        row.index > amount.row.index && value > amount.value && finalRoles.includes(role),
+    )
   );
 }
 

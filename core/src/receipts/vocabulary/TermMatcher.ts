@@ -13,28 +13,47 @@ interface Term<Key> {
 }
 
 const UNSPACED_SCRIPT_PATTERN = /[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af]/;
+const UNSPACED_GAP_PATTERN = new RegExp(`(${UNSPACED_SCRIPT_PATTERN.source}) `, 'g');
 const MIN_EMBEDDED_LENGTH = 5;
 const MIN_LENGTH_FOR_EDITS = [5, 11];
 const MAX_PHRASE_WORD_COUNT = 4;
 
+/** Text that is folded once, to be searched by several matchers. */
+interface Passage {
+  joinedText: string;
+  phrases: Set<string>;
+}
+
+export function createPassage(text: string): Passage {
+  const words = splitWords(text);
+  // Only scripts without spaces are joined, so that `net total` does not contain `netto`.
+  return {
+    joinedText: words.join(' ').replace(UNSPACED_GAP_PATTERN, '$1'),
+    phrases: listPhrases(words),
+  };
+}
+
+export function listTerms<Key extends string>(
+  tables: TermTable<Key>[],
+  { allowsEdits } = { allowsEdits: false },
+): Term<Key>[] {
+  return tables
+    .flatMap(table => Object.entries(table) as [Key, string][])
+    .flatMap(([key, list]) => list.split(',').map(entry => createTerm(key, entry, allowsEdits)));
+}
+
 /** Finds vocabulary in recognized text, whose spacing is unreliable and letters can be misread. */
 export class TermMatcher<Key extends string> {
-  private readonly terms: Term<Key>[];
+  constructor(private readonly terms: Term<Key>[]) {}
 
-  constructor(tables: TermTable<Key>[], { allowsEdits }: { allowsEdits: boolean }) {
-    const terms = tables
-      .flatMap(table => Object.entries(table) as [Key, string][])
-      .flatMap(([key, list]) => list.split(',').map(entry => createTerm(key, entry, allowsEdits)));
-    this.terms = [...new Map(terms.map(term => [`${term.key} ${term.text}`, term])).values()];
+  /** One key for each term in `text` that is not part of a longer one. */
+  listMatches(text: string): Key[] {
+    return this.matchPassage(createPassage(text));
   }
 
-  /** One key for each distinct term in `text`. */
-  listMatches(text: string): Key[] {
-    const words = splitWords(text);
-    const joinedText = words.join('');
-    const phrases = listPhrases(words);
-    const exactTerms = this.terms.filter(term =>
-      term.isEmbeddable ? joinedText.includes(term.text) : phrases.has(term.text),
+  matchPassage({ joinedText, phrases }: Passage): Key[] {
+    const exactTerms = this.terms.filter(
+      term => phrases.has(term.text) || (term.isEmbeddable && joinedText.includes(term.text)),
     );
     const unknownPhrases = [...phrases].filter(
       phrase => phrase.length > 3 && !exactTerms.some(term => term.text === phrase),
@@ -45,7 +64,12 @@ export class TermMatcher<Key extends string> {
         !exactTerms.includes(term) &&
         unknownPhrases.some(phrase => isMisreading(phrase, term)),
     );
-    return [...exactTerms, ...misreadTerms].map(term => term.key);
+    return [...exactTerms, ...misreadTerms]
+      .filter(
+        ({ text }) =>
+          !exactTerms.some(longer => longer.text !== text && longer.text.includes(text)),
+      )
+      .map(term => term.key);
   }
 }
 
@@ -66,7 +90,12 @@ function listPhrases(words: string[]): Set<string> {
   const phrases = new Set<string>();
   words.forEach((_, start) => {
     for (let wordCount = 1; wordCount <= MAX_PHRASE_WORD_COUNT; wordCount++) {
-      phrases.add(words.slice(start, start + wordCount).join(''));
+      const parts = words.slice(start, start + wordCount);
+      const phrase = parts.join('');
+      // `V.A.T.` is one term, but two short words form one only by chance.
+      if (parts.length !== 2 || phrase.length !== 3) {
+        phrases.add(phrase);
+      }
     }
   });
   return phrases;

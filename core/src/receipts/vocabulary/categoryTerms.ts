@@ -8,7 +8,7 @@ export const BUSINESS_TERMS: TermTable<ExpenseCategory> = {
     boulangerie, pastelaria, panadería, brewing, brewery, gasthaus, sushi, ramen!, kebab, burger, steakhouse, warung, kopitiam,
     nhà hàng, quán, εστιατόριο, ταβέρνα, ресторан, кафе, 餐厅, 咖啡, 食堂, 居酒屋, 珈琲, レストラン, カフェ, ラーメン, 식당, 카페,
     ร้านอาหาร, مطعم, مقهى, מסעדה, भोजनालय`,
-  groceries: `supermarket, supermarkt, supermarché, supermercado, supermercato, hypermarket, hypermarché, market, markt!, mart,
+  groceries: `supermarket, supermarkt, supermarché, supermercado, supermercato, hypermarket, hypermarché, market!, markt!, mart,
     minimart, grocer, grocery, convenience, potraviny, pasar, pasaraya, siêu thị, супермаркет, продукты, 超市, 便利, スーパー, 마트,
     편의점, بقالة`,
   lodging: `hotel, hostel, hostal, motel, inn, resort, guesthouse, albergo, pousada, pension!, camping, ryokan, otel, khách sạn,

@@ -37,7 +37,7 @@ export const EASTERN_EUROPEAN_LABELS: Record<string, TermTable<LabelConcept>> = 
     total: 'ukupno, skupaj, укупно',
     amount: 'iznos, znesek',
     tax: 'pdv, ddv, porez',
-    excluded: 'osnovica, osnova',
+    excluded: 'osnovica, osnova, bez',
     tip: 'napojnica',
     discount: 'popust',
     cash: 'gotovina, novčanice',

@@ -2,16 +2,23 @@ import type { TermTable } from './TermMatcher';
 
 export type HeaderConcept = 'legalForm' | 'trade' | 'address' | 'boilerplate';
 
-export const HEADER_TERMS: TermTable<HeaderConcept> = {
-  legalForm: `ltd, limited, llc, inc, plc, corp, corporation, pty, pte, pvt, sdn bhd, sdn, bhd, berhad, s/b, plt, gmbh, ag,
+/** Matched exactly: too many names differ from one of these words by a letter. */
+export const NAME_AND_ADDRESS_TERMS: TermTable<HeaderConcept> = {
+  legalForm: `ltd, llc, inc, plc, corp, corporation, pty, pte, pvt, sdn, bhd, berhad, s/b, plt, gmbh, ag,
     kg, ohg, sarl, sas, srl, spa, snc, sl, sa, lda, ltda, bv, nv, ab, aps, oy, oü, uab, sia, sro, doo, kft, sp z oo, şti,
     ооо, tnhh, 有限公司, 株式会社, 주식회사, บริษัท, شركة, בע"מ`,
-  trade: `company, co, enterprise, enterprises, trading, store, stores, shop, centre, center, house!, brothers, perniagaan,
+  trade: `company, co, store, stores, shop, centre, center, house!, brothers, perniagaan,
     kedai, syarikat, toko, tienda, loja, магазин, 商店, 商行, 本店`,
   address: `street, st, road, rd, avenue, ave, av, blvd, lane, drive!, hwy, highway, floor!, level!, lot, unit, suite!, strasse,
     str, platz, gasse, allee!, rue, quai, calle!, avda, avenida, rua, via, viale!, piazza!, corso!, straat, gatan, vägen,
     ul, ulica!, náměstí, utca, cad, mah, jalan, jln, jl, taman!, bandar, lorong, đường, ул, 地址, 住所, 丁目, 주소, ถนน, شارع`,
-  boilerplate: `receipt, invoice, bill, order, table, check, chk, guest, guests, server!, cashier, customer, copy, reprint,
+};
+
+/** Matched with a misread letter allowed. */
+export const STOCK_PHRASE_TERMS: TermTable<HeaderConcept> = {
+  legalForm: 'sdn bhd, limited',
+  trade: 'enterprise, trading, restaurant, restoran',
+  boilerplate: `please, goods sold, returnable, refundable, original, official, here, receipt, invoice, bill, order, table, check, chk, guest, guests, server!, cashier, customer, copy, reprint,
     duplicate, tel, fax, phone!, email!, www, http, https!, com, reg, gst, vat, abn, tax, date, time, thank, thanks,
     welcome, dine in, take away, takeout, eat in, cash, total, qty, terminal, open, hours!, survey, feedback, number,
     posted!, co no, company no, rechnung, quittung, beleg, kassenbon, bon, tisch!, willkommen, danke, telefon, uid, ticket,

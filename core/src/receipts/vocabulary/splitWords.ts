@@ -17,7 +17,11 @@ const LOOKALIKES = new Map(LOOKALIKE_PAIRS.map(pair => [pair.charAt(0), pair.cha
 
 /** The words of `text` with case, accents and look-alike letters folded. */
 export function splitWords(text: string): string[] {
-  const words = text.replace(/(\p{L})0(?=\p{L})/gu, '$1o').match(/[\p{L}\p{M}]+/gu) ?? [];
+  const words =
+    text
+      .replace(/(\p{L})0(?=\p{L})/gu, '$1o')
+      .replace(/\p{L}(\.[0o])+\./gu, match => match.replaceAll('0', 'o'))
+      .match(/[\p{L}\p{M}]+/gu) ?? [];
   return words
     .map(word =>
       normalizeSearchText(word)

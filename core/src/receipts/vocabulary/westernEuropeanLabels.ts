@@ -4,13 +4,13 @@ import type { TermTable } from './TermMatcher';
 export const WESTERN_EUROPEAN_LABELS: Record<string, TermTable<LabelConcept>> = {
   en: {
     due: 'grand total, amount due, amt due, total due, balance due, payable, to pay!, nett!, total rounded, rounded total, order total, bill amount',
-    total: 'total, tot, ttl, tl amt!',
+    total: 'total, net total, net amt, net amount, tot, ttl, tl amt!',
     subtotal: 'subtotal, sub ttl!, subttl!, sub tot!',
     amount: 'amount, amt, gross!, fare, balance, sale, purchase, due',
     tax: 'tax, taxes!, vat, gst, hst, pst, qst, sst, cgst, sgst, igst, sales tax',
-    included: 'incl, inc, inci, inclusive!, including!, included!, includes!, inclu!, with',
+    included: 'incl, inc, inci, inclusive, including, included, inclu!, with',
     excluded:
-      'excl, exc, exci, ex, exclusive!, excluding!, excluded!, taxable!, without, pre tax!, vatable!',
+      'excl, exc, exci, ex, exclusive, excluding, excluded, netto!, taxable!, without, pre tax!, vatable!',
     tip: 'tip, tips, gratuity, grat',
     service: 'service, svc, srv, serv, surcharge, delivery fee',
     discount: 'discount, disc, saving, savings, saved!, coupon, voucher, promo!, promotion, rebate',

@@ -1,6 +1,6 @@
 import runtimeBinaryUrl from 'onnxruntime-web/ort-wasm-simd-threaded.wasm?url';
-import detectionModelUrl from 'virtual:recognition/detection-model-url';
-import readingModelUrl from 'virtual:recognition/reading-model-url';
+import detectionModelUrl from 'virtual:recognition/detection-model?url';
+import readingModelUrl from 'virtual:recognition/reading-model?url';
 
 /** These files are too large for the service worker to precache before the app works offline. */
 const ASSET_URLS = {

@@ -4,7 +4,7 @@ import type {
   TextBox,
   TextCorners,
 } from '@stopfolio/core/receipts/TextRecognizer';
-import type { LineText } from './decodeCtc';
+import { getMean, type LineText } from './decodeCtc';
 import type { LineReader } from './LineReader';
 
 export type ReadingControls = Pick<RecognitionRequest, 'signal' | 'onProgress'>;
@@ -20,11 +20,13 @@ const TARGET_CHARACTER_ASPECT = 0.33;
 const WIDTH_SCALE_RANGE = [0.55, 1.1] as const;
 const RETRY_SCALE_FACTOR = 1.5;
 const MIN_ACCEPTED_CONFIDENCE = 0.85;
+/** Stricter, since no arithmetic can expose a misread date. */
+const MIN_DATE_CONFIDENCE = 0.97;
+const DATE_PATTERN = /\d[./-]\d\d?[./-]\d\d/;
 
 const getAspect = ([topLeft, topRight, bottomRight]: TextCorners): number =>
   getDistance(topLeft, topRight) / getDistance(topRight, bottomRight);
-const getMean = (values: number[]): number =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
+
 const getMeanConfidence = (boxes: LineBox[]): number => getMean(boxes.map(box => box.confidence));
 const invertLine = (corners: TextCorners): TextCorners => rotateCorners(corners, 2);
 
@@ -113,7 +115,10 @@ async function readWithRetry(
   widthScale: number,
 ): Promise<LineText> {
   const first = await reader.readLine(corners, widthScale);
-  if (first.confidence >= MIN_ACCEPTED_CONFIDENCE || !/\d[\d.,/-]/.test(first.text)) {
+  const minConfidence = DATE_PATTERN.test(first.text)
+    ? MIN_DATE_CONFIDENCE
+    : MIN_ACCEPTED_CONFIDENCE;
+  if (first.confidence >= minConfidence || !/\d[\d.,/-]/.test(first.text)) {
     return first;
   }
   const second = await reader.readLine(corners, widthScale * RETRY_SCALE_FACTOR);

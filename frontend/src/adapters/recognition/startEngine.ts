@@ -1,5 +1,5 @@
 import { wrap, type Remote } from 'comlink';
-import dictionary from 'virtual:recognition/dictionary';
+import dictionary from 'virtual:recognition/dictionary?raw';
 import { cacheEngineAssets, readEngineAsset } from './engineAssets';
 import { readLines, type ReadingControls } from './readLines';
 import type { RecognitionWorkerApi } from './recognition.worker';

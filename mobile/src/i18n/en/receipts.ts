@@ -1,2 +1,62 @@
-// PENDING(receipts)
-export const receipts = {};
+export const receipts = {
+  receipt: 'Receipt',
+  enterManually: 'Enter manually',
+  scanner: {
+    title: 'Scan receipts',
+    heading: 'Snap it, check it, done',
+    privacy: 'Receipts are read on this device, even offline. Scanning uploads nothing.',
+    takePhoto: 'Open camera',
+    chooseImages: 'Choose photos',
+    dropHint: 'You can also drop or paste pictures here.',
+    unlock: 'Unlock receipt scanning',
+    queueTitle: 'Not in your budget yet',
+  },
+  pending: {
+    title_one: '{{count}} receipt to review',
+    title_other: '{{count}} receipts to review',
+    reading: 'Reading…',
+  },
+  status: {
+    waiting: 'Waiting its turn',
+    reading: 'Reading your receipt…',
+    canceled: 'Scan canceled',
+    failed: "Couldn't read this picture",
+    noReceipt: "This doesn't look like a receipt",
+    ready: 'Ready to review',
+  },
+  statusHelp: {
+    waiting: 'Your picture is saved. It will be read after the earlier ones.',
+    reading: 'Your picture is saved. You can leave and review it later.',
+    canceled: 'Your picture is saved. Scan it again or type the expense in.',
+    failed:
+      'Your picture is saved. Try again, or type the expense in. On a computer, the scanner needs a connection once to set itself up.',
+    noReceipt: 'No total was found. Retake it flat and in good light, or type the expense in.',
+  },
+  actions: {
+    cancel: 'Cancel scan',
+    retry: 'Scan again',
+    retake: 'Use another picture',
+    discard: 'Discard scan',
+    discarded: 'Scan discarded',
+  },
+  review: {
+    title: 'Review receipt',
+    checkField: 'Check this',
+    needsCheck: 'Needs a check',
+    pickHint: 'Wrong total? Tap the right amount.',
+    useAmount: 'Use {{amount}} as the total',
+    imageLabel: 'Picture of the receipt',
+    enlarge: 'Show the whole receipt',
+    duplicate: 'You already added {{amount}} on {{date}}. This may be the same receipt.',
+    openDuplicate: 'View',
+    saved: '{{amount}} added to your budget',
+  },
+  marks: {
+    total: 'Total',
+    currency: 'Currency',
+    date: 'Date',
+    merchant: 'Merchant',
+    tax: 'Tax',
+    tip: 'Tip',
+  },
+};

@@ -1,0 +1,6 @@
+import type { ParsedReceipt } from '@stopfolio/core/receipts/ParsedReceipt';
+
+export interface ReceiptScanner {
+  scanImage(image: Buffer, countryCode: string | null): Promise<ParsedReceipt>;
+  stopScanner(): Promise<void>;
+}

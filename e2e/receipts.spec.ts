@@ -1,0 +1,89 @@
+import {
+  createSampleReceipt,
+  formatReceiptRow,
+  renderReceipt,
+  renderReceiptPhoto,
+} from '../dev/receipts/renderReceipt';
+import { createReceiptTripFixture } from '../dev/testing/receiptFixtures';
+import sharp from 'sharp';
+import { getVisibleText, pressButton } from './support/actions';
+import { pickFiles, transferFiles } from './support/files';
+import { COMPUTER_VIEWPORT, expect, test } from './support/fixtures';
+
+const NOW = '2027-06-05T10:00:00Z';
+const RECOGNITION_TIMEOUT = { timeout: 120_000 };
+const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
+const countCachedModels = page =>
+  page.evaluate(async () => (await (await caches.open('recognition')).keys()).length);
+
+test('case 44: offline, a tilted photo of a receipt becomes an expense, a debt and a searchable document', async ({
+  openDevice,
+}) => {
+  const photo = await renderReceiptPhoto(createSampleReceipt([450, 280, 1610]).lines);
+  const device = await openDevice({
+    now: NOW,
+    isPro: true,
+    seed: async store => `/trips/${(await createReceiptTripFixture(store)).id}/budget`,
+  });
+  await expect.poll(() => countCachedModels(device.page), RECOGNITION_TIMEOUT).toBe(3);
+  const page = await device.restartBrowser({ isOffline: true, path: device.page.url() });
+
+  await pressButton(page, 'Scan receipt');
+  await pickFiles(page, 'Choose from library', { 'receipt.jpg': photo });
+  await pressButton(page, 'Use scan');
+  await expect(getField(page, 'Amount')).toHaveValue('23.40', RECOGNITION_TIMEOUT);
+  await expect(getVisibleText(page, '€23.40')).toBeVisible();
+  await expect(getField(page, /^Tax/)).toHaveValue('2.69');
+  await expect(page.getByRole('button', { name: /^Date.* 4 Jun/ })).toBeVisible();
+  await expect(page.getByText('Check this')).toHaveCount(0);
+
+  await pressButton(page, 'Use 50.00 as the total');
+  await expect(getField(page, 'Amount')).toHaveValue('50.00');
+  await pressButton(page, 'Use 23.40 as the total');
+  await page.getByRole('radio', { name: 'Ana' }).click();
+  await pressButton(page, 'Save');
+  await expect(page.getByTestId('budget-total')).toHaveText('€23.40');
+  await page.getByRole('radio', { name: 'Settle' }).click();
+  await expect(page.getByTestId('transfer')).toHaveText([/Ben owes Ana€11.70/]);
+
+  await page.goto('/search');
+  await page.getByRole('searchbox').fill('sardinha');
+  await expect(page.getByText('TASCA DO MIRADOURO').first()).toBeVisible();
+});
+
+test('case 46: a queue survives a reload, and an upside-down receipt keeps its own currency', async ({
+  openDevice,
+}) => {
+  const receipt = await renderReceipt([
+    'Pivnice U Mostu',
+    formatReceiptRow('Svickova', '265'),
+    formatReceiptRow('Pivo tmave', '120'),
+    formatReceiptRow('Celkem', '385 Kč'),
+  ]);
+  const { page } = await openDevice({
+    now: NOW,
+    isPro: true,
+    viewport: COMPUTER_VIEWPORT,
+    seed: async store => `/trips/${(await createReceiptTripFixture(store, 'USD')).id}/scan`,
+  });
+  await expect(getVisibleText(page, 'You can also drop or paste pictures here.')).toBeVisible();
+  await transferFiles(page, 'drop', {
+    'receipt.jpg': await sharp(receipt).rotate(180).toBuffer(),
+    'sign.jpg': await renderReceipt(['Mind the gap']),
+  });
+  await pressButton(page, 'Use scan');
+  await pressButton(page, 'Use scan');
+  await expect(page.getByRole('button', { name: /^(Cancel|Discard) scan$/ })).toHaveCount(2);
+  await page.reload();
+
+  await expect(getVisibleText(page, "This doesn't look like a receipt")).toBeVisible(
+    RECOGNITION_TIMEOUT,
+  );
+  await page.getByRole('button', { name: /Pivnice U Mostu/ }).click();
+  await expect(getField(page, 'Amount')).toHaveValue('385.00');
+  await pressButton(page, 'Save');
+  await expect(
+    page.getByRole('button', { name: /Pivnice U Mostu.*CZK\s385\.00.*\$\d/ }),
+  ).toBeVisible();
+  await expect(getVisibleText(page, '1 receipt to review')).toBeVisible();
+});
