@@ -4,6 +4,7 @@ import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Screen } from '../../components/Screen';
 import { useRecord } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useIsCompact } from './useIsCompact';
 import { CardMenu } from './view/CardMenu';
 import { CardView } from './view/CardView';
 
@@ -12,7 +13,8 @@ export interface CardDetailScreenProps {
 }
 
 export function CardDetailScreen({ cardId }: CardDetailScreenProps): ReactNode {
-  const { t } = useTranslation('cards');
+  const { t } = useTranslation(['cards', 'common']);
+  const isCompact = useIsCompact();
   const navigation = useAppNavigation();
   const card = useRecord('card', cardId);
   if (!card) {
@@ -20,7 +22,7 @@ export function CardDetailScreen({ cardId }: CardDetailScreenProps): ReactNode {
   }
   return (
     <Screen
-      title={t(`types.${card.data.type}`)}
+      title={t(isCompact ? 'common:recordTypes.card' : `types.${card.data.type}`)}
       actions={<CardMenu card={card} onRemoved={navigation.goBack} />}>
       <CardView card={card} />
     </Screen>

@@ -24,6 +24,7 @@ import { sizes, spacing, type TextVariant } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { getCardIcon } from './cardIcons';
 import { useCardFormatters } from './useCardFormatters';
+import { useIsCompact } from './useIsCompact';
 
 export interface CardSpanProps {
   card: CardData;
@@ -99,6 +100,7 @@ function RouteEndpoint({ card, endpoint, align, isDetailed }: EndpointProps): Re
   const { t } = useTranslation('cards');
   const { formatDate, formatTime } = useFormatters();
   const { getEndpointLabel, formatDayOffset } = useCardFormatters();
+  const isCompact = useIsCompact();
   const name = card[LOCATION_FIELDS[endpoint]];
   const code = card[`${LOCATION_FIELDS[endpoint]}Code`];
   const localDateTime = getLocalEndpoint(card, endpoint);
@@ -109,7 +111,7 @@ function RouteEndpoint({ card, endpoint, align, isDetailed }: EndpointProps): Re
     <TextStack
       align={align}
       lines={[
-        [isDetailed ? 'display' : 'keyFigure', code],
+        [isDetailed && !isCompact ? 'display' : 'keyFigure', code],
         ['help', code ? name !== code && name : getEndpointLabel(card, endpoint)],
         [code ? 'code' : 'heading', time && formatTime(time)],
         ['label', !code && name],

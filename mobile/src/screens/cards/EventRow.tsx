@@ -3,15 +3,23 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { Row } from '../../components/Row';
 import { getCardIcon } from './cardIcons';
 import { useCardFormatters } from './useCardFormatters';
+import { useIsCompact } from './useIsCompact';
 
 export interface EventRowProps extends Pick<ListRowProps, 'tone' | 'onPress' | 'children'> {
   event: CardEvent;
 }
 
-export function EventRow({ event, ...rowProps }: EventRowProps): ReactNode {
+export function EventRow({ event, children, ...rowProps }: EventRowProps): ReactNode {
   const { describeEvent, listEventTimes } = useCardFormatters();
+  const isCompact = useIsCompact();
+  const timeTexts = listEventTimes(event).map((time, index) => (
+    <AppText key={index} variant={index === 0 ? 'code' : 'caption'}>
+      {time}
+    </AppText>
+  ));
   return (
     <ListRow
       {...rowProps}
@@ -19,17 +27,18 @@ export function EventRow({ event, ...rowProps }: EventRowProps): ReactNode {
       title={event.card.data.title}
       caption={describeEvent(event)}
       trailing={
-        <Column gap="xxs" align="flex-end">
-          {listEventTimes(event).map((time, index) => (
-            <AppText
-              key={index}
-              variant={index === 0 ? 'code' : 'caption'}
-              maxFontSizeMultiplier={1.4}>
-              {time}
-            </AppText>
-          ))}
-        </Column>
-      }
-    />
+        !isCompact && (
+          <Column gap="xxs" align="flex-end">
+            {timeTexts}
+          </Column>
+        )
+      }>
+      {isCompact && (
+        <Row wraps gap="xs" align="baseline">
+          {timeTexts}
+        </Row>
+      )}
+      {children}
+    </ListRow>
   );
 }

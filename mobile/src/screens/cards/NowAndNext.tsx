@@ -1,6 +1,7 @@
 import { BOARDING_FIELDS } from '@stopfolio/core/cards/cardFields';
-import { getLocalEndpoint, getStartDate } from '@stopfolio/core/cards/cardTimes';
+import { getStartDate } from '@stopfolio/core/cards/cardTimes';
 import type { Card, Trip } from '@stopfolio/core/records/recordTypes';
+import { getTimePart } from '@stopfolio/core/time/localDateTimes';
 import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
@@ -32,7 +33,7 @@ export interface NowAndNextProps {
 export function NowAndNext({ trip, onOpenCard }: NowAndNextProps): ReactNode {
   const { t } = useTranslation('cards');
   const navigation = useAppNavigation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const { describeEvent, formatDateTime, formatDuration, getEndpointLabel, listEventTimes } =
     useCardFormatters();
   const nowMs = useCurrentTimeMs();
@@ -82,11 +83,14 @@ export function NowAndNext({ trip, onOpenCard }: NowAndNextProps): ReactNode {
 
   function renderStay(card: Card): ReactNode {
     const endpoint = getStartDate(card.data) === today ? 'start' : 'end';
-    const localDateTime = getLocalEndpoint(card.data, endpoint);
+    const { startAt, endAt } = card.data;
+    const startTime = getTimePart(startAt);
+    const timeText =
+      endpoint === 'start' ? startTime && formatTime(startTime) : endAt && formatDateTime(endAt);
     return renderRow(
       card,
       t('nowAndNext.stay'),
-      localDateTime && `${getEndpointLabel(card.data, endpoint)} ${formatDateTime(localDateTime)}`,
+      timeText && `${getEndpointLabel(card.data, endpoint)} ${timeText}`,
     );
   }
 
