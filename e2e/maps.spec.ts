@@ -128,7 +128,7 @@ test('place search fills in a stop’s position, country and time zone, and offl
   await expect(page.getByRole('button', { name: /^Time zone: Makassar/ })).toBeVisible();
   await pickDate(page, 'Leave', getDateAfter(5));
   await pressButton(page, 'Save');
-  await expect(page.getByRole('group', { name: 'Bali forecast' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Forecast for Bali' })).toBeVisible();
   expect(device.requestedUrls).toContain(`${device.origin}/weather?lat=-8.4&lon=115.2`);
 
   await device.goOffline();
@@ -207,7 +207,9 @@ test('a server with no providers is reported as such, and the trip is still read
   );
   await page.evaluate(key => localStorage.removeItem(key), STORAGE_KEYS.settings);
   await page.reload();
-  await expect(getVisibleText(page, 'Tokyo forecast · Unavailable on this server')).toBeVisible();
+  await expect(
+    getVisibleText(page, 'Forecast for Tokyo · Unavailable on this server'),
+  ).toBeVisible();
   await expect(getVisibleText(page, 'This outline map is always available offline.')).toBeVisible();
   await page.goto(cardPaths[0]);
   await expect(page.getByRole('button', { name: NOT_FOUND_LABEL })).toContainText(

@@ -19,15 +19,17 @@ test('case 21: each forecast names its stop, and a stop with no coordinates has 
   });
   const { page } = device;
   await expect(
-    page.getByRole('group', { name: 'Sapporo forecast' }).getByRole('img', { name: /high \d+°C/ }),
+    page
+      .getByRole('group', { name: 'Forecast for Sapporo' })
+      .getByRole('img', { name: /high \d+°C/ }),
   ).toHaveCount(3);
-  await expect(page.getByRole('group', { name: /forecast$/ })).toHaveCount(1);
+  await expect(page.getByRole('group', { name: /^Forecast/ })).toHaveCount(1);
   await expect(getVisibleText(page, 'No location yet')).toBeVisible();
   await expect(
     getVisibleText(page, `The forecast for Kyoto starts on ${Number(getDateAfter(25).slice(-2))} `),
   ).toBeVisible();
   await pressButton(page, 'Back');
-  await expect(getVisibleText(page, /^Sapporo \d+°C · /)).toBeVisible();
+  await expect(getVisibleText(page, /^\d+°C in Sapporo · /)).toBeVisible();
   expect(device.requestedUrls.filter(url => url.includes('/weather?'))).toEqual([
     `${device.origin}/weather?lat=43.1&lon=141.4`,
   ]);
@@ -43,11 +45,11 @@ test('weather is "Unavailable offline" until cached, then shows its age, in the 
   });
   const path = device.page.url();
   await expect(
-    getVisibleText(device.page, 'Sapporo forecast · Switched off in Privacy'),
+    getVisibleText(device.page, 'Forecast for Sapporo · Switched off in Privacy'),
   ).toBeVisible();
   await device.page.evaluate(() => localStorage.clear());
   let page = await device.restartBrowser({ isOffline: true, path });
-  await expect(getVisibleText(page, 'Sapporo forecast · Unavailable offline')).toBeVisible();
+  await expect(getVisibleText(page, 'Forecast for Sapporo · Unavailable offline')).toBeVisible();
   await device.goOnline();
   await expect(page.getByRole('img', { name: /high \d+°F/ })).toHaveCount(3);
 
@@ -56,9 +58,11 @@ test('weather is "Unavailable offline" until cached, then shows its age, in the 
     path,
     now: new Date(Date.now() + 3.5 * 3_600_000).toISOString(),
   });
-  await expect(page.getByRole('group', { name: 'Sapporo forecast' })).toContainText('3 hours ago');
+  await expect(page.getByRole('group', { name: 'Forecast for Sapporo' })).toContainText(
+    '3 hours ago',
+  );
   await page.goto('/settings');
   await page.getByText('Celsius').click();
   await pressButton(page, 'Back');
-  await expect(getVisibleText(page, /^Sapporo \d+°C · .* · 3 hours ago$/)).toBeVisible();
+  await expect(getVisibleText(page, /^\d+°C in Sapporo · .* · 3 hours ago$/)).toBeVisible();
 });

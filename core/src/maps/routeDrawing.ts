@@ -1,5 +1,6 @@
 import type { RoutePoint } from './routePoints';
 import { formatPathData } from './svgPath';
+import { truncateLabel } from './truncateLabel';
 import {
   alignRoute,
   fitViewport,
@@ -20,7 +21,6 @@ export const ROUTE_METRICS = {
 
 const ROUTE_PADDING_RATIO = 0.2;
 const LABEL_GAP = 4;
-const MAX_LABEL_LENGTH = 18;
 const NARROW_CHARACTER_RATIO = 0.62;
 const FIRST_WIDE_CHARACTER = '\u2e80';
 
@@ -97,16 +97,6 @@ export function drawRoute(route: RoutePoint[], viewport: Viewport): RouteDrawing
     };
   });
   return { linePath: formatPathData(boxes), markers };
-}
-
-function truncateLabel(name: string): string {
-  const characters = [...name];
-  return characters.length > MAX_LABEL_LENGTH
-    ? `${characters
-        .slice(0, MAX_LABEL_LENGTH - 1)
-        .join('')
-        .trimEnd()}…`
-    : name;
 }
 
 /** The four sides of a marker, those that point away from the lines to `neighbors` first. */

@@ -1,5 +1,6 @@
 export const weather = {
-  title: '{{name}} forecast',
+  title: 'Forecast for {{name}}',
+  updated: 'Updated {{age}}',
   startsOn: 'The forecast for {{name}} starts on {{date}}.',
   unlocated: 'No location yet. Open this stop and pick its place to get the map and weather.',
   dayLabel: '{{date}}: {{condition}}, high {{high}}, low {{low}}',
@@ -11,7 +12,11 @@ export const weather = {
     serviceAbsent: 'Unavailable on this server',
     requestFailed: 'Unavailable right now',
   },
-  badge: { offline: 'Weather · Unavailable offline', unavailable: 'Weather unavailable' },
+  badge: {
+    current: '{{temperature}} in {{name}}',
+    offline: 'Weather · Unavailable offline',
+    unavailable: 'Weather unavailable',
+  },
   conditions: {
     clear: 'Clear',
     partlyCloudy: 'Partly cloudy',

@@ -1,7 +1,13 @@
 import { projectRoute, ROUTE_METRICS } from '@stopfolio/core/maps/routeDrawing';
 import { listRoutePoints, type RoutePoint } from '@stopfolio/core/maps/routePoints';
 import { formatPathData } from '@stopfolio/core/maps/svgPath';
-import { fitViewport, WORLD_CAMERA, type Size } from '@stopfolio/core/maps/viewport';
+import {
+  fitViewport,
+  getCoordinatesAtOffset,
+  WORLD_CAMERA,
+  type Size,
+  type Viewport,
+} from '@stopfolio/core/maps/viewport';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -24,12 +30,23 @@ export function RouteCover({ stops }: RouteCoverProps): ReactNode {
   );
 }
 
+function fitCoverViewport(route: RoutePoint[], size: Size): Viewport {
+  const { coverBadgeInset, coverPadding } = MAP_SIZES;
+  const camera = fitViewport(
+    route,
+    { ...size, height: size.height - coverBadgeInset },
+    coverPadding,
+  );
+  return {
+    ...camera,
+    ...size,
+    center: getCoordinatesAtOffset(camera, { x: 0, y: -coverBadgeInset / 2 }),
+  };
+}
+
 function CoverDrawing({ route, size }: { route: RoutePoint[]; size: Size }): ReactNode {
   const { colors } = useTheme();
-  const viewport =
-    route.length > 0
-      ? fitViewport(route, size, MAP_SIZES.coverPadding)
-      : { ...WORLD_CAMERA, ...size };
+  const viewport = route.length > 0 ? fitCoverViewport(route, size) : { ...WORLD_CAMERA, ...size };
   const points = projectRoute(route, viewport);
   return (
     <>

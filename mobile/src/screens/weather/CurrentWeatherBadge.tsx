@@ -1,4 +1,5 @@
 import { findCoordinates, type Coordinates } from '@stopfolio/core/maps/coordinates';
+import { truncateLabel } from '@stopfolio/core/maps/truncateLabel';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import { convertTemperature } from '@stopfolio/core/weather/temperature';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -39,8 +40,9 @@ function LocatedWeatherBadge({
     ) : null;
   }
   const { tempC, condition, isDay } = forecast.current;
+  const temperature = t(`temperature.${unit}`, { degrees: convertTemperature(tempC, unit) });
   const parts = [
-    `${stopName} ${t(`temperature.${unit}`, { degrees: convertTemperature(tempC, unit) })}`,
+    t('badge.current', { temperature, name: truncateLabel(stopName) }),
     condition !== 'unknown' && t(`conditions.${condition}`),
     (failure || !isFresh) && formatAge(forecast.fetchedAtMs),
   ];

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@stopfolio/core/maps/coordinates';
+import { truncateLabel } from '@stopfolio/core/maps/truncateLabel';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import { getForecastCoverage, listStayForecasts } from '@stopfolio/core/weather/forecastCoverage';
 import type { ReactNode } from 'react';
@@ -31,7 +32,10 @@ export function StopForecast({ stop }: StopForecastProps): ReactNode {
       {coverage.state === 'unlocated' && <AppText variant="help">{t('unlocated')}</AppText>}
       {coverage.state === 'beyondRange' && (
         <AppText variant="help">
-          {t('startsOn', { name: stop.data.name, date: formatDate(coverage.startDate) })}
+          {t('startsOn', {
+            name: truncateLabel(stop.data.name),
+            date: formatDate(coverage.startDate),
+          })}
         </AppText>
       )}
       {coverage.state === 'covered' && (
@@ -50,7 +54,7 @@ function StayForecast({
   const formatAge = useAgeFormatter();
   const openUrl = useAction((url: string) => Linking.openURL(url));
   const { forecast, failure } = useForecast(coordinates);
-  const title = t('title', { name: stop.data.name });
+  const title = t('title', { name: truncateLabel(stop.data.name) });
   const days = forecast ? listStayForecasts(forecast, stop, today) : [];
   if (!forecast || days.length === 0) {
     const state =
@@ -66,7 +70,7 @@ function StayForecast({
         ))}
       </Row>
       <AppText variant="help">
-        {`${title} · ${formatAge(forecast.fetchedAtMs)} · `}
+        {`${title} · ${t('updated', { age: formatAge(forecast.fetchedAtMs) })} · `}
         <AppText
           variant="help"
           {...(url && { role: 'link', style: styles.link, onPress: () => openUrl(url) })}>
