@@ -14,7 +14,7 @@ export interface Fault {
   kind: (typeof FAULT_KINDS)[number];
   /** The request of the cycle at which the fault occurs. */
   requestIndex: number;
-  /** Pages are cut to this length, so that faults also fall between pages. */
+  /** Pages and batches are cut to this length, so that faults also fall between them. */
   pageLength: number;
 }
 
@@ -38,7 +38,13 @@ export async function syncWithFault(
   const keyValueStore = Object.create(device.keyValueStore);
   const faultyDevice = interceptRequests(
     { ...device, keyValueStore },
-    async ({ path }, sendRequest) => {
+    async ({ path, body: requestBody }, sendRequest) => {
+      if (
+        path === '/sync/push' &&
+        JSON.parse(String(requestBody)).records.length > fault.pageLength
+      ) {
+        throw new ApiError('rejected', 'injected size limit', { status: 413 });
+      }
       const kind = requestCount++ === fault.requestIndex ? fault.kind : 'none';
       if (kind === 'lostRequest') {
         throw INJECTED_ERROR;

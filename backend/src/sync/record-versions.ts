@@ -6,6 +6,7 @@ import {
   type RejectionReason,
 } from '@stopfolio/core/sync/protocol';
 import { v5 as deriveUuid } from 'uuid';
+import * as z from 'zod';
 import { describeIssues } from '../common/describe-issues';
 
 const CONFLICT_ID_NAMESPACE = '6f1c2f0e-52a4-4d0b-9a57-0c8f6e1b7a31';
@@ -13,6 +14,8 @@ const CONFLICT_VERSION_NAMESPACE = 'b3d9a7c4-18e6-4f72-8c05-5e2a9d4f6b90';
 /** A conflict record wraps a record of up to the full limit, and is pushed back when dismissed. */
 const CONFLICT_OVERHEAD_BYTE_COUNT = 4096;
 const MAX_DATA_DEPTH = 64;
+
+const compiledRecordSchema = z.compile(pushedRecordSchema);
 
 /** A record with its serialization, and its ids in the lower case that the server compares. */
 export interface Version {
@@ -56,7 +59,7 @@ export function stampVersion(version: Version, changedAt: number): StoredVersion
 }
 
 export function parseVersion(input: unknown): Version | Rejection {
-  const { data: record, error } = pushedRecordSchema.safeParse(input);
+  const { data: record, error } = compiledRecordSchema.safeParse(input);
   if (!record) {
     return { reason: 'invalid_record', message: describeIssues(error) };
   }

@@ -5,8 +5,8 @@ import { LOCAL_VERSION_SQL, parseLocalVersions, type LocalVersion } from './loca
 /** Far below the request limit, so that a batch also completes on a slow connection. */
 const BATCH_BYTE_COUNT = LIMITS.recordByteCount;
 
-const PENDING_ROWS_SQL = `FROM outbox CROSS JOIN records USING (type, id)
-  WHERE rejection_reason IS NULL ORDER BY outbox.rowid`;
+const PENDING_ROWS_SQL =
+  'FROM outbox CROSS JOIN records USING (type, id) WHERE rejection_reason IS NULL';
 
 /** Splices the stored JSON into the wire format. No other column holds a character to escape. */
 const RECORD_JSON_SQL = `printf(
@@ -24,18 +24,21 @@ export async function hasPendingRecords(database: SqlDatabase): Promise<boolean>
   return (await database.queryRows(`SELECT 1 ${PENDING_ROWS_SQL} LIMIT 1`)).length > 0;
 }
 
-/** The oldest pending records, or null when there are none. */
+/** The oldest pending records after `previousBatch`, or null when there are none. */
 export async function readOutboxBatch(
   database: SqlDatabase,
   maxRecordCount: number,
+  previousBatch?: OutboxBatch,
 ): Promise<OutboxBatch | null> {
-  const rowsSql = `${PENDING_ROWS_SQL} LIMIT ${maxRecordCount}`;
+  const previousRowId = previousBatch?.versions.at(-1)?.outboxRowId ?? 0;
+  const rowsSql = `${PENDING_ROWS_SQL} AND outbox.rowid > ${previousRowId}
+    ORDER BY outbox.rowid LIMIT ${maxRecordCount}`;
   const [size] = await database.queryRows<{ byteCount: number }>(
     `SELECT total(byte_count) AS byteCount
      FROM (SELECT length(CAST(data AS BLOB)) + length(ancestors) AS byte_count ${rowsSql})`,
   );
   if (maxRecordCount > 1 && size && size.byteCount > BATCH_BYTE_COUNT) {
-    return readOutboxBatch(database, Math.ceil(maxRecordCount / 2));
+    return readOutboxBatch(database, Math.ceil(maxRecordCount / 2), previousBatch);
   }
   const [row] = await database.queryRows<{ records: string | null; versions: string | null }>(
     `SELECT group_concat(record) AS records, group_concat(version) AS versions

@@ -2,6 +2,7 @@ import type { SqlDatabase } from '../adapters/SqlDatabase';
 import type { RecordKey } from '../storage/recordRows';
 import { queryLocalVersions, storeServerRecords } from './localVersions';
 import { formatRecordKey, pullResponseSchema, type PullResponse } from './protocol';
+import { runDuringRequest } from './runDuringRequest';
 import { buildSyncRequest, runSyncTransaction, type SyncContext } from './SyncContext';
 import {
   enqueueAllRecords,
@@ -14,14 +15,13 @@ import {
 /** Each page is downloaded while the one before it is being stored. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   let position = await loadPosition(context);
-  let page: PullResponse | null = await fetchPage(context, position);
-  while (page) {
-    const nextPage: Promise<PullResponse> | null = page.hasMore ? fetchPage(context, page) : null;
-    const nextPosition = applyPage(context, position, page);
-    await Promise.allSettled([nextPage, nextPosition]);
-    position = await nextPosition;
-    page = await nextPage;
+  let page = await fetchPage(context, position);
+  while (page.hasMore) {
+    [page, position] = await runDuringRequest(fetchPage(context, page), () =>
+      applyPage(context, position, page),
+    );
   }
+  await applyPage(context, position, page);
 }
 
 async function fetchPage(
@@ -41,11 +41,7 @@ async function applyPage(
   { records, ...nextPosition }: PullResponse,
 ): Promise<SyncPosition> {
   const { database } = context.store;
-  const { purgedThrough, hasMore } = nextPosition;
-  if (hasMore) {
-    // Yields to the event loop, which sends the next request and lets the UI draw.
-    await new Promise<void>(resolve => setTimeout(resolve));
-  }
+  const { purgedThrough } = nextPosition;
   await runSyncTransaction(context, async transaction => {
     const versions = await queryLocalVersions(database, records);
     if (purgedThrough > Math.max(position.cursor, position.purgedThrough)) {

@@ -16,24 +16,54 @@ import {
   type PushResponse,
   type RejectionReason,
 } from './protocol';
+import { runDuringRequest } from './runDuringRequest';
 import { buildSyncRequest, runSyncTransaction, type SyncContext } from './SyncContext';
 import { loadPosition, saveCursorCopy, savePosition, type SyncPosition } from './syncPosition';
 
 const PAYLOAD_TOO_LARGE = 413;
 
-/** Sends batches until every outbox entry is accepted or rejected. */
+interface Exchange {
+  batch: OutboxBatch;
+  response: PushResponse;
+  position: SyncPosition;
+}
+
+/** While the server handles one batch, the previous response is applied and the next batch read. */
 export async function pushOutbox(context: SyncContext): Promise<void> {
+  const { database } = context.store;
   let maxRecordCount: number = LIMITS.syncRequestRecordCount;
-  let batch: OutboxBatch | null;
-  while ((batch = await readOutboxBatch(context.store.database, maxRecordCount))) {
-    const position = await loadPosition(context);
-    const response = await sendBatch(context, batch, position);
+  let position = await loadPosition(context);
+  let batch = await readOutboxBatch(database, maxRecordCount);
+  let previous: Exchange | null = null;
+  while (batch) {
+    const sentBatch: OutboxBatch = batch;
+    const [response, nextBatch] = await runDuringRequest(
+      sendBatch(context, batch, position),
+      async () => {
+        await (previous && applyResponse(context, previous));
+        return readOutboxBatch(database, maxRecordCount, sentBatch);
+      },
+    );
     if (response) {
-      await applyResponse(context, batch, position, response);
+      position = advancePosition(position, response);
+      previous = { batch, response, position };
+      batch = nextBatch;
     } else {
       maxRecordCount = Math.ceil(batch.versions.length / 2);
+      previous = null;
+      batch = await readOutboxBatch(database, maxRecordCount);
     }
   }
+  await (previous && applyResponse(context, previous));
+}
+
+function advancePosition(
+  position: SyncPosition,
+  { checkpoint, previousCheckpoint }: PushResponse,
+): SyncPosition {
+  // When no other change came in between, the response already holds what a pull would return.
+  const cursor = position.cursor === previousCheckpoint ? checkpoint : position.cursor;
+  return { ...position, cursor, checkpoint };
 }
 
 /** Resolves to null when the server, or a proxy before it, needs a smaller batch. */
@@ -68,14 +98,9 @@ async function sendBatch(
 
 async function applyResponse(
   context: SyncContext,
-  batch: OutboxBatch,
-  position: SyncPosition,
-  response: PushResponse,
+  { batch, response, position }: Exchange,
 ): Promise<void> {
-  const { records, purged, checkpoint, previousCheckpoint } = response;
-  // When no other change came in between, the response already holds what a pull would return.
-  const cursor = position.cursor === previousCheckpoint ? checkpoint : position.cursor;
-  const nextPosition = { ...position, cursor, checkpoint };
+  const { records, purged } = response;
   await runSyncTransaction(context, async transaction => {
     const versions = await queryLocalVersions(context.store.database, [
       ...batch.versions,
@@ -92,9 +117,9 @@ async function applyResponse(
     purged
       .filter(key => versions.get(formatRecordKey(key))?.outboxRowId === null)
       .forEach(key => transaction.purgeRecord(key));
-    savePosition(transaction, nextPosition);
+    savePosition(transaction, position);
   });
-  await saveCursorCopy(context, nextPosition);
+  await saveCursorCopy(context, position);
 }
 
 /** `versions` is in the order of the request, with null for a record edited since it was sent. */
