@@ -1,3 +1,4 @@
+import { ApiError } from '@stopfolio/core/api/ApiError';
 import { pullResponseSchema } from '@stopfolio/core/sync/protocol';
 import { interceptRequests, startDevice, syncDevices, type TestDevice } from './TestDevice';
 

@@ -1,8 +1,8 @@
 import { getToday } from '../time/calendarDates';
 import { sortTrips } from '../trips/tripProgress';
-import { setMediaState } from './mediaStates';
+import type { MediaState } from './mediaStates';
 import { findMediaMissingOnServer, MEDIA_TIMEOUT_MS, runTransfers } from './mediaTransfers';
-import { buildSyncRequest, runSyncTransaction, type SyncContext } from './SyncContext';
+import { buildSyncRequest, type SyncContext } from './SyncContext';
 
 interface MediaReference {
   mediaId: string;
@@ -29,7 +29,7 @@ export async function downloadMedia(context: SyncContext): Promise<number> {
 async function listAbsentMediaIds({ store, fileStore }: SyncContext): Promise<string[]> {
   const references = await store.database.queryRows<MediaReference>(
     `SELECT media_id AS mediaId, records.trip_id AS tripId, deleted OR type = 'conflict' AS isInTrash
-     FROM media_references JOIN records USING (type, id) ORDER BY type = 'photo'`,
+     FROM media_references CROSS JOIN records USING (type, id) ORDER BY type = 'photo'`,
   );
   const fileIds = new Set(await fileStore.listFileIds());
   const trips = sortTrips(await store.listRecords('trip'), getToday(store.clock));
@@ -42,10 +42,10 @@ async function listAbsentMediaIds({ store, fileStore }: SyncContext): Promise<st
   return [...new Set(absentReferences.map(({ mediaId }) => mediaId))];
 }
 
-async function downloadFile(context: SyncContext, mediaId: string): Promise<void> {
+async function downloadFile(context: SyncContext, mediaId: string): Promise<MediaState> {
   const bytes = await context.api.requestBytes(
     buildSyncRequest(context, { path: `/media/${mediaId}`, timeoutMs: MEDIA_TIMEOUT_MS }),
   );
   await context.fileStore.writeFile(mediaId, bytes);
-  await runSyncTransaction(context, transaction => setMediaState(transaction, mediaId, 'stored'));
+  return 'stored';
 }

@@ -52,10 +52,10 @@ export async function uploadMedia(context: SyncContext): Promise<void> {
   );
 }
 
-async function uploadFile(context: SyncContext, mediaId: string): Promise<void> {
+async function uploadFile(context: SyncContext, mediaId: string): Promise<MediaState | null> {
   const body = await context.fileStore.readFile(mediaId);
   if (!body) {
-    return;
+    return null;
   }
   const request = buildSyncRequest(context, {
     method: 'PUT',
@@ -63,14 +63,13 @@ async function uploadFile(context: SyncContext, mediaId: string): Promise<void> 
     body,
     timeoutMs: MEDIA_TIMEOUT_MS,
   });
-  let state: MediaState = 'stored';
   try {
     storedMediaSchema.parse(await context.api.requestJson(request));
+    return 'stored';
   } catch (error) {
     if (!(error instanceof ApiError) || !REFUSAL_STATUSES.includes(error.status ?? 0)) {
       throw error;
     }
-    state = error.code === 'account_full' ? error.code : 'refused';
+    return error.code === 'account_full' ? error.code : 'refused';
   }
-  await runSyncTransaction(context, transaction => setMediaState(transaction, mediaId, state));
 }
