@@ -44,11 +44,7 @@ export class BrowserDevice {
     await this.launchContext(false);
     const localItems = {
       ...(isPro && {
-        [STORAGE_KEYS.entitlement]: JSON.stringify({
-          pro: true,
-          expiresAt: '2099-01-01T00:00:00.000Z',
-          checkedAt: new Date(now).toISOString(),
-        }),
+        [STORAGE_KEYS.entitlement]: this.serializeEntitlement(),
       }),
       ...(settings && { [STORAGE_KEYS.settings]: JSON.stringify(settings) }),
     };
@@ -56,6 +52,14 @@ export class BrowserDevice {
       (isPro || settings || seed) &&
       (await seedBrowserStorage(this.context, this.origin, now, localItems, seed));
     await this.page.goto(path || '/');
+  }
+
+  /** Takes effect at the next page load. */
+  async grantPro(): Promise<void> {
+    await this.page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+      key: STORAGE_KEYS.entitlement,
+      value: this.serializeEntitlement(),
+    });
   }
 
   /** Waits until the service worker holds the app, then disconnects the network. */
@@ -85,6 +89,11 @@ export class BrowserDevice {
   async closeBrowser(): Promise<void> {
     await this.context.close();
     rmSync(this.profileDirectory, { recursive: true, force: true, maxRetries: 3 });
+  }
+
+  private serializeEntitlement(): string {
+    const checkedAt = new Date(this.options.now ?? Date.now()).toISOString();
+    return JSON.stringify({ pro: true, expiresAt: '2099-01-01T00:00:00.000Z', checkedAt });
   }
 
   private async waitForServiceWorker(): Promise<void> {

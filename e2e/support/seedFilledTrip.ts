@@ -1,0 +1,56 @@
+import { EMERGENCY_INFO_ID } from '@stopfolio/core/emergency/emergencyInfoDeclaration';
+import { deleteRecord } from '@stopfolio/core/trash/deleteRecord';
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { writeSampleTrip } from '../../dev/samples/writeSampleTrip';
+
+/** An instant on day 5 of the trip that `seedFilledTrip` writes. */
+export const FILLED_TRIP_NOW = '2027-04-05T03:00:00Z';
+
+/** The sample trip, plus a photo, a passport, emergency info, a deleted record and a conflict. */
+export async function seedFilledTrip(store, mediaFiles) {
+  const { id: tripId } = await writeSampleTrip(store, '2027-04-01');
+  const [width, height] = [640, 480];
+  const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}"><path d="M0 0h640v480H0z" fill="#bfdcf0"/><path d="M0 480 260 140l150 190 70-70 160 220z" fill="#4d7c68"/></svg>`;
+  const bytes = await sharp(Buffer.from(drawing)).jpeg().toBuffer();
+  const image = {
+    mediaId: randomUUID(),
+    mimeType: 'image/jpeg',
+    name: 'View',
+    byteCount: bytes.length,
+    width,
+    height,
+  };
+  await mediaFiles.writeFile(image.mediaId, bytes);
+  const cards = (await store.listRecords('card', tripId)).sort((left, right) =>
+    String(left.data.startAt).localeCompare(right.data.startAt),
+  );
+  const [hotel, flight] = ['hotel', 'flight'].map(type =>
+    cards.find(card => card.data.type === type),
+  );
+  const { passport, umbrella } = await store.runTransaction(async transaction => {
+    transaction.createRecord('photo', { tripId, image });
+    transaction.createRecord('conflict', { ...flight, data: { ...flight.data, seat: '12C' } });
+    await transaction.overwriteRecord('emergencyInfo', EMERGENCY_INFO_ID, {
+      contacts: [{ label: 'Home', phone: '+1 213 555 0142' }],
+      bloodType: 'O+',
+      allergies: 'Penicillin',
+      medications: 'Salbutamol',
+      insurer: 'Wayfarer Mutual',
+      policyNumber: 'WM-204817',
+      insurerPhone: '+1 213 555 0188',
+    });
+    return {
+      passport: transaction.createRecord('document', {
+        kind: 'passport',
+        title: 'My passport',
+        number: 'X7741209',
+        expiresOn: '2027-06-04',
+        pages: [image],
+      }),
+      umbrella: transaction.createRecord('packingItem', { tripId, name: 'Umbrella' }),
+    };
+  });
+  await deleteRecord(store, umbrella);
+  return { tripId, hotelId: hotel.id, flightId: flight.id, passportId: passport.id };
+}
