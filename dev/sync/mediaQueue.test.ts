@@ -80,6 +80,14 @@ test('a file over the account limit stays, is reported and blocks nothing', asyn
   expect(await readSyncBacklog(phone)).toMatchObject({ rejectedCount: 0, pendingFileCount: 1 });
 });
 
+test('a full account is not sent every file', async () => {
+  await Promise.all([1, 2, 3, 4, 5, 6].map(() => addTicket({}, 200_000)));
+  const requestJson = jest.spyOn(phone.api, 'requestJson');
+  await syncDevices(phone);
+  expect(requestJson.mock.calls.filter(([{ method }]) => method === 'PUT')).toHaveLength(3);
+  expect(await readSyncBacklog(phone)).toMatchObject({ rejectedCount: 6 });
+});
+
 test('files that the server fails on do not hold up the rest', async () => {
   const tickets = await Promise.all([1, 2, 3, 4, 5].map(() => addTicket()));
   const mediaId = tickets.map(ticket => ticket.mediaId).sort()[4];

@@ -17,7 +17,7 @@ export async function downloadMedia(context: SyncContext): Promise<number> {
   await runTransfers(
     context,
     mediaIds.filter(id => !unavailableIds.has(id)),
-    downloadFile,
+    mediaId => downloadFile(context, mediaId),
   );
   return unavailableIds.size;
 }

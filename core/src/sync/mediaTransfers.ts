@@ -33,7 +33,7 @@ export async function findMediaMissingOnServer(
 export async function runTransfers(
   context: SyncContext,
   mediaIds: string[],
-  transfer: (context: SyncContext, mediaId: string) => Promise<MediaState | null>,
+  transfer: (mediaId: string) => Promise<MediaState | null>,
 ): Promise<void> {
   const queue = [...mediaIds];
   const errors: unknown[] = [];
@@ -44,7 +44,7 @@ export async function runTransfers(
       unsavedStates.splice(0).forEach(([id, state]) => setMediaState(transaction, id, state)),
     ).catch(error => errors.push(error));
   const transferFile = async (mediaId: string): Promise<void> => {
-    const state = await transfer(context, mediaId);
+    const state = await transfer(mediaId);
     if (unsavedStates.push([mediaId, state]) === 1) {
       saveTimer = setTimeout(saveStates, SAVE_DELAY_MS);
     }

@@ -45,18 +45,33 @@ export async function uploadMedia(context: SyncContext): Promise<void> {
       transaction.setLocalValue(AUDIT_TIME_KEY, transaction.timeMs);
     }
   });
+  // A refusal arrives only after the whole file was sent, so no file as large is tried after it.
+  let refusedByteCount = Infinity;
   await runTransfers(
     context,
     mediaIds.filter(id => missingIds.has(id)),
-    uploadFile,
+    async mediaId => {
+      const bytes = await context.fileStore.readFile(mediaId);
+      if (!bytes) {
+        return null;
+      }
+      const state =
+        bytes.length < refusedByteCount
+          ? await uploadFile(context, mediaId, bytes)
+          : 'account_full';
+      if (state === 'account_full') {
+        refusedByteCount = Math.min(refusedByteCount, bytes.length);
+      }
+      return state;
+    },
   );
 }
 
-async function uploadFile(context: SyncContext, mediaId: string): Promise<MediaState | null> {
-  const body = await context.fileStore.readFile(mediaId);
-  if (!body) {
-    return null;
-  }
+async function uploadFile(
+  context: SyncContext,
+  mediaId: string,
+  body: Uint8Array,
+): Promise<MediaState> {
   const request = buildSyncRequest(context, {
     method: 'PUT',
     path: `/media/${mediaId}`,
