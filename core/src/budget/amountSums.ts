@@ -1,9 +1,7 @@
-import Big from 'big.js';
-
-export function sumAmounts(amounts: Big[]): Big {
-  return amounts.reduce((sum, amount) => sum.plus(amount), new Big(0));
+export function sumAmounts(amounts: bigint[]): bigint {
+  return amounts.reduce((sum, amount) => sum + amount, 0n);
 }
 
-export function addToSum<Key>(sums: Map<Key, Big>, key: Key, amount: Big): void {
-  sums.set(key, sums.get(key)?.plus(amount) ?? amount);
+export function addToSum<Key>(sums: Map<Key, bigint>, key: Key, amount: bigint): void {
+  sums.set(key, (sums.get(key) ?? 0n) + amount);
 }

@@ -2,7 +2,6 @@ import Big from 'big.js';
 import fc from 'fast-check';
 import { serializeAmount } from '../money/minorUnits';
 import { findRate } from '../rates/rateTable';
-import { sumAmounts } from './amountSums';
 import { EXPENSE_CATEGORIES } from './budgetDeclarations';
 import { calculateBalances } from './calculateBalances';
 import { calculateTotals } from './calculateTotals';
@@ -62,7 +61,8 @@ const budgetArbitrary = fc.record({
   ),
 });
 
-const sumTexts = amounts => sumAmounts(amounts.map(amount => new Big(amount ?? 0))).toFixed(3);
+const sumTexts = amounts =>
+  amounts.reduce((sum, amount) => sum.plus(amount ?? 0), new Big(0)).toFixed(3);
 const listOpenBalances = budget =>
   calculateBalances(budget).balances.filter(({ amount }) => Number(amount) !== 0);
 

@@ -3,22 +3,22 @@ import { calculateBalances } from './calculateBalances';
 import { calculateTotals } from './calculateTotals';
 import { convertExpense } from './convertExpense';
 import { calculateSettlement, recordPayment } from './settlement';
-import { splitAmount } from './splitAmount';
+import { calculateShares } from './splitAmount';
 import { addTraveler, renameTraveler, setTravelerArchived } from './travelers';
 
 describe('splitting', () => {
   it.each([
-    [31, 'EUR', '70.00', ['23.34', '23.33', '23.33'], ['46.66', '-23.33', '-23.33']],
+    [31, 'EUR', '70.00', ['2334', '2333', '2333'], ['46.66', '-23.33', '-23.33']],
     [33, 'JPY', '1,000', ['334', '333', '333'], ['666', '-333', '-333']],
-    [34, 'OMR', '7.255', ['2.419', '2.418', '2.418'], ['4.836', '-2.418', '-2.418']],
+    [34, 'OMR', '7.255', ['2419', '2418', '2418'], ['4.836', '-2.418', '-2.418']],
   ])(
     'case %i: gives the payer the remainder of %s %s',
-    async (_caseNumber, currency, amount, expectedShares, expectedBalances) => {
+    async (_caseNumber, currency, amount, expectedMinorUnits, expectedBalances) => {
       const fixture = await createBudgetFixture(currency, ['A', 'B', 'C']);
       const { data } = await fixture.saveExpense({ amount });
       const value = convertExpense(data, currency, []);
-      const shares = splitAmount(value, currency, data.payerId, data.splitAmong);
-      expect([...shares.values()].map(String)).toEqual(expectedShares);
+      const shares = calculateShares(value, currency, data.payerId, data.splitAmong);
+      expect([...shares.values()].map(String)).toEqual(expectedMinorUnits);
       expect(await fixture.listBalances()).toEqual(expectedBalances);
     },
   );

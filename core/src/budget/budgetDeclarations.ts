@@ -72,6 +72,7 @@ export const expenseDeclaration = declareRecord(
       expense.merchant,
       `${expense.amount} ${expense.currency}`,
       expense.notes,
+      expense.category,
     ],
     listMediaIds: expense => listAttachmentMediaIds(expense.attachments),
   },

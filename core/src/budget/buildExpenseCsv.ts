@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
-import { serializeAmount } from '../money/minorUnits';
+import { serializeMinorUnits } from '../money/exactDecimal';
 import type { ExpenseCategory } from './budgetDeclarations';
-import { convertExpense, findEffectiveRate } from './convertExpense';
+import { convertExpense, findEffectiveRate, getHomeAmount } from './convertExpense';
 import type { Budget } from './loadBudget';
-import { splitAmount } from './splitAmount';
+import { calculateShares } from './splitAmount';
 
 export const CSV_COLUMNS = [
   'date',
@@ -40,13 +40,13 @@ export function buildExpenseCsv(budget: Budget, labels: CsvLabels): string {
     const value = convertExpense(data, homeCurrency, fixedRates);
     const shares =
       value && data.payerId
-        ? splitAmount(value, homeCurrency, data.payerId, data.splitAmong)
+        ? calculateShares(value, homeCurrency, data.payerId, data.splitAmong)
         : null;
     const cells: Record<CsvColumn, string | null | undefined> = {
       ...data,
       category: labels.getCategoryName(data.category),
       rate: findEffectiveRate(data, budget),
-      homeAmount: value && serializeAmount(value, homeCurrency),
+      homeAmount: getHomeAmount(data, budget),
       homeCurrency,
       payer: data.payerId && labels.getTravelerName(data.payerId),
     };
@@ -54,7 +54,7 @@ export function buildExpenseCsv(budget: Budget, labels: CsvLabels): string {
       ...CSV_COLUMNS.map(column => cells[column]),
       ...travelerIds
         .map(travelerId => shares?.get(travelerId))
-        .map(share => share && serializeAmount(share, homeCurrency)),
+        .map(share => (share === undefined ? null : serializeMinorUnits(share, homeCurrency))),
     ];
   });
   const header = [

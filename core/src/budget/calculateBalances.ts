@@ -1,5 +1,10 @@
-import Big from 'big.js';
-import { roundToCurrency, serializeAmount } from '../money/minorUnits';
+import {
+  convertMinorUnits,
+  multiplyDecimal,
+  parseMinorUnits,
+  roundToMinorUnits,
+  serializeMinorUnits,
+} from '../money/exactDecimal';
 import { addToSum, sumAmounts } from './amountSums';
 import { convertExpense, findFixedRate } from './convertExpense';
 import type { Budget } from './loadBudget';
@@ -19,8 +24,8 @@ export interface BalanceSheet {
   isComplete: boolean;
 }
 
-/** Balances by traveler id, in one currency. */
-type Ledger = Map<string, Big>;
+/** Balances by traveler id, in minor units of one currency. */
+type Ledger = Map<string, bigint>;
 
 /**
  * Debts repaid in a former home currency are netted in that currency before conversion, so that
@@ -28,15 +33,16 @@ type Ledger = Map<string, Big>;
  */
 export function calculateBalances(budget: Budget): BalanceSheet {
   const { homeCurrency, travelers, expenses, payments, fixedRates } = budget;
-  const homeLedger: Ledger = new Map(travelers.map(({ id }) => [id, new Big(0)]));
+  const homeLedger: Ledger = new Map(travelers.map(({ id }) => [id, 0n]));
   const ledgers = new Map([[homeCurrency, homeLedger]]);
   let isComplete = true;
 
   for (const { data: payment } of payments) {
     const ledger: Ledger = ledgers.get(payment.currency) ?? new Map();
     ledgers.set(payment.currency, ledger);
-    addToSum(ledger, payment.payerId, new Big(payment.amount));
-    addToSum(ledger, payment.payeeId, new Big(payment.amount).neg());
+    const amount = parseMinorUnits(payment.amount, payment.currency);
+    addToSum(ledger, payment.payerId, amount);
+    addToSum(ledger, payment.payeeId, -amount);
   }
 
   for (const { data: expense } of expenses) {
@@ -47,10 +53,14 @@ export function calculateBalances(budget: Budget): BalanceSheet {
     const ledger = ledgers.get(currency) ?? homeLedger;
     const value = convertExpense(expense, currency, fixedRates);
     if (value) {
-      addToSum(ledger, expense.payerId, roundToCurrency(value, currency));
-      splitAmount(value, currency, expense.payerId, expense.splitAmong).forEach(
-        (share, travelerId) => addToSum(ledger, travelerId, share.neg()),
+      const { share, debtorIds } = splitAmount(
+        value,
+        currency,
+        expense.payerId,
+        expense.splitAmong,
       );
+      addToSum(ledger, expense.payerId, share * BigInt(debtorIds.length));
+      debtorIds.forEach(debtorId => addToSum(ledger, debtorId, -share));
     } else {
       isComplete = false;
     }
@@ -60,29 +70,40 @@ export function calculateBalances(budget: Budget): BalanceSheet {
   for (const [currency, ledger] of ledgers) {
     const rate = findFixedRate(fixedRates, currency, homeCurrency);
     if (rate) {
-      convertLedger(ledger, rate, homeCurrency).forEach((amount, travelerId) =>
+      convertLedger(ledger, rate, currency, homeCurrency).forEach((amount, travelerId) =>
         addToSum(homeLedger, travelerId, amount),
       );
-    } else if ([...ledger.values()].some(amount => !amount.eq(0))) {
+    } else if ([...ledger.values()].some(amount => amount !== 0n)) {
       isComplete = false;
     }
   }
 
   const activeIds = new Set(listActiveTravelers(travelers).map(({ id }) => id));
   const balances = [...homeLedger]
-    .filter(([travelerId, amount]) => activeIds.has(travelerId) || !amount.eq(0))
-    .map(([travelerId, amount]) => ({ travelerId, amount: serializeAmount(amount, homeCurrency) }));
+    .filter(([travelerId, amount]) => activeIds.has(travelerId) || amount !== 0n)
+    .map(([travelerId, amount]) => ({
+      travelerId,
+      amount: serializeMinorUnits(amount, homeCurrency),
+    }));
   return { balances, isComplete };
 }
 
 /** The largest creditor takes the rounding remainder, so the result still sums to zero. */
-function convertLedger(ledger: Ledger, rate: string, currency: string): Ledger {
+function convertLedger(
+  ledger: Ledger,
+  rate: string,
+  fromCurrency: string,
+  toCurrency: string,
+): Ledger {
   const [creditorId] = [...ledger].reduce((largest, entry) =>
-    entry[1].gt(largest[1]) ? entry : largest,
+    entry[1] > largest[1] ? entry : largest,
   );
   const convertedLedger: Ledger = new Map(
-    [...ledger].map(([id, amount]) => [id, roundToCurrency(amount.times(rate), currency)]),
+    [...ledger].map(([id, amount]) => [
+      id,
+      roundToMinorUnits(multiplyDecimal(convertMinorUnits(amount, fromCurrency), rate), toCurrency),
+    ]),
   );
-  addToSum(convertedLedger, creditorId, sumAmounts([...convertedLedger.values()]).neg());
+  addToSum(convertedLedger, creditorId, -sumAmounts([...convertedLedger.values()]));
   return convertedLedger;
 }

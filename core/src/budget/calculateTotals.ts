@@ -1,5 +1,9 @@
-import Big from 'big.js';
-import { roundToCurrency, serializeAmount } from '../money/minorUnits';
+import {
+  convertMinorUnits,
+  parseMinorUnits,
+  roundToMinorUnits,
+  serializeMinorUnits,
+} from '../money/exactDecimal';
 import type { Expense, Trip } from '../records/recordTypes';
 import { listCalendarDates } from '../time/calendarDates';
 import { addToSum, sumAmounts } from './amountSums';
@@ -26,31 +30,31 @@ export interface BudgetTotals {
 
 /** Sums rounded amounts, so the rows that the user sees add up to the total. */
 export function calculateTotals({ homeCurrency, expenses, fixedRates }: Budget): BudgetTotals {
-  const categorySums = new Map<ExpenseCategory, Big>();
-  const dateSums = new Map<string, Big>();
+  const categorySums = new Map<ExpenseCategory, bigint>();
+  const dateSums = new Map<string, bigint>();
   const unconvertedExpenses: Expense[] = [];
   for (const expense of expenses) {
     const value = convertExpense(expense.data, homeCurrency, fixedRates);
     if (value) {
-      const homeAmount = roundToCurrency(value, homeCurrency);
+      const homeAmount = roundToMinorUnits(value, homeCurrency);
       addToSum(categorySums, expense.data.category, homeAmount);
       addToSum(dateSums, expense.data.date, homeAmount);
     } else {
       unconvertedExpenses.push(expense);
     }
   }
-  const positiveTotal = sumAmounts([...categorySums.values()].filter(sum => sum.gt(0)));
+  const positiveTotal = sumAmounts([...categorySums.values()].filter(sum => sum > 0n));
   return {
-    total: serializeAmount(sumAmounts([...categorySums.values()]), homeCurrency),
+    total: serializeMinorUnits(sumAmounts([...categorySums.values()]), homeCurrency),
     categoryTotals: [...categorySums]
-      .sort(([, leftSum], [, rightSum]) => rightSum.cmp(leftSum))
+      .sort(([, leftSum], [, rightSum]) => Number(rightSum - leftSum))
       .map(([category, sum]) => ({
         category,
-        amount: serializeAmount(sum, homeCurrency),
-        fraction: sum.gt(0) ? sum.div(positiveTotal).toNumber() : 0,
+        amount: serializeMinorUnits(sum, homeCurrency),
+        fraction: sum > 0n ? Number(sum) / Number(positiveTotal) : 0,
       })),
     totalsByDate: new Map(
-      [...dateSums].map(([date, sum]) => [date, serializeAmount(sum, homeCurrency)]),
+      [...dateSums].map(([date, sum]) => [date, serializeMinorUnits(sum, homeCurrency)]),
     ),
     unconvertedExpenses,
   };
@@ -63,6 +67,16 @@ export function calculateDailyAverage(
   today: string,
 ): string | null {
   const elapsedDates = listCalendarDates(startDate, endDate).filter(date => date <= today);
-  const sum = sumAmounts(elapsedDates.map(date => new Big(totalsByDate.get(date) ?? 0)));
-  return sum.gt(0) ? serializeAmount(sum.div(elapsedDates.length), homeCurrency) : null;
+  const sum = sumAmounts(
+    elapsedDates.map(date => parseMinorUnits(totalsByDate.get(date) ?? '0', homeCurrency)),
+  );
+  if (sum <= 0n) {
+    return null;
+  }
+  const average = roundToMinorUnits(
+    convertMinorUnits(sum, homeCurrency),
+    homeCurrency,
+    elapsedDates.length,
+  );
+  return serializeMinorUnits(average, homeCurrency);
 }

@@ -1,5 +1,11 @@
 import Big from 'big.js';
-import { serializeAmount } from '../money/minorUnits';
+import {
+  multiplyDecimal,
+  parseDecimal,
+  roundToMinorUnits,
+  serializeMinorUnits,
+  type ExactDecimal,
+} from '../money/exactDecimal';
 import { isRateInRange } from '../rates/rateTable';
 import type { RecordData } from '../records/recordTypes';
 import type { Budget, FixedRate } from './loadBudget';
@@ -27,19 +33,21 @@ export function convertExpense(
   expense: ExpenseValue,
   currency: string,
   fixedRates: FixedRate[],
-): Big | null {
+): ExactDecimal | null {
   if (expense.currency === currency) {
-    return new Big(expense.amount);
+    return parseDecimal(expense.amount);
   }
   if (expense.homeCurrency !== currency) {
     const formerValue = convertExpense(expense, expense.homeCurrency, fixedRates);
     const fixedRate = findFixedRate(fixedRates, expense.homeCurrency, currency);
-    return formerValue && fixedRate ? formerValue.times(fixedRate) : null;
+    return formerValue && fixedRate ? multiplyDecimal(formerValue, fixedRate) : null;
   }
   if (expense.chargedHomeAmount !== null) {
-    return new Big(expense.chargedHomeAmount);
+    return parseDecimal(expense.chargedHomeAmount);
   }
-  return expense.rateToHome === null ? null : new Big(expense.amount).times(expense.rateToHome);
+  return expense.rateToHome === null
+    ? null
+    : multiplyDecimal(parseDecimal(expense.amount), expense.rateToHome);
 }
 
 /** Units of the home currency per unit spent, after any bank charge; null without a usable rate. */
@@ -47,7 +55,7 @@ export function findEffectiveRate(expense: ExpenseValue, budget: Budget): string
   const pricedExpense =
     Number(expense.amount) === 0 ? { ...expense, amount: '1', chargedHomeAmount: null } : expense;
   const value = convertExpense(pricedExpense, budget.homeCurrency, budget.fixedRates);
-  const rate = value?.div(pricedExpense.amount);
+  const rate = value && new Big(`${value.coefficient}e-${value.scale}`).div(pricedExpense.amount);
   return rate && isRateInRange(rate) ? rate.prec(RATE_SIGNIFICANT_DIGIT_COUNT).toFixed() : null;
 }
 
@@ -57,5 +65,5 @@ export function getHomeAmount(
   { homeCurrency, fixedRates }: Pick<Budget, 'homeCurrency' | 'fixedRates'>,
 ): string | null {
   const value = convertExpense(expense, homeCurrency, fixedRates);
-  return value && serializeAmount(value, homeCurrency);
+  return value && serializeMinorUnits(roundToMinorUnits(value, homeCurrency), homeCurrency);
 }

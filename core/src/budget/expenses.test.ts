@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { createBudgetFixture } from '../../../dev/testing/budgetFixtures';
 import { buildExpenseCsv } from './buildExpenseCsv';
-import { calculateTotals } from './calculateTotals';
+import { calculateDailyAverage, calculateTotals } from './calculateTotals';
 import { convertExpenseToDraft } from './expenseDraft';
 
 async function getTotal(fixture) {
@@ -79,6 +79,21 @@ describe('conversion to the home currency', () => {
     await fixture.saveExpense({ currency: 'GBP' }, expense);
     expect(await getTotal(fixture)).toBe('125.00');
   });
+});
+
+test('totals rank the categories, and the daily average leaves out advance payments', async () => {
+  const fixture = await createBudgetFixture('EUR');
+  await fixture.saveExpense({ amount: '300', category: 'lodging', date: '2027-04-01' });
+  await fixture.saveExpense({ amount: '100' });
+  await fixture.saveExpense({ amount: '-20', category: 'shopping' });
+  const totals = calculateTotals(await fixture.loadBudget());
+  expect(totals.categoryTotals).toEqual([
+    { category: 'lodging', amount: '300.00', fraction: 0.75 },
+    { category: 'food', amount: '100.00', fraction: 0.25 },
+    { category: 'shopping', amount: '-20.00', fraction: 0 },
+  ]);
+  expect(calculateDailyAverage(totals, fixture.trip, '2027-05-31')).toBeNull();
+  expect(calculateDailyAverage(totals, fixture.trip, '2027-06-03')).toBe('26.67');
 });
 
 describe('expense form', () => {

@@ -1,5 +1,4 @@
-import Big from 'big.js';
-import { serializeAmount } from '../money/minorUnits';
+import { parseMinorUnits, serializeMinorUnits } from '../money/exactDecimal';
 import type { SettlementPayment, Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import { getToday } from '../time/calendarDates';
@@ -17,24 +16,24 @@ export interface Transfer {
 export function calculateSettlement(balances: TravelerBalance[], currency: string): Transfer[] {
   const accounts = balances.map(({ travelerId, amount }) => ({
     travelerId,
-    balance: new Big(amount),
+    balance: parseMinorUnits(amount, currency),
   }));
   const transfers: Transfer[] = [];
   // Each transfer clears at least one account.
   while (transfers.length < accounts.length) {
-    const debtor = accounts.reduce((min, next) => (next.balance.lt(min.balance) ? next : min));
-    const creditor = accounts.reduce((max, next) => (next.balance.gt(max.balance) ? next : max));
-    const debt = debtor.balance.neg();
-    const amount = debt.lt(creditor.balance) ? debt : creditor.balance;
-    if (amount.lte(0)) {
+    const debtor = accounts.reduce((min, next) => (next.balance < min.balance ? next : min));
+    const creditor = accounts.reduce((max, next) => (next.balance > max.balance ? next : max));
+    const debt = -debtor.balance;
+    const amount = debt < creditor.balance ? debt : creditor.balance;
+    if (amount <= 0n) {
       break;
     }
-    debtor.balance = debtor.balance.plus(amount);
-    creditor.balance = creditor.balance.minus(amount);
+    debtor.balance += amount;
+    creditor.balance -= amount;
     transfers.push({
       payerId: debtor.travelerId,
       payeeId: creditor.travelerId,
-      amount: serializeAmount(amount, currency),
+      amount: serializeMinorUnits(amount, currency),
     });
   }
   return transfers;

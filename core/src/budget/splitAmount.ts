@@ -1,20 +1,36 @@
-import type Big from 'big.js';
-import { divideInCurrency, roundToCurrency } from '../money/minorUnits';
-import { addToSum } from './amountSums';
+import { roundToMinorUnits, type ExactDecimal } from '../money/exactDecimal';
 
-/**
- * Each traveler's share of the unrounded `value`. The payer takes the rounding remainder, even
- * when not among `participantIds`, so the shares add up to the rounded value.
- */
+export interface EqualSplit {
+  /** The minor units that each of `debtorIds` owes the payer. */
+  share: bigint;
+  debtorIds: string[];
+}
+
+/** Divides the unrounded `value` among `participantIds`, each counted once. */
 export function splitAmount(
-  value: Big,
+  value: ExactDecimal,
   currency: string,
   payerId: string,
   participantIds: string[],
-): Map<string, Big> {
-  const uniqueIds = [...new Set(participantIds)];
-  const share = divideInCurrency(value, Math.max(uniqueIds.length, 1), currency);
-  const shares = new Map(uniqueIds.map(travelerId => [travelerId, share]));
-  addToSum(shares, payerId, roundToCurrency(value, currency).minus(share.times(uniqueIds.length)));
-  return shares;
+): EqualSplit {
+  const debtorIds = participantIds.filter(
+    (id, index) => id !== payerId && participantIds.indexOf(id) === index,
+  );
+  const participantCount = debtorIds.length + Number(participantIds.includes(payerId));
+  return { share: roundToMinorUnits(value, currency, Math.max(participantCount, 1)), debtorIds };
+}
+
+/**
+ * Each traveler's share in minor units. The payer takes the rounding remainder, even when not
+ * among `participantIds`, so the shares add up to the rounded value.
+ */
+export function calculateShares(
+  value: ExactDecimal,
+  currency: string,
+  payerId: string,
+  participantIds: string[],
+): Map<string, bigint> {
+  const { share, debtorIds } = splitAmount(value, currency, payerId, participantIds);
+  const payerShare = roundToMinorUnits(value, currency) - share * BigInt(debtorIds.length);
+  return new Map([[payerId, payerShare], ...debtorIds.map(id => [id, share] as const)]);
 }

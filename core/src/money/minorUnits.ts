@@ -16,11 +16,6 @@ export function roundToCurrency(amount: Big, currency: string): Big {
   return amount.round(getMinorDigitCount(currency), Big.roundHalfUp);
 }
 
-/** The quotient, rounded like `roundToCurrency`. */
-export function divideInCurrency(dividend: Big, divisor: number, currency: string): Big {
-  return roundToCurrency(dividend.div(divisor), currency);
-}
-
 /** The stored form of an amount: a point, no grouping, and the currency's number of digits. */
 export function serializeAmount(amount: Big, currency: string): string {
   return roundToCurrency(amount, currency).toFixed(getMinorDigitCount(currency));

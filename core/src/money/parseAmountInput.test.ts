@@ -58,6 +58,8 @@ describe('parseAmountInput', () => {
     ['333.33', 'JPY', 'amountTooPrecise'],
     ['1000000000000', 'EUR', 'amountTooLarge'],
     ['USD 20', 'EUR', 'amountCurrencyMismatch'],
+    ['$20', 'EUR', 'amountCurrencyMismatch'],
+    ['20 €', 'CZK', 'amountCurrencyMismatch'],
   ])('refuses %j in %s with %s', (text, currency, errorCode) => {
     expect(parseAmountInput(text, currency)).toEqual({ errorCode });
   });

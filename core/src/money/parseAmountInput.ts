@@ -10,6 +10,17 @@ const AMOUNT_PATTERN =
 /** Abbreviations without a currency sign. Others, such as the multiplier in `50k`, are refused. */
 const CURRENCY_ABBREVIATION_PATTERN = /^(kr|kč|zł|ft|fr|lei|rm|rp|rs|tl|r|đ|円|元|원|руб|บาท)$/i;
 
+/** The dollar sign stands for any currency that is not listed here. */
+const CURRENCIES_BY_SIGN: Record<string, string> = {
+  '€': 'EUR',
+  '£': 'GBP EGP FKP GIP LBP SDG SHP SSP SYP',
+  '¥': 'JPY CNY',
+  '₹': 'INR',
+  '₩': 'KRW KPW',
+  '฿': 'THB',
+  '₫': 'VND',
+};
+
 /** Each is also the translation key `errors.<code>`. */
 export type AmountErrorCode =
   'required' | 'amountInvalid' | 'amountTooPrecise' | 'amountTooLarge' | 'amountCurrencyMismatch';
@@ -57,6 +68,12 @@ function checkCurrencyMark(text: string, currency: string): AmountErrorCode | un
   const namedCurrency = findCurrency(mark.toUpperCase());
   if (namedCurrency) {
     return namedCurrency.code === currency ? undefined : 'amountCurrencyMismatch';
+  }
+  const isOtherSign = Object.entries(CURRENCIES_BY_SIGN).some(([sign, currencies]) =>
+    mark.includes(currencies.includes(currency) ? '$' : sign),
+  );
+  if (isOtherSign) {
+    return 'amountCurrencyMismatch';
   }
   const isCurrencyMark =
     /^(([A-JN-Z]|[A-Z]{2,3})?\p{Sc}([A-Z]{2,3})?)?$/u.test(mark) ||

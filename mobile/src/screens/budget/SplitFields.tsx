@@ -1,5 +1,5 @@
 import { convertExpense } from '@stopfolio/core/budget/convertExpense';
-import { divideInCurrency } from '@stopfolio/core/money/minorUnits';
+import { roundToMinorUnits, serializeMinorUnits } from '@stopfolio/core/money/exactDecimal';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useRef, useState, type ReactNode } from 'react';
@@ -40,11 +40,13 @@ export function SplitFields({ form, context, preview, isStored }: SplitFieldsPro
       return t('editor.personal');
     }
     const value = convertExpense(preview, homeCurrency, fixedRates);
-    if (!value || value.eq(0) || splitAmong.length < 2) {
+    if (!value || value.coefficient === 0n || splitAmong.length < 2) {
       return undefined;
     }
-    const share = divideInCurrency(value, splitAmong.length, homeCurrency);
-    return t('editor.share', { amount: formatMoney(share.toFixed(), homeCurrency) });
+    const share = roundToMinorUnits(value, homeCurrency, splitAmong.length);
+    return t('editor.share', {
+      amount: formatMoney(serializeMinorUnits(share, homeCurrency), homeCurrency),
+    });
   }
 
   function includeTraveler(travelerId: string): void {
