@@ -5,18 +5,19 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
+import { IconTile } from '../../components/IconTile';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useMoneyFormatter } from '../../format/useMoneyFormatter';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { CATEGORY_ICONS } from './categoryIcons';
+import { isolateName } from './isolateName';
 import { useTravelerNames } from './useBudget';
+import { WrappingRow } from './WrappingRow';
 
 export interface ExpenseRowProps {
   expense: Expense;
@@ -34,21 +35,22 @@ export function ExpenseRow({ expense: { id, data }, budget }: ExpenseRowProps): 
 
   function getCaption(): string {
     if (data.payerId) {
-      return t(isRefund ? 'list.refundTo' : 'list.paidBy', { name: getTravelerName(data.payerId) });
+      return t(isRefund ? 'list.refundTo' : 'list.paidBy', {
+        name: isolateName(getTravelerName(data.payerId)),
+      });
     }
     return isRefund ? t('refund') : data.merchant && categoryName;
   }
 
+  const caption = getCaption();
   return (
     <Panel
       isList
       onPress={() => navigation.navigate('ExpenseEditor', { tripId: data.tripId, expenseId: id })}>
-      <ListRow
-        icon={isRefund ? Undo2 : CATEGORY_ICONS[data.category]}
-        title={data.merchant || categoryName}
-        caption={getCaption()}
+      <WrappingRow
+        leading={<IconTile icon={isRefund ? Undo2 : CATEGORY_ICONS[data.category]} />}
         trailing={
-          <Column gap="xxs" align="flex-end" style={styles.amounts}>
+          <Column gap="xxs" align="flex-end">
             <Row gap="xs">
               {(data.receiptDocId !== null || data.attachments.length > 0) && (
                 <Icon glyph={Paperclip} color="textSecondary" size="iconSmall" />
@@ -62,10 +64,16 @@ export function ExpenseRow({ expense: { id, data }, budget }: ExpenseRowProps): 
               <AppText variant="caption">{formatMoney(homeAmount, budget.homeCurrency)}</AppText>
             )}
           </Column>
-        }
-      />
+        }>
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {data.merchant || categoryName}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" numberOfLines={2}>
+            {caption}
+          </AppText>
+        ) : null}
+      </WrappingRow>
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ amounts: { maxWidth: '55%' } });

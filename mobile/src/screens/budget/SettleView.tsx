@@ -15,9 +15,11 @@ import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { Section } from '../../components/Section';
 import { useMoneyFormatter } from '../../format/useMoneyFormatter';
+import { isolateName } from './isolateName';
 import { PaymentList } from './PaymentList';
 import { PaymentSheet } from './PaymentSheet';
 import { useTravelerNames } from './useBudget';
+import { WrappingRow } from './WrappingRow';
 
 export interface SettleViewProps {
   trip: Trip;
@@ -44,8 +46,8 @@ export function SettleView({ trip, budget, onOpenTravelers }: SettleViewProps): 
   }
   const transfers = calculateSettlement(balances, homeCurrency);
   const getNames = ({ payerId, payeeId }: Transfer): { payer: string; payee: string } => ({
-    payer: getTravelerName(payerId),
-    payee: getTravelerName(payeeId),
+    payer: isolateName(getTravelerName(payerId)),
+    payee: isolateName(getTravelerName(payeeId)),
   });
   return (
     <>
@@ -62,9 +64,8 @@ export function SettleView({ trip, budget, onOpenTravelers }: SettleViewProps): 
         )}
         {transfers.map(transfer => (
           <Panel key={transfer.payerId + transfer.payeeId} isList testID="transfer">
-            <ListRow
-              title={t('settle.owes', getNames(transfer))}
-              action={
+            <WrappingRow
+              trailing={
                 <PillButton
                   variant="tinted"
                   label={t('settle.markAsPaid')}
@@ -72,10 +73,11 @@ export function SettleView({ trip, budget, onOpenTravelers }: SettleViewProps): 
                   onPress={() => setPaidTransfer(transfer)}
                 />
               }>
+              <AppText variant="rowTitle">{t('settle.owes', getNames(transfer))}</AppText>
               <AppText variant="code" color="accentText">
                 {formatMoney(transfer.amount, homeCurrency)}
               </AppText>
-            </ListRow>
+            </WrappingRow>
           </Panel>
         ))}
       </Section>
@@ -94,18 +96,18 @@ export function SettleView({ trip, budget, onOpenTravelers }: SettleViewProps): 
             const position =
               Number(amount) > 0 ? 'creditor' : Number(amount) < 0 ? 'debtor' : 'even';
             return (
-              <ListRow
+              <WrappingRow
                 key={travelerId}
-                title={getTravelerName(travelerId)}
-                caption={t(`settle.${position}`)}
                 trailing={
                   <AppText
                     variant="code"
                     color={position === 'creditor' ? 'accentText' : undefined}>
                     {formatMoney(removeSign(amount), homeCurrency)}
                   </AppText>
-                }
-              />
+                }>
+                <AppText variant="rowTitle">{getTravelerName(travelerId)}</AppText>
+                <AppText variant="caption">{t(`settle.${position}`)}</AppText>
+              </WrappingRow>
             );
           })}
         </Panel>

@@ -2,7 +2,7 @@ import { convertExpense } from '@stopfolio/core/budget/convertExpense';
 import { roundToMinorUnits, serializeMinorUnits } from '@stopfolio/core/money/exactDecimal';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipField } from '../../components/ChipField';
 import { FieldFrame } from '../../components/FieldFrame';
@@ -29,7 +29,9 @@ export function SplitFields({ form, context, preview, isStored }: SplitFieldsPro
   const [initialIds] = useState([payerId, ...splitAmong]);
   // The sheet reports after a database write, by when the closure's values may be outdated.
   const latestValues = useRef(form.values);
-  latestValues.current = form.values;
+  useEffect(() => {
+    latestValues.current = form.values;
+  });
   const listedIds = [...initialIds, payerId, ...splitAmong];
   const options = travelers
     .filter(({ id, data }) => !data.archived || listedIds.includes(id))
