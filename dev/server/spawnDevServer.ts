@@ -11,6 +11,7 @@ export interface SpawnOptions {
   databaseUrl?: string;
   /** Used with `databaseUrl`. */
   mediaDirectory?: string;
+  nodeOptions?: string;
 }
 
 export interface DevServerProcess {
@@ -27,7 +28,7 @@ export async function spawnDevServer(options: SpawnOptions = {}): Promise<DevSer
     execArgv: ['--require', '@swc-node/register'],
     env: {
       ...process.env,
-      NODE_OPTIONS: '',
+      NODE_OPTIONS: options.nodeOptions,
       PORT: String(options.port ?? 0),
       WEB_DIRECTORY: options.webDirectory && resolve(options.webDirectory),
       DATABASE_URL: options.databaseUrl,
