@@ -3,7 +3,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { TextField, type TextFieldProps } from '../../components/TextField';
 import { spacing } from '../../theme/tokens';
@@ -15,6 +15,7 @@ export interface PasswordFieldProps extends TextFieldProps {
 
 export function PasswordField({ isNew, ...fieldProps }: PasswordFieldProps): ReactNode {
   const { t } = useTranslation('account');
+  const { fontScale } = useWindowDimensions();
   const [isVisible, setIsVisible] = useState(false);
   return (
     <View>
@@ -28,7 +29,7 @@ export function PasswordField({ isNew, ...fieldProps }: PasswordFieldProps): Rea
         style={styles.input}
         {...fieldProps}
       />
-      <View style={styles.toggle}>
+      <View style={[styles.toggle, { top: spacing.xl * fontScale }]}>
         <IconButton
           tone="plain"
           icon={isVisible ? EyeOff : Eye}
@@ -42,5 +43,5 @@ export function PasswordField({ isNew, ...fieldProps }: PasswordFieldProps): Rea
 
 const styles = StyleSheet.create({
   input: { paddingRight: 2 * spacing.xl },
-  toggle: { position: 'absolute', top: spacing.xl, right: spacing.xxs },
+  toggle: { position: 'absolute', right: spacing.xxs },
 });

@@ -1,0 +1,129 @@
+import { LIMITS } from '@stopfolio/core/limits';
+import {
+  createAccountFixture,
+  createEditFixture,
+  createRecordFixture,
+} from '@stopfolio/dev/sync/apiFixtures';
+import { DAY_MS, setUpTestServer } from '@stopfolio/dev/sync/startTestServer';
+import { STORAGE_KINDS } from '@stopfolio/dev/sync/testStorage';
+
+const ACCOUNT_BYTE_LIMIT = 13_500_000;
+
+const createRecords = (length, overrides) =>
+  Array.from({ length }, () => createRecordFixture(overrides));
+const createLargeRecords = length =>
+  createRecords(length, { data: { notes: 'x'.repeat(1_000_000) } });
+
+describe.each(STORAGE_KINDS)('sync input on %s', storageKind => {
+  const server = setUpTestServer(storageKind, { accountByteLimit: ACCOUNT_BYTE_LIMIT });
+  let account;
+  let base;
+
+  beforeEach(async () => {
+    account = await createAccountFixture(server.origin);
+    base = createRecordFixture();
+  });
+
+  describe('unusual input', () => {
+    test('applies duplicate ids in one push in order, whatever their case', async () => {
+      const edit = createEditFixture(base, { ancestors: [base.versionId, base.versionId] });
+      const rival = createEditFixture(base, { id: base.id.toUpperCase() }, 500);
+      expect((await account.pushRecords([base, base, edit, rival])).rejected).toEqual([]);
+      expect((await account.pullRecords()).records).toMatchObject([edit, { type: 'conflict' }]);
+    });
+
+    test('returns NUL, broken surrogates and special keys unchanged', async () => {
+      const data = JSON.parse('{"__proto__":{"a":1},"k\\u0000":"a\\u0000b"}');
+      Object.assign(data, { broken: '\ud83d x \udc00', text: '東京 🧳\n\r\u2028"\\ \'; --' });
+      await account.pushRecords([{ ...base, data }]);
+      expect(JSON.stringify((await account.pullRecords()).records[0].data)).toBe(
+        JSON.stringify(data),
+      );
+    });
+
+    test('rejects each invalid record and stores the others', async () => {
+      const invalidFields = [
+        { id: 'x' },
+        { type: 'a\u0000' },
+        { type: '\ud800' },
+        { updatedAt: '2027-02-30T00:00:00Z' },
+        { revision: 1e30 },
+        { ancestors: ['x'] },
+        { data: [] },
+        { data: undefined },
+        { data: JSON.parse(`${'{"a":'.repeat(100)}1${'}'.repeat(100)}`) },
+      ];
+      const invalidRecords = [null, 'text', ...invalidFields.map(createRecordFixture)];
+      const { records, rejected } = await account.pushRecords([...invalidRecords, base]);
+      expect(records).toMatchObject([base]);
+      expect(rejected).toMatchObject(
+        invalidRecords.map((_, index) => ({ index, reason: 'invalid_record' })),
+      );
+    });
+
+    test.each(['', '{', '[]', '{"records":{}}', '{"records":[],"checkpoint":1e300}'])(
+      'answers 400 to the body %j',
+      async body => {
+        await account.agent.post('/sync/push').type('json').send(body).expect(400);
+      },
+    );
+
+    test.each(['since=x', 'since=-1', 'since=1.5', 'since=1&since=2', 'checkpoint=1e30'])(
+      'answers 400 to the query %s',
+      async query => {
+        await account.agent.get(`/sync/pull?${query}`).expect(400);
+      },
+    );
+  });
+
+  describe('limits', () => {
+    test('takes 1,000 records in a request or a page', async () => {
+      const records = createRecords(1001);
+      await account.agent.post('/sync/push').send({ records }).expect(400, /1000/);
+      await account.pushRecords(records.slice(0, 1000));
+      expect((await account.pullRecords()).hasMore).toBe(false);
+      await account.pushRecords(records.slice(1000));
+      const page = await account.pullRecords();
+      expect([page.records.length, page.hasMore]).toEqual([1000, true]);
+      expect(await account.pullRecords(page.cursor)).toMatchObject({
+        records: records.slice(1000),
+        hasMore: false,
+      });
+    });
+
+    test('refuses a request over 5 MB and a record over 1 MB', async () => {
+      await account.agent
+        .post('/sync/push')
+        .send({ records: createLargeRecords(6) })
+        .expect(413, /5242880/);
+      const oversized = createRecordFixture({
+        data: { notes: 'é'.repeat(LIMITS.recordByteCount / 2) },
+      });
+      expect((await account.pushRecords([oversized, base])).rejected).toMatchObject([
+        {
+          id: oversized.id,
+          reason: 'record_too_large',
+          message: expect.stringContaining('1048576'),
+        },
+      ]);
+      expect((await account.pullRecords()).records).toMatchObject([base]);
+    });
+
+    test('bounds responses and the account by size, and still accepts a deletion', async () => {
+      const records = createLargeRecords(14);
+      const rejections = [];
+      for (const record of records) {
+        rejections.push(...(await account.pushRecords([record])).rejected);
+      }
+      expect(rejections).toMatchObject([{ id: records[13].id, reason: 'account_full' }]);
+      const page = await account.pullRecords();
+      expect([page.records.length, page.hasMore]).toEqual([5, true]);
+      const smallCopies = records.map(record => ({ ...record, data: {} }));
+      await account.agent.post('/sync/push').send({ records: smallCopies }).expect(413);
+      const tombstone = createEditFixture(records[0], { deleted: true });
+      expect((await account.pushRecords([tombstone])).rejected).toEqual([]);
+      server.clock.timeMs += 31 * DAY_MS;
+      expect((await account.pushRecords([records[13]])).rejected).toEqual([]);
+    });
+  });
+});
