@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../components/AppText';
-import { ModalSheet } from '../components/ModalSheet';
+import { ModalSheet, runAfterSheetCloses } from '../components/ModalSheet';
 import { PillButton, type PillButtonProps } from '../components/PillButton';
 
 export interface Question<Answer> {
@@ -34,7 +34,7 @@ export function useQuestion(): QuestionPrompt {
     return new Promise(resolve => {
       const giveAnswer = (answer: Answer | null): void => {
         setQuestionSheet(null);
-        resolve(answer);
+        runAfterSheetCloses(() => resolve(answer));
       };
       setQuestionSheet(
         <ModalSheet

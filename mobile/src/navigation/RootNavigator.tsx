@@ -3,15 +3,23 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { useTheme } from '../theme/useTheme';
 import { createLazyComponent } from './createLazyComponent';
 import { linking } from './linking';
 import { ROOT_ROUTES } from './routes';
+import { SceneContainer } from './SceneContainer';
 
 /** Leaves the first screen's reads and render uncontended. */
 const BACKGROUND_TASK_DELAY_MS = 400;
 const START_STATE = { routes: [{ name: 'TripList' }] };
+
+/** Any other presentation gives covered screens `display: none` in a browser. */
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
 
 const Stack = createNativeStackNavigator();
 const BackgroundTasks = createLazyComponent(
@@ -68,7 +76,10 @@ export function RootNavigator({ ignoresInitialLink, children }: RootNavigatorPro
           <BackgroundTasks />
         </ErrorBoundary>
       )}
-      <Stack.Navigator initialRouteName="TripList" screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName="TripList"
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={({ children }) => <SceneContainer>{children}</SceneContainer>}>
         {SCREENS}
       </Stack.Navigator>
       {children}

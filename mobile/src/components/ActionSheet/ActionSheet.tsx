@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconGlyph } from '../Icon';
 import { ListRow } from '../ListRow';
-import { ModalSheet } from '../ModalSheet';
+import { ModalSheet, runAfterSheetCloses } from '../ModalSheet';
 
 export interface SheetAction {
   label: string;
@@ -33,7 +33,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps): Reac
             trailing={null}
             onPress={() => {
               onClose();
-              onPress();
+              runAfterSheetCloses(onPress);
             }}
           />
         ))}

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { TONES } from '../../theme/palettes';
@@ -24,6 +24,8 @@ export interface FloatingTabBarProps {
 }
 
 const VISIBLE_TAB_COUNT = 4;
+/** In a narrower window, the selected tab shows its label without its icon. */
+const MIN_ICON_AND_LABEL_WIDTH = 370;
 export const FLOATING_TAB_BAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm + spacing.md;
 
 /** A floating pill with the first tabs and "More"; in a wide window, a sidebar with all of them. */
@@ -79,6 +81,8 @@ function TabButton({
   onPress,
 }: TabItem & { text?: string }): ReactNode {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForBoth = width / fontScale >= MIN_ICON_AND_LABEL_WIDTH;
   const { foreground, background } = TONES[isSelected ? 'filled' : 'plain'];
   return (
     <Touchable
@@ -91,7 +95,7 @@ function TabButton({
         text ? styles.labelledTab : styles.iconTab,
         { backgroundColor: colors[background] },
       ]}>
-      <Icon glyph={icon} color={foreground} />
+      {(!text || hasRoomForBoth) && <Icon glyph={icon} color={foreground} />}
       {text ? (
         <AppText variant="label" color={foreground} numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {text}
@@ -135,7 +139,7 @@ const styles = StyleSheet.create({
   },
   labelledTab: { flexShrink: 1, paddingHorizontal: spacing.lg },
   iconTab: {
-    flexShrink: 20,
+    flexShrink: 1000,
     width: sizes.control,
     minWidth: sizes.touchTarget,
     justifyContent: 'center',

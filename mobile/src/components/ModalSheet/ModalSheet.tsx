@@ -41,7 +41,7 @@ export function ModalSheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      animationType={Platform.OS === 'android' ? 'fade' : 'none'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}>
       <KeyboardAvoidingView

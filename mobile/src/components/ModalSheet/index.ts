@@ -1,1 +1,2 @@
 export * from './ModalSheet';
+export * from './runAfterSheetCloses';

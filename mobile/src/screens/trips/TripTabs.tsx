@@ -1,5 +1,4 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
@@ -10,12 +9,12 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { FLOATING_TAB_BAR_HEIGHT, FloatingTabBar } from '../../components/FloatingTabBar';
 import type { IconGlyph } from '../../components/Icon';
 import { TabBarHeightContext } from '../../hooks/useBottomInset';
 import { useIsWide } from '../../hooks/useIsWide';
 import { createLazyComponent } from '../../navigation/createLazyComponent';
+import { SceneContainer } from '../../navigation/SceneContainer';
 import { CardsTab } from '../cards/CardsTab';
 import { TRIP_TAB_NAMES, type TripTabName, type TripTabProps } from './routes';
 
@@ -75,13 +74,12 @@ export function TripTabs({ trip }: TripTabProps): ReactNode {
   );
 }
 
-/** A tab in the background is hidden, so that the Tab key does not reach its controls. */
 function TabScene({ name, trip }: TripTabProps & { name: TripTabName }): ReactNode {
   const { Content } = TABS[name];
   return (
-    <View style={useIsFocused() ? styles.visible : styles.hidden}>
+    <SceneContainer>
       <Content trip={trip} />
-    </View>
+    </SceneContainer>
   );
 }
 
@@ -98,5 +96,3 @@ function TripTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });
