@@ -33,7 +33,7 @@ export function buildPhoneUrl(text: string): string | null {
 }
 
 export function buildEmailUrl(text: string): string | null {
-  const [, mailbox, domain] = /([^\s<>@:,;]+)@([^\s<>@,;]+)/.exec(text) ?? [];
+  const [, mailbox, domain] = /([^\s<>@:,;\p{Cs}]+)@([^\s<>@,;\p{Cs}]+)/u.exec(text) ?? [];
   return mailbox && domain
     ? `mailto:${encodeURIComponent(mailbox)}@${encodeURIComponent(domain)}`
     : null;

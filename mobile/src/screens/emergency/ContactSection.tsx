@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
-import { useQuickActions } from '../cards/useQuickActions';
+import { useOpenUrl } from '../cards/useOpenUrl';
 
 export interface ContactRowProps {
   label: string;
@@ -35,7 +35,7 @@ export function ContactSection({ title, contacts }: ContactSectionProps): ReactN
 /** Tapping the row calls the number. */
 export function ContactRow({ label, phone, email }: ContactRowProps): ReactNode {
   const { t } = useTranslation('emergency');
-  const { openUrl } = useQuickActions();
+  const openUrl = useOpenUrl();
   const url = buildPhoneUrl(phone);
   return (
     <ListRow

@@ -14,7 +14,7 @@ import { Touchable } from '../../components/Touchable';
 import { radius, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { joinFacts } from '../cards/useCardFormatters';
-import { useQuickActions } from '../cards/useQuickActions';
+import { useOpenUrl } from '../cards/useOpenUrl';
 
 export interface EmergencyNumbersProps {
   /** Listed first in the picker. The first of them is preselected. */
@@ -24,7 +24,7 @@ export interface EmergencyNumbersProps {
 export function EmergencyNumbers({ countryCodes }: EmergencyNumbersProps): ReactNode {
   const { t } = useTranslation('emergency');
   const { colors } = useTheme();
-  const { openUrl } = useQuickActions();
+  const openUrl = useOpenUrl();
   const [pickedCountryCode, setPickedCountryCode] = useState<string>();
   const countryCode = pickedCountryCode ?? countryCodes[0] ?? null;
   const numbers = countryCode ? listEmergencyNumbers(countryCode) : [];

@@ -22,7 +22,7 @@ import { FlightStatusPanel } from '../../flights/FlightStatusPanel';
 import { CardMap } from '../../maps/CardMap';
 import { AttachmentList } from '../../media/AttachmentList';
 import { ConflictNotice } from '../../trash/ConflictNotice';
-import { useQuickActions } from '../useQuickActions';
+import { useOpenUrl } from '../useOpenUrl';
 import { CardTicket } from './CardTicket';
 import { DriverView } from './DriverView';
 import { LabeledValue } from './LabeledValue';
@@ -83,7 +83,7 @@ export function CardView({ card }: CardViewProps): ReactNode {
 
 function CardActions({ card }: CardViewProps): ReactNode {
   const { t } = useTranslation('cards');
-  const { openUrl } = useQuickActions();
+  const openUrl = useOpenUrl();
   const [isDriverViewOpen, setIsDriverViewOpen] = useState(false);
   const { data } = card;
   const phoneUrl = buildPhoneUrl(data.phone);

@@ -1,4 +1,8 @@
+import type { CardData } from '@stopfolio/core/cards/cardTimes';
+import { loadPhrases } from '@stopfolio/core/phrasebook/loadPhrases';
+import { chooseLanguage } from '@stopfolio/core/phrasebook/phrasebookLanguages';
 import type { Card } from '@stopfolio/core/records/recordTypes';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,8 +11,10 @@ import { FullScreenModal } from '../../../components/FullScreenModal';
 import { Panel } from '../../../components/Panel';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
+import { useToday } from '../../../hooks/useCurrentTime';
 import { spacing } from '../../../theme/tokens';
 import { CardMap } from '../../maps/CardMap';
+import { useStops } from '../../stops/useStops';
 import { joinFacts } from '../useCardFormatters';
 
 export interface DriverViewProps {
@@ -25,6 +31,7 @@ export function DriverView({ card, onClose }: DriverViewProps): ReactNode {
       <Screen width="wide" title={t('view.showToDriver')} onClose={onClose}>
         <ScrollContent>
           <Panel style={styles.panel}>
+            <DriverRequest card={card.data} />
             <AppText variant="display">{localName || title}</AppText>
             {localAddress || address ? (
               <AppText variant="keyFigure">{localAddress || address}</AppText>
@@ -44,6 +51,25 @@ export function DriverView({ card, onClose }: DriverViewProps): ReactNode {
         </ScrollContent>
       </Screen>
     </FullScreenModal>
+  );
+}
+
+/** "To this address, please" in the language of the card's stop. */
+function DriverRequest({ card }: { card: CardData }): ReactNode {
+  const today = useToday();
+  const stops = useStops(card.tripId);
+  const cardStop = stops?.find(stop => stop.id === card.stopId);
+  const language = chooseLanguage(cardStop ? [cardStop] : (stops ?? []), today);
+  const { data: phrases } = useQuery({
+    queryKey: ['phrases', language],
+    queryFn: () => loadPhrases(language),
+    staleTime: Infinity,
+    enabled: stops !== undefined,
+  });
+  return (
+    <AppText variant="heading" color="textSecondary">
+      {phrases?.find(phrase => phrase.id === 'to_address')?.text}
+    </AppText>
   );
 }
 

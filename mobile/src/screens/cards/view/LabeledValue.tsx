@@ -5,8 +5,9 @@ import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { Touchable } from '../../../components/Touchable';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { sizes, spacing, type TextVariant } from '../../../theme/tokens';
-import { useQuickActions } from '../useQuickActions';
+import { useOpenUrl } from '../useOpenUrl';
 
 export interface LabeledValueProps {
   label: string;
@@ -26,7 +27,8 @@ export function LabeledValue({
   copyLabel,
   url,
 }: LabeledValueProps): ReactNode {
-  const { copyText, openUrl } = useQuickActions();
+  const copyText = useCopyText();
+  const openUrl = useOpenUrl();
   if (!value) {
     return null;
   }

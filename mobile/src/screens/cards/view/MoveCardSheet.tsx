@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
+import { runAfterSheetCloses } from '../../../components/ModalSheet/runAfterSheetCloses';
 import { showSnackbar } from '../../../components/UndoSnackbar';
 import { useFormatters } from '../../../format/useFormatters';
 import { useAction } from '../../../hooks/useAction';
@@ -29,7 +30,6 @@ export function MoveCardSheet({ card, onMoved, onClose }: MoveCardSheetProps): R
   const undoMove = useAction(() => revertCardMove(store, card));
   const moveToTrip = useAction(async (trip: Trip) => {
     await moveCard(store, card, trip.id);
-    onClose();
     onMoved?.();
     showSnackbar({
       text: t('view.moved', { name: trip.data.name }),
@@ -45,7 +45,10 @@ export function MoveCardSheet({ card, onMoved, onClose }: MoveCardSheetProps): R
           icon={Luggage}
           title={trip.data.name}
           caption={formatDateRange(trip.data.startDate, trip.data.endDate)}
-          onPress={() => moveToTrip(trip)}
+          onPress={() => {
+            onClose();
+            runAfterSheetCloses(() => moveToTrip(trip));
+          }}
         />
       ))}
     </ModalSheet>
