@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
 const escapeRegExp = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
@@ -97,4 +98,34 @@ export async function addStop(page: Page, name: string, country: string, departD
   await pickOption(page, 'Country', country);
   await pressButton(page, 'Save');
   await expect(getVisibleText(page, `${name}, ${country}`)).toBeVisible();
+}
+
+/** From the Cards tab. Each map goes from a field's label to its value. */
+export async function enterCard(page: Page, { type, texts, dates = {}, times = {} }) {
+  await pressButton(page, 'Add card');
+  await page.getByRole('radiogroup', { name: 'Type', exact: true }).getByText(type).click();
+  for (const [enterValue, values] of [
+    [fillField, texts],
+    [pickDate, dates],
+    [pickTime, times],
+  ]) {
+    for (const [label, value] of Object.entries(values)) {
+      await enterValue(page, label, value);
+    }
+  }
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('tablist')).toBeVisible();
+}
+
+export function pressRadio(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** Presses a button that starts a download, and resolves to the file by its name. */
+export async function downloadFile(page: Page, buttonName: string | RegExp) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
+  return { [download.suggestedFilename()]: readFileSync(await download.path()) };
 }
