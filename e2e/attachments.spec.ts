@@ -1,5 +1,7 @@
 import {
   createBlankImage,
+  createJapanesePdf,
+  createLockedPdf,
   createPdf,
   createTaggedPhoto,
   describePhoto,
@@ -136,6 +138,27 @@ test('damaged and oversized files are refused by name, and the others are added'
     { width: 2560, height: 1920 },
     { width: 480, height: 360 },
   ]);
+});
+
+test('offline, a Japanese PDF without fonts is legible, and one that cannot open is refused', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ seed: seedCardEditor });
+  const { page } = device;
+  await device.goOffline();
+  await pickFiles(page, 'PDF', {
+    'broken.pdf': Buffer.from('%PDF-1.4 1 0 obj junk endobj /Root %%EOF'),
+    'locked.pdf': await createLockedPdf(),
+    'shinkansen.pdf': await createJapanesePdf(),
+  });
+  await expect(
+    getVisibleText(page, /broken\.pdf: This PDF is damaged.*locked\.pdf: This PDF is locked/s),
+  ).toBeVisible();
+  expect(await readStoredMedia(page)).toHaveLength(1);
+  await pressButton(page, 'Remove shinkansen.pdf');
+  await pressButton(page, 'Undo');
+  await pressButton(page, 'Open shinkansen.pdf');
+  await expect(page.getByRole('group', { name: 'Page 1' })).toContainText('東京');
 });
 
 test('a PDF dropped outside a form asks where it goes', async ({ openDevice }) => {

@@ -1,5 +1,5 @@
 import type { RgbaImage } from '@stopfolio/core/adapters/ImageProcessor';
-import { PDFDocument } from 'pdf-lib';
+import { PDFDocument, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
 
 /** Appears in the EXIF, XMP and IPTC data of `createTaggedPhoto`. */
@@ -82,5 +82,43 @@ export async function createPdf(pages: PdfPageFixture[]): Promise<Buffer> {
       page.drawImage(png, { x: (page.getWidth() - size.width) / 2, y: 730 - size.height, ...size });
     }
   }
+  return Buffer.from(await pdf.save());
+}
+
+/** Shows 東京 in Shift JIS, in a font that is named but not embedded. */
+export async function createJapanesePdf(): Promise<Buffer> {
+  const pdf = await PDFDocument.create();
+  const { context } = pdf;
+  const { node } = pdf.addPage();
+  const descendantFont = {
+    Subtype: 'CIDFontType2',
+    BaseFont: 'MS-Gothic',
+    CIDSystemInfo: { Registry: PDFString.of('Adobe'), Ordering: PDFString.of('Japan1') },
+    FontDescriptor: { FontName: 'MS-Gothic', Flags: 4 },
+  };
+  const font = context.obj({
+    Subtype: 'Type0',
+    Encoding: '90ms-RKSJ-H',
+    DescendantFonts: [descendantFont],
+  });
+  const fontKey = node.newFontDictionary('Font', context.register(font));
+  node.addContentStream(
+    context.register(context.stream(`BT ${fontKey} 30 Tf 50 770 Td <938C8B9E> Tj ET`)),
+  );
+  return Buffer.from(await pdf.save());
+}
+
+/** Its encryption dictionary matches no password. */
+export async function createLockedPdf(): Promise<Buffer> {
+  const pdf = await PDFDocument.create();
+  const hash = PDFString.of('x'.repeat(32));
+  pdf.context.trailerInfo.Encrypt = pdf.context.obj({
+    Filter: 'Standard',
+    V: 1,
+    R: 2,
+    P: -4,
+    O: hash,
+    U: hash,
+  });
   return Buffer.from(await pdf.save());
 }

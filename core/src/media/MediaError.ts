@@ -9,7 +9,8 @@ export type MediaErrorCode =
   | 'imageRequired'
   | 'unsupportedHeif'
   | 'corruptImage'
-  | 'corruptPdf';
+  | 'corruptPdf'
+  | 'lockedPdf';
 
 const MESSAGE_VALUES = {
   megabyteLimit: LIMITS.mediaByteCount / 2 ** 20,

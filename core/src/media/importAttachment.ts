@@ -17,7 +17,11 @@ const THUMBNAIL_QUALITY = 0.75;
 export interface MediaDependencies {
   mediaFiles: FileStore;
   imageProcessor: ImageProcessor;
+  /** Opens the PDF as a trial. Absent on phones, whose PDF engine exists only as a view. */
+  findPdfDefect?: (bytes: Uint8Array) => Promise<PdfDefect | null>;
 }
+
+export type PdfDefect = 'corruptPdf' | 'lockedPdf';
 
 /**
  * Stores a PDF unchanged, or an image re-encoded without its metadata, and releases `file`.
@@ -31,7 +35,7 @@ export async function importAttachment(
   const { mediaFiles, imageProcessor } = dependencies;
   const bytes = await consumeFile(file);
   if (allowsPdf && detectFormat(bytes) === 'pdf') {
-    return storePdf(mediaFiles, bytes, file.name);
+    return storePdf(dependencies, bytes, file.name);
   }
   const image = await decodeValidImage(imageProcessor, bytes);
   try {
@@ -102,11 +106,15 @@ export async function storeImage(
 }
 
 async function storePdf(
-  mediaFiles: FileStore,
+  { mediaFiles, findPdfDefect }: MediaDependencies,
   bytes: Uint8Array,
   name: string,
 ): Promise<Attachment> {
   validatePdf(bytes);
+  const defect = await findPdfDefect?.(bytes);
+  if (defect) {
+    throw new MediaError(defect, `PDF data (${bytes.length} bytes) could not be opened: ${defect}`);
+  }
   const storedFile = await storeFile(mediaFiles, bytes, name);
   return {
     ...storedFile,

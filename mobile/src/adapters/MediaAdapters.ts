@@ -1,5 +1,5 @@
-import type { ImageProcessor } from '@stopfolio/core/adapters/ImageProcessor';
 import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
+import type { MediaDependencies } from '@stopfolio/core/media/importAttachment';
 import type { ComponentType } from 'react';
 
 export type CameraState =
@@ -43,9 +43,8 @@ export interface IncomingFileListener {
   onError: () => void;
 }
 
-export interface MediaAdapters {
+export interface MediaAdapters extends Omit<MediaDependencies, 'mediaFiles'> {
   imageCapturer: ImageCapturer;
-  imageProcessor: ImageProcessor;
   PdfViewer: ComponentType<PdfViewerProps>;
   /** Also reports the file that started the app. Returns the function that unsubscribes. */
   subscribeToIncomingFiles(listener: IncomingFileListener): () => void;

@@ -11,8 +11,6 @@ export interface ImagePlanes extends PixelSize {
   tint: Uint8Array;
 }
 
-const CLOSING_RADIUS_PX = 2;
-
 export function extractPlanes({ data, width, height }: RgbaImage): ImagePlanes {
   const whiteness = new Uint8Array(width * height);
   const tint = new Uint8Array(width * height);
@@ -28,7 +26,7 @@ export function extractPlanes({ data, width, height }: RgbaImage): ImagePlanes {
   return { width, height, whiteness, tint, surface: dilate(dilate(whiteness)) };
 }
 
-/** Takes the maximum along each row, then applies `xorMask`. */
+/** Takes the maximum of five pixels along each row, then applies `xorMask`. */
 function dilateAndTranspose(
   plane: Uint8Array,
   width: number,
@@ -37,14 +35,24 @@ function dilateAndTranspose(
 ): Uint8Array {
   const output = new Uint8Array(plane.length);
   for (let y = 0; y < height; y++) {
+    // Plain comparisons on a sliding window: Hermes interprets, and a call per pixel is slow.
     const rowStart = y * width;
-    for (let x = 0; x < width; x++) {
-      const lastIndex = rowStart + Math.min(width - 1, x + CLOSING_RADIUS_PX);
-      let maxValue = 0;
-      for (let index = rowStart + Math.max(0, x - CLOSING_RADIUS_PX); index <= lastIndex; index++) {
-        maxValue = Math.max(maxValue, plane[index]!);
+    let first = 0;
+    let second = 0;
+    let third = 0;
+    let fourth = 0;
+    for (let x = -2; x < width; x++) {
+      const fifth = x + 2 < width ? plane[rowStart + x + 2]! : 0;
+      const leftMax = first > second ? first : second;
+      const rightMax = fourth > fifth ? fourth : fifth;
+      const outerMax = leftMax > rightMax ? leftMax : rightMax;
+      if (x >= 0) {
+        output[x * height + y] = (outerMax > third ? outerMax : third) ^ xorMask;
       }
-      output[x * height + y] = maxValue ^ xorMask;
+      first = second;
+      second = third;
+      third = fourth;
+      fourth = fifth;
     }
   }
   return output;

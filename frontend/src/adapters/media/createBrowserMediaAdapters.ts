@@ -17,6 +17,7 @@ export function createBrowserMediaAdapters(): MediaAdapters {
     imageProcessor: {
       decodeImage: async bytes => (await import('./decodeInWorker')).decodeInWorker(bytes),
     },
+    findPdfDefect: async bytes => (await import('./pdf/openPdf')).findPdfDefect(bytes),
     PdfViewer: createLazyComponent(
       async () => (await import('./pdf/BrowserPdfViewer')).BrowserPdfViewer,
     ),

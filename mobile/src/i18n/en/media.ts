@@ -10,6 +10,7 @@ export const media = {
     openHelp: 'To add a PDF, open it in your mail or files app and choose Stopfolio.',
     adding: 'Adding…',
     remove: 'Remove {{name}}',
+    removed: 'File removed',
     closedEarly: 'The form closed before every file was added. Edit it to add the rest.',
   },
   attachment: { photo: 'Photo {{number}}', pdf: 'PDF', open: 'Open {{name}}' },
@@ -115,6 +116,7 @@ export const media = {
     imageRequired: 'A PDF can’t be used here. Choose a photo or a screenshot.',
     unsupportedHeif: 'HEIC photos can’t be read here. Save it as a JPEG and add it again.',
     corruptImage: 'This picture is damaged or incomplete, so it wasn’t added.',
+    lockedPdf: 'This PDF is locked with a password. Add an unlocked copy or a screenshot of it.',
     corruptPdf: 'This PDF is damaged or incomplete, so it wasn’t added. Try downloading it again.',
   },
 };

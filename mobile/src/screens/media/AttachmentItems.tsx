@@ -87,6 +87,7 @@ export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps)
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '31%', maxWidth: sizes.cover },
+  // The minimum keeps the remove button clear of the thumbnail's center.
+  cell: { width: '31%', minWidth: 2 * (sizes.touchTarget + spacing.xs), maxWidth: sizes.cover },
   corner: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
 });

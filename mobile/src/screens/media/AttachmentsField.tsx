@@ -3,8 +3,9 @@ import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { FieldFrame } from '../../components/FieldFrame';
 import { Panel } from '../../components/Panel';
@@ -24,12 +25,18 @@ export interface AttachmentsFieldProps {
   subject?: 'photo' | 'document';
 }
 
+interface Removal {
+  attachment: Attachment;
+  index: number;
+}
+
 export function AttachmentsField({
   value,
   onChange,
   subject = 'photo',
 }: AttachmentsFieldProps): ReactNode {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation(['media', 'common']);
+  const [removal, setRemoval] = useState<Removal | null>(null);
   const isWide = useIsWide();
   // An import outlasts the render that started it. Null once the form has closed.
   const latestProps = useRef<AttachmentsFieldProps | null>(null);
@@ -50,6 +57,16 @@ export function AttachmentsField({
     }
   }
 
+  function removeAttachment(attachment: Attachment): void {
+    setRemoval({ attachment, index: value.indexOf(attachment) });
+    onChange(value.filter(item => item !== attachment));
+  }
+
+  function undoRemoval({ attachment, index }: Removal): void {
+    setRemoval(null);
+    onChange([...value.slice(0, index), attachment, ...value.slice(index)]);
+  }
+
   const capture = useCaptureFlow({
     subject,
     allowsPdf: true,
@@ -65,12 +82,17 @@ export function AttachmentsField({
         label={t(isDocument ? 'field.pages' : 'field.attachments')}
         help={capture.openPdfPicker ? dropHelp : t('field.openHelp')}>
         <Column gap="sm">
-          <AttachmentItems
-            attachments={value}
-            onRemove={removed =>
-              onChange(value.filter(({ mediaId }) => mediaId !== removed.mediaId))
-            }
-          />
+          <AttachmentItems attachments={value} onRemove={removeAttachment} />
+          {removal && (
+            <Row justify="space-between" role="status">
+              <AppText variant="help">{t('field.removed')}</AppText>
+              <PillButton
+                variant="text"
+                label={t('common:undo')}
+                onPress={() => undoRemoval(removal)}
+              />
+            </Row>
+          )}
           {capture.isImporting && <ImportProgress />}
           <Row gap="sm" align="stretch">
             <TileButton

@@ -1,3 +1,4 @@
+import type { PdfDefect } from '@stopfolio/core/media/importAttachment';
 import {
   getDocument,
   GlobalWorkerOptions,
@@ -36,4 +37,17 @@ export async function openPdf(bytes: Uint8Array, signal: AbortSignal): Promise<P
   signal.addEventListener('abort', () => void loadingTask.destroy());
   const pdf = await loadingTask.promise;
   return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
+}
+
+export async function findPdfDefect(bytes: Uint8Array): Promise<PdfDefect | null> {
+  const controller = new AbortController();
+  try {
+    // PDF.js transfers the buffer that it is given to its worker.
+    await openPdf(bytes.slice(), controller.signal);
+    return null;
+  } catch (error) {
+    return (error as Error).name === 'PasswordException' ? 'lockedPdf' : 'corruptPdf';
+  } finally {
+    controller.abort();
+  }
 }
