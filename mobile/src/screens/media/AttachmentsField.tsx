@@ -9,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { FieldFrame } from '../../components/FieldFrame';
 import { Panel } from '../../components/Panel';
+import { PillButton } from '../../components/PillButton';
 import { Row } from '../../components/Row';
 import { showSnackbar } from '../../components/UndoSnackbar';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -83,7 +84,7 @@ export function AttachmentsField({
         help={capture.openPdfPicker ? dropHelp : t('field.openHelp')}>
         <Column gap="sm">
           <AttachmentItems attachments={value} onRemove={removeAttachment} />
-          {removal && (
+          {removal && !value.some(({ mediaId }) => mediaId === removal.attachment.mediaId) && (
             <Row justify="space-between" role="status">
               <AppText variant="help">{t('field.removed')}</AppText>
               <PillButton
