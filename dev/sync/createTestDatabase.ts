@@ -26,7 +26,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     databaseUrl: Object.assign(new URL(getDatabaseUrl()), { pathname: name }).href,
     mediaDirectory,
     dropDatabase: async () => {
-      await runSql(getDatabaseUrl(), `DROP DATABASE ${name} WITH (FORCE)`);
+      await runSql(getDatabaseUrl(), `DROP DATABASE ${name}`);
       await rm(mediaDirectory, { recursive: true, force: true });
     },
   };
