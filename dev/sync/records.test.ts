@@ -75,6 +75,27 @@ test('case 62: three expenses arrive once each when the first response is lost',
   expect(await listEnvelopes(tablet)).toEqual(await listEnvelopes(phone));
 });
 
+test('a conflict record that a restored server derives again replaces the earlier one', async () => {
+  const card = await addCard(phone);
+  await syncDevices(phone, tablet);
+  await editCard(phone, card.id, { title: 'Loser' });
+  await syncDevices(phone);
+  const restoreBackup = await server.createBackup();
+  await phone.store.runTransaction(transaction =>
+    transaction.fillEmptyFields('card', card.id, { lat: 38 }),
+  );
+  tablet.clock.timeMs += DAY_MS;
+  const winner = await editCard(tablet, card.id, { title: 'Winner' });
+  await syncDevices(phone, tablet);
+  await restoreBackup();
+  server.clock.timeMs += DAY_MS;
+  await createAgent(server.origin, phone.account.getAccessToken())
+    .post('/sync/push')
+    .send({ records: [winner] });
+  await syncDevices(phone, tablet);
+  expect(await listEnvelopes(tablet)).toEqual(await listEnvelopes(phone));
+});
+
 test('an edit made while its record is being pushed is sent in the same cycle', async () => {
   const card = await addCard(phone);
   const titles = ['Typed meanwhile'];

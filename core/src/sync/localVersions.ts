@@ -62,27 +62,11 @@ export function storeServerRecords(
 ): void {
   for (const record of records) {
     const local = localVersions.get(formatRecordKey(record));
-    if (local?.outboxRowId != null) {
-      continue;
-    }
-    if (!local || !isSameVersion(local, record)) {
-      transaction.storeRemoteRecord(record);
-    } else if (record.revision === 0) {
-      confirmVersion(transaction, local, record.changedAt);
-    } else if (local.changedAt !== record.changedAt) {
-      // Two devices can fill different values into the same revision of one version.
+    // Equal versions can differ in data: two devices fill in the same revision, or a restored
+    // server derives a conflict record from another revision.
+    const isStored = local?.changedAt === record.changedAt && isSameVersion(local, record);
+    if (!isStored && local?.outboxRowId == null) {
       transaction.storeRemoteRecord(record);
     }
   }
-}
-
-export function confirmVersion(
-  transaction: Transaction,
-  local: LocalVersion,
-  changedAt: number,
-): void {
-  transaction.statements.push({
-    sql: 'UPDATE records SET changed_at = ? WHERE rowid = ?',
-    parameters: [changedAt, local.rowId],
-  });
 }

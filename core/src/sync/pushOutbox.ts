@@ -2,7 +2,6 @@ import { ApiError } from '../api/ApiError';
 import { LIMITS } from '../limits';
 import type { Transaction } from '../storage/Transaction';
 import {
-  confirmVersion,
   isSameVersion,
   queryLocalVersions,
   storeServerRecords,
@@ -147,7 +146,10 @@ function settleEntries(
     local.outboxRowId = null;
     const changedAt = timestamps.get(index);
     if (changedAt !== undefined) {
-      confirmVersion(transaction, local, changedAt);
+      transaction.statements.push({
+        sql: 'UPDATE records SET changed_at = ? WHERE rowid = ?',
+        parameters: [changedAt, local.rowId],
+      });
     }
   });
   transaction.statements.push({

@@ -5,9 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { PillButton } from '../../components/PillButton';
-import { showSnackbar } from '../../components/UndoSnackbar';
-import { useAction } from '../../hooks/useAction';
-import { useServices } from '../../services/useServices';
+import { useCopyText } from '../../hooks/useCopyText';
 import { radius, spacing, typography } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 
@@ -16,13 +14,9 @@ export interface RecoveryCodeViewProps {
 }
 
 export function RecoveryCodeView({ recoveryCode }: RecoveryCodeViewProps): ReactNode {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation('account');
   const { colors } = useTheme();
-  const { clipboard } = useServices().adapters;
-  const copyCode = useAction(async () => {
-    await clipboard.writeText(recoveryCode);
-    showSnackbar({ text: t('common:copied') });
-  });
+  const copyText = useCopyText();
   return (
     <>
       <AppText color="textSecondary">{t('recoveryCode.message')}</AppText>
@@ -34,7 +28,7 @@ export function RecoveryCodeView({ recoveryCode }: RecoveryCodeViewProps): React
           variant="outlined"
           icon={Copy}
           label={t('recoveryCode.copy')}
-          onPress={copyCode}
+          onPress={() => copyText(recoveryCode)}
         />
       </Column>
     </>
