@@ -12,12 +12,10 @@ import { PillButton } from '../../components/PillButton';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { showSnackbar } from '../../components/UndoSnackbar';
-import { useAction } from '../../hooks/useAction';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useRecord } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useServices } from '../../services/useServices';
 import { AttachmentItems } from '../media/AttachmentItems';
 import { ConflictNotice } from '../trash/ConflictNotice';
 import { ExpiryPanel } from './ExpiryPanel';
@@ -74,8 +72,8 @@ export function DocumentDetailScreen({ documentId }: DocumentDetailScreenProps):
 
 /** Masks the number again when the user leaves the screen or the app. */
 function DocumentNumber({ number }: { number: string }): ReactNode {
-  const { t } = useTranslation(['documents', 'common']);
-  const { clipboard } = useServices().adapters;
+  const { t } = useTranslation('documents');
+  const copyText = useCopyText();
   const [isRevealed, setIsRevealed] = useState(false);
   useFocusEffect(
     useCallback(() => {
@@ -86,10 +84,6 @@ function DocumentNumber({ number }: { number: string }): ReactNode {
       };
     }, []),
   );
-  const copyNumber = useAction(async () => {
-    await clipboard.writeText(number);
-    showSnackbar({ text: t('common:copied') });
-  });
   return (
     <MaskedNumber
       revealedNumber={isRevealed ? number : null}
@@ -98,7 +92,7 @@ function DocumentNumber({ number }: { number: string }): ReactNode {
           icon={Copy}
           tone="neutral"
           label={t('detail.copyNumber')}
-          onPress={copyNumber}
+          onPress={() => copyText(number)}
         />
       }
       onPress={() => setIsRevealed(!isRevealed)}
