@@ -47,7 +47,11 @@ const PAYLOAD_TABLE = {
         method: 'POST',
         path: '/sync/push',
         query: {},
-        body: { checkpoint: 0, records: [trip, stop, card].map(describePushedRecord) },
+        body: {
+          checkpoint: 0,
+          omitEcho: true,
+          records: [trip, stop, card].map(describePushedRecord),
+        },
       },
       describeGet('/sync/pull', { since: '7', checkpoint: '7' }),
       { method: 'POST', path: '/media/missing', query: {}, body: { ids: [MEDIA_ID] } },
@@ -104,6 +108,7 @@ const RESPONSES = {
     method === 'POST'
       ? {
           records: JSON.parse(body).records.map(record => ({ ...record, changedAt: 7 })),
+          confirmed: [],
           purged: [],
           rejected: [],
           checkpoint: 7,
