@@ -21,6 +21,8 @@ export interface Amount extends NumberToken {
 /** Labels that often stand before a plain number, such as a card's last digits. */
 const NON_MONEY_ROLES: AmountRole[] = ['item', 'count', 'unrelated', 'payment'];
 const MAX_PRICE_SUM_RATIO = 2;
+/** A row such as `18% = 5.40 (Total 37.50)`. */
+const SUGGESTED_TIP_PATTERN = /^\D{0,8}[12]\d ?%/;
 
 /** Turns the numbers of each row into amounts with the role that their labels give them. */
 export function findAmounts(
@@ -76,6 +78,9 @@ function labelAmounts(
     // Right-to-left scripts put the label after the amount.
     if (index === 0 && !/\p{L}{4}/u.test(labels[0] ?? '') && role === 'item') {
       role = classifyLabel(row.text.slice(token.end, tokens[1]?.start));
+    }
+    if (index > 0 && role === 'total' && SUGGESTED_TIP_PATTERN.test(row.text)) {
+      role = 'unrelated';
     }
     // Beside an item, `2 150.00` is a quantity and a price.
     const text = role === 'item' ? token.text.replace(/^\d+ (?=\d+\.)/, '') : token.text;

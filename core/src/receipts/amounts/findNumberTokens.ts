@@ -12,6 +12,7 @@ export interface NumberToken extends Span {
 const NON_MONEY_PATTERNS = [
   /\d{1,4}([./-]) ?\d{1,2}\1 ?\d{2,4}/g, // dates
   /\d{1,2}:\d\d(:\d\d)?/g, // times
+  /\b[012]?\d\.[03]0 ?- ?[12]\d\.[03]0\b/g, // opening hours
   /\d{1,3}([.,] ?\d{1,3})? ?%|%\d{1,2}(?![\d.,])/g, // rates
   /\d+([/-]\d{3,})+|\d+\/\d+|\d{9,}/g, // references and phone numbers
   /[#№] ?\d+|[*xX]{3,} ?\d{3,4}(?![.,\d])/g, // serial and masked card numbers

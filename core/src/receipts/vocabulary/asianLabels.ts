@@ -20,7 +20,7 @@ export const ASIAN_LABELS: Record<string, TermTable<LabelConcept>> = {
   },
   zh: {
     due: '应付, 应收, 实付, 价税合计, 总金额, 实收金额, 小写, 发票金额',
-    total: '总计, 总额, 总数, 共计, 总价, 合共, 总!',
+    total: '总计, 总额, 总数, 共计, 总价, 合共, 总',
     included: '含税, 价税',
     excluded: '不含税, 未税, 销售额',
     tip: '小费, 贴士',
