@@ -10,14 +10,16 @@ import { listKindFeatures } from './features/kindFeatures';
 import { getModel } from './model/getModel';
 import { predictProbabilities } from './model/LinearModel';
 import { normalizeBookingText } from './text/normalizeBookingText';
-import type { Token } from './text/Token';
+import { removeSupersededItinerary, splitSections } from './text/sections';
+import type { Token, TokenizedText } from './text/Token';
 import { tokenizeText } from './text/tokenizeText';
 
 const AMBIGUOUS_DATE_CONFIDENCE = 0.5;
+const MAX_SECTION_COUNT = 20;
 
 /**
- * Finds the bookings in a pasted text, in travel order; none if it is not a booking. A date without
- * a year is its next occurrence on or after `referenceDate`.
+ * Finds the bookings in a pasted text, in the order of its itinerary; none if it is not a booking.
+ * A date without a year is its next occurrence on or after `referenceDate`.
  */
 export function extractBookings(
   text: string,
@@ -26,26 +28,52 @@ export function extractBookings(
 ): Booking[] {
   assertTextLength(text);
   const source = tokenizeText(normalizeBookingText(text), referenceDate, airports);
+  source.tokens = removeSupersededItinerary(source.tokens);
   const kind = classifyText(source.tokens);
-  if (kind === 'none') {
-    return [];
+  const bookings = kind === 'none' ? [] : (extractPackage(source) ?? extractOneKind(source, kind));
+  for (const date of bookings.flatMap(({ fields }) => [fields.startDate, fields.endDate])) {
+    if (date && source.hasAmbiguousDates) {
+      date.confidence = Math.min(date.confidence, AMBIGUOUS_DATE_CONFIDENCE);
+    }
   }
+  return bookings;
+}
+
+function extractOneKind(source: TokenizedText, kind: BookingKind): Booking[] {
   const family = BOOKING_FAMILIES[kind];
   const evidence = collectEvidence(source, kind);
   const fieldSets =
     family === 'journey'
       ? mergeRepeatedLegs(assembleJourney(evidence))
       : [assembleReservation(evidence, family, source.tokens)];
-  if (source.hasAmbiguousDates) {
-    for (const date of fieldSets.flatMap(fields =>
-      [fields.startDate ?? [], fields.endDate ?? []].flat(),
-    )) {
-      date.confidence = Math.min(date.confidence, AMBIGUOUS_DATE_CONFIDENCE);
-    }
-  }
   return fieldSets
     .filter(fields => fields.startDate ?? fields.confirmation)
     .map(fields => ({ kind, fields }));
+}
+
+/** Reads a text with sections such as "Flight" and "Hotel"; undefined unless two kinds are whole. */
+function extractPackage(source: TokenizedText): Booking[] | undefined {
+  const [preamble, ...sections] = splitSections(source.tokens).slice(0, MAX_SECTION_COUNT);
+  if (!preamble || sections.length < 2) {
+    return undefined;
+  }
+  const bookings = sections.flatMap(({ kind, tokens }) =>
+    kind && classifyText(tokens) === kind
+      ? extractOneKind({ ...source, tokens }, kind).filter(isScheduled)
+      : [],
+  );
+  if (new Set(bookings.map(booking => booking.kind)).size < 2) {
+    return undefined;
+  }
+  const { confirmation } = collectEvidence({ ...source, tokens: preamble.tokens }, 'hotel');
+  bookings.forEach(({ fields }) => (fields.confirmation ??= confirmation));
+  return bookings;
+}
+
+function isScheduled({ kind, fields }: Booking): boolean {
+  return Boolean(
+    fields.startDate && (kind === 'hotel' || kind === 'car' ? fields.endDate : fields.startTime),
+  );
 }
 
 function classifyText(tokens: Token[]): BookingKind | 'none' {

@@ -1,6 +1,6 @@
 /** Enough for directions or a door code. A pasted email would fill pages. */
-const MAX_CHARACTER_COUNT = 700;
-const MAX_LINE_COUNT = 12;
+const MAX_CHARACTER_COUNT = 1500;
+const MAX_LINE_COUNT = 20;
 
 /** Returns the beginning of `notes` without blank lines, and whether anything was cut off. */
 export function shortenNotes(notes: string): { text: string; isShortened: boolean } {

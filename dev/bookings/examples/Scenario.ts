@@ -141,7 +141,7 @@ export class Scenario {
         annotateValue(
           'confirmation',
           getCached('code', () =>
-            random.drawBoolean(0.06)
+            random.drawBoolean(0.04)
               ? drawWord(random)
               : drawCode(
                   random,

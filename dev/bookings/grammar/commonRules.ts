@@ -14,7 +14,7 @@ export const COMMON_RULES: Grammar = {
   anyPhone:
     '+44 20 7946 0{threeDigits}|+1 202-555-01{twoDigits}|+49 30 23125{threeDigits}|+33 1 99 00 {twoDigits} {twoDigits}|+351210000{threeDigits}|020 7946 0{threeDigits}|(202) 555-01{twoDigits}',
   codeLine:
-    '{Code}={code}|{Code}={code}|{Code}={code}|{Code}: {code}|{Code} {code}|{Code}={code};{OtherCode}={anyCode}|{your} {Code} {is} {code}.|{your} {Code} {is}: {code}|{Booking} #{code}|{your} {Booking} {code} {confirmed}|{Code}={code} ({words})|{Code}={code};{Issued}={pastDate}|{heading} ({code})|{heading} - {code}|{Code}: {code}. {sentence}',
+    '{Code}={code}|{Code}={code}|{Code}={code}|{Code}: {code}|{Code} {code}|{Code}={code};{OtherCode}={anyCode}|{your} {Code} {is} {code}.|{your} {Code} {is}: {code}|{Booking} #{code}|{your} {Booking} {code} {confirmed}|{Code}={code} ({words})|{Code}={code};{Issued}={pastDate}|{heading} ({code})|{heading} - {code}|{Code}: {code}. {sentence}|{Code} {code} {words}|{Code} {code} {Code} {code}|{words} {for} {your} {Booking} ({code})',
   codeSection:
     '{codeLine}|{codeLine}|{codeLine}|{codeLine}|{codeLine}\n{Order}={orderNumber}|{Order}={orderNumber}\n{codeLine}|{Order}={orderNumber}|',
   contactSection:
@@ -68,7 +68,11 @@ export const COMMON_RULES: Grammar = {
   ],
   extraLine:
     '{Total}={price}|{Total}={price}|{OtherCode}={anyCode}|{Issued}={pastDate}|{Issued}={pastDate} {anyTime}|{Validity}={anyDate}|{words}={words}|{words}={price}|{words}={anyCode}|{Mobile}={anyPhone}|E-mail={email}|{words}|{sentence}|{digit} x {words}',
+  keyword:
+    '{Flight}|{Train}|{Bus}|{Hotel}|{Room}|{Car}|{Restaurant}|{Event}|{Venue}|{Airport}|{Station}|{Seat}|{Baggage}|{Ticket}|{Booking}|{Route}|{CheckIn}|{Depart}|{Arrive}|{Return}|{Total}|{Passenger}|{Time}|{Order}|delivery|offers|feedback|help?|card|unsubscribe|meeting|items',
+  noise:
+    '{words} {for} {your} {keyword} {word} {and} {word} {keyword} {words}.|{words} {keyword} {to} {words} {is} {word}.|{word} {keyword}',
   footerLine:
-    '{sentence}|{sentence} {sentence}|{sentence}|{extraLine}|{extraLine}|{extraLine}|{advertisement}|© {fourDigits} {brand} Ltd, {anyAddress}|{brand} GmbH\n{anyAddress}|Registered office: {anyAddress}|Billing address={anyAddress}|{brand} Team',
+    '{sentence}|{sentence} {sentence}|{sentence}|{extraLine}|{extraLine}|{extraLine}|{advertisement}|© {fourDigits} {brand} Ltd, {anyAddress}|{brand} GmbH\n{anyAddress}|Registered office: {anyAddress}|Billing address={anyAddress}|{brand} Team|{words} {Booking}\n{words}|{word} {and} {word}\n{sentence}|{words}\n{sentence}|{noise}|{noise}|{noise}',
   footer: '{footerLine*}|{footerLine*}{footerLine*}{footerLine*}|',
 };

@@ -6,20 +6,22 @@ export const JOURNEY_RULES: Grammar = {
     |{opening}\n{kindHeading}\n{journeySummary}\n{tableHeader}\n{legs}\n{journeyFields!}\n{footer}
     |{kindHeading}\n{journeyFields!}\n{tableHeader}\n{legs}\n{footer}
     |{kindHeading?}\n{journeyCodes}\n{legs}\n{kindExtra?}
+    |{greetingLine?} {journeyCodes}\n{legs}
     |{kindHeading}\n{journeyCodes}\n{Date}={pastDate}\n{passengerLine}\n{legs}\n{kindExtra*}`,
   journeyCodes:
-    '{codeSection}|{codeSection}|{codeSection}|{Locator}={code}|{Code}={orderNumber}\n{Locator}={code}',
+    '{codeSection}|{codeSection}|{codeSection}|{Locator}={code}|Confirmation={code} ({word} Airlines)\nBooking ID={orderNumber}|{Code}={orderNumber}\n{Locator}={code}',
   journeyFields: '{journeyCodes}\n{passengerLine}\n{extraLine?}\n{kindExtra?}',
   passengerLine:
     '{Passenger}={person}|{Passenger}={person};{Seat} {twoDigits}A|{person};{digit} {People}',
   journeySummary:
     '|||||{Route}|{route}|{Route}={route}\n{unrelatedStartDate} - {finalDate}|{your} {kindVehicle} {to} {city} {on} {startDate} {confirmed}',
   tableHeader:
-    '|||||{From};{To};{kindVehicle};{Depart};{Arrive}|{Date};{kindVehicle};{Depart};{Arrive};{Class}|{words};{Date};{Time};{words}',
+    '|||||{From};{To};{kindVehicle};{Depart};{Arrive}|{Date};{kindVehicle};{Depart};{Arrive};{Class}|{words};{Date};{Time};{words}|{word};{Date};{Time};{Booking}',
   route: '{kindOrigin}~{kindDestination}',
   service: '{kindService}|{kindVehicle} {kindService}|{kindVehicle}={kindService}',
   legSection: '{legHeading}\n{leg}\n{legExtra?}\n{legNote?}',
-  legHeading: '|||{direction}|{direction}|{kindVehicle} {legNumber}|{direction}={route}',
+  legHeading:
+    '|||{direction}|{direction}|{kindVehicle} {legNumber}|{direction}={route}|{direction} {on} {startDate}|{startDate}',
   legExtra: '{kindExtra}|{kindExtra}|{Class}={word}|{Seat}={twoDigits}C|{words}',
   legNote:
     '{Duration}={duration}|{Duration}={duration}|{Boarding}={beforeStartTime}|{Boarding}={beforeStartTime} {unrelatedStartDate}|{Layover}={duration}|{Validity}={unrelatedStartDate}|{kindExtra}|{extraLine}',
@@ -41,6 +43,7 @@ export const JOURNEY_RULES: Grammar = {
     |{service}\n{Depart} {kindOrigin};{Arrive} {kindDestination}\n{startDate}\n{startTime};{endDate}\n{endTime}
     |{From}={kindOrigin};{startDate};{startTime}\n{To}={kindDestination};{endDate};{endTime}\n{service}
     |{service} {route}\n{startDate}, {Depart} {startTime}, {Arrive} {endTime}
+    |{service};{route};{startDate}\n{Depart};{Arrive} ({endDate})\n{startTime};{endTime}
     |{route}\n{Depart}={startDate} {startTime}\n{Arrive}={endTime}\n{service}
     |{service}\n{route}\n{TravelDate}={startDate}`,
   stackedLeg: `{startDate}\n{startTime};{kindOrigin}\n{endTime} {dayOffset};{kindDestination}\n{service}

@@ -24,7 +24,7 @@ export const NON_BOOKING_RULES: Grammar = {
     'Je bestelling {anyCode} wordt op {anyDate} bezorgd.|Factuur {anyCode} van {pastDate}, bedrag {price}|Je afspraak op {anyDate} om {anyTime} is bevestigd.',
   ],
   casualText: [
-    `Are you free on {anyDate}? We could {words} at {anyTime}.|Remember to buy {word}, {word} and {word}.|I think we should look for a hotel or take the train, what do you think?|Happy birthday! See you soon.|The {words} is {word} in the {words}.|Call me at {anyPhone} after {anyTime}.|The flight was long but the {word} is lovely.|We still need to book a restaurant for {word}.`,
+    `Are you free on {anyDate}? We could {words} at {anyTime}.|Remember to buy {word}, {word} and {word}.|I think we should look for a hotel or take the train, what do you think?|Shall we have dinner on {anyDate}? Maybe {anyTime}.|{words} on {anyDate}: {keyword} {words} between {anyTime} and {anyTime}, {word} said.|{noise} {noise}|Happy birthday! See you soon.|The {words} is {word} in the {words}.|Call me at {anyPhone} after {anyTime}.|The flight was long but the {word} is lovely.|We still need to book a restaurant for {word}.`,
     'Hast du am {anyDate} Zeit?|Wir sollten noch ein Hotel suchen.|Die {words} ist {word}.',
     'Tu es libre le {anyDate} ?|On prend le train ou la voiture ?|Le {words} est {word}.',
     '¿Puedes el {anyDate}?|Hay que buscar un hotel.|El {words} es {word}.',

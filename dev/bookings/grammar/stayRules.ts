@@ -1,19 +1,20 @@
 import type { Grammar } from './Grammar';
 
 export const STAY_RULES: Grammar = {
-  hotelName: `Hotel {words}|Hotel {words}|{words} Hotel|The {word} Hotel {city}|{word} Hostel|{word} Inn {city}|{word} Resort & {word}|The {words}|{words}|{word} {city} {word}|Casa {word}|{word} Suites by {word}|Hôtel de la {word}|Pension {word}|B&B {word}|{word} Guesthouse|Villa {word}|{word} Apartments|{words} loft in {word}|{word} Inn & Suites {city} Airport|Hotel {word} am {word}|{word} Hotel {city}-{word}|Pousada do {word}|{word} Plaza {city}|{word} {city} {word} Square`,
+  hotelName: `Hotel {words}|Hotel {words}|{words} Hotel|The {word} Hotel {city}|{word} Hostel|{word} Inn {city}|{word} Resort & {word}|The {words}|{words}|{word} {city} {word}|Casa {word}|{word} Suites by {word}|Hôtel de la {word}|Pension {word}|B&B {word}|{word} Guesthouse|Villa {word}|{word} Apartments|{words} loft in {word}|{word} Inn & Suites {city} Airport|Hotel {word} am {word}|{word} Hotel {city}-{word}|Pousada do {word}|{word} Plaza {city}|{word} {word} {word} the {word} {word}|{word} Lodge at {words}|The Old {word}|{word} Gate Hotel|{word} Inn {words} {word} by {word}|{word} {city} {word} Square`,
   hotelMessage: `{opening}\n{stayIntroduction}\n{stayFields!}\n{footer}
     |{opening}\n{stayIntroduction?}\n{codeSection}\n{titleSection}\n{stayDates}\n{stayExtra*}{footer}
     |{opening}\n{staySections!}\n{footer}
     |{opening}\n{staySections!}\n{stayNote?}\n{footer}
     |{title}\n{contactSection}\n{heading?}\n{stayFields!}\n{footer}
+    |{heading?}\n{title}\n{words}\n{stayDates}\n{People}={digit}\n{codeSection}
     |{title} - {heading}\n{stayFields!}\n{stayNote?}
     |{greetingLine}\n{heading}\n{stayFields!}\n{signature}\n{title}\n{contactSection}
     |{greetingLine?} {staySentence} {codeLine?} {stayTimes?}`,
   staySections: '{titleSection}\n{codeSection}\n{stayDates}\n{stayExtra*}\n{extraLine?}',
   stayFields: '{codeSection}\n{stayDates}\n{stayExtra*}\n{extraLine?}\n{contactSection?}',
   titleSection:
-    '{title}\n{contactSection}|{title}\n{contactSection}|{Hotel}={title}\n{contactSection}|{Hotel}={title}|{title}, {city}|{title}, {address}',
+    '{title}\n{contactSection}|{title}\n{contactSection}|{Hotel}={title}\n{contactSection}|{Hotel}={title}|{title}, {city}|{title}, {address}|{your} {words};{title}\n{contactSection}|{words};{title}\n{contactSection}|{words}\n{title}',
   stayExtra:
     '{Guest}={person}|{Room}={words}|{words} {Room}|{digit} {Nights}, {digit} {People}|{Nights}={digit}|{digit} {Room}, {digit} {Nights}|{People}={digit}|{Total}={price}|{Room}',
   stayDates: `{CheckIn}={startDate}\n{CheckOut}={endDate}\n{stayTimes?}

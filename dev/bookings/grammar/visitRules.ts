@@ -3,7 +3,7 @@ import type { Grammar } from './Grammar';
 export const VISIT_RULES: Grammar = {
   visitDate: `{Date}={startDate}\n{Time}={startTime}|{Date}={startDate};{Time}={startTime}|{startDate} {at} {startTime}|{startDate};{startTime}|{startDate};{startTime}|{Date}={startDate}, {startTime}|{startTime};{startDate}|{startDate};{startTime} - {endTime}|{Date} & {Time}={startDate} {startTime}|{Date};{Time};{People}\n{startDate};{startTime};{digit}|{startDate} {from} {startTime} {until} {endTime}`,
 
-  restaurantName: `{words}|{words}|{word}|The {words}|Restaurant {word}|{words} Restaurant|Trattoria da {word}|Le {word} {word}|La {word}|Casa {word}|{word} & {word}|{word}'s {word}|Café {word}|{word} Grill|{word} Kitchen {city}|El {word} de {word}|Osteria {word}|{word} - {word}|De {word}`,
+  restaurantName: `{words}|{words}|{word}|The {words}|Restaurant {word}|{words} Restaurant|Trattoria da {word}|Le {word} {word}|La {word}|Casa {word}|{word} & {word}|{word}'s {word}|Café {word}|{word} Grill|{word} Kitchen {city}|El {word} de {word}|Osteria {word}|{word} - {word}|De {word}|The {word} Room|{word} Table|Old {word}`,
   restaurantMessage: `{opening}\n{tableIntroduction}\n{tableFields!}\n{tableNote?}\n{footer}
     |{opening}\n{restaurantTitle}\n{tableFields!}\n{tableNote?}\n{footer}
     |{opening}\n{tableIntroduction?}\n{title}\n{partyLine};{visitDate}\n{codeSection}\n{title?}\n{contactSection}\n{tableNote?}
@@ -31,7 +31,7 @@ export const VISIT_RULES: Grammar = {
     'Je tafel bij {title} is gereserveerd.|Bedankt voor je reservering bij {title}.',
   ],
   tableNote: [
-    'We hold your table for 15 minutes.|Your table is yours until {endTime}.|The kitchen closes at {anyTime}.|Tell the restaurant about allergies or dietary needs.|See menu;Get directions|Opening hours: {anyTime} - {anyTime}|We need the table back by {endTime}.',
+    'We hold your table for 15 minutes.|Your table is yours until {endTime}.|Your table is reserved from {startTime} to {endTime}.|The kitchen closes at {anyTime}.|Tell the restaurant about allergies or dietary needs.|See menu;Get directions|Opening hours: {anyTime} - {anyTime}|We need the table back by {endTime}.',
     'Wir halten Ihren Tisch 15 Minuten frei.|Öffnungszeiten: {anyTime} - {anyTime}',
     'Votre table est gardée 15 minutes.|Voir le menu',
     'Mantenemos la mesa 15 minutos.',
@@ -41,7 +41,7 @@ export const VISIT_RULES: Grammar = {
   ],
 
   eventName:
-    '{words}|{words}|{word} {word}|The {words}|{words} Tour|{word} Festival|{word} Museum|{word} & the {word}|{word} - {words}|{word} of the {word}|{city} {word} Tour|{word} in Concert',
+    '{words}|{words}|{word} {word}|The {words}|{words} Tour|{word} Festival|{word} Museum|{word} & the {word}|{word} - {words}|{word} of the {word}|{city} {word} Tour|{word} in Concert|{words} Night|Open {words}|The Last {word}',
   venueName:
     '{word} Arena|The {word} Theatre|{words} Hall|{words}|Teatro {word}|{word} Stadium|{word} Cinema',
   eventMessage:

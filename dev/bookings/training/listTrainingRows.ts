@@ -6,7 +6,10 @@ import {
   listPhoneCandidates,
 } from '@stopfolio/core/bookings/features/contactCandidates';
 import type { Candidate } from '@stopfolio/core/bookings/features/contextFeatures';
-import { listKindFeatures } from '@stopfolio/core/bookings/features/kindFeatures';
+import {
+  hasAirlineDesignator,
+  listKindFeatures,
+} from '@stopfolio/core/bookings/features/kindFeatures';
 import { listNameCandidates } from '@stopfolio/core/bookings/features/nameCandidates';
 import {
   listScheduleCandidates,
@@ -15,9 +18,14 @@ import {
   type ScheduleSymbol,
 } from '@stopfolio/core/bookings/features/scheduleCandidates';
 import type { ModelTask } from '@stopfolio/core/bookings/model/LinearModel';
+import { findTokenSpans, type Span } from '@stopfolio/core/bookings/text/Token';
 import { tokenizeText } from '@stopfolio/core/bookings/text/tokenizeText';
 import type { Example } from '../examples/generateExample';
 import type { TrainingRow } from './fitModel';
+
+/** Most runs of words are no name, so only one in this many of those is used. */
+const NAME_SAMPLING_INTERVAL = 2;
+const FLIGHT_SYMBOLS = ['flight', 'airline', 'airport', 'airportCode', 'terminal'];
 
 /** Runs the app's candidate search on `example`, and labels each candidate from its annotations. */
 export function listTrainingRows(
@@ -29,9 +37,18 @@ export function listTrainingRows(
   if (example.kind === 'none') {
     return { kind: kindRows };
   }
+  if (example.kind === 'flight' && source.tokens.some(hasAirlineDesignator)) {
+    // A flight number with its times is a flight, even in a text that never says so.
+    kindRows.push({
+      features: listKindFeatures(
+        source.tokens.filter(token => !FLIGHT_SYMBOLS.includes(token.symbol)),
+      ),
+      label: example.kind,
+    });
+  }
   const family = BOOKING_FAMILIES[example.kind];
 
-  const findLabel = (candidate: Candidate, roles: string[], isExact = false): string => {
+  const findLabel = (candidate: Span, roles: string[], isExact = false): string => {
     const start = source.tokens[candidate.firstIndex]?.start ?? 0;
     const end = source.tokens[candidate.lastIndex]?.end ?? 0;
     const annotation = example.annotations.find(
@@ -50,9 +67,15 @@ export function listTrainingRows(
       features: candidate.features,
       label: findLabel(candidate, roles, isExact),
     }));
+  const timeRoles = new Map(
+    findTokenSpans(source.tokens, token => token.symbol === 'time').map(span => [
+      span.firstIndex,
+      findLabel(span, ['start', 'end']),
+    ]),
+  );
   const labelSchedule = (symbol: ScheduleSymbol): TrainingRow[] => {
     let state: ScheduleState = 'none';
-    return listScheduleCandidates(source, symbol, family).map(candidate => {
+    return listScheduleCandidates(source, symbol, family, timeRoles).map(candidate => {
       const label = findLabel(candidate, ['start', 'end']);
       const features = [...candidate.features, ...listStateFeatures(candidate, state)];
       state = label === 'start' || label === 'end' ? label : state;
@@ -69,7 +92,10 @@ export function listTrainingRows(
       'orderNumber',
       'flightNumber',
     ]),
-    name: labelCandidates(listNameCandidates(source, family), ['title', 'location'], true),
+    name: labelCandidates(listNameCandidates(source, family), ['title', 'location'], true).filter(
+      (row, index) =>
+        row.label !== 'other' || (index + example.text.length) % NAME_SAMPLING_INTERVAL === 0,
+    ),
     address: labelCandidates(listAddressCandidates(source, family), ['address']),
     phone: labelCandidates(listPhoneCandidates(source, family), ['phone']),
   };

@@ -1,6 +1,6 @@
 import { addCalendarDays, countDaysBetween } from '../../time/calendarDates';
 import type { BookingFields, FieldValue } from '../Booking';
-import type { Mention } from '../model/assignRoles';
+import type { Mention, ScheduleMention } from '../model/assignRoles';
 import { foldText } from '../text/normalizeBookingText';
 import type { Span } from '../text/Token';
 import { alignToLegs } from './alignToLegs';
@@ -66,7 +66,7 @@ function listStartDates({ dates }: Evidence): Mention[] {
 /** A leg is a departure time and the arrival after it; without times, a flight number or a date. */
 function findLegs({ times, flightNumbers }: Evidence, startDates: Mention[]): Leg[] {
   const legs: Leg[] = [];
-  for (const time of times) {
+  for (const time of repairAlternation(times)) {
     const openLeg = legs.at(-1);
     if (time.role === 'start') {
       legs.push({ firstIndex: time.firstIndex, lastIndex: time.lastIndex, startTime: time });
@@ -82,6 +82,21 @@ function findLegs({ times, flightNumbers }: Evidence, startDates: Mention[]): Le
   return legs.length > 0
     ? legs
     : removeRepeatedValues(flightNumbers.length > 0 ? flightNumbers : startDates);
+}
+
+/** In a text that prints arrivals, the middle one of three departures in a row is an arrival. */
+function repairAlternation(times: ScheduleMention[]): ScheduleMention[] {
+  const legTimes = times.filter(time => time.role !== 'other');
+  const hasArrivals = legTimes.some(time => time.role === 'end');
+  legTimes.forEach((time, index) => {
+    const isBetweenStarts =
+      legTimes[index - 1]?.role === 'start' && legTimes[index + 1]?.role !== 'end';
+    const isRepeated = legTimes.some(other => other !== time && other.value === time.value);
+    if (hasArrivals && isBetweenStarts && !isRepeated && time.role === 'start') {
+      legTimes[index] = { ...time, role: 'end', confidence: time.probabilities.end ?? 0 };
+    }
+  });
+  return legTimes;
 }
 
 function removeRepeatedValues(mentions: Mention[]): Mention[] {

@@ -40,8 +40,15 @@ export function collectEvidence(source: TokenizedText, kind: BookingKind): Evide
       .replace(/,?\n/g, ', ')
       .replace(/^[ ,.-]+|[ ,.(-]+$/g, '');
   const getCode = (span: Span): string => tokens[span.firstIndex]?.value.toUpperCase() ?? '';
-  const decodeRoles = (symbol: ScheduleSymbol): ScheduleMention[] =>
-    decodeScheduleRoles(getModel(symbol), listScheduleCandidates(source, symbol, family), tokens);
+  const decodeRoles = (
+    symbol: ScheduleSymbol,
+    timeRoles?: Map<number, string>,
+  ): ScheduleMention[] =>
+    decodeScheduleRoles(
+      getModel(symbol),
+      listScheduleCandidates(source, symbol, family, timeRoles),
+      tokens,
+    );
   const listCertainMentions = (symbol: string): Mention[] =>
     findTokenSpans(tokens, token => token.symbol === symbol).map(span => ({
       ...span,
@@ -60,13 +67,18 @@ export function collectEvidence(source: TokenizedText, kind: BookingKind): Evide
     getText,
   );
 
+  const times = decodeRoles('time');
+
   return {
-    dates: decodeRoles('date'),
-    times: decodeRoles('time'),
+    times,
+    dates: decodeRoles('date', new Map(times.map(time => [time.firstIndex, time.role]))),
     dayOffsets: listCertainMentions('dayOffset'),
     airportCodes: kind === 'flight' ? listCertainMentions('airportCode') : [],
-    flightNumbers: kind === 'flight' ? selectDisjointMentions(scoreCodes('flightNumber')) : [],
-    locations: hasRoute ? selectDisjointMentions(names) : [],
+    flightNumbers:
+      kind === 'flight'
+        ? selectDisjointMentions(scoreCodes('flightNumber'), MIN_FIELD_CONFIDENCE)
+        : [],
+    locations: hasRoute ? selectDisjointMentions(names, MIN_NAME_CONFIDENCE) : [],
     title: hasRoute
       ? undefined
       : findBestMention(combineRepeatedNames(source, names), MIN_NAME_CONFIDENCE),
@@ -105,9 +117,9 @@ function combineRepeatedNames({ tokens }: TokenizedText, names: Mention[]): Ment
 }
 
 /** Keeps the probable mentions and, of those that overlap, the most probable. */
-function selectDisjointMentions(mentions: Mention[]): Mention[] {
+function selectDisjointMentions(mentions: Mention[], minConfidence: number): Mention[] {
   const selected: Mention[] = [];
-  const probableMentions = mentions.filter(mention => mention.confidence >= MIN_FIELD_CONFIDENCE);
+  const probableMentions = mentions.filter(mention => mention.confidence >= minConfidence);
   for (const mention of probableMentions.sort(
     (left, right) => right.confidence - left.confidence,
   )) {

@@ -3,7 +3,7 @@ import type { BookingField, BookingFields } from '../Booking';
 /** A text may print a leg twice: in a summary and in detail, or once per passenger. */
 export function mergeRepeatedLegs(legs: BookingFields[]): BookingFields[] {
   const mergedLegs: BookingFields[] = [];
-  for (const leg of legs) {
+  for (const leg of legs.filter(candidate => !isConnectionSummary(candidate, legs))) {
     const original = mergedLegs.find(other => isSameLeg(other, leg));
     if (original) {
       for (const field of Object.keys(leg) as BookingField[]) {
@@ -14,6 +14,16 @@ export function mergeRepeatedLegs(legs: BookingFields[]): BookingFields[] {
     }
   }
   return mergedLegs;
+}
+
+/** True for a line that joins the departure of one leg and the arrival of a later one. */
+function isConnectionSummary(leg: BookingFields, legs: BookingFields[]): boolean {
+  const hasSameEnd = (other: BookingFields): boolean => other.endTime?.value === leg.endTime?.value;
+  return (
+    leg.endTime !== undefined &&
+    legs.some(other => isSameLeg(other, leg) && other.endTime && !hasSameEnd(other)) &&
+    legs.some(other => !isSameLeg(other, leg) && hasSameEnd(other))
+  );
 }
 
 function isSameLeg(left: BookingFields, right: BookingFields): boolean {

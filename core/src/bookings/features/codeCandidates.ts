@@ -60,7 +60,7 @@ function isCodeCandidate(tokens: Token[], { symbol, text }: Token, index: number
     symbol === 'code' ||
     symbol === 'flightCode' ||
     (symbol === 'word' &&
-      /^[a-z]{5,10}$/.test(text) &&
+      /^[a-z]{5,8}$/.test(text) &&
       readContentSymbols(tokens, index - 1, -1).some(label => CODE_LABEL_SYMBOLS.has(label)))
   );
 }

@@ -9,7 +9,41 @@ const VALUE_SYMBOLS = new Set([
   'flightCode',
   'airportCode',
   'airlineFlightCode',
+  '?',
 ]);
+const SUBJECT_SYMBOLS = new Set([
+  'lodging',
+  'room',
+  'flight',
+  'train',
+  'bus',
+  'ferry',
+  'car',
+  'rental',
+  'restaurant',
+  'table',
+  'event',
+  'venue',
+  'shipping',
+  'appointment',
+  'promotion',
+]);
+const PROOF_SYMBOLS = [
+  'booking',
+  'booked',
+  'confirmation',
+  'confirmed',
+  'ticket',
+  'locator',
+  'itinerary',
+  'reference',
+  'party',
+  'person',
+  'table',
+  'checkIn',
+  'depart',
+  'seat',
+];
 const OPENING_SYMBOL_COUNT = 10;
 const NEARBY_SYMBOL_COUNT = 4;
 
@@ -38,7 +72,15 @@ export function listKindFeatures(tokens: Token[]): string[] {
       features.add(`frequent:${symbol}`);
     }
   }
-  return [...features];
+  const subjects = [...counts].filter(([symbol]) => SUBJECT_SYMBOLS.has(symbol));
+  return [
+    ...features,
+    `firstSubject:${subjects[0]?.[0]}`,
+    `mainSubject:${subjects.sort((left, right) => right[1] - left[1])[0]?.[0]}`,
+    // A stay begins with its arrival, a journey with its departure.
+    `firstMovement:${symbols.find(symbol => symbol === 'depart' || symbol === 'arrive')}`,
+    `proofCount:${Math.min(3, PROOF_SYMBOLS.filter(symbol => counts.has(symbol)).length)}`,
+  ];
 }
 
 export function hasAirlineDesignator({ symbol, value }: Token): boolean {

@@ -41,18 +41,33 @@ const LINK_SYMBOLS = new Set([
   'with',
   'digits',
   'code',
-  'airportCode',
-  'room',
   'terminal',
-  'coach',
-  'ferry',
-  'breakfast',
-  'night',
   '-',
   '.',
   '/',
 ]);
-const LEADING_SYMBOLS = new Set(['article', 'a', 'al', 'de', 'as', 'airportCode']);
+/** Vocabulary words that names use too, as in "The Salt Room" or "Open Data Night". */
+const AMBIGUOUS_SYMBOLS = new Set([
+  'room',
+  'night',
+  'table',
+  'gate',
+  'opening',
+  'closing',
+  'previous',
+  'journey',
+  'airline',
+  'meal',
+  'row',
+  'company',
+  'secret',
+  'ferry',
+  'coach',
+  'breakfast',
+  'airportCode',
+]);
+const LEADING_SYMBOLS = new Set(['article', 'a', 'al', 'de', 'as']);
+const PREPOSITION_SYMBOLS = new Set(['at', 'in', 'en', 'no', 'a', 'al', 'de', 'with', 'for', 'to']);
 const MAX_NAME_TOKEN_COUNT = 9;
 /** Names come early; the rest of a long text is terms and conditions. */
 const MAX_TOKEN_COUNT = 1500;
@@ -75,6 +90,7 @@ export function listNameCandidates({ tokens }: TokenizedText, family: BookingFam
       ...readLineSymbols(tokens, lineEndIndex + 1, 1)
         .slice(0, 7)
         .map(symbol => `below:${symbol}`),
+      ...listIntroductionFeatures(tokens, span.firstIndex),
       `first:${symbols[0]}`,
       `last:${symbols.at(-1)}`,
       `pattern:${symbols
@@ -89,6 +105,14 @@ export function listNameCandidates({ tokens }: TokenizedText, family: BookingFam
   });
 }
 
+/** Treats "booking at the", "reserva en" and "Buchung im" alike. */
+function listIntroductionFeatures(tokens: Token[], firstIndex: number): string[] {
+  const index = firstIndex - (getSymbol(tokens, firstIndex - 1) === 'article' ? 2 : 1);
+  return PREPOSITION_SYMBOLS.has(getSymbol(tokens, index))
+    ? ['introduced', `introducedBy:${getSymbol(tokens, index - 1)}`]
+    : [];
+}
+
 /** Equal for spans that spell the same name. */
 export function getNameKey(tokens: Token[], { firstIndex, lastIndex }: Span): string {
   return tokens
@@ -99,17 +123,19 @@ export function getNameKey(tokens: Token[], { firstIndex, lastIndex }: Span): st
 
 function findNameSpans(tokens: Token[]): Span[] {
   const isNoun = (index: number): boolean => NOUN_SYMBOLS.has(getSymbol(tokens, index));
+  const isNameWord = (index: number): boolean =>
+    isNoun(index) || AMBIGUOUS_SYMBOLS.has(getSymbol(tokens, index));
   const spans: Span[] = [];
   for (let firstIndex = 0; firstIndex < Math.min(tokens.length, MAX_TOKEN_COUNT); firstIndex++) {
-    const canStart = isNoun(firstIndex) || LEADING_SYMBOLS.has(getSymbol(tokens, firstIndex));
+    const canStart = isNameWord(firstIndex) || LEADING_SYMBOLS.has(getSymbol(tokens, firstIndex));
     if (!canStart || isNoun(firstIndex - 1) || getSymbol(tokens, firstIndex - 1) === 'prose') {
       continue;
     }
     for (let lastIndex = firstIndex; lastIndex < firstIndex + MAX_NAME_TOKEN_COUNT; lastIndex++) {
-      if (!isNoun(lastIndex) && !LINK_SYMBOLS.has(getSymbol(tokens, lastIndex))) {
+      if (!isNameWord(lastIndex) && !LINK_SYMBOLS.has(getSymbol(tokens, lastIndex))) {
         break;
       }
-      if (isNoun(lastIndex) && !isNoun(lastIndex + 1)) {
+      if (isNameWord(lastIndex) && !isNoun(lastIndex + 1)) {
         spans.push({ firstIndex, lastIndex });
       }
     }

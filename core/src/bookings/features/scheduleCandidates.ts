@@ -43,10 +43,12 @@ const CUE_SYMBOLS = new Set([
 const MAX_CUE_DISTANCE = 50;
 const MAX_CANDIDATE_COUNT = 400;
 
+/** Times are decoded first, and their roles in `timeRoles` (by token index) describe the dates. */
 export function listScheduleCandidates(
   { tokens, referenceDate }: TokenizedText,
   symbol: ScheduleSymbol,
   family: BookingFamily,
+  timeRoles = new Map<number, string>(),
 ): ScheduleCandidate[] {
   const spans = findTokenSpans(tokens, token => token.symbol === symbol).slice(
     0,
@@ -77,6 +79,7 @@ export function listScheduleCandidates(
         : `hour:${getBucket(Number(value.slice(0, 2)), [0, 4, 9, 12, 16, 21])}`,
     ];
     seenValues.add(value);
+    const timeFeatures = symbol === 'date' ? listTimeRoleFeatures(timeRoles, index) : [];
     return {
       ...span,
       features: addFamilyFeatures(
@@ -86,6 +89,7 @@ export function listScheduleCandidates(
           ...previousFeatures,
           ...followingFeatures,
           ...valueFeatures,
+          ...timeFeatures,
           `count:${Math.min(spans.length, 3)}`,
         ],
         family,
@@ -95,6 +99,7 @@ export function listScheduleCandidates(
         ...cueFeatures.slice(0, 1),
         ...previousFeatures,
         ...followingFeatures.slice(0, 1),
+        ...timeFeatures.slice(0, 1),
       ].map(feature => `${family}/${feature}`),
     };
   });
@@ -102,6 +107,27 @@ export function listScheduleCandidates(
 
 export function listStateFeatures(candidate: ScheduleCandidate, state: ScheduleState): string[] {
   return candidate.stateFeatures.map(feature => `${state}>${feature}`);
+}
+
+function listTimeRoleFeatures(timeRoles: Map<number, string>, tokenIndex: number): string[] {
+  const [before, after] = [-1, 1].map(step => {
+    for (let distance = 1; distance <= MAX_CUE_DISTANCE; distance++) {
+      const role = timeRoles.get(tokenIndex + step * distance);
+      if (role && role !== 'other') {
+        return { role, distance, summary: `${role}@${getBucket(distance, [2, 4, 10])}` };
+      }
+    }
+    return { role: 'none', distance: Infinity, summary: 'none' };
+  });
+  const nearest = (before?.distance ?? 0) < (after?.distance ?? 0) ? before : after;
+  return [
+    `times:${before?.role}+${after?.role}`,
+    `times:${before?.summary}+${after?.summary}`,
+    `timeBefore:${before?.summary}`,
+    `timeAfter:${after?.summary}`,
+    `nearestTime:${nearest?.role}`,
+    `nearestTime:${nearest?.summary}`,
+  ];
 }
 
 /** Names the nearest cues, and how many values of the same kind already followed them. */

@@ -33,7 +33,7 @@ const TIME_PATTERNS = Object.entries({
   suffixed: String.raw`${HOUR}(?:\.([0-5]\d))?(?: ?([ap])\.?m\b\.?| ?(?:uhr|uur)\b)`,
   dotted: String.raw`${HOUR}\.([0-5]\d)(?:${HOUR_UNIT}|\b(?![.,]\d| ?%))`,
   hour: String.raw`${HOUR} ?h\b`,
-  compact: String.raw`\b([01]\d|2[0-3])([0-5]\d)(?: ?(?:hrs?|h)\b|\b(?<=(?:\b(?:dep|arr)[a-z]{0,6}\.?:?|\bat|\x01(?: [a-z]{6} hk\d)?)\s(?:\d{4}[\s-])?\d{3}[05]))`,
+  compact: String.raw`\b([01]\d|2[0-3])([0-5]\d)(?: ?(?:hrs?|h)\b|(?= ?- ?\d{4} ?hr)|\b(?<=(?:\b(?:dep|arr)[a-z]{0,6}\.?:?|\bat|\x01(?: [a-z]{6} hk\d)?)\s(?:\d{4}[\s-])?\d{3}[05]))`,
 }).map(([shape, source]) => ({ shape, pattern: new RegExp(source, 'g') }));
 const NOON_PATTERN = /\b(?:12 )?(?:noon|midday|mediodia|mezzogiorno|meio-dia)\b/g;
 

@@ -12,6 +12,9 @@ const EMAIL_PATTERN = /(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}\w/g;
 const HYPHENATED_PATTERN = /[a-z\d]+(?:-[a-z\d]+){0,5}/g;
 const WORD_PATTERN =
   /\b(?:check[ -]?(?:in|out)|pick[ -]?up|drop[ -]?off|e-?(?:mail|ticket)|b&b)\b|\bn\.?[°o](?![a-z])|[\p{L}\p{M}\p{N}]+|-+>|[\n\t:.,!?;()/#&@>→➔➝➜⇒✈-]/gu;
+/** Each half of "LHRSIN" in a reservation system's line, which ends with a status such as "HK1". */
+const JOINED_AIRPORT_PATTERN =
+  /\b([a-z]{3})(?=([a-z]{3}) [a-z]{2}\d\b)|([a-z]{3})(?= [a-z]{2}\d\b)(?<=\b([a-z]{3})...)/g;
 const FLIGHT_NUMBER_PATTERN = /^(?:[a-z]{2,3}|[a-z]\d|\d[a-z])\d{1,4}$/;
 const QUANTITY_PATTERN = /^\d+(?:kg|cm|km|pcs?|x|lbs?|st|nd|rd|th|-[a-z]{3,})$/;
 const MIN_CODE_LENGTH = 4;
@@ -52,6 +55,11 @@ export function tokenizeText(
       createToken(date, dates[index] ? 'date' : 'digits', date.shape, dates[index]),
     ),
     ...findValueTokens(scanner, foldedText),
+    ...scanner
+      .consumeMatches(JOINED_AIRPORT_PATTERN, ({ groups }) =>
+        groups.every(code => !code || airports.findByCode(code)),
+      )
+      .map(match => createToken(match, 'airportCode')),
     ...scanner.consumeMatches(HYPHENATED_PATTERN, isCode).map(createCodeToken),
     ...scanner.consumeMatches(WORD_PATTERN).flatMap(createWordTokens),
   ].sort((left, right) => left.start - right.start);
@@ -62,7 +70,7 @@ export function tokenizeText(
 function isCode({ text }: TextMatch): boolean {
   return (
     /\d/.test(text) &&
-    (text.length >= MIN_CODE_LENGTH || /^[a-z]{2}\d$/.test(text)) &&
+    (text.length >= MIN_CODE_LENGTH || /^(?!hk)[a-z]{2}\d$/.test(text)) &&
     !QUANTITY_PATTERN.test(text)
   );
 }

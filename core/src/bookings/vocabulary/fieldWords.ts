@@ -31,7 +31,7 @@ export const FIELD_WORDS = {
   return: `return returning inbound ruckflug ruckfahrt ruckreise retour vuelta regreso ritorno volta regresso terugreis terugvlucht terug`,
   begin: `start starts starting begins begin beginn debut inicio comienza inizio aanvang showtime`,
   finish: `end ends ending ende fin fine fim einde`,
-  boarding: `boarding board einstieg einsteige* embarquement embarque imbarco instappen`,
+  boarding: `boarding board reporting einstieg einsteige* embarquement embarque imbarco instappen`,
   closing: `close closes closing closed deadline latest last schliesst spatestens annahmeschluss fermeture ferme limite cierre cierra chiusura chiude fecho encerra sluit uiterlijk`,
   opening: `open opens opening hours doors reception desk einlass offnungs* geoffnet rezeption ouvert* horaires apertura abierto recepcion aperto abertura aberto rececao geopend openings* deuren receptie`,
   duration: `duration dauer fahrzeit flugzeit reisezeit duree duracion durata duracao duur reistijd reisduur vliegtijd vluchtduur`,

@@ -1,0 +1,75 @@
+import { createMemoryFile } from '@stopfolio/core/media/createMemoryFile';
+import type { RecordEnvelope } from '@stopfolio/core/records/recordTypes';
+import { settingsSchema } from '@stopfolio/core/settings/settings';
+import { queryEnvelopes } from '@stopfolio/core/storage/recordRows';
+import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
+import {
+  createTripFile,
+  loadBackupContent,
+  type TripFileContent,
+} from '@stopfolio/core/trip-file/createTripFile';
+import { importTripFile, type ImportResult } from '@stopfolio/core/trip-file/importTripFile';
+import { openTripFile } from '@stopfolio/core/trip-file/openTripFile';
+import { previewImport, type ImportPreview } from '@stopfolio/core/trip-file/previewImport';
+import {
+  DEFAULT_SHARE_SELECTION,
+  loadShareableRecords,
+  selectSharedRecords,
+  type ShareSelection,
+} from '@stopfolio/core/trip-file/selectSharedRecords';
+import { readOutgoingFile } from '../fakes/FakeFileSharer';
+import { InMemoryFileStore } from '../fakes/InMemoryFileStore';
+import { createStoreFixture } from './storeFixtures';
+
+/** An install without screens, which exports and imports files as bytes. */
+export class TripFileDevice {
+  readonly mediaFiles = new InMemoryFileStore();
+
+  constructor(readonly store: RecordStore) {}
+
+  async exportTrip(tripId: string, selection: Partial<ShareSelection> = {}): Promise<Uint8Array> {
+    const records = await loadShareableRecords(this.store, tripId);
+    return this.exportContent({
+      scope: 'trip',
+      records: selectSharedRecords(records, tripId, { ...DEFAULT_SHARE_SELECTION, ...selection }),
+    });
+  }
+
+  async exportBackup(): Promise<Uint8Array> {
+    return this.exportContent(await loadBackupContent(this.store, settingsSchema.parse({})));
+  }
+
+  async previewFile(bytes: Uint8Array): Promise<ImportPreview> {
+    return previewImport(
+      this.store,
+      this.mediaFiles,
+      await openTripFile(createMemoryFile('trip', bytes)),
+    );
+  }
+
+  async importFile(bytes: Uint8Array): Promise<ImportResult> {
+    return importTripFile(
+      this.store,
+      this.mediaFiles,
+      await openTripFile(createMemoryFile('trip', bytes)),
+    );
+  }
+
+  listEnvelopes(): Promise<RecordEnvelope[]> {
+    return queryEnvelopes(this.store.database, 'ORDER BY id');
+  }
+
+  private exportContent(content: TripFileContent): Promise<Uint8Array> {
+    return readOutgoingFile(
+      createTripFile(content, {
+        title: 'trip',
+        timeMs: this.store.clock.getTimeMs(),
+        mediaFiles: this.mediaFiles,
+      }),
+    );
+  }
+}
+
+export async function createTripFileDevice(): Promise<TripFileDevice> {
+  return new TripFileDevice((await createStoreFixture()).store);
+}
