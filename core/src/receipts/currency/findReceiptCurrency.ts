@@ -7,7 +7,7 @@ import { getSpanCorners, type ReceiptRow } from '../layout/ReceiptRow';
 import type { Finding } from '../ParsedReceipt';
 import { FORMER_CURRENCIES } from '../vocabulary/currencySymbols';
 import { listCurrencyMarks, type CurrencyMark } from './currencyMarks';
-import type { CountryScore } from './rankCountries';
+import { rankCountries, type CountryScore } from './rankCountries';
 
 export interface CurrencyEvidence {
   rows: ReceiptRow[];
@@ -17,7 +17,15 @@ export interface CurrencyEvidence {
 }
 
 /** A mark at the total beats the place; marks elsewhere may belong to a converted amount. */
-const SCORES = { atTotal: 6, atNumber: 1.5, heading: 1.5, weakMark: 0.4, place: 5, likeliest: 0.2 };
+const SCORES = {
+  atTotal: 6,
+  labelLanguage: 3,
+  atNumber: 1.5,
+  heading: 1.5,
+  weakMark: 0.4,
+  place: 5,
+  likeliest: 0.2,
+};
 const MAX_MARK_COUNT = 4;
 const MIN_CERTAIN_MARGIN = 2;
 
@@ -27,6 +35,14 @@ export function findReceiptCurrency(
   totals: Amount[] = [],
 ): Finding<string> | null {
   const scores = scorePlaces(countries, date);
+  // A sign such as Kč is often misread, but a label in one country's own language survives.
+  const labelCountries = rankCountries(totals[0]?.row.text ?? '', null);
+  for (const currency of scorePlaces(
+    labelCountries.length === 1 ? labelCountries : [],
+    date,
+  ).keys()) {
+    scores.set(currency, (scores.get(currency) ?? 0) + SCORES.labelLanguage);
+  }
   const labeledTotals = totals.filter((amount, index) => index === 0 || amount.role !== 'item');
   const totalMarks = listMarks(labeledTotals).filter(mark => mark.isDistinct);
   const numberMarks = listMarks(tokens);
