@@ -198,6 +198,6 @@ test('during a trip, confirmation numbers are on the first screen, and a wide wi
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('4471 902 118');
   await pressButton(page, 'Show to driver');
   await expect(page.getByRole('dialog')).toContainText(
-    /町家の宿 祇園.*京都府京都市.*\+81 75-555-0187/,
+    /住所.*町家の宿 祇園.*京都府京都市.*\+81 75-555-0187/,
   );
 });

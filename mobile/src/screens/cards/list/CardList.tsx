@@ -79,14 +79,16 @@ export function CardList({
 
   if (items.length === 0) {
     return (
-      <ScrollContent>
-        <EmptyState
-          icon={Tickets}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={{ ...addAction, icon: Plus }}
-        />
-        <Column align="center">{pasteButton}</Column>
+      <ScrollContent contentContainerStyle={styles.emptyContent}>
+        <Column gap="xxs" align="center">
+          <EmptyState
+            icon={Tickets}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ ...addAction, icon: Plus }}
+          />
+          {pasteButton}
+        </Column>
       </ScrollContent>
     );
   }
@@ -134,5 +136,6 @@ export function CardList({
 }
 
 const styles = StyleSheet.create({
+  emptyContent: { justifyContent: 'center' },
   toolbar: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
 });

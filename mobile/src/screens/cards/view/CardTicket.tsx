@@ -83,7 +83,7 @@ export function CardTicket({ card }: CardTicketProps): ReactNode {
         <>
           <TicketDivider />
           <LabeledValue
-            variant={card.confirmation.length > MAX_LARGE_CODE_LENGTH ? 'heading' : 'keyCode'}
+            variant={card.confirmation.length > MAX_LARGE_CODE_LENGTH ? 'code' : 'keyCode'}
             label={t('fields.confirmation')}
             value={card.confirmation}
             copyLabel={t('view.copy.confirmation')}

@@ -27,6 +27,9 @@ import { CardTicket } from './CardTicket';
 import { DriverView } from './DriverView';
 import { LabeledValue } from './LabeledValue';
 
+/** Longer notes, such as a pasted email, go below the attachments and the address. */
+const MAX_LEADING_NOTES_LENGTH = 300;
+
 export interface CardViewProps {
   card: Card;
 }
@@ -36,17 +39,19 @@ export function CardView({ card }: CardViewProps): ReactNode {
   const { t } = useTranslation('cards');
   const { data } = card;
   const hasDetails = hasLocation(data) || Boolean(data.localName || data.phone || data.email);
+  const hasLongNotes = data.notes.length > MAX_LEADING_NOTES_LENGTH;
+  const notesPanel = data.notes.trim() !== '' && (
+    <Panel>
+      <LabeledValue variant="body" label={t('fields.notes')} value={data.notes} />
+    </Panel>
+  );
   return (
     <ScrollContent>
       <ConflictNotice recordId={card.id} />
       <CardTicket card={data} />
       <CardActions card={card} />
       {data.type === 'flight' && <FlightStatusPanel card={card} />}
-      {data.notes.trim() ? (
-        <Panel>
-          <LabeledValue variant="body" label={t('fields.notes')} value={data.notes} />
-        </Panel>
-      ) : null}
+      {!hasLongNotes && notesPanel}
       <AttachmentList attachments={data.attachments} />
       {hasDetails && (
         <Panel>
@@ -77,6 +82,7 @@ export function CardView({ card }: CardViewProps): ReactNode {
           <CardMap card={card} />
         </Panel>
       )}
+      {hasLongNotes && notesPanel}
     </ScrollContent>
   );
 }
