@@ -25,8 +25,4 @@ export class FakeFileSharer implements FileSharer {
     this.texts.push(text);
     return 'shared';
   }
-
-  async deleteTemporaryFiles(): Promise<void> {
-    this.files.length = 0;
-  }
 }

@@ -5,7 +5,8 @@ import { assembleJourney } from './assembly/assembleJourney';
 import { assembleReservation } from './assembly/assembleReservation';
 import { collectEvidence } from './assembly/collectEvidence';
 import { mergeRepeatedLegs } from './assembly/mergeRepeatedLegs';
-import { BOOKING_FAMILIES, type Booking, type BookingKind } from './Booking';
+import { BOOKING_FAMILIES, type Booking, type BookingFields, type BookingKind } from './Booking';
+import { readContentSymbols } from './features/contextFeatures';
 import { listKindFeatures } from './features/kindFeatures';
 import { getModel } from './model/getModel';
 import { predictProbabilities } from './model/LinearModel';
@@ -15,6 +16,7 @@ import type { Token, TokenizedText } from './text/Token';
 import { tokenizeText } from './text/tokenizeText';
 
 const AMBIGUOUS_DATE_CONFIDENCE = 0.5;
+const FLIGHT_SYMBOLS = new Set(['flight', 'flightCode', 'airline', 'airport', 'airportCode']);
 const MAX_SECTION_COUNT = 20;
 
 /**
@@ -44,11 +46,20 @@ function extractOneKind(source: TokenizedText, kind: BookingKind): Booking[] {
   const evidence = collectEvidence(source, kind);
   const fieldSets =
     family === 'journey'
-      ? mergeRepeatedLegs(assembleJourney(evidence))
+      ? removeTimestamps(mergeRepeatedLegs(assembleJourney(evidence)), source.referenceDate)
       : [assembleReservation(evidence, family, source.tokens)];
   return fieldSets
     .filter(fields => fields.startDate ?? fields.confirmation)
     .map(fields => ({ kind, fields }));
+}
+
+/** Beside numbered flights, a past "leg" without a number is the time at which the text was issued. */
+function removeTimestamps(legs: BookingFields[], referenceDate: string): BookingFields[] {
+  const isPast = ({ startDate }: BookingFields): boolean =>
+    startDate !== undefined && startDate.value < referenceDate;
+  return legs.some(leg => leg.flightNumber)
+    ? legs.filter(leg => leg.flightNumber || !isPast(leg))
+    : legs;
 }
 
 /** Reads a text with sections such as "Flight" and "Hotel"; undefined unless two kinds are whole. */
@@ -78,7 +89,18 @@ function isScheduled({ kind, fields }: Booking): boolean {
 
 function classifyText(tokens: Token[]): BookingKind | 'none' {
   const model = getModel('kind');
-  const probabilities = predictProbabilities(model, listKindFeatures(tokens));
+  const hasLabelledDate = (label: string): boolean =>
+    tokens.some(
+      (token, index) =>
+        token.symbol === 'date' && readContentSymbols(tokens, index - 1, -1)[0] === label,
+    );
+  const excludedLabels = [
+    !tokens.some(token => FLIGHT_SYMBOLS.has(token.symbol)) && 'flight',
+    hasLabelledDate('checkIn') && hasLabelledDate('checkOut') && 'none',
+  ];
+  const probabilities = predictProbabilities(model, listKindFeatures(tokens)).map(
+    (probability, index) => (excludedLabels.includes(model.labels[index] ?? '') ? 0 : probability),
+  );
   return model.labels[probabilities.indexOf(Math.max(...probabilities))] as BookingKind | 'none';
 }
 

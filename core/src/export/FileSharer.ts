@@ -15,8 +15,6 @@ export interface FileSharer {
   shareFile(file: OutgoingFile): Promise<ShareOutcome>;
   /** Opens the share sheet on a phone and writes to the clipboard in a browser. */
   shareText(text: string): Promise<ShareOutcome>;
-  /** Deletes the copies that earlier exports left for their receivers to read. */
-  deleteTemporaryFiles(): Promise<void>;
 }
 
 /** How long a receiver has to read an exported file before the app deletes its copy. */

@@ -2,6 +2,7 @@
 export const REPORT_STYLES = `
 @page { margin: 14mm; @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; color: #59635e } }
 @media screen { body { padding: 20px } }
+@media screen and (max-width: 520px) { body { zoom: 0.62 } }
 * { box-sizing: border-box; margin: 0 }
 html { background: #fff; color: #18211d; font: 10pt/1.4 -apple-system, "Segoe UI", Roboto, "Noto Sans", sans-serif; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 body { overflow-wrap: anywhere }

@@ -17,7 +17,6 @@ export const phoneFileSharer: FileSharer = {
       writeContent(bytes => RNFS.appendFile(path, fromByteArray(bytes), 'base64')),
     ),
   shareText: message => openShareSheet({ message }),
-  deleteTemporaryFiles: () => deletePath(getExportDirectory()),
 };
 
 /** Lets `writeFile` create the file, opens the share sheet, and deletes the file afterwards. */

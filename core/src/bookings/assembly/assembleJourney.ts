@@ -74,6 +74,7 @@ function findLegs({ times, flightNumbers }: Evidence, startDates: Mention[]): Le
       time.role === 'end' &&
       openLeg &&
       !openLeg.endTime &&
+      time.value !== openLeg.startTime?.value &&
       time.firstIndex - openLeg.firstIndex <= MAX_LEG_LENGTH
     ) {
       Object.assign(openLeg, { lastIndex: time.lastIndex, endTime: time });

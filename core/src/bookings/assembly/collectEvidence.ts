@@ -11,7 +11,14 @@ import {
   type ScheduleMention,
 } from '../model/assignRoles';
 import { getModel } from '../model/getModel';
-import { findTokenSpans, getSpanText, type Span, type TokenizedText } from '../text/Token';
+import {
+  findTokenSpans,
+  getSpanText,
+  getSymbol,
+  type Span,
+  type Token,
+  type TokenizedText,
+} from '../text/Token';
 
 /** What the model found in a text. Lists are in reading order. */
 export interface Evidence {
@@ -56,7 +63,9 @@ export function collectEvidence(source: TokenizedText, kind: BookingKind): Evide
       confidence: 1,
     }));
 
-  const codeCandidates = listCodeCandidates(source, kind);
+  const codeCandidates = listCodeCandidates(source, kind).filter(
+    ({ firstIndex }) => !isProseOrPhoneNumber(tokens, firstIndex),
+  );
   const scoreCodes = (role: string): Mention[] =>
     scoreCandidates(getModel('code'), codeCandidates, role, getCode);
   const hasRoute = family === 'journey' || family === 'rental';
@@ -84,6 +93,10 @@ export function collectEvidence(source: TokenizedText, kind: BookingKind): Evide
       : findBestMention(combineRepeatedNames(source, names), MIN_NAME_CONFIDENCE),
     // An order or ticket number identifies the booking only when it has no code of its own.
     confirmation:
+      findBestMention(
+        scoreCodes('confirmation').filter(({ value }) => !value.includes(' ')),
+        MIN_FIELD_CONFIDENCE,
+      ) ??
       findBestMention(scoreCodes('confirmation'), MIN_FIELD_CONFIDENCE) ??
       findBestMention(scoreCodes('orderNumber'), MIN_FIELD_CONFIDENCE),
     address: findBestMention(
@@ -100,6 +113,14 @@ export function collectEvidence(source: TokenizedText, kind: BookingKind): Evide
       MIN_FIELD_CONFIDENCE,
     ),
   };
+}
+
+/** A word in the middle of a sentence, or digit groups with a trunk prefix, are no code. */
+function isProseOrPhoneNumber(tokens: Token[], index: number): boolean {
+  const isProse =
+    getSymbol(tokens, index) === 'word' &&
+    ['and', 'prose', 'article'].includes(getSymbol(tokens, index - 1));
+  return isProse || /^0\d+ /.test(tokens[index]?.text ?? '');
 }
 
 /** A name is right if any of its occurrences is. */

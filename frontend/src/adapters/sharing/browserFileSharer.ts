@@ -1,10 +1,5 @@
 import { TEMPORARY_FILE_LIFETIME_MS, type FileSharer } from '@stopfolio/core/export/FileSharer';
-import {
-  deleteDirectory,
-  ignoreNotFound,
-  openDirectory,
-  TEMPORARY_DIRECTORY_NAME,
-} from '../base/privateFileSystem';
+import { ignoreNotFound, openDirectory, TEMPORARY_DIRECTORY_NAME } from '../base/privateFileSystem';
 
 export const browserFileSharer: FileSharer = {
   /** The content passes through a temporary file, so that its size is not limited by memory. */
@@ -35,5 +30,4 @@ export const browserFileSharer: FileSharer = {
     await navigator.clipboard.writeText(text);
     return 'copied';
   },
-  deleteTemporaryFiles: () => deleteDirectory(TEMPORARY_DIRECTORY_NAME),
 };

@@ -2,8 +2,6 @@ export const sharing = {
   title: 'Share',
   outcomes: { downloaded: 'Saved to your downloads', copied: 'Copied' },
   counts: {
-    trip_one: '{{count, number}} trip',
-    trip_other: '{{count, number}} trips',
     stop_one: '{{count, number}} stop',
     stop_other: '{{count, number}} stops',
     card_one: '{{count, number}} card',

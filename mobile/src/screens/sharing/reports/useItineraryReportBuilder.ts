@@ -43,7 +43,7 @@ export function useItineraryReportBuilder(): (
           { heading: t('report.stay'), isNumeric: true },
         ],
         rows: stops.map(({ data: { name, arrive, depart } }, index) => [
-          `${index + 1}. ${name}`,
+          joinFacts(String(index + 1), name),
           formatDateRange(arrive, depart, 'short'),
           arrive < depart ? t('cards:nights', { count: countDaysBetween(arrive, depart) }) : '',
         ]),
