@@ -14,7 +14,7 @@ const openDialog = (buttonName: string | RegExp) => async (page: Page) => {
 };
 
 /** Every screen, for the data of `seedFilledTrip`. */
-export function listScreens({ tripId, hotelId, flightId, passportId }): ScreenState[] {
+export function listScreens({ tripId, hotelId, flightId, passportId, scanId }): ScreenState[] {
   const tripPath = `/trips/${tripId}`;
   return [
     { name: 'TripList', path: '/' },
@@ -47,6 +47,7 @@ export function listScreens({ tripId, hotelId, flightId, passportId }): ScreenSt
     { name: 'SmartPaste', path: `${tripPath}/paste` },
     { name: 'ExpenseEditor', path: `${tripPath}/edit-expense` },
     { name: 'ReceiptScanner', path: `${tripPath}/scan` },
+    { name: 'ReceiptReview', path: `${tripPath}/scan/${scanId}` },
     { name: 'DocumentList', path: '/documents' },
     { name: 'DocumentDetail', path: `/documents/${passportId}` },
     { name: 'DocumentEditor', path: '/document-editor' },

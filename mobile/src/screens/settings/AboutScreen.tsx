@@ -13,7 +13,7 @@ export function AboutScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   return (
     <Screen title={t('about.title')}>
-      <ScrollContent>
+      <ScrollContent tabIndex={0}>
         <Panel>
           <ListRow
             icon={Route}
