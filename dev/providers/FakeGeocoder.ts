@@ -1,6 +1,6 @@
 import { convertCity } from '@stopfolio/backend/src/geo/gazetteer/convert-city';
 import { readGeoNamesRows } from '@stopfolio/backend/src/geo/gazetteer/read-geonames-rows';
-import { splitWords } from '@stopfolio/backend/src/geo/split-words';
+import { splitSearchWords } from '@stopfolio/core/search/splitSearchWords';
 import type { Geocoder } from '@stopfolio/backend/src/lookups/lookup-providers';
 import type { Place } from '@stopfolio/core/maps/place';
 import { COUNTRIES } from '@stopfolio/core/regions/regions';
@@ -28,7 +28,9 @@ export class FakeGeocoder implements Geocoder {
     const cityIndex = await (this.cityIndex ??= loadCityIndex());
     const [street = '', ...areaParts] = address.split(',');
     const words =
-      areaParts.length > 0 ? splitWords(areaParts.join(' ')) : splitWords(street).slice(1);
+      areaParts.length > 0
+        ? splitSearchWords(areaParts.join(' '))
+        : splitSearchWords(street).slice(1);
     const [match] = words
       .flatMap((_word, start) =>
         Array.from({ length: MAX_CITY_WORD_COUNT }, (_, extraCount) =>

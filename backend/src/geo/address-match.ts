@@ -1,7 +1,7 @@
 import { calculateDistanceKm, type Coordinates } from '@stopfolio/core/maps/coordinates';
 import { distance } from 'fastest-levenshtein';
 import { isStreetLevel, type PhotonFeature } from './photon-feature';
-import { splitWords } from './split-words';
+import { splitSearchWords } from '@stopfolio/core/search/splitSearchWords';
 
 const MAX_BIAS_DISTANCE_KM = 150;
 const MIN_APPROXIMATE_WORD_LENGTH = 5;
@@ -10,7 +10,7 @@ const UNSPACED_SCRIPT_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Hangul}\p{sc=Th
 
 /** Words that many unrelated streets and venues share, and that people abbreviate or omit. */
 const GENERIC_WORDS = new Set(
-  splitWords(`street road avenue lane drive boulevard way place square court highway north south east
+  splitSearchWords(`street road avenue lane drive boulevard way place square court highway north south east
     west northwest northeast southwest southeast saint the of and hotel hostel restaurant rue quai
     chemin via viale piazza corso calle carrer avenida avinguda paseo passeig plaza rua praça largo
     travessa straße gasse platz weg ulica jalan thanon soi đường phố dori caddesi sokak улица
@@ -26,14 +26,14 @@ export function matchesAddress(
   address: string,
   bias: Coordinates | null,
 ): boolean {
-  const addressWords = splitWords(address);
-  const areaWords = splitWords(
+  const addressWords = splitSearchWords(address);
+  const areaWords = splitSearchWords(
     [feature.district, feature.city, feature.state, feature.country].join(),
   );
   const isNamed = (words: string[]): boolean =>
     words.filter(word => containsWord(addressWords, word)).length > words.length / 2;
   const isTitleNamed = (title: string): boolean => {
-    const words = splitWords(title);
+    const words = splitSearchWords(title);
     const distinctiveWords = words.filter(
       word => !GENERIC_WORDS.has(word) && !areaWords.includes(word),
     );
@@ -43,7 +43,7 @@ export function matchesAddress(
       : words.length > 1 && addressWords.join('').includes(words.join(''));
   };
   const isCodeNamed = (code: string): boolean =>
-    code !== '' && splitWords(code).every(word => addressWords.includes(word));
+    code !== '' && splitSearchWords(code).every(word => addressWords.includes(word));
 
   const isPostcodeNamed = isCodeNamed(feature.postcode);
   const isFeatureNamed =
@@ -55,7 +55,7 @@ export function matchesAddress(
     !bias ||
     calculateDistanceKm(bias, feature) <= MAX_BIAS_DISTANCE_KM ||
     isPostcodeNamed ||
-    isNamed(splitWords(feature.city));
+    isNamed(splitSearchWords(feature.city));
   return isStreetLevel(feature) && isFeatureNamed && isAreaPlausible;
 }
 

@@ -1,6 +1,6 @@
 import { MAX_PLACE_COUNT, type Place } from '@stopfolio/core/maps/place';
 import { normalizeSearchText } from '@stopfolio/core/search/normalizeSearchText';
-import { splitWords } from '../split-words';
+import { splitSearchWords } from '@stopfolio/core/search/splitSearchWords';
 import type { GazetteerEntry } from './gazetteer-entry';
 import { matchesQualifier } from './match-qualifier';
 import { NameIndex } from './name-index';
@@ -51,7 +51,7 @@ export class Gazetteer {
 
   /** Best first. Every word of `query` must match, so a street address finds nothing. */
   searchPlaces(query: string): GazetteerMatch[] {
-    const words = splitWords(query);
+    const words = splitSearchWords(query);
     const ranking = new Ranking();
     const airport = this.airportsByCode.get(words.join('').replace(/airport$/, ''));
     if (airport) {

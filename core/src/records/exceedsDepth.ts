@@ -1,0 +1,7 @@
+/** Whether JSON `value` nests objects and arrays more than `maxDepth` deep. */
+export function exceedsDepth(value: unknown, maxDepth: number): boolean {
+  if (typeof value !== 'object' || value === null) {
+    return false;
+  }
+  return maxDepth === 0 || Object.values(value).some(child => exceedsDepth(child, maxDepth - 1));
+}
