@@ -30,7 +30,14 @@ export function assembleJourney(evidence: Evidence): BookingFields[] {
   const legDates = alignToLegs(startDates, legs);
   const flightNumbers = alignFlightNumbers(evidence.flightNumbers, legs);
   const airportRoutes = alignToLegs(pairEndpoints(evidence.airportCodes), legs);
-  const namedRoutes = alignToLegs(pairEndpoints(evidence.locations), legs);
+  const namedRoutes = alignToLegs(
+    pairEndpoints(
+      evidence.locations.filter(
+        ({ firstIndex }) => firstIndex !== evidence.confirmation?.firstIndex,
+      ),
+    ),
+    legs,
+  );
   const getLegStartIndex = (index: number): number =>
     Math.min(legs[index]?.firstIndex ?? Infinity, legDates[index]?.firstIndex ?? Infinity);
 

@@ -30,7 +30,7 @@ const KEYWORD_CONCEPTS = new Set([...Object.keys(FIELD_WORDS), ...Object.keys(TO
 
 /** The language-independent meaning of a folded word: its own entry, else its longest stem's. */
 export function findConcept(foldedWord: string): string | undefined {
-  const word = foldedWord.replaceAll('ß', 'ss');
+  const word = foldedWord.replaceAll('ß', 'ss').replace(/[ -]/, '');
   let concept =
     conceptsByWord.get(word) ?? (STREET_SUFFIX_PATTERN.test(word) ? 'street' : undefined);
   for (
