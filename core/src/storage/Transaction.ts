@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v4 as createUuid, v7 as createOrderedUuid } from 'uuid';
 import type { SqlDatabase, SqlStatement } from '../adapters/SqlDatabase';
 import {
   getDeclaration,
@@ -52,11 +52,14 @@ export class Transaction {
     readonly timeMs: number,
   ) {}
 
-  /** Adds a record. `id` must not be in use; `saveRecord` handles an id that may be. */
+  /**
+   * Adds a record. `id` must not be in use; `saveRecord` handles an id that may be. The default is
+   * time-ordered, so that records created together share index pages, here and on the server.
+   */
   createRecord<Type extends RecordType>(
     type: Type,
     input: RecordInput<Type>,
-    id: string = createUuid(),
+    id: string = createOrderedUuid(),
   ): StoredRecord<Type> {
     return this.enqueueRecord({
       type,
@@ -143,8 +146,8 @@ export class Transaction {
   }
 
   /** Stores a record from the server unchanged, outside the outbox. */
-  storeRemoteRecord(record: RecordEnvelope): void {
-    this.stageRecord(record, parseRecordData(record.type, record.data));
+  storeRemoteRecord(record: RecordEnvelope, { isNew = false } = {}): void {
+    this.stageRecord(record, parseRecordData(record.type, record.data), isNew);
   }
 
   /** Stores a record from a file in its own version, and queues it for sync. */
@@ -237,9 +240,10 @@ export class Transaction {
   private stageRecord(
     record: RecordEnvelope,
     validData: Record<string, unknown> | undefined,
+    isNew = false,
   ): void {
     this.pendingRecords.set(`${record.type}/${record.id}`, record);
-    this.statements.push(...buildStoreStatements(record, validData));
+    this.statements.push(...buildStoreStatements(record, validData, isNew));
     this.change.recordTypes.add(record.type);
   }
 }

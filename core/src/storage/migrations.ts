@@ -7,14 +7,17 @@ const MIGRATIONS: string[][] = [
       type TEXT NOT NULL, id TEXT NOT NULL, trip_id TEXT, deleted INTEGER NOT NULL,
       readable INTEGER NOT NULL, updated_at TEXT NOT NULL, changed_at REAL,
       version_id TEXT NOT NULL, revision INTEGER NOT NULL, ancestors TEXT NOT NULL,
-      data TEXT NOT NULL, PRIMARY KEY (type, id))`,
+      search_text TEXT, data TEXT NOT NULL, PRIMARY KEY (type, id))`,
     'CREATE INDEX records_by_trip ON records (trip_id, type, deleted)',
     'CREATE INDEX records_deleted ON records (updated_at) WHERE deleted = 1',
+    `CREATE INDEX records_searchable ON records (type, trip_id, id, search_text)
+      WHERE search_text IS NOT NULL`,
+    `CREATE VIEW search_texts AS
+      SELECT search_text AS text, type, id FROM records WHERE search_text IS NOT NULL`,
+    // Each write replaces the record's entry, and no sequence is reused, so it identifies one write.
     `CREATE TABLE outbox (
-      type TEXT NOT NULL, id TEXT NOT NULL, rejection_reason TEXT, PRIMARY KEY (type, id))`,
-    `CREATE TABLE search_texts (
-      text TEXT NOT NULL, type TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (type, id))
-      WITHOUT ROWID`,
+      sequence INTEGER PRIMARY KEY AUTOINCREMENT, type TEXT NOT NULL, id TEXT NOT NULL,
+      rejection_reason TEXT, UNIQUE (type, id))`,
     `CREATE TABLE media_references (
       type TEXT NOT NULL, id TEXT NOT NULL, media_id TEXT NOT NULL, trip_id TEXT,
       PRIMARY KEY (type, id, media_id)) WITHOUT ROWID`,

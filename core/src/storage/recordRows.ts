@@ -31,7 +31,8 @@ export async function queryEnvelopes(
   parameters: (string | number)[] = [],
 ): Promise<RecordEnvelope[]> {
   const rows = await database.queryRows<RecordRow>(
-    `SELECT records.* FROM records ${clauses}`,
+    `SELECT type, id, deleted, updated_at, changed_at, version_id, revision, ancestors, data
+     FROM records ${clauses}`,
     parameters,
   );
   return rows.map(row => ({
@@ -97,11 +98,12 @@ export function listMediaIds(
 
 /**
  * Statements that store `record` with its search text and media references. A record without
- * `validData` is stored whole and synced, but not displayed.
+ * `validData` is stored whole and synced, but not displayed. `isNew` asserts that no row has its key.
  */
 export function buildStoreStatements(
   record: RecordEnvelope,
   validData: Record<string, unknown> | undefined,
+  isNew: boolean,
 ): SqlStatement[] {
   const { type, id } = record;
   const tripId = getOwningTripId(record);
@@ -111,7 +113,7 @@ export function buildStoreStatements(
       : undefined;
   return [
     {
-      sql: 'INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+      sql: 'INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
       parameters: [
         type,
         id,
@@ -123,16 +125,11 @@ export function buildStoreStatements(
         record.versionId,
         record.revision,
         JSON.stringify(record.ancestors),
+        searchTexts?.filter(Boolean).map(normalizeSearchText).join(' ') ?? null,
         JSON.stringify(record.data),
       ],
     },
-    searchTexts
-      ? {
-          sql: 'INSERT OR REPLACE INTO search_texts VALUES (?, ?, ?)',
-          parameters: [searchTexts.filter(Boolean).map(normalizeSearchText).join(' '), type, id],
-        }
-      : buildDeleteStatement('search_texts', record),
-    buildDeleteStatement('media_references', record),
+    ...(isNew ? [] : [buildDeleteStatement('media_references', record)]),
     ...listMediaIds(type, validData).map(mediaId => ({
       sql: 'INSERT OR REPLACE INTO media_references VALUES (?, ?, ?, ?)',
       parameters: [type, id, mediaId, tripId],
@@ -141,9 +138,7 @@ export function buildStoreStatements(
 }
 
 export function buildPurgeStatements(key: RecordKey): SqlStatement[] {
-  return ['records', 'search_texts', 'media_references', 'outbox'].map(table =>
-    buildDeleteStatement(table, key),
-  );
+  return ['records', 'media_references', 'outbox'].map(table => buildDeleteStatement(table, key));
 }
 
 function buildDeleteStatement(table: string, { type, id }: RecordKey): SqlStatement {

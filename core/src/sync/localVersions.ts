@@ -6,27 +6,22 @@ import { splitIntoChunks } from './splitIntoChunks';
 
 const IDS_PER_QUERY = 500;
 
-export interface LocalVersion extends RecordKey {
-  rowId: number;
+interface LocalVersion extends RecordKey {
   versionId: string;
   revision: number;
   changedAt: number | null;
   /** Null when the record is not in the outbox. */
-  outboxRowId: number | null;
+  outboxSequence: number | null;
 }
 
 /** Keyed by `formatRecordKey`. Valid only within the transaction that read it. */
-export type LocalVersions = Map<string, LocalVersion>;
+type LocalVersions = Map<string, LocalVersion>;
 
 /** A `LocalVersion` as JSON. One joined value leaves SQLite much faster than thousands of cells. */
-export const LOCAL_VERSION_SQL = `printf(
-  '{"type":"%s","id":"%s","rowId":%d,"versionId":"%s","revision":%d,"changedAt":%s,"outboxRowId":%s}',
-  type, id, records.rowid, version_id, revision,
-  ifnull(CAST(changed_at AS INTEGER), 'null'), ifnull(outbox.rowid, 'null'))`;
-
-export function parseLocalVersions(joinedJson: string | null | undefined): LocalVersion[] {
-  return JSON.parse(`[${joinedJson ?? ''}]`);
-}
+const LOCAL_VERSION_SQL = `printf(
+  '{"type":"%s","id":"%s","versionId":"%s","revision":%d,"changedAt":%s,"outboxSequence":%s}',
+  type, id, version_id, revision,
+  ifnull(CAST(changed_at AS INTEGER), 'null'), ifnull(sequence, 'null'))`;
 
 export async function queryLocalVersions(
   database: SqlDatabase,
@@ -42,15 +37,14 @@ export async function queryLocalVersions(
          WHERE type = ? AND id IN (${chunk.map(() => '?').join()})`,
         [type, ...chunk],
       );
-      parseLocalVersions(row?.versions).forEach(local =>
-        versions.set(formatRecordKey(local), local),
-      );
+      const found: LocalVersion[] = JSON.parse(`[${row?.versions ?? ''}]`);
+      found.forEach(local => versions.set(formatRecordKey(local), local));
     }
   }
   return versions;
 }
 
-export function isSameVersion(local: LocalVersion, record: LocalVersion | ServerRecord): boolean {
+function isSameVersion(local: LocalVersion, record: ServerRecord): boolean {
   return local.versionId === record.versionId && local.revision === record.revision;
 }
 
@@ -65,8 +59,8 @@ export function storeServerRecords(
     // Equal versions can differ in data: two devices fill in the same revision, or a restored
     // server derives a conflict record from another revision.
     const isStored = local?.changedAt === record.changedAt && isSameVersion(local, record);
-    if (!isStored && local?.outboxRowId == null) {
-      transaction.storeRemoteRecord(record);
+    if (!isStored && local?.outboxSequence == null) {
+      transaction.storeRemoteRecord(record, { isNew: !local });
     }
   }
 }

@@ -1,6 +1,5 @@
 import type { SqlDatabase } from '../adapters/SqlDatabase';
 import { LIMITS } from '../limits';
-import { LOCAL_VERSION_SQL, parseLocalVersions, type LocalVersion } from './localVersions';
 
 /** Far below the request limit, so that a batch also completes on a slow connection. */
 const BATCH_BYTE_COUNT = LIMITS.recordByteCount;
@@ -16,8 +15,8 @@ const RECORD_JSON_SQL = `printf(
 export interface OutboxBatch {
   /** A JSON array of the records. */
   recordsJson: string;
-  /** In the order of the array. */
-  versions: LocalVersion[];
+  /** The outbox entry of each record, in the order of the array. */
+  sequences: number[];
 }
 
 export async function hasPendingRecords(database: SqlDatabase): Promise<boolean> {
@@ -30,9 +29,9 @@ export async function readOutboxBatch(
   maxRecordCount: number,
   previousBatch?: OutboxBatch,
 ): Promise<OutboxBatch | null> {
-  const previousRowId = previousBatch?.versions.at(-1)?.outboxRowId ?? 0;
-  const rowsSql = `${PENDING_ROWS_SQL} AND outbox.rowid > ${previousRowId}
-    ORDER BY outbox.rowid LIMIT ${maxRecordCount}`;
+  const previousSequence = previousBatch?.sequences.at(-1) ?? 0;
+  const rowsSql = `${PENDING_ROWS_SQL} AND sequence > ${previousSequence}
+    ORDER BY sequence LIMIT ${maxRecordCount}`;
   const [size] = await database.queryRows<{ byteCount: number }>(
     `SELECT total(byte_count) AS byteCount
      FROM (SELECT length(CAST(data AS BLOB)) + length(ancestors) AS byte_count ${rowsSql})`,
@@ -40,12 +39,12 @@ export async function readOutboxBatch(
   if (maxRecordCount > 1 && size && size.byteCount > BATCH_BYTE_COUNT) {
     return readOutboxBatch(database, Math.ceil(maxRecordCount / 2), previousBatch);
   }
-  const [row] = await database.queryRows<{ records: string | null; versions: string | null }>(
-    `SELECT group_concat(record) AS records, group_concat(version) AS versions
-     FROM (SELECT ${RECORD_JSON_SQL} AS record, ${LOCAL_VERSION_SQL} AS version ${rowsSql})`,
+  const [row] = await database.queryRows<{ records: string | null; sequences: string | null }>(
+    `SELECT group_concat(record) AS records, group_concat(sequence) AS sequences
+     FROM (SELECT ${RECORD_JSON_SQL} AS record, sequence ${rowsSql})`,
     [String(true), String(false)],
   );
   return row?.records
-    ? { recordsJson: `[${row.records}]`, versions: parseLocalVersions(row.versions) }
+    ? { recordsJson: `[${row.records}]`, sequences: JSON.parse(`[${row.sequences}]`) }
     : null;
 }

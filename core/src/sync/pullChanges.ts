@@ -64,7 +64,7 @@ async function applyPage(
 function listPurgedTombstones(database: SqlDatabase, purgedThrough: number): Promise<RecordKey[]> {
   return database.queryRows(
     `SELECT type, id FROM records LEFT JOIN outbox USING (type, id)
-     WHERE deleted = 1 AND changed_at <= ? AND outbox.rowid IS NULL`,
+     WHERE deleted = 1 AND changed_at <= ? AND sequence IS NULL`,
     [purgedThrough],
   );
 }

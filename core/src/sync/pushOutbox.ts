@@ -1,12 +1,7 @@
 import { ApiError } from '../api/ApiError';
 import { LIMITS } from '../limits';
 import type { Transaction } from '../storage/Transaction';
-import {
-  isSameVersion,
-  queryLocalVersions,
-  storeServerRecords,
-  type LocalVersion,
-} from './localVersions';
+import { queryLocalVersions, storeServerRecords } from './localVersions';
 import { clearMediaStates } from './mediaStates';
 import { readOutboxBatch, type OutboxBatch } from './outboxBatch';
 import {
@@ -48,7 +43,7 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
       previous = { batch, response, position };
       batch = nextBatch;
     } else {
-      maxRecordCount = Math.ceil(batch.versions.length / 2);
+      maxRecordCount = Math.ceil(batch.sequences.length / 2);
       previous = null;
       batch = await readOutboxBatch(database, maxRecordCount);
     }
@@ -79,7 +74,7 @@ async function sendBatch(
     if (!(error instanceof ApiError) || error.status !== PAYLOAD_TOO_LARGE) {
       throw error;
     }
-    if (batch.versions.length > 1) {
+    if (batch.sequences.length > 1) {
       return null;
     }
     const reason: RejectionReason = 'record_too_large';
@@ -101,58 +96,52 @@ async function applyResponse(
 ): Promise<void> {
   const { records, purged } = response;
   await runSyncTransaction(context, async transaction => {
-    const versions = await queryLocalVersions(context.store.database, [
-      ...batch.versions,
-      ...records,
-    ]);
-    const unchangedVersions = batch.versions.map(sent => {
-      const local = versions.get(formatRecordKey(sent));
-      return local && isSameVersion(local, sent) ? local : null;
-    });
+    const versions = await queryLocalVersions(context.store.database, [...records, ...purged]);
     // The server may have swept a file while no record there referred to it.
     clearMediaStates(transaction, 'inOutbox');
-    settleEntries(transaction, unchangedVersions, response);
+    const clearedSequences = settleEntries(transaction, batch, response);
+    for (const local of versions.values()) {
+      if (local.outboxSequence !== null && clearedSequences.has(local.outboxSequence)) {
+        local.outboxSequence = null;
+      }
+    }
     storeServerRecords(transaction, records, versions);
     purged
-      .filter(key => versions.get(formatRecordKey(key))?.outboxRowId === null)
+      .filter(key => versions.get(formatRecordKey(key))?.outboxSequence === null)
       .forEach(key => transaction.purgeRecord(key));
     savePosition(transaction, position);
   });
   await saveCursorCopy(context, position);
 }
 
-/** `versions` is in the order of the request, with null for a record edited since it was sent. */
+/**
+ * Returns the sequences that leave the outbox. A record that was edited since it was sent has a
+ * newer sequence, so no statement matches it.
+ */
 function settleEntries(
-  transaction: Transaction,
-  versions: (LocalVersion | null)[],
+  { statements }: Transaction,
+  { sequences }: OutboxBatch,
   { rejected, confirmed }: PushResponse,
-): void {
+): Set<number> {
   const reasons = new Map(rejected.map(({ index, reason }) => [index, reason]));
   const timestamps = new Map(confirmed.map(({ index, changedAt }) => [index, changedAt]));
-  const acceptedRowIds: number[] = [];
-  versions.forEach((local, index) => {
-    if (local?.outboxRowId == null) {
-      return;
-    }
+  sequences.forEach((sequence, index) => {
     const reason = reasons.get(index);
-    if (reason !== undefined) {
-      transaction.statements.push({
-        sql: 'UPDATE outbox SET rejection_reason = ? WHERE rowid = ?',
-        parameters: [reason, local.outboxRowId],
-      });
-      return;
-    }
-    acceptedRowIds.push(local.outboxRowId);
-    local.outboxRowId = null;
     const changedAt = timestamps.get(index);
-    if (changedAt !== undefined) {
-      transaction.statements.push({
-        sql: 'UPDATE records SET changed_at = ? WHERE rowid = ?',
-        parameters: [changedAt, local.rowId],
+    if (reason !== undefined) {
+      statements.push({
+        sql: 'UPDATE outbox SET rejection_reason = ? WHERE sequence = ?',
+        parameters: [reason, sequence],
+      });
+    } else if (changedAt !== undefined) {
+      statements.push({
+        sql: `UPDATE records SET changed_at = ? WHERE rowid = (
+          SELECT records.rowid FROM outbox CROSS JOIN records USING (type, id) WHERE sequence = ?)`,
+        parameters: [changedAt, sequence],
       });
     }
   });
-  transaction.statements.push({
-    sql: `DELETE FROM outbox WHERE rowid IN (${acceptedRowIds.join()})`,
-  });
+  const acceptedSequences = sequences.filter((_, index) => !reasons.has(index));
+  statements.push({ sql: `DELETE FROM outbox WHERE sequence IN (${acceptedSequences.join()})` });
+  return new Set(acceptedSequences);
 }
