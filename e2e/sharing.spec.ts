@@ -1,19 +1,11 @@
 import { writeCompleteTrip } from '@stopfolio/dev/testing/writeCompleteTrip';
 import { strToU8, zipSync } from 'fflate';
 import { readFileSync } from 'node:fs';
-import { getVisibleText, openTab, pressButton } from './support/actions';
+import { downloadFile, getVisibleText, openTab, pressButton } from './support/actions';
 import { pickFiles, readStoredMedia, transferFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const now = '2027-05-20T10:00:00Z';
-
-async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, buttonName),
-  ]);
-  return { [download.suggestedFilename()]: readFileSync(await download.path()) };
-}
 
 function countTemporaryFiles(page) {
   return page.evaluate(async () => {

@@ -1,5 +1,6 @@
 import { EMERGENCY_INFO_ID } from '../emergency/emergencyInfoDeclaration';
 import { LIMITS } from '../limits';
+import { exceedsDepth } from '../records/exceedsDepth';
 import { getDeclaration, isRecordType } from '../records/recordTypes';
 import { getOwningTripId, parseRecordData } from '../storage/recordRows';
 import { countDaysBetween } from '../time/calendarDates';
@@ -52,13 +53,5 @@ function validateTripRecord(record: FileRecord, tripId: string | undefined): voi
   assertReadable(
     canBelongToTrip && getOwningTripId(record) === tripId,
     `record (${id}) does not belong to trip (${tripId})`,
-  );
-}
-
-function exceedsDepth(value: unknown, maxDepth: number): boolean {
-  return (
-    typeof value === 'object' &&
-    value !== null &&
-    (maxDepth === 0 || Object.values(value).some(child => exceedsDepth(child, maxDepth - 1)))
   );
 }
