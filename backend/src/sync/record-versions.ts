@@ -1,4 +1,5 @@
 import { LIMITS } from '@stopfolio/core/limits';
+import { exceedsDepth } from '@stopfolio/core/records/exceedsDepth';
 import {
   formatRecordKey,
   pushedRecordSchema,
@@ -53,9 +54,11 @@ export function parseStoredVersion(json: string): StoredVersion {
 }
 
 export function stampVersion(version: Version, changedAt: number): StoredVersion {
+  const { key, versionId, ancestors, record } = version;
   const suffix = `,"changedAt":${changedAt}`;
   const json = `${version.json.slice(0, -1)}${suffix}}`;
-  return { ...version, changedAt, json, byteCount: version.byteCount + suffix.length };
+  const byteCount = version.byteCount + suffix.length;
+  return { key, versionId, ancestors, record, json, byteCount, changedAt };
 }
 
 export function parseVersion(input: unknown): Version | Rejection {
@@ -75,13 +78,6 @@ export function parseVersion(input: unknown): Version | Rejection {
     };
   }
   return version;
-}
-
-function exceedsDepth(value: unknown, maxDepth: number): boolean {
-  if (typeof value !== 'object' || value === null) {
-    return false;
-  }
-  return maxDepth === 0 || Object.values(value).some(child => exceedsDepth(child, maxDepth - 1));
 }
 
 export function isLaterVersion(version: Version, other: Version): boolean {

@@ -1,6 +1,5 @@
 import { ApiError } from '../api/ApiError';
 import { LIMITS } from '../limits';
-import type { Transaction } from '../storage/Transaction';
 import { queryLocalVersions, storeServerRecords } from './localVersions';
 import { clearMediaStates } from './mediaStates';
 import { readOutboxBatch, type OutboxBatch } from './outboxBatch';
@@ -11,6 +10,7 @@ import {
   type RejectionReason,
 } from './protocol';
 import { runDuringRequest } from './runDuringRequest';
+import { settleOutboxEntries } from './settleOutboxEntries';
 import { buildSyncRequest, runSyncTransaction, type SyncContext } from './SyncContext';
 import { loadPosition, saveCursorCopy, savePosition, type SyncPosition } from './syncPosition';
 
@@ -99,7 +99,7 @@ async function applyResponse(
     const versions = await queryLocalVersions(context.store.database, [...records, ...purged]);
     // The server may have swept a file while no record there referred to it.
     clearMediaStates(transaction, 'inOutbox');
-    const clearedSequences = settleEntries(transaction, batch, response);
+    const clearedSequences = settleOutboxEntries(transaction, batch.sequences, response);
     for (const local of versions.values()) {
       if (local.outboxSequence !== null && clearedSequences.has(local.outboxSequence)) {
         local.outboxSequence = null;
@@ -112,36 +112,4 @@ async function applyResponse(
     savePosition(transaction, position);
   });
   await saveCursorCopy(context, position);
-}
-
-/**
- * Returns the sequences that leave the outbox. A record that was edited since it was sent has a
- * newer sequence, so no statement matches it.
- */
-function settleEntries(
-  { statements }: Transaction,
-  { sequences }: OutboxBatch,
-  { rejected, confirmed }: PushResponse,
-): Set<number> {
-  const reasons = new Map(rejected.map(({ index, reason }) => [index, reason]));
-  const timestamps = new Map(confirmed.map(({ index, changedAt }) => [index, changedAt]));
-  sequences.forEach((sequence, index) => {
-    const reason = reasons.get(index);
-    const changedAt = timestamps.get(index);
-    if (reason !== undefined) {
-      statements.push({
-        sql: 'UPDATE outbox SET rejection_reason = ? WHERE sequence = ?',
-        parameters: [reason, sequence],
-      });
-    } else if (changedAt !== undefined) {
-      statements.push({
-        sql: `UPDATE records SET changed_at = ? WHERE rowid = (
-          SELECT records.rowid FROM outbox CROSS JOIN records USING (type, id) WHERE sequence = ?)`,
-        parameters: [changedAt, sequence],
-      });
-    }
-  });
-  const acceptedSequences = sequences.filter((_, index) => !reasons.has(index));
-  statements.push({ sql: `DELETE FROM outbox WHERE sequence IN (${acceptedSequences.join()})` });
-  return new Set(acceptedSequences);
 }
