@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { STORAGE_KEYS } from '@stopfolio/core/adapters/KeyValueStore';
 import { registerAccount, signIn } from './support/account';
-import { fillField, getVisibleText, pickDate, pressButton } from './support/actions';
+import { fillField, getVisibleText, pickDate, pickOption, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import {
   expectServedTiles,
@@ -108,11 +108,13 @@ test('an unknown address is kept, and its pin is set on the map, online or offli
   await dragMap(page, -128, 0);
   // Half a tile at the outline's closest zoom, 10.
   await expect(getVisibleText(page, '38.71000, -8.96422')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
   await pressButton(page, 'Save pin');
   await expect(page.getByRole('img', { name: 'Outline map around Inn' })).toBeVisible();
 });
 
-test('place search fills in a stop’s position, country and time zone, and offline the stop is still saved', async ({
+test('place search fills in a stop’s position, country and time zone, and a stop saved offline gets them later', async ({
   openDevice,
 }) => {
   const device = await openDevice({ seed: seedTrip({}) });
@@ -133,11 +135,17 @@ test('place search fills in a stop’s position, country and time zone, and offl
 
   await device.goOffline();
   await pressButton(page, 'Add stop');
-  await fillField(page, 'Place', 'Lombok');
+  await fillField(page, 'Place', 'Yogyakarta');
   await expect(getVisibleText(page, 'Place search is unavailable offline')).toBeVisible();
   await pickDate(page, 'Leave', getDateAfter(7));
+  await pickOption(page, 'Country', 'Indonesia');
   await pressButton(page, 'Save');
-  await expect(page.getByRole('button', { name: /^2 Lombok/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^2 Yogyakarta/ })).toBeVisible();
+
+  await device.goOnline();
+  await expect(page.getByRole('group', { name: 'Forecast for Yogyakarta' })).toBeVisible();
+  await pressButton(page, /^2 Yogyakarta/);
+  await expect(page.getByRole('button', { name: /^Time zone: Jakarta/ })).toBeVisible();
 });
 
 test('case 10: the route crosses the Pacific online, offline and in the saved map, which outlasts Pro', async ({

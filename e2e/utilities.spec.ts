@@ -58,6 +58,7 @@ test('acceptance check 6: rates fetched yesterday convert 100 USD offline', asyn
   const page = await device.restartBrowser({ isOffline: true, path, now });
   await pressButton(page, /^Currency converter/);
   await pickOption(page, 'From', 'USD');
+  await expect(page.getByTestId('converted-amount')).toBeHidden();
   await fillField(page, 'Amount', '100');
   await expect(page.getByTestId('converted-amount')).toHaveText('€90.91');
   const expectedDate = fetchedAt.toLocaleDateString('en-GB', {

@@ -28,6 +28,7 @@ export function BillingPanel(): ReactNode {
   return (
     <Section
       title="Fake store"
+      note="“Grant Pro” unlocks the receipt scanner and the other Pro features. Buying on the paywall works too, and charges nothing."
       trailing={<StatusBadge tone="accent" label={hasAccess ? 'Pro' : 'Free'} />}>
       <Row wraps>
         <PillButton

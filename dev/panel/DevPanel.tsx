@@ -5,6 +5,7 @@ import { ModalSheet } from '@stopfolio/mobile/src/components/ModalSheet';
 import { PillButton } from '@stopfolio/mobile/src/components/PillButton';
 import { Touchable } from '@stopfolio/mobile/src/components/Touchable';
 import { useAction } from '@stopfolio/mobile/src/hooks/useAction';
+import { useHasProAccess } from '@stopfolio/mobile/src/screens/pro/useProAccess';
 import { useServices } from '@stopfolio/mobile/src/services/useServices';
 import { radius, spacing } from '@stopfolio/mobile/src/theme/tokens';
 import { useTheme } from '@stopfolio/mobile/src/theme/useTheme';
@@ -23,6 +24,7 @@ export function DevPanel(): ReactNode {
   const { store, adapters } = useServices();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const hasProAccess = useHasProAccess();
   const [isOpen, setIsOpen] = useState(false);
   const [today, setToday] = useState(getToday(adapters.clock));
   const loadSample = useAction(async () => {
@@ -43,19 +45,20 @@ export function DevPanel(): ReactNode {
         onPress={() => setIsOpen(true)}
         style={[styles.tab, { top, backgroundColor: colors.warningTint }]}>
         <AppText variant="badge" color="warningText">
-          DEV
+          {hasProAccess ? 'DEV · Pro is on' : 'DEV · Try Pro and a sample trip'}
         </AppText>
       </Touchable>
       {isOpen && (
         <ModalSheet title="Dev panel" onClose={() => setIsOpen(false)}>
           <PillButton label="Load sample trip" onPress={loadSample} />
+          <BillingPanel />
           <DateField
             label="Today’s date"
             value={today}
             onChange={changeDate}
             onClear={() => changeDate(null)}
           />
-          <BillingPanel />
+
           <BackendPanel />
         </ModalSheet>
       )}

@@ -44,6 +44,71 @@ const getFailureReason = async card =>
   findGeocodeFailure(await listGeocodeFailures(store), await reloadCard(card))?.reason;
 const getMissingCount = () => countMissingMaps(store, trip.id, true);
 
+describe('a stop saved without a position', () => {
+  const FARO = {
+    name: 'Faro',
+    kind: 'city',
+    countryCode: 'PT',
+    lat: 37.02,
+    lon: -7.93,
+    timeZone: 'Europe/Lisbon',
+  };
+  const NAMESAKE = { ...FARO, lat: 38.6, lon: -28.1, timeZone: 'Atlantic/Azores' };
+  const addStop = fields =>
+    store.runTransaction(transaction =>
+      transaction.createRecord('stop', {
+        tripId: trip.id,
+        order: 0,
+        name: 'faro',
+        countryCode: 'PT',
+        arrive: trip.data.startDate,
+        depart: trip.data.endDate,
+        ...fields,
+      }),
+    );
+
+  test.each([
+    ['a namesake abroad', {}, [{ ...NAMESAKE, countryCode: 'BR' }, FARO]],
+    ['a district of that name', {}, [{ ...NAMESAKE, kind: 'area' }, FARO]],
+    ['a namesake in another time zone', { timeZone: 'Europe/Lisbon' }, [NAMESAKE, FARO]],
+  ])('is located despite %s, without changing updatedAt', async (_title, fields, places) => {
+    server.setResponse(places);
+    const stop = await addStop(fields);
+    clock.timeMs += 60_000;
+    await queue.processBacklog();
+    expect(await store.getRecord('stop', stop.id)).toMatchObject({
+      updatedAt: stop.updatedAt,
+      data: { name: 'faro', lat: 37.02, lon: -7.93, timeZone: 'Europe/Lisbon' },
+    });
+  });
+
+  test.each([
+    ['two places have its name', [FARO, NAMESAKE]],
+    ['the name matches only in part', [{ ...FARO, name: 'Farol' }]],
+  ])('stays unlocated when %s, until it is edited', async (_title, places) => {
+    server.setResponse(places);
+    const stop = await addStop({});
+    await queue.processBacklog();
+    await pruneLookupCaches(store, snapshotFiles);
+    await queue.processBacklog();
+    expect((await store.getRecord('stop', stop.id)).data.lat).toBeNull();
+    expect(server.requests).toHaveLength(1);
+
+    server.setResponse([{ ...FARO, name: 'Olhão' }]);
+    await store.runTransaction(transaction =>
+      transaction.updateRecord('stop', stop.id, { name: 'Olhao' }),
+    );
+    await queue.processBacklog();
+    expect((await store.getRecord('stop', stop.id)).data.lat).toBe(37.02);
+  });
+
+  test('is not searched for without a country', async () => {
+    await addStop({ countryCode: null });
+    await queue.processBacklog();
+    expect(server.requests).toEqual([]);
+  });
+});
+
 describe('geocoding', () => {
   test('an address is located and captured at street level without changing updatedAt', async () => {
     const card = await addCard({ address: ADDRESS });

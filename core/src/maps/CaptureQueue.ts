@@ -11,6 +11,7 @@ import {
   type SnapshotDependencies,
 } from './mapSnapshots';
 import { listMappableCards, listUncapturedPositions } from './missingMaps';
+import { listStopsToLocate, locateStop } from './stopLocations';
 import { STREET_ZOOM, type Size } from './viewport';
 
 /** The backlog is sorted again after each batch, so a card saved meanwhile waits for one at most. */
@@ -18,20 +19,24 @@ const BATCH_SIZE = 5;
 const CHANGE_DEBOUNCE_MS = 200;
 
 export interface CaptureQueueOptions extends Pick<SnapshotDependencies, 'store' | 'snapshotFiles'> {
-  /** Null when addresses must not be looked up. */
+  /** Null when stops and addresses must not be looked up. */
   apiClient: ApiClient | null;
   /** Null when no street map is available. */
   captureSnapshot: SnapshotDependencies['captureSnapshot'] | null;
   imageSize: Size;
 }
 
-/** Locates every card's address and saves its street map, whichever way the card arrived. */
+/** Locates stops and cards' addresses, and saves each card's street map, however they arrived. */
 export class CaptureQueue {
   private cards: Promise<Card[]> | null = null;
   private isStopped = false;
   private attemptCount = 0;
   /** Sends a failed position to the back, so that one outside the tile set blocks no other. */
   private readonly attemptNumbers = new Map<string, number>();
+  private readonly stopLocationTask = new RetryingTask(
+    () => this.locateStopBatch(),
+    () => {},
+  );
   private readonly geocodeTask = new RetryingTask(
     () => this.geocodeBatch(),
     () => {},
@@ -44,6 +49,9 @@ export class CaptureQueue {
 
   constructor(private readonly options: CaptureQueueOptions) {
     this.unsubscribe = options.store.subscribeToChanges(({ recordTypes }) => {
+      if (recordTypes.has('stop')) {
+        this.stopLocationTask.scheduleRun(CHANGE_DEBOUNCE_MS);
+      }
       if (recordTypes.has('card')) {
         this.cards = null;
         this.geocodeTask.scheduleRun(CHANGE_DEBOUNCE_MS);
@@ -54,6 +62,8 @@ export class CaptureQueue {
 
   /** Resolves when the backlog is done or has failed; a failure is retried with backoff. */
   async processBacklog(): Promise<void> {
+    // Stops come first, because a stop's position narrows the search for its cards' addresses.
+    await this.stopLocationTask.runNow();
     await Promise.all([this.geocodeTask.runNow(), this.captureTask.runNow()]);
     await this.captureTask.runNow();
   }
@@ -61,7 +71,9 @@ export class CaptureQueue {
   async stopQueue(): Promise<void> {
     this.isStopped = true;
     this.unsubscribe();
-    await Promise.all([this.geocodeTask.cancelRuns(), this.captureTask.cancelRuns()]);
+    await Promise.all(
+      [this.stopLocationTask, this.geocodeTask, this.captureTask].map(task => task.cancelRuns()),
+    );
   }
 
   private listCards(): Promise<Card[]> {
@@ -70,6 +82,15 @@ export class CaptureQueue {
       throw error;
     });
     return this.cards;
+  }
+
+  private async locateStopBatch(): Promise<void> {
+    const { store, apiClient } = this.options;
+    if (apiClient) {
+      await this.runBatch(this.stopLocationTask, await listStopsToLocate(store), stop =>
+        locateStop(store, apiClient, stop),
+      );
+    }
   }
 
   private async geocodeBatch(): Promise<void> {
@@ -115,7 +136,7 @@ export class CaptureQueue {
     task: RetryingTask,
     backlog: Item[],
     processItem: (item: Item) => Promise<void>,
-    onServiceAbsent: () => Promise<void>,
+    onServiceAbsent?: () => Promise<void>,
   ): Promise<void> {
     try {
       for (const item of backlog.slice(0, BATCH_SIZE)) {
@@ -125,11 +146,11 @@ export class CaptureQueue {
       }
     } catch (error) {
       if (isServiceAbsent(error)) {
-        return onServiceAbsent();
+        return onServiceAbsent?.();
       }
       throw error;
     }
-    if (backlog.length > BATCH_SIZE) {
+    if (backlog.length > BATCH_SIZE && !this.isStopped) {
       void task.runNow();
     }
   }

@@ -13,9 +13,11 @@ import {
   SNAPSHOT_KEY_PREFIX,
   type MapSnapshot,
 } from './mapSnapshots';
+import { UNMATCHED_STOP_KEY_PREFIX } from './stopLocations';
 
 const VALUE_KEY_PREFIXES = [
   GEOCODE_FAILURE_KEY_PREFIX,
+  UNMATCHED_STOP_KEY_PREFIX,
   FORECAST_KEY_PREFIX,
   FLIGHT_STATUS_KEY_PREFIX,
 ];
@@ -62,7 +64,7 @@ function listCacheKeys(record: AnyRecord): (string | null)[] {
   }
   const coordinates = findCoordinates(record.data);
   if (record.type === 'stop') {
-    return [coordinates && getForecastKey(coordinates)];
+    return [coordinates ? getForecastKey(coordinates) : UNMATCHED_STOP_KEY_PREFIX + record.id];
   }
   const flightQuery = findFlightQuery(record.data);
   return [

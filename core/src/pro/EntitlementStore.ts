@@ -51,12 +51,22 @@ export class EntitlementStore {
     return entitlement;
   }
 
-  /** A failed write or report must not fail a paid purchase; the next check repeats both. */
-  private async storeEntitlement(entitlement: Entitlement): Promise<void> {
-    const { billing, keyValueStore } = this.dependencies;
+  /** Also drops the answer of a check that is under way. */
+  async clearEntitlement(): Promise<void> {
+    this.publishEntitlement(null);
+    await this.dependencies.keyValueStore.removeItem(STORAGE_KEYS.entitlement);
+  }
+
+  private publishEntitlement(entitlement: Entitlement | null): void {
     this.sequenceNumber++;
     this.entitlement = entitlement;
     this.listeners.forEach(listener => listener());
+  }
+
+  /** A failed write or report must not fail a paid purchase; the next check repeats both. */
+  private async storeEntitlement(entitlement: Entitlement): Promise<void> {
+    const { billing, keyValueStore } = this.dependencies;
+    this.publishEntitlement(entitlement);
     if (billing.hasStore) {
       this.dependencies.reportEntitlement(entitlement).catch(() => undefined);
     }

@@ -9,7 +9,9 @@ export interface DiscardQuestion {
   confirmLeaving: (leaveEditor: () => void) => Promise<void>;
 }
 
-export function useDiscardQuestion(form: EditorFormState): DiscardQuestion {
+export function useDiscardQuestion(
+  form: Pick<EditorFormState, 'hasUnsavedChanges' | 'discardChanges'>,
+): DiscardQuestion {
   const { t } = useTranslation();
   const { questionSheet, askQuestion } = useQuestion();
 

@@ -31,6 +31,7 @@ export interface EditorFormState {
   isSaving: boolean;
   isDraftRestored: boolean;
   errorMessage: string | undefined;
+  failedSaveCount: number;
   /** Unlike `isDirty`, already false inside `onSaved`. */
   hasUnsavedChanges: () => boolean;
   submitForm: () => void;
@@ -67,6 +68,7 @@ export function useEditorForm<Values extends FieldValues, Result>({
   });
   const [fieldErrors, setFieldErrors] = useState<Record<string, string | undefined>>({});
   const [errorMessage, setErrorMessage] = useState<string>();
+  const [failedSaveCount, setFailedSaveCount] = useState(0);
   const [isSaving, setIsSaving] = useState(false);
   const [isDraftRestored, setIsDraftRestored] = useState(false);
   const [openedBase] = useState(
@@ -117,6 +119,7 @@ export function useEditorForm<Values extends FieldValues, Result>({
 
   function showSaveError(error: unknown): void {
     const issues = error instanceof ValidationError ? error.issues : [];
+    setFailedSaveCount(count => count + 1);
     setFieldErrors(
       Object.fromEntries([...issues].reverse().map(issue => [issue.field, describeIssue(issue)])),
     );
@@ -155,6 +158,7 @@ export function useEditorForm<Values extends FieldValues, Result>({
     isSaving,
     isDraftRestored,
     errorMessage,
+    failedSaveCount,
     submitForm,
     discardChanges,
     hasUnsavedChanges: () => edit.isEdited,

@@ -18,5 +18,15 @@ export async function createProServices(
     keyValueStore: adapters.keyValueStore,
     reportEntitlement: entitlement => account.reportEntitlement(entitlement),
   });
+  // Without a store, Pro belongs to the account and ends with signing out of it.
+  let previousStatus = account.session.getState().status;
+  account.session.subscribeToState(async () => {
+    const { status } = account.session.getState();
+    const hasSignedOut = status === 'guest' && previousStatus !== 'guest';
+    previousStatus = status;
+    if (hasSignedOut && !billing.hasStore) {
+      await entitlementStore.clearEntitlement();
+    }
+  });
   return { billing, entitlementStore };
 }

@@ -1,15 +1,17 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { EditorFormState } from '../../hooks/useEditorForm';
 import { useDiscardQuestion } from '../../hooks/useDiscardQuestion';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { spacing } from '../../theme/tokens';
+import { InvalidFieldsContext } from '../FieldFrame';
+import { NavigationGuard } from '../NavigationGuard';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
 import { Screen, type ScreenProps } from '../Screen';
 import { ScrollContent } from '../ScrollContent';
 import { FormSubmitContext } from '../TextField';
+import { useErrorScrolling } from './useErrorScrolling';
 
 export interface EditorScreenProps extends Omit<ScreenProps, 'footer'> {
   form: EditorFormState;
@@ -26,6 +28,7 @@ export function EditorScreen({
 }: EditorScreenProps): ReactNode {
   const { t } = useTranslation();
   const { questionSheet, confirmLeaving } = useDiscardQuestion(form);
+  const { scrollRef, contentRef, invalidFields } = useErrorScrolling(form.failedSaveCount);
 
   return (
     <Screen
@@ -43,15 +46,17 @@ export function EditorScreen({
       }>
       {/* On a phone the return key only closes the keyboard. */}
       <FormSubmitContext value={Platform.OS === 'web' ? form.submitForm : undefined}>
-        <ScrollContent>
-          {form.isDraftRestored && (
-            <Notice
-              tone="accent"
-              message={t('editor.draftRestored')}
-              action={{ label: t('editor.discardDraft'), onPress: form.discardChanges }}
-            />
-          )}
-          {children}
+        <ScrollContent ref={scrollRef}>
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            {form.isDraftRestored && (
+              <Notice
+                tone="accent"
+                message={t('editor.draftRestored')}
+                action={{ label: t('editor.discardDraft'), onPress: form.discardChanges }}
+              />
+            )}
+            <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+          </View>
         </ScrollContent>
       </FormSubmitContext>
       {!onClose && <NavigationGuard isActive={form.isDirty} confirmLeaving={confirmLeaving} />}
@@ -60,13 +65,4 @@ export function EditorScreen({
   );
 }
 
-interface NavigationGuardProps {
-  isActive: boolean;
-  confirmLeaving: (leaveEditor: () => void) => void;
-}
-
-function NavigationGuard({ isActive, confirmLeaving }: NavigationGuardProps): null {
-  const navigation = useAppNavigation();
-  usePreventRemove(isActive, ({ data }) => confirmLeaving(() => navigation.dispatch(data.action)));
-  return null;
-}
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.md } });

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
-import type { TextStyle } from 'react-native';
+import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
-import { Column } from '../Column';
+/** Collects the fields below the provider that show an error. */
+export const InvalidFieldsContext = createContext<Set<View> | null>(null);
 
 export interface FieldLabels {
   label: string;
@@ -21,8 +22,18 @@ export interface FieldFrameProps extends FieldLabels {
 }
 
 export function FieldFrame({ label, help, error, children }: FieldFrameProps): ReactNode {
+  const invalidFields = useContext(InvalidFieldsContext);
+  const frameRef = useRef<View>(null);
+  useEffect(() => {
+    const frame = frameRef.current;
+    if (!error || !frame) {
+      return undefined;
+    }
+    invalidFields?.add(frame);
+    return () => void invalidFields?.delete(frame);
+  }, [error, invalidFields]);
   return (
-    <Column gap="xs">
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
       <AppText variant="label" color="textSecondary">
         {label}
       </AppText>
@@ -33,7 +44,7 @@ export function FieldFrame({ label, help, error, children }: FieldFrameProps): R
         </AppText>
       ) : null}
       {help && !error ? <AppText variant="help">{help}</AppText> : null}
-    </Column>
+    </View>
   );
 }
 
@@ -50,3 +61,5 @@ export function useFieldBoxStyle(hasError: boolean, isFocused = false): TextStyl
     backgroundColor: colors.panel,
   };
 }
+
+const styles = StyleSheet.create({ frame: { gap: spacing.xs } });

@@ -3,8 +3,8 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useIsWide } from '../../hooks/useIsWide';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
@@ -23,8 +23,8 @@ export interface ScreenHeaderProps {
   isRoot?: boolean;
 }
 
-/** On a phone, a longer title uses the smaller heading size. */
-const MAX_LARGE_TITLE_LENGTH = 14;
+/** A title that has less of the window's width for each character uses the smaller heading size. */
+const MIN_WIDTH_PER_CHARACTER = 27;
 
 export function ScreenHeader({
   title,
@@ -35,7 +35,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
-  const isTitleLarge = useIsWide() || title.length <= MAX_LARGE_TITLE_LENGTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isTitleLarge = width / fontScale >= title.length * MIN_WIDTH_PER_CHARACTER;
   return (
     <Row style={styles.header}>
       {onClose && <IconButton icon={X} label={t('close')} onPress={onClose} />}

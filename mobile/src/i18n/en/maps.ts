@@ -15,7 +15,8 @@ export const maps = {
     failed: 'Place search isn’t working right now.',
     unreachable: 'Place search is unavailable offline.',
     blocked: 'Place search is switched off in Privacy.',
-    stopHint: 'You can still save this stop and choose its country and time zone below.',
+    stopHint:
+      'You can still save this stop. Choose its country below, and we’ll look for it when we can.',
   },
   card: {
     streetMapLabel: 'Street map around {{title}}',

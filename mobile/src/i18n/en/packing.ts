@@ -5,7 +5,7 @@ export const packing = {
   groupCount: '{{packedCount}}/{{itemCount}}',
   empty: { title: 'No items', message: 'Add things above, or start from another trip’s list.' },
   addItems: 'Add items',
-  addPlaceholder: 'Passport, charger, socks',
+  addPlaceholder: 'Charger, socks',
   alreadyListed: 'That’s already on the list.',
   category: 'Category',
   newCategory: 'New category',

@@ -1,21 +1,24 @@
 import { setCardPin } from '@stopfolio/core/maps/cardLocations';
+import type { Coordinates } from '@stopfolio/core/maps/coordinates';
 import { getPinCamera } from '@stopfolio/core/maps/getPinCamera';
 import { parseCoordinates } from '@stopfolio/core/maps/parseCoordinates';
 import { MIN_PLACE_QUERY_LENGTH, type Place } from '@stopfolio/core/maps/place';
 import { listRoutePoints } from '@stopfolio/core/maps/routePoints';
 import { CITY_ZOOM, STREET_ZOOM } from '@stopfolio/core/maps/viewport';
 import type { Card, Stop } from '@stopfolio/core/records/recordTypes';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
+import { NavigationGuard } from '../../components/NavigationGuard';
 import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useAction } from '../../hooks/useAction';
+import { useDiscardQuestion } from '../../hooks/useDiscardQuestion';
 import { useRecord, useRecords } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/useServices';
@@ -48,7 +51,14 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
   const navigation = useAppNavigation();
   const { store } = useServices();
   const streetMap = useStreetMap();
-  const [camera, setCamera] = useState(() => getPinCamera(card, stops));
+  const [initialCamera] = useState(() => getPinCamera(card, stops));
+  const [camera, setCamera] = useState(initialCamera);
+  const isSavedRef = useRef(false);
+  const isMoved = formatCoordinates(camera.center) !== formatCoordinates(initialCamera.center);
+  const { questionSheet, confirmLeaving } = useDiscardQuestion({
+    hasUnsavedChanges: () => !isSavedRef.current,
+    discardChanges: () => setCamera(initialCamera),
+  });
   const [query, setQuery] = useState('');
   const [isSaving, setIsSaving] = useState(false);
   const isSearching = query.trim().length >= MIN_PLACE_QUERY_LENGTH && !parseCoordinates(query);
@@ -56,6 +66,7 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
   const savePin = useAction(async () => {
     setIsSaving(true);
     await setCardPin(store, card.id, camera.center).finally(() => setIsSaving(false));
+    isSavedRef.current = true;
     navigation.goBack();
   });
 
@@ -80,9 +91,7 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
       footer={
         <>
           <AppText variant="caption" align="center">
-            {[camera.center.lat, camera.center.lon]
-              .map(degrees => degrees.toFixed(DISPLAYED_DIGIT_COUNT))
-              .join(', ')}
+            {formatCoordinates(camera.center)}
           </AppText>
           <PillButton label={t('pin.save')} isBusy={isSaving} onPress={savePin} />
         </>
@@ -123,8 +132,14 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
           )}
         </Column>
       </Column>
+      <NavigationGuard isActive={isMoved} confirmLeaving={confirmLeaving} />
+      {questionSheet}
     </Screen>
   );
+}
+
+function formatCoordinates({ lat, lon }: Coordinates): string {
+  return [lat, lon].map(degrees => degrees.toFixed(DISPLAYED_DIGIT_COUNT)).join(', ');
 }
 
 const styles = StyleSheet.create({

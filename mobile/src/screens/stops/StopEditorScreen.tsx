@@ -21,6 +21,7 @@ import { useOpenedRecord, useRecords } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { PlaceSuggestions } from '../maps/PlaceSuggestions';
+import { ConflictNotice } from '../trash/ConflictNotice';
 import { AffectedRecordList } from '../trips/AffectedRecordList';
 
 export interface StopEditorScreenProps {
@@ -68,6 +69,7 @@ function StopForm({
         dates: formatDateRange(trip.data.startDate, trip.data.endDate, 'short'),
       })}
       form={form}>
+      {stop && <ConflictNotice recordId={stop.id} onRestored={navigation.goBack} />}
       <Panel>
         <TextField
           label={t('stops.name')}

@@ -5,11 +5,13 @@ import { useConflicts } from './useConflicts';
 
 export interface ConflictNoticeProps {
   recordId: string;
+  /** Called once the other version has replaced the current one, which an editor still holds. */
+  onRestored?: () => void;
 }
 
-export function ConflictNotice({ recordId }: ConflictNoticeProps): ReactNode {
+export function ConflictNotice({ recordId, onRestored }: ConflictNoticeProps): ReactNode {
   const { t } = useTranslation('trash');
-  const { conflicts, comparisonSheet, compareVersions } = useConflicts(recordId);
+  const { conflicts, comparisonSheet, compareVersions } = useConflicts(recordId, onRestored);
   const details = conflicts?.[0];
   return (
     <>

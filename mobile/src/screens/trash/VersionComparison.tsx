@@ -36,14 +36,14 @@ export function VersionComparison({ details }: VersionComparisonProps): ReactNod
   }
 
   const rows = listFieldDifferences(details)
-    .map(({ winnerValue, loserValue }) => [winnerValue, loserValue].map(formatValue))
-    .filter(texts => texts.some(Boolean));
-  const renderRow = (
-    texts: string[],
-    index: number,
-    variant?: AppTextProps['variant'],
-  ): ReactNode => (
-    <Row key={index} gap="md" align="flex-start">
+    .map(({ field, winnerValue, loserValue }) => ({
+      field,
+      texts: [winnerValue, loserValue].map(formatValue),
+    }))
+    .filter(({ texts }) => texts.some(Boolean));
+  const fieldLabels: Record<string, string> = t('fields', { returnObjects: true });
+  const renderRow = (texts: string[], variant?: AppTextProps['variant']): ReactNode => (
+    <Row gap="md" align="flex-start">
       {texts.map((text, columnIndex) => (
         <Column key={columnIndex} fills>
           <AppText selectable variant={text ? variant : 'help'}>
@@ -58,8 +58,13 @@ export function VersionComparison({ details }: VersionComparisonProps): ReactNod
   }
   return (
     <Column gap="sm">
-      {renderRow([t('current'), t('other')], -1, 'label')}
-      {rows.map((texts, index) => renderRow(texts, index))}
+      {renderRow([t('current'), t('other')], 'label')}
+      {rows.map(({ field, texts }) => (
+        <Column key={field} gap="xxs">
+          <AppText variant="caption">{fieldLabels[field]}</AppText>
+          {renderRow(texts)}
+        </Column>
+      ))}
     </Column>
   );
 }

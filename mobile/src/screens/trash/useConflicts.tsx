@@ -20,7 +20,7 @@ interface Conflicts {
   compareVersions: (details: ConflictDetails) => void;
 }
 
-export function useConflicts(recordId?: string): Conflicts {
+export function useConflicts(recordId?: string, onRestored?: () => void): Conflicts {
   const { t } = useTranslation('trash');
   const { store } = useServices();
   const { questionSheet, askQuestion } = useQuestion();
@@ -40,10 +40,11 @@ export function useConflicts(recordId?: string): Conflicts {
         { value: 'restore', label: t('conflicts.useOther'), variant: 'tinted' },
       ],
     });
-    if (answer) {
-      await (answer === 'keep'
-        ? deleteWithUndo(details.conflict)
-        : restoreConflict(store, details));
+    if (answer === 'keep') {
+      await deleteWithUndo(details.conflict);
+    } else if (answer === 'restore') {
+      await restoreConflict(store, details);
+      onRestored?.();
     }
   });
   return { conflicts, comparisonSheet: questionSheet, compareVersions };

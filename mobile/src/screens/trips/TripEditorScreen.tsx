@@ -15,6 +15,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { CoverPhotoField } from '../media/CoverPhotoField';
 import { useHomeCurrency } from '../settings/useHomeCurrency';
+import { ConflictNotice } from '../trash/ConflictNotice';
 import { useDateChangeQuestion } from './useDateChangeQuestion';
 
 export interface TripEditorScreenProps {
@@ -67,6 +68,7 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
     : null;
   return (
     <EditorScreen title={t(trip ? 'editor.editTitle' : 'editor.newTitle')} form={form}>
+      {trip && <ConflictNotice recordId={trip.id} onRestored={navigation.goBack} />}
       <Panel>
         <TextField
           label={t('editor.name')}

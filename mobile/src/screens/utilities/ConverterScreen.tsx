@@ -98,12 +98,20 @@ function Converter({ trip, stops }: UtilityProps): ReactNode {
           />
           {rate !== null && (
             <Column gap="xxs" aria-live="polite">
-              <AppText variant="label" color="textSecondary">
-                {t('converter.result', { amount: formatMoney(amount ?? '0', fromCurrency) })}
-              </AppText>
-              <AppText variant="keyCode" color="accentText" selectable testID="converted-amount">
-                {formatMoney(convertAmount(amount ?? '0', rate, toCurrency), toCurrency)}
-              </AppText>
+              {amount ? (
+                <>
+                  <AppText variant="label" color="textSecondary">
+                    {t('converter.result', { amount: formatMoney(amount, fromCurrency) })}
+                  </AppText>
+                  <AppText
+                    variant="keyCode"
+                    color="accentText"
+                    selectable
+                    testID="converted-amount">
+                    {formatMoney(convertAmount(amount, rate, toCurrency), toCurrency)}
+                  </AppText>
+                </>
+              ) : null}
               <AppText variant="caption">{formatRate(rate, fromCurrency, toCurrency)}</AppText>
             </Column>
           )}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import type { IconGlyph } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Panel } from '../../components/Panel';
+import { sizes } from '../../theme/tokens';
 
 export interface UtilityGridItemProps {
   icon: IconGlyph;
@@ -19,8 +20,9 @@ export function UtilityGridItem({
   caption,
   onPress,
 }: UtilityGridItemProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
-    <Panel onPress={onPress} style={styles.item}>
+    <Panel onPress={onPress} style={[styles.item, { flexBasis: sizes.minFieldWidth * fontScale }]}>
       <IconTile icon={icon} />
       <Column gap="xxs">
         <AppText variant="rowTitle">{title}</AppText>
@@ -30,4 +32,4 @@ export function UtilityGridItem({
   );
 }
 
-const styles = StyleSheet.create({ item: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({ item: { flexGrow: 1, maxWidth: '100%' } });
