@@ -99,6 +99,17 @@ describe('local writes', () => {
       { data: { text: 'Hello' } },
     ]);
   });
+
+  test('deletes and restores a synced record that omits fields with a default', async () => {
+    const { store } = await createStoreFixture();
+    const trip = await createTripFixture(store);
+    const card = { ...trip, type: 'card', data: { tripId: trip.id, type: 'other', title: 'Tour' } };
+    await store.runTransaction(transaction => transaction.storeRemoteRecord(card));
+    await store.runTransaction(transaction => transaction.setDeleted(card, true));
+    expect(await store.listRecords('card')).toEqual([]);
+    await store.runTransaction(transaction => transaction.setDeleted(card, false));
+    expect(await store.listRecords('card')).toMatchObject([{ data: card.data }]);
+  });
 });
 
 describe('opening', () => {

@@ -88,11 +88,8 @@ export class Transaction {
     if (!stored) {
       return this.createRecord(type, input, base?.id);
     }
-    return this.writeVersion(
-      stored,
-      { data: validateData(type, { ...stored.data, ...input }), deleted: false },
-      base,
-    );
+    const data = validateData(type, { ...stored.data, ...input });
+    return this.enqueueRecord(await this.buildVersion(stored, { data, deleted: false }, base));
   }
 
   /** Gives a record these values whether it is live, deleted or absent. */
@@ -112,7 +109,8 @@ export class Transaction {
     patch: Partial<RecordInput<Type>>,
   ): Promise<StoredRecord<Type>> {
     const stored = await this.getEnvelope({ type, id });
-    return this.writeVersion(stored, { data: validateData(type, { ...stored.data, ...patch }) });
+    const data = validateData(type, { ...stored.data, ...patch });
+    return this.enqueueRecord(await this.buildVersion(stored, { data }));
   }
 
   /** Tombstones or restores one record. `minUpdatedAt` is a lower bound for the new `updatedAt`. */
@@ -122,7 +120,9 @@ export class Transaction {
     minUpdatedAt?: string,
   ): Promise<RecordEnvelope> {
     const stored = await this.getEnvelope(key);
-    return this.writeVersion(stored, { deleted }, stored, minUpdatedAt);
+    const record = await this.buildVersion(stored, { deleted }, stored, minUpdatedAt);
+    this.importRecord(record);
+    return record;
   }
 
   /**
@@ -150,7 +150,7 @@ export class Transaction {
     this.stageRecord(record, parseRecordData(record.type, record.data), isNew);
   }
 
-  /** Stores a record from a file in its own version, and queues it for sync. */
+  /** Stores a record unchanged, as from a file, and queues it for sync. */
   importRecord(record: RecordEnvelope): void {
     this.storeRemoteRecord(record);
     this.addOutboxEntry(record);
@@ -190,12 +190,12 @@ export class Transaction {
     return stored;
   }
 
-  private async writeVersion<Result>(
+  private async buildVersion(
     stored: RecordEnvelope,
     fields: Partial<Pick<RecordEnvelope, 'data' | 'deleted'>>,
     base: RecordVersion = stored,
     minUpdatedAt: string = stored.updatedAt,
-  ): Promise<Result> {
+  ): Promise<RecordEnvelope> {
     const ancestors = [...base.ancestors, base.versionId];
     // Ancestors of an unsent version are the server's only evidence of what it supersedes.
     const canTrim = ancestors.length > MAX_ANCESTOR_COUNT && !(await this.isInOutbox(stored));
@@ -204,7 +204,7 @@ export class Transaction {
       Date.parse(stored.updatedAt) + 1,
       Date.parse(minUpdatedAt),
     );
-    return this.enqueueRecord({
+    return {
       ...stored,
       ...fields,
       updatedAt: new Date(updatedAtMs).toISOString(),
@@ -212,7 +212,7 @@ export class Transaction {
       ancestors: canTrim ? ancestors.slice(-MAX_ANCESTOR_COUNT) : ancestors,
       revision: 0,
       changedAt: null,
-    });
+    };
   }
 
   private async isInOutbox({ type, id }: RecordKey): Promise<boolean> {
@@ -223,6 +223,7 @@ export class Transaction {
     return rows.length > 0;
   }
 
+  /** `record.data` is a result of `validateData`. */
   private enqueueRecord<Result>(record: RecordEnvelope): Result {
     this.stageRecord(record, record.data);
     this.addOutboxEntry(record);

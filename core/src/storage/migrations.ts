@@ -10,7 +10,7 @@ const MIGRATIONS: string[][] = [
       search_text TEXT, data TEXT NOT NULL, PRIMARY KEY (type, id))`,
     'CREATE INDEX records_by_trip ON records (trip_id, type, deleted)',
     'CREATE INDEX records_deleted ON records (updated_at) WHERE deleted = 1',
-    `CREATE INDEX records_searchable ON records (type, trip_id, id, search_text)
+    `CREATE INDEX records_searchable ON records (type, id, search_text)
       WHERE search_text IS NOT NULL`,
     `CREATE VIEW search_texts AS
       SELECT search_text AS text, type, id FROM records WHERE search_text IS NOT NULL`,
