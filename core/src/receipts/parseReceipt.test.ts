@@ -77,6 +77,11 @@ describe('geometry', () => {
     expect(receipt).toMatchObject({ total: '33.00', text: expectedText });
   });
 
+  test.each([-13, 13])('pairs labels with amounts that are %d pixels lower', offsetY => {
+    const receipt = parseText(text, 'US', ({ x, y }) => ({ x, y: x > 400 ? y + offsetY : y }));
+    expect(receipt).toMatchObject({ total: '33.00', tax: '3.00' });
+  });
+
   test('does not depend on the order of the boxes', () => {
     expect(parseReceipt(layOutTextBoxes(text).reverse(), createContext('US')).text).toBe(
       expectedText,
@@ -98,6 +103,10 @@ describe('geometry', () => {
 test.each([
   ['total', 'Total    18.10\nCash    20.00\nChange    5.90', 'US'],
   ['total', 'Soup    6.00\nBread    2.50', 'US'],
+  ['total', 'Soup    6.00\nBread    2.50\nTotal    8.58', 'US'],
+  ['total', 'Soup    6.00\nBread    2.50\nSubtotal    8.50\nTotal', 'US'],
+  ['total', 'Soup    6.00\nBread    2.50\nTotal    8.50\nDiscount    1.00', 'US'],
+  ['total', 'Soup    6.00\nBread    2.50\nTotal    8.58\nCash    10.00\nChange    1.50', 'US'],
   ['currency', 'Total    $9.00', null],
   ['date', '03/04/2027\nTotal    9.00', 'GB'],
 ])('marks the %s as uncertain in %j', (field, text, countryCode) => {

@@ -10,6 +10,10 @@ export type AmountRole =
 
 export type LabelClassifier = (label: string) => AmountRole;
 
+export const isTotalRole = (role: AmountRole): boolean => role === 'total' || role === 'due';
+
+/** Lost spaces join a short term to one of these, as in `TOTALGST`. */
+const JOINED_TERM_PATTERN = /total|summe|suma|(?:in|ex)cl(?:usive|uding)?/gi;
 const MIN_UNAMBIGUOUS_LENGTH = 6;
 const LANGUAGES = Object.entries({
   ...WESTERN_EUROPEAN_LABELS,
@@ -73,7 +77,8 @@ export function createLabelClassifier(receiptText: string): LabelClassifier {
     }),
   );
   return label => {
-    const concepts = matcher.listMatches(label);
+    const spellings = new Set([label, label.replace(JOINED_TERM_PATTERN, ' $& ')]);
+    const concepts = [...spellings].flatMap(spelling => matcher.listMatches(spelling));
     const rule = ROLE_RULES.find(([required]) => required.every(name => concepts.includes(name)));
     return rule?.[1] ?? 'item';
   };

@@ -1,9 +1,5 @@
 import type { ReceiptRow } from '../layout/ReceiptRow';
-import {
-  createLabelClassifier,
-  type AmountRole,
-  type LabelClassifier,
-} from './createLabelClassifier';
+import { isTotalRole, type AmountRole, type LabelClassifier } from './createLabelClassifier';
 import type { NumberToken } from './findNumberTokens';
 import { isPriceFormatted, readTokenValue, type NumberFormat } from './numberFormat';
 
@@ -29,8 +25,8 @@ export function findAmounts(
   rows: ReceiptRow[],
   tokens: NumberToken[],
   format: NumberFormat,
+  classifyLabel: LabelClassifier,
 ): Amount[] {
-  const classifyLabel = createLabelClassifier(rows.map(row => row.text).join('\n'));
   const amountsByRow = rows.map(row =>
     labelAmounts(
       row,
@@ -50,7 +46,21 @@ export function findAmounts(
       ? amount
       : { ...amount, role: getVacantLabelRole(rows[amount.row.index - 1]) };
   });
-  return restoreLostSeparators(amounts, format);
+  return restoreLostSeparators(excludeSuggestedTips(amounts), format);
+}
+
+/** Tips at several rates are suggestions, and so is a total under each of them. */
+function excludeSuggestedTips(amounts: Amount[]): Amount[] {
+  const tips = amounts.filter(({ role, row }) => role === 'tip' && row.text.includes('%'));
+  const totals = amounts.filter(
+    ({ role, row }) => isTotalRole(role) && tips.some(tip => tip.row.index === row.index - 1),
+  );
+  const isSuggestion = new Set(totals.map(({ value }) => value)).size > 1;
+  return amounts.map(amount =>
+    isSuggestion && (tips.includes(amount) || totals.includes(amount))
+      ? { ...amount, role: 'unrelated' }
+      : amount,
+  );
 }
 
 function labelAmounts(
@@ -120,7 +130,9 @@ function restoreLostSeparators(amounts: Amount[], format: NumberFormat): Amount[
   return amounts.map(amount => {
     const value = amount.value / 10 ** format.fractionDigitCount;
     const isOutOfProportion =
-      !NON_MONEY_ROLES.includes(amount.role) && amount.value > MAX_PRICE_SUM_RATIO * priceSum;
+      !NON_MONEY_ROLES.includes(amount.role) &&
+      amount.value > MAX_PRICE_SUM_RATIO * priceSum &&
+      !amounts.some(({ role, text }) => role === 'item' && text === amount.text);
     const hasLostSeparator =
       format.fractionDigitCount > 0 &&
       /^\d{3,6}$/.test(amount.text) &&

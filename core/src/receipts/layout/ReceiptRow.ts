@@ -2,6 +2,7 @@ import type { Point } from '../../media/geometry';
 import { normalizeNumberText } from '../../money/numberReadings';
 import type { TextCorners } from '../TextRecognizer';
 import type { PlacedBox } from './buildRows';
+import { repairDigits } from './repairDigits';
 
 /** Separates columns in a row's text. Words of one column are separated by a space. */
 export const COLUMN_SEPARATOR = '\t';
@@ -35,21 +36,8 @@ export function createRow(boxes: PlacedBox[], index: number): ReceiptRow {
   return { index, text, cells };
 }
 
-/** Undoes common misreadings: `1 , 071` and `10--04`, `14-10` for 14.10, and `RMO.5O` for RM0.50. */
-function repairDigits(text: string): string {
-  return text
-    .replace(/(\d) ([.,:]) ?(?=\d)/g, '$1$2')
-    .replace(/(\d)([.,-])[.,-](?=\d)/g, '$1$2')
-    .replace(/^((?:\p{Sc}|\p{Lu}{2,3} )?\d{1,4})[-· ](\d\d)$/u, '$1.$2')
-    .replace(/(\d)[用丹]$/, '$1円')
-    .replace(/(\d\/)[(|!](?=\d)/g, '$1')
-    .replace(/[OD](?=[.,] ?(?:\d[\dO]|O\d)(?![\d/-]))/g, (letter, offset: number) =>
-      /(^|\d|\P{L}\p{L}{0,2}|^\p{L}{2})$/u.test(text.slice(0, offset)) &&
-      !/N$/i.test(text.slice(0, offset))
-        ? '0'
-        : letter,
-    )
-    .replace(/\d[.,](\d[Oo]|[Oo][\dOo])(?!\p{L}{2})/gu, match => match.replace(/o/gi, '0'));
+export function joinRows(rows: ReceiptRow[]): string {
+  return rows.map(row => row.text).join('\n');
 }
 
 export function getMatchSpan(match: RegExpMatchArray): Span {

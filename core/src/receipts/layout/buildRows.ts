@@ -24,11 +24,14 @@ const MAX_NEIGHBOR_COUNT = 24;
 const getWidth = (box: PlacedBox): number => box.right - box.left;
 const getMiddleX = (box: PlacedBox): number => (box.left + box.right) / 2;
 
-/** Groups boxes into printed rows, top to bottom, on rotated, skewed or curled paper. */
-export function buildRows(boxes: TextBox[]): PlacedBox[][] {
+/**
+ * Groups boxes into printed rows, top to bottom, on rotated, skewed or curled paper.
+ * `columnOffset` is how far a box is expected below its left neighbor, in line heights.
+ */
+export function buildRows(boxes: TextBox[], columnOffset: number): PlacedBox[][] {
   const placedBoxes = removeRotation(boxes).sort((upper, lower) => upper.middleY - lower.middleY);
   const rowsByBox = new Map(placedBoxes.map(box => [box, [box]]));
-  for (const { first, second } of listRowLinks(placedBoxes)) {
+  for (const { first, second } of listRowLinks(placedBoxes, columnOffset)) {
     const firstRow = rowsByBox.get(first) ?? [];
     const secondRow = rowsByBox.get(second) ?? [];
     if (firstRow !== secondRow && !hasOverlap(firstRow, secondRow)) {
@@ -70,14 +73,20 @@ function removeRotation(boxes: TextBox[]): PlacedBox[] {
 }
 
 /** Pairs of boxes that may share a row, the best aligned first. */
-function listRowLinks(boxes: PlacedBox[]): { first: PlacedBox; second: PlacedBox }[] {
+function listRowLinks(
+  boxes: PlacedBox[],
+  columnOffset: number,
+): { first: PlacedBox; second: PlacedBox }[] {
   const longBoxes = boxes.filter(box => getWidth(box) > MIN_SLOPE_ASPECT * box.height);
   return boxes
     .flatMap((first, index) => {
       const slope = estimateLocalSlope(first, longBoxes);
       return boxes.slice(index + 1, index + MAX_NEIGHBOR_COUNT).map(second => {
-        const expectedY = first.middleY + slope * (getMiddleX(second) - getMiddleX(first));
-        const offset = (2 * Math.abs(second.middleY - expectedY)) / (first.height + second.height);
+        const distanceX = getMiddleX(second) - getMiddleX(first);
+        const distanceY = second.middleY - first.middleY - slope * distanceX;
+        const offset = Math.abs(
+          (2 * distanceY) / (first.height + second.height) - columnOffset * Math.sign(distanceX),
+        );
         return { first, second, offset };
       });
     })

@@ -1,4 +1,4 @@
-import type { ReceiptRow } from '../layout/ReceiptRow';
+import { COLUMN_SEPARATOR, type ReceiptRow } from '../layout/ReceiptRow';
 import { BUSINESS_TERMS } from '../vocabulary/categoryTerms';
 import {
   GREETING_PATTERN,
@@ -37,6 +37,15 @@ const DECORATION_PATTERN = /^[^\p{L}\p{N}(&]+|[^\p{L}\p{M}\p{N}.)&]+$/gu;
 const ADDRESS_PATTERN =
   /(^|[ ,-])\d{2}[- ]?\d{3} ?\p{L}{3}|\p{L}{4}\.? \d{1,3}[a-z]?,|\d[号號楼樓]|[市区區].*\d/u;
 
+/** A short row that ends in a number is a street when a postal code follows it. */
+const STREET_LINE_PATTERN = /^.{3,26}\d[a-z]?$/i;
+const POSTAL_LINE_PATTERN = /^([A-Z]{1,2}-)?\d[\d -]{2,4}\d ?\p{L}/u;
+export const CONTINUATION_PATTERN = /^(&|(and|of|de|di|du|am|und) )/;
+
+/** An ideograph or a Hangul syllable carries about as much as two letters. */
+export const countLetters = (text: string): number =>
+  (text.match(/[\p{L}&]/gu)?.length ?? 0) + (text.match(/[&\u3040-\ud7af]/g)?.length ?? 0);
+
 const getRowHeight = (row: ReceiptRow): number => Math.max(...row.cells.map(cell => cell.height));
 
 export function listNameLines(rows: ReceiptRow[], headerRowCount: number): NameLine[] {
@@ -45,6 +54,14 @@ export function listNameLines(rows: ReceiptRow[], headerRowCount: number): NameL
   const lines = rows.slice(0, headerRowCount).map(row => createNameLine(row, medianHeight));
   return lines.map((line, index) => {
     const next = lines[index + 1];
+    if (
+      next &&
+      index > 0 &&
+      STREET_LINE_PATTERN.test(line.name) &&
+      POSTAL_LINE_PATTERN.test(next.row.text)
+    ) {
+      return { ...line, concepts: [...line.concepts, 'address'] };
+    }
     if (!next || !isContinuedBy(line, next)) {
       return line;
     }
@@ -61,6 +78,30 @@ export function isGenericName(name: string): boolean {
     words.length <= 3 &&
     words.every(word => /^[a-z]{2,11}$/.test(word) && listConcepts(word).length > 0)
   );
+}
+
+/** The name on a row below the header, if a greeting or a legal form marks it as one. */
+export function findMarkedName(rows: ReceiptRow[]): NameLine | undefined {
+  return rows
+    .filter(
+      ({ text }) =>
+        !text.includes(COLUMN_SEPARATOR) &&
+        (GREETING_PATTERN.test(text) || endsWithLegalForm(text)),
+    )
+    .map(row => createNameLine(row, getRowHeight(row)))
+    .find(
+      line =>
+        isNamePart(line) &&
+        line.letters.length > 3 &&
+        !isGenericName(line.name) &&
+        !/^(us|our)\b/i.test(line.name),
+    );
+}
+
+/** Two-letter forms, such as `KG`, are also units and tax codes. */
+function endsWithLegalForm(text: string): boolean {
+  const lastWord = splitWords(text).at(-1) ?? '';
+  return lastWord.length > 2 && EXACT_MATCHER.listMatches(lastWord).includes('legalForm');
 }
 
 function createNameLine(row: ReceiptRow, medianHeight: number): NameLine {
@@ -117,7 +158,7 @@ function isContinuedBy(line: NameLine, next: NameLine): boolean {
     isNamePart(next) &&
     !next.letters.includes(line.letters) &&
     (line.name.endsWith('&') ||
-      /^(&|(and|of|de|di|du|am|und) )/.test(next.name) ||
+      CONTINUATION_PATTERN.test(next.name) ||
       isGenericName(next.name) ||
       (!line.concepts.includes('legalForm') && (isGenericName(line.name) || isTwoLineLogo)))
   );

@@ -1,4 +1,4 @@
-import type { AmountRole } from '../amounts/createLabelClassifier';
+import { isTotalRole, type AmountRole } from '../amounts/createLabelClassifier';
 import type { Amount } from '../amounts/findAmounts';
 import { UNIT } from '../amounts/numberFormat';
 
@@ -19,6 +19,11 @@ const ADJUSTMENT_FACTORS: Partial<Record<AmountRole, number[]>> = {
   rounding: [1, -1],
   item: [1, -1],
 };
+/** An item's name can contain a term, as in `Cover charge`, `6 pcs` or `Birthday card`. */
+const ITEM_ROLE_SETS: AmountRole[][] = [
+  ['item', 'discount'],
+  ['item', 'discount', 'service', 'count', 'tip', 'cash', 'payment', 'amount'],
+];
 const MAX_ADJUSTMENT_COUNT = 6;
 const CASH_STEP = 0.05 * UNIT;
 const MAX_ITEM_COUNT = 150;
@@ -59,7 +64,8 @@ export function findDerivations(column: Amount[]): Derivation[] {
 /** Rounding to 0.05 explains a second total even when the rounding row is misread. */
 function isRoundedTotal(base: Amount, result: Amount): boolean {
   return (
-    ['due', 'total'].includes(result.role) &&
+    (isTotalRole(result.role) ||
+      (isTotalRole(base.role) && result.role === 'item' && !result.isTabular)) &&
     base.value % CASH_STEP !== 0 &&
     result.value % CASH_STEP === 0 &&
     Math.abs(result.value - base.value) < CASH_STEP
@@ -73,15 +79,25 @@ function listFactors({ role, isNegative }: Amount): number[] {
 /** Whether two or more consecutive items above `column[index]` add up to it. */
 export function isItemSum(column: Amount[], index: number): boolean {
   const expectedSum = column[index]?.value;
-  const items = column
-    .slice(Math.max(0, index - MAX_ITEM_COUNT), index)
-    .filter(amount => amount.role === 'item' || amount.role === 'discount')
-    .reverse();
-  let sum = 0;
-  return items.some((item, itemIndex) => {
-    sum += item.isNegative || item.role === 'discount' ? -item.value : item.value;
-    return itemIndex > 0 && sum === expectedSum;
+  const preceding = column.slice(Math.max(0, index - MAX_ITEM_COUNT), index).reverse();
+  const isFirstSum = !preceding.some(({ role }) => isTotalRole(role) || role === 'subtotal');
+  return ITEM_ROLE_SETS.slice(0, isFirstSum ? undefined : 1).some(roles => {
+    let sum = 0;
+    return preceding
+      .filter(({ role }) => roles.includes(role))
+      .some((item, itemIndex) => {
+        sum += getSignedValue(item);
+        return itemIndex > 0 && sum === expectedSum;
+      });
   });
+}
+
+function getSignedValue({ value, role, isNegative }: Amount): number {
+  return isNegative || role === 'discount' ? -value : value;
+}
+
+export function sumSignedValues(amounts: Amount[]): number {
+  return amounts.reduce((sum, amount) => sum + getSignedValue(amount), 0);
 }
 
 /** Each `tendered − change`, where a label names at least one of the two. */
@@ -95,18 +111,43 @@ export function listNetPayments(amounts: Amount[]): number[] {
     const change = isTender
       ? (column.slice(index + 1).find(amount => amount.role === 'change') ??
         (tendered.role === 'cash' && next?.role === 'item' && !next.isTabular ? next : null))
-      : tendered.role === 'item' && next?.role === 'change' && next;
+      : next?.role === 'change' &&
+        (tendered.role === 'item' || isMislabeledTender(tendered, next, column[index - 1])) &&
+        next;
     return change && change.value < tendered.value ? [tendered.value - change.value] : [];
   });
 }
 
-/** Whether a sum and its change, one of them round, follow `column[index]`, whatever their labels. */
-export function isFollowedByChange(column: Amount[], index: number): boolean {
-  const following = column.slice(index + 1, index + MAX_ADJUSTMENT_COUNT);
-  return following.some(({ value: tendered }, offset) => {
-    const change = following[offset + 1]?.value ?? NaN;
-    const isRound = tendered % (5 * UNIT) === 0 || change % (50 * UNIT) === 0;
-    return isRound && tendered - change === column[index]?.value;
+/** Some tills call the cash a total, as in `Total accepted`. */
+function isMislabeledTender(tendered: Amount, change: Amount, previous?: Amount): boolean {
+  return change.value > 0 && tendered.value - change.value === previous?.value;
+}
+
+/** Each amount that a sum and its change follow, one of them round, whatever their labels. */
+export function findCashPayments(amounts: Amount[]): { total: Amount; tendered: Amount }[] {
+  const column = listPriceColumn(amounts);
+  // Cash and change can share a row.
+  const prices = amounts.filter(
+    (amount, index) =>
+      column.includes(amount) ||
+      (amount.isPrice &&
+        amount.value > 0 &&
+        amounts[index - 1]?.row !== amount.row &&
+        !amount.isLastInRow &&
+        amounts[index + 1]?.isLastInRow),
+  );
+  return prices.flatMap((total, index) => {
+    const following = total.isLastInRow
+      ? prices.slice(index + 1, index + MAX_ADJUSTMENT_COUNT)
+      : [];
+    return following
+      .filter(({ value }, offset) => {
+        const next = following[offset + 1];
+        const change = next && !['tax', 'taxTotal'].includes(next.role) ? next.value : NaN;
+        const isRound = value % (5 * UNIT) === 0 || change % (50 * UNIT) === 0;
+        return isRound && value - change === total.value;
+      })
+      .map(tendered => ({ total, tendered }));
   });
 }
 

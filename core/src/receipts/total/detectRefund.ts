@@ -1,3 +1,4 @@
+import { isTotalRole } from '../amounts/createLabelClassifier';
 import type { ReceiptRow } from '../layout/ReceiptRow';
 import { REFUND_TERMS } from '../vocabulary/headerTerms';
 import { splitWords } from '../vocabulary/splitWords';
@@ -14,12 +15,14 @@ const MAX_IDEOGRAPHIC_TITLE_LENGTH = 6;
 export function detectRefund(rows: ReceiptRow[], { occurrences }: Total): Finding<boolean> {
   const [source] = occurrences;
   // Payments are often printed as negative amounts on an ordinary sale.
-  const hasNegativeTotal = ['due', 'total'].includes(source.role)
+  const hasNegativeTotal = isTotalRole(source.role)
     ? source.isNegative
     : occurrences.every(amount => amount.isNegative);
   const hasRefundLabel = [
     ...rows.slice(0, source.row.index).filter(isTitle),
-    ...occurrences.map(({ row }) => row),
+    // Below a payment, `Refund` is the change.
+    source.row,
+    ...occurrences.filter(({ role }) => role !== 'item').map(({ row }) => row),
   ].some(row => REFUND_MATCHER.listMatches(row.text).length > 0);
   return {
     value: hasNegativeTotal || hasRefundLabel,

@@ -1,40 +1,114 @@
+import { distance as getEditDistance } from 'fastest-levenshtein';
+import { isTotalRole } from '../amounts/createLabelClassifier';
 import type { Amount } from '../amounts/findAmounts';
 import { getSpanConfidence, getSpanCorners } from '../layout/ReceiptRow';
 import type { Finding } from '../ParsedReceipt';
-import { listNetPayments } from './arithmeticChecks';
+import { listNetPayments, listPriceColumn } from './arithmeticChecks';
+import { listComputedTotals } from './listComputedTotals';
 import { scoreCandidates, type TotalCandidate } from './scoreCandidates';
 
-export interface Total extends Finding<number> {
-  occurrences: TotalCandidate['occurrences'];
-}
+export type Total = Finding<number> & TotalCandidate;
 
 const MIN_SCORE = 1;
 const MIN_CERTAIN_SCORE = 7.4;
+/** For a value that is printed twice and follows from arithmetic, which needs no label. */
+const MIN_CORROBORATED_SCORE = 5;
 const MIN_CERTAIN_MARGIN = 2.5;
 /** Recognition confidence that lets a total stand with nothing to confirm it. */
 const MIN_UNCONFIRMED_CONFIDENCE = 0.9;
 const MAX_ROUNDING_FRACTION = 0.05;
 
 export function findTotal(amounts: Amount[], currency: string | null): Total | null {
-  const [best, runnerUp] = scoreCandidates(amounts, currency);
+  const candidates = scoreCandidates(amounts, currency);
+  const [best, runnerUp] = candidates;
   if (!best || best.score < MIN_SCORE) {
     return null;
   }
-  const [source] = best.occurrences;
-  const isConfirmed =
-    best.isVerified ||
-    best.occurrences.length > 1 ||
-    (getSpanConfidence(source.row, source) >= MIN_UNCONFIRMED_CONFIDENCE &&
-      !amounts.some(({ role }) => ['subtotal', 'payment', 'change'].includes(role)));
+  const computedTotals = listComputedTotals(amounts);
+  const correction = findCorrection(best, candidates, computedTotals);
+  const total = correction ?? { ...best, value: applyCashRounding(best, amounts) };
+  const [source] = total.occurrences;
   return {
-    value: applyCashRounding(best, amounts),
+    ...total,
     isCertain:
-      isConfirmed &&
-      best.score >= MIN_CERTAIN_SCORE &&
-      best.score - (runnerUp?.score ?? 0) >= MIN_CERTAIN_MARGIN,
+      !correction &&
+      best.score - (runnerUp?.score ?? 0) >= MIN_CERTAIN_MARGIN &&
+      isConfirmed(best, amounts, computedTotals) &&
+      !isProvisional(total, amounts),
     corners: getSpanCorners(source.row, source),
-    occurrences: best.occurrences,
   };
+}
+
+/** Replaces a misread or missing total with a value on which two other sources agree. */
+function findCorrection(
+  best: TotalCandidate,
+  candidates: TotalCandidate[],
+  computedTotals: number[],
+): TotalCandidate | null {
+  const findCandidate = (value: number): TotalCandidate | undefined =>
+    candidates.find(candidate => candidate.value === value);
+  const countSources = (value: number): number =>
+    computedTotals.filter(computed => computed === value).length +
+    (findCandidate(value)?.occurrences.length ?? 0);
+  const [source] = best.occurrences;
+  const isUnsupported = !best.isVerified && countSources(best.value) === 1;
+  const value = computedTotals.find((computed, index) =>
+    computedTotals.lastIndexOf(computed) > index && !isTotalRole(source.role)
+      ? isUnsupported || source.role === 'subtotal'
+      : isUnsupported && differsByOneDigit(computed, best.value) && countSources(computed) > 1,
+  );
+  return value === undefined || value === best.value
+    ? null
+    : (findCandidate(value) ?? { ...best, value });
+}
+
+function isConfirmed(
+  { value, occurrences, score, isVerified }: TotalCandidate,
+  amounts: Amount[],
+  computedTotals: number[],
+): boolean {
+  const [source] = occurrences;
+  const isRepeated = occurrences.some(({ row }) => row !== source.row);
+  if (isVerified && isRepeated) {
+    return score >= MIN_CORROBORATED_SCORE;
+  }
+  const isUndisputed =
+    getSpanConfidence(source.row, source) >= MIN_UNCONFIRMED_CONFIDENCE &&
+    !amounts.some(
+      ({ role, isPrice }) =>
+        ['subtotal', 'payment', 'change'].includes(role) || (role === 'amount' && isPrice),
+    ) &&
+    !computedTotals.some(computed => differsByOneDigit(computed, value));
+  return (
+    score >= MIN_CERTAIN_SCORE &&
+    (isVerified || isRepeated || computedTotals.includes(value) || isUndisputed)
+  );
+}
+
+/** True for a subtotal, or a total that is adjusted further, unless it is also what was paid. */
+function isProvisional({ value, occurrences }: TotalCandidate, amounts: Amount[]): boolean {
+  if (
+    listNetPayments(amounts).includes(value) ||
+    amounts.some(amount => amount.value === value && ['cash', 'payment'].includes(amount.role))
+  ) {
+    return false;
+  }
+  const [source] = occurrences;
+  const lastRowIndex = Math.max(
+    source.row.index,
+    ...occurrences.filter(({ isTabular }) => !isTabular).map(({ row }) => row.index),
+  );
+  const next = listPriceColumn(amounts).find(({ row }) => row.index > lastRowIndex);
+  return (
+    source.role === 'subtotal' ||
+    (source.role !== 'due' &&
+      next !== undefined &&
+      ['rounding', 'discount', 'service', 'due'].includes(next.role))
+  );
+}
+
+function differsByOneDigit(first: number, second: number): boolean {
+  return getEditDistance(String(first), String(second)) === 1;
 }
 
 /** Some receipts print the rounding under the total, and never the rounded total. */

@@ -1,9 +1,9 @@
 import type { AmountRole } from '../amounts/createLabelClassifier';
 import type { Amount } from '../amounts/findAmounts';
 import {
+  findCashPayments,
   findDerivations,
   findTaxesByGross,
-  isFollowedByChange,
   isItemSum,
   listNetPayments,
   listPriceColumn,
@@ -63,10 +63,8 @@ export function scoreCandidates(amounts: Amount[], currency: string | null): Tot
   const derivations = findDerivations(column).filter(isTowardTotal);
   const netPayments = listNetPayments(amounts);
   const taxesByGross = findTaxesByGross(amounts);
-  const selectValues = (check: typeof isItemSum): number[] =>
-    column.filter((_, index) => check(column, index)).map(amount => amount.value);
-  const itemSums = selectValues(isItemSum);
-  const valuesBeforeChange = selectValues(isFollowedByChange);
+  const itemSums = column.filter((_, index) => isItemSum(column, index)).map(({ value }) => value);
+  const cashPayments = findCashPayments(amounts);
   const netValues = column
     .filter(({ role, isTabular }) => ROLE_SCORES[role] >= ROLE_SCORES.total && !isTabular)
     .map(({ value }) => value - (taxesByGross.get(value)?.value ?? NaN));
@@ -89,7 +87,8 @@ export function scoreCandidates(amounts: Amount[], currency: string | null): Tot
       const arithmeticScore =
         Math.max(
           WEIGHTS.netPayment * Number(netPayments.includes(value)),
-          WEIGHTS.followedByChange * Number(valuesBeforeChange.includes(value)),
+          WEIGHTS.followedByChange *
+            Number(cashPayments.some(({ total }) => total.value === value)),
         ) +
         Math.max(
           WEIGHTS.derived * Number(bases.length > 0),
@@ -105,14 +104,20 @@ export function scoreCandidates(amounts: Amount[], currency: string | null): Tot
         WEIGHTS.superseded *
           Number(isSuperseded(occurrences, derivations) || netValues.includes(value)) +
         WEIGHTS.intermediate * Number(isIntermediate(best, column, hasChange)) +
-        WEIGHTS.tendered *
-          Number(
-            hasChange && ['cash', 'payment'].includes(best.role) && !netPayments.includes(value),
-          ) +
+        WEIGHTS.tendered * Number(!netPayments.includes(value) && isTendered(occurrences)) +
         WEIGHTS.magnitude * (rowCount > 0 ? Math.min(1, value / referenceValue) : 0);
       return { value, occurrences, score, isVerified: arithmeticScore > 0 };
     })
     .sort((first, second) => second.score - first.score);
+
+  function isTendered([best, ...others]: TotalCandidate['occurrences']): boolean {
+    const isPayment = ['cash', 'payment'].includes(best.role);
+    const precedesChange = cashPayments.some(
+      ({ total, tendered }) =>
+        tendered === best && (isPayment || [...netPayments, ...itemSums].includes(total.value)),
+    );
+    return (isPayment && hasChange) || (precedesChange && others.length === 0);
+  }
 
   /** Excludes chance sums among items, and `total + change = cash`. */
   function isTowardTotal({ base, adjustments, result }: Derivation): boolean {

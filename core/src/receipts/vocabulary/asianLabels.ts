@@ -16,7 +16,7 @@ export const ASIAN_LABELS: Record<string, TermTable<LabelConcept>> = {
     payment: '支払, クレジット, カード, 電子マネー, 交通系',
     change: '釣, おつり',
     count: '点数',
-    unrelated: 'ポイント, 残高, 電話, 番号, 担当',
+    unrelated: 'ポイント, 残, 累計, 電話, 番号, 担当',
   },
   zh: {
     due: '应付, 应收, 实付, 价税合计, 总金额, 实收金额, 小写, 发票金额',

@@ -4,27 +4,27 @@ export type HeaderConcept = 'legalForm' | 'trade' | 'address' | 'boilerplate';
 
 /** Matched exactly: too many names differ from one of these words by a letter. */
 export const NAME_AND_ADDRESS_TERMS: TermTable<HeaderConcept> = {
-  legalForm: `ltd, llc, inc, plc, corp, corporation, pty, pte, pvt, sdn, bhd, berhad, s/b, plt, gmbh, ag,
+  legalForm: `ltd, llc, inc, plc, corp, corporation, pty, pte, pvt, sdn, bhd, berhad, s/b, plt, llp, eurl, sprl, bvba, gmbh, ag,
     kg, ohg, sarl, sas, srl, spa, snc, sl, sa, lda, ltda, bv, nv, ab, aps, oy, oü, uab, sia, sro, doo, kft, sp z oo, şti,
     ооо, tnhh, 有限公司, 株式会社, 주식회사, บริษัท, شركة, בע"מ`,
-  trade: `company, co, store, stores, shop, centre, center, house!, brothers, perniagaan,
+  trade: `company, co, store, stores, shop, centre, center, house!, brothers, supplies, marketing, industries, holdings, retail, seafood, deli, tavern, gasthof, cantina, perniagaan,
     kedai, syarikat, toko, tienda, loja, магазин, 商店, 商行, 本店`,
-  address: `street, st, road, rd, avenue, ave, av, blvd, lane, drive!, hwy, highway, floor!, level!, lot, unit, suite!, strasse,
-    str, platz, gasse, allee!, rue, quai, calle!, avda, avenida, rua, via, viale!, piazza!, corso!, straat, gatan, vägen,
-    ul, ulica!, náměstí, utca, cad, mah, jalan, jln, jl, taman!, bandar, lorong, đường, ул, 地址, 住所, 丁目, 주소, ถนน, شارع`,
+  address: `street, st, road, rd, avenue, ave, av, blvd, lane, drive!, hwy, highway, floor!, level!, lot, unit, suite!, mall, shopping centre, shopping center, centre commercial, centro comercial, strasse,
+    str, platz, gasse, allee!, rue, quai, calle!, avda, avenida, rua, via, viale!, piazza!, corso!, straat, strabe, gatan, vägen,
+    ul, ulica!, náměstí, utca, cad, mah, jalan, jln, jl, taman!, bandar, lorong, lebuh, persiaran, seksyen, đường, ул, 地址, 住所, 丁目, 주소, ถนน, شارع`,
 };
 
 /** Matched with a misread letter allowed. */
 export const STOCK_PHRASE_TERMS: TermTable<HeaderConcept> = {
   legalForm: 'sdn bhd, limited',
-  trade: 'enterprise, trading, restaurant, restoran',
+  trade: 'enterprise, trading, restaurant, restoran, cash carry, cash and carry',
   boilerplate: `please, goods sold, returnable, refundable, original, official, here, receipt, invoice, bill, order, table, check, chk, guest, guests, server!, cashier, customer, copy, reprint,
     duplicate, tel, fax, phone!, email!, www, http, https!, com, reg, gst, vat, abn, tax, date, time, thank, thanks,
     welcome, dine in, take away, takeout, eat in, cash, total, qty, terminal, open, hours!, survey, feedback, number,
-    posted!, co no, company no, rechnung, quittung, beleg, kassenbon, bon, tisch!, willkommen, danke, telefon, uid, ticket,
-    facture, bienvenue, merci!, siret, factura, fatura, recibo, nif, cif, mesa, bienvenido, gracias, scontrino,
-    documento, vendita, iva, welkom, kvitto, välkommen, org nr, paragon, nip, účtenka, doklad, račun!, oib, nyugta, fiş,
-    απόδειξη, αφμ, чек, struk!, resit!, hóa đơn, 領収, レシート, 明細, ありがと, 毎度, 電話, 发票, 收据, 小票, 结单, 账单, 欢迎, 收银, 民国, 证明,
+    posted!, description, price!, quantity, served by, co no, company no, rechnung, quittung, beleg, kassenbon, bon, tisch!, willkommen, danke, telefon, uid, kasse!, ticket,
+    facture, bonjour, bienvenue, merci!, siret, ouvert, caisse, votre!, factura, fatura, recibo, nif, cif, mesa, bienvenido, gracias, scontrino,
+    documento, vendita, iva, welkom, tafel!, kvitto, välkommen, org nr, paragon, nip, účtenka, doklad, račun!, oib, nyugta, fiş,
+    απόδειξη, αφμ, чек, struk!, resit!, hóa đơn, 領収, レシート, 明細, ありがと, 毎度, 電話, 番号, 時刻, 時間, 取引, 发票, 收据, 存根, 小票, 结单, 账单, 欢迎, 收银, 民国, 证明,
     영수증, 사업자, ใบเสร็จ, ใบกำกับ, فاتورة, חשבונית, קבלה`,
 };
 
@@ -36,4 +36,4 @@ export const REFUND_TERMS: TermTable<'refund'> = {
 
 /** Words that can precede the merchant's name on its row. */
 export const GREETING_PATTERN =
-  /^(welcome ?to|thanks?( ?you)? ?for ?(shopping|dining|visiting|choosing)( ?(at|with))?|(herzlich )?willkommen (bei|im)|bienvenue (chez|au|[aà])|bienvenidos? a|benvenuti (da|al?)|welkom bij|v[aä]lkommen till|欢迎光临|歡迎光臨|상호명?|매장명)[ :]*/i;
+  /^(welcome ?to|(own(ed)?|operated|managed) ?by|dimiliki ?oleh|(thanks?( ?you)?|tq) ?for ?(shopping|dining|visiting|choosing)( ?(at|with))?|(herzlich )?willkommen (bei|im)|bienvenue (chez|au|[aà])|bienvenidos? a|benvenuti (da|al?)|welkom bij|v[aä]lkommen till|商户名称?|店名|欢迎光临|歡迎光臨|상호명?|매장명)[ :]*/i;

@@ -3,10 +3,10 @@ import type { TermTable } from './TermMatcher';
 
 export const WESTERN_EUROPEAN_LABELS: Record<string, TermTable<LabelConcept>> = {
   en: {
-    due: 'grand total, amount due, amt due, total due, balance due, payable, to pay!, nett!, total rounded, rounded total, order total, bill amount',
+    due: 'grand total, amount due, amt due, total due, balance due, payable, to pay!, nett!, total rounded, rounded total, order total, bill amount, invoice total, total invoice, invoice amount, check total',
     total: 'total, net total, net amt, net amount, tot, ttl, tl amt!',
-    subtotal: 'subtotal, sub ttl!, subttl!, sub tot!',
-    amount: 'amount, amt, gross!, fare, balance, sale, purchase, due',
+    subtotal: 'subtotal, sub ttl!, subttl!, subtl!, sub tot!',
+    amount: 'amount, amt, gross!, fare, balance, bal, sale, purchase, due',
     tax: 'tax, taxes!, vat, gst, hst, pst, qst, sst, cgst, sgst, igst, sales tax',
     included: 'incl, inc, inci, inclusive, including, included, inclu!, with',
     excluded:
@@ -17,15 +17,15 @@ export const WESTERN_EUROPEAN_LABELS: Record<string, TermTable<LabelConcept>> = 
     rounding: 'rounding, round!, rnd, adj, adjustment, round off',
     before: 'before',
     after: 'after, aft',
-    cash: 'cash, tendered, tender!, received',
+    cash: 'cash, tendered, tender!, tend, catend!, received, accepted',
     payment:
-      'paid, payment, card, visa, mastercard, master!, maestro, amex, debit!, credit, eftpos, contactless, alipay, unionpay, paypay!',
+      'paid, payment, card, visa, mastercard, master!, maestro, amex, debit!, credit, eftpos, contactless, alipay, unionpay, paypay!, deposit!, prepaid!',
     change:
-      'change!, changed!, chance!, chang!, hange!, ghange!, cange!, chnge!, chanqe!, chage!, change due',
+      'change!, changed!, chance!, chang!, hange!, ghange!, cange!, chnge!, chng, chanqe!, chage!, change due, cash back!, cash out!',
     count: 'qty, oty, gty, aty, qtys, quantity, items!, item, count!, pcs, guests, pax',
     conversion: 'exchange rate, equivalent, converted, conversion, dcc, markup',
     unrelated:
-      'points, point!, tel, fax, phone!, suggested, average, per person, table!, invoice, cashier, terminal, auth, ref, remaining, opening, closing, card balance',
+      'points, point!, tel, fax, phone!, suggested, average, per person, table!, invoice, cashier, terminal, auth, ref, remaining, opening, closing, card balance, total time!, duration!',
   },
   de: {
     due: 'zu zahlen, zahlbetrag, endbetrag, endsumme, rechnungsbetrag, gesamtbetrag',
@@ -43,7 +43,7 @@ export const WESTERN_EUROPEAN_LABELS: Record<string, TermTable<LabelConcept>> = 
     change: 'rückgeld, zurück, wechselgeld, retourgeld, restgeld',
     count: 'anzahl, artikel, posten!',
     conversion: 'entspricht, kurs',
-    unrelated: 'punkte, tisch!, beleg!, nr',
+    unrelated: 'punkte, tisch!, beleg!, nr, pro person',
   },
   fr: {
     due: 'à payer, total ttc, montant dû, à régler',
@@ -58,9 +58,10 @@ export const WESTERN_EUROPEAN_LABELS: Record<string, TermTable<LabelConcept>> = 
     before: 'avant',
     after: 'après!',
     cash: 'espèces, comptant, reçu',
-    payment: 'carte, cb, paiement, règlement',
+    payment: 'carte, cb, paiement, règlement, ticket restaurant, titre restaurant, reste à payer',
     change: 'rendu, monnaie, à rendre',
     count: 'articles, nombre, qté',
+    unrelated: 'par couvert, par personne, cagnotte',
   },
   es: {
     due: 'a pagar, importe total',
@@ -77,7 +78,7 @@ export const WESTERN_EUROPEAN_LABELS: Record<string, TermTable<LabelConcept>> = 
     change: 'cambio, vuelto, devolver',
     count: 'artículos, cantidad',
     conversion: 'tipo de cambio',
-    unrelated: 'sugerida, puntos, mesa',
+    unrelated: 'sugerida, comensal, por persona, puntos, mesa',
   },
   pt: {
     amount: 'valor!',
