@@ -12,7 +12,10 @@ const createRecords = () => Array.from({ length: 100 }, () => createRecordFixtur
 async function waitForBlockedQuery() {
   const sql =
     "SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
-  while ((await runSql(database.databaseUrl, sql)).length === 0) {}
+  let isBlocked = false;
+  while (!isBlocked) {
+    isBlocked = (await runSql(database.databaseUrl, sql)).length > 0;
+  }
 }
 
 beforeAll(async () => {
