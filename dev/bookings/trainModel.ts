@@ -8,7 +8,7 @@ import { listTrainingRows } from './training/listTrainingRows';
 import { Random } from './training/Random';
 
 const SEED = 2027;
-const EXAMPLE_COUNT = 12_000;
+const EXAMPLE_COUNT = 16_000;
 const OUTPUT_PATH = join(__dirname, '../../core/src/bookings/model/weights.generated.json');
 
 async function trainModel(): Promise<void> {

@@ -4,19 +4,18 @@ import { ValidationError } from '../validation/ValidationError';
 import { assembleJourney } from './assembly/assembleJourney';
 import { assembleReservation } from './assembly/assembleReservation';
 import { collectEvidence } from './assembly/collectEvidence';
-import { mergeRepeatedLegs } from './assembly/mergeRepeatedLegs';
-import { BOOKING_FAMILIES, type Booking, type BookingFields, type BookingKind } from './Booking';
-import { readContentSymbols } from './features/contextFeatures';
-import { listKindFeatures } from './features/kindFeatures';
-import { getModel } from './model/getModel';
-import { predictProbabilities } from './model/LinearModel';
+import { BOOKING_FAMILIES, type Booking, type BookingKind } from './Booking';
+import { classifyText } from './model/classifyText';
 import { normalizeBookingText } from './text/normalizeBookingText';
-import { removeSupersededItinerary, splitSections } from './text/sections';
+import { removeMailTimestamps, removeSupersededItinerary, splitSections } from './text/sections';
+import { separateDirectionColumns } from './text/separateDirectionColumns';
 import type { Token, TokenizedText } from './text/Token';
 import { tokenizeText } from './text/tokenizeText';
 
 const AMBIGUOUS_DATE_CONFIDENCE = 0.5;
-const FLIGHT_SYMBOLS = new Set(['flight', 'flightCode', 'airline', 'airport', 'airportCode']);
+/** For a booking with neither a code nor a time. */
+const MIN_SOLE_DATE_CONFIDENCE = 0.35;
+const CONFIRMING_SYMBOLS = new Set(['booked', 'confirmed', 'confirmation', 'thanks']);
 const MAX_SECTION_COUNT = 20;
 
 /**
@@ -29,10 +28,17 @@ export function extractBookings(
   airports: AirportDirectory,
 ): Booking[] {
   assertTextLength(text);
-  const source = tokenizeText(normalizeBookingText(text), referenceDate, airports);
-  source.tokens = removeSupersededItinerary(source.tokens);
+  const source = tokenizeText(
+    separateDirectionColumns(normalizeBookingText(text)),
+    referenceDate,
+    airports,
+  );
+  source.tokens = removeSupersededItinerary(removeMailTimestamps(source.tokens));
   const kind = classifyText(source.tokens);
   const bookings = kind === 'none' ? [] : (extractPackage(source) ?? extractOneKind(source, kind));
+  if (isAdvertisement(source.tokens, bookings)) {
+    return [];
+  }
   for (const date of bookings.flatMap(({ fields }) => [fields.startDate, fields.endDate])) {
     if (date && source.hasAmbiguousDates) {
       date.confidence = Math.min(date.confidence, AMBIGUOUS_DATE_CONFIDENCE);
@@ -41,25 +47,29 @@ export function extractBookings(
   return bookings;
 }
 
+/** An offer names dates too, but gives no code or time and confirms nothing. */
+function isAdvertisement(tokens: Token[], bookings: Booking[]): boolean {
+  return (
+    tokens.some(token => token.symbol === 'promotion') &&
+    !tokens.some(token => CONFIRMING_SYMBOLS.has(token.symbol)) &&
+    !bookings.some(({ fields }) => fields.confirmation ?? fields.startTime ?? fields.flightNumber)
+  );
+}
+
 function extractOneKind(source: TokenizedText, kind: BookingKind): Booking[] {
   const family = BOOKING_FAMILIES[kind];
   const evidence = collectEvidence(source, kind);
   const fieldSets =
     family === 'journey'
-      ? removeTimestamps(mergeRepeatedLegs(assembleJourney(evidence)), source.referenceDate)
+      ? assembleJourney(evidence, source.referenceDate)
       : [assembleReservation(evidence, family, source.tokens)];
   return fieldSets
-    .filter(fields => fields.startDate ?? fields.confirmation)
+    .filter(
+      ({ confirmation, startDate, startTime }) =>
+        confirmation ??
+        (startDate && (startTime ?? startDate.confidence >= MIN_SOLE_DATE_CONFIDENCE)),
+    )
     .map(fields => ({ kind, fields }));
-}
-
-/** Beside numbered flights, a past "leg" without a number is the time at which the text was issued. */
-function removeTimestamps(legs: BookingFields[], referenceDate: string): BookingFields[] {
-  const isPast = ({ startDate }: BookingFields): boolean =>
-    startDate !== undefined && startDate.value < referenceDate;
-  return legs.some(leg => leg.flightNumber)
-    ? legs.filter(leg => leg.flightNumber || !isPast(leg))
-    : legs;
 }
 
 /** Reads a text with sections such as "Flight" and "Hotel"; undefined unless two kinds are whole. */
@@ -85,23 +95,6 @@ function isScheduled({ kind, fields }: Booking): boolean {
   return Boolean(
     fields.startDate && (kind === 'hotel' || kind === 'car' ? fields.endDate : fields.startTime),
   );
-}
-
-function classifyText(tokens: Token[]): BookingKind | 'none' {
-  const model = getModel('kind');
-  const hasLabelledDate = (label: string): boolean =>
-    tokens.some(
-      (token, index) =>
-        token.symbol === 'date' && readContentSymbols(tokens, index - 1, -1)[0] === label,
-    );
-  const excludedLabels = [
-    !tokens.some(token => FLIGHT_SYMBOLS.has(token.symbol)) && 'flight',
-    hasLabelledDate('checkIn') && hasLabelledDate('checkOut') && 'none',
-  ];
-  const probabilities = predictProbabilities(model, listKindFeatures(tokens)).map(
-    (probability, index) => (excludedLabels.includes(model.labels[index] ?? '') ? 0 : probability),
-  );
-  return model.labels[probabilities.indexOf(Math.max(...probabilities))] as BookingKind | 'none';
 }
 
 function assertTextLength(text: string): void {

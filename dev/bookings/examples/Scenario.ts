@@ -116,7 +116,12 @@ export class Scenario {
       deadlineDate: () =>
         format.formatDate(leg.startMinute - minutesInDay * random.drawInteger(0, 7)),
       anyDate: () => format.formatDate(minutesInDay * random.drawInteger(1, 700)),
-      anyTime: () => format.formatTime(random.drawInteger(0, minutesInDay - 1)),
+      anyTime: () =>
+        format.formatTime(
+          random.drawBoolean()
+            ? random.drawInteger(0, minutesInDay - 1)
+            : 30 * random.drawInteger(12, 46),
+        ),
       beforeStartTime: () => format.formatTime(leg.startMinute - 5 * random.drawInteger(2, 18)),
       afterStartTime: () => format.formatTime(leg.startMinute + 60 * random.drawInteger(4, 9)),
       beforeEndTime: () => format.formatTime(leg.endMinute - 60 * random.drawInteger(1, 5)),
@@ -150,7 +155,7 @@ export class Scenario {
           ),
         ),
       orderNumber: () =>
-        annotateValue('orderNumber', drawCode(random, random.drawItem(CODE_MASKS.slice(4)))),
+        annotateValue('orderNumber', drawCode(random, random.drawItem(CODE_MASKS.slice(1)))),
       anyCode: () => drawCode(random, random.drawItem(CODE_MASKS)),
       anyFlightNumber: () => `${random.drawItem(DESIGNATORS)}${random.drawInteger(10, 9999)}`,
       address: () =>
@@ -184,7 +189,11 @@ export class Scenario {
     }
     return kind === 'restaurant' || kind === 'event'
       ? 15 * random.drawInteger(40, 88)
-      : 5 * random.drawInteger(2, 287);
+      : random.drawItem([
+          5 * random.drawInteger(2, 287),
+          random.drawInteger(10, 1435),
+          30 * random.drawInteger(10, 47),
+        ]);
   }
 
   private drawEndMinute(startMinute: number): number {
@@ -192,6 +201,9 @@ export class Scenario {
     if (kind === 'hotel' || kind === 'car') {
       const endDay = Math.floor(startMinute / minutesInDay) + random.drawItem([1, 2, 3, 7, 12]);
       return endDay * minutesInDay + 60 * random.drawInteger(9, kind === 'hotel' ? 12 : 20);
+    }
+    if (random.drawBoolean(0.2)) {
+      return startMinute + 30 * random.drawInteger(2, 24);
     }
     return (
       startMinute +

@@ -2,7 +2,7 @@ import { RULES } from '../grammar/rules';
 import type { Random } from '../training/Random';
 import type { Scenario } from './Scenario';
 
-const REFERENCE_PATTERN = /\{(\w+)([?*!]?)\}/g;
+const REFERENCE_PATTERN = /\{(\w+)([?*!+]?)\}/g;
 const LABEL_SEPARATORS = [': ', ': ', ': ', ':\t', '\t', '\n', '\n', ':\n', ' ', ' : '];
 const CELL_SEPARATORS = ['\t', '\t', '\n', '\n', '\n', ' ', ' ', ' | ', ', ', ' - '];
 const RANGE_SEPARATORS = [' - ', ' - ', '-', ' → ', ' > ', ' {to} '];
@@ -15,6 +15,8 @@ const UNKNOWN_LABEL_PROBABILITY = 0.04;
  * - `{name}` is one alternative of a rule, or a value of the scenario;
  * - `{name?}` is optional, and `{name*}` is up to four alternatives, one per line;
  * - `{name!}` is every line of an alternative, in random order;
+ * - `{name+}` is one alternative, repeated for each leg;
+ * - `^…^` is a table's header, which only the first leg prints;
  * - `=` separates a label from its value, `;` two cells and `~` the ends of a range.
  */
 export class TemplateExpander {
@@ -37,8 +39,8 @@ export class TemplateExpander {
     return template
       .replace(/[=;~]/g, mark => this.separators[mark] ?? mark)
       .replace(REFERENCE_PATTERN, (reference, name: string, modifier: string) => {
-        if (name === 'legs') {
-          return this.expandLegs();
+        if (modifier === '+') {
+          return this.expandLegs(name);
         }
         const choice = this.legChoices?.get(reference) ?? this.chooseTemplate(name, modifier);
         if (choice === undefined) {
@@ -70,10 +72,12 @@ export class TemplateExpander {
     return modifier === '!' ? random.shuffleItems(template.split('\n')).join('\n') : template;
   }
 
-  private expandLegs(): string {
+  private expandLegs(ruleName: string): string {
     this.legChoices = new Map();
-    const texts = this.scenario.mapLegs(() => this.expandTemplate('{legSection}'));
+    const texts = this.scenario.mapLegs(() => this.expandTemplate(`{${ruleName}}`));
     this.legChoices = undefined;
-    return texts.join('\n');
+    return texts
+      .map((text, index) => text.replace(/\^([^^]*)\^/g, index === 0 ? '$1' : ''))
+      .join('\n');
   }
 }

@@ -16,7 +16,25 @@ export const COMMON_RULES: Grammar = {
   codeLine:
     '{Code}={code}|{Code}={code}|{Code}={code}|{Code}: {code}|{Code} {code}|{Code}={code};{OtherCode}={anyCode}|{your} {Code} {is} {code}.|{your} {Code} {is}: {code}|{Booking} #{code}|{your} {Booking} {code} {confirmed}|{Code}={code} ({words})|{Code}={code};{Issued}={pastDate}|{heading} ({code})|{heading} - {code}|{Code}: {code}. {sentence}|{Code} {code} {words}|{Code} {code} {Code} {code}|{words} {for} {your} {Booking} ({code})',
   codeSection:
-    '{codeLine}|{codeLine}|{codeLine}|{codeLine}|{codeLine}\n{Order}={orderNumber}|{Order}={orderNumber}\n{codeLine}|{Order}={orderNumber}|',
+    '{codeLine}|{codeLine}|{codeLine}|{codeLine}|{codeLine}\n{Order}={orderNumber}|{Order}={orderNumber}\n{codeLine}|{Order}={orderNumber}|{codeTable}|',
+  codeTable: `{OtherCode}\t{Code}\t{Date}\n{anyCode}\t{code}\t{pastDate}
+    |{Seat}\t{keyword}\t{word}\t{Code}\n{twoDigits}B\t{words}\t{twoDigits}\t{code}
+    |{Code}\t{OtherCode}\n{code}\t{anyCode}
+    |{Guest}\t{Code}\t{Total}\n{person}\t{code}\t{price}
+    |{Code}\t{Issued}\t{words}\n{code}\t{pastDate} {anyTime?}\t{words}
+    |{Guest}\t{Order}\t{Code}\n{person}\t{orderNumber}\t{code}`,
+  clause:
+    '{filler} {word} {filler} {words}|{words} {filler} {filler} {word}|{filler} {keyword} {filler} {word}|{keyword} {filler} {words}',
+  timeRange:
+    '{anyTime} - {anyTime}|{anyTime}-{anyTime}|{from} {anyTime} {until} {anyTime}|{between} {anyTime} {and} {anyTime}',
+  openingHours:
+    '{Hours}={weekdays?} {timeRange}|{Hours}\n{weekdays} {timeRange};{weekdays} {timeRange}|{words} {weekdays} {timeRange}|{anyPhone} ({weekdays} {timeRange})|{clause} {weekdays} {timeRange}.',
+  timestamp:
+    '{Issued}={pastDate} {at?} {anyTime}|{words?} {pastDate} {anyTime}|{clause} {on} {pastDate} {at} {anyTime} {clause?}.|{OtherCode} {anyCode};{pastDate};{anyTime}|{city}, {pastDate}|{pastDate}|{Issued};{words};{Total}\n{pastDate} {anyTime};{word};{price}',
+  condition:
+    '{clause} {timeRange}.|{clause} {by} {anyTime} {clause}.|{clause} {since} {anyTime}.|{clause} {by} {anyTime} {on} {deadlineDate}.|{clause} {by} {deadlineDate} {anyTime?} {clause?}.|{clause} {since} {anyDate}.|{clause} {and} {clause}.|{Validity}={unrelatedStartDate} {firstTime?} {until} {finalDate} {lastTime}',
+  firstTime: '00:00',
+  lastTime: '23:59|03:00|10:00|',
   contactSection:
     '{Address}={address}\n{Phone}={phone}|{address}\n{Phone}: {phone}|{address}|{Address}={address}|{address};{phone}|{address}\n{phone}\n{email}|',
   greetingLine: [
@@ -47,7 +65,7 @@ export const COMMON_RULES: Grammar = {
     'Van: {brand} <{email}>\nDatum: {pastDate} om {anyTime}\nOnderwerp: {heading}',
   ],
   opening:
-    '{heading}|{brand}\n{heading}|{greetingLine}\n{heading}|{mailHeader}\n{greetingLine?}|{brand} - {heading}\n{greetingLine}\n{sentence}|{sentence}\n{heading}|{heading}\n{Issued}={pastDate}|{words}\n{greetingLine}|',
+    '{heading}|{brand}\n{heading}|{greetingLine}\n{heading}|{mailHeader}\n{greetingLine?}|{brand} - {heading}\n{greetingLine}\n{sentence}|{sentence}\n{heading}|{heading}\n{Issued}={pastDate}|{words}\n{greetingLine}|{heading}\n{timestamp}|{timestamp}\n{brand}|{heading}\n{condition}|',
   sentence: [
     `Please keep this confirmation for your records.|You can view or change your booking online at any time.|Quote your booking reference whenever you contact us.|Free cancellation until {deadlineDate} {anyTime}.|If you cancel after {anyTime} on {deadlineDate}, the full amount is charged.|Our customer service is open from {anyTime} to {anyTime}, call {anyPhone}.|This message was generated automatically, please do not reply.|The balance of {price} is due on {deadlineDate}.|Have your confirmation number handy.|Your booking {words} {words}.|Show this code {word} {word} at the {word}.|Booking {word}|Manage booking|Download the app|Terms and conditions|Need help? {anyPhone}|Add to calendar|Your card was charged on {pastDate}.|The {words} is {word} in the {words} for {words}.|Changes are possible before {deadlineDate}.|Reservation {word} {words}|Read about {words} at {brand}|Status: Confirmed|Booking status: {word}`,
     `Bitte bewahren Sie diese Bestätigung gut auf.|Kostenlose Stornierung bis {deadlineDate}, {anyTime}.|Unser Kundenservice ist von {anyTime} bis {anyTime} erreichbar: {anyPhone}|Halten Sie Ihre Buchungsnummer bereit.|Buchung bearbeiten|Die Buchung erfolgte am {pastDate} um {anyTime}.|Die {words} ist im {words} für {word}.`,
@@ -58,7 +76,7 @@ export const COMMON_RULES: Grammar = {
     `Bewaar deze bevestiging goed.|Gratis annuleren tot {deadlineDate} om {anyTime}.|Onze klantenservice is geopend van {anyTime} tot {anyTime}: {anyPhone}|Boeking beheren|De {words} is {word} bij het {words}.`,
   ],
   advertisement: [
-    'Need a hotel in {city}? Save 15% today|Rent a car from {price} a day|Add flights, hotels and car hire to your trip|Discover tours, restaurants and events in {city}|Book your airport transfer by train or bus|Offer ends {anyDate}. Unsubscribe',
+    'Need a hotel in {city}? Save 15% today|Where to stay in {city}: Hotel {word} from {price} per night|Rent a car from {price} a day|Add flights, hotels and car hire to your trip|Discover tours, restaurants and events in {city}|Book your airport transfer by train or bus|Offer ends {anyDate}. Unsubscribe',
     'Jetzt Hotel oder Mietwagen buchen|Entdecken Sie unsere Angebote',
     'Réservez un hôtel ou une voiture|Découvrez nos offres',
     'Ofertas de hotel y alquiler de coche|Descubre {city}',
@@ -67,12 +85,13 @@ export const COMMON_RULES: Grammar = {
     'Boek een hotel of huurauto met korting|Ontdek {city}',
   ],
   extraLine:
-    '{Total}={price}|{Total}={price}|{OtherCode}={anyCode}|{Issued}={pastDate}|{Issued}={pastDate} {anyTime}|{Validity}={anyDate}|{words}={words}|{words}={price}|{words}={anyCode}|{Mobile}={anyPhone}|E-mail={email}|{words}|{sentence}|{digit} x {words}',
+    '{Total}={price}|{Total}={price}|{OtherCode}={anyCode}|{Issued}={pastDate}|{Issued}={pastDate} {anyTime}|{Validity}={anyDate}|{words}={words}|{words}={price}|{words}={anyCode}|{Mobile}={anyPhone}|E-mail={email}|{words}|{sentence}|{digit} x {words}|{condition}',
   keyword:
     '{Flight}|{Train}|{Bus}|{Hotel}|{Room}|{Car}|{Restaurant}|{Event}|{Venue}|{Airport}|{Station}|{Seat}|{Baggage}|{Ticket}|{Booking}|{Route}|{CheckIn}|{Depart}|{Arrive}|{Return}|{Total}|{Passenger}|{Time}|{Order}|delivery|offers|feedback|help?|card|unsubscribe|meeting|items',
   noise:
     '{words} {for} {your} {keyword} {word} {and} {word} {keyword} {words}.|{words} {keyword} {to} {words} {is} {word}.|{word} {keyword}',
   footerLine:
-    '{sentence}|{sentence} {sentence}|{sentence}|{extraLine}|{extraLine}|{extraLine}|{advertisement}|© {fourDigits} {brand} Ltd, {anyAddress}|{brand} GmbH\n{anyAddress}|Registered office: {anyAddress}|Billing address={anyAddress}|{brand} Team|{words} {Booking}\n{words}|{word} {and} {word}\n{sentence}|{words}\n{sentence}|{noise}|{noise}|{noise}',
-  footer: '{footerLine*}|{footerLine*}{footerLine*}{footerLine*}|',
+    '{sentence}|{sentence} {sentence}|{sentence}|{extraLine}|{extraLine}|{extraLine}|{advertisement}|© {fourDigits} {brand} Ltd, {anyAddress}|{brand} GmbH\n{anyAddress}|Registered office: {anyAddress}|{brand} Ltd is registered in {word}, {word} number {anyCode}.|Billing address={anyAddress}|{brand} Team|{words} {Booking}\n{words}|{word} {and} {word}\n{sentence}|{words}\n{sentence}|{noise}|{noise}|{noise}|{openingHours}|{timestamp}|{condition}|{condition}',
+  footer:
+    '{footerLine*}|{footerLine*}{footerLine*}{footerLine*}|{footerLine*}{advertisement*}{footerLine*}|',
 };

@@ -2,19 +2,25 @@ import type { Grammar } from './Grammar';
 
 /** Layouts that flights, trains, buses and ferries share. */
 export const JOURNEY_RULES: Grammar = {
-  journeyMessage: `{opening}\n{kindHeading?}\n{journeyCodes}\n{passengerLine?}\n{journeySummary}\n{tableHeader}\n{legs}\n{kindExtra*}{footer}
+  legs: '{legSection+}',
+  legSummary: `{direction}={startDate} {at?} {startTime}|{startDate};{startTime};{kindService};{route}|{route};{startDate};{startTime}~{endTime}
+    |{direction?} {route};{startDate}|{kindService};{route};{Seat} {twoDigits}A|{route}\n{Depart} {on} {startDate} {at} {startTime}`,
+  journeyMessage: `{opening}\n{kindHeading}\n{legSummary+}\n{journeyFields!}\n{footerLine?}\n{legs}\n{footer}
+    |{kindHeading}: {route?} {startDate} {at?} {startTime}\n{greetingLine?}\n{journeyCodes}\n{legs}\n{footer}
+    |{opening}\n{journeyCodes}\n{legs}\n{passengerLine}\n{legSummary+}\n{footer}
+    |{opening}\n{kindHeading?}\n{journeyCodes}\n{passengerLine?}\n{journeySummary}\n{tableHeader}\n{legs}\n{kindExtra*}{footer}
     |{opening}\n{kindHeading}\n{journeySummary}\n{tableHeader}\n{legs}\n{journeyFields!}\n{footer}
     |{kindHeading}\n{journeyFields!}\n{tableHeader}\n{legs}\n{footer}
     |{kindHeading?}\n{journeyCodes}\n{legs}\n{kindExtra?}
     |{greetingLine?} {journeyCodes}\n{legs}
     |{kindHeading}\n{journeyCodes}\n{Date}={pastDate}\n{passengerLine}\n{legs}\n{kindExtra*}`,
   journeyCodes:
-    '{codeSection}|{codeSection}|{codeSection}|{Locator}={code}|Confirmation={code} ({word} Airlines)\nBooking ID={orderNumber}|{Code}={orderNumber}\n{Locator}={code}',
+    '{codeSection}|{codeSection}|{codeSection}|{Locator}={code}|Confirmation={code} ({word} Airlines)\nBooking ID={orderNumber}|{kindCodes}|{codeSection}',
   journeyFields: '{journeyCodes}\n{passengerLine}\n{extraLine?}\n{kindExtra?}',
   passengerLine:
     '{Passenger}={person}|{Passenger}={person};{Seat} {twoDigits}A|{person};{digit} {People}',
   journeySummary:
-    '|||||{Route}|{route}|{Route}={route}\n{unrelatedStartDate} - {finalDate}|{your} {kindVehicle} {to} {city} {on} {startDate} {confirmed}',
+    '|||||{Route}|{route}|{Route}={route}\n{unrelatedStartDate} - {finalDate}|{your} {kindVehicle} {to} {city} {on} {startDate} {confirmed}|{condition}|{timestamp}',
   tableHeader:
     '|||||{From};{To};{kindVehicle};{Depart};{Arrive}|{Date};{kindVehicle};{Depart};{Arrive};{Class}|{words};{Date};{Time};{words}|{word};{Date};{Time};{Booking}',
   route: '{kindOrigin}~{kindDestination}',
@@ -24,11 +30,19 @@ export const JOURNEY_RULES: Grammar = {
     '|||{direction}|{direction}|{kindVehicle} {legNumber}|{direction}={route}|{direction} {on} {startDate}|{startDate}',
   legExtra: '{kindExtra}|{kindExtra}|{Class}={word}|{Seat}={twoDigits}C|{words}',
   legNote:
-    '{Duration}={duration}|{Duration}={duration}|{Boarding}={beforeStartTime}|{Boarding}={beforeStartTime} {unrelatedStartDate}|{Layover}={duration}|{Validity}={unrelatedStartDate}|{kindExtra}|{extraLine}',
+    '{Duration}={duration}|{Duration}={duration}|{Boarding}={beforeStartTime}|{Boarding}={beforeStartTime} {unrelatedStartDate}|{Layover}={duration}|{duration} {Layover} {words?}|{Layover} {inCity} {city}|{Validity}={unrelatedStartDate}|{kindExtra}|{extraLine}|{Boarding} {between} {beforeStartTime} {and} {beforeStartTime}|{condition}',
   duration:
     '{digit}h {twoDigits}m|0{digit}:{twoDigits}|{digit}h{twoDigits}|{digit}:{twoDigits} h|{digit}h',
-  leg: '{labelledLeg}|{labelledLeg}|{stackedLeg}|{stackedLeg}|{rowLeg}|{rowLeg}|{sentenceLeg}',
-  labelledLeg: `{service}\n{From}={kindOrigin}\n{To}={kindDestination}\n{TravelDate}={startDate}\n{Depart}={startTime}\n{Arrive}={endTime} {dayOffset}
+  leg: '{labelledLeg}|{labelledLeg}|{stackedLeg}|{stackedLeg}|{rowLeg}|{rowLeg}|{sentenceLeg}|{tableLeg}|{stackedLeg}',
+  tableLeg: `^{Date};{From};{Depart};{kindVehicle};{Boarding};{To};{Arrive}^\n{startDate};{kindOrigin};{startTime};{kindService};{beforeStartTime};{kindDestination};{endTime}
+    |^{From};{To};{kindVehicle};{Depart};{Arrive};{Boarding}^\n{kindOrigin};{kindDestination};{kindService};{startTime}\n{startDate};{endTime}\n{endDate};{beforeStartTime}
+    |^{kindVehicle};{Date};{Route};{Depart};{Arrive};{Duration}^\n{kindService};{startDate};{route};{startTime};{endTime};{duration}
+    |^{Route};{Depart};{Arrive};{kindVehicle}^\n{route};{startDate} {startTime};{endDate} {endTime};{kindService}
+    |{route}\n{Date};{Boarding};{Depart};{kindVehicle}\n{startDate};{beforeStartTime};{startTime};{kindService}
+    |{route}\n{kindVehicle};{Date};{Depart};{Boarding};{Seat}\n{kindService};{startDate};{startTime};{beforeStartTime};{twoDigits}A
+    |{kindVehicle};{Boarding};{Depart}\n{kindService};{unrelatedStartDate};{startDate};{kindOrigin}\n{word};{beforeStartTime};{startTime}\n{Seat};{Arrive}\n{twoDigits}A;{endDate};{kindDestination}\n{endTime}`,
+  labelledLeg: `{route}\n{startDate};{Boarding} {beforeStartTime};{Depart} {startTime}\n{endDate};{Arrive} {endTime}
+    |{service}\n{From}={kindOrigin}\n{To}={kindDestination}\n{TravelDate}={startDate}\n{Depart}={startTime}\n{Arrive}={endTime} {dayOffset}
     |{TravelDate}={startDate}\n{service}\n{Depart}={kindOrigin};{startTime}\n{Arrive}={kindDestination};{endTime}
     |{service}\n{route}\n{Depart}={startDate} {at?} {startTime}\n{Arrive}={endDate} {at?} {endTime}
     |{route};{service}\n{Depart}={startTime};{startDate}\n{Arrive}={endTime};{endDate}
@@ -46,7 +60,11 @@ export const JOURNEY_RULES: Grammar = {
     |{service};{route};{startDate}\n{Depart};{Arrive} ({endDate})\n{startTime};{endTime}
     |{route}\n{Depart}={startDate} {startTime}\n{Arrive}={endTime}\n{service}
     |{service}\n{route}\n{TravelDate}={startDate}`,
-  stackedLeg: `{startDate}\n{startTime};{kindOrigin}\n{endTime} {dayOffset};{kindDestination}\n{service}
+  stackedLeg: `{route}\n{service};{startDate}\n{beforeStartTime} {Boarding}\n{startTime} {Depart}\n{endTime} {Arrive}
+    |{startDate}\n{startTime};{kindOrigin}\n{service}\n{Boarding}={beforeStartTime}\n{endTime};{kindDestination}
+    |{startDate}\n{startTime};{kindOrigin}\n{service}\n{legExtra}\n{condition?}\n{endTime};{kindDestination}
+    |{kindService} {route}\n{startDate};{startTime}
+    |{startDate}\n{startTime};{kindOrigin}\n{endTime} {dayOffset};{kindDestination}\n{service}
     |{startDate}\n{startTime};{kindOrigin}\n{service}\n{legExtra?}\n{duration?}\n{endTime};{kindDestination}
     |{startDate}\n{service}\n{kindOrigin};{startTime}\n{legExtra?}\n{kindDestination};{endTime} {dayOffset}
     |{startDate}\n{startTime};{kindOrigin}\n{anyAddress?}\n{endDate}\n{endTime};{kindDestination}\n{service}
@@ -59,7 +77,12 @@ export const JOURNEY_RULES: Grammar = {
     |{startDate};{route}\n{startTime};{duration};{endTime}\n{service}
     |{kindOrigin};{startDate};{Depart} {startTime};{digit};{kindService}\n{kindDestination};{endDate};{Arrive} {endTime};{digit}
     |{startDate};{kindOrigin};{startTime};{kindService}\n{endDate};{kindDestination};{endTime}`,
-  rowLeg: `{kindService};{startDate};{kindOrigin};{startTime};{kindDestination};{endTime} {dayOffset}
+  rowLeg: `{startDate};{kindService};{kindOrigin} {startTime};{kindDestination} {endTime} ({endDate});{words?}
+    |{startDate}\n{kindService};{kindOrigin} {Depart} {startTime};{kindDestination} {Arrive} {endTime}
+    |{startTime};{startDate};{kindOrigin}\n{service}\n{endTime};{endDate};{kindDestination}
+    |{kindOrigin};{startDate};{Depart?} {startTime};{service}\n{legExtra?}\n{kindDestination};{endDate};{Arrive?} {endTime}
+    |{startDate};{startTime};{route};{endDate};{endTime}\n{service}
+    |{kindService};{startDate};{kindOrigin};{startTime};{kindDestination};{endTime} {dayOffset}
     |{startDate};{service};{route};{startTime};{endTime}
     |{startDate};{startTime};{kindOrigin};{endTime};{kindDestination};{service}
     |{kindOrigin};{kindDestination};{kindService};{startTime} {startDate};{endTime} {endDate};{beforeStartTime?}

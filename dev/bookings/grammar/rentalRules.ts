@@ -9,7 +9,8 @@ export const RENTAL_RULES: Grammar = {
   rentalExtra:
     '{Car}={words}|{word} {word} or similar|{Car}={word} {threeDigits} or similar|{Driver}={person}|{Total}={price}|Automatic, {digit} {Seat}|{Flight}={anyFlightNumber}|Opening hours={anyTime} - {anyTime}',
   carLocation: '@ {Airport}|@ {Airport}|@ {word}|@ {Station}|@|{Airport} de @',
-  rentalDates: `{PickUp}={startDate} {at?} {startTime}\n{origin}\n{contactSection}\n{DropOff}={endDate} {at?} {endTime}\n{destination}
+  rentalDates: `{PickUp}\n{origin}\n{startDate};{startTime}\n{openingHours}\n{DropOff}\n{destination}\n{endDate};{endTime}\n{openingHours}
+    |{PickUp}={startDate} {at?} {startTime}\n{origin}\n{contactSection}\n{DropOff}={endDate} {at?} {endTime}\n{destination}
     |{PickUp}={origin};{startDate};{startTime}\n{DropOff}={destination};{endDate};{endTime}
     |{PickUp}\n{Address}={origin}\n{Date}={startDate}\n{Time}={startTime}\n{DropOff}\n{Address}={destination}\n{Date}={endDate}\n{Time}={endTime}
     |{PickUp} {Address}={origin}\n{contactSection}\n{PickUp} {Date}={startDate}, {startTime}\n{DropOff} {Date}={endDate}, {endTime}

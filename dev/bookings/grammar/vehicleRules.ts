@@ -2,6 +2,7 @@ import type { Grammar } from './Grammar';
 
 const GROUND_RULES = ['train', 'bus', 'ferry'].flatMap(kind => [
   [`${kind}Message`, '{journeyMessage}'],
+  [`${kind}Codes`, '{codeLine}|{Order}={orderNumber}'],
   [`${kind}Origin`, '{origin}'],
   [`${kind}Destination`, '{destination}'],
 ]);
@@ -11,6 +12,8 @@ export const VEHICLE_RULES: Grammar = {
   ...Object.fromEntries(GROUND_RULES),
 
   flightMessage: '{journeyMessage}',
+  flightCodes:
+    '{Code}={orderNumber}\n{Locator}={code}|{AgencyCode}={orderNumber};{codeLine}|{AgencyCode}={orderNumber}|{Code}: {word}: {orderNumber}, Airline: {code}|{Seat}\t{words}\t{Code}\n{twoDigits}C\t{words}\t{code}',
   flightVehicle: '{Flight}',
   flightHeading:
     '{your} {Flight} {confirmed}|{word} Airlines|{word} Air - {Ticket}|{your} {Flight}|{Route}|{word} Airways {heading}|Boarding pass',

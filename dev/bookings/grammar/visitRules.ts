@@ -14,7 +14,8 @@ export const VISIT_RULES: Grammar = {
   restaurantTitle: '{Restaurant}={title}|{title}|{title}\n{contactSection}',
   tableFields: '{visitDate}\n{partyLine}\n{codeSection}\n{guestLine?}\n{contactSection?}',
   guestLine: '{Guest}={person}',
-  partyLine: '{Table} {digit}|{digit} {People}|{People}={digit}|{Table} {digit} {People}',
+  partyLine:
+    '{Table} {digit}|{digit} {People}|{People}={digit}|{Table} {digit} {People}|{Table} {digit} {for} {words}',
   tableSentence: `{your} {Booking} {in} {title} {for} {digit} {People} {on} {startDate} {at} {startTime} {confirmed}.
     |{your} {Booking} {in} {title} {confirmed}: {startDate} {at} {startTime}, {digit} {People}.
     |{Table} {digit} {in} {title} {on} {startDate} {at} {startTime}.
@@ -41,19 +42,19 @@ export const VISIT_RULES: Grammar = {
   ],
 
   eventName:
-    '{words}|{words}|{word} {word}|The {words}|{words} Tour|{word} Festival|{word} Museum|{word} & the {word}|{word} - {words}|{word} of the {word}|{city} {word} Tour|{word} in Concert|{words} Night|Open {words}|The Last {word}',
+    '{words}|{words}|{word} {word}|The {words}|{words} Tour|{word} Festival|{word} Museum|{word} & the {word}|{word} - {words}|{word} of the {word}|{city} {word} Tour|{word} in Concert|{words} Night|Open {words}|The Last {word}|{words} Day Trip|{words} Class|{words} {filler} {words}|{word} {keyword} {words}',
   venueName:
     '{word} Arena|The {word} Theatre|{words} Hall|{words}|Teatro {word}|{word} Stadium|{word} Cinema',
   eventMessage:
-    '{opening}\n{eventTitle}\n{eventFields!}\n{footer}|{eventTitle}\n{eventDate}\n{venueLine}\n{admissionLine}\n{codeSection}\n{footer}|{opening}\n{codeSection}\n{eventTitle}\n{venueLine}\n{eventDate}\n{admissionLine}\n{footer}',
+    '{heading}\n{Order}={orderNumber}\n{title}\n{eventDate}\n{venueLine?}\n{digit} x {Ticket} {price}\nDelivery={Ticket}\n{footer}|{your} {Ticket}\n{title}\n{admissionLine}\nOrder total={price}\n{eventDate}\n{address}\n{Order} {orderNumber} - {pastDate}\n{footer}|{opening}\n{eventTitle}\n{eventFields!}\n{footer}|{eventTitle}\n{eventDate}\n{venueLine}\n{admissionLine}\n{codeSection}\n{footer}|{opening}\n{codeSection}\n{eventTitle}\n{venueLine}\n{eventDate}\n{admissionLine}\n{footer}',
   eventTitle:
     "{Event}={title}|{your} {Ticket} {for} {title}|{title}|{your} {Ticket}\n{title}|You're going to {title}|{heading} {for} {title} {in} {venueName}|{heading}: {title}",
   eventFields:
     '{eventDate}\n{venueLine}\n{admissionLine}\n{codeSection}\n{guestLine?}\n{extraLine?}',
   eventDate:
-    '{visitDate}|{visitDate}|{visitDate}\n{Doors}={beforeStartTime}|{startDate}\n{Doors}={beforeStartTime};{Time}={startTime}|{Date}={startDate}',
+    '{visitDate}|{visitDate}|{visitDate}\n{Doors}={beforeStartTime}|{startDate}\n{Doors}={beforeStartTime};{Time}={startTime}|{Date}={startDate}|{startDate} - {finalDate}',
   venueLine:
     '{Venue}={venueName}\n{contactSection}|{venueName}, {city}|{venueName}\n{address}|{Venue}={address}',
   admissionLine:
-    '{digit} x {Admission}|{Admission} {digit}, {Seat} {twoDigits}|{Ticket}={digit} {Admission}|{digit} {Ticket};{price}|{Ticket} delivery={words}\n{Admission}',
+    '{digit} x {Admission}|{Admission} {digit}, {Seat} {twoDigits}|{Ticket}={digit} {Admission}|{digit} {Ticket};{price}|{digit} x {Ticket}|{digit} {People}\n{clause} {Event} {clause}.|{Ticket}={digit} x {People} {price}|{Ticket} delivery={words}\n{Admission}',
 };

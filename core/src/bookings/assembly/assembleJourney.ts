@@ -1,16 +1,14 @@
 import { addCalendarDays, countDaysBetween } from '../../time/calendarDates';
 import type { BookingFields, FieldValue } from '../Booking';
-import type { Mention, ScheduleMention } from '../model/assignRoles';
+import type { Mention } from '../model/assignRoles';
 import { foldText } from '../text/normalizeBookingText';
 import type { Span } from '../text/Token';
 import { alignToLegs } from './alignToLegs';
-import { selectByRole } from './assembleReservation';
+import { selectDate } from './assembleReservation';
 import type { Evidence } from './collectEvidence';
-
-interface Leg extends Span {
-  startTime?: Mention;
-  endTime?: Mention;
-}
+import { findLegs, MAX_LEG_LENGTH, removeRepeatedValues, type Leg } from './findLegs';
+import { mergeRepeatedLegs } from './mergeRepeatedLegs';
+import { removeSpuriousLegs } from './removeSpuriousLegs';
 
 interface Route extends Span {
   origin: Mention;
@@ -19,25 +17,29 @@ interface Route extends Span {
 
 const MAX_LEG_COUNT = 30;
 const MAX_LEG_DAY_COUNT = 3;
-/** In tokens: how far an arrival can be printed from its departure. */
-const MAX_LEG_LENGTH = 120;
 const MAX_DAY_OFFSET_DISTANCE = 8;
 
 /** Builds one set of fields per leg, in reading order. */
-export function assembleJourney(evidence: Evidence): BookingFields[] {
+export function assembleJourney(evidence: Evidence, referenceDate: string): BookingFields[] {
+  const legs = removeSpuriousLegs(mergeRepeatedLegs(assemblePrintedLegs(evidence)), referenceDate);
+  const [flightNumbers, confirmations] = [
+    removeRepeatedValues(evidence.flightNumbers),
+    evidence.legConfirmations,
+  ].map(codes => (codes.length === legs.length ? codes : undefined));
+  return legs.map((leg, index) => ({
+    ...leg,
+    flightNumber: flightNumbers?.[index] ?? leg.flightNumber,
+    confirmation: confirmations?.[index] ?? evidence.confirmation,
+  }));
+}
+
+function assemblePrintedLegs(evidence: Evidence): BookingFields[] {
   const startDates = listStartDates(evidence);
   const legs = findLegs(evidence, startDates).slice(0, MAX_LEG_COUNT);
   const legDates = alignToLegs(startDates, legs);
   const flightNumbers = alignFlightNumbers(evidence.flightNumbers, legs);
   const airportRoutes = alignToLegs(pairEndpoints(evidence.airportCodes), legs);
-  const namedRoutes = alignToLegs(
-    pairEndpoints(
-      evidence.locations.filter(
-        ({ firstIndex }) => firstIndex !== evidence.confirmation?.firstIndex,
-      ),
-    ),
-    legs,
-  );
+  const namedRoutes = alignToLegs(pairEndpoints(evidence.locations), legs);
   const getLegStartIndex = (index: number): number =>
     Math.min(legs[index]?.firstIndex ?? Infinity, legDates[index]?.firstIndex ?? Infinity);
 
@@ -49,7 +51,6 @@ export function assembleJourney(evidence: Evidence): BookingFields[] {
       lastIndex: Math.min(getLegStartIndex(index + 1), leg.lastIndex + MAX_LEG_LENGTH),
     };
     journey.push({
-      confirmation: evidence.confirmation,
       flightNumber: flightNumbers[index],
       startDate,
       startTime: leg.startTime,
@@ -66,51 +67,8 @@ export function assembleJourney(evidence: Evidence): BookingFields[] {
 
 function listStartDates({ dates }: Evidence): Mention[] {
   const startDates = dates.filter(date => date.role === 'start');
-  const likeliestDate = selectByRole(dates, 'start');
+  const likeliestDate = selectDate(dates, 'start');
   return startDates.length === 0 && likeliestDate ? [likeliestDate] : startDates;
-}
-
-/** A leg is a departure time and the arrival after it; without times, a flight number or a date. */
-function findLegs({ times, flightNumbers }: Evidence, startDates: Mention[]): Leg[] {
-  const legs: Leg[] = [];
-  for (const time of repairAlternation(times)) {
-    const openLeg = legs.at(-1);
-    if (time.role === 'start') {
-      legs.push({ firstIndex: time.firstIndex, lastIndex: time.lastIndex, startTime: time });
-    } else if (
-      time.role === 'end' &&
-      openLeg &&
-      !openLeg.endTime &&
-      time.value !== openLeg.startTime?.value &&
-      time.firstIndex - openLeg.firstIndex <= MAX_LEG_LENGTH
-    ) {
-      Object.assign(openLeg, { lastIndex: time.lastIndex, endTime: time });
-    }
-  }
-  return legs.length > 0
-    ? legs
-    : removeRepeatedValues(flightNumbers.length > 0 ? flightNumbers : startDates);
-}
-
-/** In a text that prints arrivals, the middle one of three departures in a row is an arrival. */
-function repairAlternation(times: ScheduleMention[]): ScheduleMention[] {
-  const legTimes = times.filter(time => time.role !== 'other');
-  const hasArrivals = legTimes.some(time => time.role === 'end');
-  legTimes.forEach((time, index) => {
-    const isBetweenStarts =
-      legTimes[index - 1]?.role === 'start' && legTimes[index + 1]?.role !== 'end';
-    const isRepeated = legTimes.some(other => other !== time && other.value === time.value);
-    if (hasArrivals && isBetweenStarts && !isRepeated && time.role === 'start') {
-      legTimes[index] = { ...time, role: 'end', confidence: time.probabilities.end ?? 0 };
-    }
-  });
-  return legTimes;
-}
-
-function removeRepeatedValues(mentions: Mention[]): Mention[] {
-  return mentions.filter(
-    (mention, index) => mentions.findIndex(other => other.value === mention.value) === index,
-  );
 }
 
 function alignFlightNumbers(flightNumbers: Mention[], legs: Leg[]): (Mention | undefined)[] {

@@ -4,14 +4,30 @@ import { findBestMention, type Mention, type ScheduleMention } from '../model/as
 import { getSymbol, type Token } from '../text/Token';
 import { MIN_FIELD_CONFIDENCE, type Evidence } from './collectEvidence';
 
+/** Of the dates above this, the first is taken. */
+const MIN_CERTAIN_DATE_CONFIDENCE = 0.98;
+const MIN_UNRIVALLED_DATE_CONFIDENCE = 0.04;
+/** Below this, a printed number of nights decides the last day. */
+const MIN_CERTAIN_END_DATE_CONFIDENCE = 0.8;
+
 /** The mention that most probably has `role`. */
-export function selectByRole(
-  mentions: ScheduleMention[],
-  role: 'start' | 'end',
-): Mention | undefined {
+function selectByRole(mentions: ScheduleMention[], role: 'start' | 'end'): Mention | undefined {
   return findBestMention(
     mentions.map(mention => ({ ...mention, confidence: mention.probabilities[role] ?? 0 })),
     MIN_FIELD_CONFIDENCE,
+  );
+}
+
+/** Every booking has a date, so an improbable one is taken if no other value competes with it. */
+export function selectDate(dates: ScheduleMention[], role: 'start' | 'end'): Mention | undefined {
+  const mentions = dates.map(date => ({ ...date, confidence: date.probabilities[role] ?? 0 }));
+  const best = findBestMention(mentions, MIN_UNRIVALLED_DATE_CONFIDENCE);
+  const hasRival = mentions.some(
+    ({ value, confidence }) => best && value !== best.value && confidence > best.confidence / 2,
+  );
+  return (
+    mentions.find(mention => mention.confidence >= MIN_CERTAIN_DATE_CONFIDENCE) ??
+    (hasRival ? selectByRole(dates, role) : best)
   );
 }
 
@@ -22,7 +38,7 @@ export function assembleReservation(
   tokens: Token[],
 ): BookingFields {
   const { title, confirmation, address, phone, dates, times, locations } = evidence;
-  const startDate = selectByRole(dates, 'start');
+  const startDate = selectDate(dates, 'start');
   const startTime = selectByRole(times, 'start');
   const endTime = selectByRole(
     times.filter(time => time.firstIndex !== startTime?.firstIndex),
@@ -42,9 +58,13 @@ export function assembleReservation(
     startDate && dayCount !== undefined
       ? { value: addCalendarDays(startDate.value, dayCount), confidence: startDate.confidence }
       : undefined;
+  const endDate = (family === 'visit' ? selectByRole : selectDate)(laterDates, 'end');
   return {
     ...fields,
-    endDate: selectByRole(laterDates, 'end') ?? impliedEndDate,
+    endDate:
+      endDate && endDate.confidence >= MIN_CERTAIN_END_DATE_CONFIDENCE
+        ? endDate
+        : (impliedEndDate ?? endDate),
     origin: locations[0],
     destination: locations.length > 1 ? locations.at(-1) : undefined,
   };

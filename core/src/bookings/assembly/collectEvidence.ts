@@ -1,7 +1,6 @@
 import { BOOKING_FAMILIES, type BookingKind } from '../Booking';
-import { listCodeCandidates } from '../features/codeCandidates';
 import { listAddressCandidates, listPhoneCandidates } from '../features/contactCandidates';
-import { getNameKey, listNameCandidates } from '../features/nameCandidates';
+import { listNameCandidates } from '../features/nameCandidates';
 import { listScheduleCandidates, type ScheduleSymbol } from '../features/scheduleCandidates';
 import {
   decodeScheduleRoles,
@@ -15,21 +14,22 @@ import {
   findTokenSpans,
   getSpanText,
   getSymbol,
+  isCellBreak,
   type Span,
   type Token,
   type TokenizedText,
 } from '../text/Token';
+import { selectCodes, type Codes } from './selectCodes';
+import { selectTitle } from './selectTitle';
 
 /** What the model found in a text. Lists are in reading order. */
-export interface Evidence {
+export interface Evidence extends Codes {
   dates: ScheduleMention[];
   times: ScheduleMention[];
   dayOffsets: Mention[];
-  flightNumbers: Mention[];
   airportCodes: Mention[];
   locations: Mention[];
   title?: Mention;
-  confirmation?: Mention;
   address?: Mention;
   phone?: Mention;
 }
@@ -38,6 +38,7 @@ export interface Evidence {
 export const MIN_FIELD_CONFIDENCE = 0.3;
 /** Overlapping spans share a name's probability, so each has less of it. */
 const MIN_NAME_CONFIDENCE = 0.15;
+const LENGTH_BONUS = 0.05;
 
 export function collectEvidence(source: TokenizedText, kind: BookingKind): Evidence {
   const { tokens } = source;
@@ -55,6 +56,7 @@ export function collectEvidence(source: TokenizedText, kind: BookingKind): Evide
       getModel(symbol),
       listScheduleCandidates(source, symbol, family, timeRoles),
       tokens,
+      family === 'journey' && symbol === 'time',
     );
   const listCertainMentions = (symbol: string): Mention[] =>
     findTokenSpans(tokens, token => token.symbol === symbol).map(span => ({
@@ -63,15 +65,13 @@ export function collectEvidence(source: TokenizedText, kind: BookingKind): Evide
       confidence: 1,
     }));
 
-  const codeCandidates = listCodeCandidates(source, kind).filter(
-    ({ firstIndex }) => !isProseOrPhoneNumber(tokens, firstIndex),
-  );
-  const scoreCodes = (role: string): Mention[] =>
-    scoreCandidates(getModel('code'), codeCandidates, role, getCode);
+  const codes = selectCodes(source, kind);
   const hasRoute = family === 'journey' || family === 'rental';
   const names = scoreCandidates(
     getModel('name'),
-    listNameCandidates(source, family),
+    listNameCandidates(source, family).filter(
+      ({ firstIndex }) => firstIndex !== codes.confirmation?.firstIndex,
+    ),
     hasRoute ? 'location' : 'title',
     getText,
   );
@@ -83,22 +83,9 @@ export function collectEvidence(source: TokenizedText, kind: BookingKind): Evide
     dates: decodeRoles('date', new Map(times.map(time => [time.firstIndex, time.role]))),
     dayOffsets: listCertainMentions('dayOffset'),
     airportCodes: kind === 'flight' ? listCertainMentions('airportCode') : [],
-    flightNumbers:
-      kind === 'flight'
-        ? selectDisjointMentions(scoreCodes('flightNumber'), MIN_FIELD_CONFIDENCE)
-        : [],
-    locations: hasRoute ? selectDisjointMentions(names, MIN_NAME_CONFIDENCE) : [],
-    title: hasRoute
-      ? undefined
-      : findBestMention(combineRepeatedNames(source, names), MIN_NAME_CONFIDENCE),
-    // An order or ticket number identifies the booking only when it has no code of its own.
-    confirmation:
-      findBestMention(
-        scoreCodes('confirmation').filter(({ value }) => !value.includes(' ')),
-        MIN_FIELD_CONFIDENCE,
-      ) ??
-      findBestMention(scoreCodes('confirmation'), MIN_FIELD_CONFIDENCE) ??
-      findBestMention(scoreCodes('orderNumber'), MIN_FIELD_CONFIDENCE),
+    locations: hasRoute ? selectLocations(tokens, names) : [],
+    title: hasRoute ? undefined : selectTitle(source, names, kind),
+    ...codes,
     address: findBestMention(
       scoreCandidates(
         getModel('address'),
@@ -115,35 +102,23 @@ export function collectEvidence(source: TokenizedText, kind: BookingKind): Evide
   };
 }
 
-/** A word in the middle of a sentence, or digit groups with a trunk prefix, are no code. */
-function isProseOrPhoneNumber(tokens: Token[], index: number): boolean {
-  const isProse =
-    getSymbol(tokens, index) === 'word' &&
-    ['and', 'prose', 'article'].includes(getSymbol(tokens, index - 1));
-  return isProse || /^0\d+ /.test(tokens[index]?.text ?? '');
+/** If the only probable location fills the cell after a time, so do the other ends of the route. */
+function selectLocations(tokens: Token[], names: Mention[]): Mention[] {
+  const locations = selectDisjointMentions(names, MIN_NAME_CONFIDENCE);
+  const isAfterTime = ({ firstIndex, lastIndex }: Span): boolean =>
+    getSymbol(tokens, firstIndex - 1) === 'time' && isCellBreak(getSymbol(tokens, lastIndex + 1));
+  return locations.length === 1 && locations.every(isAfterTime)
+    ? names.filter(isAfterTime)
+    : locations;
 }
 
-/** A name is right if any of its occurrences is. */
-function combineRepeatedNames({ tokens }: TokenizedText, names: Mention[]): Mention[] {
-  const namesByKey = new Map<string, Mention>();
-  for (const name of [...names].sort((left, right) => right.confidence - left.confidence)) {
-    const key = getNameKey(tokens, name);
-    const best = namesByKey.get(key);
-    namesByKey.set(
-      key,
-      best ? { ...best, confidence: 1 - (1 - best.confidence) * (1 - name.confidence) } : name,
-    );
-  }
-  return [...namesByKey.values()];
-}
-
-/** Keeps the probable mentions and, of those that overlap, the most probable. */
+/** Keeps the probable mentions and, of those that overlap, the most probable; the longest of near equals. */
 function selectDisjointMentions(mentions: Mention[], minConfidence: number): Mention[] {
   const selected: Mention[] = [];
   const probableMentions = mentions.filter(mention => mention.confidence >= minConfidence);
-  for (const mention of probableMentions.sort(
-    (left, right) => right.confidence - left.confidence,
-  )) {
+  const getRank = ({ confidence, firstIndex, lastIndex }: Mention): number =>
+    confidence * (1 + LENGTH_BONUS * (lastIndex - firstIndex));
+  for (const mention of probableMentions.sort((left, right) => getRank(right) - getRank(left))) {
     if (
       selected.every(
         other => other.lastIndex < mention.firstIndex || other.firstIndex > mention.lastIndex,

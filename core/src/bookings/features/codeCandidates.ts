@@ -8,7 +8,7 @@ import {
 } from './contextFeatures';
 import { hasAirlineDesignator } from './kindFeatures';
 
-const CODE_LABEL_SYMBOLS = new Set([
+export const CODE_LABEL_SYMBOLS = new Set([
   'booking',
   'confirmation',
   'number',
@@ -17,8 +17,11 @@ const CODE_LABEL_SYMBOLS = new Set([
   'locator',
 ]);
 /** Letter sequences that words of the supported languages rarely have. */
-const UNPRONOUNCEABLE_PATTERN =
+export const UNPRONOUNCEABLE_PATTERN =
   /[^aeiouy]{4}|q[^u]|(.)\1\1|[jvwxz][^aeiouy]|[^aeiounrl][jxz]|^[^aeiousy][^aeiouyhlrn]/;
+/** Stricter, because long German and Dutch words have runs of consonants. */
+const LONG_CODE_PATTERN = /[^aeiouy]{6}|^[^aeiousy][^aeiouyhlrnw]|(.)\1\1/;
+const MAX_WORDLIKE_CODE_LENGTH = 8;
 const NEARBY_TOKEN_COUNT = 16;
 const MAX_CANDIDATE_COUNT = 600;
 
@@ -41,7 +44,7 @@ export function listCodeCandidates({ tokens }: TokenizedText, kind: BookingKind)
       const features = [
         ...contextFeatures,
         ...contextFeatures
-          .filter(feature => /^(?:bias|left|right|around|label:|lineLength)/.test(feature))
+          .filter(feature => /^(?:bias|left|right|around|label:|column|lineLength)/.test(feature))
           .map(feature => `${form}/${feature}`),
         `shape:${shape}+${isFlight}`,
         `length:${shape}+${getBucket(token.value.length, [3, 4, 5, 6, 8, 12])}`,
@@ -55,12 +58,19 @@ export function listCodeCandidates({ tokens }: TokenizedText, kind: BookingKind)
     });
 }
 
-function isCodeCandidate(tokens: Token[], { symbol, text }: Token, index: number): boolean {
+function isCodeCandidate(
+  tokens: Token[],
+  { symbol, text, columnSymbols = [] }: Token,
+  index: number,
+): boolean {
   return (
     symbol === 'code' ||
     symbol === 'flightCode' ||
     (symbol === 'word' &&
-      /^[a-z]{5,8}$/.test(text) &&
-      readContentSymbols(tokens, index - 1, -1).some(label => CODE_LABEL_SYMBOLS.has(label)))
+      /^[a-z]{5,12}$/.test(text) &&
+      (text.length <= MAX_WORDLIKE_CODE_LENGTH || LONG_CODE_PATTERN.test(text)) &&
+      [...readContentSymbols(tokens, index - 1, -1), ...columnSymbols].some(label =>
+        CODE_LABEL_SYMBOLS.has(label),
+      ))
   );
 }

@@ -23,6 +23,7 @@ const FILLER_SYMBOLS = new Set([
   'de',
   'copula',
 ]);
+const PROSE_SYMBOLS = new Set(['prose', 'copula', 'and', 'before', 'after', 'until']);
 const MAX_WINDOW_LENGTH = 14;
 
 /** The index of the first of the ascending `bounds` that `value` does not exceed. */
@@ -81,9 +82,14 @@ export function listContextFeatures(tokens: Token[], { firstIndex, lastIndex }: 
     `keyword:${keyword1}`,
     `keyword:${keyword2}+${keyword1}`,
     `lineLength:${getBucket(symbolsBefore.length + symbolsAfter.length, [0, 3, 7, 13, 20])}`,
+    `prose:${getBucket([...symbolsBefore, ...symbolsAfter].filter(symbol => PROSE_SYMBOLS.has(symbol)).length, [0, 1, 3])}`,
     ...symbolsBefore.map(symbol => `before:${symbol}`),
     ...symbolsAfter.slice(0, 8).map(symbol => `after:${symbol}`),
   ];
+  // Twice, because a column's header must outweigh the labels that happen to precede the cell.
+  for (const symbol of tokens[firstIndex]?.columnSymbols ?? []) {
+    features.push(`column:${symbol}`, `column:${symbol}+${getSymbol(tokens, firstIndex)}`);
+  }
   if (symbolsBefore.length < MAX_WINDOW_LENGTH) {
     const symbolsAbove = readLineSymbols(tokens, firstIndex - symbolsBefore.length - 2, -1);
     const prefix = keyword1 || symbolsAbove.length > 6 ? 'above' : 'heading';

@@ -1,4 +1,4 @@
-import type { Token } from '../text/Token';
+import { splitAfter, type Token } from '../text/Token';
 import { AIRLINE_DESIGNATORS } from '../vocabulary/airlineDesignators';
 import { isKeyword } from '../vocabulary/findConcept';
 
@@ -44,12 +44,19 @@ const PROOF_SYMBOLS = [
   'depart',
   'seat',
 ];
+const PRODUCT_SYMBOLS = [
+  ['flight', 'airport'],
+  ['lodging', 'property'],
+  ['car', 'rental'],
+];
 const OPENING_SYMBOL_COUNT = 10;
 const NEARBY_SYMBOL_COUNT = 4;
 
 /** Describes a whole text by its concepts; those in its opening or near a date or time count extra. */
 export function listKindFeatures(tokens: Token[]): string[] {
-  const symbols = tokens
+  const symbols = splitAfter(tokens, 'newline')
+    .filter(line => !isProductMenu(line))
+    .flat()
     .map(token => (hasAirlineDesignator(token) ? 'airlineFlightCode' : token.symbol))
     .filter(symbol => isKeyword(symbol) || VALUE_SYMBOLS.has(symbol));
   const features = new Set(['bias']);
@@ -79,8 +86,21 @@ export function listKindFeatures(tokens: Token[]): string[] {
     `mainSubject:${subjects.sort((left, right) => right[1] - left[1])[0]?.[0]}`,
     // A stay begins with its arrival, a journey with its departure.
     `firstMovement:${symbols.find(symbol => symbol === 'depart' || symbol === 'arrive')}`,
+    `dateCount:${countValues(tokens, 'date')}`,
+    `schedule:${countValues(tokens, 'date')}+${countValues(tokens, 'time')}`,
     `proofCount:${Math.min(3, PROOF_SYMBOLS.filter(symbol => counts.has(symbol)).length)}`,
   ];
+}
+
+/** A line such as "Flights | Hotels | Car hire" says nothing about this booking. */
+function isProductMenu(line: Token[]): boolean {
+  const hasAny = (symbols: string[]): boolean => line.some(token => symbols.includes(token.symbol));
+  return PRODUCT_SYMBOLS.every(hasAny) && !hasAny(['date', 'time']);
+}
+
+function countValues(tokens: Token[], symbol: string): number {
+  const values = tokens.filter(token => token.symbol === symbol).map(token => token.value);
+  return Math.min(3, new Set(values).size);
 }
 
 export function hasAirlineDesignator({ symbol, value }: Token): boolean {

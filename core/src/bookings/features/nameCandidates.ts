@@ -1,5 +1,5 @@
 import type { BookingFamily } from '../Booking';
-import { getSymbol, type Span, type Token, type TokenizedText } from '../text/Token';
+import { getSymbol, isCellBreak, type Span, type Token, type TokenizedText } from '../text/Token';
 import {
   addFamilyFeatures,
   getBucket,
@@ -66,6 +66,24 @@ const AMBIGUOUS_SYMBOLS = new Set([
   'breakfast',
   'airportCode',
 ]);
+const NON_NAME_SYMBOLS = new Set([
+  ':',
+  ',',
+  '.',
+  '?',
+  'date',
+  'time',
+  'money',
+  'email',
+  'phoneNumber',
+  'arrow',
+  'possessive',
+  'greeting',
+  'thanks',
+  'booking',
+  'confirmation',
+  'confirmed',
+]);
 const LEADING_SYMBOLS = new Set(['article', 'a', 'al', 'de', 'as']);
 const PREPOSITION_SYMBOLS = new Set(['at', 'in', 'en', 'no', 'a', 'al', 'de', 'with', 'for', 'to']);
 const MAX_NAME_TOKEN_COUNT = 9;
@@ -98,11 +116,17 @@ export function listNameCandidates({ tokens }: TokenizedText, family: BookingFam
         .slice(0, 4)
         .join('+')}`,
       `length:${symbols.length}`,
+      `splitsWord:${isHyphen(tokens, span.firstIndex - 1)}+${isHyphen(tokens, span.lastIndex + 1)}`,
       `repeats:${repeatBucket}+${Math.min(symbols.length, 3)}`,
       `position:${getBucket(span.firstIndex, [0, 10, 30, 80, 200])}`,
     ];
     return { ...span, features: addFamilyFeatures(features, family) };
   });
+}
+
+/** A hyphen joins words; a dash has spaces around it. */
+function isHyphen(tokens: Token[], index: number): boolean {
+  return getSymbol(tokens, index) === '-' && tokens[index - 1]?.end === tokens[index]?.start;
 }
 
 /** Treats "booking at the", "reserva en" and "Buchung im" alike. */
@@ -127,11 +151,15 @@ function findNameSpans(tokens: Token[]): Span[] {
     isNoun(index) || AMBIGUOUS_SYMBOLS.has(getSymbol(tokens, index));
   const spans: Span[] = [];
   for (let firstIndex = 0; firstIndex < Math.min(tokens.length, MAX_TOKEN_COUNT); firstIndex++) {
-    const canStart = isNameWord(firstIndex) || LEADING_SYMBOLS.has(getSymbol(tokens, firstIndex));
-    if (!canStart || isNoun(firstIndex - 1) || getSymbol(tokens, firstIndex - 1) === 'prose') {
-      continue;
-    }
-    for (let lastIndex = firstIndex; lastIndex < firstIndex + MAX_NAME_TOKEN_COUNT; lastIndex++) {
+    const canStart =
+      (isNameWord(firstIndex) || LEADING_SYMBOLS.has(getSymbol(tokens, firstIndex))) &&
+      !isNoun(firstIndex - 1) &&
+      getSymbol(tokens, firstIndex - 1) !== 'prose';
+    for (
+      let lastIndex = firstIndex;
+      canStart && lastIndex < firstIndex + MAX_NAME_TOKEN_COUNT;
+      lastIndex++
+    ) {
       if (!isNameWord(lastIndex) && !LINK_SYMBOLS.has(getSymbol(tokens, lastIndex))) {
         break;
       }
@@ -139,6 +167,32 @@ function findNameSpans(tokens: Token[]): Span[] {
         spans.push({ firstIndex, lastIndex });
       }
     }
+    const cellEndIndex = findNameCellEnd(tokens, firstIndex);
+    const latestSpan = spans.at(-1);
+    if (
+      cellEndIndex &&
+      (latestSpan?.firstIndex !== firstIndex || latestSpan.lastIndex !== cellEndIndex)
+    ) {
+      spans.push({ firstIndex, lastIndex: cellEndIndex });
+    }
   }
   return spans.slice(0, MAX_CANDIDATE_COUNT);
+}
+
+/** The end of a short cell that is mostly unknown words, such as "Sunny flat with two rooms". */
+function findNameCellEnd(tokens: Token[], firstIndex: number): number | undefined {
+  if (
+    !isCellBreak(getSymbol(tokens, firstIndex - 1)) &&
+    getSymbol(tokens, firstIndex - 1) !== ':'
+  ) {
+    return undefined;
+  }
+  const line = readLineSymbols(tokens, firstIndex, 1);
+  const symbols = line.includes('tab') ? line.slice(0, line.indexOf('tab')) : line;
+  const wordCount = symbols.filter(symbol => NOUN_SYMBOLS.has(symbol)).length;
+  return symbols.length <= MAX_NAME_TOKEN_COUNT &&
+    wordCount >= Math.max(2, symbols.length / 2) &&
+    !symbols.some(symbol => NON_NAME_SYMBOLS.has(symbol))
+    ? firstIndex + symbols.length - 1
+    : undefined;
 }

@@ -7,6 +7,7 @@ import {
   listContextFeatures,
   type Candidate,
 } from './contextFeatures';
+import { createIssueDateTest, mapTimeFeatures } from './timeFeatures';
 
 export type ScheduleSymbol = 'date' | 'time';
 /** The latest role other than `other` among the earlier candidates. */
@@ -39,17 +40,21 @@ const CUE_SYMBOLS = new Set([
   'validity',
   'payment',
   'previous',
+  'support',
 ]);
 const MAX_CUE_DISTANCE = 50;
 const MAX_CANDIDATE_COUNT = 400;
 
 /** Times are decoded first, and their roles in `timeRoles` (by token index) describe the dates. */
 export function listScheduleCandidates(
-  { tokens, referenceDate }: TokenizedText,
+  source: TokenizedText,
   symbol: ScheduleSymbol,
   family: BookingFamily,
   timeRoles = new Map<number, string>(),
 ): ScheduleCandidate[] {
+  const { tokens, referenceDate } = source;
+  const featuresByTime = symbol === 'time' ? mapTimeFeatures(source) : undefined;
+  const isIssueDate = createIssueDateTest(source);
   const spans = findTokenSpans(tokens, token => token.symbol === symbol).slice(
     0,
     MAX_CANDIDATE_COUNT,
@@ -78,6 +83,7 @@ export function listScheduleCandidates(
         ? `age:${getBucket(countDaysBetween(referenceDate, value), [-1, 0, 500])}`
         : `hour:${getBucket(Number(value.slice(0, 2)), [0, 4, 9, 12, 16, 21])}`,
     ];
+    const textFeatures = featuresByTime?.get(index) ?? [`issueDate:${isIssueDate(value)}`];
     seenValues.add(value);
     const timeFeatures = symbol === 'date' ? listTimeRoleFeatures(timeRoles, index) : [];
     return {
@@ -89,6 +95,7 @@ export function listScheduleCandidates(
           ...previousFeatures,
           ...followingFeatures,
           ...valueFeatures,
+          ...textFeatures,
           ...timeFeatures,
           `count:${Math.min(spans.length, 3)}`,
         ],
@@ -97,6 +104,7 @@ export function listScheduleCandidates(
       stateFeatures: [
         'bias',
         ...cueFeatures.slice(0, 1),
+        ...textFeatures.slice(0, 1),
         ...previousFeatures,
         ...followingFeatures.slice(0, 1),
         ...timeFeatures.slice(0, 1),

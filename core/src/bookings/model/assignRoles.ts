@@ -5,6 +5,7 @@ import {
   type ScheduleCandidate,
   type ScheduleState,
 } from '../features/scheduleCandidates';
+import { findLabelledRole } from '../features/timeFeatures';
 import type { Span, Token } from '../text/Token';
 import {
   addFeatureWeights,
@@ -26,6 +27,11 @@ interface RolePath {
   logProbability: number;
   mentions: ScheduleMention[];
 }
+
+// Costs are negative natural logarithms.
+const UNPAIRED_END_COST = 3;
+const CONTRADICTED_LABEL_COST = 3;
+const SKIPPED_TIME_COST = 0.4;
 
 /** Gives each candidate its probability of having `role`. */
 export function scoreCandidates(
@@ -52,11 +58,16 @@ export function findBestMention<Item extends FieldValue>(
     .sort((left, right) => right.confidence - left.confidence)[0];
 }
 
-/** Viterbi decoding: the most probable sequence of `start`, `end` and `other` for the candidates. */
+/**
+ * Viterbi decoding: the most probable sequence of `start`, `end` and `other` for the candidates.
+ * With `isPaired`, as for a journey's times, an `end` that follows no `start` is penalized, and
+ * so is a role that contradicts the time's label.
+ */
 export function decodeScheduleRoles(
   model: LinearModel,
   candidates: ScheduleCandidate[],
   tokens: Token[],
+  isPaired: boolean,
 ): ScheduleMention[] {
   let paths = new Map<ScheduleState, RolePath>([['none', { logProbability: 0, mentions: [] }]]);
   for (const candidate of candidates) {
@@ -67,6 +78,7 @@ export function decodeScheduleRoles(
       candidate.features,
       model.labels.map(() => 0),
     );
+    const labelledRole = findLabelledRole(tokens, firstIndex);
     const nextPaths = new Map<ScheduleState, RolePath>();
     for (const [state, path] of paths) {
       const distribution = calculateSoftmax(
@@ -77,7 +89,10 @@ export function decodeScheduleRoles(
       );
       for (const [role, confidence] of Object.entries(probabilities)) {
         const nextState = role === 'start' || role === 'end' ? role : state;
-        const logProbability = path.logProbability + Math.log(confidence);
+        const logProbability =
+          path.logProbability +
+          Math.log(confidence) -
+          (isPaired ? getPairingCost(state, role, labelledRole) : 0);
         if (logProbability > (nextPaths.get(nextState)?.logProbability ?? -Infinity)) {
           const mention = { firstIndex, lastIndex, value, confidence, role, probabilities };
           nextPaths.set(nextState, { logProbability, mentions: [...path.mentions, mention] });
@@ -89,5 +104,13 @@ export function decodeScheduleRoles(
   return (
     [...paths.values()].sort((left, right) => right.logProbability - left.logProbability)[0]
       ?.mentions ?? []
+  );
+}
+
+function getPairingCost(state: ScheduleState, role: string, labelledRole = role): number {
+  return (
+    (role === 'other' ? SKIPPED_TIME_COST : 0) +
+    (role === 'end' && state !== 'start' ? UNPAIRED_END_COST : 0) +
+    (role === labelledRole ? 0 : CONTRADICTED_LABEL_COST)
   );
 }

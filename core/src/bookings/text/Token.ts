@@ -10,6 +10,8 @@ export interface Token {
   shape: string;
   /** `YYYY-MM-DD` for a date, `HH:mm` for a time, otherwise `text`. */
   value: string;
+  /** In a table's row, the keywords of its column's header. */
+  columnSymbols?: string[];
 }
 
 /** A run of tokens; `lastIndex` is inclusive. */
@@ -52,4 +54,16 @@ export function findTokenSpans(
     }
   });
   return spans;
+}
+
+/** Splits a text into lines, or a line into cells. Each part ends with its separator. */
+export function splitAfter(tokens: Token[], separator: 'newline' | 'tab'): Token[][] {
+  const parts: Token[][] = [[]];
+  for (const token of tokens) {
+    parts.at(-1)?.push(token);
+    if (token.symbol === separator) {
+      parts.push([]);
+    }
+  }
+  return parts;
 }

@@ -50,17 +50,22 @@ const DATE_FORMATS: [source: string, parts: DatePart[], shape: PrintedDate['shap
     'numeric',
   ],
   [
-    String.raw`${WEEKDAY}${DAY}(?:${DAY_TO_MONTH}|\.?\s(?=[a-z]+\.?\s20\d\d))${MONTH}(?!\.? \d{1,2}${ORDINAL},? 20\d\d)${YEAR}`,
+    String.raw`${WEEKDAY}${DAY}(?:${DAY_TO_MONTH}|\.?\s(?=[a-z]+\.?\s20\d\d)|\n(?<=\n\d\d?\n)(?=[a-z]+\n))${MONTH}(?!\.? \d{1,2}${ORDINAL},? 20\d\d)${YEAR}`,
     ['weekday', 'day', 'month', 'year'],
     'named',
   ],
   [
-    String.raw`${WEEKDAY}\b${MONTH}\.?[ -]?(\d{1,2})${ORDINAL}\b${NOT_A_TIME}${FULL_YEAR}?`,
+    String.raw`${WEEKDAY}\b${MONTH}\.?(?:[ -]?|\n(?=\d\d?, 20\d\d))(\d{1,2})${ORDINAL}\b${NOT_A_TIME}${FULL_YEAR}?`,
     ['weekday', 'month', 'day', 'year'],
     'named',
   ],
   [
     String.raw`${WEEKDAY}\b(?<!\d[.:,])(\d{1,2})\.(0?[1-9]|1[0-2])\.(?!\d)`,
+    ['weekday', 'day', 'month'],
+    'numeric',
+  ],
+  [
+    String.raw`${WEEKDAY}\b(?<!\d[.:,])(\d\d)\.(0[1-9]|1[0-2])(?=[ \t]\d\d[:h]\d\d)`,
     ['weekday', 'day', 'month'],
     'numeric',
   ],

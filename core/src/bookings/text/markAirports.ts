@@ -60,8 +60,7 @@ export function markAirports(
       airports.findByCode(token.text);
     if (
       airport &&
-      token.symbol !== 'zone' &&
-      token.symbol !== 'party' &&
+      !['zone', 'party', 'locator'].includes(token.symbol) &&
       (isEnclosed ||
         (isRouteNeighbor(index - 1) && isRouteNeighbor(index + 1)) ||
         isCityMentioned(airport.city))

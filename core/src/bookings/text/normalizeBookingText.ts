@@ -2,6 +2,12 @@ const LINE_BREAK_PATTERN = /\r\n|[\r\n\v\f\u0085\u2028\u2029]/;
 const INVISIBLE_PATTERN = /[\p{Cf}\p{Default_Ignorable_Code_Point}]|(?![\s\u0085])\p{Cc}/gu;
 const LINK_PATTERN = /[<[(]?(?:https?:\/\/|mailto:|www\.)\S*/gi;
 const SPACE_ENTITY_PATTERN = /&(?:nbsp|zwnj|#\d{1,6});/gi;
+const IMAGE_PATTERN = /\[(?:image|cid):[^\]]{0,200}\]/gi;
+const TAG_PATTERN =
+  /<\/?(?:a|b|br|div|em|h\d|i|li|p|span|strong|table|tbody|td|th|tr|ul)(?: [^<>]{0,500})?\/?>/gi;
+/** Copying a table can join its cells, as in "Departure09:40Arrival10:25". */
+const JOINED_CELL_PATTERN =
+  /[a-z]{3}(?=\d\d?:\d\d)|\d:\d\d(?=[a-z]{4})|(?:number|nummer)(?=\d)|check-(?:in|out)(?=[a-z]{3}|\d)/gi;
 const RULE_PATTERN = /[-=_~─━═]{3,}(?!>)|(?:- ){3,}-?|\.{4,}/g;
 const ACCENTED_LETTER_PATTERN = /[\u00c0-\u024f\u1e00-\u1eff]/g;
 
@@ -25,7 +31,10 @@ export function normalizeBookingText(text: string): string {
 
 function normalizeLine(line: string): string {
   return line
+    .replace(IMAGE_PATTERN, '')
+    .replace(TAG_PATTERN, ' ')
     .replace(LINK_PATTERN, '')
+    .replace(JOINED_CELL_PATTERN, '$& ')
     .replace(/[*"“”„«»]/g, '')
     .replace(RULE_PATTERN, '\t')
     .replace(/[|•·]/g, '\t')

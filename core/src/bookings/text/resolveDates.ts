@@ -13,6 +13,8 @@ const WRONG_WEEKDAY_COST = 12;
 const MAX_DISTANCE_COST = 12;
 const UNCUSTOMARY_ORDER_COST = 40;
 const UNLIKELY_ORDER_COST = 1;
+const NO_SHORT_RANGE_COST = 12;
+const MAX_SHORT_RANGE_DAY_COUNT = 21;
 const MIN_CERTAIN_COST_MARGIN = 10;
 /** A date this close to one with a year, as in "30 Dec – 2 Jan 2028", belongs to its range. */
 const MAX_RANGE_GAP_LENGTH = 12;
@@ -28,8 +30,6 @@ export function resolveDates(
   referenceDate: string,
 ): ResolvedDates {
   const dayFirstDates = completeYears(printedDates, referenceDate);
-  const isSwappable = (date: PrintedDate): boolean =>
-    date.shape === 'numeric' && !/\d\./.test(date.text);
   if (!printedDates.some(date => isSwappable(date) && date.day !== date.month)) {
     return { dates: dayFirstDates, isAmbiguous: false };
   }
@@ -49,6 +49,10 @@ export function resolveDates(
   };
 }
 
+function isSwappable(date: PrintedDate): boolean {
+  return date.shape === 'numeric' && !/\d\./.test(date.text);
+}
+
 function getMonthFirstCost(foldedText: string): number {
   if (AMERICAN_PATTERN.test(foldedText) && ENGLISH_PATTERN.test(foldedText)) {
     return -UNLIKELY_ORDER_COST;
@@ -61,21 +65,33 @@ function calculateCost(
   dates: (string | undefined)[],
   referenceDate: string,
 ): number {
-  return printedDates.reduce((cost, { weekdayIndex, year }, index) => {
-    const date = dates[index];
-    if (!date) {
-      // Without a year, "12/28" may be a card's expiry or two seats.
-      return cost + (year ? INVALID_DATE_COST : MAX_DISTANCE_COST);
-    }
-    const monthCount = countDaysBetween(referenceDate, date) / 30;
-    const hasWrongWeekday =
-      weekdayIndex !== undefined && weekdayIndex !== new Date(date).getUTCDay();
-    return (
-      cost +
-      Math.min(MAX_DISTANCE_COST, monthCount < 0 ? -3 * monthCount : monthCount) +
-      (hasWrongWeekday ? WRONG_WEEKDAY_COST : 0)
-    );
-  }, 0);
+  return printedDates.reduce(
+    (cost, { weekdayIndex, year }, index) => {
+      const date = dates[index];
+      if (!date) {
+        // Without a year, "12/28" may be a card's expiry or two seats.
+        return cost + (year ? INVALID_DATE_COST : MAX_DISTANCE_COST);
+      }
+      const monthCount = countDaysBetween(referenceDate, date) / 30;
+      const hasWrongWeekday =
+        weekdayIndex !== undefined && weekdayIndex !== new Date(date).getUTCDay();
+      return (
+        cost +
+        Math.min(MAX_DISTANCE_COST, monthCount < 0 ? -3 * monthCount : monthCount) +
+        (hasWrongWeekday ? WRONG_WEEKDAY_COST : 0)
+      );
+    },
+    hasShortRange(printedDates, dates) ? 0 : NO_SHORT_RANGE_COST,
+  );
+}
+
+/** "05/10" and "07/10" are two days apart in one order, and two months in the other. */
+function hasShortRange(printedDates: PrintedDate[], dates: (string | undefined)[]): boolean {
+  return printedDates.some((printedDate, index) => {
+    const [previousDate, date] = [dates[index - 1], dates[index]];
+    const dayCount = previousDate && date ? countDaysBetween(previousDate, date) : 0;
+    return isSwappable(printedDate) && dayCount > 0 && dayCount <= MAX_SHORT_RANGE_DAY_COUNT;
+  });
 }
 
 function completeYears(printedDates: PrintedDate[], referenceDate: string): (string | undefined)[] {

@@ -1,5 +1,5 @@
 import type { BookingKind } from '../Booking';
-import type { Token } from './Token';
+import { splitAfter, type Token } from './Token';
 
 export interface Section {
   /** What its heading announces; undefined for the text before the first heading. */
@@ -30,18 +30,8 @@ const ITINERARY_SYMBOLS = new Set([
 ]);
 const REVISION_PATTERN =
   /^(?:new|updated|revised|neue?r?|nouve(?:au|l|lle)|nuev[oa]|nuov[oa]|nov[oa]|nieuwe?)$/;
-
-/** Each line ends with its line break. */
-function splitLines(tokens: Token[]): Token[][] {
-  const lines: Token[][] = [[]];
-  for (const token of tokens) {
-    lines.at(-1)?.push(token);
-    if (token.symbol === 'newline') {
-      lines.push([]);
-    }
-  }
-  return lines;
-}
+const ADDRESSEE_PATTERN = /^(?:from|to|cc|von|an|de|da|a|para|van|aan)$/;
+const ATTRIBUTION_PATTERN = /^(?:wrote|schrieb|ecrit|escribio|scritto|escreveu|schreef)$/;
 
 function skipPossessive(line: Token[]): Token[] {
   return line[0]?.symbol === 'possessive' ? line.slice(1, 3) : line;
@@ -51,7 +41,7 @@ function skipPossessive(line: Token[]): Token[] {
 export function removeSupersededItinerary(tokens: Token[]): Token[] {
   let isSuperseded = false;
   let hasRevision = false;
-  const keptLines = splitLines(tokens).filter(line => {
+  const keptLines = splitAfter(tokens, 'newline').filter(line => {
     const [first, second] = skipPossessive(line);
     if (first && second && ITINERARY_SYMBOLS.has(second.symbol)) {
       const isRevision = REVISION_PATTERN.test(first.text);
@@ -66,7 +56,7 @@ export function removeSupersededItinerary(tokens: Token[]): Token[] {
 /** Starts a section at each line that begins with the word for another kind of booking. */
 export function splitSections(tokens: Token[]): Section[] {
   const sections: Section[] = [{ kind: undefined, tokens: [] }];
-  for (const line of splitLines(tokens)) {
+  for (const line of splitAfter(tokens, 'newline')) {
     const kind = HEADING_KINDS[skipPossessive(line)[0]?.symbol ?? ''];
     if (kind && kind !== sections.at(-1)?.kind) {
       sections.push({ kind, tokens: [] });
@@ -74,4 +64,24 @@ export function splitSections(tokens: Token[]): Section[] {
     line.forEach(token => sections.at(-1)?.tokens.push(token));
   }
   return sections;
+}
+
+/** Removes the time of sending from a mail's header, and from the line that introduces a quote. */
+export function removeMailTimestamps(tokens: Token[]): Token[] {
+  const lines = splitAfter(tokens, 'newline');
+  const hasSymbol = (line: Token[], symbol: string): boolean =>
+    line.some(token => token.symbol === symbol);
+  const isHeaderField = (line: Token[] = []): boolean =>
+    line[1]?.symbol === ':' &&
+    (line[0]?.symbol === 'subject' ||
+      (ADDRESSEE_PATTERN.test(line[0]?.text ?? '') && hasSymbol(line, 'email')));
+  return lines.flatMap((line, index) => {
+    const isDateField =
+      ['dateLabel', 'issued'].includes(line[0]?.symbol ?? '') &&
+      hasSymbol(line, 'time') &&
+      (isHeaderField(lines[index - 1]) || isHeaderField(lines[index + 1]));
+    return isDateField || line.some(token => ATTRIBUTION_PATTERN.test(token.text))
+      ? line.filter(token => token.symbol !== 'date' && token.symbol !== 'time')
+      : line;
+  });
 }

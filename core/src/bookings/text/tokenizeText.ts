@@ -3,15 +3,18 @@ import { findConcept, splitCompound } from '../vocabulary/findConcept';
 import { findPrintedDates } from './findPrintedDates';
 import { createToken, findPhoneTokens, findValueTokens } from './findValueTokens';
 import { markAirports } from './markAirports';
+import { markColumns } from './markColumns';
 import { foldText } from './normalizeBookingText';
+import { refineTimes } from './refineTimes';
 import { resolveDates } from './resolveDates';
 import { TextScanner, type TextMatch } from './TextScanner';
 import type { Token, TokenizedText } from './Token';
 
 const EMAIL_PATTERN = /(?<![\w.+-])[\w.+-]{1,64}@[\w.-]{1,100}\w/g;
-const HYPHENATED_PATTERN = /[a-z\d]+(?:-[a-z\d]+){0,5}/g;
+const HYPHENATED_PATTERN =
+  /\b[a-z]{2,4}(?:\.\d{2,}){2,4}|(?:\b\d[\d-]{3,12}\/(?=[a-z]{0,3}\d))?[a-z\d]+(?:[-_][a-z\d]+){0,7}/g;
 const WORD_PATTERN =
-  /\b(?:check[ -]?(?:in|out)|pick[ -]?up|drop[ -]?off|e-?(?:mail|ticket)|b&b)\b|\bn\.?[°o](?![a-z])|[\p{L}\p{M}\p{N}]+|-+>|[\n\t:.,!?;()/#&@>→➔➝➜⇒✈-]/gu;
+  /\b(?:check[ -]?(?:in|out)|pick[ -]?up|drop[ -]?off|e-?(?:mail|ticket)|guest house|b&b|t\/m)\b|\bn\.?[°o](?![a-z])|[\p{L}\p{M}\p{N}]+|-+>|[\n\t:.,!?;()/#&@>›→⟶➔➝➜➞➡⇒▶►✈-]/gu;
 /** Each half of "LHRSIN" in a reservation system's line, which ends with a status such as "HK1". */
 const JOINED_AIRPORT_PATTERN =
   /\b([a-z]{3})(?=([a-z]{3}) [a-z]{2}\d\b)|([a-z]{3})(?= [a-z]{2}\d\b)(?<=\b([a-z]{3})...)/g;
@@ -64,6 +67,8 @@ export function tokenizeText(
     ...scanner.consumeMatches(WORD_PATTERN).flatMap(createWordTokens),
   ].sort((left, right) => left.start - right.start);
   markAirports(tokens, foldedText, airports);
+  refineTimes(tokens);
+  markColumns(tokens);
   return { text, tokens, referenceDate, hasAmbiguousDates: isAmbiguous };
 }
 
@@ -102,7 +107,7 @@ function getWordSymbol(text: string): string {
   if (/^[:.,?()/-]$/.test(text)) {
     return text;
   }
-  if (/[>→➔➝➜⇒✈]/.test(text)) {
+  if (/[>›→⟶➔➝➜➞➡⇒▶►✈]/.test(text)) {
     return 'arrow';
   }
   return /\d/.test(text) ? 'digits' : 'word';

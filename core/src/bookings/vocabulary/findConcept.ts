@@ -4,8 +4,12 @@ import { TOPIC_WORDS } from './topicWords';
 
 const COMPOUND_PATTERN =
   /^(.{3,}?)(nummer|nr|code|referenz|referentie|datum|zeit|tijd|bestatigung|bevestiging|details|gegevens|ticket|station|ort|locatie|reservierung|buchung|dauer)$/;
-const STREET_SUFFIX_PATTERN =
-  /.{3}(?:strasse|str|gasse|platz|allee|damm|ufer|weg|straat|laan|gracht|plein|kade|gatan|vej)$/;
+const SUFFIX_PATTERNS = Object.entries({
+  street:
+    /.{3}(?:strasse|str|gasse|platz|allee|damm|ufer|weg|straat|laan|gracht|plein|kade|gatan|vej)$/,
+  venue: /.{3}(?:museum|theater|halle|stadion)$/,
+  lodging: /.{3}(?:otel|lodge|hostel)$/,
+});
 const MIN_STEM_LENGTH = 4;
 const MAX_STEM_LENGTH = 12;
 const MAX_WORD_LENGTH = 40;
@@ -30,9 +34,9 @@ const KEYWORD_CONCEPTS = new Set([...Object.keys(FIELD_WORDS), ...Object.keys(TO
 
 /** The language-independent meaning of a folded word: its own entry, else its longest stem's. */
 export function findConcept(foldedWord: string): string | undefined {
-  const word = foldedWord.replaceAll('ß', 'ss').replace(/[ -]/, '');
+  const word = foldedWord.replaceAll('ß', 'ss').replace(/[ -]/g, '');
   let concept =
-    conceptsByWord.get(word) ?? (STREET_SUFFIX_PATTERN.test(word) ? 'street' : undefined);
+    conceptsByWord.get(word) ?? SUFFIX_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0];
   for (
     let length = Math.min(word.length, MAX_STEM_LENGTH);
     !concept && length >= MIN_STEM_LENGTH;
