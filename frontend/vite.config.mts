@@ -25,6 +25,11 @@ export default defineConfig({
     createOfflineAppPlugins(),
   ],
   // The privacy audit reads each bundle's packages from its source map.
-  build: { sourcemap: 'hidden', reportCompressedSize: false, chunkSizeWarningLimit: 2000 },
+  build: {
+    sourcemap: 'hidden',
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
   logLevel: 'warn',
 });
