@@ -10,6 +10,7 @@ import {
   pickDate,
   pickOption,
   pressButton,
+  pressRadio,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -17,7 +18,6 @@ const NOW = '2027-06-05T10:00:00Z';
 const seedBudget = homeCurrency => async store =>
   `/trips/${(await createTripFixture(store, { homeCurrency })).id}/budget`;
 const expectTotal = (page, total) => expect(page.getByTestId('budget-total')).toHaveText(total);
-const pressRadio = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function changeHomeCurrency(page, currency) {
   await pressButton(page, 'Trip options');

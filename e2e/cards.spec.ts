@@ -5,11 +5,10 @@ import { createTripFixture } from '../dev/testing/storeFixtures';
 import {
   addStop,
   createTrip,
+  enterCard,
   fillField,
   getVisibleText,
   openTab,
-  pickDate,
-  pickTime,
   pressButton,
 } from './support/actions';
 import { COMPUTER_VIEWPORT, expect, test } from './support/fixtures';
@@ -87,22 +86,6 @@ const CARDS = [
     texts: { Title: 'Alcázar tickets', 'Confirmation number': 'RA-77120', Notes: 'Bring ID' },
   },
 ];
-
-async function enterCard(page, { type, texts, dates = {}, times = {} }) {
-  await pressButton(page, 'Add card');
-  await page.getByRole('radiogroup', { name: 'Type', exact: true }).getByText(type).click();
-  for (const [enterValue, values] of [
-    [fillField, texts],
-    [pickDate, dates],
-    [pickTime, times],
-  ]) {
-    for (const [label, value] of Object.entries(values)) {
-      await enterValue(page, label, value);
-    }
-  }
-  await pressButton(page, 'Save');
-  await expect(page.getByRole('tablist')).toBeVisible();
-}
 
 test('acceptance check 1: a fresh install is empty, and a trip entered there works with no network or server', async ({
   openDevice,

@@ -68,3 +68,32 @@ test('a double click on Save writes one record and opens nothing beneath', async
   await expect(page.getByRole('button', { name: /12\.00/ })).toHaveCount(1);
   await expect(page.getByRole('tab', { name: 'Budget' })).toHaveAttribute('aria-selected', 'true');
 });
+
+test('a double click opens a sheet without closing it or choosing from it', async ({
+  openDevice,
+}) => {
+  const { page } = await openDevice({
+    seed: async store => `/trips/${(await createTripFixture(store)).id}`,
+  });
+  for (const [role, name] of [
+    ['tab', 'More'],
+    ['button', 'Trip options'],
+  ]) {
+    await page.getByRole(role, { name }).dblclick({ delay: 60 });
+    await expect(page.getByRole('dialog', { name })).toBeVisible();
+    await page.mouse.click(10, 10);
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});
+
+test('the focus returns to a field whose value was picked with the keyboard', async ({
+  openDevice,
+}) => {
+  const { page } = await openDevice();
+  await pressButton(page, 'Create trip');
+  await page.getByRole('button', { name: /^Home currency/ }).press('Enter');
+  await page.getByRole('dialog').getByRole('textbox').fill('usd');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('button', { name: 'Home currency: USD' })).toBeFocused();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

@@ -1,4 +1,11 @@
-import { getVisibleText, pressButton } from './support/actions';
+import {
+  fillField,
+  getVisibleText,
+  openTab,
+  pickDate,
+  pressButton,
+  pressRadio,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 import { getDateAfter, seedTrip } from './support/maps';
 
@@ -22,6 +29,18 @@ test('acceptance check 11: without Pro, "Check status" shows the Paywall’s fli
   await pressButton(page, 'Check status');
   await expect(page.getByRole('img', { name: 'Flight status preview' })).toBeInViewport();
   expect(requestedUrls.filter(url => url.includes('/flights/'))).toEqual([]);
+});
+
+test('the editor checks the flight as typed, before the card is saved', async ({ openDevice }) => {
+  const { page } = await openDevice({ isPro: true, seed: seedTrip({}) });
+  await openTab(page, 'Cards');
+  await pressButton(page, 'Add card');
+  await pressRadio(page, 'Flight');
+  await expect(page.getByRole('button', { name: 'Check status' })).toBeDisabled();
+  await fillField(page, 'Flight number', 'ZZ410');
+  await pickDate(page, 'Departure date', getDateAfter(3));
+  await pressButton(page, 'Check status');
+  await expect(getVisibleText(page, 'Delayed')).toBeVisible();
 });
 
 test('case 22: the status is that of the card’s leg, and offline it is kept with its age', async ({

@@ -61,3 +61,15 @@ test('today is scrolled into view and stays there after visiting a card and anot
   await openTab(page, 'Timeline');
   await expect(todayHeading).toBeInViewport();
 });
+
+test('today stays in view when a tablet is rotated', async ({ openDevice }) => {
+  const { page } = await openDevice({
+    now: '2027-04-12T03:00:00Z',
+    viewport: { width: 820, height: 1180 },
+    seed: async store => `/trips/${(await writeSampleTrip(store, '2027-04-01')).id}/timeline`,
+  });
+  await expect(page.getByTestId('marker-today')).toBeInViewport();
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(page.getByRole('tab', { name: 'Gallery' })).toBeVisible();
+  await expect(page.getByTestId('marker-today')).toBeInViewport();
+});

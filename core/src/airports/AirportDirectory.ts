@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../search/normalizeSearchText';
+import { splitSearchWords } from '../search/splitSearchWords';
 
 export interface Airport {
   /** IATA code. */
@@ -21,7 +22,6 @@ interface SearchEntry {
   words: string[];
 }
 
-const WORD_SEPARATOR_PATTERN = /[\s,/()–-]+/;
 const MIN_QUERY_LENGTH = 2;
 
 export class AirportDirectory {
@@ -66,7 +66,7 @@ export class AirportDirectory {
   }
 
   private matchText(text: string): Record<`${'city' | 'word' | 'prefix'}Matches`, Airport[]> {
-    const queryWords = splitWords(text);
+    const queryWords = splitSearchWords(text);
     const query = queryWords.join('');
     const candidates =
       query.length < MIN_QUERY_LENGTH
@@ -89,12 +89,8 @@ export class AirportDirectory {
     this.searchEntries ??= [...this.entriesByCode.values()].map(({ airport, keywords }) => ({
       airport,
       city: normalizeSearchText(airport.city),
-      words: splitWords(`${airport.code} ${airport.name} ${airport.city} ${keywords}`),
+      words: splitSearchWords(`${airport.code} ${airport.name} ${airport.city} ${keywords}`),
     }));
     return this.searchEntries;
   }
-}
-
-function splitWords(text: string): string[] {
-  return text.split(WORD_SEPARATOR_PATTERN).map(normalizeSearchText).filter(Boolean);
 }

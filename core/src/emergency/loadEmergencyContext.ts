@@ -11,12 +11,26 @@ export interface EmergencyContext {
   contactCards: Card[];
 }
 
-/** Uses the trips in progress and the open trip; with neither, the next trip. */
-export async function loadEmergencyContext(
+/**
+ * Uses the trips in progress and the open trip; with neither, the next trip. Never rejects, so that
+ * an unreadable trip cannot hide the medical details: the device's time zone then gives the country.
+ */
+export function loadEmergencyContext(
   store: RecordStore,
   openTripId?: string,
 ): Promise<EmergencyContext> {
   const today = getToday(store.clock);
+  return readTripContext(store, today, openTripId).catch(() => ({
+    countryCodes: rankCountries([], today, store.clock.getTimeZone()),
+    contactCards: [],
+  }));
+}
+
+async function readTripContext(
+  store: RecordStore,
+  today: string,
+  openTripId?: string,
+): Promise<EmergencyContext> {
   const trips = selectTrips(sortTrips(await store.listRecords('trip'), today), today, openTripId);
   const [stopLists, cardLists] = await Promise.all([
     Promise.all(trips.map(async trip => sortStops(await store.listRecords('stop', trip.id)))),

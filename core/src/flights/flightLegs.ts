@@ -2,7 +2,7 @@ import type { RecordData } from '../records/recordTypes';
 import { getDatePart } from '../time/localDateTimes';
 import { FLIGHT_NUMBER_PATTERN, type FlightLeg, type FlightQuery } from './flightStatus';
 
-type FlightFields = Pick<
+export type FlightFields = Pick<
   RecordData<'card'>,
   'flightNumber' | 'startAt' | 'dayDate' | 'originCode' | 'destinationCode'
 >;

@@ -12,9 +12,11 @@ export interface EmptyStateProps {
   title: string;
   message?: string;
   action?: PillButtonProps;
+  /** Secondary actions. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactNode {
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
       <IconTile icon={icon} tone="raised" isLarge />
@@ -29,6 +31,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         ) : null}
       </Column>
       {action && <PillButton {...action} />}
+      {children}
     </Column>
   );
 }

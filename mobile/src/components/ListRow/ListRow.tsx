@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 import type { Tone } from '../../theme/palettes';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
@@ -42,11 +43,12 @@ export function ListRow({
   children,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const Container = onPress ? Touchable : View;
   return (
     <Row>
       <Container {...accessibilityProps} {...(onPress && { onPress })} style={styles.row}>
-        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+        {leading ?? (icon && !hasLargeText && <IconTile icon={icon} tone={tone} />)}
         <Column fills gap="xxs">
           <AppText
             variant="rowTitle"

@@ -11,6 +11,7 @@ import { Column } from '../Column';
 import { EmergencyButton } from '../EmergencyButton';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
+import { acceptPress, type PressEvent } from '../Touchable';
 import { UndoSnackbar } from '../UndoSnackbar';
 
 export interface ModalSheetProps {
@@ -35,6 +36,11 @@ export function ModalSheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  // A `Pressable` would take the sheet's first focus.
+  const backdropProps =
+    Platform.OS === 'web'
+      ? { onClick: (event: PressEvent) => acceptPress(event) && onClose() }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: () => onClose() };
   return (
     <Modal
       transparent
@@ -51,11 +57,7 @@ export function ModalSheet({
           isWide && styles.centered,
           { backgroundColor: colors.backdrop, paddingTop: insets.top },
         ]}>
-        <View
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={() => onClose()}
-        />
+        <View style={StyleSheet.absoluteFill} {...backdropProps} />
         <View
           style={[
             styles.sheet,

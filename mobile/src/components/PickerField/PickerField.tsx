@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet, type View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { FieldFrame, useFieldBoxStyle, type FieldLabels } from '../FieldFrame';
@@ -40,9 +40,16 @@ export function PickerField<Value>({
   const [isOpen, setIsOpen] = useState(false);
   const boxStyle = useFieldBoxStyle(Boolean(labels.error), isOpen);
   const displayText = valueText || (placeholder ?? t('choose'));
+  const triggerRef = useRef<View>(null);
+  useEffect(() => {
+    const trigger = triggerRef.current;
+    // react-native-web does not return the focus from a sheet that had an `autoFocus` field.
+    return isOpen && Platform.OS === 'web' ? () => trigger?.focus() : undefined;
+  }, [isOpen]);
   return (
     <FieldFrame {...labels}>
       <Touchable
+        ref={triggerRef}
         aria-label={`${labels.label}: ${displayText}`}
         onPress={() => {
           Keyboard.dismiss();

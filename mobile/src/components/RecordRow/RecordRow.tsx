@@ -10,18 +10,17 @@ import Images from 'lucide-react-native/icons/images';
 import Luggage from 'lucide-react-native/icons/luggage';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Route from 'lucide-react-native/icons/route';
-import Ticket from 'lucide-react-native/icons/ticket';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { i18n } from '../../i18n/i18n';
+import { getCardIcon } from '../../screens/cards/cardIcons';
 import type { IconGlyph } from '../Icon';
 import { ListRow, type ListRowProps } from '../ListRow';
 
-const ICONS: Record<RecordType, IconGlyph> = {
+const ICONS: Record<Exclude<RecordType, 'card'>, IconGlyph> = {
   trip: Route,
   stop: MapPin,
-  card: Ticket,
   document: FileText,
   expense: Wallet,
   traveler: User,
@@ -43,5 +42,6 @@ export function getRecordTitle({ type, data }: AnyRecord): string {
 
 /** A row for a record of any type. */
 export function RecordRow({ record, ...rowProps }: RecordRowProps): ReactNode {
-  return <ListRow icon={ICONS[record.type]} title={getRecordTitle(record)} {...rowProps} />;
+  const icon = record.type === 'card' ? getCardIcon(record.data) : ICONS[record.type];
+  return <ListRow icon={icon} title={getRecordTitle(record)} {...rowProps} />;
 }

@@ -1,17 +1,20 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { motion, opacities } from '../../theme/tokens';
+import { acceptPress } from './acceptPress';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
+  ref?: Ref<View>;
 }
 
 /** Props that run `handlers[key]` for a key pressed in a browser. */
@@ -38,7 +41,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
       role="button"
       {...keyProps}
       {...pressableProps}
-      onPress={() => onPress?.()}
+      onPress={event => acceptPress(event) && onPress?.()}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

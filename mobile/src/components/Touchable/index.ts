@@ -1,1 +1,2 @@
 export * from './Touchable';
+export * from './acceptPress';

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useContentPadding } from '../../hooks/useBottomInset';
+import { useContext, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { TabBarHeightContext, useContentPadding } from '../../hooks/useBottomInset';
 import { spacing } from '../../theme/tokens';
 
 export interface VirtualListProps<Item> extends FlashListProps<Item> {
@@ -10,8 +10,12 @@ export interface VirtualListProps<Item> extends FlashListProps<Item> {
 
 /** A FlashList with the margins of `ScrollContent`, for lists that can be long. */
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
+  // In a browser, moving the tab bar resets a tab's scroll offset without an event, which would
+  // leave the list blank.
+  const tabBarHeight = useContext(TabBarHeightContext);
   return (
     <FlashList
+      key={Platform.OS === 'web' ? tabBarHeight : undefined}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={ItemSeparator}

@@ -31,22 +31,22 @@ export function EmptyBudget({ trip, onOpenTravelers }: EmptyBudgetProps): ReactN
         action={{
           label: t('addExpense'),
           onPress: () => navigation.navigate('ExpenseEditor', { tripId: trip.id }),
-        }}
-      />
-      <Row wraps justify="center">
-        <PillButton
-          variant="outlined"
-          icon={ScanLine}
-          label={t('scanReceipt')}
-          onPress={scanReceipt}
-        />
-        <PillButton
-          variant="outlined"
-          icon={Users}
-          label={t('travelers.title')}
-          onPress={onOpenTravelers}
-        />
-      </Row>
+        }}>
+        <Row wraps justify="center">
+          <PillButton
+            variant="outlined"
+            icon={ScanLine}
+            label={t('scanReceipt')}
+            onPress={scanReceipt}
+          />
+          <PillButton
+            variant="outlined"
+            icon={Users}
+            label={t('travelers.title')}
+            onPress={onOpenTravelers}
+          />
+        </Row>
+      </EmptyState>
     </ScrollContent>
   );
 }

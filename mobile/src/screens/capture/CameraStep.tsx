@@ -8,7 +8,6 @@ import type { CameraState } from '../../adapters/MediaAdapters';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { IconButton } from '../../components/IconButton';
-import { LoadingState } from '../../components/LoadingState';
 import { PillButton } from '../../components/PillButton';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -85,7 +84,13 @@ export function CameraStep({
       {/* Stays mounted, so that it starts when the user returns from granting the permission. */}
       <View style={failureStatus ? styles.collapsed : styles.viewfinder}>
         <CameraView isTorchOn={isTorchOn} onStateChange={setState} />
-        {!state && <LoadingState />}
+        {!state && (
+          <ActivityIndicator
+            aria-hidden
+            color={captureColors.outline}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {camera?.hasTorch && (
           <IconButton
             icon={Flashlight}

@@ -1,5 +1,5 @@
 import { CARD_TYPES } from '@stopfolio/core/cards/cardDeclaration';
-import { createCardForm } from '@stopfolio/core/cards/cardForm';
+import { createCardForm, resolveSchedule } from '@stopfolio/core/cards/cardForm';
 import type { CardData } from '@stopfolio/core/cards/cardTimes';
 import { calendarDateSchema } from '@stopfolio/core/records/fieldSchemas';
 import type { Card, Stop, Trip } from '@stopfolio/core/records/recordTypes';
@@ -99,7 +99,9 @@ function CardEditor({ trip, stops, card, sourceCardId, initialData }: CardEditor
         value={form.values.attachments}
         onChange={attachments => form.setValues({ attachments })}
       />
-      {card?.data.type === 'flight' && <FlightStatusPanel card={card} />}
+      {form.values.type === 'flight' && (
+        <FlightStatusPanel flight={{ ...form.values, ...resolveSchedule(form.values, stops) }} />
+      )}
       {questionSheet}
     </EditorScreen>
   );

@@ -19,6 +19,7 @@ import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { useFormatters } from '../../format/useFormatters';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ColorName } from '../../theme/palettes';
 import { sizes, spacing, type TextVariant } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
@@ -46,27 +47,34 @@ export function CardSpan({ card, isDetailed }: CardSpanProps): ReactNode {
   const { t } = useTranslation('cards');
   const { colors } = useTheme();
   const { formatDuration } = useCardFormatters();
+  const hasLargeText = useHasLargeText();
   const isStay = card.type === 'hotel';
   const Endpoint = isStay ? StayEndpoint : RouteEndpoint;
   const length = isStay ? getDayOffset(card) : isJourney(card) && getDurationMinutes(card);
   const lineStyle = [styles.line, { backgroundColor: colors.borderStrong }];
+  const connector = (
+    <Column gap="xxs" style={!hasLargeText && styles.middle}>
+      <Row gap="xs">
+        <View style={lineStyle} />
+        <Icon glyph={isStay ? Moon : getCardIcon(card)} size="iconSmall" />
+        <View style={lineStyle} />
+      </Row>
+      {length && length > 0 ? (
+        <AppText variant="caption" align="center">
+          {isStay ? t('nights', { count: length }) : formatDuration(length)}
+        </AppText>
+      ) : null}
+    </Column>
+  );
   return (
-    <Row align="flex-start">
-      <Endpoint card={card} endpoint="start" align="left" isDetailed={isDetailed} />
-      <Column gap="xxs" style={styles.middle}>
-        <Row gap="xs">
-          <View style={lineStyle} />
-          <Icon glyph={isStay ? Moon : getCardIcon(card)} size="iconSmall" />
-          <View style={lineStyle} />
-        </Row>
-        {length && length > 0 ? (
-          <AppText variant="caption" align="center">
-            {isStay ? t('nights', { count: length }) : formatDuration(length)}
-          </AppText>
-        ) : null}
-      </Column>
-      <Endpoint card={card} endpoint="end" align="right" isDetailed={isDetailed} />
-    </Row>
+    <Column gap="xs">
+      <Row align="flex-start">
+        <Endpoint card={card} endpoint="start" align="left" isDetailed={isDetailed} />
+        {!hasLargeText && connector}
+        <Endpoint card={card} endpoint="end" align="right" isDetailed={isDetailed} />
+      </Row>
+      {hasLargeText && connector}
+    </Column>
   );
 }
 

@@ -34,7 +34,7 @@ export function EventRow({ event, children, ...rowProps }: EventRowProps): React
         )
       }>
       {isCompact && (
-        <Row wraps gap="xs" align="baseline">
+        <Row wraps gap="md" align="baseline">
           {timeTexts}
         </Row>
       )}

@@ -1,11 +1,14 @@
-import { findFlightQuery, selectFlightLegs } from '@stopfolio/core/flights/flightLegs';
+import {
+  findFlightQuery,
+  selectFlightLegs,
+  type FlightFields,
+} from '@stopfolio/core/flights/flightLegs';
 import type { FlightQuery } from '@stopfolio/core/flights/flightStatus';
 import {
   checkFlightStatus,
   getFlightStatusKey,
   type CachedFlightStatus,
 } from '@stopfolio/core/flights/flightStatusCache';
-import type { Card } from '@stopfolio/core/records/recordTypes';
 import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -26,15 +29,15 @@ import { useProAccess } from '../pro/useProAccess';
 import { FlightLegStatus } from './FlightLegStatus';
 
 export interface FlightStatusPanelProps {
-  card: Card;
+  flight: FlightFields;
 }
 
-export function FlightStatusPanel({ card }: FlightStatusPanelProps): ReactNode {
+export function FlightStatusPanel({ flight }: FlightStatusPanelProps): ReactNode {
   const { t } = useTranslation('flights');
   const { store, apiClient } = useServices();
   const { describeError } = useErrorMessages('flights');
   const { hasAccess, runWithAccess } = useProAccess('flightStatus');
-  const query = findFlightQuery(card.data);
+  const query = findFlightQuery(flight);
   const {
     mutate: checkStatus,
     error,
@@ -49,7 +52,7 @@ export function FlightStatusPanel({ card }: FlightStatusPanelProps): ReactNode {
         {!hasAccess && <StatusBadge tone="accent" icon={Lock} label={t('pro')} />}
       </Row>
       {query ? (
-        <CachedStatus card={card} query={query} />
+        <CachedStatus flight={flight} query={query} />
       ) : (
         <AppText variant="help">{t('incomplete')}</AppText>
       )}
@@ -66,7 +69,10 @@ export function FlightStatusPanel({ card }: FlightStatusPanelProps): ReactNode {
   );
 }
 
-function CachedStatus({ card, query }: FlightStatusPanelProps & { query: FlightQuery }): ReactNode {
+function CachedStatus({
+  flight,
+  query,
+}: FlightStatusPanelProps & { query: FlightQuery }): ReactNode {
   const { t } = useTranslation('flights');
   const { formatDate } = useFormatters();
   const formatAge = useAgeFormatter();
@@ -74,7 +80,7 @@ function CachedStatus({ card, query }: FlightStatusPanelProps & { query: FlightQ
   if (!status) {
     return null;
   }
-  const legs = selectFlightLegs(status.legs, card.data);
+  const legs = selectFlightLegs(status.legs, flight);
   return (
     <Column aria-live="polite">
       {legs.map((leg, legIndex) => (

@@ -129,6 +129,6 @@ const PackingRow = memo(
 );
 
 const styles = StyleSheet.create({
-  content: { maxWidth: sizes.contentWidth },
+  content: { width: '100%', maxWidth: sizes.contentWidth, alignSelf: 'center' },
   packed: { textDecorationLine: 'line-through' },
 });

@@ -1,7 +1,10 @@
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import { buildTimeline } from '@stopfolio/core/timeline/buildTimeline';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { VirtualList } from '../../components/VirtualList';
 import { useToday } from '../../hooks/useCurrentTime';
@@ -15,6 +18,7 @@ export interface TimelineTabProps {
 }
 
 export function TimelineTab({ trip }: TimelineTabProps): ReactNode {
+  const { t } = useTranslation('timeline');
   const today = useToday();
   const itinerary = useItinerary(trip);
   const timeline = useMemo(() => itinerary && buildTimeline(itinerary), [itinerary]);
@@ -50,6 +54,11 @@ export function TimelineTab({ trip }: TimelineTabProps): ReactNode {
   return (
     <VirtualList
       data={items}
+      ListFooterComponent={
+        itinerary?.cards.length === 0 ? (
+          <EmptyState icon={CalendarDays} title={t('empty.title')} message={t('empty.message')} />
+        ) : null
+      }
       initialScrollIndex={findScrollIndex(items, today)}
       keyExtractor={item => item.key}
       getItemType={item => item.kind}

@@ -25,7 +25,7 @@ function WorldClock({ trip, stops }: UtilityProps): ReactNode {
     navigation.navigate('StopEditor', { tripId: trip.id, stopId });
   return (
     <Screen title={t('clock.title')}>
-      <ScrollContent>
+      <ScrollContent tabIndex={0}>
         <Panel isList>
           <ClockRow
             title={t('clock.device')}

@@ -79,16 +79,14 @@ export function CardList({
 
   if (items.length === 0) {
     return (
-      <ScrollContent contentContainerStyle={styles.emptyContent}>
-        <Column gap="xxs" align="center">
-          <EmptyState
-            icon={Tickets}
-            title={t('empty.title')}
-            message={t('empty.message')}
-            action={{ ...addAction, icon: Plus }}
-          />
+      <ScrollContent>
+        <EmptyState
+          icon={Tickets}
+          title={t('empty.title')}
+          message={t('empty.message')}
+          action={{ ...addAction, icon: Plus }}>
           {pasteButton}
-        </Column>
+        </EmptyState>
       </ScrollContent>
     );
   }
@@ -136,6 +134,5 @@ export function CardList({
 }
 
 const styles = StyleSheet.create({
-  emptyContent: { justifyContent: 'center' },
   toolbar: { paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
 });

@@ -1,6 +1,6 @@
 import type { Card } from '@stopfolio/core/records/recordTypes';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';

@@ -9,7 +9,7 @@ import { getTimePart } from '@stopfolio/core/time/localDateTimes';
 import { getTripProgress } from '@stopfolio/core/trips/tripProgress';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
 import { IconTile } from '../../../components/IconTile';
@@ -36,6 +36,7 @@ export interface CardTicketProps {
 export function CardTicket({ card }: CardTicketProps): ReactNode {
   const { t } = useTranslation('cards');
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const trip = useRecord('trip', card.tripId);
   const stop = useRecord('stop', card.stopId);
   const startDate = getStartDate(card);
@@ -56,7 +57,11 @@ export function CardTicket({ card }: CardTicketProps): ReactNode {
           <AppText variant="heading" role="heading" aria-level={2} selectable>
             {card.title}
           </AppText>
-          {caption ? <AppText variant="caption">{caption}</AppText> : null}
+          {caption ? (
+            <AppText variant="caption" numberOfLines={2}>
+              {caption}
+            </AppText>
+          ) : null}
         </Column>
       </Row>
       {hasSpan(card) ? <CardSpan card={card} isDetailed /> : <CardPeriod card={card} />}
@@ -83,7 +88,9 @@ export function CardTicket({ card }: CardTicketProps): ReactNode {
         <>
           <TicketDivider />
           <LabeledValue
-            variant={card.confirmation.length > MAX_LARGE_CODE_LENGTH ? 'code' : 'keyCode'}
+            variant={
+              card.confirmation.length * fontScale > MAX_LARGE_CODE_LENGTH ? 'code' : 'keyCode'
+            }
             label={t('fields.confirmation')}
             value={card.confirmation}
             copyLabel={t('view.copy.confirmation')}

@@ -50,7 +50,7 @@ export function CardView({ card }: CardViewProps): ReactNode {
       <ConflictNotice recordId={card.id} />
       <CardTicket card={data} />
       <CardActions card={card} />
-      {data.type === 'flight' && <FlightStatusPanel card={card} />}
+      {data.type === 'flight' && <FlightStatusPanel flight={data} />}
       {!hasLongNotes && notesPanel}
       <AttachmentList attachments={data.attachments} />
       {hasDetails && (

@@ -29,7 +29,7 @@ export function DriverView({ card, onClose }: DriverViewProps): ReactNode {
   return (
     <FullScreenModal label={t('view.showToDriver')} onClose={onClose}>
       <Screen width="wide" title={t('view.showToDriver')} onClose={onClose}>
-        <ScrollContent>
+        <ScrollContent tabIndex={0}>
           <Panel style={styles.panel}>
             <DriverRequest card={card.data} />
             <AppText variant="display">{localName || title}</AppText>
