@@ -17,7 +17,7 @@ export function detectRefund(rows: ReceiptRow[], { occurrences }: Total): Findin
   // Payments are often printed as negative amounts on an ordinary sale.
   const hasNegativeTotal = isTotalRole(source.role)
     ? source.isNegative
-    : occurrences.every(amount => amount.isNegative);
+    : source.role !== 'payment' && occurrences.every(amount => amount.isNegative);
   const hasRefundLabel = [
     ...rows.slice(0, source.row.index).filter(isTitle),
     // Below a payment, `Refund` is the change.

@@ -25,7 +25,7 @@ export function findTotal(amounts: Amount[], currency: string | null): Total | n
     return null;
   }
   const computedTotals = listComputedTotals(amounts);
-  const correction = findCorrection(best, candidates, computedTotals);
+  const correction = findCorrection(best, candidates, computedTotals, listNetPayments(amounts));
   const total = correction ?? { ...best, value: applyCashRounding(best, amounts) };
   const [source] = total.occurrences;
   return {
@@ -44,6 +44,7 @@ function findCorrection(
   best: TotalCandidate,
   candidates: TotalCandidate[],
   computedTotals: number[],
+  netPayments: number[],
 ): TotalCandidate | null {
   const findCandidate = (value: number): TotalCandidate | undefined =>
     candidates.find(candidate => candidate.value === value);
@@ -52,11 +53,17 @@ function findCorrection(
     (findCandidate(value)?.occurrences.length ?? 0);
   const [source] = best.occurrences;
   const isUnsupported = !best.isVerified && countSources(best.value) === 1;
-  const value = computedTotals.find((computed, index) =>
-    computedTotals.lastIndexOf(computed) > index && !isTotalRole(source.role)
-      ? isUnsupported || source.role === 'subtotal'
-      : isUnsupported && differsByOneDigit(computed, best.value) && countSources(computed) > 1,
-  );
+  const isWeaklyLabeled =
+    source.role === 'subtotal' || (isUnsupported && !isTotalRole(source.role));
+  const value = computedTotals.find((computed, index) => {
+    const isComputedTwice = computedTotals.lastIndexOf(computed) > index;
+    const isPrintedAndPaid =
+      netPayments.includes(computed) && findCandidate(computed) !== undefined;
+    return (
+      (isComputedTwice && (isWeaklyLabeled || (isPrintedAndPaid && !best.isVerified))) ||
+      (isUnsupported && differsByOneDigit(computed, best.value) && countSources(computed) > 1)
+    );
+  });
   return value === undefined || value === best.value
     ? null
     : (findCandidate(value) ?? { ...best, value });
