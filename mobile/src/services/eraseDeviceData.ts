@@ -17,6 +17,7 @@ export async function eraseDeviceData({
     adapters.snapshotFiles.deleteAllFiles(),
     adapters.deleteTemporaryFiles(),
     adapters.notificationScheduler.cancelAllNotifications(),
+    adapters.widgetPublisher?.clearWidgets(),
     adapters.keyValueStore.clearItems(),
   ]);
   const failure = results.find(result => result.status === 'rejected');
