@@ -23,6 +23,11 @@ const INITIAL_POSITION: SyncPosition = {
   hasMore: true,
 };
 
+/** Joining an account stores a position, and only erasing the device removes it. */
+export async function hasJoinedAccount(store: RecordStore): Promise<boolean> {
+  return (await store.getLocalValue(POSITION_KEY)) !== null;
+}
+
 export async function readStoredPosition(store: RecordStore): Promise<SyncPosition> {
   return (await store.getLocalValue<SyncPosition>(POSITION_KEY)) ?? INITIAL_POSITION;
 }

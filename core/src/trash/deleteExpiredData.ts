@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { FileStore } from '../adapters/FileStore';
 import type { RecordKey } from '../storage/recordRows';
 import type { RecordStore } from '../storage/RecordStore';
+import { hasJoinedAccount } from '../sync/syncPosition';
 import { getTrashCutoff } from './listTrash';
 
 const UNREFERENCED_FILES_KEY = 'unreferencedFiles';
@@ -9,9 +10,11 @@ const UNREFERENCED_FILES_KEY = 'unreferencedFiles';
 /** Purges old tombstones on a device that has never synced. Once it has, only the server purges. */
 export function purgeGuestTombstones(store: RecordStore): Promise<void> {
   return store.runTransaction(async transaction => {
+    if (await hasJoinedAccount(store)) {
+      return;
+    }
     const expiredKeys = await store.database.queryRows<RecordKey>(
-      `SELECT type, id FROM records WHERE deleted = 1 AND updated_at < ?
-        AND (SELECT count(*) FROM outbox) = (SELECT count(*) FROM records)`,
+      'SELECT type, id FROM records WHERE deleted = 1 AND updated_at < ?',
       [getTrashCutoff(transaction.timeMs)],
     );
     expiredKeys.forEach(key => transaction.purgeRecord(key));

@@ -1,6 +1,7 @@
 import { InMemoryFileStore } from '@stopfolio/dev/fakes/InMemoryFileStore';
 import { createStoreFixture, createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
 import { randomUUID } from 'node:crypto';
+import { resetSync } from '../sync/syncPosition';
 import { listConflicts, listFieldDifferences, restoreConflict } from './conflicts';
 import { deleteUnreferencedFiles, purgeGuestTombstones } from './deleteExpiredData';
 import { deleteRecord, restoreRecord } from './deleteRecord';
@@ -64,13 +65,12 @@ test('a tombstone is listed for 30 days, and then purged only on a device that n
   expect(await listTrashIds()).toEqual([card.id]);
 
   clock.timeMs += 2 * DAY_MS;
-  await database.executeBatch([{ sql: "DELETE FROM outbox WHERE type = 'trip'" }]);
+  // Joining an account leaves every record in the outbox, as on a guest device.
+  await store.runTransaction(resetSync);
   await purgeGuestTombstones(store);
   expect([await listTrashIds(), await countTombstones()]).toEqual([[], 1]);
 
-  await database.executeBatch([
-    { sql: "INSERT INTO outbox (type, id) SELECT type, id FROM records WHERE type = 'trip'" },
-  ]);
+  await database.executeBatch([{ sql: 'DELETE FROM local_values' }]);
   await purgeGuestTombstones(store);
   expect(await countTombstones()).toBe(0);
 });
