@@ -38,10 +38,10 @@ test.beforeAll(() => {
   prepareZXingModule({ overrides: { wasmBinary } });
 });
 
-test('case 27: a rail ticket’s pages and codes scan from the screen after an offline restart', async ({
+test('a rail ticket’s pages and codes scan from the screen after an offline restart', async ({
   openDevice,
 }) => {
-  const device = await openDevice({ seed: seedCardEditor, deviceScaleFactor: 2 });
+  const device = await openDevice({ seedStorage: seedCardEditor, deviceScaleFactor: 2 });
   const cardId = device.page.url().split('/').pop();
   const qrCode = await drawCode('qrcode', QR_TEXT);
   const pdf417Code = await drawCode('pdf417', PDF417_TEXT);
@@ -74,11 +74,9 @@ test('case 27: a rail ticket’s pages and codes scan from the screen after an o
   await expectScannableCode(page, PDF417_TEXT);
 });
 
-test('case 27: an expense takes a dropped PDF invoice, which opens offline', async ({
-  openDevice,
-}) => {
+test('an expense takes a dropped PDF invoice, which opens offline', async ({ openDevice }) => {
   const device = await openDevice({
-    seed: async store => `/trips/${(await createTripFixture(store)).id}/budget`,
+    seedStorage: async store => `/trips/${(await createTripFixture(store)).id}/budget`,
   });
   const { page } = device;
   await device.goOffline();
@@ -96,7 +94,7 @@ test('case 27: an expense takes a dropped PDF invoice, which opens offline', asy
 test('a pasted GPS-tagged photo is stored upright, with no EXIF, XMP or IPTC data', async ({
   openDevice,
 }) => {
-  const { page } = await openDevice({ seed: seedCardEditor });
+  const { page } = await openDevice({ seedStorage: seedCardEditor });
   const photo = await createTaggedPhoto();
   expect((await describePhoto(photo)).metadataKinds).toEqual(['exif', 'xmp', 'iptc']);
   await expect(page.getByRole('button', { name: 'Camera' })).toBeVisible();
@@ -119,7 +117,7 @@ test('a pasted GPS-tagged photo is stored upright, with no EXIF, XMP or IPTC dat
 test('damaged and oversized files are refused by name, and the others are added', async ({
   openDevice,
 }) => {
-  const { page } = await openDevice({ seed: seedCardEditor });
+  const { page } = await openDevice({ seedStorage: seedCardEditor });
   const png = await createBlankImage(4000, 3000).png().toBuffer();
   await pickFiles(page, 'Photos', {
     'cut.pdf': (await createPdf([{ text: 'Ticket' }])).subarray(0, 400),
@@ -143,7 +141,7 @@ test('damaged and oversized files are refused by name, and the others are added'
 test('offline, a Japanese PDF without fonts is legible, and one that cannot open is refused', async ({
   openDevice,
 }) => {
-  const device = await openDevice({ seed: seedCardEditor });
+  const device = await openDevice({ seedStorage: seedCardEditor });
   const { page } = device;
   await device.goOffline();
   await pickFiles(page, 'PDF', {
@@ -162,7 +160,9 @@ test('offline, a Japanese PDF without fonts is legible, and one that cannot open
 });
 
 test('a PDF dropped outside a form asks where it goes', async ({ openDevice }) => {
-  const { page } = await openDevice({ seed: async store => void (await seedCardEditor(store)) });
+  const { page } = await openDevice({
+    seedStorage: async store => void (await seedCardEditor(store)),
+  });
   await expect(getVisibleText(page, 'Summer trip')).toBeVisible();
   await transferFiles(page, 'drop', { 'Vietnam e-visa.pdf': await createPdf([{ text: 'Visa' }]) });
   await pressButton(page, /^New document/);

@@ -3,8 +3,8 @@ import { createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
 import { fillField, getVisibleText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-const seed = async store => `/trips/${(await createTripFixture(store)).id}`;
-const options = { now: '2027-05-20T10:00:00Z', isPro: true, seed };
+const seedStorage = async store => `/trips/${(await createTripFixture(store)).id}`;
+const options = { now: '2027-05-20T10:00:00Z', isPro: true, seedStorage };
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function extractText(page, text) {
@@ -69,7 +69,9 @@ test('a text that is no booking is kept as notes, and an oversized one is refuse
 });
 
 test('without Pro, the screen’s own address leads to the Paywall', async ({ openDevice }) => {
-  const { page } = await openDevice({ seed: async store => `${await seed(store)}/paste` });
+  const { page } = await openDevice({
+    seedStorage: async store => `${await seedStorage(store)}/paste`,
+  });
   await fillField(page, 'Booking confirmation', getSampleText('ferry'));
   await pressButton(page, 'Extract');
   await expect(page.getByRole('button', { name: /Restore/ })).toBeVisible();

@@ -29,7 +29,7 @@ async function changeHomeCurrency(page, currency) {
 test('acceptance check 5: B and C each owe A €30, until a refund and payments settle it', async ({
   openDevice,
 }) => {
-  const device = await openDevice({ now: NOW, seed: seedBudget('EUR') });
+  const device = await openDevice({ now: NOW, seedStorage: seedBudget('EUR') });
   await device.goOffline();
   const { page } = device;
   await pressButton(page, 'Add expense');
@@ -61,7 +61,7 @@ test('acceptance check 5: B and C each owe A €30, until a refund and payments 
   await expect(page.getByTestId('transfer')).toHaveText([/C owes A€20.50/]);
 });
 
-test('case 38: a solo traveler saves expenses with no rate; one is typed and one arrives', async ({
+test('a solo traveler saves expenses with no rate; one is typed and one arrives', async ({
   openDevice,
 }) => {
   const device = await openDevice({ now: NOW });
@@ -93,13 +93,13 @@ test('case 38: a solo traveler saves expenses with no rate; one is typed and one
   await expectTotal(page, 'JP¥31,916');
 });
 
-test('case 6: the date survives a time zone change in the list, the editor and the CSV', async ({
+test('the date survives a time zone change in the list, the editor and the CSV', async ({
   openDevice,
 }) => {
   const { page, context } = await openDevice({
     now: NOW,
     timezoneId: undefined,
-    seed: seedBudget('EUR'),
+    seedStorage: seedBudget('EUR'),
   });
   const session = await context.newCDPSession(page);
   async function changeTimeZone(timezoneId) {
@@ -131,7 +131,7 @@ test("the computer Paywall previews every feature and restores the phone's purch
   openDevice,
   serverOrigin,
 }) => {
-  const { page } = await openDevice({ now: NOW, seed: seedBudget('EUR') });
+  const { page } = await openDevice({ now: NOW, seedStorage: seedBudget('EUR') });
   await pressButton(page, 'Scan receipt');
   await expect(page.getByRole('img', { name: 'Receipt scanner preview' })).toBeVisible();
   for (const feature of ['Smart Paste', 'Flight status', 'Route maps', 'Widgets', 'PDF export']) {

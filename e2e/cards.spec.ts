@@ -132,13 +132,13 @@ test('acceptance check 1: a fresh install is empty, and a trip entered there wor
 });
 
 for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland', 'Pacific/Kiritimati']) {
-  test(`case 7: a date and time picked in ${timezoneId} survive reopening and saving`, async ({
+  test(`a date and time picked in ${timezoneId} survive reopening and saving`, async ({
     openDevice,
   }) => {
     const { page } = await openDevice({
       timezoneId,
       now: '2027-01-20T10:00:00Z',
-      seed: async store =>
+      seedStorage: async store =>
         `/trips/${(await createTripFixture(store, { startDate: '2027-02-01' })).id}`,
     });
     await enterCard(page, {
@@ -163,7 +163,7 @@ test('during a trip, confirmation numbers are on the first screen, and a wide wi
     timezoneId: 'Asia/Tokyo',
     viewport: COMPUTER_VIEWPORT,
     permissions: ['clipboard-read', 'clipboard-write'],
-    seed: async store => void (await writeSampleTrip(store, '2027-06-01')),
+    seedStorage: async store => void (await writeSampleTrip(store, '2027-06-01')),
   });
   const page = await device.restartBrowser({ isOffline: true });
   await expect(page.getByRole('region', { name: 'Now and next' })).toContainText(

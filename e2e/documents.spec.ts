@@ -26,7 +26,7 @@ function installNotificationRecorder() {
 test('acceptance check 9: a passport expiring in 60 days has a badge and a scheduled notification', async ({
   openDevice,
 }) => {
-  const device = await openDevice({ now: '2027-05-20T12:00:00Z', seed: seedDocumentsTab });
+  const device = await openDevice({ now: '2027-05-20T12:00:00Z', seedStorage: seedDocumentsTab });
   let { page } = device;
   await page.addInitScript(installNotificationRecorder);
   await page.reload();
@@ -57,13 +57,13 @@ test('acceptance check 9: a passport expiring in 60 days has a badge and a sched
   await expect(getVisibleText(page, 'You were reminded on 21 May 2027')).toBeVisible();
 });
 
-test('case 29: a two-page insurance scan needs no card, is cropped, and opens offline', async ({
+test('a two-page insurance scan needs no card, is cropped, and opens offline', async ({
   openDevice,
 }, testInfo) => {
   const videoPath = testInfo.outputPath('camera.mjpeg');
   writeFileSync(videoPath, await createTablePhoto(1));
   const device = await openDevice({
-    seed: seedDocumentsTab,
+    seedStorage: seedDocumentsTab,
     browserArguments: [
       '--use-fake-ui-for-media-stream',
       '--use-fake-device-for-media-stream',
@@ -114,7 +114,7 @@ test('with the camera denied, several library pictures are cropped in turn, by p
   openDevice,
 }) => {
   const { page } = await openDevice({
-    seed: seedDocumentsTab,
+    seedStorage: seedDocumentsTab,
     browserArguments: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream=deny'],
   });
   await pressButton(page, 'Add document');

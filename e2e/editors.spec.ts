@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 test('each failed Save scrolls to the first field in error', async ({ openDevice }) => {
   const { page } = await openDevice({
     viewport: { width: 320, height: 568 },
-    seed: async store => `/trips/${(await createTripFixture(store)).id}/edit-expense`,
+    seedStorage: async store => `/trips/${(await createTripFixture(store)).id}/edit-expense`,
   });
   const amountField = page.getByRole('textbox', { name: 'Amount', exact: true });
   for (let attemptCount = 0; attemptCount < 2; attemptCount++) {
@@ -24,7 +24,7 @@ for (const [type, label] of [
   test(`the ${type} editor restores the version from another device`, async ({ openDevice }) => {
     let path;
     const { page } = await openDevice({
-      async seed(store) {
+      async seedStorage(store) {
         const trip = await createTripFixture(store);
         await store.runTransaction(transaction => {
           const { startDate: arrive, endDate: depart } = trip.data;
@@ -60,7 +60,7 @@ test('a double click on Save writes one record and opens nothing beneath', async
   openDevice,
 }) => {
   const { page } = await openDevice({
-    seed: async store => `/trips/${(await createTripFixture(store)).id}/budget`,
+    seedStorage: async store => `/trips/${(await createTripFixture(store)).id}/budget`,
   });
   await pressButton(page, 'Add expense');
   await fillField(page, 'Amount', '12');
@@ -73,7 +73,7 @@ test('a double click opens a sheet without closing it or choosing from it', asyn
   openDevice,
 }) => {
   const { page } = await openDevice({
-    seed: async store => `/trips/${(await createTripFixture(store)).id}`,
+    seedStorage: async store => `/trips/${(await createTripFixture(store)).id}`,
   });
   for (const [role, name] of [
     ['tab', 'More'],

@@ -31,7 +31,7 @@ test('acceptance check 12: offline, the Emergency Card is one tap from Budget, t
 }) => {
   const device = await openDevice({
     now: '2027-06-04T03:00:00Z',
-    seed: async store => `/trips/${(await writeSampleTrip(store, '2027-06-01')).id}/budget`,
+    seedStorage: async store => `/trips/${(await writeSampleTrip(store, '2027-06-01')).id}/budget`,
   });
   await device.goOffline();
   const { page } = device;

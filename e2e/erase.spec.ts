@@ -33,7 +33,7 @@ test('erasing the device leaves no text, image or token, and the app starts afre
 }) => {
   const device = await openDevice({
     now: FILLED_TRIP_NOW,
-    seed: async (...args) => void (await seedFilledTrip(...args)),
+    seedStorage: async (...args) => void (await seedFilledTrip(...args)),
   });
   const { page } = device;
   const { email } = await registerAccount(page);

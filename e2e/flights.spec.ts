@@ -9,7 +9,7 @@ import {
 import { expect, test } from './support/fixtures';
 import { getDateAfter, seedTrip } from './support/maps';
 
-const seed = seedTrip({
+const seedStorage = seedTrip({
   cards: [
     {
       type: 'flight',
@@ -25,14 +25,14 @@ const seed = seedTrip({
 test('acceptance check 11: without Pro, "Check status" shows the Paywall’s flight status preview', async ({
   openDevice,
 }) => {
-  const { page, requestedUrls } = await openDevice({ seed });
+  const { page, requestedUrls } = await openDevice({ seedStorage });
   await pressButton(page, 'Check status');
   await expect(page.getByRole('img', { name: 'Flight status preview' })).toBeInViewport();
   expect(requestedUrls.filter(url => url.includes('/flights/'))).toEqual([]);
 });
 
 test('the editor checks the flight as typed, before the card is saved', async ({ openDevice }) => {
-  const { page } = await openDevice({ isPro: true, seed: seedTrip({}) });
+  const { page } = await openDevice({ isPro: true, seedStorage: seedTrip({}) });
   await openTab(page, 'Cards');
   await pressButton(page, 'Add card');
   await pressRadio(page, 'Flight');
@@ -43,10 +43,10 @@ test('the editor checks the flight as typed, before the card is saved', async ({
   await expect(getVisibleText(page, 'Delayed')).toBeVisible();
 });
 
-test('case 22: the status is that of the card’s leg, and offline it is kept with its age', async ({
+test('the status is that of the card’s leg, and offline it is kept with its age', async ({
   openDevice,
 }) => {
-  const device = await openDevice({ isPro: true, seed });
+  const device = await openDevice({ isPro: true, seedStorage });
   await device.goOffline();
   await pressButton(device.page, 'Check status');
   await expect(getVisibleText(device.page, 'Unavailable offline')).toBeVisible();

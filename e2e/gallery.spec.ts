@@ -11,7 +11,7 @@ test('the gallery shows card photos and added ones, with swipe, zoom and "Set as
   openDevice,
 }) => {
   const { page } = await openDevice({
-    async seed(store, mediaFiles) {
+    async seedStorage(store, mediaFiles) {
       const trip = await createTripFixture(store);
       await seedTrainCard(store, trip.id, [
         await seedImage(mediaFiles, 'berth.jpg', await createPhoto('teal')),
@@ -50,7 +50,7 @@ test('the gallery shows card photos and added ones, with swipe, zoom and "Set as
 
 test('a cover photo is chosen in the trip editor', async ({ openDevice }) => {
   const { page } = await openDevice({
-    seed: async store => `/edit-trip/${(await createTripFixture(store)).id}`,
+    seedStorage: async store => `/edit-trip/${(await createTripFixture(store)).id}`,
   });
   await pickFiles(page, 'Choose photo', { 'harbor.jpg': await createPhoto('navy') });
   await expect(page.getByRole('button', { name: 'Change photo' })).toBeVisible();

@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 
 test('acceptance check 4: four of ten items packed reads 40%', async ({ openDevice }) => {
   const device = await openDevice({
-    async seed(store) {
+    async seedStorage(store) {
       await createTripFixture(store, { name: 'Winter trip' });
       return `/trips/${(await createTripFixture(store)).id}/packing`;
     },

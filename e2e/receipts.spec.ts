@@ -16,14 +16,14 @@ const getField = (page, name) => page.getByRole('textbox', { name, exact: true }
 const countCachedModels = page =>
   page.evaluate(async () => (await (await caches.open('recognition')).keys()).length);
 
-test('case 44: offline, a tilted photo of a receipt becomes an expense, a debt and a searchable document', async ({
+test('offline, a tilted photo of a receipt becomes an expense, a debt and a searchable document', async ({
   openDevice,
 }) => {
   const photo = await renderReceiptPhoto(createSampleReceipt([450, 280, 1610]).lines);
   const device = await openDevice({
     now: NOW,
     isPro: true,
-    seed: async store => `/trips/${(await createReceiptTripFixture(store)).id}/budget`,
+    seedStorage: async store => `/trips/${(await createReceiptTripFixture(store)).id}/budget`,
   });
   await expect.poll(() => countCachedModels(device.page), RECOGNITION_TIMEOUT).toBe(3);
   const page = await device.restartBrowser({ isOffline: true, path: device.page.url() });
@@ -51,7 +51,7 @@ test('case 44: offline, a tilted photo of a receipt becomes an expense, a debt a
   await expect(page.getByText('TASCA DO MIRADOURO').first()).toBeVisible();
 });
 
-test('case 46: a queue survives a reload, and an upside-down receipt keeps its own currency', async ({
+test('a queue survives a reload, and an upside-down receipt keeps its own currency', async ({
   openDevice,
 }) => {
   const receipt = await renderReceipt([
@@ -64,7 +64,7 @@ test('case 46: a queue survives a reload, and an upside-down receipt keeps its o
     now: NOW,
     isPro: true,
     viewport: COMPUTER_VIEWPORT,
-    seed: async store => `/trips/${(await createReceiptTripFixture(store, 'USD')).id}/scan`,
+    seedStorage: async store => `/trips/${(await createReceiptTripFixture(store, 'USD')).id}/scan`,
   });
   await expect(getVisibleText(page, 'You can also drop or paste pictures here.')).toBeVisible();
   await transferFiles(page, 'drop', {

@@ -79,10 +79,10 @@ async function printToPdf({ page, context }) {
   return { printPage, items, text: items.map(item => item.str).join('') };
 }
 
-test('case 55: and case 56: the PDF has every script, confirmation and end event, in timeline order', async ({
+test('the PDF has every script, confirmation and end event, in timeline order', async ({
   openDevice,
 }) => {
-  const device = await openDevice({ isPro: true, seed: seedItinerary });
+  const device = await openDevice({ isPro: true, seedStorage: seedItinerary });
   await device.goOffline();
   await pressButton(device.page, /^Itinerary PDF/);
   const { text, items } = await printToPdf(device);
@@ -97,7 +97,7 @@ test('case 55: and case 56: the PDF has every script, confirmation and end event
 test('the expense report numbers each receipt image like its expense', async ({ openDevice }) => {
   const device = await openDevice({
     isPro: true,
-    seed: async (store, mediaFiles) =>
+    seedStorage: async (store, mediaFiles) =>
       `/trips/${(await writeCompleteTrip(store, mediaFiles)).id}/share`,
   });
   await pressButton(device.page, /^Expense report PDF/);
@@ -110,7 +110,7 @@ test('the expense report numbers each receipt image like its expense', async ({ 
 
 test('text is free and is copied whole, while a PDF needs Pro', async ({ openDevice }) => {
   const { page } = await openDevice({
-    seed: seedItinerary,
+    seedStorage: seedItinerary,
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await pressButton(page, /^Text/);

@@ -1,7 +1,7 @@
 // Set SCREENSHOT_DIRECTORY to keep a picture of every screen.
 import AxeBuilder from '@axe-core/playwright';
 import { API_PATH_PATTERN } from '@stopfolio/core/api/requestPurposes';
-import { ROOT_ROUTES } from '../mobile/src/navigation/routes';
+import { ROOT_ROUTES } from '../mobile/src/navigation/rootRoutes';
 import { registerAccount } from './support/account';
 import { getVisibleText, pressButton } from './support/actions';
 import { COMPUTER_VIEWPORT, expect, PHONE_VIEWPORT, test } from './support/fixtures';
@@ -56,7 +56,7 @@ for (const [layout, viewport, colorScheme] of [
       viewport,
       colorScheme,
       now: FILLED_TRIP_NOW,
-      async seed(store, mediaFiles) {
+      async seedStorage(store, mediaFiles) {
         screens = listScreens(await seedFilledTrip(store, mediaFiles));
       },
     });

@@ -23,7 +23,7 @@ test('acceptance check 10: an exported trip imports on a second install with all
 }) => {
   const sender = await openDevice({
     now,
-    seed: async (store, mediaFiles) =>
+    seedStorage: async (store, mediaFiles) =>
       `/trips/${(await writeCompleteTrip(store, mediaFiles)).id}/share`,
   });
   await sender.goOffline();
@@ -55,9 +55,9 @@ test('acceptance check 10: an exported trip imports on a second install with all
 test('"Export all my data" restores a fresh install from a dropped file', async ({
   openDevice,
 }) => {
-  const seed = (store, mediaFiles) =>
+  const seedStorage = (store, mediaFiles) =>
     writeCompleteTrip(store, mediaFiles).then(() => '/settings/privacy');
-  const sender = await openDevice({ now, seed, settings: { theme: 'dark' } });
+  const sender = await openDevice({ now, seedStorage, settings: { theme: 'dark' } });
   const files = await downloadFile(sender.page, /^Export all my data/);
 
   const { page } = await openDevice({ now });
@@ -83,7 +83,7 @@ test('a truncated file and a newer file are refused, and the next file still ope
   const newerBytes = Buffer.from(
     zipSync({ 'manifest.json': strToU8('{"format":"stopfolio","version":2}') }),
   );
-  const { page } = await openDevice({ now, seed: async () => '/import' });
+  const { page } = await openDevice({ now, seedStorage: async () => '/import' });
   await pickFiles(page, 'Choose file', { 'a.stopfolio': bytes.subarray(0, 2000) });
   await expect(getVisibleText(page, "Can't read this trip file")).toBeVisible();
   await pickFiles(page, 'Choose another file', { 'b.stopfolio': newerBytes });

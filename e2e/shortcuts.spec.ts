@@ -8,7 +8,7 @@ test("the manifest's shortcuts open the next trip and its packing list, offline"
   let tripId;
   const device = await openDevice({
     now: '2027-05-20T10:00:00Z',
-    async seed(store) {
+    async seedStorage(store) {
       await createTripFixture(store, {
         name: 'Past',
         startDate: '2027-01-01',
@@ -42,7 +42,7 @@ test("the manifest's shortcuts open the next trip and its packing list, offline"
 });
 
 test('a shortcut with no upcoming trip offers to plan one', async ({ openDevice }) => {
-  const { page } = await openDevice({ seed: async () => '/shortcuts/packing' });
+  const { page } = await openDevice({ seedStorage: async () => '/shortcuts/packing' });
   await expect(getVisibleText(page, 'No upcoming trips')).toBeVisible();
   await pressButton(page, 'Plan a trip');
   await expect(page.getByLabel('Trip name')).toBeVisible();

@@ -1,5 +1,5 @@
-import { STORAGE_KEYS } from '@stopfolio/core/adapters/KeyValueStore';
-import { EMERGENCY_INFO_ID } from '@stopfolio/core/emergency/emergencyInfoDeclaration';
+import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore';
+import { EMERGENCY_INFO_ID } from '@stopfolio/core/records/emergencyInfoDeclaration';
 import { randomUUID } from 'node:crypto';
 import { createPdf } from '../dev/media/mediaFixtures';
 import { createAccountFixture } from '../dev/sync/apiFixtures';
@@ -37,10 +37,10 @@ async function saveEditor(page) {
 
 const expectText = (page, text) => expect(getVisibleText(page, text)).toBeVisible();
 
-test('case 23: two devices edit offline and converge, and an unopened ticket opens offline', async ({
+test('two devices edit offline and converge, and an unopened ticket opens offline', async ({
   openDevice,
 }) => {
-  const computer = await openDevice({ seed: seedTrip, viewport: COMPUTER_VIEWPORT });
+  const computer = await openDevice({ seedStorage: seedTrip, viewport: COMPUTER_VIEWPORT });
   const tripId = computer.page.url().split('/').pop();
   const phone = await openDevice();
   await signIn(phone.page, await registerAccount(computer.page));
@@ -84,10 +84,10 @@ test('case 23: two devices edit offline and converge, and an unopened ticket ope
   expect(await readStoredMedia(page)).toContainEqual(ticket);
 });
 
-test('case 24: a dead session blocks nothing, and the recovery code resumes sync', async ({
+test('a dead session blocks nothing, and the recovery code resumes sync', async ({
   openDevice,
 }) => {
-  const device = await openDevice({ seed: seedTrip });
+  const device = await openDevice({ seedStorage: seedTrip });
   const editorUrl = device.page.url();
   const { recoveryCode } = await registerAccount(device.page);
   await device.goOffline();
@@ -136,7 +136,7 @@ test('switching accounts asks first, brings Pro, and can erase or delete', async
   await proAccount.agent
     .put('/account/entitlement')
     .send({ pro: true, expiresAt: null, checkedAt: new Date().toISOString() });
-  const { page } = await openDevice({ seed: seedTrip });
+  const { page } = await openDevice({ seedStorage: seedTrip });
   const { password } = await registerAccount(page);
   await pressButton(page, /^Account/);
   await pressButton(page, 'Change password');

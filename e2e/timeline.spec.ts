@@ -9,7 +9,7 @@ const getRows = page => page.getByTestId(/^timeline-/);
 test('acceptance check 2: ten days without cards collapse into one row, offline', async ({
   openDevice,
 }) => {
-  const device = await openDevice({ now: '2027-05-20T10:00:00Z', seed: seedEmptyTrip });
+  const device = await openDevice({ now: '2027-05-20T10:00:00Z', seedStorage: seedEmptyTrip });
   await device.goOffline();
   const { page } = device;
   await openTab(page, 'Timeline');
@@ -32,7 +32,7 @@ for (const [timezoneId, now] of [
   test(`acceptance check 3: on 5 June in ${timezoneId}, day 5 has the green marker`, async ({
     openDevice,
   }) => {
-    const device = await openDevice({ timezoneId, now, seed: seedEmptyTrip });
+    const device = await openDevice({ timezoneId, now, seedStorage: seedEmptyTrip });
     await device.goOffline();
     await openTab(device.page, 'Timeline');
     await expect(getRows(device.page)).toHaveText([/^Free days 1–10.*Today · Day 5$/]);
@@ -48,7 +48,8 @@ test('today is scrolled into view and stays there after visiting a card and anot
 }) => {
   const { page } = await openDevice({
     now: '2027-06-15T10:00:00Z',
-    seed: async store => `/trips/${(await writeSampleTrip(store, '2027-06-01')).id}/timeline`,
+    seedStorage: async store =>
+      `/trips/${(await writeSampleTrip(store, '2027-06-01')).id}/timeline`,
   });
   const todayHeading = page.getByRole('heading', { name: 'Today · Day 15' });
   await expect(todayHeading).toBeInViewport();
@@ -66,7 +67,8 @@ test('today stays in view when a tablet is rotated', async ({ openDevice }) => {
   const { page } = await openDevice({
     now: '2027-04-12T03:00:00Z',
     viewport: { width: 820, height: 1180 },
-    seed: async store => `/trips/${(await writeSampleTrip(store, '2027-04-01')).id}/timeline`,
+    seedStorage: async store =>
+      `/trips/${(await writeSampleTrip(store, '2027-04-01')).id}/timeline`,
   });
   await expect(page.getByTestId('marker-today')).toBeInViewport();
   await page.setViewportSize({ width: 1180, height: 820 });

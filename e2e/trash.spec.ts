@@ -24,10 +24,10 @@ async function seedTripWithDinner(store) {
   return `/trips/${tripId}/route`;
 }
 
-test('case 15: new trip dates and a deleted stop show the affected card and keep it searchable', async ({
+test('new trip dates and a deleted stop show the affected card and keep it searchable', async ({
   openDevice,
 }) => {
-  const { page } = await openDevice({ seed: seedTripWithDinner });
+  const { page } = await openDevice({ seedStorage: seedTripWithDinner });
   await pressButton(page, 'Trip options');
   await pressButton(page, 'Edit trip');
   await pickDate(page, 'End date', '2027-06-06');
@@ -52,7 +52,7 @@ test('case 15: new trip dates and a deleted stop show the affected card and keep
 test('a deleted trip comes back through Undo and through Recently deleted', async ({
   openDevice,
 }) => {
-  const { page } = await openDevice({ seed: seedTripWithDinner });
+  const { page } = await openDevice({ seedStorage: seedTripWithDinner });
   const deleteTrip = async () => {
     await pressButton(page, 'Trip options');
     await pressButton(page, 'Delete trip');

@@ -79,7 +79,9 @@ test('a draft survives a killed browser, and the Back button asks before droppin
 });
 
 test('a second tab waits, then takes over with all data', async ({ openDevice }) => {
-  const device = await openDevice({ seed: async store => void (await createTripFixture(store)) });
+  const device = await openDevice({
+    seedStorage: async store => void (await createTripFixture(store)),
+  });
   await expect(getVisibleText(device.page, 'Summer trip')).toBeVisible();
   const secondPage = await device.context.newPage();
   await secondPage.goto('/');

@@ -34,7 +34,7 @@ test('an update of the computer app keeps all data and files, and starts offline
       {
         now: FILLED_TRIP_NOW,
         settings: { staysOffline: true },
-        seed: async (...args) => void (await seedFilledTrip(...args)),
+        seedStorage: async (...args) => void (await seedFilledTrip(...args)),
       },
       server.origin,
     );

@@ -46,7 +46,7 @@ async function seedTools(store) {
 test('acceptance check 6: rates fetched yesterday convert 100 USD offline', async ({
   openDevice,
 }) => {
-  const device = await openDevice({ timezoneId: 'UTC', seed: seedTools });
+  const device = await openDevice({ timezoneId: 'UTC', seedStorage: seedTools });
   await expect(getVisibleText(device.page, /^Rates as of/)).toBeVisible();
   const path = new URL(device.page.url()).pathname;
   const fetchedAt = new Date((await (await device.page.request.get('/rates')).json()).fetchedAt);
@@ -89,7 +89,7 @@ test('the converter is disabled with a message until the first table arrives', a
 test('the tools follow the current stop, and the world clock has a row per stop', async ({
   openDevice,
 }) => {
-  const { page } = await openDevice({ now: '2027-06-05T20:00:00Z', seed: seedTools });
+  const { page } = await openDevice({ now: '2027-06-05T20:00:00Z', seedStorage: seedTools });
   await expect(page.getByRole('button', { name: 'Currency converter JPY · EUR' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Phrasebook Japanese' })).toBeVisible();
   await pressButton(page, /^World clock/);
@@ -133,7 +133,7 @@ async function measureClips(buttons) {
 
 test('every phrasebook clip plays offline, decodes and is not silent', async ({ openDevice }) => {
   test.slow();
-  const device = await openDevice({ seed: seedTools });
+  const device = await openDevice({ seedStorage: seedTools });
   const page = await device.restartBrowser({
     isOffline: true,
     path: new URL(device.page.url()).pathname,

@@ -4,7 +4,7 @@ import { getDateAfter, seedTrip } from './support/maps';
 
 const SAPPORO = { name: 'Sapporo', lat: 43.06667, lon: 141.35469 };
 
-test('case 21: each forecast names its stop, and a stop with no coordinates has none', async ({
+test('each forecast names its stop, and a stop with no coordinates has none', async ({
   openDevice,
 }) => {
   const distantStop = {
@@ -15,7 +15,7 @@ test('case 21: each forecast names its stop, and a stop with no coordinates has 
     depart: getDateAfter(42),
   };
   const device = await openDevice({
-    seed: seedTrip({ stops: [SAPPORO, { name: 'Naha' }, distantStop] }),
+    seedStorage: seedTrip({ stops: [SAPPORO, { name: 'Naha' }, distantStop] }),
   });
   const { page } = device;
   await expect(
@@ -41,7 +41,7 @@ test('weather is "Unavailable offline" until cached, then shows its age, in the 
   const device = await openDevice({
     locale: 'en-US',
     settings: { disabledPurposes: ['weather'] },
-    seed: seedTrip({ stops: [SAPPORO] }),
+    seedStorage: seedTrip({ stops: [SAPPORO] }),
   });
   const path = device.page.url();
   await expect(

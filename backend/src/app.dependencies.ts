@@ -1,4 +1,4 @@
-import type { Clock } from '@stopfolio/core/adapters/Clock';
+import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
 import type { AccountRepository } from './account/account.repository';
 import type { SessionRepository } from './auth/session.repository';
 import type { LookupProviders } from './lookups/lookup-providers';

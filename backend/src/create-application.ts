@@ -1,7 +1,7 @@
 import { NestFactory } from '@nestjs/core';
 import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import { LIMITS } from '@stopfolio/core/limits';
+import { LIMITS } from '@stopfolio/core/foundation/limits';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';

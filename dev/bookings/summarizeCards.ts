@@ -1,7 +1,7 @@
 import type { AirportDirectory } from '@stopfolio/core/airports/AirportDirectory';
-import { proposeCards } from '@stopfolio/core/bookings/proposeCards';
+import { proposeCards } from '@stopfolio/core/extraction/bookings/proposeCards';
 import { resolveSchedule } from '@stopfolio/core/cards/cardForm';
-import { getDatePart } from '@stopfolio/core/time/localDateTimes';
+import { getDatePart } from '@stopfolio/core/foundation/time/localDateTimes';
 
 const REPORTED_FIELDS = [
   'type',

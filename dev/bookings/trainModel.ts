@@ -1,5 +1,5 @@
 import { loadAirportDirectory } from '@stopfolio/core/airports/loadAirportDirectory';
-import { MODEL_TASKS } from '@stopfolio/core/bookings/model/LinearModel';
+import { MODEL_TASKS } from '@stopfolio/core/extraction/bookings/model/LinearModel';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { generateExample } from './examples/generateExample';
@@ -9,7 +9,10 @@ import { Random } from './training/Random';
 
 const SEED = 2027;
 const EXAMPLE_COUNT = 16_000;
-const OUTPUT_PATH = join(__dirname, '../../core/src/bookings/model/weights.generated.json');
+const OUTPUT_PATH = join(
+  __dirname,
+  '../../core/src/extraction/bookings/model/weights.generated.json',
+);
 
 async function trainModel(): Promise<void> {
   const airports = await loadAirportDirectory();

@@ -4,7 +4,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { STORAGE_KEYS } from '@stopfolio/core/adapters/KeyValueStore';
+import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import type { Settings } from '@stopfolio/core/settings/settings';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -20,7 +20,7 @@ export interface DeviceOptions extends BrowserContextOptions {
   now?: string;
   isPro?: boolean;
   settings?: Partial<Settings>;
-  seed?: SeedFunction;
+  seedStorage?: SeedFunction;
   browserArguments?: string[];
 }
 
@@ -40,7 +40,7 @@ export class BrowserDevice {
   ) {}
 
   async startBrowser(): Promise<void> {
-    const { now = new Date().toISOString(), isPro, settings, seed } = this.options;
+    const { now = new Date().toISOString(), isPro, settings, seedStorage } = this.options;
     await this.launchContext(false);
     const localItems = {
       ...(isPro && {
@@ -49,8 +49,8 @@ export class BrowserDevice {
       ...(settings && { [STORAGE_KEYS.settings]: JSON.stringify(settings) }),
     };
     const path =
-      (isPro || settings || seed) &&
-      (await seedBrowserStorage(this.context, this.origin, now, localItems, seed));
+      (isPro || settings || seedStorage) &&
+      (await seedBrowserStorage(this.context, this.origin, now, localItems, seedStorage));
     await this.page.goto(path || '/');
   }
 
@@ -105,7 +105,14 @@ export class BrowserDevice {
   }
 
   private async launchContext(offline: boolean): Promise<void> {
-    const { now, isPro, settings, seed, browserArguments = [], ...contextOptions } = this.options;
+    const {
+      now,
+      isPro,
+      settings,
+      seedStorage,
+      browserArguments = [],
+      ...contextOptions
+    } = this.options;
     const { executablePath, args = [] } = getLaunchOptions();
     this.context = await chromium.launchPersistentContext(this.profileDirectory, {
       executablePath,

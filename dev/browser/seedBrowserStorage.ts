@@ -1,6 +1,6 @@
 import type { BrowserContext } from '@playwright/test';
-import type { FileStore } from '@stopfolio/core/adapters/FileStore';
-import type { SqlDatabase, SqlStatement } from '@stopfolio/core/adapters/SqlDatabase';
+import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
+import type { SqlDatabase, SqlStatement } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 import { openRecordStore, type RecordStore } from '@stopfolio/core/storage/RecordStore';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
@@ -15,13 +15,13 @@ export type SeedFunction = (store: RecordStore, mediaFiles: FileStore) => Promis
 
 declare const Comlink: typeof import('comlink');
 
-/** Runs `seed` in Node, then replays its writes through the production database worker. */
+/** Runs `seedStorage` in Node, then replays its writes through the production database worker. */
 export async function seedBrowserStorage(
   context: BrowserContext,
   origin: string,
   isoInstant: string,
   localItems: Record<string, string>,
-  seed?: SeedFunction,
+  seedStorage?: SeedFunction,
 ): Promise<string | void> {
   const database = await createInMemoryDatabase();
   const statements: SqlStatement[] = [];
@@ -31,7 +31,10 @@ export async function seedBrowserStorage(
     return executeBatch(batch);
   };
   const mediaFiles = new InMemoryFileStore();
-  const path = await seed?.(await openRecordStore(database, new FakeClock(isoInstant)), mediaFiles);
+  const path = await seedStorage?.(
+    await openRecordStore(database, new FakeClock(isoInstant)),
+    mediaFiles,
+  );
 
   const page = await context.newPage();
   await page.route('**/seed', route =>

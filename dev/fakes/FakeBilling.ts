@@ -1,11 +1,11 @@
-import type { Clock } from '@stopfolio/core/adapters/Clock';
-import type { KeyValueStore } from '@stopfolio/core/adapters/KeyValueStore';
+import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
+import type { KeyValueStore } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import type {
   Billing,
   BillingProduct,
   Entitlement,
   PurchaseResult,
-} from '@stopfolio/core/pro/Billing';
+} from '@stopfolio/core/foundation/adapters/Billing';
 import { addMonths } from 'date-fns/addMonths';
 
 export const STORE_BEHAVIORS = ['grant', 'refuse', 'cancel', 'pending', 'unreachable'] as const;

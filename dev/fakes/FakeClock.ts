@@ -1,4 +1,4 @@
-import type { Clock } from '@stopfolio/core/adapters/Clock';
+import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
 
 /** A clock that moves only when a test sets it. */
 export class FakeClock implements Clock {

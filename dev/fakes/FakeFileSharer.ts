@@ -1,4 +1,8 @@
-import type { FileSharer, OutgoingFile, ShareOutcome } from '@stopfolio/core/export/FileSharer';
+import type {
+  FileSharer,
+  OutgoingFile,
+  ShareOutcome,
+} from '@stopfolio/core/foundation/adapters/FileSharer';
 
 export async function readOutgoingFile(file: OutgoingFile): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];

@@ -3,7 +3,7 @@ import type {
   NotificationGroup,
   NotificationPermission,
   NotificationScheduler,
-} from '@stopfolio/core/adapters/NotificationScheduler';
+} from '@stopfolio/core/foundation/adapters/NotificationScheduler';
 
 export class FakeNotificationScheduler implements NotificationScheduler {
   readonly schedules = new Map<NotificationGroup, LocalNotification[]>();

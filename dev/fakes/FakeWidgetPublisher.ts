@@ -1,6 +1,8 @@
-import type { WidgetPublisher } from '@stopfolio/core/adapters/WidgetPublisher';
-import type { Departure } from '@stopfolio/core/widgets/departures';
-import type { WidgetSummary } from '@stopfolio/core/widgets/widgetSummary';
+import type {
+  WidgetPublisher,
+  WidgetSummary,
+  Departure,
+} from '@stopfolio/core/foundation/adapters/WidgetPublisher';
 
 export class FakeWidgetPublisher implements WidgetPublisher {
   supportsLiveActivity = true;

@@ -1,4 +1,4 @@
-import type { FileStore } from '@stopfolio/core/adapters/FileStore';
+import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
 
 export class InMemoryFileStore implements FileStore {
   readonly files = new Map<string, Uint8Array>();

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@stopfolio/core/adapters/KeyValueStore';
+import type { KeyValueStore } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 
 export class InMemoryKeyValueStore implements KeyValueStore {
   readonly items = new Map<string, string>();

@@ -1,5 +1,5 @@
-import type { Clock } from '@stopfolio/core/adapters/Clock';
-import { countDaysBetween, getToday } from '@stopfolio/core/time/calendarDates';
+import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
+import { countDaysBetween, getToday } from '@stopfolio/core/foundation/time/calendarDates';
 import { millisecondsInDay } from 'date-fns/constants';
 
 /** The real clock, moved by whole days. */

@@ -1,4 +1,4 @@
-import { createTextFile } from '@stopfolio/core/export/outgoingFiles';
+import { createTextFile } from '@stopfolio/core/exchange/outgoingFiles';
 import type { SharingAdapters } from '@stopfolio/mobile/src/adapters/SharingAdapters';
 import { FakeFileSharer } from './FakeFileSharer';
 

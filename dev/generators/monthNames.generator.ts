@@ -1,7 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const OUTPUT_PATH = join(__dirname, '../../core/src/receipts/vocabulary/monthNames.generated.json');
+const OUTPUT_PATH = join(
+  __dirname,
+  '../../core/src/extraction/receipts/vocabulary/monthNames.generated.json',
+);
 /** Where two languages give one name to different months, the earlier language wins. */
 const LANGUAGES =
   'en es fr de it pt nl sv da nb id ms tr ro hu el ru uk pl cs sk et fi ar he hi th'.split(' ');

@@ -1,6 +1,6 @@
 // Writes the outline map's coasts and borders from Natural Earth (public domain), at two levels.
 import { encode } from '@googlemaps/polyline-codec';
-import { unwrapLongitudes } from '@stopfolio/core/maps/coordinates';
+import { unwrapLongitudes } from '@stopfolio/core/foundation/coordinates';
 import type { OutlineLevel, OutlineShape } from '@stopfolio/core/maps/outlineDrawing';
 import { getRouteBounds } from '@stopfolio/core/maps/viewport';
 import { readFileSync, writeFileSync } from 'node:fs';

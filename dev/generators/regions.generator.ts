@@ -27,6 +27,6 @@ const timeZones = rawTimeZones.map(zone => ({
 }));
 
 writeFileSync(
-  join(__dirname, '../../core/src/regions/regions.generated.json'),
+  join(__dirname, '../../core/src/foundation/regions/regions.generated.json'),
   `${JSON.stringify({ countries, currencies, timeZones })}\n`,
 );

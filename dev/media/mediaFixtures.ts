@@ -1,4 +1,4 @@
-import type { RgbaImage } from '@stopfolio/core/adapters/ImageProcessor';
+import type { RgbaImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
 import { PDFDocument, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
 

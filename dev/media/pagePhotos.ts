@@ -1,4 +1,4 @@
-import type { RgbaImage } from '@stopfolio/core/adapters/ImageProcessor';
+import type { RgbaImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
 import {
   FULL_IMAGE_CORNERS,
   getCorner,
@@ -7,7 +7,7 @@ import {
   scaleCorners,
   type PixelSize,
   type Quadrilateral,
-} from '@stopfolio/core/media/geometry';
+} from '@stopfolio/core/foundation/geometry';
 import { calculateHomography, invertMatrix } from '@stopfolio/core/media/perspective';
 
 type Color = readonly [red: number, green: number, blue: number];

@@ -1,5 +1,5 @@
-import type { FileStore } from '@stopfolio/core/adapters/FileStore';
-import type { Attachment } from '@stopfolio/core/media/attachment';
+import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
+import type { Attachment } from '@stopfolio/core/records/attachment';
 import type { Card, RecordInput, TravelDocument } from '@stopfolio/core/records/recordTypes';
 import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
 import { randomUUID } from 'node:crypto';

@@ -17,6 +17,7 @@ const SOURCE_PATHS = [
   'mobile/index.ts',
   'mobile/platform/specs',
   'mobile/src',
+  'core/src/foundation/adapters',
   'core/src/widgets',
   'dev/phone',
 ];

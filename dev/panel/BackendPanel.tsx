@@ -9,7 +9,7 @@ import { useAction } from '@stopfolio/mobile/src/hooks/useAction';
 import {
   useAccountClients,
   useAccountState,
-} from '@stopfolio/mobile/src/screens/account/useAccount';
+} from '@stopfolio/mobile/src/features/account/useAccount';
 import { useServices } from '@stopfolio/mobile/src/services/useServices';
 import { useQuery } from '@tanstack/react-query';
 import axios from 'axios';

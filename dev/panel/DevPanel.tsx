@@ -1,11 +1,11 @@
-import { addCalendarDays, getToday } from '@stopfolio/core/time/calendarDates';
+import { addCalendarDays, getToday } from '@stopfolio/core/foundation/time/calendarDates';
 import { AppText } from '@stopfolio/mobile/src/components/AppText';
 import { DateField } from '@stopfolio/mobile/src/components/DateField';
 import { ModalSheet } from '@stopfolio/mobile/src/components/ModalSheet';
 import { PillButton } from '@stopfolio/mobile/src/components/PillButton';
 import { Touchable } from '@stopfolio/mobile/src/components/Touchable';
 import { useAction } from '@stopfolio/mobile/src/hooks/useAction';
-import { useHasProAccess } from '@stopfolio/mobile/src/screens/pro/useProAccess';
+import { useHasProAccess } from '@stopfolio/mobile/src/features/pro/useProAccess';
 import { useServices } from '@stopfolio/mobile/src/services/useServices';
 import { radius, spacing } from '@stopfolio/mobile/src/theme/tokens';
 import { useTheme } from '@stopfolio/mobile/src/theme/useTheme';

@@ -1,10 +1,10 @@
 import { convertCity } from '@stopfolio/backend/src/geo/gazetteer/convert-city';
 import { readGeoNamesRows } from '@stopfolio/backend/src/geo/gazetteer/read-geonames-rows';
-import { splitSearchWords } from '@stopfolio/core/search/splitSearchWords';
+import { splitSearchWords } from '@stopfolio/core/foundation/text/splitSearchWords';
 import type { Geocoder } from '@stopfolio/backend/src/lookups/lookup-providers';
 import type { Place } from '@stopfolio/core/maps/place';
-import { COUNTRIES } from '@stopfolio/core/regions/regions';
-import { normalizeSearchText } from '@stopfolio/core/search/normalizeSearchText';
+import { COUNTRIES } from '@stopfolio/core/foundation/regions/regions';
+import { normalizeSearchText } from '@stopfolio/core/foundation/text/normalizeSearchText';
 import { hashToFraction } from './hashToFraction';
 
 const MIN_POPULATION = 15_000;

@@ -1,6 +1,6 @@
 import type { WeatherProvider } from '@stopfolio/backend/src/lookups/lookup-providers';
-import type { Coordinates } from '@stopfolio/core/maps/coordinates';
-import { addCalendarDays } from '@stopfolio/core/time/calendarDates';
+import type { Coordinates } from '@stopfolio/core/foundation/coordinates';
+import { addCalendarDays } from '@stopfolio/core/foundation/time/calendarDates';
 import {
   FORECAST_DAY_COUNT,
   type DailyForecast,

@@ -1,4 +1,4 @@
-import type { ParsedReceipt } from '@stopfolio/core/receipts/ParsedReceipt';
+import type { ParsedReceipt } from '@stopfolio/core/extraction/receipts/ParsedReceipt';
 
 export interface ReceiptScanner {
   scanImage(image: Buffer, countryCode: string | null): Promise<ParsedReceipt>;

@@ -1,4 +1,4 @@
-import type { ReceiptContext } from '@stopfolio/core/receipts/ParsedReceipt';
+import type { ReceiptContext } from '@stopfolio/core/extraction/receipts/ParsedReceipt';
 
 /** A manifest names the stop's country, but no trip. */
 export function createManifestContext(countryCode: string | null): ReceiptContext {

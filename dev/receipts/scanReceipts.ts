@@ -1,4 +1,4 @@
-import { RECEIPT_FIELDS } from '@stopfolio/core/receipts/ParsedReceipt';
+import { RECEIPT_FIELDS } from '@stopfolio/core/extraction/receipts/ParsedReceipt';
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { readJsonLines } from './readJsonLines';

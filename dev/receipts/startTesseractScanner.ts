@@ -1,5 +1,5 @@
-import { parseReceipt } from '@stopfolio/core/receipts/parseReceipt';
-import type { TextBox } from '@stopfolio/core/receipts/TextRecognizer';
+import { parseReceipt } from '@stopfolio/core/extraction/receipts/parseReceipt';
+import type { TextBox } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import { dirname } from 'node:path';
 import { createWorker, OEM, type Line } from 'tesseract.js';
 import { createManifestContext } from './createManifestContext';

@@ -2,8 +2,8 @@ import { createCardForm, resolveSchedule } from '@stopfolio/core/cards/cardForm'
 import type { RecordInput, Stop, Trip } from '@stopfolio/core/records/recordTypes';
 import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
 import type { Transaction } from '@stopfolio/core/storage/Transaction';
-import { addCalendarDays } from '@stopfolio/core/time/calendarDates';
-import { joinDateAndTime } from '@stopfolio/core/time/localDateTimes';
+import { addCalendarDays } from '@stopfolio/core/foundation/time/calendarDates';
+import { joinDateAndTime } from '@stopfolio/core/foundation/time/localDateTimes';
 import sample from './sampleTrip.json';
 
 /** `start` and `end` are a trip day number, optionally followed by a time: `2 15:00`. */

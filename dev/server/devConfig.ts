@@ -1,5 +1,5 @@
 import type { ServerConfig } from '@stopfolio/backend/src/app.dependencies';
-import { LIMITS } from '@stopfolio/core/limits';
+import { LIMITS } from '@stopfolio/core/foundation/limits';
 
 /** Tests register many accounts from one address, so hashes are cheap and rate limits high. */
 export const DEV_CONFIG: ServerConfig = {

@@ -4,7 +4,7 @@ import {
   registerAccount,
   signIn,
 } from '@stopfolio/core/account/accountActions';
-import { STORAGE_KEYS } from '@stopfolio/core/adapters/KeyValueStore';
+import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import { readSyncBacklog } from '@stopfolio/core/sync/syncBacklog';
 import { SyncEngine } from '@stopfolio/core/sync/SyncEngine';
 import supertest from 'supertest';
@@ -63,7 +63,7 @@ test('an expired token is renewed, once for concurrent callers', async () => {
   expect(requestJson).toHaveBeenCalledTimes(1);
 });
 
-test('case 24: a revoked session keeps the records and the outbox, offline and online', async () => {
+test('a revoked session keeps the records and the outbox, offline and online', async () => {
   await addCard(phone);
   await changePassword(tablet, { ...credentials, newPassword: 'a new password' });
   phone = await restartWithExpiredToken(phone);
@@ -82,7 +82,7 @@ test('case 24: a revoked session keeps the records and the outbox, offline and o
   expect(await listEnvelopes(tablet)).toHaveLength(1);
 });
 
-test('case 61: registering again on a server that lost the account uploads everything', async () => {
+test('registering again on a server that lost the account uploads everything', async () => {
   await addCard(phone);
   await syncDevices(phone);
   await deleteAccount(tablet, credentials);

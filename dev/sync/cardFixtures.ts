@@ -1,4 +1,4 @@
-import type { Attachment } from '@stopfolio/core/media/attachment';
+import type { Attachment } from '@stopfolio/core/records/attachment';
 import type { Card, RecordInput } from '@stopfolio/core/records/recordTypes';
 import { v4 as createUuid } from 'uuid';
 import type { TestDevice } from './TestDevice';

@@ -24,7 +24,7 @@ beforeEach(async () => {
   [phone, tablet] = await createSignedInDevices(server.origin, 2);
 });
 
-test('case 23: a trip is not ready while a page or a file is missing', async () => {
+test('a trip is not ready while a page or a file is missing', async () => {
   const { tripId } = await addTicket();
   const readReadiness = async () => (await readOfflineReadiness(tablet))[tripId];
   await syncRecords(phone);

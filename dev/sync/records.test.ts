@@ -1,4 +1,4 @@
-import { STORAGE_KEYS } from '@stopfolio/core/adapters/KeyValueStore';
+import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import { ApiError } from '@stopfolio/core/api/ApiError';
 import { readSyncBacklog, reindexUnreadableRecords } from '@stopfolio/core/sync/syncBacklog';
 import { syncRecords } from '@stopfolio/core/sync/syncRecords';
@@ -21,7 +21,7 @@ beforeEach(async () => {
   [phone, tablet] = await createSignedInDevices(server.origin, 2);
 });
 
-test('case 59: edits still arrive after one from a clock set to 2031', async () => {
+test('edits still arrive after one from a clock set to 2031', async () => {
   const [first, second] = [await addCard(phone), await addCard(phone)];
   phone.clock.timeMs = Date.parse('2031-01-01T00:00:00Z');
   await editCard(phone, first.id, { title: 'From 2031' });
@@ -33,7 +33,7 @@ test('case 59: edits still arrive after one from a clock set to 2031', async () 
   expect(await phone.store.listRecords('conflict')).toEqual([]);
 });
 
-test('case 60: a tablet unused for 45 days reverts nothing', async () => {
+test('a tablet unused for 45 days reverts nothing', async () => {
   const [edited, deleted] = [await addCard(phone), await addCard(phone)];
   await syncDevices(phone, tablet);
   server.clock.timeMs += 2 * DAY_MS;
@@ -47,7 +47,7 @@ test('case 60: a tablet unused for 45 days reverts nothing', async () => {
   }
 });
 
-test('case 61: trips remain and are uploaded again after the server loses them', async () => {
+test('trips remain and are uploaded again after the server loses them', async () => {
   const restoreBackup = await server.createBackup();
   await Promise.all([1, 2, 3].map(() => createTripFixture(phone.store)));
   await syncDevices(phone);
@@ -57,7 +57,7 @@ test('case 61: trips remain and are uploaded again after the server loses them',
   expect(await tablet.store.listRecords('trip')).toHaveLength(3);
 });
 
-test('case 62: three expenses arrive once each when the first response is lost', async () => {
+test('three expenses arrive once each when the first response is lost', async () => {
   const [tripId, payerId] = [randomUUID(), randomUUID()];
   const expense = { tripId, payerId, splitAmong: [payerId], currency: 'EUR', homeCurrency: 'EUR' };
   await phone.store.runTransaction(transaction =>
@@ -65,11 +65,11 @@ test('case 62: three expenses arrive once each when the first response is lost',
       transaction.createRecord('expense', { ...expense, amount, date: '2027-06-01' }),
     ),
   );
-  const unluckyPhone = interceptRequests(phone, async (_request, sendRequest) => {
+  const phoneWithLostResponses = interceptRequests(phone, async (_request, sendRequest) => {
     await sendRequest();
     throw new ApiError('unreachable', 'response lost');
   });
-  await expect(syncDevices(unluckyPhone)).rejects.toThrow('response lost');
+  await expect(syncDevices(phoneWithLostResponses)).rejects.toThrow('response lost');
   await syncDevices(phone, tablet);
   expect(await listEnvelopes(phone)).toHaveLength(3);
   expect(await listEnvelopes(tablet)).toEqual(await listEnvelopes(phone));

@@ -1,4 +1,4 @@
-import type { SqlDatabase, SqlStatement } from '@stopfolio/core/adapters/SqlDatabase';
+import type { SqlDatabase, SqlStatement } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 import { TextDecoder } from 'node:util';
 import initSqlJs, { type Database, type SqlJsStatic, type Statement } from 'sql.js';
 import { assertAndroidSql } from './assertAndroidSql';

@@ -1,4 +1,4 @@
-import { createMemoryFile } from '@stopfolio/core/media/createMemoryFile';
+import { createMemoryFile } from '../fakes/createMemoryFile';
 import type { RecordEnvelope } from '@stopfolio/core/records/recordTypes';
 import { settingsSchema } from '@stopfolio/core/settings/settings';
 import { queryEnvelopes } from '@stopfolio/core/storage/recordRows';
@@ -7,16 +7,22 @@ import {
   createTripFile,
   loadBackupContent,
   type TripFileContent,
-} from '@stopfolio/core/trip-file/createTripFile';
-import { importTripFile, type ImportResult } from '@stopfolio/core/trip-file/importTripFile';
-import { openTripFile } from '@stopfolio/core/trip-file/openTripFile';
-import { previewImport, type ImportPreview } from '@stopfolio/core/trip-file/previewImport';
+} from '@stopfolio/core/exchange/trip-file/createTripFile';
+import {
+  importTripFile,
+  type ImportResult,
+} from '@stopfolio/core/exchange/trip-file/importTripFile';
+import { openTripFile } from '@stopfolio/core/exchange/trip-file/openTripFile';
+import {
+  previewImport,
+  type ImportPreview,
+} from '@stopfolio/core/exchange/trip-file/previewImport';
 import {
   DEFAULT_SHARE_SELECTION,
   loadShareableRecords,
   selectSharedRecords,
   type ShareSelection,
-} from '@stopfolio/core/trip-file/selectSharedRecords';
+} from '@stopfolio/core/exchange/trip-file/selectSharedRecords';
 import { readOutgoingFile } from '../fakes/FakeFileSharer';
 import { InMemoryFileStore } from '../fakes/InMemoryFileStore';
 import { createStoreFixture } from './storeFixtures';

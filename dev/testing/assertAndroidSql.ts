@@ -1,4 +1,4 @@
-import type { SqlValue } from '@stopfolio/core/adapters/SqlDatabase';
+import type { SqlValue } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 
 const MAX_PARAMETER_COUNT = 999;
 

@@ -1,6 +1,6 @@
-import { cardDeclaration } from '@stopfolio/core/cards/cardDeclaration';
+import { cardDeclaration } from '@stopfolio/core/records/cardDeclaration';
 import type { Card, RecordEnvelope, RecordInput, Stop } from '@stopfolio/core/records/recordTypes';
-import { stopDeclaration } from '@stopfolio/core/trips/stopDeclaration';
+import { stopDeclaration } from '@stopfolio/core/records/stopDeclaration';
 import { randomUUID } from 'node:crypto';
 
 /** From UTC−10 to UTC+14, with a half-hour offset and both hemispheres' daylight saving. */

@@ -1,5 +1,5 @@
-import { mapCorners, type Point } from '@stopfolio/core/media/geometry';
-import type { TextBox } from '@stopfolio/core/receipts/TextRecognizer';
+import { mapCorners, type Point } from '@stopfolio/core/foundation/geometry';
+import type { TextBox } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 
 const CHARACTER_WIDTH = 12;
 const TEXT_HEIGHT = 20;

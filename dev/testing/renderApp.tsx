@@ -9,13 +9,13 @@ import { createFakeAdapters } from '../fakes/createFakeAdapters';
 export interface RenderAppOptions {
   adapters?: Partial<PlatformAdapters>;
   /** Writes the starting data, and may return the path to open, such as `/trips/<id>/budget`. */
-  seed?: (store: RecordStore, adapters: PlatformAdapters) => Promise<string | void>;
+  seedStorage?: (store: RecordStore, adapters: PlatformAdapters) => Promise<string | void>;
 }
 
 /** Renders the whole app on fake adapters, and resolves to its services once it has started. */
 export async function renderApp(options: RenderAppOptions = {}): Promise<AppContext> {
   const adapters = await createFakeAdapters(options.adapters);
-  const path = await options.seed?.(
+  const path = await options.seedStorage?.(
     await openRecordStore(adapters.database, adapters.clock),
     adapters,
   );

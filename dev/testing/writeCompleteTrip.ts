@@ -1,6 +1,6 @@
-import type { FileStore } from '@stopfolio/core/adapters/FileStore';
-import { EMERGENCY_INFO_ID } from '@stopfolio/core/emergency/emergencyInfoDeclaration';
-import type { Attachment } from '@stopfolio/core/media/attachment';
+import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
+import { EMERGENCY_INFO_ID } from '@stopfolio/core/records/emergencyInfoDeclaration';
+import type { Attachment } from '@stopfolio/core/records/attachment';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
 import { randomUUID } from 'node:crypto';

@@ -1,8 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import type { Coordinates } from '@stopfolio/core/maps/coordinates';
+import type { Coordinates } from '@stopfolio/core/foundation/coordinates';
 import type { RecordInput } from '@stopfolio/core/records/recordTypes';
 import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
-import { addCalendarDays } from '@stopfolio/core/time/calendarDates';
+import { addCalendarDays } from '@stopfolio/core/foundation/time/calendarDates';
 import sharp from 'sharp';
 import { createTripFixture } from '../../dev/testing/storeFixtures';
 

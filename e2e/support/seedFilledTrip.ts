@@ -1,5 +1,5 @@
-import { EMERGENCY_INFO_ID } from '@stopfolio/core/emergency/emergencyInfoDeclaration';
-import { addScan } from '@stopfolio/core/receipts/scans/receiptScans';
+import { EMERGENCY_INFO_ID } from '@stopfolio/core/records/emergencyInfoDeclaration';
+import { addScan } from '@stopfolio/core/extraction/receipts/scans/receiptScans';
 import { deleteRecord } from '@stopfolio/core/trash/deleteRecord';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';

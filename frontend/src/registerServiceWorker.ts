@@ -1,4 +1,4 @@
-import { showSnackbar } from '@stopfolio/mobile/src/components/UndoSnackbar';
+import { showSnackbar } from '../../mobile/src/hooks/useSnackbarStore';
 import { i18n } from '@stopfolio/mobile/src/i18n/i18n';
 import { registerSW } from 'virtual:pwa-register';
 

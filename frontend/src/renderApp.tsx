@@ -5,7 +5,7 @@ import {
   type BlockingMessageProps,
 } from '@stopfolio/mobile/src/components/BlockingMessage';
 import { i18n } from '@stopfolio/mobile/src/i18n/i18n';
-import { ROOT_ROUTES } from '@stopfolio/mobile/src/navigation/routes';
+import { ROOT_ROUTES } from '@stopfolio/mobile/src/navigation/rootRoutes';
 import { ThemeProvider } from '@stopfolio/mobile/src/theme/ThemeProvider';
 import { useTheme } from '@stopfolio/mobile/src/theme/useTheme';
 import AppWindow from 'lucide-react-native/icons/app-window';

@@ -15,7 +15,7 @@ test('an empty trip form shows a message beside each required field', async () =
 
 test('a full disk shows an error and keeps the form', async () => {
   const database = await createInMemoryDatabase();
-  const { store } = await renderApp({ adapters: { database }, seed: seedTripEditor });
+  const { store } = await renderApp({ adapters: { database }, seedStorage: seedTripEditor });
   const nameField = await screen.findByLabelText('Trip name');
   database.writeError = new Error('database or disk is full');
   fireEvent.changeText(nameField, 'Renamed');

@@ -3,14 +3,20 @@ import { useState, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { PlatformAdapters } from './adapters/PlatformAdapters';
+import { createLazyComponent } from './components/LazyComponent';
+import { EmergencyCardContext } from './components/EmergencyButton';
 import { UndoSnackbar } from './components/UndoSnackbar';
 import { useSettings } from './hooks/useSettings';
 import { i18n } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StartFailureScreen } from './screens/recovery/StartFailureScreen';
-import { useAppLifecycle } from './services/useAppLifecycle';
+import { useAppLifecycle } from './navigation/useAppLifecycle';
 import { ServicesContext } from './services/useServices';
 import { ThemeProvider } from './theme/ThemeProvider';
+
+const EmergencyCard = createLazyComponent(
+  async () => (await import('./features/emergency/EmergencyCard')).EmergencyCard,
+);
 
 export interface AppProps {
   adapters: PlatformAdapters;
@@ -36,7 +42,9 @@ export function App({ adapters, children }: AppProps): ReactNode {
           <ServicesContext value={lifecycle.services}>
             <QueryClientProvider client={lifecycle.services.queryClient}>
               <PreferredTheme>
-                <RootNavigator ignoresInitialLink={wasErased}>{children}</RootNavigator>
+                <EmergencyCardContext value={EmergencyCard}>
+                  <RootNavigator ignoresInitialLink={wasErased}>{children}</RootNavigator>
+                </EmergencyCardContext>
                 <UndoSnackbar />
               </PreferredTheme>
             </QueryClientProvider>

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { Entitlement } from '@stopfolio/core/pro/Billing';
+import type { Entitlement } from '@stopfolio/core/foundation/adapters/Billing';
 import { OPEN_ENDED_LIFETIME_MS } from '@stopfolio/core/pro/reportedEntitlement';
 import { ServerClock } from '../app.dependencies';
 import type { Principal } from '../auth/principal';

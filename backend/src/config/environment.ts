@@ -1,4 +1,4 @@
-import { LIMITS } from '@stopfolio/core/limits';
+import { LIMITS } from '@stopfolio/core/foundation/limits';
 import * as z from 'zod';
 
 const MEGABYTE = 1024 * 1024;

@@ -1,7 +1,7 @@
-import { calculateDistanceKm, type Coordinates } from '@stopfolio/core/maps/coordinates';
+import { calculateDistanceKm, type Coordinates } from '@stopfolio/core/foundation/coordinates';
 import { distance } from 'fastest-levenshtein';
 import { isStreetLevel, type PhotonFeature } from './photon-feature';
-import { splitSearchWords } from '@stopfolio/core/search/splitSearchWords';
+import { splitSearchWords } from '@stopfolio/core/foundation/text/splitSearchWords';
 
 const MAX_BIAS_DISTANCE_KM = 150;
 const MIN_APPROXIMATE_WORD_LENGTH = 5;

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@stopfolio/core/maps/coordinates';
+import type { Coordinates } from '@stopfolio/core/foundation/coordinates';
 
 /** The IANA zone at a position. The boundary data loads on first use. */
 export async function findTimeZone({ lat, lon }: Coordinates): Promise<string> {

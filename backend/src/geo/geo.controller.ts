@@ -1,6 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation, ApiTags } from '@nestjs/swagger';
-import { findCoordinates } from '@stopfolio/core/maps/coordinates';
+import { findCoordinates } from '@stopfolio/core/foundation/coordinates';
 import type { Place } from '@stopfolio/core/maps/place';
 import { LookupRoute } from '../auth/lookup-route.decorator';
 import { PlaceDto, PlaceQueryDto } from './dto/geo.dto';

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { calculateDistanceKm, type Coordinates } from '@stopfolio/core/maps/coordinates';
+import { calculateDistanceKm, type Coordinates } from '@stopfolio/core/foundation/coordinates';
 import { MAX_PLACE_COUNT, type Place } from '@stopfolio/core/maps/place';
-import { normalizeSearchText } from '@stopfolio/core/search/normalizeSearchText';
+import { normalizeSearchText } from '@stopfolio/core/foundation/text/normalizeSearchText';
 import { LookupProviders, requireProvider } from '../lookups/lookup-providers';
 import type { Gazetteer } from './gazetteer/gazetteer';
 

@@ -1,5 +1,5 @@
 import { days } from '@nestjs/throttler';
-import { roundCoordinates, type Coordinates } from '@stopfolio/core/maps/coordinates';
+import { roundCoordinates, type Coordinates } from '@stopfolio/core/foundation/coordinates';
 import type { Place } from '@stopfolio/core/maps/place';
 import * as z from 'zod';
 import type { Geocoder } from '../lookups/lookup-providers';

@@ -1,6 +1,6 @@
 import { HttpStatus } from '@nestjs/common';
 import type { FlightQuery, FlightStatus } from '@stopfolio/core/flights/flightStatus';
-import type { Coordinates } from '@stopfolio/core/maps/coordinates';
+import type { Coordinates } from '@stopfolio/core/foundation/coordinates';
 import type { Place } from '@stopfolio/core/maps/place';
 import type { TileIndex } from '@stopfolio/core/maps/tileSource';
 import type { RateTable } from '@stopfolio/core/rates/rateTable';

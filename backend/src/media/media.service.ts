@@ -1,5 +1,5 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
-import { LIMITS } from '@stopfolio/core/limits';
+import { LIMITS } from '@stopfolio/core/foundation/limits';
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { ServerClock, ServerConfig } from '../app.dependencies';

@@ -1,8 +1,8 @@
 import { hours } from '@nestjs/throttler';
 import type { RateTable } from '@stopfolio/core/rates/rateTable';
 import { calendarDateSchema } from '@stopfolio/core/records/fieldSchemas';
-import { findCurrency } from '@stopfolio/core/regions/regions';
-import { countDaysBetween } from '@stopfolio/core/time/calendarDates';
+import { findCurrency } from '@stopfolio/core/foundation/regions/regions';
+import { countDaysBetween } from '@stopfolio/core/foundation/time/calendarDates';
 import * as z from 'zod';
 import type { RateProvider } from '../lookups/lookup-providers';
 import {

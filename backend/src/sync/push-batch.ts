@@ -1,5 +1,5 @@
 import { HttpStatus } from '@nestjs/common';
-import { LIMITS } from '@stopfolio/core/limits';
+import { LIMITS } from '@stopfolio/core/foundation/limits';
 import type { RecordKey } from '@stopfolio/core/storage/recordRows';
 import { ApiException } from '../common/api-exception';
 import { issueTimestamp } from './change-timestamps';

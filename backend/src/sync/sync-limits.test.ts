@@ -1,4 +1,4 @@
-import { LIMITS } from '@stopfolio/core/limits';
+import { LIMITS } from '@stopfolio/core/foundation/limits';
 import {
   createAccountFixture,
   createEditFixture,
@@ -27,8 +27,8 @@ describe.each(STORAGE_KINDS)('sync input on %s', storageKind => {
   describe('unusual input', () => {
     test('applies duplicate ids in one push in order, whatever their case', async () => {
       const edit = createEditFixture(base, { ancestors: [base.versionId, base.versionId] });
-      const rival = createEditFixture(base, { id: base.id.toUpperCase() }, 500);
-      expect((await account.pushRecords([base, base, edit, rival])).rejected).toEqual([]);
+      const concurrentEdit = createEditFixture(base, { id: base.id.toUpperCase() }, 500);
+      expect((await account.pushRecords([base, base, edit, concurrentEdit])).rejected).toEqual([]);
       expect((await account.pullRecords()).records).toMatchObject([edit, { type: 'conflict' }]);
     });
 

@@ -1,6 +1,6 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { days } from '@nestjs/throttler';
-import { LIMITS } from '@stopfolio/core/limits';
+import { LIMITS } from '@stopfolio/core/foundation/limits';
 import type { PullResponse, PushRequest, PushResponse } from '@stopfolio/core/sync/protocol';
 import * as z from 'zod';
 import { ServerClock, ServerConfig } from '../app.dependencies';

@@ -1,5 +1,5 @@
 import { minutes } from '@nestjs/throttler';
-import type { Coordinates } from '@stopfolio/core/maps/coordinates';
+import type { Coordinates } from '@stopfolio/core/foundation/coordinates';
 import { calendarDateSchema } from '@stopfolio/core/records/fieldSchemas';
 import {
   FORECAST_DAY_COUNT,

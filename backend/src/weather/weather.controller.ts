@@ -1,6 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation, ApiTags } from '@nestjs/swagger';
-import { roundCoordinates } from '@stopfolio/core/maps/coordinates';
+import { roundCoordinates } from '@stopfolio/core/foundation/coordinates';
 import type { Forecast } from '@stopfolio/core/weather/forecast';
 import { LookupRoute } from '../auth/lookup-route.decorator';
 import { LookupProviders, requireProvider } from '../lookups/lookup-providers';

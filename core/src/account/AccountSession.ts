@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { STORAGE_KEYS, type SecretStore } from '../adapters/KeyValueStore';
+import { STORAGE_KEYS, type SecretStore } from '../foundation/adapters/KeyValueStore';
 import type { ApiClient } from '../api/ApiClient';
 import { ApiError } from '../api/ApiError';
 import type { RecordStore } from '../storage/RecordStore';

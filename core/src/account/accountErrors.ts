@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import { ApiError } from '../api/ApiError';
-import { ValidationError, type ValidationIssue } from '../validation/ValidationError';
+import { ValidationError, type ValidationIssue } from '../foundation/validation/ValidationError';
 
 /** The server's error codes that belong beside a form field. */
 const FIELD_ERRORS = new Map<string | undefined, Pick<ValidationIssue, 'field' | 'code'>>([

@@ -1,4 +1,4 @@
-import { ValidationError } from '../validation/ValidationError';
+import { ValidationError } from '../foundation/validation/ValidationError';
 import { normalizeTypedText } from './accountSchemas';
 
 // React Native's URL class does not validate, so the address is matched here.

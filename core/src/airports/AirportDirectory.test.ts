@@ -1,4 +1,4 @@
-import { getInstantMs } from '../time/localDateTimes';
+import { getInstantMs } from '../foundation/time/localDateTimes';
 import { timeZones } from './airports.generated.json';
 import { loadAirportDirectory } from './loadAirportDirectory';
 

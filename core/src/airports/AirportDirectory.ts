@@ -1,5 +1,5 @@
-import { normalizeSearchText } from '../search/normalizeSearchText';
-import { splitSearchWords } from '../search/splitSearchWords';
+import { normalizeSearchText } from '../foundation/text/normalizeSearchText';
+import { splitSearchWords } from '../foundation/text/splitSearchWords';
 
 export interface Airport {
   /** IATA code. */

@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import fc from 'fast-check';
-import { serializeAmount } from '../money/minorUnits';
+import { serializeAmount } from '../foundation/money/minorUnits';
 import { findRate } from '../rates/rateTable';
-import { EXPENSE_CATEGORIES } from './budgetDeclarations';
+import { EXPENSE_CATEGORIES } from '../records/budgetDeclarations';
 import { calculateBalances } from './calculateBalances';
 import { calculateTotals } from './calculateTotals';
 import { getHomeAmount } from './convertExpense';

@@ -36,7 +36,7 @@ describe('splitting', () => {
   });
 
   it.each([{ amount: '40', isRefund: true }, { amount: '-40' }, { amount: '-40', isRefund: true }])(
-    'case 41: a refund entered as %j lowers every share',
+    'a refund entered as %j lowers every share',
     async refund => {
       const fixture = await createBudgetFixture('EUR', ['A', 'B', 'C', 'D']);
       await fixture.saveExpense({ amount: '120' });
@@ -59,7 +59,7 @@ describe('settlement', () => {
     ]);
   });
 
-  it('case 35: a rate refresh, a later edit and a new home currency reopen no debt', async () => {
+  it('a rate refresh, a later edit and a new home currency reopen no debt', async () => {
     const fixture = await createBudgetFixture('EUR', ['A', 'B']);
     const [payeeId, payerId] = fixture.travelerIds;
     await fixture.receiveRates('GBP', { EUR: 1.2 });
@@ -96,7 +96,7 @@ describe('settlement', () => {
 });
 
 describe('travelers', () => {
-  it('case 43: a removed traveler keeps name and balance, and joins no new expense', async () => {
+  it('a removed traveler keeps name and balance, and joins no new expense', async () => {
     const fixture = await createBudgetFixture('EUR', ['A', 'D']);
     const [payerId, removedId] = fixture.travelerIds;
     await fixture.saveExpense({ amount: '10' });

@@ -4,7 +4,7 @@ import {
   parseMinorUnits,
   roundToMinorUnits,
   serializeMinorUnits,
-} from '../money/exactDecimal';
+} from '../foundation/money/exactDecimal';
 import { addToSum, sumAmounts } from './amountSums';
 import { convertExpense, findFixedRate } from './convertExpense';
 import type { Budget } from './loadBudget';

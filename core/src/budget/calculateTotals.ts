@@ -3,11 +3,11 @@ import {
   parseMinorUnits,
   roundToMinorUnits,
   serializeMinorUnits,
-} from '../money/exactDecimal';
+} from '../foundation/money/exactDecimal';
 import type { Expense, Trip } from '../records/recordTypes';
-import { listCalendarDates } from '../time/calendarDates';
+import { listCalendarDates } from '../foundation/time/calendarDates';
 import { addToSum, sumAmounts } from './amountSums';
-import type { ExpenseCategory } from './budgetDeclarations';
+import type { ExpenseCategory } from '../records/budgetDeclarations';
 import { convertExpense } from './convertExpense';
 import type { Budget } from './loadBudget';
 

@@ -5,7 +5,7 @@ import {
   roundToMinorUnits,
   serializeMinorUnits,
   type ExactDecimal,
-} from '../money/exactDecimal';
+} from '../foundation/money/exactDecimal';
 import { isRateInRange } from '../rates/rateTable';
 import type { RecordData } from '../records/recordTypes';
 import type { Budget, FixedRate } from './loadBudget';

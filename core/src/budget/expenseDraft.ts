@@ -1,11 +1,11 @@
-import type { Attachment } from '../media/attachment';
+import type { Attachment } from '../records/attachment';
 import { getRateTable } from '../rates/rateCache';
 import type { RateTable } from '../rates/rateTable';
 import { findStopCurrency } from '../rates/tripCurrencies';
 import type { Expense, Stop, Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
-import { findStopOnDate } from '../trips/tripProgress';
-import type { ExpenseCategory } from './budgetDeclarations';
+import { findStopOnDate } from '../trips/stopOrder';
+import type { ExpenseCategory } from '../records/budgetDeclarations';
 import { loadBudget, type Budget } from './loadBudget';
 import { listActiveTravelers } from './travelers';
 

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { createBudgetFixture } from '../../../dev/testing/budgetFixtures';
-import { buildExpenseCsv } from './buildExpenseCsv';
+import { buildExpenseCsv } from '../exchange/csv/buildExpenseCsv';
 import { calculateDailyAverage, calculateTotals } from './calculateTotals';
 import { convertExpenseToDraft } from './expenseDraft';
 
@@ -20,7 +20,7 @@ async function exportRows(fixture) {
 }
 
 describe('conversion to the home currency', () => {
-  it('case 37: a new home currency converts the total, once, and keeps the original', async () => {
+  it('a new home currency converts the total, once, and keeps the original', async () => {
     const fixture = await createBudgetFixture('EUR');
     await fixture.receiveRates('EUR', { JPY: 160 });
     const expense = await fixture.saveExpense({ amount: '50' });
@@ -41,7 +41,7 @@ describe('conversion to the home currency', () => {
     expect(await getTotal(fixture)).toBe('8000');
   });
 
-  it('case 38: an expense with no rate is saved outside the total until one is typed', async () => {
+  it('an expense with no rate is saved outside the total until one is typed', async () => {
     const fixture = await createBudgetFixture('USD');
     await fixture.receiveRates('USD', { EUR: 0.9 });
     const expense = await fixture.saveExpense({ amount: '2,500,000', currency: 'VND' });
@@ -62,7 +62,7 @@ describe('conversion to the home currency', () => {
     expect((await fixture.loadBudget()).expenses).toMatchObject([{ updatedAt }]);
   });
 
-  it('case 39: keeps the price and the bank charge, and totals the charge', async () => {
+  it('keeps the price and the bank charge, and totals the charge', async () => {
     const fixture = await createBudgetFixture('USD');
     await fixture.receiveRates('CHF', { USD: 1.1 });
     const fields = { amount: '80.00', currency: 'CHF', chargedHomeAmount: '93.17' };
@@ -132,7 +132,7 @@ describe('expense form', () => {
 
 describe('CSV export', () => {
   it.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])(
-    'case 6: 1 March stays 1 March in %s',
+    '1 March stays 1 March in %s',
     async timeZone => {
       const fixture = await createBudgetFixture('EUR');
       const expense = await fixture.saveExpense({ amount: '5', date: '2027-03-01' });
@@ -145,7 +145,7 @@ describe('CSV export', () => {
   );
 
   it.each(['+44 Diner', '=1+1', '-2+3', '@SUM(A1)', '＝1+1', '=1+1\n2'])(
-    'case 57: exports %j as text',
+    'exports %j as text',
     async text => {
       const fixture = await createBudgetFixture('EUR', [text]);
       await fixture.saveExpense({ amount: '5', merchant: text, notes: ` ${text}` });

@@ -1,5 +1,5 @@
-import { MAX_NUMBER_TEXT_LENGTH, parseAmountInput } from '../money/parseAmountInput';
-import type { ValidationIssue } from '../validation/ValidationError';
+import { MAX_NUMBER_TEXT_LENGTH, parseAmountInput } from '../foundation/money/parseAmountInput';
+import type { ValidationIssue } from '../foundation/validation/ValidationError';
 
 export interface ParsedAmountField {
   amount: string | null;

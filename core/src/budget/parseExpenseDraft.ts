@@ -1,7 +1,7 @@
 import { parseQuoteInput } from '../rates/rateQuotes';
 import { findRate } from '../rates/rateTable';
 import type { Expense, RecordData } from '../records/recordTypes';
-import { findMissingFields, type ValidationIssue } from '../validation/ValidationError';
+import { findMissingFields, type ValidationIssue } from '../foundation/validation/ValidationError';
 import type { ExpenseValue } from './convertExpense';
 import { removeSign, type ExpenseContext, type ExpenseDraft } from './expenseDraft';
 import { parseAmountField, parseOptionalAmountField } from './parseAmountField';

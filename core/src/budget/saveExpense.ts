@@ -1,6 +1,6 @@
 import type { Expense } from '../records/recordTypes';
 import type { Transaction } from '../storage/Transaction';
-import { assertNoIssues } from '../validation/ValidationError';
+import { assertNoIssues } from '../foundation/validation/ValidationError';
 import type { ExpenseContext, ExpenseDraft } from './expenseDraft';
 import { parseExpenseDraft } from './parseExpenseDraft';
 

@@ -1,8 +1,8 @@
-import { parseMinorUnits, serializeMinorUnits } from '../money/exactDecimal';
+import { parseMinorUnits, serializeMinorUnits } from '../foundation/money/exactDecimal';
 import type { SettlementPayment, Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
-import { getToday } from '../time/calendarDates';
-import { ValidationError } from '../validation/ValidationError';
+import { getToday } from '../foundation/time/calendarDates';
+import { ValidationError } from '../foundation/validation/ValidationError';
 import { parseAmountField } from './parseAmountField';
 import type { TravelerBalance } from './calculateBalances';
 

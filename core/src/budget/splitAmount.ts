@@ -1,4 +1,4 @@
-import { roundToMinorUnits, type ExactDecimal } from '../money/exactDecimal';
+import { roundToMinorUnits, type ExactDecimal } from '../foundation/money/exactDecimal';
 
 export interface EqualSplit {
   /** The minor units that each of `debtorIds` owes the payer. */

@@ -1,6 +1,10 @@
 import type { Traveler } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
-import { assertNoIssues, findMissingFields, ValidationError } from '../validation/ValidationError';
+import {
+  assertNoIssues,
+  findMissingFields,
+  ValidationError,
+} from '../foundation/validation/ValidationError';
 
 export function listActiveTravelers(travelers: Traveler[]): Traveler[] {
   return travelers.filter(({ data }) => !data.archived);

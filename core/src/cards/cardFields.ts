@@ -1,4 +1,4 @@
-import type { CardType } from './cardDeclaration';
+import type { CardType } from '../records/cardDeclaration';
 import type { CardForm } from './cardForm';
 
 export const LOCATION_FIELDS = { start: 'origin', end: 'destination' } as const;

@@ -1,7 +1,7 @@
 import type { Stop } from '../records/recordTypes';
-import { addCalendarDays } from '../time/calendarDates';
-import { getDatePart, getTimePart, joinDateAndTime } from '../time/localDateTimes';
-import { findStopOnDate } from '../trips/tripProgress';
+import { addCalendarDays } from '../foundation/time/calendarDates';
+import { getDatePart, getTimePart, joinDateAndTime } from '../foundation/time/localDateTimes';
+import { findStopOnDate } from '../trips/stopOrder';
 import { getDurationMinutes, hasRoute, type CardData, type CardTimes } from './cardTimes';
 
 /** The `stopId` of a form whose stop follows its date. */

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { RecordData } from '../records/recordTypes';
-import { countDaysBetween } from '../time/calendarDates';
-import { getDatePart, getInstantMs } from '../time/localDateTimes';
+import { countDaysBetween } from '../foundation/time/calendarDates';
+import { getDatePart, getInstantMs } from '../foundation/time/localDateTimes';
 
 export type CardData = RecordData<'card'>;
 export type CardEndpoint = 'start' | 'end';

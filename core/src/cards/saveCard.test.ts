@@ -42,7 +42,7 @@ function expectIssue(promise, field, code) {
 }
 
 describe.each(DEVICE_TIME_ZONES)('with the device in %s', deviceTimeZone => {
-  test('case 1: a flight across the date line arrives the day before and takes 10 h', async () => {
+  test('a flight across the date line arrives the day before and takes 10 h', async () => {
     const { addCard } = await createFixture({ startDate: '2027-04-15' }, deviceTimeZone);
     const { data } = await addCard({
       type: 'flight',
@@ -60,7 +60,7 @@ describe.each(DEVICE_TIME_ZONES)('with the device in %s', deviceTimeZone => {
     ]);
   });
 
-  test('case 7: a picked date and time stay as picked after reopening and saving', async () => {
+  test('a picked date and time stay as picked after reopening and saving', async () => {
     const { addCard, editCard } = await createFixture({ startDate: '2027-02-01' }, deviceTimeZone);
     const card = await addCard({ startDate: '2027-02-10', startTime: '07:15' });
     expect(card.data.startAt).toBe('2027-02-10T07:15');

@@ -1,16 +1,16 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../foundation/limits';
 import type { Card, Stop, Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import type { EditBase, Transaction } from '../storage/Transaction';
-import { countDaysBetween, isDateWithin } from '../time/calendarDates';
-import { getDatePart } from '../time/localDateTimes';
-import { findStopOnDate, type DateRange } from '../trips/tripProgress';
+import { getDatePart } from '../foundation/time/localDateTimes';
+import { findStopOnDate } from '../trips/stopOrder';
+import { countDaysBetween, isDateWithin, type DateRange } from '../foundation/time/calendarDates';
 import {
   assertNoIssues,
   findMissingFields,
   ValidationError,
   type ValidationIssue,
-} from '../validation/ValidationError';
+} from '../foundation/validation/ValidationError';
 import { resolveSchedule, type CardForm, type CardSchedule } from './cardForm';
 import {
   getDayOffset,

@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 import type { TravelDocument, Trip } from '../records/recordTypes';
-import { countDaysBetween } from '../time/calendarDates';
+import { countDaysBetween } from '../foundation/time/calendarDates';
 
 const PASSPORT_VALIDITY_MONTH_COUNT = 6;
 

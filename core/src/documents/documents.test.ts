@@ -1,8 +1,8 @@
 import { seedDocument } from '@stopfolio/dev/media/seedMedia';
 import { DEVICE_TIME_ZONES } from '@stopfolio/dev/testing/cardFixtures';
 import { createStoreFixture, createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
-import { getLocalDateTime } from '../time/calendarDates';
-import { getInstantMs } from '../time/localDateTimes';
+import { getLocalDateTime } from '../foundation/time/calendarDates';
+import { getInstantMs } from '../foundation/time/localDateTimes';
 import { deleteRecord } from '../trash/deleteRecord';
 import { getDocumentExpiry, listPassportWarnings } from './documentExpiry';
 import { groupDocuments, listDocuments } from './listDocuments';
@@ -37,7 +37,7 @@ test.each([
   },
 );
 
-test('case 29: a trip lists its own documents and those for all trips, with no card', async () => {
+test('a trip lists its own documents and those for all trips, with no card', async () => {
   const { store } = await createStoreFixture();
   const [trip, otherTrip] = [await createTripFixture(store), await createTripFixture(store)];
   const receipt = await seedDocument(store, { kind: 'receipt', tripId: trip.id });

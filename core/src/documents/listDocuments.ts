@@ -1,6 +1,6 @@
 import type { TravelDocument } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
-import { DOCUMENT_KINDS } from './documentDeclaration';
+import { DOCUMENT_KINDS } from '../records/documentDeclaration';
 
 const GROUP_NAMES = ['allTrips', 'oneTrip', 'receipts'] as const;
 

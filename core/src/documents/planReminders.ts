@@ -1,7 +1,7 @@
 import type { RecordStore } from '../storage/RecordStore';
-import { addCalendarDays, getLocalDateTime, getToday } from '../time/calendarDates';
-import { getInstantMs } from '../time/localDateTimes';
-import type { DocumentKind } from './documentDeclaration';
+import { addCalendarDays, getLocalDateTime, getToday } from '../foundation/time/calendarDates';
+import { getInstantMs } from '../foundation/time/localDateTimes';
+import type { DocumentKind } from '../records/documentDeclaration';
 
 export const REMINDERS_KEY = 'documentReminders';
 export const REMINDER_TIME = '09:00';

@@ -1,9 +1,9 @@
-import type { Attachment } from '../media/attachment';
+import type { Attachment } from '../records/attachment';
 import type { TravelDocument } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import type { EditBase } from '../storage/Transaction';
-import { assertNoIssues, findMissingFields } from '../validation/ValidationError';
-import { DEFAULT_REMINDER_DAY_COUNT, type DocumentKind } from './documentDeclaration';
+import { assertNoIssues, findMissingFields } from '../foundation/validation/ValidationError';
+import { DEFAULT_REMINDER_DAY_COUNT, type DocumentKind } from '../records/documentDeclaration';
 
 export interface DocumentInput {
   tripId: string | null;

@@ -1,5 +1,5 @@
 import { ShortNumberInfo } from 'google-libphonenumber';
-import { COUNTRIES } from '../regions/regions';
+import { COUNTRIES } from '../foundation/regions/regions';
 import { listEmergencyNumbers } from './emergencyNumbers';
 
 /** Listed in Android's emergency number database (eccdata.txt) but not in libphonenumber. */

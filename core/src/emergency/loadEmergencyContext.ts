@@ -1,9 +1,10 @@
 import type { Card, Stop, Trip } from '../records/recordTypes';
-import { TIME_ZONES } from '../regions/regions';
+import { TIME_ZONES } from '../foundation/regions/regions';
 import type { RecordStore } from '../storage/RecordStore';
-import { getToday, isDateWithin } from '../time/calendarDates';
+import { getToday, isDateWithin } from '../foundation/time/calendarDates';
 import { compareCards } from '../timeline/cardEvents';
-import { getTripProgress, sortStops, sortTrips } from '../trips/tripProgress';
+import { getTripProgress, sortTrips } from '../records/tripProgress';
+import { sortStops } from '../trips/stopOrder';
 
 export interface EmergencyContext {
   /** The likeliest current country first, then the trip's other countries in route order. */

@@ -1,6 +1,6 @@
 import type { EmergencyInfo, RecordData, RecordVersion } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
-import { EMERGENCY_INFO_ID } from './emergencyInfoDeclaration';
+import { EMERGENCY_INFO_ID } from '../records/emergencyInfoDeclaration';
 
 export type EmergencyForm = RecordData<'emergencyInfo'>;
 

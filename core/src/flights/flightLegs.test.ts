@@ -26,7 +26,7 @@ test.each([
   [{}, ['landed', 'delayed']],
   [{ originCode: 'TRD', destinationCode: 'OSL' }, []],
   [{ originCode: 'BGO', destinationCode: 'BOO' }, []],
-])('case 22: a card with %j gets the legs %j of OSL–TRD–BOO', (fields, expectedStatuses) => {
+])('a card with %j gets the legs %j of OSL–TRD–BOO', (fields, expectedStatuses) => {
   expect(selectFlightLegs(LEGS, createCardFixture(fields).data).map(leg => leg.status)).toEqual(
     expectedStatuses,
   );

@@ -1,5 +1,5 @@
 import type { RecordData } from '../records/recordTypes';
-import { getDatePart } from '../time/localDateTimes';
+import { getDatePart } from '../foundation/time/localDateTimes';
 import { FLIGHT_NUMBER_PATTERN, type FlightLeg, type FlightQuery } from './flightStatus';
 
 export type FlightFields = Pick<

@@ -1,4 +1,4 @@
-import { isImageAttachment, type Attachment } from '../media/attachment';
+import { isImageAttachment, type Attachment } from '../records/attachment';
 import type { Card, Photo, Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 

@@ -1,8 +1,8 @@
 import type { ApiClient } from '../api/ApiClient';
 import type { Card } from '../records/recordTypes';
-import { RetryingTask } from '../sync/RetryingTask';
+import { RetryingTask } from '../foundation/async/RetryingTask';
 import { geocodeCard, listCardsToGeocode, recordGeocodeFailures } from './cardLocations';
-import type { Coordinates } from './coordinates';
+import type { Coordinates } from '../foundation/coordinates';
 import { isServiceAbsent } from './isServiceAbsent';
 import {
   getCardSnapshotKey,

@@ -1,7 +1,7 @@
 import type { ApiClient } from '../api/ApiClient';
 import type { Card } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
-import { findCoordinates, type Coordinates } from './coordinates';
+import { findCoordinates, type Coordinates } from '../foundation/coordinates';
 import { isServiceAbsent } from './isServiceAbsent';
 import { locateAddress } from './searchPlaces';
 

@@ -1,5 +1,5 @@
 import type { Card, Stop } from '../records/recordTypes';
-import { findCoordinates } from './coordinates';
+import { findCoordinates } from '../foundation/coordinates';
 import { listRoutePoints } from './routePoints';
 import { CITY_ZOOM, STREET_ZOOM, WORLD_CAMERA, type MapCamera } from './viewport';
 

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
-import type { FileStore } from '../adapters/FileStore';
+import type { FileStore } from '../foundation/adapters/FileStore';
 import type { RecordStore } from '../storage/RecordStore';
-import type { Coordinates } from './coordinates';
+import type { Coordinates } from '../foundation/coordinates';
 import type { RoutePoint } from './routePoints';
 import type { Viewport } from './viewport';
 

@@ -1,7 +1,7 @@
 import type { Card } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import { findGeocodeFailure, listGeocodeFailures, needsGeocoding } from './cardLocations';
-import { findCoordinates, type Coordinates } from './coordinates';
+import { findCoordinates, type Coordinates } from '../foundation/coordinates';
 import { getCardSnapshotKey, SNAPSHOT_KEY_PREFIX, TILES_ABSENT_KEY } from './mapSnapshots';
 
 /** The distinct positions of `cards` that have no image, in the order of `cards`. */

@@ -1,4 +1,4 @@
-import type { FileStore } from '../adapters/FileStore';
+import type { FileStore } from '../foundation/adapters/FileStore';
 import { findFlightQuery } from '../flights/flightLegs';
 import { FLIGHT_STATUS_KEY_PREFIX, getFlightStatusKey } from '../flights/flightStatusCache';
 import type { AnyRecord } from '../records/recordTypes';
@@ -6,7 +6,7 @@ import { queryRecords } from '../storage/recordRows';
 import type { RecordStore } from '../storage/RecordStore';
 import { FORECAST_KEY_PREFIX, getForecastKey } from '../weather/forecastCache';
 import { GEOCODE_FAILURE_KEY_PREFIX } from './cardLocations';
-import { findCoordinates } from './coordinates';
+import { findCoordinates } from '../foundation/coordinates';
 import {
   getCardSnapshotKey,
   getRouteSnapshotKey,

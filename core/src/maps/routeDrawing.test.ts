@@ -43,7 +43,7 @@ function isDrawnAsLand(center, zoom) {
 test.each([
   [LOS_ANGELES, TOKYO],
   [TOKYO, LOS_ANGELES],
-])('case 10: a route across longitude 180 is one Pacific line (%#)', (origin, destination) => {
+])('a route across longitude 180 is one Pacific line (%#)', (origin, destination) => {
   const route = createRoute(origin, destination);
   const { west, east } = getRouteBounds(route);
   expect(east - west).toBeCloseTo(102.1);

@@ -1,6 +1,6 @@
 import type { Stop } from '../records/recordTypes';
-import { sortStops } from '../trips/tripProgress';
-import { findCoordinates, type Coordinates } from './coordinates';
+import { sortStops } from '../trips/stopOrder';
+import { findCoordinates, type Coordinates } from '../foundation/coordinates';
 
 export interface RoutePoint extends Coordinates {
   name: string;

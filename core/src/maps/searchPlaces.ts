@@ -1,6 +1,6 @@
 import type { ApiClient, ApiRequest } from '../api/ApiClient';
-import { LIMITS } from '../limits';
-import { roundCoordinates, type Coordinates } from './coordinates';
+import { LIMITS } from '../foundation/limits';
+import { roundCoordinates, type Coordinates } from '../foundation/coordinates';
 import { placeListSchema, type Place } from './place';
 
 /** Cities, islands, airports and landmarks, best first. */

@@ -1,8 +1,8 @@
 import type { ApiClient } from '../api/ApiClient';
 import type { Stop } from '../records/recordTypes';
-import { normalizeSearchText } from '../search/normalizeSearchText';
+import { normalizeSearchText } from '../foundation/text/normalizeSearchText';
 import type { RecordStore } from '../storage/RecordStore';
-import { findCoordinates } from './coordinates';
+import { findCoordinates } from '../foundation/coordinates';
 import { MIN_PLACE_QUERY_LENGTH, type Place } from './place';
 import { searchPlaces } from './searchPlaces';
 

@@ -3,7 +3,7 @@ import {
   unwrapLongitudes,
   wrapLongitude,
   type Coordinates,
-} from './coordinates';
+} from '../foundation/coordinates';
 
 /** The world is `TILE_SIZE × 2^zoom` points wide. */
 export const TILE_SIZE = 256;

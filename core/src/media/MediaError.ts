@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
-import { ValidationError } from '../validation/ValidationError';
+import { LIMITS } from '../foundation/limits';
+import { ValidationError } from '../foundation/validation/ValidationError';
 
 export type MediaErrorCode =
   | 'emptyFile'

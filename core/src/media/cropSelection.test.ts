@@ -1,5 +1,5 @@
 import { createSelection, getImageCorners, moveCorner, rotateSelection } from './cropSelection';
-import { FULL_IMAGE_CORNERS } from './geometry';
+import { FULL_IMAGE_CORNERS } from '../foundation/geometry';
 import { calculateCropSize, calculateHomography, invertMatrix } from './perspective';
 
 const CORNERS = [

@@ -9,7 +9,7 @@ import {
   rotateCorners,
   type Point,
   type Quadrilateral,
-} from './geometry';
+} from '../foundation/geometry';
 
 /** What the user sees while cropping: the image turned clockwise, and corners over that view. */
 export interface CropSelection {
@@ -31,7 +31,7 @@ export function createSelection(
   imageCorners: Quadrilateral | null,
   quarterTurnCount = 0,
 ): CropSelection {
-  return turnSelectionTo(
+  return setSelectionRotation(
     { corners: imageCorners ?? FULL_IMAGE_CORNERS, quarterTurnCount: 0 },
     quarterTurnCount,
   );
@@ -41,7 +41,7 @@ export function createSelection(
 export function getImageCorners(selection: CropSelection): Quadrilateral | null {
   return selection.quarterTurnCount === 0 && isWholeImage(selection)
     ? null
-    : rotateCorners(turnSelectionTo(selection, 0).corners, selection.quarterTurnCount);
+    : rotateCorners(setSelectionRotation(selection, 0).corners, selection.quarterTurnCount);
 }
 
 export function isWholeImage({ corners }: CropSelection): boolean {
@@ -64,8 +64,8 @@ export function moveCorner(
     : selection;
 }
 
-function turnSelectionTo(selection: CropSelection, quarterTurnCount: number): CropSelection {
+function setSelectionRotation(selection: CropSelection, quarterTurnCount: number): CropSelection {
   return selection.quarterTurnCount === quarterTurnCount
     ? selection
-    : turnSelectionTo(rotateSelection(selection), quarterTurnCount);
+    : setSelectionRotation(rotateSelection(selection), quarterTurnCount);
 }

@@ -1,4 +1,4 @@
-import type { IncomingFile } from '../adapters/IncomingFile';
+import type { IncomingFile } from '../foundation/adapters/IncomingFile';
 import { findLastText, hasTextAt } from './asciiBytes';
 
 export type ImageFormat = 'jpeg' | 'png' | 'webp' | 'gif' | 'avif' | 'heif';

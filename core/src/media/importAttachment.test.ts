@@ -2,7 +2,7 @@ import { createFakeMediaAdapters } from '@stopfolio/dev/fakes/createFakeMediaAda
 import { InMemoryFileStore } from '@stopfolio/dev/fakes/InMemoryFileStore';
 import { createBlankImage, createPdf, createTaggedPhoto } from '@stopfolio/dev/media/mediaFixtures';
 import fc from 'fast-check';
-import { createMemoryFile } from './createMemoryFile';
+import { createMemoryFile } from '../../../dev/fakes/createMemoryFile';
 import { importAttachment } from './importAttachment';
 import { MediaError } from './MediaError';
 import { calculateStoredSize } from './storedSizes';

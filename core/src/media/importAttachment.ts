@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid';
-import type { FileStore } from '../adapters/FileStore';
-import type { DecodedImage, ImageProcessor } from '../adapters/ImageProcessor';
-import type { IncomingFile } from '../adapters/IncomingFile';
-import { LIMITS } from '../limits';
-import type { Attachment } from './attachment';
+import type { FileStore } from '../foundation/adapters/FileStore';
+import type { DecodedImage, ImageProcessor } from '../foundation/adapters/ImageProcessor';
+import type { IncomingFile } from '../foundation/adapters/IncomingFile';
+import { LIMITS } from '../foundation/limits';
+import type { Attachment } from '../records/attachment';
 import { detectFormat, isImageFormat } from './fileFormats';
-import type { Quadrilateral } from './geometry';
+import type { Quadrilateral } from '../foundation/geometry';
 import { MediaError } from './MediaError';
 import { calculateCropSize } from './perspective';
 import { calculateStoredSize, calculateThumbnailSize } from './storedSizes';

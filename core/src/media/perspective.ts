@@ -4,7 +4,7 @@ import {
   scaleCorners,
   type PixelSize,
   type Quadrilateral,
-} from './geometry';
+} from '../foundation/geometry';
 
 /** Row-major; maps (x, y, 1) to homogeneous coordinates. */
 export type Matrix3 = [number, number, number, number, number, number, number, number, number];

@@ -1,5 +1,5 @@
-import { LIMITS } from '../limits';
-import { limitLongSide, scaleSize, type PixelSize } from './geometry';
+import { LIMITS } from '../foundation/limits';
+import { limitLongSide, scaleSize, type PixelSize } from '../foundation/geometry';
 
 const LONG_PAGE_ASPECT_RATIO = 2;
 const LONG_PAGE_PIXEL_COUNT = LIMITS.storedImageSidePx ** 2 / LONG_PAGE_ASPECT_RATIO;

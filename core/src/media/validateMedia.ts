@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../foundation/limits';
 import { findLastText } from './asciiBytes';
 import type { ImageFormat } from './fileFormats';
 import { MediaError } from './MediaError';

@@ -1,4 +1,7 @@
-import type { LocalNotification, NotificationGroup } from '../adapters/NotificationScheduler';
+import type {
+  LocalNotification,
+  NotificationGroup,
+} from '../foundation/adapters/NotificationScheduler';
 
 /** Together they stay under Android's limit of 50 pending notifications; iOS allows 64. */
 const MAX_PENDING_COUNTS: Record<NotificationGroup, number> = { documentExpiry: 36, countdown: 12 };

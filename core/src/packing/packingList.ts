@@ -1,6 +1,6 @@
 import type { PackingItem } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
-import { assertNoIssues, findMissingFields } from '../validation/ValidationError';
+import { assertNoIssues, findMissingFields } from '../foundation/validation/ValidationError';
 
 export interface PackingEntry {
   name: string;

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../search/normalizeSearchText';
+import { normalizeSearchText } from '../foundation/text/normalizeSearchText';
 import type { Phrase } from './loadPhrases';
 
 /** Keeps the phrases that contain every word of `query`. The id makes "allergy" find "allergic". */

@@ -1,4 +1,4 @@
-import { findCountry } from '../regions/regions';
+import { findCountry } from '../foundation/regions/regions';
 import { filterPhrases } from './filterPhrases';
 import { loadPhrases } from './loadPhrases';
 import { chooseLanguage, LANGUAGE_DETAILS, PHRASEBOOK_LANGUAGES } from './phrasebookLanguages';

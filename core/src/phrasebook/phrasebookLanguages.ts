@@ -1,5 +1,5 @@
 import type { Stop } from '../records/recordTypes';
-import { findCurrentOrNextStop, sortStops } from '../trips/tripProgress';
+import { findCurrentOrNextStop, sortStops } from '../trips/stopOrder';
 
 /** Each country is listed once, under the language that serves a visitor best. */
 export const LANGUAGE_DETAILS = {

@@ -1,7 +1,7 @@
 import { FakeBilling } from '../../../dev/fakes/FakeBilling';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { InMemoryKeyValueStore } from '../../../dev/fakes/InMemoryKeyValueStore';
-import { STORAGE_KEYS } from '../adapters/KeyValueStore';
+import { STORAGE_KEYS } from '../foundation/adapters/KeyValueStore';
 import { openEntitlementStore } from './EntitlementStore';
 import { hasProAccess } from './proAccess';
 

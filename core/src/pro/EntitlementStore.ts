@@ -1,5 +1,5 @@
-import { STORAGE_KEYS, type KeyValueStore } from '../adapters/KeyValueStore';
-import type { Billing, Entitlement, PurchaseResult } from './Billing';
+import { STORAGE_KEYS, type KeyValueStore } from '../foundation/adapters/KeyValueStore';
+import type { Billing, Entitlement, PurchaseResult } from '../foundation/adapters/Billing';
 import { entitlementSchema } from './proAccess';
 
 export interface EntitlementDependencies {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { Entitlement } from './Billing';
+import type { Entitlement } from '../foundation/adapters/Billing';
 
 export const PRO_FEATURES = [
   'receiptScan',

@@ -1,6 +1,6 @@
 import Big from 'big.js';
-import { normalizeNumberText, readNumber } from '../money/numberReadings';
-import { MAX_NUMBER_TEXT_LENGTH } from '../money/parseAmountInput';
+import { normalizeNumberText, readNumber } from '../foundation/money/numberReadings';
+import { MAX_NUMBER_TEXT_LENGTH } from '../foundation/money/parseAmountInput';
 import { estimateRateExponent } from './currencyMagnitudes';
 import { isRateInRange } from './rateTable';
 

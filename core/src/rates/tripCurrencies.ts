@@ -1,6 +1,6 @@
 import type { Stop, Trip } from '../records/recordTypes';
-import { findCountry } from '../regions/regions';
-import { findCurrentOrNextStop, sortStops } from '../trips/tripProgress';
+import { findCountry } from '../foundation/regions/regions';
+import { findCurrentOrNextStop, sortStops } from '../trips/stopOrder';
 
 export function findStopCurrency(stop: Stop | undefined): string | undefined {
   return findCountry(stop?.data.countryCode)?.currency;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../foundation/limits';
 
 // The browser's Content-Security-Policy forbids the code generation that zod would probe for.
 z.config({ jitless: true });

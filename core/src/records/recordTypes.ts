@@ -4,15 +4,15 @@ import {
   fixedRateDeclaration,
   settlementPaymentDeclaration,
   travelerDeclaration,
-} from '../budget/budgetDeclarations';
-import { cardDeclaration } from '../cards/cardDeclaration';
-import { documentDeclaration } from '../documents/documentDeclaration';
-import { emergencyInfoDeclaration } from '../emergency/emergencyInfoDeclaration';
-import { photoDeclaration } from '../gallery/photoDeclaration';
-import { packingItemDeclaration } from '../packing/packingItemDeclaration';
-import { conflictDeclaration } from '../trash/conflictDeclaration';
-import { stopDeclaration } from '../trips/stopDeclaration';
-import { tripDeclaration } from '../trips/tripDeclaration';
+} from './budgetDeclarations';
+import { cardDeclaration } from './cardDeclaration';
+import { documentDeclaration } from './documentDeclaration';
+import { emergencyInfoDeclaration } from './emergencyInfoDeclaration';
+import { photoDeclaration } from './photoDeclaration';
+import { packingItemDeclaration } from './packingItemDeclaration';
+import { conflictDeclaration } from './conflictDeclaration';
+import { stopDeclaration } from './stopDeclaration';
+import { tripDeclaration } from './tripDeclaration';
 import type { RecordDeclaration } from './declareRecord';
 
 const DECLARATIONS = {

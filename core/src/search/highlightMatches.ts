@@ -1,5 +1,5 @@
 import { getDeclaration, type AnyRecord } from '../records/recordTypes';
-import { normalizeSearchText } from './normalizeSearchText';
+import { normalizeSearchText } from '../foundation/text/normalizeSearchText';
 
 export interface TextSegment {
   text: string;

@@ -2,7 +2,7 @@ import { createStoreFixture, createTripFixture } from '@stopfolio/dev/testing/st
 import fc from 'fast-check';
 import { deleteRecord } from '../trash/deleteRecord';
 import { findMatchExcerpt, highlightMatches } from './highlightMatches';
-import { rankByQuery } from './rankByQuery';
+import { rankByQuery } from '../foundation/text/rankByQuery';
 import { searchRecords, splitSearchTerms } from './searchRecords';
 
 async function createSearchFixture() {
@@ -29,7 +29,7 @@ test.each([
   ['Große Straße', 'strasse', 'Straße'],
   ['İstanbul', 'istanbul', 'İstanbul'],
   ['عمّان', 'عمان', 'عمّان'],
-])('case 58: %s is found by %s', async (title, query, expectedHighlight) => {
+])('%s is found by %s', async (title, query, expectedHighlight) => {
   const { addRecord, runSearch } = await createSearchFixture();
   const card = await addRecord('card', { type: 'other', title });
   await addRecord('card', { type: 'other', title: 'Unrelated' });

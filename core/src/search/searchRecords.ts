@@ -6,7 +6,7 @@ import {
 } from '../records/recordTypes';
 import { queryRecords } from '../storage/recordRows';
 import type { RecordStore } from '../storage/RecordStore';
-import { normalizeSearchText } from './normalizeSearchText';
+import { normalizeSearchText } from '../foundation/text/normalizeSearchText';
 
 export const SEARCHABLE_TYPES = RECORD_TYPES.filter(type => getDeclaration(type).listSearchTexts);
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
-import type { Clock } from '../adapters/Clock';
-import type { SqlDatabase } from '../adapters/SqlDatabase';
+import type { Clock } from '../foundation/adapters/Clock';
+import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
 import type { RecordType, StoredRecord } from '../records/recordTypes';
 import { migrateDatabase } from './migrations';
 import { queryRecords } from './recordRows';

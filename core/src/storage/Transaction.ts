@@ -1,5 +1,5 @@
 import { v4 as createUuid, v7 as createOrderedUuid } from 'uuid';
-import type { SqlDatabase, SqlStatement } from '../adapters/SqlDatabase';
+import type { SqlDatabase, SqlStatement } from '../foundation/adapters/SqlDatabase';
 import {
   getDeclaration,
   type RecordData,
@@ -9,7 +9,7 @@ import {
   type RecordVersion,
   type StoredRecord,
 } from '../records/recordTypes';
-import { convertZodError } from '../validation/ValidationError';
+import { convertZodError } from '../foundation/validation/ValidationError';
 import {
   buildPurgeStatements,
   buildStoreStatements,

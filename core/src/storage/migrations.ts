@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../adapters/SqlDatabase';
+import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
 
 /** Entry n upgrades a database from version n to n + 1. A released entry never changes. */
 const MIGRATIONS: string[][] = [

@@ -1,11 +1,11 @@
-import type { SqlDatabase, SqlStatement } from '../adapters/SqlDatabase';
+import type { SqlDatabase, SqlStatement } from '../foundation/adapters/SqlDatabase';
 import {
   getDeclaration,
   isRecordType,
   type AnyRecord,
   type RecordEnvelope,
 } from '../records/recordTypes';
-import { normalizeSearchText } from '../search/normalizeSearchText';
+import { normalizeSearchText } from '../foundation/text/normalizeSearchText';
 
 interface RecordRow {
   type: string;

@@ -1,5 +1,5 @@
-import type { FileStore } from '../adapters/FileStore';
-import type { KeyValueStore } from '../adapters/KeyValueStore';
+import type { FileStore } from '../foundation/adapters/FileStore';
+import type { KeyValueStore } from '../foundation/adapters/KeyValueStore';
 import type { ApiClient, ApiRequest } from '../api/ApiClient';
 import type { RecordStore } from '../storage/RecordStore';
 import type { Transaction } from '../storage/Transaction';

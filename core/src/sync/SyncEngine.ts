@@ -1,5 +1,4 @@
 import { ZodError } from 'zod';
-import type { AccountSession } from '../account/AccountSession';
 import { ApiError } from '../api/ApiError';
 import { clearRejections } from './syncBacklog';
 import type { SyncDependencies } from './SyncContext';
@@ -13,6 +12,11 @@ export interface SyncActivity {
   failure: SyncFailure | null;
 }
 
+interface SignInState {
+  getState(): { status: string };
+  subscribeToState(listener: () => void): () => void;
+}
+
 /** Keeps the device in sync for as long as the account is signed in. */
 export class SyncEngine {
   private runner: SyncRunner | null = null;
@@ -20,7 +24,7 @@ export class SyncEngine {
   private isInForeground = true;
   private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly dependencies: SyncDependencies & { account: AccountSession }) {}
+  constructor(private readonly dependencies: SyncDependencies & { account: SignInState }) {}
 
   /** Returns the function that stops it. */
   startSyncing(): () => Promise<void> {

@@ -1,7 +1,7 @@
 import type { StoreChange } from '../storage/Transaction';
 import { downloadMedia } from './downloadMedia';
 import { hasClearedMediaStates } from './mediaStates';
-import { RetryingTask } from './RetryingTask';
+import { RetryingTask } from '../foundation/async/RetryingTask';
 import { LAST_SYNC_TIME_KEY } from './syncPosition';
 import { runSyncTransaction, type SyncContext, type SyncDependencies } from './SyncContext';
 import { syncRecords } from './syncRecords';

@@ -1,5 +1,5 @@
-import { getToday } from '../time/calendarDates';
-import { sortTrips } from '../trips/tripProgress';
+import { getToday } from '../foundation/time/calendarDates';
+import { sortTrips } from '../records/tripProgress';
 import type { MediaState } from './mediaStates';
 import { findMediaMissingOnServer, MEDIA_TIMEOUT_MS, runTransfers } from './mediaTransfers';
 import { buildSyncRequest, type SyncContext } from './SyncContext';

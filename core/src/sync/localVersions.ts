@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../adapters/SqlDatabase';
+import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
 import type { RecordKey } from '../storage/recordRows';
 import type { Transaction } from '../storage/Transaction';
 import { formatRecordKey, type ServerRecord } from './protocol';

@@ -1,5 +1,5 @@
-import type { SqlDatabase } from '../adapters/SqlDatabase';
-import { LIMITS } from '../limits';
+import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
+import { LIMITS } from '../foundation/limits';
 
 /** Far below the request limit, so that a batch also completes on a slow connection. */
 const BATCH_BYTE_COUNT = LIMITS.recordByteCount;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../foundation/limits';
 import { idSchema } from '../records/fieldSchemas';
 
 export const MEDIA_QUERY_ID_COUNT = 1000;

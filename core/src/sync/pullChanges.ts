@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../adapters/SqlDatabase';
+import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
 import type { RecordKey } from '../storage/recordRows';
 import { queryLocalVersions, storeServerRecords } from './localVersions';
 import { formatRecordKey, pullResponseSchema, type PullResponse } from './protocol';

@@ -1,5 +1,5 @@
 import { ApiError } from '../api/ApiError';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../foundation/limits';
 import { queryLocalVersions, storeServerRecords } from './localVersions';
 import { clearMediaStates } from './mediaStates';
 import { readOutboxBatch, type OutboxBatch } from './outboxBatch';

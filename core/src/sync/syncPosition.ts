@@ -1,4 +1,4 @@
-import { STORAGE_KEYS } from '../adapters/KeyValueStore';
+import { STORAGE_KEYS } from '../foundation/adapters/KeyValueStore';
 import type { RecordStore } from '../storage/RecordStore';
 import type { Transaction } from '../storage/Transaction';
 import { clearMediaStates } from './mediaStates';

@@ -4,9 +4,9 @@ import {
   createStopFixture,
   DEVICE_TIME_ZONES,
 } from '../../../dev/testing/cardFixtures';
-import { CARD_TYPES } from '../cards/cardDeclaration';
+import { CARD_TYPES } from '../records/cardDeclaration';
 import { getDayOffset, getDurationMinutes } from '../cards/cardTimes';
-import { addCalendarDays, listCalendarDates } from '../time/calendarDates';
+import { addCalendarDays, listCalendarDates } from '../foundation/time/calendarDates';
 import { buildTimeline, isFreeDay } from './buildTimeline';
 
 function buildTripTimeline(startDate, endDate, cardFields, stops = []) {
@@ -30,7 +30,7 @@ test('a trip with stops and no cards is one free run', () => {
   expect(timeline.days[3].arrivingStops).toEqual([stop]);
 });
 
-test('case 2: the day between a departure and a +2 arrival is in transit', () => {
+test('the day between a departure and a +2 arrival is in transit', () => {
   const timeline = buildTripTimeline('2027-04-01', '2027-04-05', [
     {
       type: 'flight',
@@ -45,7 +45,7 @@ test('case 2: the day between a departure and a +2 arrival is in transit', () =>
   expect(timeline.days.map(isFreeDay)).toEqual([false, false, false, true, true]);
 });
 
-test('case 11: a stay has a check-in, a check-out and is reachable in between', () => {
+test('a stay has a check-in, a check-out and is reachable in between', () => {
   const { days } = buildTripTimeline('2027-04-03', '2027-04-07', [
     { type: 'hotel', startAt: '2027-04-03', endAt: '2027-04-07' },
   ]);
@@ -60,7 +60,7 @@ test('case 11: a stay has a check-in, a check-out and is reachable in between', 
 });
 
 test.each([{ type: 'other' }, { type: 'transport', transportMode: 'car' }])(
-  'case 13: a long booking %j leaves the days between free',
+  'a long booking %j leaves the days between free',
   fields => {
     const timeline = buildTripTimeline('2027-05-02', '2027-05-12', [
       { ...fields, startAt: '2027-05-02', endAt: '2027-05-12' },
@@ -69,7 +69,7 @@ test.each([{ type: 'other' }, { type: 'transport', transportMode: 'car' }])(
   },
 );
 
-test('case 14: cards after empty days are listed', () => {
+test('cards after empty days are listed', () => {
   const timeline = buildTripTimeline('2027-07-05', '2027-07-14', [
     { dayDate: '2027-07-05' },
     { dayDate: '2027-07-14' },

@@ -1,7 +1,7 @@
 import { getDayOffset, getStartDate, isJourney } from '../cards/cardTimes';
 import type { Card, Stop } from '../records/recordTypes';
-import { countDaysBetween, listCalendarDates } from '../time/calendarDates';
-import { sortStops } from '../trips/tripProgress';
+import { countDaysBetween, listCalendarDates } from '../foundation/time/calendarDates';
+import { sortStops } from '../trips/stopOrder';
 import { compareCards, listCardEvents, type CardEvent, type Itinerary } from './cardEvents';
 
 export interface TimelineDay {

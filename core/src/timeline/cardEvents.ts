@@ -1,8 +1,8 @@
 import { getStartDate, isJourney, type CardEndpoint } from '../cards/cardTimes';
 import type { Card, Stop } from '../records/recordTypes';
-import { isDateWithin } from '../time/calendarDates';
-import { getDatePart, getInstantMs } from '../time/localDateTimes';
-import { findStopOnDate, type DateRange } from '../trips/tripProgress';
+import { getDatePart, getInstantMs } from '../foundation/time/localDateTimes';
+import { findStopOnDate } from '../trips/stopOrder';
+import { isDateWithin, type DateRange } from '../foundation/time/calendarDates';
 
 export interface Itinerary {
   range: DateRange;

@@ -1,5 +1,5 @@
 import { createCardFixture, DEVICE_TIME_ZONES } from '../../../dev/testing/cardFixtures';
-import { getInstantMs } from '../time/localDateTimes';
+import { getInstantMs } from '../foundation/time/localDateTimes';
 import { buildTimeline } from './buildTimeline';
 import { findNowAndNext } from './findNowAndNext';
 
@@ -20,27 +20,24 @@ function findTitles(itinerary, deviceDateTime, deviceTimeZone = 'UTC') {
   return { current: current?.card.data.title, next: next?.card.data.title, stay: stay?.data.title };
 }
 
-test.each(DEVICE_TIME_ZONES)(
-  'case 9: at 09:00 in %s all three are listed and lunch is next',
-  zone => {
-    const itinerary = createItinerary([
-      { title: 'Show', startAt: '2027-06-05T21:00' },
-      { title: 'Pass', dayDate: '2027-06-05' },
-      { title: 'Lunch', type: 'restaurant', startAt: '2027-06-05T12:30' },
-    ]);
-    expect(buildTimeline(itinerary).days[4].events.map(event => event.card.data.title)).toEqual([
-      'Lunch',
-      'Show',
-      'Pass',
-    ]);
-    expect(findTitles(itinerary, '2027-06-05T09:00', zone)).toEqual({ next: 'Lunch' });
-    expect(findTitles(itinerary, '2027-06-05T12:45', zone)).toEqual({
-      current: 'Lunch',
-      next: 'Show',
-    });
-    expect(findTitles(itinerary, '2027-06-06T09:00', zone)).toEqual({});
-  },
-);
+test.each(DEVICE_TIME_ZONES)('at 09:00 in %s all three are listed and lunch is next', zone => {
+  const itinerary = createItinerary([
+    { title: 'Show', startAt: '2027-06-05T21:00' },
+    { title: 'Pass', dayDate: '2027-06-05' },
+    { title: 'Lunch', type: 'restaurant', startAt: '2027-06-05T12:30' },
+  ]);
+  expect(buildTimeline(itinerary).days[4].events.map(event => event.card.data.title)).toEqual([
+    'Lunch',
+    'Show',
+    'Pass',
+  ]);
+  expect(findTitles(itinerary, '2027-06-05T09:00', zone)).toEqual({ next: 'Lunch' });
+  expect(findTitles(itinerary, '2027-06-05T12:45', zone)).toEqual({
+    current: 'Lunch',
+    next: 'Show',
+  });
+  expect(findTitles(itinerary, '2027-06-06T09:00', zone)).toEqual({});
+});
 
 test('a flight is next until it departs in its own zone, then current until it lands', () => {
   const itinerary = createItinerary([

@@ -1,8 +1,8 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { getDurationMinutes, isContinuous, isJourney, isStayOnNight } from '../cards/cardTimes';
 import type { Card } from '../records/recordTypes';
-import { getLocalDateTime } from '../time/calendarDates';
-import { getInstantMs } from '../time/localDateTimes';
+import { getLocalDateTime } from '../foundation/time/calendarDates';
+import { getInstantMs } from '../foundation/time/localDateTimes';
 import { compareCards, listCardEvents, type CardEvent, type Itinerary } from './cardEvents';
 
 /** A booking stays current at least this long, for a late arrival or a delayed departure. */

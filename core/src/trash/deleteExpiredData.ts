@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { FileStore } from '../adapters/FileStore';
+import type { FileStore } from '../foundation/adapters/FileStore';
 import type { RecordKey } from '../storage/recordRows';
 import type { RecordStore } from '../storage/RecordStore';
 import { hasJoinedAccount } from '../sync/syncPosition';

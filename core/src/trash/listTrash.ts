@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../foundation/limits';
 import type { AnyRecord } from '../records/recordTypes';
 import { queryRecords } from '../storage/recordRows';
 import type { RecordStore } from '../storage/RecordStore';

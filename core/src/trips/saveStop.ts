@@ -1,13 +1,13 @@
 import type { RecordData, Stop, Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import type { EditBase } from '../storage/Transaction';
-import { isDateWithin } from '../time/calendarDates';
 import {
   assertNoIssues,
   findMissingFields,
   type ValidationIssue,
-} from '../validation/ValidationError';
-import { sortStops, type DateRange } from './tripProgress';
+} from '../foundation/validation/ValidationError';
+import { sortStops } from './stopOrder';
+import { isDateWithin, type DateRange } from '../foundation/time/calendarDates';
 
 export interface StopInput extends Omit<
   RecordData<'stop'>,

@@ -1,11 +1,15 @@
-import { LIMITS } from '../limits';
-import type { Attachment } from '../media/attachment';
+import { LIMITS } from '../foundation/limits';
+import type { Attachment } from '../records/attachment';
 import type { Card, Stop, Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import type { EditBase, Transaction } from '../storage/Transaction';
-import { countDaysBetween, isDateWithin, shiftLocalDateTime } from '../time/calendarDates';
-import { assertNoIssues, findMissingFields } from '../validation/ValidationError';
-import type { DateRange } from './tripProgress';
+import { assertNoIssues, findMissingFields } from '../foundation/validation/ValidationError';
+import {
+  countDaysBetween,
+  isDateWithin,
+  shiftLocalDateTime,
+  type DateRange,
+} from '../foundation/time/calendarDates';
 
 export interface TripInput {
   name: string;

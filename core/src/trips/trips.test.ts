@@ -1,10 +1,11 @@
 import { FakeClock } from '@stopfolio/dev/fakes/FakeClock';
 import { createStoreFixture, createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
 import { searchRecords } from '../search/searchRecords';
-import { getToday } from '../time/calendarDates';
+import { getToday } from '../foundation/time/calendarDates';
 import { createStopInput, moveStop, saveStop } from './saveStop';
 import { listRecordsLeavingRange, saveTrip } from './saveTrip';
-import { getTripProgress, sortStops, sortTrips } from './tripProgress';
+import { getTripProgress, sortTrips } from '../records/tripProgress';
+import { sortStops } from './stopOrder';
 
 async function createFixture(tripFields = {}) {
   const { store } = await createStoreFixture();
@@ -55,7 +56,7 @@ test('a new stop is inserted by date, and can be moved', async () => {
   expect(await listStopNames()).toEqual(['Second', 'Third', 'First']);
 });
 
-test('case 15: shortening a trip lists the affected card first, and keeps it searchable', async () => {
+test('shortening a trip lists the affected card first, and keeps it searchable', async () => {
   const { store, trip, editTrip, addCard } = await createFixture();
   const dinner = await addCard({ title: 'Dinner', dayDate: '2027-06-09' });
   await addCard({ title: 'Museum', dayDate: '2027-06-02' });
@@ -68,7 +69,7 @@ test('case 15: shortening a trip lists the affected card first, and keeps it sea
   ]);
 });
 
-test('case 16: a new start date leaves bookings alone unless everything is shifted', async () => {
+test('a new start date leaves bookings alone unless everything is shifted', async () => {
   const { store, editTrip, addCard } = await createFixture({
     startDate: '2027-05-12',
     endDate: '2027-05-20',

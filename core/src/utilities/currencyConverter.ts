@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { serializeAmount } from '../money/minorUnits';
+import { serializeAmount } from '../foundation/money/minorUnits';
 import { estimateRateExponent } from '../rates/currencyMagnitudes';
 
 const BANKNOTE_MULTIPLIERS = [1, 5, 10, 20, 50, 100];

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { getLocalDateTime } from '../time/calendarDates';
+import { getLocalDateTime } from '../foundation/time/calendarDates';
 
 const DAYTIME_START = '06:00';
 const DAYTIME_END = '19:00';

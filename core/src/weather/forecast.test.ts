@@ -2,7 +2,7 @@ import { createStubApiClient } from '@stopfolio/dev/providers/createStubApiClien
 import { setUpStubServer } from '@stopfolio/dev/providers/StubServer';
 import { createStopFixture } from '@stopfolio/dev/testing/cardFixtures';
 import { createStoreFixture } from '@stopfolio/dev/testing/storeFixtures';
-import { listCalendarDates } from '../time/calendarDates';
+import { listCalendarDates } from '../foundation/time/calendarDates';
 import { getForecastKey, isForecastFresh, refreshForecast } from './forecastCache';
 import { getForecastCoverage, listStayForecasts } from './forecastCoverage';
 import { convertTemperature } from './temperature';
@@ -22,7 +22,7 @@ const FORECAST = {
 
 const server = setUpStubServer();
 
-test('case 21: a stop with no coordinates, or new ones, gets no other location’s forecast', async () => {
+test('a stop with no coordinates, or new ones, gets no other location’s forecast', async () => {
   const { store } = await createStoreFixture();
   server.setResponse(FORECAST);
   await refreshForecast(store, createStubApiClient(server), SAPPORO.data);

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ApiClient } from '../api/ApiClient';
-import { roundCoordinates, type Coordinates } from '../maps/coordinates';
+import { roundCoordinates, type Coordinates } from '../foundation/coordinates';
 import type { RecordStore } from '../storage/RecordStore';
 import { forecastSchema, type Forecast } from './forecast';
 

@@ -1,6 +1,6 @@
-import { findCoordinates, type Coordinates } from '../maps/coordinates';
+import { findCoordinates, type Coordinates } from '../foundation/coordinates';
 import type { Stop } from '../records/recordTypes';
-import { addCalendarDays, isDateWithin } from '../time/calendarDates';
+import { addCalendarDays, isDateWithin } from '../foundation/time/calendarDates';
 import { FORECAST_DAY_COUNT, type DailyForecast, type Forecast } from './forecast';
 
 export type ForecastCoverage =

@@ -1,7 +1,8 @@
-import type { LocalNotification } from '../adapters/NotificationScheduler';
-import { addCalendarDays } from '../time/calendarDates';
-import { getInstantMs } from '../time/localDateTimes';
-import { DEPARTURE_WINDOW_MS, type Departure } from './departures';
+import type { LocalNotification } from '../foundation/adapters/NotificationScheduler';
+import { addCalendarDays } from '../foundation/time/calendarDates';
+import { getInstantMs } from '../foundation/time/localDateTimes';
+import { DEPARTURE_WINDOW_MS } from './departures';
+import type { Departure } from '../foundation/adapters/WidgetPublisher';
 import type { UpcomingTrip } from './upcomingTrips';
 
 const COUNTDOWN_DAY_COUNTS = [30, 14, 7, 6, 5, 4, 3, 2, 1];

@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { isJourney } from '../cards/cardTimes';
+import type { Departure } from '../foundation/adapters/WidgetPublisher';
 import type { CardEvent } from '../timeline/cardEvents';
 import { getLockScreenTitle } from './lockScreenTitle';
 import type { UpcomingTrip } from './upcomingTrips';
@@ -8,13 +9,6 @@ import type { UpcomingTrip } from './upcomingTrips';
 export const DEPARTURE_WINDOW_MS = 8 * millisecondsInHour;
 /** Keeps a `Departure` under ActivityKit's limit of 4 KB, at four bytes a character. */
 const MAX_TITLE_LENGTH = 120;
-
-export interface Departure {
-  title: string;
-  caption: string;
-  departureMs: number;
-  path: string;
-}
 
 /** The future starts of flights, trains, buses, ferries and taxis, soonest first. */
 export function listDepartures(

@@ -1,9 +1,9 @@
 import { getPackingProgress, type PackingProgress } from '../packing/packingList';
 import type { Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
-import { getInstantMs } from '../time/localDateTimes';
+import { getInstantMs } from '../foundation/time/localDateTimes';
 import { listCardEvents, type CardEvent } from '../timeline/cardEvents';
-import { sortTrips } from '../trips/tripProgress';
+import { sortTrips } from '../records/tripProgress';
 
 /** More than one, so that widgets and notifications move on while the app stays closed. */
 const MAX_TRIP_COUNT = 3;

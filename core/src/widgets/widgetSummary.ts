@@ -1,4 +1,5 @@
-import { getInstantMs } from '../time/localDateTimes';
+import type { WidgetCard, WidgetSummary } from '../foundation/adapters/WidgetPublisher';
+import { getInstantMs } from '../foundation/time/localDateTimes';
 import type { CardEvent } from '../timeline/cardEvents';
 import { getLockScreenTitle } from './lockScreenTitle';
 import type { UpcomingTrip } from './upcomingTrips';
@@ -6,35 +7,6 @@ import type { UpcomingTrip } from './upcomingTrips';
 /** Swift and Kotlin ignore a summary of any other version. */
 export const WIDGET_SUMMARY_VERSION = 1;
 const MAX_CARD_COUNT = 12;
-
-export interface WidgetCard {
-  title: string;
-  caption: string;
-  /** A widget shows the first card whose `dueMs` is in the future. */
-  dueMs: number;
-  path: string;
-}
-
-export interface WidgetTrip {
-  name: string;
-  startDate: string;
-  endDate: string;
-  dateRangeText: string;
-  packedCount: number;
-  itemCount: number;
-  path: string;
-  packingPath: string;
-  cards: WidgetCard[];
-}
-
-/** Everything that widgets and voice shortcuts know. It is visible on a locked screen. */
-export interface WidgetSummary {
-  version: number;
-  /** Widgets need Pro; voice shortcuts do not. */
-  isLocked: boolean;
-  /** A widget shows the first trip that has not ended. */
-  trips: WidgetTrip[];
-}
 
 export interface SummaryOptions {
   nowMs: number;

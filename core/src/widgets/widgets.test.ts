@@ -1,7 +1,7 @@
 import { FakeClock } from '@stopfolio/dev/fakes/FakeClock';
 import { DEVICE_TIME_ZONES } from '@stopfolio/dev/testing/cardFixtures';
 import { createStoreFixture, createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
-import { getLocalDateTime, getToday } from '../time/calendarDates';
+import { getLocalDateTime, getToday } from '../foundation/time/calendarDates';
 import { planCountdownNotifications } from './countdownNotifications';
 import { findImminentDeparture, listDepartures } from './departures';
 import { readUpcomingTrips } from './upcomingTrips';

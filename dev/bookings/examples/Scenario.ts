@@ -1,7 +1,7 @@
 import type { Airport, AirportDirectory } from '@stopfolio/core/airports/AirportDirectory';
-import type { BookingKind } from '@stopfolio/core/bookings/Booking';
-import { AIRLINE_DESIGNATORS } from '@stopfolio/core/bookings/vocabulary/airlineDesignators';
-import { addCalendarDays } from '@stopfolio/core/time/calendarDates';
+import type { BookingKind } from '@stopfolio/core/extraction/bookings/Booking';
+import { AIRLINE_DESIGNATORS } from '@stopfolio/core/extraction/bookings/vocabulary/airlineDesignators';
+import { addCalendarDays } from '@stopfolio/core/foundation/time/calendarDates';
 import { minutesInDay } from 'date-fns/constants';
 import type { Random } from '../training/Random';
 import { annotateValue } from './annotations';

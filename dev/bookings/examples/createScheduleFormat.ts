@@ -1,5 +1,5 @@
-import { BOOKING_LOCALES } from '@stopfolio/core/bookings/text/calendarNames';
-import { addCalendarDays } from '@stopfolio/core/time/calendarDates';
+import { BOOKING_LOCALES } from '@stopfolio/core/extraction/bookings/text/calendarNames';
+import { addCalendarDays } from '@stopfolio/core/foundation/time/calendarDates';
 import { minutesInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';

@@ -1,6 +1,6 @@
 import type { AirportDirectory } from '@stopfolio/core/airports/AirportDirectory';
-import type { BookingKind } from '@stopfolio/core/bookings/Booking';
-import { normalizeBookingText } from '@stopfolio/core/bookings/text/normalizeBookingText';
+import type { BookingKind } from '@stopfolio/core/extraction/bookings/Booking';
+import { normalizeBookingText } from '@stopfolio/core/extraction/bookings/text/normalizeBookingText';
 import type { Random } from '../training/Random';
 import { extractAnnotations, type Annotation } from './annotations';
 import { Scenario } from './Scenario';

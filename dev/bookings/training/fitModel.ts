@@ -1,4 +1,4 @@
-import { calculateSoftmax } from '@stopfolio/core/bookings/model/LinearModel';
+import { calculateSoftmax } from '@stopfolio/core/extraction/bookings/model/LinearModel';
 import type { Random } from './Random';
 
 export interface TrainingRow {

@@ -1,25 +1,25 @@
 import type { AirportDirectory } from '@stopfolio/core/airports/AirportDirectory';
-import { BOOKING_FAMILIES } from '@stopfolio/core/bookings/Booking';
-import { listCodeCandidates } from '@stopfolio/core/bookings/features/codeCandidates';
+import { BOOKING_FAMILIES } from '@stopfolio/core/extraction/bookings/Booking';
+import { listCodeCandidates } from '@stopfolio/core/extraction/bookings/features/codeCandidates';
 import {
   listAddressCandidates,
   listPhoneCandidates,
-} from '@stopfolio/core/bookings/features/contactCandidates';
-import type { Candidate } from '@stopfolio/core/bookings/features/contextFeatures';
+} from '@stopfolio/core/extraction/bookings/features/contactCandidates';
+import type { Candidate } from '@stopfolio/core/extraction/bookings/features/contextFeatures';
 import {
   hasAirlineDesignator,
   listKindFeatures,
-} from '@stopfolio/core/bookings/features/kindFeatures';
-import { listNameCandidates } from '@stopfolio/core/bookings/features/nameCandidates';
+} from '@stopfolio/core/extraction/bookings/features/kindFeatures';
+import { listNameCandidates } from '@stopfolio/core/extraction/bookings/features/nameCandidates';
 import {
   listScheduleCandidates,
   listStateFeatures,
   type ScheduleState,
   type ScheduleSymbol,
-} from '@stopfolio/core/bookings/features/scheduleCandidates';
-import type { ModelTask } from '@stopfolio/core/bookings/model/LinearModel';
-import { findTokenSpans, type Span } from '@stopfolio/core/bookings/text/Token';
-import { tokenizeText } from '@stopfolio/core/bookings/text/tokenizeText';
+} from '@stopfolio/core/extraction/bookings/features/scheduleCandidates';
+import type { ModelTask } from '@stopfolio/core/extraction/bookings/model/LinearModel';
+import { findTokenSpans, type Span } from '@stopfolio/core/extraction/bookings/text/Token';
+import { tokenizeText } from '@stopfolio/core/extraction/bookings/text/tokenizeText';
 import type { Example } from '../examples/generateExample';
 import type { TrainingRow } from './fitModel';
 

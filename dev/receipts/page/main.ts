@@ -1,5 +1,5 @@
-import type { ParsedReceipt } from '@stopfolio/core/receipts/ParsedReceipt';
-import { parseReceipt } from '@stopfolio/core/receipts/parseReceipt';
+import type { ParsedReceipt } from '@stopfolio/core/extraction/receipts/ParsedReceipt';
+import { parseReceipt } from '@stopfolio/core/extraction/receipts/parseReceipt';
 import { createBrowserRecognitionAdapters } from '@stopfolio/frontend/src/adapters/recognition/createBrowserRecognitionAdapters';
 import { createManifestContext } from '../createManifestContext';
 

@@ -66,7 +66,7 @@ test('the database migrates, commits, rolls a failed batch back and is deleted',
   expect(await (await openRecordStore(database, clock)).listRecords('trip')).toEqual([]);
 });
 
-test('case 26: a file opens after the app directory has moved', async () => {
+test('a file opens after the app directory has moved', async () => {
   const { mediaFiles } = createPhoneBaseAdapters();
   await mediaFiles.writeFile('scan', Uint8Array.of(1, 2, 255));
   await RNFS.moveFile('/old/media/scan', '/new/media/scan');

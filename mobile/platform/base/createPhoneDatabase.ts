@@ -1,4 +1,4 @@
-import type { SqlDatabase, SqlValue } from '@stopfolio/core/adapters/SqlDatabase';
+import type { SqlDatabase, SqlValue } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 import SQLite from 'react-native-sqlite-storage';
 
 /** On iOS, `Library` is part of the user's own backup; the default location is not. */

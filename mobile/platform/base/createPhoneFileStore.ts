@@ -1,4 +1,4 @@
-import type { FileStore } from '@stopfolio/core/adapters/FileStore';
+import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
 import { fromByteArray, toByteArray } from 'base64-js';
 import RNFS from 'react-native-fs';
 

@@ -1,4 +1,4 @@
-import { STORAGE_KEYS, type SecretStore } from '@stopfolio/core/adapters/KeyValueStore';
+import { STORAGE_KEYS, type SecretStore } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import {
   ACCESSIBLE,
   getGenericPassword,

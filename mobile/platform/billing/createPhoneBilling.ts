@@ -1,4 +1,4 @@
-import type { Billing, Entitlement } from '@stopfolio/core/pro/Billing';
+import type { Billing, Entitlement } from '@stopfolio/core/foundation/adapters/Billing';
 import NativeStoreBilling, { type StorePurchase } from '../specs/NativeStoreBilling';
 
 /** The same in App Store Connect and the Play Console, in the Paywall's order. */

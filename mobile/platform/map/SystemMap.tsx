@@ -4,7 +4,7 @@ import type { Viewport } from '@stopfolio/core/maps/viewport';
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type MapViewProps } from 'react-native-maps';
-import { STREET_MAP_COLORS } from '../../src/screens/maps/mapTokens';
+import { STREET_MAP_COLORS } from '../../src/features/maps/mapTokens';
 import { fonts } from '../../src/theme/tokens';
 import { convertViewportToRegion } from './mapRegions';
 

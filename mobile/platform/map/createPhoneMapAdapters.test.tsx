@@ -102,7 +102,7 @@ test('a map that never loads times out instead of saving a blank image', async (
   expect(screen.queryByTestId('native-map', HIDDEN)).toBeNull();
 });
 
-test('case 10: the system map shows a Pacific route as one geodesic line', async () => {
+test('the system map shows a Pacific route as one geodesic line', async () => {
   const { MapView } = createRenderer('ios');
   const route = [
     { name: 'Los Angeles', lat: 34.1, lon: -118.2, stopNumber: 1 },

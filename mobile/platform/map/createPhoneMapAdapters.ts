@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import Config from 'react-native-config';
 import type { MapAdapters } from '../../src/adapters/MapAdapters';
-import { createLazyComponent } from '../../src/navigation/createLazyComponent';
+import { createLazyComponent } from '../../src/components/LazyComponent';
 import { createSnapshotCapturer } from './createSnapshotCapturer';
 
 export function createPhoneMapAdapters(): MapAdapters {

@@ -2,7 +2,7 @@ import type { SnapshotImage, SnapshotRequest } from '@stopfolio/core/maps/mapSna
 import type { ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { MapRenderer } from '../../src/adapters/MapAdapters';
-import { createLazyComponent } from '../../src/navigation/createLazyComponent';
+import { createLazyComponent } from '../../src/components/LazyComponent';
 import type { SnapshotViewProps } from './SnapshotView';
 
 const CAPTURE_TIMEOUT_MS = 20_000;

@@ -1,4 +1,4 @@
-import { wrapLongitude } from '@stopfolio/core/maps/coordinates';
+import { wrapLongitude } from '@stopfolio/core/foundation/coordinates';
 import {
   getCoordinatesAtOffset,
   getWorldSize,

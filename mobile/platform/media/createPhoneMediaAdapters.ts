@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import type { MediaAdapters } from '../../src/adapters/MediaAdapters';
-import { createLazyComponent } from '../../src/navigation/createLazyComponent';
+import { createLazyComponent } from '../../src/components/LazyComponent';
 import { observeOpenedFiles } from './observeOpenedFiles';
 
 /** Skia and the camera start native code when imported, so each library loads on first use. */

@@ -1,6 +1,6 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import '@shopify/react-native-skia/jestSetup';
-import { createMemoryFile } from '@stopfolio/core/media/createMemoryFile';
+import { createMemoryFile } from '../../../dev/fakes/createMemoryFile';
 import { detectPageCorners } from '@stopfolio/core/media/edges/detectPageCorners';
 import { importAttachment, storeImage } from '@stopfolio/core/media/importAttachment';
 import { InMemoryFileStore } from '@stopfolio/dev/fakes/InMemoryFileStore';

@@ -7,13 +7,13 @@ import {
   Skia,
   type SkImage,
 } from '@shopify/react-native-skia';
-import type { DecodedImage } from '@stopfolio/core/adapters/ImageProcessor';
+import type { DecodedImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
 import {
   FULL_IMAGE_CORNERS,
   scaleCorners,
   type PixelSize,
   type Quadrilateral,
-} from '@stopfolio/core/media/geometry';
+} from '@stopfolio/core/foundation/geometry';
 import { calculateHomography, invertMatrix } from '@stopfolio/core/media/perspective';
 
 /** Skia's codec applies the EXIF orientation. */

@@ -1,5 +1,5 @@
-import { createEventBuffer } from '@stopfolio/core/adapters/createEventBuffer';
-import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
+import { createEventBuffer } from '@stopfolio/core/foundation/async/createEventBuffer';
+import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
 import { Linking } from 'react-native';
 import RNFS from 'react-native-fs';
 import type { MediaAdapters } from '../../src/adapters/MediaAdapters';

@@ -1,4 +1,4 @@
-import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
+import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
 import { toByteArray } from 'base64-js';
 import RNFS from 'react-native-fs';
 import { v4 as createUuid } from 'uuid';

@@ -1,4 +1,4 @@
-import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
+import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { convertFileUrlToPath, openTemporaryFile } from './openTemporaryFile';
 

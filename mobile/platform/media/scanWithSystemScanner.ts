@@ -1,4 +1,4 @@
-import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
+import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
 import DocumentScanner from 'react-native-document-scanner-plugin';
 import RNFS from 'react-native-fs';
 import { VisionCamera } from 'react-native-vision-camera';

@@ -9,13 +9,13 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { createEventBuffer } from '@stopfolio/core/adapters/createEventBuffer';
+import { createEventBuffer } from '@stopfolio/core/foundation/async/createEventBuffer';
 import type {
   LocalNotification,
   NotificationGroup,
   NotificationPermission,
   NotificationScheduler,
-} from '@stopfolio/core/adapters/NotificationScheduler';
+} from '@stopfolio/core/foundation/adapters/NotificationScheduler';
 import { planScheduleUpdate } from '@stopfolio/core/notifications/notificationSchedules';
 import { Mutex } from 'async-mutex';
 import escapeHtml from 'escape-html';

@@ -1,4 +1,4 @@
-import { getLocalDateTime } from '@stopfolio/core/time/calendarDates';
+import { getLocalDateTime } from '@stopfolio/core/foundation/time/calendarDates';
 
 const EngineDateTimeFormat = Intl.DateTimeFormat;
 

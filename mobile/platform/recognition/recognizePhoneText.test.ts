@@ -3,8 +3,8 @@ import { createPhoneRecognitionAdapters } from './createPhoneRecognitionAdapters
 
 const mockVision = { default: null };
 jest.mock('../specs/NativeVisionText', () => Object.assign(mockVision, { __esModule: true }));
-const recognize = jest.fn();
-NativeModules.TextRecognition = { recognize };
+const mockRecognizeText = jest.fn();
+NativeModules.TextRecognition = { recognize: mockRecognizeText };
 const { textRecognizer } = createPhoneRecognitionAdapters();
 
 const CORNERS = [
@@ -23,7 +23,7 @@ const recognizeText = (countryCode, fileUrl = FILE_URL) =>
 
 beforeEach(() => {
   mockVision.default = null;
-  recognize.mockReset().mockResolvedValue({ blocks: [] });
+  mockRecognizeText.mockReset().mockResolvedValue({ blocks: [] });
 });
 
 test('converts lines, using the frame when there are no corner points', async () => {
@@ -32,7 +32,7 @@ test('converts lines, using the frame when there are no corner points', async ()
     { text: '9.50', frame: { left: 10, top: 20, width: 100, height: 30 } },
     { text: 'no position' },
   ];
-  recognize.mockResolvedValue({ blocks: [{ lines }] });
+  mockRecognizeText.mockResolvedValue({ blocks: [{ lines }] });
   expect(await recognizeText('GB')).toEqual([
     { text: 'Total', corners: CORNERS },
     { text: '9.50', corners: CORNERS },
@@ -48,7 +48,7 @@ test.each([
   [null, 'Latin'],
 ])('Android in %s uses the %s model', async (countryCode, expectedScript) => {
   await recognizeText(countryCode);
-  expect(recognize).toHaveBeenCalledWith(FILE_URL, expectedScript);
+  expect(mockRecognizeText).toHaveBeenCalledWith(FILE_URL, expectedScript);
 });
 
 test.each([
@@ -56,14 +56,14 @@ test.each([
   ['PT', []],
 ])('iOS in %s asks Vision for %j and never calls ML Kit', async (countryCode, expectedTags) => {
   const result = { blocks: [{ lines: [{ text: 'Total', cornerPoints: CORNERS }] }] };
-  mockVision.default = { recognize: jest.fn().mockResolvedValue(result) };
+  mockVision.default = { recognizeText: jest.fn().mockResolvedValue(result) };
   expect(await recognizeText(countryCode)).toEqual([{ text: 'Total', corners: CORNERS }]);
-  expect(mockVision.default.recognize).toHaveBeenCalledWith(FILE_URL, expectedTags);
-  expect(recognize).not.toHaveBeenCalled();
+  expect(mockVision.default.recognizeText).toHaveBeenCalledWith(FILE_URL, expectedTags);
+  expect(mockRecognizeText).not.toHaveBeenCalled();
 });
 
 test('rejects when the engine fails or the file is missing', async () => {
-  recognize.mockRejectedValue(new Error('Text recognition failed'));
+  mockRecognizeText.mockRejectedValue(new Error('Text recognition failed'));
   await expect(recognizeText('GB')).rejects.toThrow('Text recognition failed');
   await expect(recognizeText('GB', null)).rejects.toThrow('fileId (receipt)');
 });

@@ -3,7 +3,7 @@ import type {
   RecognitionRequest,
   TextBox,
   TextCorners,
-} from '@stopfolio/core/receipts/TextRecognizer';
+} from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import VisionText, { type VisionFrame, type VisionPoint } from '../specs/NativeVisionText';
 
 interface NativeText {
@@ -44,7 +44,7 @@ export async function recognizePhoneText({
   }
   const language = findByCountry(VISION_LANGUAGES, countryCode);
   const { blocks }: { blocks: { lines: NativeText[] }[] } = VisionText
-    ? await VisionText.recognize(fileUrl, language ? [language, 'en-US'] : [])
+    ? await VisionText.recognizeText(fileUrl, language ? [language, 'en-US'] : [])
     : await MlKit.recognize(fileUrl, findByCountry(ML_KIT_SCRIPTS, countryCode) ?? LATIN);
   return blocks
     .flatMap(block => block.lines)

@@ -1,4 +1,4 @@
-import { TEMPORARY_FILE_LIFETIME_MS } from '@stopfolio/core/export/FileSharer';
+import { TEMPORARY_FILE_LIFETIME_MS } from '@stopfolio/core/foundation/adapters/FileSharer';
 import { render } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';

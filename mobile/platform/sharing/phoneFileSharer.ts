@@ -2,7 +2,7 @@ import {
   TEMPORARY_FILE_LIFETIME_MS,
   type FileSharer,
   type ShareOutcome,
-} from '@stopfolio/core/export/FileSharer';
+} from '@stopfolio/core/foundation/adapters/FileSharer';
 import { fromByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';

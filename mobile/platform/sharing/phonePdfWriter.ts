@@ -1,4 +1,4 @@
-import type { PdfWriter } from '@stopfolio/core/export/PdfWriter';
+import type { PdfWriter } from '@stopfolio/core/foundation/adapters/PdfWriter';
 import RNFS from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { getCountry } from 'react-native-localize';

@@ -19,7 +19,7 @@ export interface Spec extends TurboModule {
    * `fileUrl` must be a `file://` URL. `languageTags` are BCP 47 tags in priority order; tags that
    * the system does not support are ignored, and with none left Vision detects the language.
    */
-  recognize(fileUrl: string, languageTags: string[]): Promise<VisionResult>;
+  recognizeText(fileUrl: string, languageTags: string[]): Promise<VisionResult>;
 }
 
 /** Null on Android, which uses ML Kit. */

@@ -1,4 +1,4 @@
-import type { AudioPlayer } from '@stopfolio/core/adapters/AudioPlayer';
+import type { AudioPlayer } from '@stopfolio/core/foundation/adapters/AudioPlayer';
 
 export interface AudioAdapters {
   audioPlayer: AudioPlayer;

@@ -1,7 +1,7 @@
-import type { Clock } from '@stopfolio/core/adapters/Clock';
-import type { FileStore } from '@stopfolio/core/adapters/FileStore';
-import type { KeyValueStore, SecretStore } from '@stopfolio/core/adapters/KeyValueStore';
-import type { SqlDatabase } from '@stopfolio/core/adapters/SqlDatabase';
+import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
+import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
+import type { KeyValueStore, SecretStore } from '@stopfolio/core/foundation/adapters/KeyValueStore';
+import type { SqlDatabase } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 
 export interface DeviceProfile {
   /** BCP 47 tag for dates and numbers. */

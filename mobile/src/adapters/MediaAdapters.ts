@@ -1,4 +1,4 @@
-import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
+import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
 import type { MediaDependencies } from '@stopfolio/core/media/importAttachment';
 import type { ComponentType } from 'react';
 

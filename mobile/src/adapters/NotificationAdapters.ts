@@ -1,4 +1,4 @@
-import type { NotificationScheduler } from '@stopfolio/core/adapters/NotificationScheduler';
+import type { NotificationScheduler } from '@stopfolio/core/foundation/adapters/NotificationScheduler';
 
 export interface NotificationAdapters {
   notificationScheduler: NotificationScheduler;

@@ -1,4 +1,4 @@
-import type { Billing, Entitlement } from '@stopfolio/core/pro/Billing';
+import type { Billing, Entitlement } from '@stopfolio/core/foundation/adapters/Billing';
 import type { AudioAdapters } from './AudioAdapters';
 import type { BaseAdapters } from './BaseAdapters';
 import type { MapAdapters } from './MapAdapters';

@@ -1,4 +1,4 @@
-import type { TextRecognizer } from '@stopfolio/core/receipts/TextRecognizer';
+import type { TextRecognizer } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 
 export interface RecognitionAdapters {
   textRecognizer: TextRecognizer;

@@ -1,6 +1,6 @@
-import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
-import type { FileSharer } from '@stopfolio/core/export/FileSharer';
-import type { PdfWriter } from '@stopfolio/core/export/PdfWriter';
+import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
+import type { FileSharer } from '@stopfolio/core/foundation/adapters/FileSharer';
+import type { PdfWriter } from '@stopfolio/core/foundation/adapters/PdfWriter';
 import type { ComponentType } from 'react';
 
 export interface HtmlPreviewProps {

@@ -1,4 +1,4 @@
-import type { WidgetPublisher } from '@stopfolio/core/adapters/WidgetPublisher';
+import type { WidgetPublisher } from '@stopfolio/core/foundation/adapters/WidgetPublisher';
 
 export interface WidgetAdapters {
   /** Null in a browser, which has neither widgets nor a lock screen. */

@@ -1,4 +1,4 @@
-import { showSnackbar } from '../components/UndoSnackbar';
+import { showSnackbar } from './useSnackbarStore';
 import type { TranslationNamespace } from '../i18n/i18n';
 import { useErrorMessages } from './useErrorMessages';
 

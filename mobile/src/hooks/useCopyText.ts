@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { showSnackbar } from '../components/UndoSnackbar';
+import { showSnackbar } from './useSnackbarStore';
 import { useServices } from '../services/useServices';
 import { useAction } from './useAction';
 

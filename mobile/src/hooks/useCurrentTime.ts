@@ -1,4 +1,4 @@
-import { getToday } from '@stopfolio/core/time/calendarDates';
+import { getToday } from '@stopfolio/core/foundation/time/calendarDates';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';

@@ -1,5 +1,5 @@
 import type { EditBase } from '@stopfolio/core/storage/Transaction';
-import { ValidationError } from '@stopfolio/core/validation/ValidationError';
+import { ValidationError } from '@stopfolio/core/foundation/validation/ValidationError';
 import { useEffect, useRef, useState } from 'react';
 import {
   useForm,

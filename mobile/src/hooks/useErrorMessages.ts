@@ -1,5 +1,8 @@
 import { ApiError } from '@stopfolio/core/api/ApiError';
-import { ValidationError, type ValidationIssue } from '@stopfolio/core/validation/ValidationError';
+import {
+  ValidationError,
+  type ValidationIssue,
+} from '@stopfolio/core/foundation/validation/ValidationError';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TranslationNamespace } from '../i18n/i18n';

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { useTheme } from '../theme/useTheme';
-import { createLazyComponent } from './createLazyComponent';
+import { createLazyComponent } from '../components/LazyComponent';
 import { linking } from './linking';
-import { ROOT_ROUTES } from './routes';
+import { ROOT_ROUTES } from './rootRoutes';
 import { SceneContainer } from './SceneContainer';
 
 /** Leaves the first screen's reads and render uncontended. */
@@ -23,7 +23,7 @@ const SCREEN_OPTIONS = {
 
 const Stack = createNativeStackNavigator();
 const BackgroundTasks = createLazyComponent(
-  async () => (await import('../services/BackgroundTasks')).BackgroundTasks,
+  async () => (await import('./BackgroundTasks')).BackgroundTasks,
 );
 
 /** A screen starts afresh when navigation changes which records it is about. */

@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
-import { createLazyComponent, type LazyComponent } from './createLazyComponent';
+import { createLazyComponent, type LazyComponent } from '../components/LazyComponent';
 
-/** The screen receives the route's parameters as props. They travel in the URL, so they are text. */
 export interface RouteDefinition<Props> {
   path: string;
   component: LazyComponent<Props>;

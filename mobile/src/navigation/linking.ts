@@ -4,8 +4,8 @@ import type {
   ParamListBase,
 } from '@react-navigation/native';
 import { Linking } from 'react-native';
-import { TRIP_TAB_NAMES } from '../screens/trips/routes';
-import { ROOT_ROUTES } from './routes';
+import { TRIP_TAB_NAMES } from '../routes/tripTabs';
+import { ROOT_ROUTES } from './rootRoutes';
 
 export const linking: LinkingOptions<Record<string, NavigatorScreenParams<ParamListBase>>> = {
   prefixes: ['stopfolio://'],

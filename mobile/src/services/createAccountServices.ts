@@ -1,8 +1,8 @@
 import { openAccountSession, type AccountSession } from '@stopfolio/core/account/AccountSession';
-import type { Entitlement } from '@stopfolio/core/pro/Billing';
+import type { Entitlement } from '@stopfolio/core/foundation/adapters/Billing';
 import { entitlementSchema } from '@stopfolio/core/pro/proAccess';
 import { SyncEngine } from '@stopfolio/core/sync/SyncEngine';
-import type { BaseServices } from './createServices';
+import type { BaseServices } from './BaseServices';
 
 const ENTITLEMENT_REQUEST = { purpose: 'sync', path: '/account/entitlement' } as const;
 

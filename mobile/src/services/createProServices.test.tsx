@@ -1,4 +1,4 @@
-import { STORAGE_KEYS } from '@stopfolio/core/adapters/KeyValueStore';
+import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import { renderApp } from '@stopfolio/dev/testing/renderApp';
 import { act } from '@testing-library/react-native';
 
@@ -19,7 +19,7 @@ test.each([
         getEntitlement: () => Promise.reject(new Error('offline')),
       }),
     },
-    async seed(_store, { keyValueStore }) {
+    async seedStorage(_store, { keyValueStore }) {
       await keyValueStore.setItem(STORAGE_KEYS.settings, JSON.stringify({ staysOffline: true }));
       await keyValueStore.setItem(STORAGE_KEYS.entitlement, JSON.stringify(ENTITLEMENT));
     },

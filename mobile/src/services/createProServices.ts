@@ -1,7 +1,7 @@
-import type { Billing } from '@stopfolio/core/pro/Billing';
+import type { Billing } from '@stopfolio/core/foundation/adapters/Billing';
 import { openEntitlementStore, type EntitlementStore } from '@stopfolio/core/pro/EntitlementStore';
 import type { AccountServices } from './createAccountServices';
-import type { BaseServices } from './createServices';
+import type { BaseServices } from './BaseServices';
 
 export interface ProServices {
   billing: Billing;

@@ -1,21 +1,15 @@
 import { ApiClient } from '@stopfolio/core/api/ApiClient';
 import { NetworkLog } from '@stopfolio/core/api/NetworkLog';
 import { isPurposeAllowed } from '@stopfolio/core/settings/settings';
-import { openRecordStore, type RecordStore } from '@stopfolio/core/storage/RecordStore';
+import { openRecordStore } from '@stopfolio/core/storage/RecordStore';
 import type { QueryClient } from '@tanstack/react-query';
 import type { PlatformAdapters } from '../adapters/PlatformAdapters';
 import { createFormatters, type Formatters } from '../format/createFormatters';
+import type { BaseServices } from './BaseServices';
 import { createAccountServices, type AccountServices } from './createAccountServices';
 import { createProServices, type ProServices } from './createProServices';
 import { createQueryClient } from './createQueryClient';
-import { createSettingsStore, type SettingsStore } from './createSettingsStore';
-
-export interface BaseServices {
-  adapters: PlatformAdapters;
-  store: RecordStore;
-  settings: SettingsStore;
-  apiClient: ApiClient;
-}
+import { createSettingsStore } from './createSettingsStore';
 
 export interface AppServices extends BaseServices {
   account: AccountServices;

@@ -1,4 +1,7 @@
-import { STORAGE_KEYS, type KeyValueStore } from '@stopfolio/core/adapters/KeyValueStore';
+import {
+  STORAGE_KEYS,
+  type KeyValueStore,
+} from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import { settingsSchema, type Settings } from '@stopfolio/core/settings/settings';
 import { createStore, type StoreApi } from 'zustand';
 

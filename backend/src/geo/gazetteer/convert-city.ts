@@ -1,4 +1,4 @@
-import { findCountry } from '@stopfolio/core/regions/regions';
+import { findCountry } from '@stopfolio/core/foundation/regions/regions';
 import type { GazetteerEntry } from './gazetteer-entry';
 import type { GeoNamesRow } from './read-geonames-rows';
 import regionNames from './region-names.generated.json';

@@ -1,4 +1,4 @@
-import { calculateDistanceKm } from '@stopfolio/core/maps/coordinates';
+import { calculateDistanceKm } from '@stopfolio/core/foundation/coordinates';
 import { placeListSchema } from '@stopfolio/core/maps/place';
 import { GeoService } from '../geo.service';
 import { readAirports } from './read-airports';

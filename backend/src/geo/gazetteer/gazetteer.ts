@@ -1,6 +1,6 @@
 import { MAX_PLACE_COUNT, type Place } from '@stopfolio/core/maps/place';
-import { normalizeSearchText } from '@stopfolio/core/search/normalizeSearchText';
-import { splitSearchWords } from '@stopfolio/core/search/splitSearchWords';
+import { normalizeSearchText } from '@stopfolio/core/foundation/text/normalizeSearchText';
+import { splitSearchWords } from '@stopfolio/core/foundation/text/splitSearchWords';
 import type { GazetteerEntry } from './gazetteer-entry';
 import { matchesQualifier } from './match-qualifier';
 import { NameIndex } from './name-index';

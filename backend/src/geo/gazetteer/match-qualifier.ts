@@ -1,5 +1,5 @@
-import { COUNTRIES } from '@stopfolio/core/regions/regions';
-import { normalizeSearchText } from '@stopfolio/core/search/normalizeSearchText';
+import { COUNTRIES } from '@stopfolio/core/foundation/regions/regions';
+import { normalizeSearchText } from '@stopfolio/core/foundation/text/normalizeSearchText';
 import type { GazetteerEntry } from './gazetteer-entry';
 
 const COUNTRY_ALIASES: Record<string, string[]> = {

@@ -1,6 +1,6 @@
 import { drawPagePhoto, measureCornerError, SCENES } from '@stopfolio/dev/media/pagePhotos';
 import fc from 'fast-check';
-import { isConvexClockwise } from '../geometry';
+import { isConvexClockwise } from '../../foundation/geometry';
 import { findPageCorners } from './detectPageCorners';
 
 function drawGrayImage(width, height, getLevel) {

@@ -1,4 +1,4 @@
-import type { DecodedImage, RgbaImage } from '../../adapters/ImageProcessor';
+import type { DecodedImage, RgbaImage } from '../../foundation/adapters/ImageProcessor';
 import {
   clampFraction,
   getArea,
@@ -7,7 +7,7 @@ import {
   mapCorners,
   rotateCorners,
   type Quadrilateral,
-} from '../geometry';
+} from '../../foundation/geometry';
 import { findEdges } from './findEdges';
 import { findLines, type DetectedLine } from './findLines';
 import { findOutlines, type Outline } from './findOutlines';

@@ -1,4 +1,4 @@
-import type { PixelSize, Point } from '../geometry';
+import type { PixelSize, Point } from '../../foundation/geometry';
 import type { ImagePlanes } from './imagePlanes';
 
 export interface EdgePixel extends Point {

@@ -1,4 +1,4 @@
-import type { PixelSize, Point } from '../geometry';
+import type { PixelSize, Point } from '../../foundation/geometry';
 import type { EdgePixel } from './findEdges';
 
 /** The points where `x × normalX + y × normalY = offset`. */

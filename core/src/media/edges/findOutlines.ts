@@ -1,4 +1,4 @@
-import { getArea, type PixelSize, type Point, type Quadrilateral } from '../geometry';
+import { getArea, type PixelSize, type Point, type Quadrilateral } from '../../foundation/geometry';
 import { getNormalCosine, type DetectedLine, type Line } from './findLines';
 
 /** A candidate page, in pixels. */

@@ -1,5 +1,5 @@
-import type { RgbaImage } from '../../adapters/ImageProcessor';
-import type { PixelSize } from '../geometry';
+import type { RgbaImage } from '../../foundation/adapters/ImageProcessor';
+import type { PixelSize } from '../../foundation/geometry';
 
 /** One byte per pixel in each plane. */
 export interface ImagePlanes extends PixelSize {
@@ -21,9 +21,9 @@ export function extractPlanes({ data, width, height }: RgbaImage): ImagePlanes {
     tint[index] = Math.max(0, Math.min(255, 128 + blue - red));
   }
   // A morphological closing. Two passes dilate and transpose back; erosion dilates the negative.
-  const dilate = (plane: Uint8Array): Uint8Array =>
+  const dilatePlane = (plane: Uint8Array): Uint8Array =>
     dilateAndTranspose(dilateAndTranspose(plane, width, height, 0), height, width, 0xff);
-  return { width, height, whiteness, tint, surface: dilate(dilate(whiteness)) };
+  return { width, height, whiteness, tint, surface: dilatePlane(dilatePlane(whiteness)) };
 }
 
 /** Takes the maximum of five pixels along each row, then applies `xorMask`. */

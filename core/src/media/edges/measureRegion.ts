@@ -1,4 +1,4 @@
-import { containsPoint, type Point, type Quadrilateral } from '../geometry';
+import { containsPoint, type Point, type Quadrilateral } from '../../foundation/geometry';
 import type { ImagePlanes } from './imagePlanes';
 
 interface SurfaceCell extends Point {

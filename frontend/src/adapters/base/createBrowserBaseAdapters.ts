@@ -1,5 +1,5 @@
-import type { KeyValueStore } from '@stopfolio/core/adapters/KeyValueStore';
-import type { SqlDatabase } from '@stopfolio/core/adapters/SqlDatabase';
+import type { KeyValueStore } from '@stopfolio/core/foundation/adapters/KeyValueStore';
+import type { SqlDatabase } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 import type { BaseAdapters, Connectivity } from '@stopfolio/mobile/src/adapters/BaseAdapters';
 import { wrap } from 'comlink';
 import { createBrowserFileStore } from './createBrowserFileStore';

@@ -1,4 +1,4 @@
-import type { FileStore } from '@stopfolio/core/adapters/FileStore';
+import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
 import { deleteDirectory, ignoreNotFound, openDirectory } from './privateFileSystem';
 
 export function createBrowserFileStore(directoryName: string): FileStore {

@@ -3,7 +3,7 @@ import initSqlite, {
   type PreparedStatement,
   type SAHPoolUtil,
 } from '@sqlite.org/sqlite-wasm';
-import type { SqlDatabase, SqlStatement } from '@stopfolio/core/adapters/SqlDatabase';
+import type { SqlDatabase, SqlStatement } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 import { expose } from 'comlink';
 import { openDirectory } from './privateFileSystem';
 

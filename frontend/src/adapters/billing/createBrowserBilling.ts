@@ -1,4 +1,4 @@
-import type { Billing, Entitlement } from '@stopfolio/core/pro/Billing';
+import type { Billing, Entitlement } from '@stopfolio/core/foundation/adapters/Billing';
 import { OPEN_ENDED_LIFETIME_MS } from '@stopfolio/core/pro/reportedEntitlement';
 
 /** A browser has no store: Pro comes from what the user's phone reported to the account. */

@@ -1,7 +1,7 @@
 import type { MapCamera } from '@stopfolio/core/maps/viewport';
 import type { StreetMapViewProps } from '@stopfolio/mobile/src/adapters/MapAdapters';
-import { STREET_MAP_COLORS } from '@stopfolio/mobile/src/screens/maps/mapTokens';
-import { RouteOverlay } from '@stopfolio/mobile/src/screens/maps/RouteOverlay';
+import { STREET_MAP_COLORS } from '@stopfolio/mobile/src/features/maps/mapTokens';
+import { RouteOverlay } from '@stopfolio/mobile/src/features/maps/RouteOverlay';
 import { useServices } from '@stopfolio/mobile/src/services/useServices';
 import type { MapLibreMap } from 'maplibre-gl';
 import { useEffect, useRef, useState, type ReactNode } from 'react';

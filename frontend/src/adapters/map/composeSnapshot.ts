@@ -7,7 +7,7 @@ import {
   type PositionedTile,
 } from '@stopfolio/core/maps/mapTiles';
 import { drawRoute, ROUTE_METRICS, type RouteDrawing } from '@stopfolio/core/maps/routeDrawing';
-import { STREET_MAP_COLORS } from '@stopfolio/mobile/src/screens/maps/mapTokens';
+import { STREET_MAP_COLORS } from '@stopfolio/mobile/src/features/maps/mapTokens';
 import { fonts } from '@stopfolio/mobile/src/theme/tokens';
 
 const PIXEL_RATIO = 2;

@@ -1,6 +1,6 @@
 import { fetchTileAttribution } from '@stopfolio/core/maps/mapTiles';
 import type { MapAdapters } from '@stopfolio/mobile/src/adapters/MapAdapters';
-import { createLazyComponent } from '@stopfolio/mobile/src/navigation/createLazyComponent';
+import { createLazyComponent } from '../../../../mobile/src/components/LazyComponent';
 
 export function createBrowserMapAdapters(): MapAdapters {
   return {

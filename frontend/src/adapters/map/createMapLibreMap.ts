@@ -1,5 +1,5 @@
 import type { ApiClient } from '@stopfolio/core/api/ApiClient';
-import { wrapLongitude } from '@stopfolio/core/maps/coordinates';
+import { wrapLongitude } from '@stopfolio/core/foundation/coordinates';
 import { fetchTile } from '@stopfolio/core/maps/mapTiles';
 import { MAX_TILE_ZOOM } from '@stopfolio/core/maps/tileSource';
 import { TILE_SIZE, type MapCamera } from '@stopfolio/core/maps/viewport';

@@ -1,4 +1,4 @@
-import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
+import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
 import type { CameraViewProps } from '@stopfolio/mobile/src/adapters/MediaAdapters';
 import { useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 import { createBrowserFile } from './createBrowserFile';

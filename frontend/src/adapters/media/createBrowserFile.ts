@@ -1,4 +1,4 @@
-import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
+import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
 
 export function createBrowserFile(file: File): IncomingFile {
   return {

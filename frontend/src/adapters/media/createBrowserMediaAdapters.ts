@@ -1,5 +1,5 @@
 import type { MediaAdapters } from '@stopfolio/mobile/src/adapters/MediaAdapters';
-import { createLazyComponent } from '@stopfolio/mobile/src/navigation/createLazyComponent';
+import { createLazyComponent } from '../../../../mobile/src/components/LazyComponent';
 import { pickBrowserFiles } from './pickBrowserFiles';
 import { observeIncomingFiles } from './observeIncomingFiles';
 

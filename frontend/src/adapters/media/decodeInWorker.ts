@@ -1,4 +1,4 @@
-import type { DecodedImage } from '@stopfolio/core/adapters/ImageProcessor';
+import type { DecodedImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
 import { wrap } from 'comlink';
 import type { ImageWorkerApi } from './image.worker';
 

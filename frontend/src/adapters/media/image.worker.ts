@@ -1,10 +1,10 @@
-import type { JpegRequest, RgbaImage } from '@stopfolio/core/adapters/ImageProcessor';
+import type { JpegRequest, RgbaImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
 import {
   scaleCorners,
   scaleSize,
   type PixelSize,
   type Quadrilateral,
-} from '@stopfolio/core/media/geometry';
+} from '@stopfolio/core/foundation/geometry';
 import { calculateCropSize, calculateHomography } from '@stopfolio/core/media/perspective';
 import { expose, transfer } from 'comlink';
 import { warpPixels } from './warpPixels';

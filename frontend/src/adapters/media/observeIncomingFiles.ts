@@ -1,4 +1,4 @@
-import { createEventBuffer } from '@stopfolio/core/adapters/createEventBuffer';
+import { createEventBuffer } from '@stopfolio/core/foundation/async/createEventBuffer';
 import type { MediaAdapters } from '@stopfolio/mobile/src/adapters/MediaAdapters';
 import { createBrowserFile } from './createBrowserFile';
 

@@ -1,4 +1,4 @@
-import type { IncomingFile } from '@stopfolio/core/adapters/IncomingFile';
+import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
 import { createBrowserFile } from './createBrowserFile';
 
 /** Must be called from a user's gesture. Resolves to no files when the user cancels. */

@@ -1,5 +1,5 @@
-import type { RgbaImage } from '@stopfolio/core/adapters/ImageProcessor';
-import type { PixelSize } from '@stopfolio/core/media/geometry';
+import type { RgbaImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
+import type { PixelSize } from '@stopfolio/core/foundation/geometry';
 import type { Matrix3 } from '@stopfolio/core/media/perspective';
 
 const ALTERNATE_CHANNELS = 0x00ff00ff;

@@ -2,7 +2,7 @@ import type {
   LocalNotification,
   NotificationGroup,
   NotificationPermission,
-} from '@stopfolio/core/adapters/NotificationScheduler';
+} from '@stopfolio/core/foundation/adapters/NotificationScheduler';
 import {
   NOTIFICATION_GROUPS,
   planScheduleUpdate,

@@ -1,5 +1,10 @@
-import { getDistance, mapCorners, rotateCorners, type Point } from '@stopfolio/core/media/geometry';
-import type { TextCorners } from '@stopfolio/core/receipts/TextRecognizer';
+import {
+  getDistance,
+  mapCorners,
+  rotateCorners,
+  type Point,
+} from '@stopfolio/core/foundation/geometry';
+import type { TextCorners } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import * as ort from 'onnxruntime-web/wasm';
 import { DetectionService, Image, type OrtInferenceSession, type OrtModule } from 'paddleocr';
 import { createWhiteCanvas } from './lineImages';

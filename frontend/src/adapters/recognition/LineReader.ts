@@ -1,4 +1,4 @@
-import type { TextCorners } from '@stopfolio/core/receipts/TextRecognizer';
+import type { TextCorners } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import * as ort from 'onnxruntime-web/wasm';
 import { decodeCtc, type LineText } from './decodeCtc';
 import { cropLine, LINE_HEIGHT } from './lineImages';

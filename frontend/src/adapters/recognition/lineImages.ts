@@ -1,5 +1,5 @@
-import { getDistance } from '@stopfolio/core/media/geometry';
-import type { TextCorners } from '@stopfolio/core/receipts/TextRecognizer';
+import { getDistance } from '@stopfolio/core/foundation/geometry';
+import type { TextCorners } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 
 /** The recognition model's fixed input height. */
 export const LINE_HEIGHT = 48;

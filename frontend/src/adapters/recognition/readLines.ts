@@ -1,9 +1,9 @@
-import { getDistance, rotateCorners } from '@stopfolio/core/media/geometry';
+import { getDistance, rotateCorners } from '@stopfolio/core/foundation/geometry';
 import type {
   RecognitionRequest,
   TextBox,
   TextCorners,
-} from '@stopfolio/core/receipts/TextRecognizer';
+} from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import { getMean, type LineText } from './decodeCtc';
 import type { LineReader } from './LineReader';
 

@@ -3,7 +3,7 @@ import dictionary from 'virtual:recognition/dictionary?raw';
 import { cacheEngineAssets, readEngineAsset } from './engineAssets';
 import { readLines, type ReadingControls } from './readLines';
 import type { RecognitionWorkerApi } from './recognition.worker';
-import type { TextBox } from '@stopfolio/core/receipts/TextRecognizer';
+import type { TextBox } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 
 export interface Engine {
   recognizeImage(bytes: Uint8Array, controls: ReadingControls): Promise<TextBox[]>;

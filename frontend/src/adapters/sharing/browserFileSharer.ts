@@ -1,4 +1,7 @@
-import { TEMPORARY_FILE_LIFETIME_MS, type FileSharer } from '@stopfolio/core/export/FileSharer';
+import {
+  TEMPORARY_FILE_LIFETIME_MS,
+  type FileSharer,
+} from '@stopfolio/core/foundation/adapters/FileSharer';
 import { ignoreNotFound, openDirectory, TEMPORARY_DIRECTORY_NAME } from '../base/privateFileSystem';
 
 export const browserFileSharer: FileSharer = {

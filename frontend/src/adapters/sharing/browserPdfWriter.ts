@@ -1,4 +1,4 @@
-import type { PdfWriter } from '@stopfolio/core/export/PdfWriter';
+import type { PdfWriter } from '@stopfolio/core/foundation/adapters/PdfWriter';
 
 /** The browser's print engine shapes every script with the system's fonts and keeps text as text. */
 export const browserPdfWriter: PdfWriter = {

@@ -1,4 +1,4 @@
-import { COUNTRIES, CURRENCIES } from '@stopfolio/core/regions/regions';
+import { COUNTRIES, CURRENCIES } from '@stopfolio/core/foundation/regions/regions';
 import type { ReactNode } from 'react';
 import type { PickedValueProps } from '../PickerField';
 import { SelectField } from '../SelectField';

@@ -1,7 +1,7 @@
-import type { DateRange } from '@stopfolio/core/trips/tripProgress';
+import type { DateRange } from '@stopfolio/core/foundation/time/calendarDates';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
-import { useFormatters } from '../../format/useFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { PickerField, type PickedValueProps } from '../PickerField';
 import { MonthCalendar } from './MonthCalendar';
 

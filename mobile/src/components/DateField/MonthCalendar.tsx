@@ -3,8 +3,8 @@ import {
   addCalendarMonths,
   isDateWithin,
   listCalendarDates,
-} from '@stopfolio/core/time/calendarDates';
-import type { DateRange } from '@stopfolio/core/trips/tripProgress';
+  type DateRange,
+} from '@stopfolio/core/foundation/time/calendarDates';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -12,7 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getWeekStartByLocale } from 'weekstart';
-import { useFormatters } from '../../format/useFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useServices } from '../../services/useServices';
 import { sizes } from '../../theme/tokens';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { EditorFormState } from '../../hooks/useEditorForm';
-import { useDiscardQuestion } from '../../hooks/useDiscardQuestion';
+import { useDiscardQuestion } from '../Question';
 import { spacing } from '../../theme/tokens';
 import { InvalidFieldsContext } from '../FieldFrame';
 import { NavigationGuard } from '../NavigationGuard';

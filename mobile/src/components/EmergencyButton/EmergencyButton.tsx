@@ -1,14 +1,13 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createLazyComponent } from '../../navigation/createLazyComponent';
 import { FullScreenModal } from '../FullScreenModal';
 import { IconButton } from '../IconButton';
 
-const EmergencyCard = createLazyComponent(
-  async () => (await import('../../screens/emergency/EmergencyCard')).EmergencyCard,
+/** The component that the button presents. Null hides the button, as inside that component. */
+export const EmergencyCardContext = createContext<ComponentType<{ onClose: () => void }> | null>(
+  null,
 );
-const IsInsideEmergencyCardContext = createContext(false);
 
 /**
  * Presents the Emergency Card from where the button stands, not through navigation: iOS can present
@@ -17,11 +16,12 @@ const IsInsideEmergencyCardContext = createContext(false);
 export function EmergencyButton(): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  if (useContext(IsInsideEmergencyCardContext)) {
+  const EmergencyCard = useContext(EmergencyCardContext);
+  if (!EmergencyCard) {
     return null;
   }
   return (
-    <IsInsideEmergencyCardContext value>
+    <EmergencyCardContext value={null}>
       <IconButton
         icon={HeartPulse}
         tone="danger"
@@ -33,6 +33,6 @@ export function EmergencyButton(): ReactNode {
           <EmergencyCard onClose={() => setIsOpen(false)} />
         </FullScreenModal>
       )}
-    </IsInsideEmergencyCardContext>
+    </EmergencyCardContext>
   );
 }

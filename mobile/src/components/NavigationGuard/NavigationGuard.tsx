@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 
 export interface NavigationGuardProps {
   isActive: boolean;

@@ -1,4 +1,4 @@
-import { rankByQuery } from '@stopfolio/core/search/rankByQuery';
+import { rankByQuery } from '@stopfolio/core/foundation/text/rankByQuery';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 import { EmptyState } from '../EmptyState';
 import { LoadingState } from '../LoadingState';
 import { Screen } from '../Screen';

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../../format/useFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../AppText';
 import { PickerField, type PickedValueProps } from '../PickerField';
 import { PickerGrid } from '../PickerGrid';

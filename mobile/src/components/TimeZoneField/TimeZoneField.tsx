@@ -1,4 +1,8 @@
-import { findCountry, getTimeZoneCity, TIME_ZONES } from '@stopfolio/core/regions/regions';
+import {
+  findCountry,
+  getTimeZoneCity,
+  TIME_ZONES,
+} from '@stopfolio/core/foundation/regions/regions';
 import { useMemo, type ReactNode } from 'react';
 import type { PickedValueProps } from '../PickerField';
 import { SelectField } from '../SelectField';

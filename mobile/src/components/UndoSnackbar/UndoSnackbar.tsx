@@ -1,31 +1,16 @@
 import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
+import { showSnackbar, useSnackbarStore } from '../../hooks/useSnackbarStore';
 import { radius, shadows, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
 
-export interface SnackbarMessage {
-  text: string;
-  action?: { label: string; onPress: () => void };
-}
-
 const PLAIN_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
 const READING_MS_PER_CHARACTER = 80;
-
-const useSnackbarStore = create<{ message: SnackbarMessage | null; hostIds: string[] }>(() => ({
-  message: null,
-  hostIds: [],
-}));
-
-/** Replaces the current message; null dismisses it. */
-export function showSnackbar(message: SnackbarMessage | null): void {
-  useSnackbarStore.setState({ message });
-}
 
 /** Mounted once at the root and once in each modal. Only the topmost shows the message. */
 export function UndoSnackbar(): ReactNode {

@@ -10,11 +10,11 @@ import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useAction } from '../../hooks/useAction';
-import { useQuestion } from '../../hooks/useQuestion';
+import { useQuestion } from '../../components/Question';
 import { useServices } from '../../services/useServices';
-import { PasswordSheet, type PasswordSheetProps } from './PasswordSheet';
-import { SyncPanel } from './SyncPanel';
-import { useAccountState, useSyncBacklog } from './useAccount';
+import { PasswordSheet, type PasswordSheetProps } from '../../features/account/PasswordSheet';
+import { SyncPanel } from '../../features/account/SyncPanel';
+import { useAccountState, useSyncBacklog } from '../../features/account/useAccount';
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation('account');

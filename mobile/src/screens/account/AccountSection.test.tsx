@@ -12,7 +12,7 @@ const pressButton = async name => fireEvent.press(await screen.findByRole('butto
 test('a phone without a server asks for one, and accepts only a secure address', async () => {
   const { apiClient } = await renderApp({
     adapters: { device },
-    seed: async () => '/settings/account',
+    seedStorage: async () => '/settings/account',
   });
   await pressButton('Turn on sync');
   fireEvent.changeText(await screen.findByLabelText('Email'), 'ana@example.com');

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../components/EditorScreen';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { useOpenedRecord } from '../../hooks/useStoreQuery';
-import { useStops } from '../stops/useStops';
-import { PasteField } from './PasteField';
-import { ProposalReview } from './ProposalReview';
-import { useSmartPasteForm } from './useSmartPasteForm';
+import { useStops } from '../../features/stops/useStops';
+import { PasteField } from '../../features/bookings/PasteField';
+import { ProposalReview } from '../../features/bookings/ProposalReview';
+import { useSmartPasteForm } from '../../features/bookings/useSmartPasteForm';
 
 export interface SmartPasteScreenProps {
   tripId: string;

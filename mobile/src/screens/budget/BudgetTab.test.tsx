@@ -7,7 +7,7 @@ const pressElement = async (role, name) => fireEvent.press(await screen.findByRo
 
 async function startExpense(travelerNames) {
   await renderApp({
-    async seed(store) {
+    async seedStorage(store) {
       const trip = await createTripFixture(store);
       for (const name of travelerNames) {
         await addTraveler(store, trip.id, name);

@@ -10,14 +10,14 @@ import { Row } from '../../components/Row';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedSwitch } from '../../components/SegmentedSwitch';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { PendingScans } from '../receipts/PendingScans';
-import { BudgetSummary } from './BudgetSummary';
-import { EmptyBudget } from './EmptyBudget';
-import { ExpenseList } from './ExpenseList';
-import { SettleView } from './SettleView';
-import { TravelersSheet } from './TravelersSheet';
-import { useExpenseContext } from './useBudget';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { PendingScans } from '../../features/receipts/PendingScans';
+import { BudgetSummary } from '../../features/budget/BudgetSummary';
+import { EmptyBudget } from '../../features/budget/EmptyBudget';
+import { ExpenseList } from '../../features/budget/ExpenseList';
+import { SettleView } from '../../features/budget/SettleView';
+import { TravelersSheet } from '../../features/budget/TravelersSheet';
+import { useExpenseContext } from '../../features/budget/useBudget';
 
 const BUDGET_VIEWS = ['expenses', 'settle'] as const;
 
@@ -35,7 +35,11 @@ export function BudgetTab({ trip }: BudgetTabProps): ReactNode {
   return (
     <>
       {budget.expenses.length + budget.payments.length === 0 ? (
-        <EmptyBudget trip={trip} onOpenTravelers={openTravelers} />
+        <EmptyBudget
+          trip={trip}
+          header={<PendingScans tripId={trip.id} />}
+          onOpenTravelers={openTravelers}
+        />
       ) : (
         <BudgetPanes trip={trip} budget={budget} onOpenTravelers={openTravelers} />
       )}

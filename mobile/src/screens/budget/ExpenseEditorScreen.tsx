@@ -17,16 +17,16 @@ import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { useToday } from '../../hooks/useCurrentTime';
-import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useDeleteWithUndo } from '../../features/trash/useDeleteWithUndo';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useOpenedRecord, useRecord } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
-import { AttachmentsField } from '../media/AttachmentsField';
-import { ConflictNotice } from '../trash/ConflictNotice';
-import { ExpenseFields } from './ExpenseFields';
-import { ExpenseKindSwitch } from './ExpenseKindSwitch';
-import { useExpenseContext } from './useBudget';
+import { AttachmentsField } from '../../features/capture/AttachmentsField';
+import { ConflictNotice } from '../../features/trash/ConflictNotice';
+import { ExpenseFields } from '../../features/budget/ExpenseFields';
+import { ExpenseKindSwitch } from '../../features/budget/ExpenseKindSwitch';
+import { useExpenseContext } from '../../features/budget/useBudget';
 
 export interface ExpenseEditorScreenProps {
   tripId: string;

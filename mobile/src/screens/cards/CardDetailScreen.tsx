@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Screen } from '../../components/Screen';
 import { useRecord } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useIsCompact } from './useIsCompact';
-import { CardMenu } from './view/CardMenu';
-import { CardView } from './view/CardView';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { useIsCompact } from '../../features/cards/useIsCompact';
+import { CardMenu } from '../../features/cards/view/CardMenu';
+import { CardView } from '../../features/cards/view/CardView';
 
 export interface CardDetailScreenProps {
   cardId: string;

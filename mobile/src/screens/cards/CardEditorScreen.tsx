@@ -1,4 +1,4 @@
-import { CARD_TYPES } from '@stopfolio/core/cards/cardDeclaration';
+import { CARD_TYPES } from '@stopfolio/core/records/cardDeclaration';
 import { createCardForm, resolveSchedule } from '@stopfolio/core/cards/cardForm';
 import type { CardData } from '@stopfolio/core/cards/cardTimes';
 import { calendarDateSchema } from '@stopfolio/core/records/fieldSchemas';
@@ -7,18 +7,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../components/EditorScreen';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
-import { showSnackbar } from '../../components/UndoSnackbar';
+import { showSnackbar } from '../../hooks/useSnackbarStore';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useOpenedRecord } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { FlightStatusPanel } from '../flights/FlightStatusPanel';
-import { AttachmentsField } from '../media/AttachmentsField';
-import { useStops } from '../stops/useStops';
-import { CardFields } from './editor/CardFields';
-import { useSubmitCards } from './editor/useSubmitCards';
-import type { CardRouteParams } from './routes';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { FlightStatusPanel } from '../../features/flights/FlightStatusPanel';
+import { AttachmentsField } from '../../features/capture/AttachmentsField';
+import { useStops } from '../../features/stops/useStops';
+import { CardFields } from '../../features/cards/editor/CardFields';
+import { useSubmitCards } from '../../features/cards/editor/useSubmitCards';
+import type { RootRouteParams } from '../../routes/RootRouteParams';
 
-export type CardEditorScreenProps = CardRouteParams['CardEditor'];
+export type CardEditorScreenProps = RootRouteParams['CardEditor'];
 
 export function CardEditorScreen({
   tripId,

@@ -1,4 +1,4 @@
-import { groupCardsByType } from '@stopfolio/core/cards/groupCards';
+import { groupCardsByType } from '@stopfolio/core/timeline/groupCards';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import type { Itinerary } from '@stopfolio/core/timeline/cardEvents';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -6,13 +6,15 @@ import { StyleSheet, View } from 'react-native';
 import { Column } from '../../components/Column';
 import { LoadingState } from '../../components/LoadingState';
 import { useIsWide } from '../../hooks/useIsWide';
-import { createLazyComponent } from '../../navigation/createLazyComponent';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { CardList } from './list/CardList';
-import { useItinerary } from './useItinerary';
-import { useNowAndNext } from './useNowAndNext';
+import { createLazyComponent } from '../../components/LazyComponent';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { CardList } from '../../features/cards/list/CardList';
+import { useItinerary } from '../../features/cards/useItinerary';
+import { useNowAndNext } from '../../features/cards/useNowAndNext';
 
-const CardPane = createLazyComponent(async () => (await import('./view/CardPane')).CardPane);
+const CardPane = createLazyComponent(
+  async () => (await import('../../features/cards/view/CardPane')).CardPane,
+);
 
 export interface CardsTabProps {
   trip: Trip;

@@ -24,7 +24,7 @@ const pressControl = async (name, role = 'button') =>
 function renderTrip(cards, { tripFields = {}, adapters = {} } = {}) {
   return renderApp({
     adapters,
-    seed: async store => {
+    seedStorage: async store => {
       const { id: tripId } = await createTripFixture(store, tripFields);
       await store.runTransaction(transaction =>
         cards.forEach(card => transaction.createRecord('card', { ...card, tripId })),
@@ -35,7 +35,7 @@ function renderTrip(cards, { tripFields = {}, adapters = {} } = {}) {
 }
 
 test.each(DEVICE_TIME_ZONES)(
-  'case 3: a tour in Vietnam is under its own day on a device in %s',
+  'a tour in Vietnam is under its own day on a device in %s',
   async timeZone => {
     await renderTrip(
       [
@@ -58,7 +58,7 @@ test.each(DEVICE_TIME_ZONES)(
   },
 );
 
-test('case 19: one tap shows the notes and the voucher, read-only', async () => {
+test('one tap shows the notes and the voucher, read-only', async () => {
   const voucher = {
     mediaId: randomUUID(),
     mimeType: 'application/pdf',

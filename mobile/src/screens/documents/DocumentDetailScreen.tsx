@@ -13,13 +13,13 @@ import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useCopyText } from '../../hooks/useCopyText';
-import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useDeleteWithUndo } from '../../features/trash/useDeleteWithUndo';
 import { useRecord } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { AttachmentItems } from '../media/AttachmentItems';
-import { ConflictNotice } from '../trash/ConflictNotice';
-import { ExpiryPanel } from './ExpiryPanel';
-import { MaskedNumber } from './MaskedNumber';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { AttachmentItems } from '../../features/media/AttachmentItems';
+import { ConflictNotice } from '../../features/trash/ConflictNotice';
+import { ExpiryPanel } from '../../features/documents/ExpiryPanel';
+import { MaskedNumber } from '../../features/documents/MaskedNumber';
 
 export interface DocumentDetailScreenProps {
   documentId: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { useOpenedRecord } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useArrivalStore } from '../media/arrivalStore';
-import { DocumentForm } from './DocumentForm';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { useIncomingAttachmentStore } from '../../features/media/incomingAttachmentStore';
+import { DocumentForm } from '../../features/documents/DocumentForm';
 
 export interface DocumentEditorScreenProps {
   tripId?: string;
@@ -22,7 +22,7 @@ export function DocumentEditorScreen({
   if (documentId && !document) {
     return <RecordPlaceholder isMissing={document === null} />;
   }
-  const pages = pageId ? useArrivalStore.getState().attachments : [];
+  const pages = pageId ? useIncomingAttachmentStore.getState().attachments : [];
   const title = pages[0]?.name.replace(/\.\w+$/, '');
   return (
     <DocumentForm

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
-import { DocumentsTab } from './DocumentsTab';
+import { DocumentList } from '../../features/documents/DocumentList';
 
 export function DocumentListScreen(): ReactNode {
   const { t } = useTranslation('documents');
   return (
     <Screen title={t('list.title')}>
-      <DocumentsTab />
+      <DocumentList />
     </Screen>
   );
 }

@@ -16,11 +16,11 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme/tokens';
-import { useCaptureFlow } from '../capture/useCaptureFlow';
-import { ImportProgress } from '../media/ImportProgress';
-import { Thumbnail } from '../media/Thumbnail';
-import { useIncomingFiles } from '../media/useIncomingFiles';
-import { GalleryViewer } from './GalleryViewer';
+import { useCaptureFlow } from '../../features/capture/useCaptureFlow';
+import { ImportProgress } from '../../features/media/ImportProgress';
+import { Thumbnail } from '../../features/media/Thumbnail';
+import { useIncomingFiles } from '../../features/media/useIncomingFiles';
+import { GalleryViewer } from '../../features/gallery/GalleryViewer';
 
 export interface GalleryTabProps {
   trip: Trip;

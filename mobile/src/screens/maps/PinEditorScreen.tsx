@@ -1,5 +1,5 @@
 import { setCardPin } from '@stopfolio/core/maps/cardLocations';
-import type { Coordinates } from '@stopfolio/core/maps/coordinates';
+import type { Coordinates } from '@stopfolio/core/foundation/coordinates';
 import { getPinCamera } from '@stopfolio/core/maps/getPinCamera';
 import { parseCoordinates } from '@stopfolio/core/maps/parseCoordinates';
 import { MIN_PLACE_QUERY_LENGTH, type Place } from '@stopfolio/core/maps/place';
@@ -18,17 +18,17 @@ import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useAction } from '../../hooks/useAction';
-import { useDiscardQuestion } from '../../hooks/useDiscardQuestion';
+import { useDiscardQuestion } from '../../components/Question';
 import { useRecord, useRecords } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme/tokens';
-import { CenterPin } from './CenterPin';
-import { LiveMap } from './LiveMap';
-import { MapFrame } from './MapFrame';
-import { PlaceSuggestions } from './PlaceSuggestions';
-import { SystemMapQuestion } from './SystemMapQuestion';
-import { useStreetMap } from './useMapRenderer';
+import { CenterPin } from '../../features/maps/CenterPin';
+import { LiveMap } from '../../features/maps/LiveMap';
+import { MapFrame } from '../../features/maps/MapFrame';
+import { PlaceSuggestions } from '../../features/maps/PlaceSuggestions';
+import { SystemMapQuestion } from '../../features/maps/SystemMapQuestion';
+import { useStreetMap } from '../../features/maps/useMapRenderer';
 
 const DISPLAYED_DIGIT_COUNT = 5;
 

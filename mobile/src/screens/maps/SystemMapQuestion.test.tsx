@@ -1,4 +1,4 @@
-import { STORAGE_KEYS } from '@stopfolio/core/adapters/KeyValueStore';
+import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import { renderApp } from '@stopfolio/dev/testing/renderApp';
 import { createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -20,7 +20,7 @@ async function openRouteTab() {
       createBilling: () => ({ getEntitlement: async () => ENTITLEMENT }),
       connectivity: { isOnline: () => true, subscribeToChanges: () => () => {} },
     },
-    async seed(store, { keyValueStore }) {
+    async seedStorage(store, { keyValueStore }) {
       await keyValueStore.setItem(STORAGE_KEYS.entitlement, JSON.stringify(ENTITLEMENT));
       const { id: tripId } = await createTripFixture(store);
       await store.runTransaction(transaction => {

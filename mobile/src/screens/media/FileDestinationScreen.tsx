@@ -2,8 +2,8 @@ import {
   attachToRecord,
   listAttachmentOwners,
   type AttachmentOwner,
-} from '@stopfolio/core/media/attachToRecord';
-import { sortTrips } from '@stopfolio/core/trips/tripProgress';
+} from '@stopfolio/core/documents/attachToRecord';
+import { sortTrips } from '@stopfolio/core/records/tripProgress';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
@@ -13,27 +13,27 @@ import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
-import { RecordRow } from '../../components/RecordRow';
+import { RecordRow } from '../../features/records/RecordRow';
 import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
-import { showSnackbar } from '../../components/UndoSnackbar';
+import { showSnackbar } from '../../hooks/useSnackbarStore';
 import { VirtualList } from '../../components/VirtualList';
-import { useFormatters } from '../../format/useFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useRecords, useStoreQuery } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme/tokens';
-import { useArrivalStore } from './arrivalStore';
-import { AttachmentList } from './AttachmentList';
+import { useIncomingAttachmentStore } from '../../features/media/incomingAttachmentStore';
+import { AttachmentList } from '../../features/media/AttachmentList';
 
 export function FileDestinationScreen(): ReactNode {
   const { t } = useTranslation(['media', 'common']);
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const { store } = useServices();
-  const { attachments, addToOpenForm, openTripId } = useArrivalStore();
+  const { attachments, addToOpenForm, openTripId } = useIncomingAttachmentStore();
   const trips = sortTrips(useRecords('trip') ?? [], useToday());
   const [chosenTripId, setTripId] = useState(openTripId);
   const tripId = chosenTripId ?? trips[0]?.id;
@@ -50,7 +50,7 @@ export function FileDestinationScreen(): ReactNode {
 
   function closeScreen(): void {
     navigation.goBack();
-    useArrivalStore.setState({ attachments: [] }, true);
+    useIncomingAttachmentStore.setState({ attachments: [] }, true);
   }
   const addToRecord = useAction(async (owner: AttachmentOwner) => {
     await attachToRecord(store, owner, attachments);

@@ -1,5 +1,5 @@
-import { createEventBuffer } from '@stopfolio/core/adapters/createEventBuffer';
-import { createMemoryFile } from '@stopfolio/core/media/createMemoryFile';
+import { createEventBuffer } from '@stopfolio/core/foundation/async/createEventBuffer';
+import { createMemoryFile } from '../../../../dev/fakes/createMemoryFile';
 import { createFakeMediaAdapters } from '@stopfolio/dev/fakes/createFakeMediaAdapters';
 import { FakeNotificationScheduler } from '@stopfolio/dev/fakes/FakeNotificationScheduler';
 import { createPdf, createTaggedPhoto } from '@stopfolio/dev/media/mediaFixtures';
@@ -25,7 +25,8 @@ describe('a file opened by the system', () => {
     openFile(await createTicketFile());
     const { store } = await renderApp({
       adapters,
-      seed: async store => void (await seedTrainCard(store, (await createTripFixture(store)).id)),
+      seedStorage: async store =>
+        void (await seedTrainCard(store, (await createTripFixture(store)).id)),
     });
     await screen.findByText('Where does this go?');
     await pressText('Night train');
@@ -37,7 +38,7 @@ describe('a file opened by the system', () => {
 
   test('at warm start, a PDF can join the half-filled form', async () => {
     const { openFile, adapters } = createFileOpener();
-    await renderApp({ adapters, seed: async () => '/document-editor' });
+    await renderApp({ adapters, seedStorage: async () => '/document-editor' });
     fireEvent.changeText(await screen.findByLabelText('Title'), 'Rail pass');
     await act(async () => openFile(await createTicketFile()));
     await pressText('The form you were filling in');
@@ -71,7 +72,7 @@ test.each([
           systemScanner: { needsConsent, scanPages },
         },
       },
-      seed: async () => '/document-editor',
+      seedStorage: async () => '/document-editor',
     });
     await act(() => settings.updateSettings({ allowsGoogleScanner }));
     await pressText('Scan');
@@ -88,7 +89,7 @@ test.each([
     const notificationScheduler = new FakeNotificationScheduler('undetermined', userAnswer);
     await renderApp({
       adapters: { notificationScheduler },
-      async seed(store) {
+      async seedStorage(store) {
         await seedDocument(store, {
           title: 'Passport PX4471902',
           number: 'PX4471902',

@@ -26,10 +26,10 @@ import { useAction } from '../../hooks/useAction';
 import { useRecords } from '../../hooks/useStoreQuery';
 import { useServices } from '../../services/useServices';
 import { sizes } from '../../theme/tokens';
-import type { TripTabProps } from '../trips/routes';
-import { CopyListButton } from './CopyListButton';
-import { PackingItemSheet } from './PackingItemSheet';
-import { QuickAddForm } from './QuickAddForm';
+import type { TripTabProps } from '../../routes/tripTabs';
+import { CopyListButton } from '../../features/packing/CopyListButton';
+import { PackingItemSheet } from '../../features/packing/PackingItemSheet';
+import { QuickAddForm } from '../../features/packing/QuickAddForm';
 
 export function PackingTab({ trip }: TripTabProps): ReactNode {
   const { t } = useTranslation('packing');

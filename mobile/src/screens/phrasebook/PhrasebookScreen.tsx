@@ -22,8 +22,11 @@ import { Section } from '../../components/Section';
 import { SelectField } from '../../components/SelectField';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useServices } from '../../services/useServices';
-import { createUtilityScreen, type UtilityProps } from '../utilities/createUtilityScreen';
-import { PhraseRow } from './PhraseRow';
+import {
+  createUtilityScreen,
+  type UtilityProps,
+} from '../../features/utilities/createUtilityScreen';
+import { PhraseRow } from '../../features/phrasebook/PhraseRow';
 
 export const PhrasebookScreen = createUtilityScreen(Phrasebook);
 

@@ -13,9 +13,9 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
-import { DeviceDataSection } from './DeviceDataSection';
-import { NetworkActivitySection } from './NetworkActivitySection';
-import { PlatformServicesSection } from './PlatformServicesSection';
+import { DeviceDataSection } from '../../features/privacy/DeviceDataSection';
+import { NetworkActivitySection } from '../../features/privacy/NetworkActivitySection';
+import { PlatformServicesSection } from '../../features/privacy/PlatformServicesSection';
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation('privacy');

@@ -3,7 +3,7 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 import { createTripFixture } from '../../../../dev/testing/storeFixtures';
 
 const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
-const renderPaywall = () => renderApp({ seed: async () => '/pro/flightStatus' });
+const renderPaywall = () => renderApp({ seedStorage: async () => '/pro/flightStatus' });
 
 test('opens at the tapped feature and sells the chosen plan at the store price', async () => {
   const { pro } = await renderPaywall();
@@ -34,7 +34,7 @@ test('says why a refused, pending or empty attempt unlocked nothing, then restor
 
 test('after a lapse the expenses stay readable and scanning opens the Paywall', async () => {
   const { pro } = await renderApp({
-    async seed(store, adapters) {
+    async seedStorage(store, adapters) {
       await adapters.createBilling().grantSubscription();
       const { id: tripId } = await createTripFixture(store);
       await store.runTransaction(transaction =>

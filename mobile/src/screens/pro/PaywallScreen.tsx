@@ -8,14 +8,14 @@ import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
-import { FEATURE_ICONS } from './featureIcons';
-import { FeaturePreview } from './FeaturePreview';
-import { PlanList } from './PlanList';
-import { ProStatusRow } from './ProStatusRow';
-import { PurchaseControls } from './PurchaseControls';
-import { useHasProAccess } from './useProAccess';
+import { FEATURE_ICONS } from '../../features/pro/featureIcons';
+import { FeaturePreview } from '../../features/pro/FeaturePreview';
+import { PlanList } from '../../features/pro/PlanList';
+import { ProStatusRow } from '../../features/pro/ProStatusRow';
+import { PurchaseControls } from '../../features/pro/PurchaseControls';
+import { useHasProAccess } from '../../features/pro/useProAccess';
 
 export interface PaywallScreenProps {
   feature?: ProFeature;

@@ -1,13 +1,13 @@
-import type { ReceiptScan } from '@stopfolio/core/receipts/scans/receiptScans';
+import type { ReceiptScan } from '@stopfolio/core/extraction/receipts/scans/receiptScans';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import { useState, type ReactNode } from 'react';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { useOpenedRecord } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useExpenseContext } from '../budget/useBudget';
-import { ReviewForm } from './ReviewForm';
-import { ScanStatusScreen } from './ScanStatusScreen';
-import { useScanPhase, useTripScans } from './useScans';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { useExpenseContext } from '../../features/budget/useBudget';
+import { ReviewForm } from '../../features/receipts/ReviewForm';
+import { ScanStatusScreen } from '../../features/receipts/ScanStatusScreen';
+import { useScanPhase, useTripScans } from '../../features/receipts/useScans';
 
 export interface ReceiptReviewScreenProps {
   tripId: string;

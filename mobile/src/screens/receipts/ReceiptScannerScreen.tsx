@@ -11,11 +11,11 @@ import { Column } from '../../components/Column';
 import { IconTile } from '../../components/IconTile';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useRecord } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useHasProAccess } from '../pro/useProAccess';
-import { CaptureButtons } from './CaptureButtons';
-import { ScanRow } from './ScanRow';
-import { useTripScans } from './useScans';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { useHasProAccess } from '../../features/pro/useProAccess';
+import { CaptureButtons } from '../../features/receipts/CaptureButtons';
+import { ScanRow } from '../../features/receipts/ScanRow';
+import { useTripScans } from '../../features/receipts/useScans';
 
 export interface ReceiptScannerScreenProps {
   tripId: string;

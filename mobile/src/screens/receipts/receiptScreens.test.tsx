@@ -1,4 +1,8 @@
-import { addScan, listScans, storeScan } from '@stopfolio/core/receipts/scans/receiptScans';
+import {
+  addScan,
+  listScans,
+  storeScan,
+} from '@stopfolio/core/extraction/receipts/scans/receiptScans';
 import { FakeClock } from '@stopfolio/dev/fakes/FakeClock';
 import { createInMemoryDatabase } from '@stopfolio/dev/testing/InMemoryDatabase';
 import { layOutTextBoxes } from '@stopfolio/dev/testing/layOutTextBoxes';
@@ -28,7 +32,7 @@ async function renderReview(recognizeText, { scanCount = 1, attemptCount = 0 } =
       clock: new FakeClock('2027-06-08T10:00:00Z'),
       textRecognizer: { recognizeText },
     },
-    async seed(seedStore) {
+    async seedStorage(seedStore) {
       const trip = await createReceiptTripFixture(seedStore);
       for (let index = 0; index < scanCount; index++) {
         await storeScan(seedStore, {
@@ -129,7 +133,7 @@ test('a discarded scan comes back with Undo', async () => {
 
 test('without Pro the scanner offers no capture', async () => {
   await renderApp({
-    seed: async store => `/trips/${(await createReceiptTripFixture(store)).id}/scan`,
+    seedStorage: async store => `/trips/${(await createReceiptTripFixture(store)).id}/scan`,
   });
   await screen.findByRole('button', { name: 'Unlock receipt scanning' });
   expect(screen.queryByRole('button', { name: 'Choose photos' })).toBeNull();
@@ -137,7 +141,7 @@ test('without Pro the scanner offers no capture', async () => {
 
 test('the scans of a purged trip are removed at start', async () => {
   const { store } = await renderApp({
-    seed: async seedStore => void (await addScan(seedStore, randomUUID(), createImage())),
+    seedStorage: async seedStore => void (await addScan(seedStore, randomUUID(), createImage())),
   });
   await waitFor(async () => expect(await listScans(store)).toEqual([]));
 });

@@ -1,4 +1,4 @@
-import { EMERGENCY_INFO_ID } from '@stopfolio/core/emergency/emergencyInfoDeclaration';
+import { EMERGENCY_INFO_ID } from '@stopfolio/core/records/emergencyInfoDeclaration';
 import { createFakeAdapters } from '@stopfolio/dev/fakes/createFakeAdapters';
 import { createInMemoryDatabase } from '@stopfolio/dev/testing/InMemoryDatabase';
 import { renderApp } from '@stopfolio/dev/testing/renderApp';
@@ -24,7 +24,7 @@ test('a damaged database is reported and not deleted', async () => {
 test('a rendering error shows the recovery screen, which reaches the Emergency Card', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   await renderApp({
-    async seed(store) {
+    async seedStorage(store) {
       await createTripFixture(store);
       await store.runTransaction(transaction =>
         transaction.createRecord('emergencyInfo', { allergies: 'Penicillin' }, EMERGENCY_INFO_ID),

@@ -3,7 +3,7 @@ import {
   searchRecords,
   splitSearchTerms,
 } from '@stopfolio/core/search/searchRecords';
-import { sortTrips } from '@stopfolio/core/trips/tripProgress';
+import { sortTrips } from '@stopfolio/core/records/tripProgress';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -16,7 +16,7 @@ import { SearchField } from '../../components/SearchField';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useRecords, useStoreQuery } from '../../hooks/useStoreQuery';
 import { spacing } from '../../theme/tokens';
-import { SearchResults } from './SearchResults';
+import { SearchResults } from '../../features/search/SearchResults';
 
 const FIRST_GROUP_LIMIT = 6;
 

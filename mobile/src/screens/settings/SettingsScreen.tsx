@@ -12,14 +12,14 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { AccountSection } from '../account/AccountSection';
-import { NotificationSection } from '../notifications/NotificationSection';
-import { ProSection } from '../pro/ProSection';
-import { RatesSection } from '../rates/RatesSection';
-import { TemperatureUnitField } from '../weather/TemperatureUnitField';
-import { CountdownSection } from '../widgets/CountdownSection';
-import { useHomeCurrency } from './useHomeCurrency';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { AccountSection } from '../../features/account/AccountSection';
+import { NotificationSection } from '../../features/notifications/NotificationSection';
+import { ProSection } from '../../features/pro/ProSection';
+import { RatesSection } from '../../features/rates/RatesSection';
+import { TemperatureUnitField } from '../../features/weather/TemperatureUnitField';
+import { CountdownSection } from '../../features/widgets/CountdownSection';
+import { useHomeCurrency } from '../../features/settings/useHomeCurrency';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'privacy', 'trash']);

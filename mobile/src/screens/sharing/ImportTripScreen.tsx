@@ -1,4 +1,4 @@
-import { TripFileError } from '@stopfolio/core/trip-file/TripFileError';
+import { TripFileError } from '@stopfolio/core/exchange/trip-file/TripFileError';
 import FileInput from 'lucide-react-native/icons/file-input';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
@@ -12,9 +12,9 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useAction } from '../../hooks/useAction';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { useServices } from '../../services/useServices';
-import { setImportFile } from './importFileStore';
-import { ImportPreviewContent } from './ImportPreviewContent';
-import { useTripImport } from './useTripImport';
+import { setImportFile } from '../../features/sharing/importFileStore';
+import { ImportPreviewContent } from '../../features/sharing/ImportPreviewContent';
+import { useTripImport } from '../../features/sharing/useTripImport';
 
 export function ImportTripScreen(): ReactNode {
   const { t } = useTranslation('sharing');

@@ -1,10 +1,10 @@
 import { RECORD_TYPES, type AnyRecord, type Trip } from '@stopfolio/core/records/recordTypes';
-import { createTripFile } from '@stopfolio/core/trip-file/createTripFile';
+import { createTripFile } from '@stopfolio/core/exchange/trip-file/createTripFile';
 import {
   DEFAULT_SHARE_SELECTION,
   loadShareableRecords,
   selectSharedRecords,
-} from '@stopfolio/core/trip-file/selectSharedRecords';
+} from '@stopfolio/core/exchange/trip-file/selectSharedRecords';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -17,9 +17,9 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { useServices } from '../../services/useServices';
-import { ReportSection } from './ReportSection';
-import { TripFileSection } from './TripFileSection';
-import { useExportAction } from './useExportAction';
+import { ReportSection } from '../../features/sharing/ReportSection';
+import { TripFileSection } from '../../features/sharing/TripFileSection';
+import { useExportAction } from '../../features/sharing/useExportAction';
 
 export interface ShareTripScreenProps {
   tripId: string;

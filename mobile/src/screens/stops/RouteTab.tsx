@@ -10,11 +10,11 @@ import { LoadingState } from '../../components/LoadingState';
 import { Row } from '../../components/Row';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { RouteMap } from '../maps/RouteMap';
-import type { TripTabProps } from '../trips/routes';
-import { StopList } from './StopList';
-import { useStops } from './useStops';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { RouteMap } from '../../features/maps/RouteMap';
+import type { TripTabProps } from '../../routes/tripTabs';
+import { StopList } from '../../features/stops/StopList';
+import { useStops } from '../../features/stops/useStops';
 
 export function RouteTab({ trip }: TripTabProps): ReactNode {
   const { t } = useTranslation('trips');

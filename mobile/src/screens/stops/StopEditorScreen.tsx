@@ -1,5 +1,5 @@
 import type { Stop, Trip } from '@stopfolio/core/records/recordTypes';
-import { findSoleTimeZone } from '@stopfolio/core/regions/regions';
+import { findSoleTimeZone } from '@stopfolio/core/foundation/regions/regions';
 import { createStopInput, renameStop, saveStop } from '@stopfolio/core/trips/saveStop';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -13,16 +13,16 @@ import { PillButton } from '../../components/PillButton';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { TextField } from '../../components/TextField';
 import { TimeZoneField } from '../../components/TimeZoneField';
-import { useFormatters } from '../../format/useFormatters';
-import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useDeleteWithUndo } from '../../features/trash/useDeleteWithUndo';
 import { useEditorForm } from '../../hooks/useEditorForm';
-import { useQuestion } from '../../hooks/useQuestion';
+import { useQuestion } from '../../components/Question';
 import { useOpenedRecord, useRecords } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
-import { PlaceSuggestions } from '../maps/PlaceSuggestions';
-import { ConflictNotice } from '../trash/ConflictNotice';
-import { AffectedRecordList } from '../trips/AffectedRecordList';
+import { PlaceSuggestions } from '../../features/maps/PlaceSuggestions';
+import { ConflictNotice } from '../../features/trash/ConflictNotice';
+import { AffectedRecordList } from '../../features/trips/AffectedRecordList';
 
 export interface StopEditorScreenProps {
   tripId: string;

@@ -9,9 +9,18 @@ import { LoadingState } from '../../components/LoadingState';
 import { VirtualList } from '../../components/VirtualList';
 import { useToday } from '../../hooks/useCurrentTime';
 import { sizes } from '../../theme/tokens';
-import { useItinerary } from '../cards/useItinerary';
-import { buildTimelineItems, findScrollIndex, type TimelineItem } from './buildTimelineItems';
-import { DayEntry, FreeDaysEntry, StopEntry, UnscheduledEntry } from './timelineEntries';
+import { useItinerary } from '../../features/cards/useItinerary';
+import {
+  buildTimelineItems,
+  findScrollIndex,
+  type TimelineItem,
+} from '../../features/timeline/buildTimelineItems';
+import {
+  DayEntry,
+  FreeDaysEntry,
+  StopEntry,
+  UnscheduledEntry,
+} from '../../features/timeline/timelineEntries';
 
 export interface TimelineTabProps {
   trip: Trip;

@@ -9,19 +9,19 @@ import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
-import { getRecordTitle, RecordRow } from '../../components/RecordRow';
+import { getRecordTitle, RecordRow } from '../../features/records/RecordRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { showSnackbar } from '../../components/UndoSnackbar';
+import { showSnackbar } from '../../hooks/useSnackbarStore';
 import { VirtualList } from '../../components/VirtualList';
-import { useAgeFormatter } from '../../format/useFormatters';
+import { useAgeFormatter } from '../../hooks/useFormatters';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme/tokens';
-import { useHomeCurrency } from '../settings/useHomeCurrency';
-import { useConflicts } from './useConflicts';
+import { useHomeCurrency } from '../../features/settings/useHomeCurrency';
+import { useConflicts } from '../../features/trash/useConflicts';
 
 export function TrashScreen(): ReactNode {
   const { t } = useTranslation(['trash', 'common']);

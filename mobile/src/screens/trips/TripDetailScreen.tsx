@@ -4,30 +4,38 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Screen } from '../../components/Screen';
-import { useFormatters } from '../../format/useFormatters';
-import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useDeleteWithUndo } from '../../features/trash/useDeleteWithUndo';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRecord } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { TripTabs } from './TripTabs';
-import { useTripProgressText } from './useTripProgressText';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import type { TripTabProps } from '../../routes/tripTabs';
+import { useTripProgressText } from '../../features/trips/useTripProgressText';
 
 export interface TripDetailScreenProps {
   tripId: string;
+  /** The tab navigator, drawn under the trip's header. */
+  Tabs: ComponentType<TripTabProps>;
 }
 
-export function TripDetailScreen({ tripId }: TripDetailScreenProps): ReactNode {
+export function TripDetailScreen({ tripId, Tabs }: TripDetailScreenProps): ReactNode {
   const trip = useRecord('trip', tripId);
-  return trip ? <TripDetail trip={trip} /> : <RecordPlaceholder isMissing={trip === null} />;
+  return trip ? (
+    <TripDetail trip={trip}>
+      <Tabs trip={trip} />
+    </TripDetail>
+  ) : (
+    <RecordPlaceholder isMissing={trip === null} />
+  );
 }
 
-function TripDetail({ trip }: { trip: Trip }): ReactNode {
+function TripDetail({ trip, children }: { trip: Trip; children: ReactNode }): ReactNode {
   const { t } = useTranslation(['trips', 'common']);
   const navigation = useAppNavigation();
   const { formatDateRange } = useFormatters();
@@ -69,7 +77,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
           <IconButton icon={Ellipsis} label={t('menu.title')} onPress={() => setIsMenuOpen(true)} />
         </>
       }>
-      <TripTabs trip={trip} />
+      {children}
       {isMenuOpen && (
         <ActionSheet
           title={t('menu.title')}

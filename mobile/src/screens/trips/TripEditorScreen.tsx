@@ -11,12 +11,12 @@ import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { TextField } from '../../components/TextField';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useOpenedRecord } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
-import { CoverPhotoField } from '../media/CoverPhotoField';
-import { useHomeCurrency } from '../settings/useHomeCurrency';
-import { ConflictNotice } from '../trash/ConflictNotice';
-import { useDateChangeQuestion } from './useDateChangeQuestion';
+import { CoverPhotoField } from '../../features/media/CoverPhotoField';
+import { useHomeCurrency } from '../../features/settings/useHomeCurrency';
+import { ConflictNotice } from '../../features/trash/ConflictNotice';
+import { useDateChangeQuestion } from '../../features/trips/useDateChangeQuestion';
 
 export interface TripEditorScreenProps {
   tripId?: string;

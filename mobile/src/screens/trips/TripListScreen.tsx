@@ -16,16 +16,16 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { VirtualList } from '../../components/VirtualList';
-import { useFormatters } from '../../format/useFormatters';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useRecords } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 import { spacing } from '../../theme/tokens';
-import { NowAndNext } from '../cards/NowAndNext';
-import { ImportTripButton } from '../sharing/ImportTripButton';
-import { buildTripListRows } from './buildTripListRows';
-import { TripPanel } from './TripPanel';
+import { NowAndNext } from '../../features/cards/NowAndNext';
+import { ImportTripButton } from '../../features/sharing/ImportTripButton';
+import { buildTripListRows } from '../../features/trips/buildTripListRows';
+import { TripPanel } from '../../features/trips/TripPanel';
 
 const WIDE_COLUMN_COUNT = 3;
 

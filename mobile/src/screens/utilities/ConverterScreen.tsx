@@ -16,14 +16,17 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
-import { useMoneyFormatter } from '../../format/useMoneyFormatter';
+import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { typography } from '../../theme/tokens';
-import { useRateFormatter } from '../rates/useRateFormatter';
-import { useRateCache, useRateDateText, useRateRefresh } from '../rates/useRates';
-import { createUtilityScreen, type UtilityProps } from './createUtilityScreen';
+import { useRateFormatter } from '../../features/rates/useRateFormatter';
+import { useRateCache, useRateDateText, useRateRefresh } from '../../features/rates/useRates';
+import {
+  createUtilityScreen,
+  type UtilityProps,
+} from '../../features/utilities/createUtilityScreen';
 
 export const ConverterScreen = createUtilityScreen(Converter);
 

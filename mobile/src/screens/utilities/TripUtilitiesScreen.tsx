@@ -2,7 +2,7 @@ import { chooseLanguage } from '@stopfolio/core/phrasebook/phrasebookLanguages';
 import { findRate } from '@stopfolio/core/rates/rateTable';
 import { chooseForeignCurrency } from '@stopfolio/core/rates/tripCurrencies';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
-import { findCurrentOrNextStop } from '@stopfolio/core/trips/tripProgress';
+import { findCurrentOrNextStop } from '@stopfolio/core/trips/stopOrder';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Clock from 'lucide-react-native/icons/clock';
 import Languages from 'lucide-react-native/icons/languages';
@@ -17,12 +17,12 @@ import { Row } from '../../components/Row';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useToday } from '../../hooks/useCurrentTime';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { useRateFormatter } from '../rates/useRateFormatter';
-import { useRateCache, useRateDateText } from '../rates/useRates';
-import { useStops } from '../stops/useStops';
-import { useClockReading } from './useClockReading';
-import { UtilityGridItem } from './UtilityGridItem';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { useRateFormatter } from '../../features/rates/useRateFormatter';
+import { useRateCache, useRateDateText } from '../../features/rates/useRates';
+import { useStops } from '../../features/stops/useStops';
+import { useClockReading } from '../../features/utilities/useClockReading';
+import { UtilityGridItem } from '../../features/utilities/UtilityGridItem';
 
 export interface TripUtilitiesScreenProps {
   trip: Trip;

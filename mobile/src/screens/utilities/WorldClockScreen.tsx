@@ -1,4 +1,4 @@
-import { getTimeZoneCity } from '@stopfolio/core/regions/regions';
+import { getTimeZoneCity } from '@stopfolio/core/foundation/regions/regions';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +10,13 @@ import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
-import { createUtilityScreen, type UtilityProps } from './createUtilityScreen';
-import { useClockReading } from './useClockReading';
+import {
+  createUtilityScreen,
+  type UtilityProps,
+} from '../../features/utilities/createUtilityScreen';
+import { useClockReading } from '../../features/utilities/useClockReading';
 
 export const WorldClockScreen = createUtilityScreen(WorldClock);
 

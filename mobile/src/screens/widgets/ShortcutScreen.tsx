@@ -7,7 +7,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../routes/useAppNavigation';
 
 export interface ShortcutScreenProps {
   /** `packing`; any other value opens the trip's cards. */

@@ -17,7 +17,7 @@ async function renderSettings({ isPro = true, permission = 'undetermined' } = {}
       widgetPublisher: publisher,
       notificationScheduler: scheduler,
     },
-    async seed(store, { clock, keyValueStore }) {
+    async seedStorage(store, { clock, keyValueStore }) {
       const { id: tripId } = await createTripFixture(store);
       await store.runTransaction(transaction =>
         transaction.createRecord('card', {

@@ -3,7 +3,7 @@ import { Column } from '@stopfolio/mobile/src/components/Column';
 import { IconButton } from '@stopfolio/mobile/src/components/IconButton';
 import { LoadingState } from '@stopfolio/mobile/src/components/LoadingState';
 import { Row } from '@stopfolio/mobile/src/components/Row';
-import { MeasuredArea } from '@stopfolio/mobile/src/screens/media/MeasuredArea';
+import { MeasuredArea } from '@stopfolio/mobile/src/features/media/MeasuredArea';
 import { spacing } from '@stopfolio/mobile/src/theme/tokens';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';

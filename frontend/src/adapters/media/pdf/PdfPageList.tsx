@@ -1,4 +1,4 @@
-import type { PixelSize } from '@stopfolio/core/media/geometry';
+import type { PixelSize } from '@stopfolio/core/foundation/geometry';
 import type { PdfViewerProps } from '@stopfolio/mobile/src/adapters/MediaAdapters';
 import { sizes, spacing } from '@stopfolio/mobile/src/theme/tokens';
 import type { PDFPageProxy } from 'pdfjs-dist';

@@ -1,0 +1,67 @@
+import CRC32 from 'crc-32';
+import { v4 as createUuid } from 'uuid';
+import type { FileStore } from '../../foundation/adapters/FileStore';
+import { LIMITS } from '../../foundation/limits';
+import { detectFormat, isImageFormat } from '../../media/fileFormats';
+import { MediaError } from '../../media/MediaError';
+import { validateImage, validatePdf } from '../../media/validateMedia';
+import { listRecordMediaIds } from './fileRecords';
+import type { OpenedTripFile } from './openTripFile';
+import { TripFileError } from './TripFileError';
+import { readZipEntry } from './zip/readZip';
+
+/** Filled in while media is written, so that a failed import can undo it. */
+export interface MediaImport {
+  writtenIds: string[];
+  /** New ids of the files whose id the device uses for other content. */
+  replacedIds: Map<string, string>;
+  /** Entries that are neither a whole image nor a whole PDF. */
+  skippedCount: number;
+}
+
+/** Stores the files that the records name, one at a time. It never overwrites a file. */
+export async function importMedia(
+  { file, records, mediaEntries }: OpenedTripFile,
+  mediaFiles: FileStore,
+  mediaImport: MediaImport,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const referencedIds = new Set(records.flatMap(listRecordMediaIds));
+  const entries = [...mediaEntries].filter(([mediaId]) => referencedIds.has(mediaId));
+  for (const [index, [mediaId, entry]] of entries.entries()) {
+    const storedBytes = await mediaFiles.readFile(mediaId);
+    if (storedBytes?.length !== entry.size || CRC32.buf(storedBytes) >>> 0 !== entry.checksum) {
+      const bytes = await readZipEntry(file, entry);
+      if (isValidMedia(bytes)) {
+        const fileId = storedBytes ? createUuid() : mediaId;
+        mediaImport.writtenIds.push(fileId);
+        await mediaFiles.writeFile(fileId, bytes);
+        if (storedBytes) {
+          mediaImport.replacedIds.set(mediaId, fileId);
+        }
+      } else {
+        mediaImport.skippedCount++;
+      }
+    }
+    onProgress?.((index + 1) / entries.length);
+  }
+}
+
+function isValidMedia(bytes: Uint8Array): boolean {
+  const format = detectFormat(bytes);
+  try {
+    if (isImageFormat(format)) {
+      validateImage(bytes, format);
+    } else {
+      validatePdf(bytes);
+    }
+    return isImageFormat(format) || format === 'pdf';
+  } catch (error) {
+    if (error instanceof MediaError && error.code === 'tooManyPixels') {
+      throw new TripFileError('tripFileImageTooLarge', error.message, {
+        limit: LIMITS.imagePixelCount / 1e6,
+      });
+    }
+    return false;
+  }
+}

@@ -1,0 +1,99 @@
+import type { DocumentKind } from '../../records/documentDeclaration';
+import {
+  getDeclaration,
+  type AnyRecord,
+  type RecordType,
+  type TravelDocument,
+} from '../../records/recordTypes';
+import { getOwningTripId, parseRecordData, queryRecords } from '../../storage/recordRows';
+import type { RecordStore } from '../../storage/RecordStore';
+import type { FileRecord } from './tripFileFormat';
+
+export interface ShareSelection {
+  includesPacking: boolean;
+  /** Expenses, their receipts, travelers and payments. */
+  includesBudget: boolean;
+  /** The user's choices by document id. Other documents follow `isDocumentSelected`. */
+  documentChoices: Record<string, boolean>;
+}
+
+export const DEFAULT_SHARE_SELECTION: ShareSelection = {
+  includesPacking: true,
+  includesBudget: true,
+  documentChoices: {},
+};
+
+const PRIVATE_DOCUMENT_KINDS: DocumentKind[] = ['passport', 'visa', 'insurance'];
+const BUDGET_TYPES: RecordType[] = ['expense', 'traveler', 'settlementPayment', 'fixedRate'];
+
+/** The trip's live records, and the documents that belong to all trips. */
+export function loadShareableRecords(store: RecordStore, tripId: string): Promise<AnyRecord[]> {
+  return queryRecords(
+    store.database,
+    "deleted = 0 AND (trip_id = ? OR (trip_id IS NULL AND type = 'document'))",
+    [tripId],
+  );
+}
+
+/** The documents that the user chooses one by one: all but the receipts of expenses. */
+export function listSelectableDocuments(records: AnyRecord[]): TravelDocument[] {
+  const receiptIds = new Set(
+    records.map(record => record.type === 'expense' && record.data.receiptDocId),
+  );
+  return records
+    .filter(record => record.type === 'document')
+    .filter(({ id, data }) => !(data.kind === 'receipt' && receiptIds.has(id)))
+    .sort((left, right) => left.data.title.localeCompare(right.data.title));
+}
+
+/** Passports, visas, insurance and the documents of all trips are shared only by choice. */
+export function isDocumentSelected(
+  { id, data }: TravelDocument,
+  selection: ShareSelection,
+): boolean {
+  return (
+    selection.documentChoices[id] ??
+    (data.tripId !== null && !PRIVATE_DOCUMENT_KINDS.includes(data.kind))
+  );
+}
+
+/** The records of a trip file: all belong to the trip, and none refers to a record left out. */
+export function selectSharedRecords(
+  records: AnyRecord[],
+  tripId: string,
+  selection: ShareSelection,
+): FileRecord[] {
+  const selectableIds = new Set(listSelectableDocuments(records).map(({ id }) => id));
+  const sharedRecords = records.filter(record => {
+    if (record.type === 'document') {
+      return selectableIds.has(record.id)
+        ? isDocumentSelected(record, selection)
+        : selection.includesBudget;
+    }
+    if (record.type === 'packingItem') {
+      return selection.includesPacking;
+    }
+    return selection.includesBudget || !BUDGET_TYPES.includes(record.type);
+  });
+  const sharedIds = new Set(sharedRecords.map(({ id }) => id));
+  return sharedRecords.map(record => {
+    const data = removeDanglingReferences(record, sharedIds);
+    return { ...record, ancestors: [], data: getOwningTripId(record) ? data : { ...data, tripId } };
+  });
+}
+
+function removeDanglingReferences(
+  record: AnyRecord,
+  sharedIds: Set<unknown>,
+): Record<string, unknown> {
+  const data: Record<string, unknown> = record.data;
+  const clearedFields = Object.keys(getDeclaration(record.type).references)
+    .filter(field => typeof data[field] === 'string' && !sharedIds.has(data[field]))
+    .map(field => [field, null]);
+  // A reference that the schema requires stays as it is.
+  return (
+    (clearedFields.length > 0 &&
+      parseRecordData(record.type, { ...data, ...Object.fromEntries(clearedFields) })) ||
+    data
+  );
+}

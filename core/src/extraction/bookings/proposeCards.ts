@@ -1,0 +1,94 @@
+import type { Airport, AirportDirectory } from '../../airports/AirportDirectory';
+import { createCardForm, type CardForm } from '../../cards/cardForm';
+import { LIMITS } from '../../foundation/limits';
+import { addCalendarDays, type DateRange } from '../../foundation/time/calendarDates';
+import {
+  BOOKING_FAMILIES,
+  type Booking,
+  type BookingField,
+  type BookingKind,
+  type FieldValue,
+} from './Booking';
+import { extractBookings } from './extractBookings';
+
+export interface CardProposal {
+  form: CardForm;
+  /** Filled fields that the user should compare with the text. */
+  uncertainFields: BookingField[];
+}
+
+const MIN_CERTAIN_CONFIDENCE = 0.6;
+/** How long before its trip a booking may begin. */
+const REFERENCE_DAY_COUNT = 14;
+
+const CARD_KINDS: Record<BookingKind, Pick<CardForm, 'type' | 'transportMode'>> = {
+  hotel: { type: 'hotel', transportMode: null },
+  flight: { type: 'flight', transportMode: null },
+  train: { type: 'transport', transportMode: 'train' },
+  bus: { type: 'transport', transportMode: 'bus' },
+  ferry: { type: 'transport', transportMode: 'ferry' },
+  car: { type: 'transport', transportMode: 'car' },
+  restaurant: { type: 'restaurant', transportMode: null },
+  event: { type: 'other', transportMode: null },
+};
+
+/** One form per booking in `text`, with `text` as its notes. Saving derives its day and stop. */
+export function proposeCards(
+  text: string,
+  referenceDate: string,
+  airports: AirportDirectory,
+): CardProposal[] {
+  return extractBookings(text, referenceDate, airports).map(booking => ({
+    form: { ...createForm(booking, airports), notes: text },
+    uncertainFields: (Object.keys(booking.fields) as BookingField[]).filter(
+      field => (booking.fields[field]?.confidence ?? 1) < MIN_CERTAIN_CONFIDENCE,
+    ),
+  }));
+}
+
+/** Dates without a year, or with an unclear order of day and month, are read as near the trip. */
+export function getReferenceDate(trip: DateRange): string {
+  return addCalendarDays(trip.startDate, -REFERENCE_DAY_COUNT);
+}
+
+/** A field that the user has edited is no longer uncertain. */
+export function editProposal(
+  { form, uncertainFields }: CardProposal,
+  patch: Partial<CardForm>,
+): CardProposal {
+  return {
+    form: { ...form, ...patch },
+    uncertainFields: uncertainFields.filter(field => !(field in patch)),
+  };
+}
+
+function createForm({ kind, fields }: Booking, airports: AirportDirectory): CardForm {
+  const getText = (field: BookingField): string =>
+    fields[field]?.value.slice(0, LIMITS.shortTextLength) ?? '';
+  const findAirport = (code?: FieldValue, name?: FieldValue): Airport | undefined =>
+    (code && airports.findByCode(code.value)) ??
+    (name && kind === 'flight' ? airports.findByText(name.value.toLowerCase()) : undefined);
+  const originAirport = findAirport(fields.originCode, fields.origin);
+  const destinationAirport = findAirport(fields.destinationCode, fields.destination);
+  const origin = originAirport?.city ?? getText('origin');
+  const destination = destinationAirport?.city ?? getText('destination');
+  const hasRoute = BOOKING_FAMILIES[kind] === 'journey' && origin && destination;
+  return {
+    ...createCardForm(CARD_KINDS[kind], []),
+    title: hasRoute ? `${origin} → ${destination}` : getText('title') || getText('flightNumber'),
+    confirmation: getText('confirmation'),
+    flightNumber: getText('flightNumber'),
+    address: getText('address'),
+    phone: getText('phone'),
+    origin,
+    originCode: originAirport?.code ?? '',
+    destination,
+    destinationCode: destinationAirport?.code ?? '',
+    startDate: fields.startDate?.value ?? null,
+    startTime: fields.startTime?.value ?? null,
+    startTimeZone: originAirport?.timeZone ?? null,
+    endDate: fields.endDate?.value ?? null,
+    endTime: fields.endTime?.value ?? null,
+    endTimeZone: destinationAirport?.timeZone ?? null,
+  };
+}

@@ -1,0 +1,62 @@
+import Big from 'big.js';
+import { serializeAmount } from '../../foundation/money/minorUnits';
+import { isTotalRole } from './amounts/createLabelClassifier';
+import type { Amount } from './amounts/findAmounts';
+import { UNIT } from './amounts/numberFormat';
+import { getSpanCorners, joinRows } from './layout/ReceiptRow';
+import { findCategory } from './merchant/findCategory';
+import { findMerchant } from './merchant/findMerchant';
+import {
+  RECEIPT_FIELDS,
+  type Finding,
+  type ParsedReceipt,
+  type ReceiptContext,
+} from './ParsedReceipt';
+import { readFigures } from './readFigures';
+import type { TextBox } from '../../foundation/adapters/TextRecognizer';
+import { detectRefund } from './total/detectRefund';
+import { findTax, findTip } from './total/findCharges';
+
+/** Reads an expense from the text boxes of any engine. `total` is null when there is no receipt. */
+export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedReceipt {
+  const { rows, amounts, total, currency, date } = readFigures(boxes, context);
+  const refund = total && detectRefund(rows, total);
+  const formatValue = (value: number): string =>
+    serializeAmount(new Big(refund?.value ? -value : value).div(UNIT), currency?.value ?? '');
+  const formatFinding = (finding: Finding<number> | null): Finding<string> | null =>
+    finding && { ...finding, value: formatValue(finding.value) };
+  const merchant = findMerchant(rows, amounts);
+  const findings = {
+    total: formatFinding(
+      total && { ...total, isCertain: total.isCertain && Boolean(refund?.isCertain) },
+    ),
+    currency,
+    date,
+    merchant,
+    tax: formatFinding(total && findTax(amounts, total)),
+    tip: formatFinding(total && findTip(amounts, total)),
+  };
+  return {
+    total: findings.total?.value ?? null,
+    currency: currency?.value ?? null,
+    date: date?.value ?? null,
+    merchant: merchant?.value ?? null,
+    tax: findings.tax?.value ?? null,
+    tip: findings.tip?.value ?? null,
+    category: findCategory(merchant?.value ?? '', joinRows(rows)),
+    // Many receipts have no tax or tip, so their absence is not a doubt.
+    uncertainFields: RECEIPT_FIELDS.filter(
+      field => !(findings[field]?.isCertain ?? (field === 'tax' || field === 'tip')),
+    ),
+    sources: Object.fromEntries(RECEIPT_FIELDS.map(field => [field, findings[field]?.corners])),
+    amounts: amounts.filter(isSelectable).flatMap(amount => {
+      const corners = getSpanCorners(amount.row, amount);
+      return corners ? [{ value: formatValue(amount.value), corners }] : [];
+    }),
+    text: rows.map(row => row.cells.map(cell => cell.box.text).join(' ')).join('\n'),
+  };
+}
+
+function isSelectable({ isPrice, value, role }: Amount): boolean {
+  return value > 0 && (isPrice ? role !== 'unrelated' : isTotalRole(role));
+}

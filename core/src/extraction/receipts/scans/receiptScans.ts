@@ -1,0 +1,77 @@
+import type { Attachment } from '../../../records/attachment';
+import type { RecordStore } from '../../../storage/RecordStore';
+import type { ParsedReceipt } from '../ParsedReceipt';
+
+export const SCAN_KEY_PREFIX = 'receiptScan:';
+
+/** A stored receipt image that is not an expense yet. It never leaves the device. */
+export interface ReceiptScan {
+  id: string;
+  tripId: string;
+  image: Attachment;
+  addedAtMs: number;
+  status: 'queued' | 'canceled' | 'failed' | 'recognized';
+  /** Recognitions begun since it was queued. More than one means that the app was killed. */
+  attemptCount: number;
+  receipt: ParsedReceipt | null;
+}
+
+export function getScanKey(scanId: string): string {
+  return SCAN_KEY_PREFIX + scanId;
+}
+
+/** Every trip's scans, oldest first. */
+export async function listScans(store: RecordStore): Promise<ReceiptScan[]> {
+  const scans = await store.listLocalValues<ReceiptScan>(SCAN_KEY_PREFIX);
+  return [...scans.values()].sort((first, second) => first.addedAtMs - second.addedAtMs);
+}
+
+/** `image` must already be in the file store. */
+export async function addScan(
+  store: RecordStore,
+  tripId: string,
+  image: Attachment,
+): Promise<ReceiptScan> {
+  const scan: ReceiptScan = {
+    id: image.mediaId,
+    tripId,
+    image,
+    addedAtMs: store.clock.getTimeMs(),
+    status: 'queued',
+    attemptCount: 0,
+    receipt: null,
+  };
+  await storeScan(store, scan);
+  return scan;
+}
+
+export function storeScan(store: RecordStore, scan: ReceiptScan): Promise<void> {
+  return store.setLocalValue(getScanKey(scan.id), scan);
+}
+
+export function removeScan(store: RecordStore, scan: ReceiptScan): Promise<void> {
+  return store.setLocalValue(getScanKey(scan.id), null);
+}
+
+/** Does nothing when the scan was removed, or its status changed, after `scan` was read. */
+export function updateScan(
+  store: RecordStore,
+  scan: ReceiptScan,
+  patch: Partial<ReceiptScan>,
+): Promise<void> {
+  const key = getScanKey(scan.id);
+  return store.runTransaction(async transaction => {
+    const storedScan = await store.getLocalValue<ReceiptScan>(key);
+    if (storedScan?.status === scan.status) {
+      transaction.setLocalValue(key, { ...storedScan, ...patch });
+    }
+  });
+}
+
+export function cancelScan(store: RecordStore, scan: ReceiptScan): Promise<void> {
+  return updateScan(store, scan, { status: 'canceled' });
+}
+
+export function retryScan(store: RecordStore, scan: ReceiptScan): Promise<void> {
+  return updateScan(store, scan, { status: 'queued', attemptCount: 0 });
+}

@@ -1,0 +1,87 @@
+import * as z from 'zod';
+import { attachmentListSchema, listAttachmentMediaIds } from './attachment';
+import { declareRecord } from './declareRecord';
+import {
+  allowNull,
+  calendarDateSchema,
+  idSchema,
+  latitudeSchema,
+  localDateTimeSchema,
+  longitudeSchema,
+  longTextSchema,
+  nameSchema,
+  shortTextSchema,
+  timeZoneSchema,
+} from './fieldSchemas';
+
+export const CARD_TYPES = [
+  'hotel',
+  'flight',
+  'restaurant',
+  'transport',
+  'contact',
+  'other',
+] as const;
+export const TRANSPORT_MODES = ['train', 'bus', 'ferry', 'car', 'taxi'] as const;
+
+export type CardType = (typeof CARD_TYPES)[number];
+export type TransportMode = (typeof TRANSPORT_MODES)[number];
+
+export const cardDeclaration = declareRecord(
+  {
+    tripId: idSchema,
+    stopId: allowNull(idSchema),
+    dayDate: allowNull(calendarDateSchema),
+    type: z.enum(CARD_TYPES),
+    title: nameSchema,
+    confirmation: shortTextSchema,
+    phone: shortTextSchema,
+    email: shortTextSchema,
+    notes: longTextSchema,
+    attachments: attachmentListSchema,
+
+    address: shortTextSchema,
+    localName: shortTextSchema,
+    localAddress: shortTextSchema,
+    /** Null until the address is geocoded or the user places the pin. */
+    lat: allowNull(latitudeSchema),
+    lon: allowNull(longitudeSchema),
+
+    startAt: allowNull(localDateTimeSchema),
+    startTimeZone: allowNull(timeZoneSchema),
+    endAt: allowNull(localDateTimeSchema),
+    endTimeZone: allowNull(timeZoneSchema),
+
+    transportMode: allowNull(z.enum(TRANSPORT_MODES)),
+    flightNumber: shortTextSchema,
+    origin: shortTextSchema,
+    /** IATA code. */
+    originCode: shortTextSchema,
+    destination: shortTextSchema,
+    destinationCode: shortTextSchema,
+    terminal: shortTextSchema,
+    /** The gate of a flight or the platform of other transport. */
+    gate: shortTextSchema,
+    seat: shortTextSchema,
+  },
+  {
+    references: { tripId: 'trip', stopId: 'stop' },
+    getTitle: card => card.title,
+    listSearchTexts: card => [
+      card.title,
+      card.confirmation,
+      card.flightNumber,
+      card.originCode,
+      card.origin,
+      card.destinationCode,
+      card.destination,
+      card.address,
+      card.localName,
+      card.localAddress,
+      card.phone,
+      card.email,
+      card.notes,
+    ],
+    listMediaIds: card => listAttachmentMediaIds(card.attachments),
+  },
+);

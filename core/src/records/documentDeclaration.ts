@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { attachmentListSchema, listAttachmentMediaIds } from './attachment';
+import { declareRecord } from './declareRecord';
+import {
+  allowNull,
+  calendarDateSchema,
+  idSchema,
+  longTextSchema,
+  nameSchema,
+  shortTextSchema,
+} from './fieldSchemas';
+
+export const DOCUMENT_KINDS = [
+  'passport',
+  'boarding',
+  'receipt',
+  'visa',
+  'insurance',
+  'other',
+] as const;
+
+export const DEFAULT_REMINDER_DAY_COUNT = 90;
+
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+export const documentDeclaration = declareRecord(
+  {
+    /** Null for a document that belongs to all trips. */
+    tripId: allowNull(idSchema),
+    kind: z.enum(DOCUMENT_KINDS),
+    title: nameSchema,
+    pages: attachmentListSchema,
+    number: shortTextSchema,
+    expiresOn: allowNull(calendarDateSchema),
+    reminderDaysBefore: z.int().min(0).max(3660).default(DEFAULT_REMINDER_DAY_COUNT),
+    recognizedText: longTextSchema,
+  },
+  {
+    references: { tripId: 'trip' },
+    getTitle: document => document.title,
+    listSearchTexts: document => [document.title, document.number, document.recognizedText],
+    listMediaIds: document => listAttachmentMediaIds(document.pages),
+  },
+);

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { declareRecord } from './declareRecord';
+import {
+  allowNull,
+  calendarDateSchema,
+  countryCodeSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  nameSchema,
+  timeZoneSchema,
+} from './fieldSchemas';
+
+export const stopDeclaration = declareRecord(
+  {
+    tripId: idSchema,
+    order: z.number(),
+    name: nameSchema,
+    countryCode: allowNull(countryCodeSchema),
+    lat: allowNull(latitudeSchema),
+    lon: allowNull(longitudeSchema),
+    timeZone: allowNull(timeZoneSchema),
+    arrive: calendarDateSchema,
+    depart: calendarDateSchema,
+  },
+  {
+    references: { tripId: 'trip' },
+    getTitle: stop => stop.name,
+    listSearchTexts: stop => [stop.name],
+  },
+);

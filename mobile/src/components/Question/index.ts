@@ -1,0 +1,2 @@
+export * from './useDiscardQuestion';
+export * from './useQuestion';

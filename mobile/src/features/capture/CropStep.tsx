@@ -1,0 +1,151 @@
+import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
+import type { Attachment } from '@stopfolio/core/records/attachment';
+import {
+  createSelection,
+  getImageCorners,
+  isWholeImage,
+  rotateSelection,
+  type CropSelection,
+} from '@stopfolio/core/media/cropSelection';
+import { storeImage } from '@stopfolio/core/media/importAttachment';
+import Camera from 'lucide-react-native/icons/camera';
+import Crop from 'lucide-react-native/icons/crop';
+import Maximize from 'lucide-react-native/icons/maximize';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { useState, useTransition, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { FieldRow } from '../../components/FieldRow';
+import { LoadingState } from '../../components/LoadingState';
+import { PillButton } from '../../components/PillButton';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../services/useServices';
+import { sizes } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { MeasuredArea } from '../media/MeasuredArea';
+import { TileButton } from '../media/TileButton';
+import { useFileErrorMessage } from '../media/useAttachmentImport';
+import { CropEditor } from './CropEditor';
+import { useCropSource } from './useCropSource';
+
+export interface CropStepProps {
+  file: IncomingFile;
+  subtitle: string | undefined;
+  isFromCamera: boolean;
+  onPage: (page: Attachment, addsAnother: boolean) => Promise<void>;
+  onSkip: () => void;
+  onClose: () => void;
+}
+
+export function CropStep({
+  file,
+  subtitle,
+  isFromCamera,
+  onPage,
+  onSkip,
+  onClose,
+}: CropStepProps): ReactNode {
+  const { t } = useTranslation('media');
+  const { colors } = useTheme();
+  const { mediaFiles } = useServices().adapters;
+  const describeFileError = useFileErrorMessage();
+  const source = useCropSource(file, error => {
+    showSnackbar({ text: describeFileError(file, error) });
+    onSkip();
+  });
+  const detectedCorners = source?.detectedCorners ?? null;
+  const [editedSelection, setSelection] = useState<CropSelection>();
+  const selection = editedSelection ?? createSelection(detectedCorners);
+  const [isSaving, startSaving] = useTransition();
+  const savePage = useAction(
+    async (addsAnother: boolean) =>
+      source &&
+      onPage(
+        await storeImage(mediaFiles, source.image, file.name, getImageCorners(selection)),
+        addsAnother,
+      ),
+  );
+  const isUncropped = isWholeImage(selection);
+  const offersAutoCrop = isUncropped && detectedCorners !== null;
+  const tileProps = { disabled: isSaving, style: { backgroundColor: colors.panel } };
+
+  const controls = (
+    <>
+      <AppText variant="help" align="center" role="status">
+        {t(isUncropped ? 'crop.notFound' : detectedCorners ? 'crop.found' : 'crop.adjust')}
+      </AppText>
+      <Row gap="sm" align="stretch">
+        <TileButton
+          {...tileProps}
+          icon={isFromCamera ? Camera : SkipForward}
+          label={t(isFromCamera ? 'crop.retake' : 'crop.skip')}
+          onPress={onSkip}
+        />
+        <TileButton
+          {...tileProps}
+          icon={RotateCw}
+          label={t('crop.rotate')}
+          onPress={() => setSelection(rotateSelection(selection))}
+        />
+        {(offersAutoCrop || !isUncropped) && (
+          <TileButton
+            {...tileProps}
+            icon={offersAutoCrop ? Crop : Maximize}
+            label={t(offersAutoCrop ? 'crop.autoCrop' : 'crop.wholeImage')}
+            onPress={() =>
+              setSelection(
+                createSelection(
+                  offersAutoCrop ? detectedCorners : null,
+                  selection.quarterTurnCount,
+                ),
+              )
+            }
+          />
+        )}
+      </Row>
+      <FieldRow>
+        {isFromCamera && (
+          <PillButton
+            variant="outlined"
+            label={t('crop.addAnother')}
+            style={{ minHeight: sizes.control }}
+            disabled={isSaving}
+            onPress={() => startSaving(() => savePage(true))}
+          />
+        )}
+        <PillButton
+          label={t('crop.confirm')}
+          isBusy={isSaving}
+          onPress={() => startSaving(() => savePage(false))}
+        />
+      </FieldRow>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('crop.title')}
+      subtitle={subtitle}
+      onClose={onClose}
+      footer={source && controls}>
+      {source ? (
+        <MeasuredArea
+          renderContent={size => (
+            <CropEditor
+              source={source}
+              selection={selection}
+              areaSize={size}
+              onChange={setSelection}
+            />
+          )}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
+import type { ReactNode } from 'react';
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Column';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { Row } from '../../components/Row';
+import { getCardIcon } from '../records/cardIcons';
+import { useCardFormatters } from './useCardFormatters';
+import { useIsCompact } from './useIsCompact';
+
+export interface EventRowProps extends Pick<ListRowProps, 'tone' | 'onPress' | 'children'> {
+  event: CardEvent;
+}
+
+export function EventRow({ event, children, ...rowProps }: EventRowProps): ReactNode {
+  const { describeEvent, listEventTimes } = useCardFormatters();
+  const isCompact = useIsCompact();
+  const timeTexts = listEventTimes(event).map((time, index) => (
+    <AppText key={index} variant={index === 0 ? 'code' : 'caption'}>
+      {time}
+    </AppText>
+  ));
+  return (
+    <ListRow
+      {...rowProps}
+      icon={getCardIcon(event.card.data)}
+      title={event.card.data.title}
+      caption={describeEvent(event)}
+      trailing={
+        !isCompact && (
+          <Column gap="xxs" align="flex-end">
+            {timeTexts}
+          </Column>
+        )
+      }>
+      {isCompact && (
+        <Row wraps gap="md" align="baseline">
+          {timeTexts}
+        </Row>
+      )}
+      {children}
+    </ListRow>
+  );
+}

@@ -1,0 +1,93 @@
+import type { CardData } from '@stopfolio/core/cards/cardTimes';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { ListRow } from '../../../components/ListRow';
+import { Panel } from '../../../components/Panel';
+import { StatusBadge } from '../../../components/StatusBadge';
+import { sizes, spacing } from '../../../theme/tokens';
+import { useTheme } from '../../../theme/useTheme';
+import { getCardIcon } from '../../records/cardIcons';
+import { CardSpan, hasSpan } from '../CardSpan';
+import { ConfirmationTag } from '../ConfirmationTag';
+import { EventRow } from '../EventRow';
+import { joinCaptionParts, useCardFormatters } from '../useCardFormatters';
+import type { CardItem } from './buildCardListItems';
+
+export interface CardPanelProps {
+  item: CardItem;
+  isSelected: boolean;
+  onOpenCard: (cardId: string) => void;
+}
+
+export const CardPanel = memo(function CardPanel({
+  item,
+  isSelected,
+  onOpenCard,
+}: CardPanelProps): ReactNode {
+  const { t } = useTranslation('cards');
+  const { colors } = useTheme();
+  const { id, data } = item.card;
+  return (
+    <Panel
+      isList
+      testID="card-panel"
+      onPress={() => onOpenCard(id)}
+      style={[styles.panel, { borderColor: isSelected ? colors.accent : colors.panel }]}>
+      {item.kind === 'card' && <CardSummary card={data} />}
+      {item.kind === 'transit' && (
+        <ListRow icon={getCardIcon(data)} title={data.title} caption={t('inTransit')} />
+      )}
+      {item.kind === 'event' && (
+        <EventRow event={item.event}>
+          <ConfirmationTag confirmation={data.confirmation} />
+        </EventRow>
+      )}
+    </Panel>
+  );
+});
+
+function CardSummary({ card }: { card: CardData }): ReactNode {
+  const { t } = useTranslation('cards');
+  const { formatPeriod } = useCardFormatters();
+  const attachmentCount = card.attachments.length;
+  return (
+    <>
+      <ListRow
+        icon={getCardIcon(card)}
+        title={card.title}
+        caption={joinCaptionParts(
+          card.flightNumber,
+          card.type === 'contact' && (card.phone || card.email),
+          !hasSpan(card) && formatPeriod(card),
+        )}
+        trailing={
+          attachmentCount > 0 && (
+            <StatusBadge
+              icon={Paperclip}
+              label={t('attachmentCount', { count: attachmentCount })}
+            />
+          )
+        }>
+        {card.address ? (
+          <AppText variant="help" numberOfLines={1}>
+            {card.address}
+          </AppText>
+        ) : null}
+        <ConfirmationTag confirmation={card.confirmation} />
+      </ListRow>
+      {hasSpan(card) && (
+        <View style={styles.span}>
+          <CardSpan card={card} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderWidth: sizes.hairline },
+  span: { paddingBottom: spacing.sm, paddingTop: spacing.xs },
+});

@@ -1,0 +1,137 @@
+import { DOCUMENT_KINDS, type DocumentKind } from '@stopfolio/core/records/documentDeclaration';
+import {
+  createDocumentInput,
+  getDefaultTripId,
+  saveDocument,
+  type DocumentInput,
+} from '@stopfolio/core/documents/saveDocument';
+import type { TravelDocument } from '@stopfolio/core/records/recordTypes';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipField } from '../../components/ChipField';
+import { DateField } from '../../components/DateField';
+import { EditorScreen } from '../../components/EditorScreen';
+import { Panel } from '../../components/Panel';
+import { SelectField } from '../../components/SelectField';
+import { TextField } from '../../components/TextField';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useRecords } from '../../hooks/useStoreQuery';
+import { useServices } from '../../services/useServices';
+import { AttachmentsField } from '../capture/AttachmentsField';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
+import { DOCUMENT_ICONS } from './documentIcons';
+import { MaskedNumber } from './MaskedNumber';
+
+export interface DocumentFormProps {
+  draftKey: string;
+  document: TravelDocument | null;
+  initialData: Partial<DocumentInput>;
+  onSaved: (document: TravelDocument) => void;
+}
+
+const ALL_TRIPS = 'all';
+const REMINDER_DAY_COUNTS = [0, 1, 7, 14, 30, 60, 90, 180, 270, 365];
+
+export function DocumentForm({
+  draftKey,
+  document,
+  initialData,
+  onSaved,
+}: DocumentFormProps): ReactNode {
+  const { t } = useTranslation('documents');
+  const { store } = useServices();
+  const trips = useRecords('trip') ?? [];
+  const { permission, requestPermission } = useNotificationPermission();
+  const [isNumberRevealed, setIsNumberRevealed] = useState(false);
+  const [isTripChosen, setIsTripChosen] = useState(document !== null);
+  const form = useEditorForm({
+    draftKey,
+    initialValues: createDocumentInput(initialData),
+    base: document,
+    save: (input, base) => saveDocument(store, input, base),
+    onSaved(savedDocument: TravelDocument) {
+      if (savedDocument.data.expiresOn && permission === 'undetermined') {
+        void requestPermission();
+      }
+      onSaved(savedDocument);
+    },
+  });
+  const { values, bindField, setValues } = form;
+
+  function changeKind(kind: DocumentKind): void {
+    const hasOwnTitle =
+      values.title !== '' && values.title !== (values.kind && t(`kinds.${values.kind}`));
+    setValues({
+      kind,
+      ...(!hasOwnTitle && { title: kind === 'other' ? '' : t(`kinds.${kind}`) }),
+      ...(!isTripChosen && { tripId: getDefaultTripId(kind, initialData.tripId ?? null) }),
+    });
+  }
+
+  return (
+    <EditorScreen title={t(document ? 'editor.editTitle' : 'editor.newTitle')} form={form}>
+      <Panel>
+        <ChipField
+          label={t('editor.kind')}
+          options={DOCUMENT_KINDS.map(kind => ({
+            value: kind,
+            label: t(`kinds.${kind}`),
+            icon: DOCUMENT_ICONS[kind],
+          }))}
+          {...bindField('kind')}
+          onChange={changeKind}
+        />
+        <TextField label={t('editor.title')} {...bindField('title')} />
+      </Panel>
+      <AttachmentsField subject="document" {...bindField('pages')} />
+      <Panel>
+        {values.number && !isNumberRevealed ? (
+          <MaskedNumber revealedNumber={null} onPress={() => setIsNumberRevealed(true)} />
+        ) : (
+          <TextField
+            isCode
+            label={t('editor.number')}
+            help={t('editor.numberHelp')}
+            autoComplete="off"
+            autoFocus={isNumberRevealed}
+            {...bindField('number')}
+            onChange={number => {
+              setIsNumberRevealed(true);
+              setValues({ number });
+            }}
+          />
+        )}
+        <DateField
+          label={t('editor.expiresOn')}
+          placeholder={t('editor.noExpiry')}
+          {...bindField('expiresOn')}
+          onClear={() => setValues({ expiresOn: null })}
+        />
+        {values.expiresOn ? (
+          <SelectField
+            label={t('editor.reminder')}
+            options={REMINDER_DAY_COUNTS.map(count => ({
+              value: String(count),
+              label: t('editor.reminderLead', { count }),
+            }))}
+            value={String(values.reminderDaysBefore)}
+            valueText={t('editor.reminderLead', { count: values.reminderDaysBefore })}
+            onChange={dayCount => setValues({ reminderDaysBefore: Number(dayCount) })}
+          />
+        ) : null}
+        <SelectField
+          label={t('editor.trip')}
+          options={[
+            { value: ALL_TRIPS, label: t('editor.allTrips') },
+            ...trips.map(({ id, data }) => ({ value: id, label: data.name })),
+          ]}
+          value={values.tripId ?? ALL_TRIPS}
+          onChange={tripId => {
+            setIsTripChosen(true);
+            setValues({ tripId: tripId === ALL_TRIPS ? null : tripId });
+          }}
+        />
+      </Panel>
+    </EditorScreen>
+  );
+}

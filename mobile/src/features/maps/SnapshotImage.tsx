@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { MapAttribution } from './MapAttribution';
+import type { DisplayedSnapshot } from './useSnapshot';
+
+export function SnapshotImage({ snapshot }: { snapshot: DisplayedSnapshot }): ReactNode {
+  return (
+    <>
+      <Image testID="map-snapshot" source={{ uri: snapshot.uri }} style={StyleSheet.absoluteFill} />
+      <MapAttribution text={snapshot.attribution} />
+    </>
+  );
+}

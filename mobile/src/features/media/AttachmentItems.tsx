@@ -1,0 +1,93 @@
+import { isImageAttachment, type Attachment } from '@stopfolio/core/records/attachment';
+import FileText from 'lucide-react-native/icons/file-text';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Column } from '../../components/Column';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
+import { useFormatters } from '../../hooks/useFormatters';
+import { sizes, spacing } from '../../theme/tokens';
+import { ImageViewerModal } from './ImageViewerModal';
+import { PdfViewerModal } from './PdfViewerModal';
+import { Thumbnail } from './Thumbnail';
+
+export interface AttachmentItemsProps {
+  attachments: Attachment[];
+  onRemove?: (attachment: Attachment) => void;
+}
+
+/** Photos as thumbnails and PDFs as rows. A press opens the full-screen viewer. */
+export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps): ReactNode {
+  const { t } = useTranslation('media');
+  const { formatByteCount } = useFormatters();
+  const [openedMediaId, setOpenedMediaId] = useState<string>();
+  if (attachments.length === 0) {
+    return null;
+  }
+  const images = attachments.filter(isImageAttachment);
+  const pdfs = attachments.filter(attachment => !isImageAttachment(attachment));
+  const openedImage = images.find(({ mediaId }) => mediaId === openedMediaId);
+  const openedPdf = pdfs.find(({ mediaId }) => mediaId === openedMediaId);
+
+  const renderRemoveButton = (attachment: Attachment, name: string): ReactNode =>
+    onRemove && (
+      <IconButton
+        icon={X}
+        tone="neutral"
+        label={t('field.remove', { name })}
+        onPress={() => onRemove(attachment)}
+      />
+    );
+
+  return (
+    <Column gap="sm">
+      {images.length > 0 && (
+        <Row wraps gap="sm">
+          {images.map((image, index) => {
+            const name = image.name || t('attachment.photo', { number: index + 1 });
+            return (
+              <View key={image.mediaId} style={styles.cell}>
+                <Thumbnail
+                  image={image}
+                  name={name}
+                  onPress={() => setOpenedMediaId(image.mediaId)}
+                />
+                <View style={styles.corner}>{renderRemoveButton(image, name)}</View>
+              </View>
+            );
+          })}
+        </Row>
+      )}
+      {pdfs.map(pdf => {
+        const name = pdf.name || t('attachment.pdf');
+        return (
+          <ListRow
+            key={pdf.mediaId}
+            icon={FileText}
+            title={name}
+            caption={formatByteCount(pdf.byteCount)}
+            aria-label={t('attachment.open', { name })}
+            trailing={onRemove && null}
+            action={renderRemoveButton(pdf, name)}
+            onPress={() => setOpenedMediaId(pdf.mediaId)}
+          />
+        );
+      })}
+      {openedImage && (
+        <ImageViewerModal images={images} image={openedImage} onChange={setOpenedMediaId} />
+      )}
+      {openedPdf && (
+        <PdfViewerModal attachment={openedPdf} onClose={() => setOpenedMediaId(undefined)} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The minimum keeps the remove button clear of the thumbnail's center.
+  cell: { width: '31%', minWidth: 2 * (sizes.touchTarget + spacing.xs), maxWidth: sizes.cover },
+  corner: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
+});

@@ -1,0 +1,67 @@
+import type { Attachment } from '@stopfolio/core/records/attachment';
+import type { PixelSize } from '@stopfolio/core/foundation/geometry';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { spacing } from '../../theme/tokens';
+import { MediaImage } from './MediaImage';
+import { MissingFileState } from './MissingFileState';
+import { useMediaUri } from './useMediaUri';
+
+export interface ZoomGalleryProps {
+  images: Attachment[];
+  index: number;
+  size: PixelSize;
+  onIndexChange: (index: number) => void;
+}
+
+const MAX_SCALE = 4;
+
+export function ZoomGallery({ images, index, size, onIndexChange }: ZoomGalleryProps): ReactNode {
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [initialIndex] = useState(index);
+  const shownIndex = useRef(index);
+
+  useEffect(() => {
+    if (index !== shownIndex.current) {
+      galleryRef.current?.setIndex(index);
+    }
+  }, [index]);
+
+  return (
+    <GestureHandlerRootView>
+      <Gallery
+        ref={galleryRef}
+        data={images}
+        initialIndex={initialIndex}
+        keyExtractor={image => image.mediaId}
+        renderItem={image => <FittedImage image={image} size={size} />}
+        windowSize={3}
+        gap={spacing.lg}
+        maxScale={MAX_SCALE}
+        tapOnEdgeToItem={false}
+        onIndexChange={newIndex => {
+          shownIndex.current = newIndex;
+          onIndexChange(newIndex);
+        }}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+function FittedImage({ image, size }: { image: Attachment; size: PixelSize }): ReactNode {
+  if (useMediaUri(image.mediaId) === null) {
+    return (
+      <View style={size}>
+        <MissingFileState />
+      </View>
+    );
+  }
+  return (
+    <MediaImage
+      mediaId={image.mediaId}
+      style={fitContainer((image.width ?? 1) / (image.height ?? 1), size)}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { editPackingItem } from '@stopfolio/core/packing/packingList';
+import type { PackingItem } from '@stopfolio/core/records/recordTypes';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldRow } from '../../components/FieldRow';
+import { ModalSheet } from '../../components/ModalSheet';
+import { Notice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { FormSubmitContext, TextField } from '../../components/TextField';
+import { useDeleteWithUndo } from '../trash/useDeleteWithUndo';
+import { useDiscardQuestion } from '../../components/Question';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useServices } from '../../services/useServices';
+
+export interface PackingItemSheetProps {
+  item: PackingItem;
+  onClose: () => void;
+}
+
+export function PackingItemSheet({ item, onClose }: PackingItemSheetProps): ReactNode {
+  const { t } = useTranslation(['packing', 'common']);
+  const { store } = useServices();
+  const deleteWithUndo = useDeleteWithUndo();
+  const form = useEditorForm({
+    draftKey: null,
+    initialValues: { name: item.data.name, category: item.data.category },
+    save: values => editPackingItem(store, item.id, values),
+    onSaved: onClose,
+  });
+  const { questionSheet, confirmLeaving } = useDiscardQuestion(form);
+  return (
+    <ModalSheet
+      title={t('editTitle')}
+      onClose={() => confirmLeaving(onClose)}
+      footer={
+        <FieldRow>
+          <PillButton
+            variant="danger"
+            icon={Trash}
+            label={t('common:delete')}
+            onPress={() => deleteWithUndo(item, onClose)}
+          />
+          <PillButton label={t('common:save')} isBusy={form.isSaving} onPress={form.submitForm} />
+        </FieldRow>
+      }>
+      <FormSubmitContext value={form.submitForm}>
+        <TextField label={t('name')} {...form.bindField('name')} />
+        <TextField label={t('category')} {...form.bindField('category')} />
+      </FormSubmitContext>
+      {form.errorMessage ? <Notice tone="danger" message={form.errorMessage} /> : null}
+      {questionSheet}
+    </ModalSheet>
+  );
+}

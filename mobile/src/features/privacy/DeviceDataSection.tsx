@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+import Eraser from 'lucide-react-native/icons/eraser';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Panel } from '../../components/Panel';
+import { Section } from '../../components/Section';
+import { useQuestion } from '../../components/Question';
+import { useServices } from '../../services/useServices';
+import { ExportAllDataRow } from '../sharing/ExportAllDataRow';
+
+export function DeviceDataSection(): ReactNode {
+  const { t } = useTranslation('privacy');
+  const { adapters, eraseDevice } = useServices();
+  const { questionSheet, askQuestion } = useQuestion();
+  const { data: isStoragePersistent } = useQuery({
+    queryKey: ['persistentStorage'],
+    queryFn: () => adapters.requestPersistentStorage(),
+  });
+
+  async function confirmErase(): Promise<void> {
+    if (
+      await askQuestion({
+        title: t('erase.question'),
+        message: t('erase.message'),
+        choices: [{ value: 'erase', label: t('erase.confirm'), variant: 'danger' }],
+      })
+    ) {
+      eraseDevice();
+    }
+  }
+
+  return (
+    <Section title={t('device.title')} note={t('device.note')}>
+      {isStoragePersistent === false && <Notice tone="warning" message={t('device.evictable')} />}
+      <Panel isList>
+        <ExportAllDataRow />
+        <ListRow
+          icon={Eraser}
+          tone="danger"
+          title={t('erase.title')}
+          description={t('erase.description')}
+          onPress={confirmErase}
+        />
+      </Panel>
+      {questionSheet}
+    </Section>
+  );
+}

@@ -1,0 +1,200 @@
+import type { Card, Stop } from '@stopfolio/core/records/recordTypes';
+import { findCountry } from '@stopfolio/core/foundation/regions/regions';
+import {
+  isFreeDay,
+  type FreeDaysRow,
+  type TimelineDay,
+} from '@stopfolio/core/timeline/buildTimeline';
+import { getEventKey } from '@stopfolio/core/timeline/cardEvents';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Column';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Panel } from '../../components/Panel';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { StatusBadge } from '../../components/StatusBadge';
+import { Touchable } from '../../components/Touchable';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { sizes, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { AddCardButton } from '../cards/AddCardButton';
+import { getCardIcon } from '../records/cardIcons';
+import { EventRow } from '../cards/EventRow';
+import { joinCaptionParts, useCardFormatters } from '../cards/useCardFormatters';
+import { TimelineEntry } from './TimelineEntry';
+
+export function StopEntry({ stop: { data } }: { stop: Stop }): ReactNode {
+  const { formatDateRange } = useFormatters();
+  return (
+    <TimelineEntry marker="stop">
+      <AppText variant="heading" role="heading" aria-level={2}>
+        {data.name}
+      </AppText>
+      <AppText variant="caption">
+        {joinCaptionParts(
+          findCountry(data.countryCode)?.name,
+          formatDateRange(data.arrive, data.depart, 'short'),
+        )}
+      </AppText>
+    </TimelineEntry>
+  );
+}
+
+export interface DayEntryProps {
+  tripId: string;
+  day: TimelineDay;
+  isToday: boolean;
+}
+
+export function DayEntry({ tripId, day, isToday }: DayEntryProps): ReactNode {
+  const { t } = useTranslation(['cards', 'timeline']);
+  const navigation = useAppNavigation();
+  const { colors } = useTheme();
+  const { formatDate } = useFormatters();
+  const isFree = isFreeDay(day);
+  const marker = isFree ? 'free' : 'day';
+  return (
+    <TimelineEntry marker={isToday ? 'today' : marker}>
+      <Row>
+        <Row fills wraps align="baseline" style={styles.titles}>
+          <AppText
+            variant="section"
+            role="heading"
+            aria-level={2}
+            color={isToday ? 'accentText' : undefined}>
+            {t(isToday ? 'todayDayNumber' : 'dayNumber', { dayNumber: day.dayNumber })}
+          </AppText>
+          <AppText variant="caption">
+            {joinCaptionParts(formatDate(day.date, 'weekday'), isFree && t('timeline:freeDay'))}
+          </AppText>
+        </Row>
+        <AddCardButton tripId={tripId} date={day.date} />
+      </Row>
+      {!isFree && (
+        <Panel
+          isList
+          style={[styles.panel, { borderColor: isToday ? colors.todayMarker : colors.panel }]}>
+          {day.ongoingJourneys.map(card => (
+            <CardLinkRow key={card.id} card={card} caption={t('inTransit')} />
+          ))}
+          {day.events.map(event => (
+            <EventRow
+              key={getEventKey(event)}
+              event={event}
+              tone={isToday ? 'accent' : 'neutral'}
+              onPress={() => navigation.navigate('CardDetail', { cardId: event.card.id })}
+            />
+          ))}
+        </Panel>
+      )}
+      <StayLinks stays={day.ongoingStays} />
+    </TimelineEntry>
+  );
+}
+
+export interface FreeDaysEntryProps {
+  row: FreeDaysRow;
+  today: string;
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+export function FreeDaysEntry({ row, today, isExpanded, onToggle }: FreeDaysEntryProps): ReactNode {
+  const { t } = useTranslation(['timeline', 'cards']);
+  const { formatDateRange } = useFormatters();
+  const { firstDay, lastDay } = row;
+  const currentDay = isExpanded ? undefined : row.days.find(day => day.date === today);
+  return (
+    <TimelineEntry marker={currentDay ? 'today' : 'free'}>
+      <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.link}>
+        <Row fills wraps align="baseline" style={styles.titles}>
+          <AppText variant="section">
+            {t('freeDays', { first: firstDay.dayNumber, last: lastDay.dayNumber })}
+          </AppText>
+          <AppText variant="caption">
+            {formatDateRange(firstDay.date, lastDay.date, 'short')}
+          </AppText>
+        </Row>
+        <Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" />
+      </Touchable>
+      {currentDay && (
+        <Row>
+          <StatusBadge
+            tone="filled"
+            label={t('cards:todayDayNumber', { dayNumber: currentDay.dayNumber })}
+          />
+        </Row>
+      )}
+      {!isExpanded && <StayLinks stays={firstDay.ongoingStays} />}
+    </TimelineEntry>
+  );
+}
+
+export function UnscheduledEntry({ card, isFirst }: { card: Card; isFirst: boolean }): ReactNode {
+  const { t } = useTranslation('cards');
+  const { formatPeriod } = useCardFormatters();
+  return (
+    <Column gap="sm" style={styles.unscheduled}>
+      {isFirst && <Section title={t('unscheduled')} />}
+      <Panel isList>
+        <CardLinkRow
+          card={card}
+          caption={joinCaptionParts(t(`types.${card.data.type}`), formatPeriod(card.data))}
+        />
+      </Panel>
+    </Column>
+  );
+}
+
+function CardLinkRow({ card, caption }: { card: Card; caption: string }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      tone="neutral"
+      icon={getCardIcon(card.data)}
+      title={card.data.title}
+      caption={caption}
+      onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
+    />
+  );
+}
+
+function StayLinks({ stays }: { stays: Card[] }): ReactNode {
+  const { t } = useTranslation('timeline');
+  const navigation = useAppNavigation();
+  return stays.map(({ id, data }) => (
+    <Touchable
+      key={id}
+      onPress={() => navigation.navigate('CardDetail', { cardId: id })}
+      style={styles.link}>
+      <Icon glyph={getCardIcon(data)} color="textSecondary" size="iconSmall" />
+      <AppText variant="help" numberOfLines={2}>
+        {t('stayingAt', { title: data.title })}
+      </AppText>
+    </Touchable>
+  ));
+}
+
+const styles = StyleSheet.create({
+  titles: { rowGap: 0 },
+  panel: {
+    borderWidth: sizes.hairline,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  link: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.md,
+  },
+  unscheduled: { paddingTop: spacing.sm },
+});

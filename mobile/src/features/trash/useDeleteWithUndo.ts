@@ -1,0 +1,27 @@
+import {
+  deleteRecord,
+  restoreRecord,
+  type TypedRecordKey,
+} from '@stopfolio/core/trash/deleteRecord';
+import { useTranslation } from 'react-i18next';
+import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { useServices } from '../../services/useServices';
+import { useAction } from '../../hooks/useAction';
+
+/** Moves a record to "Recently deleted", calls `onDeleted` and offers Undo. */
+export function useDeleteWithUndo(): (
+  record: TypedRecordKey,
+  onDeleted?: () => void,
+) => Promise<void> {
+  const { t } = useTranslation();
+  const { store } = useServices();
+  const undoDelete = useAction((record: TypedRecordKey) => restoreRecord(store, record));
+  return useAction(async (record: TypedRecordKey, onDeleted?: () => void) => {
+    await deleteRecord(store, record);
+    onDeleted?.();
+    showSnackbar({
+      text: t('deletedMessage', { kind: t(`recordTypes.${record.type}`) }),
+      action: { label: t('undo'), onPress: () => undoDelete(record) },
+    });
+  });
+}

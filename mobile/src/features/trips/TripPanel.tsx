@@ -1,0 +1,74 @@
+import type { Trip } from '@stopfolio/core/records/recordTypes';
+import type { TripPhase } from '@stopfolio/core/records/tripProgress';
+import { findCurrentOrNextStop } from '@stopfolio/core/trips/stopOrder';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Column';
+import { Panel } from '../../components/Panel';
+import { Row } from '../../components/Row';
+import { StatusBadge } from '../../components/StatusBadge';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useCurrentTime';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { sizes, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { OfflineReadiness } from './OfflineReadiness';
+import { PassportWarningBadge } from '../documents/PassportWarningBadge';
+import { RouteCover } from '../maps/RouteCover';
+import { MediaImage } from '../media/MediaImage';
+import { useStops } from '../stops/useStops';
+import { CurrentWeatherBadge } from '../weather/CurrentWeatherBadge';
+import { useTripProgressText } from './useTripProgressText';
+
+export interface TripPanelProps {
+  trip: Trip;
+  phase: TripPhase;
+}
+
+export function TripPanel({ trip, phase }: TripPanelProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { colors } = useTheme();
+  const { formatDateRange } = useFormatters();
+  const stops = useStops(trip.id);
+  const progressText = useTripProgressText(trip);
+  const nextStop = findCurrentOrNextStop(stops ?? [], useToday());
+  const { name, startDate, endDate, coverPhotoId } = trip.data;
+  return (
+    <Panel
+      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+      image={
+        <View style={[styles.cover, { backgroundColor: colors.accentTint }]}>
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            {coverPhotoId ? (
+              <MediaImage mediaId={coverPhotoId} style={StyleSheet.absoluteFill} />
+            ) : (
+              stops && <RouteCover stops={stops} />
+            )}
+          </View>
+          <StatusBadge label={progressText} tone={phase === 'current' ? 'filled' : 'raised'} />
+        </View>
+      }>
+      <Column gap="xs">
+        <AppText variant="heading" numberOfLines={2}>
+          {name}
+        </AppText>
+        <AppText variant="caption">{formatDateRange(startDate, endDate)}</AppText>
+        {stops?.length ? (
+          <AppText color="textSecondary" numberOfLines={2}>
+            {stops.map(stop => stop.data.name).join(' · ')}
+          </AppText>
+        ) : null}
+        <Row wraps gap="xs">
+          {phase !== 'past' && nextStop && <CurrentWeatherBadge stop={nextStop} />}
+          {phase !== 'past' && <PassportWarningBadge trip={trip} />}
+          <OfflineReadiness tripId={trip.id} />
+        </Row>
+      </Column>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { height: sizes.cover, padding: spacing.md, alignItems: 'flex-start' },
+});
