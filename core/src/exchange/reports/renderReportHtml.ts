@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { CAPTION_SEPARATOR } from '../../foundation/text/joinCaptionParts';
 import type { Report, ReportEntry, ReportFigure, ReportSection, ReportTable } from './Report';
 import { REPORT_STYLES } from './reportStyles';
 
@@ -18,9 +19,9 @@ export function renderReportHtml(
 /** `bdi` gives right-to-left text its direction without reordering its neighbors. */
 function isolateText(text: string): string {
   return text
-    .split(' · ')
+    .split(CAPTION_SEPARATOR)
     .map(part => `<bdi>${escapeHtml(part)}</bdi>`)
-    .join(' · ');
+    .join(CAPTION_SEPARATOR);
 }
 
 function renderText(tagName: string, text: string | undefined, className = ''): string {

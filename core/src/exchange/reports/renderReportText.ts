@@ -1,3 +1,4 @@
+import { joinCaptionParts } from '../../foundation/text/joinCaptionParts';
 import type { Report, ReportEntry, ReportSection } from './Report';
 
 const INDENT = '  ';
@@ -8,7 +9,7 @@ export function renderReportText({ title, subtitle, sections, footer }: Report):
 }
 
 function renderSection({ heading, caption, entries = [], table }: ReportSection): string {
-  const rows = table?.rows.map(cells => `• ${cells.filter(Boolean).join(' · ')}`) ?? [];
+  const rows = table?.rows.map(cells => `• ${joinCaptionParts(...cells)}`) ?? [];
   return [heading.toUpperCase(), caption, ...rows, ...entries.map(renderEntry)]
     .filter(Boolean)
     .join('\n');
@@ -18,7 +19,7 @@ function renderEntry({ lead, title, caption, code, details, notes }: ReportEntry
   const detailLines = (code ? [code, ...details] : details).map(
     ({ label, value }) => `${label}: ${value}`,
   );
-  return [`• ${[lead, title].filter(Boolean).join(' · ')}`, caption, ...detailLines, notes]
+  return [`• ${joinCaptionParts(lead, title)}`, caption, ...detailLines, notes]
     .filter(Boolean)
     .join('\n')
     .replaceAll('\n', `\n${INDENT}`);

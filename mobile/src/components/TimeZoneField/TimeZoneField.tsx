@@ -3,6 +3,7 @@ import {
   getTimeZoneCity,
   TIME_ZONES,
 } from '@stopfolio/core/foundation/regions/regions';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { useMemo, type ReactNode } from 'react';
 import type { PickedValueProps } from '../PickerField';
 import { SelectField } from '../SelectField';
@@ -10,7 +11,7 @@ import { SelectField } from '../SelectField';
 const OPTIONS = TIME_ZONES.map(zone => ({
   value: zone.id,
   label: getTimeZoneCity(zone.id),
-  caption: [findCountry(zone.countryCode)?.name, zone.name].filter(Boolean).join(' · '),
+  caption: joinCaptionParts(findCountry(zone.countryCode)?.name, zone.name),
   keywords: [zone.id, ...zone.cities],
   countryCode: zone.countryCode,
 })).sort((left, right) => (left.label < right.label ? -1 : 1));

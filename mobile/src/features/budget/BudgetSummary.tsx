@@ -1,5 +1,6 @@
 import { calculateDailyAverage, type BudgetTotals } from '@stopfolio/core/budget/calculateTotals';
 import type { Budget } from '@stopfolio/core/budget/loadBudget';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import FileDown from 'lucide-react-native/icons/file-down';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -41,7 +42,7 @@ export function BudgetSummary({
   const exportCsv = useCsvExport(trip, budget);
   const { homeCurrency } = budget;
   const dailyAverage = calculateDailyAverage(totals, trip, useToday());
-  const facts = [
+  const captionParts = [
     t('summary.expenseCount', { count: budget.expenses.length }),
     dailyAverage && t('summary.dailyAverage', { amount: formatMoney(dailyAverage, homeCurrency) }),
   ];
@@ -56,7 +57,7 @@ export function BudgetSummary({
           <AppText variant="keyFigure" testID="budget-total">
             {formatMoney(totals.total, homeCurrency)}
           </AppText>
-          <AppText variant="caption">{facts.filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="caption">{joinCaptionParts(...captionParts)}</AppText>
         </Column>
         <Row>
           <Column fills>

@@ -1,4 +1,5 @@
 import type { Transfer } from '@stopfolio/core/budget/settlement';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { SettlementPayment } from '@stopfolio/core/records/recordTypes';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Trash from 'lucide-react-native/icons/trash';
@@ -30,7 +31,10 @@ export function PaymentList({ payments, getNames }: PaymentListProps): ReactNode
             key={id}
             icon={HandCoins}
             title={t('settle.paid', getNames(data))}
-            caption={`${formatMoney(data.amount, data.currency)} · ${formatDate(data.date, 'short')}`}
+            caption={joinCaptionParts(
+              formatMoney(data.amount, data.currency),
+              formatDate(data.date, 'short'),
+            )}
             action={
               <IconButton
                 icon={Trash}

@@ -1,5 +1,6 @@
 import { BOARDING_FIELDS } from '@stopfolio/core/cards/cardFields';
 import { getStartDate } from '@stopfolio/core/cards/cardTimes';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { Card, Trip } from '@stopfolio/core/records/recordTypes';
 import { getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
@@ -19,7 +20,7 @@ import { spacing } from '../../theme/tokens';
 import { getCardIcon } from '../records/cardIcons';
 import { ConfirmationTag } from './ConfirmationTag';
 import { getFieldLabelKey } from './getFieldLabelKey';
-import { joinCaptionParts, useCardFormatters } from './useCardFormatters';
+import { useCardFormatters } from './useCardFormatters';
 import { useItinerary } from './useItinerary';
 import { useNowAndNext } from './useNowAndNext';
 

@@ -8,6 +8,7 @@ import {
   type CardEndpoint,
   type CardTimes,
 } from '@stopfolio/core/cards/cardTimes';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { getDatePart, getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
 import { useTranslation } from 'react-i18next';
@@ -29,10 +30,6 @@ export interface CardFormatters {
   listEventTimes: (event: CardEvent) => string[];
   /** Says what happens, leaving out the event's day and times. */
   describeEvent: (event: CardEvent) => string;
-}
-
-export function joinCaptionParts(...facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
 }
 
 function getEndpointKind(

@@ -1,3 +1,4 @@
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { TravelDocument } from '@stopfolio/core/records/recordTypes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ export function DocumentRow({ document, today }: DocumentRowProps): ReactNode {
   const { t } = useTranslation('documents');
   const navigation = useAppNavigation();
   const { kind, title, pages } = document.data;
-  const facts = [
+  const captionParts = [
     t(`kinds.${kind}`),
     pages.length > 0 && t('list.fileCount', { count: pages.length }),
   ];
@@ -26,7 +27,7 @@ export function DocumentRow({ document, today }: DocumentRowProps): ReactNode {
       <ListRow
         icon={DOCUMENT_ICONS[kind]}
         title={title}
-        caption={facts.filter(fact => fact && fact !== title).join(' · ')}
+        caption={joinCaptionParts(...captionParts.filter(part => part !== title))}
         onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}>
         <ExpiryBadge document={document} today={today} />
       </ListRow>

@@ -1,5 +1,6 @@
 import { listEmergencyNumbers } from '@stopfolio/core/emergency/emergencyNumbers';
 import { COUNTRIES, findCountry } from '@stopfolio/core/foundation/regions/regions';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,6 @@ import { SelectField } from '../../components/SelectField';
 import { Touchable } from '../../components/Touchable';
 import { radius, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { joinCaptionParts } from '../cards/useCardFormatters';
 import { useOpenUrl } from '../cards/useOpenUrl';
 
 export interface EmergencyNumbersProps {

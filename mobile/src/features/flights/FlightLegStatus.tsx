@@ -1,4 +1,5 @@
 import type { FlightEndpoint, FlightLeg } from '@stopfolio/core/flights/flightStatus';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { getDatePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +61,7 @@ function EndpointStatus({ title, endpoint, baggageBelt }: EndpointStatusProps): 
   ].filter(Boolean);
   return (
     <Column fills gap="xxs">
-      <AppText variant="caption">{airport ? `${title} · ${airport}` : title}</AppText>
+      <AppText variant="caption">{joinCaptionParts(title, airport)}</AppText>
       {expectedAt ? <AppText variant="heading">{formatTime(expectedAt)}</AppText> : null}
       <AppText color="textSecondary">{details.join('\n')}</AppText>
     </Column>

@@ -9,6 +9,7 @@ import {
   getFlightStatusKey,
   type CachedFlightStatus,
 } from '@stopfolio/core/flights/flightStatusCache';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { useMutation } from '@tanstack/react-query';
 import Lock from 'lucide-react-native/icons/lock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -95,9 +96,7 @@ function CachedStatus({
         />
       )}
       <AppText variant="help">
-        {[t('checked', { age: formatAge(status.checkedAtMs) }), status.attribution]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinCaptionParts(t('checked', { age: formatAge(status.checkedAtMs) }), status.attribution)}
       </AppText>
     </Column>
   );

@@ -1,6 +1,7 @@
 import { MIN_PLACE_QUERY_LENGTH, type Place } from '@stopfolio/core/maps/place';
 import { searchPlaces } from '@stopfolio/core/maps/searchPlaces';
 import { findCountry } from '@stopfolio/core/foundation/regions/regions';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import Building from 'lucide-react-native/icons/building';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -79,12 +80,10 @@ function SuggestionList({ query, onSelect, fallbackHint }: PlaceSuggestionsProps
           key={index}
           icon={KIND_ICONS[place.kind]}
           title={place.name}
-          description={[
+          description={joinCaptionParts(
             place.region !== place.name && place.region,
             findCountry(place.countryCode)?.name,
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
           trailing={null}
           onPress={() => onSelect(place)}
         />

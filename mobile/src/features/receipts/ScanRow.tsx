@@ -1,4 +1,5 @@
 import type { ReceiptScan } from '@stopfolio/core/extraction/receipts/scans/receiptScans';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -29,7 +30,7 @@ export function ScanRow({ scan }: ScanRowProps): ReactNode {
   const phase = useScanPhase(scan);
   const { handleCancel, handleDiscard } = useScanActions(scan);
   const receipt = phase === 'ready' ? scan.receipt : null;
-  const facts = [
+  const captionParts = [
     receipt?.total &&
       (receipt.currency ? formatMoney(receipt.total, receipt.currency) : receipt.total),
     receipt?.date && formatDate(receipt.date),
@@ -43,7 +44,7 @@ export function ScanRow({ scan }: ScanRowProps): ReactNode {
         />
       }
       title={receipt?.merchant ?? t(`status.${phase}`)}
-      caption={facts.filter(Boolean).join(' · ')}
+      caption={joinCaptionParts(...captionParts)}
       trailing={null}
       action={
         scan.status === 'queued' ? (

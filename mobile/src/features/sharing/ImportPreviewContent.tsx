@@ -1,5 +1,6 @@
 import { getLocalDateTime } from '@stopfolio/core/foundation/time/calendarDates';
 import type { ImportPreview } from '@stopfolio/core/exchange/trip-file/previewImport';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,7 +63,7 @@ export function ImportPreviewContent({
             <AppText variant="caption">{formatDateRange(trip.startDate, trip.endDate)}</AppText>
             {trip.stopNames.length > 0 && (
               <AppText color="textSecondary" numberOfLines={3}>
-                {trip.stopNames.join(' · ')}
+                {joinCaptionParts(...trip.stopNames)}
               </AppText>
             )}
           </Column>

@@ -7,6 +7,7 @@ import {
   type ShareSelection,
 } from '@stopfolio/core/exchange/trip-file/selectSharedRecords';
 import type { FileRecord } from '@stopfolio/core/exchange/trip-file/tripFileFormat';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { useQuery } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 import { memo, type ReactNode } from 'react';
@@ -17,7 +18,6 @@ import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../services/useServices';
-import { joinCaptionParts } from '../cards/useCardFormatters';
 import { useContentParts } from './useContentParts';
 
 export interface TripFileSectionProps {

@@ -1,4 +1,5 @@
 import type { ContentSummary } from '@stopfolio/core/exchange/trip-file/fileRecords';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import FileText from 'lucide-react-native/icons/file-text';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Images from 'lucide-react-native/icons/images';
@@ -8,7 +9,6 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import type { IconGlyph } from '../../components/Icon';
 import { useFormatters } from '../../hooks/useFormatters';
-import { joinCaptionParts } from '../cards/useCardFormatters';
 
 const PART_ICONS = {
   itinerary: Route,

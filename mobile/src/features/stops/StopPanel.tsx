@@ -1,5 +1,6 @@
 import type { Stop, Trip } from '@stopfolio/core/records/recordTypes';
 import { findCountry } from '@stopfolio/core/foundation/regions/regions';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { countDaysBetween } from '@stopfolio/core/foundation/time/calendarDates';
 import { findStopDateIssues } from '@stopfolio/core/trips/saveStop';
 import type { ReactNode } from 'react';
@@ -40,7 +41,10 @@ export function StopPanel({ trip, stop, stopNumber, handle }: StopPanelProps): R
         title={[name, findCountry(countryCode)?.name]
           .filter((text, index) => text && (index === 0 || text !== name))
           .join(', ')}
-        caption={`${formatDateRange(arrive, depart, 'short')} · ${t('stops.nights', { count: countDaysBetween(arrive, depart) })}`}
+        caption={joinCaptionParts(
+          formatDateRange(arrive, depart, 'short'),
+          t('stops.nights', { count: countDaysBetween(arrive, depart) }),
+        )}
         trailing={null}
         action={handle}
         onPress={() => navigation.navigate('StopEditor', { tripId: trip.id, stopId: stop.id })}>

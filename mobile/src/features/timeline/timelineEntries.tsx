@@ -1,5 +1,6 @@
 import type { Card, Stop } from '@stopfolio/core/records/recordTypes';
 import { findCountry } from '@stopfolio/core/foundation/regions/regions';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import {
   isFreeDay,
   type FreeDaysRow,
@@ -27,7 +28,7 @@ import { useTheme } from '../../theme/useTheme';
 import { AddCardButton } from '../cards/AddCardButton';
 import { getCardIcon } from '../records/cardIcons';
 import { EventRow } from '../cards/EventRow';
-import { joinCaptionParts, useCardFormatters } from '../cards/useCardFormatters';
+import { useCardFormatters } from '../cards/useCardFormatters';
 import { TimelineEntry } from './TimelineEntry';
 
 export function StopEntry({ stop: { data } }: { stop: Stop }): ReactNode {

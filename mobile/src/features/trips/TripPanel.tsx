@@ -1,3 +1,4 @@
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import type { TripPhase } from '@stopfolio/core/records/tripProgress';
 import { findCurrentOrNextStop } from '@stopfolio/core/trips/stopOrder';
@@ -56,7 +57,7 @@ export function TripPanel({ trip, phase }: TripPanelProps): ReactNode {
         <AppText variant="caption">{formatDateRange(startDate, endDate)}</AppText>
         {stops?.length ? (
           <AppText color="textSecondary" numberOfLines={2}>
-            {stops.map(stop => stop.data.name).join(' · ')}
+            {joinCaptionParts(...stops.map(stop => stop.data.name))}
           </AppText>
         ) : null}
         <Row wraps gap="xs">

@@ -1,4 +1,5 @@
 import { findCoordinates, type Coordinates } from '@stopfolio/core/foundation/coordinates';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { truncateLabel } from '@stopfolio/core/maps/truncateLabel';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import { convertTemperature } from '@stopfolio/core/weather/temperature';
@@ -47,9 +48,6 @@ function LocatedWeatherBadge({
     (failure || !isFresh) && formatAge(forecast.fetchedAtMs),
   ];
   return (
-    <StatusBadge
-      icon={getConditionIcon(condition, isDay)}
-      label={parts.filter(Boolean).join(' · ')}
-    />
+    <StatusBadge icon={getConditionIcon(condition, isDay)} label={joinCaptionParts(...parts)} />
   );
 }

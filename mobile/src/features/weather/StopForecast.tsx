@@ -1,4 +1,8 @@
 import type { Coordinates } from '@stopfolio/core/foundation/coordinates';
+import {
+  CAPTION_SEPARATOR,
+  joinCaptionParts,
+} from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { truncateLabel } from '@stopfolio/core/maps/truncateLabel';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import { getForecastCoverage, listStayForecasts } from '@stopfolio/core/weather/forecastCoverage';
@@ -59,7 +63,7 @@ function StayForecast({
   if (!forecast || days.length === 0) {
     const state =
       forecast === undefined ? 'loading' : (failure ?? (forecast ? 'noDays' : 'loading'));
-    return <AppText variant="help">{`${title} · ${t(`states.${state}`)}`}</AppText>;
+    return <AppText variant="help">{joinCaptionParts(title, t(`states.${state}`))}</AppText>;
   }
   const { text, url } = forecast.attribution;
   return (
@@ -70,7 +74,8 @@ function StayForecast({
         ))}
       </Row>
       <AppText variant="help">
-        {`${title} · ${t('updated', { age: formatAge(forecast.fetchedAtMs) })} · `}
+        {joinCaptionParts(title, t('updated', { age: formatAge(forecast.fetchedAtMs) }))}
+        {CAPTION_SEPARATOR}
         <AppText
           variant="help"
           {...(url && { role: 'link', style: styles.link, onPress: () => openUrl(url) })}>

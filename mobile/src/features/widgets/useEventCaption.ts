@@ -1,3 +1,4 @@
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
 import { useCallback } from 'react';
@@ -11,7 +12,7 @@ export function useEventCaption(): (event: CardEvent) => string {
   return useCallback(
     ({ card, endpoint, localDateTime }) => {
       const date = formatDate(localDateTime, 'weekday');
-      const time = getTimePart(localDateTime) ? `${date} · ${formatTime(localDateTime)}` : date;
+      const time = joinCaptionParts(date, getTimePart(localDateTime) && formatTime(localDateTime));
       if (card.data.type === 'hotel') {
         return t(endpoint === 'start' ? 'checkIn' : 'checkOut', { time });
       }

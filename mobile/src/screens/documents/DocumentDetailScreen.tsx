@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -40,9 +41,11 @@ export function DocumentDetailScreen({ documentId }: DocumentDetailScreenProps):
   return (
     <Screen
       title={title}
-      subtitle={[t(`kinds.${kind}`), tripId ? trip?.data.name : t('editor.allTrips')]
-        .filter(fact => fact && fact !== title)
-        .join(' · ')}
+      subtitle={joinCaptionParts(
+        ...[t(`kinds.${kind}`), tripId ? trip?.data.name : t('editor.allTrips')].filter(
+          part => part !== title,
+        ),
+      )}
       actions={<IconButton icon={Pencil} label={t('common:edit')} onPress={openEditor} />}>
       <ScrollContent>
         <ConflictNotice recordId={documentId} />

@@ -3,6 +3,7 @@ import {
   listAttachmentOwners,
   type AttachmentOwner,
 } from '@stopfolio/core/documents/attachToRecord';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { sortTrips } from '@stopfolio/core/records/tripProgress';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -45,7 +46,7 @@ export function FileDestinationScreen(): ReactNode {
 
   function describeOwner({ type, data }: AttachmentOwner): string {
     const date = (type === 'card' && data.dayDate) || (type === 'expense' && data.date);
-    return [t(`common:recordTypes.${type}`), date && formatDate(date)].filter(Boolean).join(' · ');
+    return joinCaptionParts(t(`common:recordTypes.${type}`), date && formatDate(date));
   }
 
   function closeScreen(): void {

@@ -1,3 +1,4 @@
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { RECORD_TYPES, type AnyRecord } from '@stopfolio/core/records/recordTypes';
 import { restoreRecord } from '@stopfolio/core/trash/deleteRecord';
 import { listTrash } from '@stopfolio/core/trash/listTrash';
@@ -36,7 +37,10 @@ export function TrashScreen(): ReactNode {
   });
   const { conflicts, comparisonSheet, compareVersions } = useConflicts();
   const getCaption = (record: AnyRecord): string =>
-    `${t(`common:recordTypes.${record.type}`)} · ${formatAge(Date.parse(record.updatedAt))}`;
+    joinCaptionParts(
+      t(`common:recordTypes.${record.type}`),
+      formatAge(Date.parse(record.updatedAt)),
+    );
   const restoreFromTrash = useAction(async (record: AnyRecord) => {
     await restoreRecord(store, record, {
       name: t('recoveredTripName'),

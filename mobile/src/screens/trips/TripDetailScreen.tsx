@@ -1,3 +1,4 @@
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -68,7 +69,7 @@ function TripDetail({ trip, children }: { trip: Trip; children: ReactNode }): Re
       title={trip.data.name}
       subtitle={
         isWide
-          ? `${progressText} · ${formatDateRange(trip.data.startDate, trip.data.endDate)}`
+          ? joinCaptionParts(progressText, formatDateRange(trip.data.startDate, trip.data.endDate))
           : progressText
       }
       actions={

@@ -1,3 +1,4 @@
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { chooseLanguage } from '@stopfolio/core/phrasebook/phrasebookLanguages';
 import { findRate } from '@stopfolio/core/rates/rateTable';
 import { chooseForeignCurrency } from '@stopfolio/core/rates/tripCurrencies';
@@ -55,7 +56,9 @@ export function TripUtilitiesScreen({ trip }: TripUtilitiesScreenProps): ReactNo
                 {t('summary.localTime', { name: stop.data.name })}
               </AppText>
               <AppText variant="display">{reading.timeText}</AppText>
-              <AppText variant="caption">{`${reading.dateText} · ${reading.offsetText}`}</AppText>
+              <AppText variant="caption">
+                {joinCaptionParts(reading.dateText, reading.offsetText)}
+              </AppText>
             </Column>
             <IconTile isLarge icon={reading.icon} tone={reading.tone} />
           </Row>
@@ -76,7 +79,7 @@ export function TripUtilitiesScreen({ trip }: TripUtilitiesScreenProps): ReactNo
         <UtilityGridItem
           icon={ArrowRightLeft}
           title={t('converter.title')}
-          caption={`${currency} · ${homeCurrency}`}
+          caption={joinCaptionParts(currency, homeCurrency)}
           onPress={() => navigation.navigate('Converter', routeParams)}
         />
         <UtilityGridItem

@@ -3,6 +3,7 @@ import { loadAirportDirectory } from '@stopfolio/core/airports/loadAirportDirect
 import { LOCATION_FIELDS } from '@stopfolio/core/cards/cardFields';
 import type { CardEndpoint } from '@stopfolio/core/cards/cardTimes';
 import { findCountry } from '@stopfolio/core/foundation/regions/regions';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { TextField } from '../../../components/TextField';
-import { joinCaptionParts } from '../useCardFormatters';
 import type { CardFormProps } from './CardTextField';
 
 const MAX_SUGGESTION_COUNT = 5;

@@ -1,6 +1,7 @@
 import { isFieldVisible, LOCATION_FIELDS } from '@stopfolio/core/cards/cardFields';
 import { resolveSchedule, type CardSchedule } from '@stopfolio/core/cards/cardForm';
 import { getDurationMinutes, hasRoute, type CardEndpoint } from '@stopfolio/core/cards/cardTimes';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import { getDatePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import type { DateRange } from '@stopfolio/core/foundation/time/calendarDates';
@@ -14,7 +15,7 @@ import { SelectField } from '../../../components/SelectField';
 import { TimeField } from '../../../components/TimeField';
 import { TimeZoneField } from '../../../components/TimeZoneField';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { joinCaptionParts, useCardFormatters } from '../useCardFormatters';
+import { useCardFormatters } from '../useCardFormatters';
 import type { CardFormProps } from './CardTextField';
 import { LocationField } from './LocationField';
 

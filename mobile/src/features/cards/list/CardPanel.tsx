@@ -1,4 +1,5 @@
 import type { CardData } from '@stopfolio/core/cards/cardTimes';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import { getCardIcon } from '../../records/cardIcons';
 import { CardSpan, hasSpan } from '../CardSpan';
 import { ConfirmationTag } from '../ConfirmationTag';
 import { EventRow } from '../EventRow';
-import { joinCaptionParts, useCardFormatters } from '../useCardFormatters';
+import { useCardFormatters } from '../useCardFormatters';
 import type { CardItem } from './buildCardListItems';
 
 export interface CardPanelProps {

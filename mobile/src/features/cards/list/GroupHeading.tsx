@@ -1,3 +1,4 @@
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +7,6 @@ import { Row } from '../../../components/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { sizes, spacing } from '../../../theme/tokens';
 import { AddCardButton } from '../AddCardButton';
-import { joinCaptionParts } from '../useCardFormatters';
 import type { HeadingItem } from './buildCardListItems';
 
 export interface GroupHeadingProps {

@@ -5,6 +5,7 @@ import {
   hasRoute,
   type CardData,
 } from '@stopfolio/core/cards/cardTimes';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import { getTripProgress } from '@stopfolio/core/records/tripProgress';
 import type { ReactNode } from 'react';
@@ -22,7 +23,7 @@ import { useTheme } from '../../../theme/useTheme';
 import { getCardIcon } from '../../records/cardIcons';
 import { CardSpan, hasSpan } from '../CardSpan';
 import { getFieldLabelKey } from '../getFieldLabelKey';
-import { joinCaptionParts, useCardFormatters } from '../useCardFormatters';
+import { useCardFormatters } from '../useCardFormatters';
 import { LabeledValue } from './LabeledValue';
 
 /** A longer confirmation number uses smaller type, so that it fits a phone's width. */

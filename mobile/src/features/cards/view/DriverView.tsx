@@ -1,4 +1,5 @@
 import type { CardData } from '@stopfolio/core/cards/cardTimes';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { loadPhrases } from '@stopfolio/core/phrasebook/loadPhrases';
 import { chooseLanguage } from '@stopfolio/core/phrasebook/phrasebookLanguages';
 import type { Card } from '@stopfolio/core/records/recordTypes';
@@ -15,7 +16,6 @@ import { useToday } from '../../../hooks/useCurrentTime';
 import { spacing } from '../../../theme/tokens';
 import { CardMap } from '../../maps/CardMap';
 import { useStops } from '../../stops/useStops';
-import { joinCaptionParts } from '../useCardFormatters';
 
 export interface DriverViewProps {
   card: Card;

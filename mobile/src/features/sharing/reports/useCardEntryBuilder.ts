@@ -7,12 +7,13 @@ import {
 } from '@stopfolio/core/cards/cardTimes';
 import type { ReportDetail, ReportEntry } from '@stopfolio/core/exchange/reports/Report';
 import { shortenNotes } from '@stopfolio/core/exchange/reports/shortenNotes';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getFieldLabelKey } from '../../cards/getFieldLabelKey';
-import { joinCaptionParts, useCardFormatters } from '../../cards/useCardFormatters';
+import { useCardFormatters } from '../../cards/useCardFormatters';
 
 const DETAIL_FIELDS = [
   'flightNumber',

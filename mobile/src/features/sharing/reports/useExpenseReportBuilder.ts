@@ -11,6 +11,7 @@ import type {
   ReportSection,
   ReportTable,
 } from '@stopfolio/core/exchange/reports/Report';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { Expense, Trip } from '@stopfolio/core/records/recordTypes';
 import { fromByteArray } from 'base64-js';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,6 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useMoneyFormatter } from '../../../hooks/useMoneyFormatter';
 import { useToday } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../services/useServices';
-import { joinCaptionParts } from '../../cards/useCardFormatters';
 
 /** Returns a function that lists a trip's expenses by date, with receipts under the same numbers. */
 export function useExpenseReportBuilder(): (trip: Trip) => Promise<Report> {

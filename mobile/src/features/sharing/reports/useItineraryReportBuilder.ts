@@ -1,4 +1,5 @@
 import type { Report, ReportEntry, ReportSection } from '@stopfolio/core/exchange/reports/Report';
+import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { Card, Stop, Trip } from '@stopfolio/core/records/recordTypes';
 import { countDaysBetween } from '@stopfolio/core/foundation/time/calendarDates';
 import {
@@ -13,7 +14,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useCurrentTime';
 import { useServices } from '../../../services/useServices';
-import { joinCaptionParts } from '../../cards/useCardFormatters';
 import { useCardEntryBuilder } from './useCardEntryBuilder';
 
 const MAP_SIZE = { width: 680, height: 260 };
