@@ -6,6 +6,7 @@ import { cards } from './en/cards';
 import { common } from './en/common';
 import { documents } from './en/documents';
 import { emergency } from './en/emergency';
+import { fields } from './en/fields';
 import { flights } from './en/flights';
 import { gallery } from './en/gallery';
 import { maps } from './en/maps';
@@ -32,6 +33,7 @@ const en = {
   common,
   documents,
   emergency,
+  fields,
   flights,
   gallery,
   maps,
