@@ -4,10 +4,11 @@ import type {
   NotificationPermission,
   NotificationScheduler,
 } from '@stopfolio/core/foundation/adapters/NotificationScheduler';
+import { ListenerSet } from '@stopfolio/core/foundation/async/ListenerSet';
 
 export class FakeNotificationScheduler implements NotificationScheduler {
   readonly schedules = new Map<NotificationGroup, LocalNotification[]>();
-  readonly pressListeners = new Set<(path: string) => void>();
+  readonly pressListeners = new ListenerSet<string>();
 
   constructor(
     public permission: NotificationPermission = 'granted',
@@ -37,7 +38,6 @@ export class FakeNotificationScheduler implements NotificationScheduler {
   }
 
   subscribeToPresses(listener: (path: string) => void): () => void {
-    this.pressListeners.add(listener);
-    return () => this.pressListeners.delete(listener);
+    return this.pressListeners.addListener(listener);
   }
 }

@@ -1,14 +1,12 @@
+import { createTextFile } from '@stopfolio/core/exchange/outgoingFiles';
 import type { PlatformAdapters } from '@stopfolio/mobile/src/adapters/PlatformAdapters';
 import { createInMemoryDatabase } from '../testing/InMemoryDatabase';
-import { createFakeAudioAdapters } from './createFakeAudioAdapters';
-import { createFakeMapAdapters } from './createFakeMapAdapters';
-import { createFakeMediaAdapters } from './createFakeMediaAdapters';
-import { createFakeNotificationAdapters } from './createFakeNotificationAdapters';
-import { createFakeRecognitionAdapters } from './createFakeRecognitionAdapters';
-import { createFakeSharingAdapters } from './createFakeSharingAdapters';
-import { createFakeWidgetAdapters } from './createFakeWidgetAdapters';
 import { createFakeBilling } from './createFakeBilling';
 import { FakeClock } from './FakeClock';
+import { FakeFileSharer } from './FakeFileSharer';
+import { createFakeImageCapturer, createFakeImageProcessor } from './fakeMedia';
+import { FakeNotificationScheduler } from './FakeNotificationScheduler';
+import { FakeWidgetPublisher } from './FakeWidgetPublisher';
 import { InMemoryFileStore } from './InMemoryFileStore';
 import { InMemoryKeyValueStore } from './InMemoryKeyValueStore';
 
@@ -17,6 +15,7 @@ export async function createFakeAdapters(
   overrides: Partial<PlatformAdapters> = {},
 ): Promise<PlatformAdapters> {
   let clipboardText = '';
+  const fileSharer = new FakeFileSharer();
   const adapters: PlatformAdapters = {
     database: await createInMemoryDatabase(),
     mediaFiles: new InMemoryFileStore(),
@@ -40,13 +39,24 @@ export async function createFakeAdapters(
     requestPersistentStorage: async () => true,
     deleteTemporaryFiles: async () => {},
     createBilling: () => createFakeBilling(adapters),
-    ...createFakeAudioAdapters(),
-    ...createFakeMapAdapters(),
-    ...createFakeMediaAdapters(),
-    ...createFakeNotificationAdapters(),
-    ...createFakeRecognitionAdapters(),
-    ...createFakeSharingAdapters(),
-    ...createFakeWidgetAdapters(),
+    openSystemSettings: async () => {},
+    imageCapturer: createFakeImageCapturer(),
+    imageProcessor: createFakeImageProcessor(),
+    textRecognizer: { recognizeText: async () => [] },
+    PdfViewer: () => null,
+    subscribeToIncomingFiles: () => () => {},
+    pickTripFile: null,
+    fileSharer,
+    // A PDF is recorded as the HTML that it would be printed from.
+    pdfWriter: {
+      exportPdf: ({ fileName, html }) =>
+        fileSharer.shareFile(createTextFile(fileName, 'text/html', html)),
+    },
+    HtmlPreview: () => null,
+    audioPlayer: { playClip: async () => {}, stopClip: () => {} },
+    mapRenderer: null,
+    notificationScheduler: new FakeNotificationScheduler(),
+    widgetPublisher: new FakeWidgetPublisher(),
     ...overrides,
   };
   return adapters;

@@ -1,9 +1,9 @@
-import type { BaseAdapters } from '@stopfolio/mobile/src/adapters/BaseAdapters';
+import type { PlatformAdapters } from '@stopfolio/mobile/src/adapters/PlatformAdapters';
 import { FakeBilling } from './FakeBilling';
 
 export function createFakeBilling({
   clock,
   keyValueStore,
-}: Pick<BaseAdapters, 'clock' | 'keyValueStore'>): FakeBilling {
+}: Pick<PlatformAdapters, 'clock' | 'keyValueStore'>): FakeBilling {
   return new FakeBilling(clock, keyValueStore);
 }

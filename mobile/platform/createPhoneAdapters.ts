@@ -1,24 +1,59 @@
+import { Linking } from 'react-native';
 import type { PlatformAdapters } from '../src/adapters/PlatformAdapters';
-import { createPhoneAudioAdapters } from './audio/createPhoneAudioAdapters';
-import { createPhoneBaseAdapters } from './base/createPhoneBaseAdapters';
-import { createPhoneMapAdapters } from './map/createPhoneMapAdapters';
-import { createPhoneMediaAdapters } from './media/createPhoneMediaAdapters';
-import { createPhoneNotificationAdapters } from './notification/createPhoneNotificationAdapters';
-import { createPhoneRecognitionAdapters } from './recognition/createPhoneRecognitionAdapters';
-import { createPhoneSharingAdapters } from './sharing/createPhoneSharingAdapters';
-import { createPhoneWidgetAdapters } from './widget/createPhoneWidgetAdapters';
+import { createPhoneAudioPlayer } from './audio/createPhoneAudioPlayer';
+import { createPhoneConnectivity } from './base/createPhoneConnectivity';
+import { createPhoneDatabase } from './base/createPhoneDatabase';
+import { createPhoneSecretStore } from './base/createPhoneSecretStore';
+import {
+  createPhoneKeyValueStore,
+  phoneClipboard,
+  phoneClock,
+  readPhoneProfile,
+} from './base/phoneDevice';
+import { deleteTemporaryFiles, phoneMediaFiles, phoneSnapshotFiles } from './base/phoneFiles';
 import { createPhoneBilling } from './billing/createPhoneBilling';
+import { createPhoneMapRenderer } from './map/createPhoneMapRenderer';
+import { observeOpenedFiles } from './media/observeOpenedFiles';
+import { createPhoneImageCapturer, LazyPdfViewer, phoneImageProcessor } from './media/phoneMedia';
+import { createPhoneNotificationScheduler } from './notification/createPhoneNotificationScheduler';
+import { phoneTextRecognizer } from './recognition/phoneTextRecognizer';
+import { phoneFileSharer } from './sharing/phoneFileSharer';
+import { PhoneHtmlPreview } from './sharing/PhoneHtmlPreview';
+import { phonePdfWriter } from './sharing/phonePdfWriter';
+import { createPhoneWidgetPublisher } from './widget/createPhoneWidgetPublisher';
 
 export function createPhoneAdapters(): PlatformAdapters {
+  const device = readPhoneProfile();
   return {
-    ...createPhoneAudioAdapters(),
-    ...createPhoneBaseAdapters(),
-    ...createPhoneMapAdapters(),
-    ...createPhoneMediaAdapters(),
-    ...createPhoneNotificationAdapters(),
-    ...createPhoneRecognitionAdapters(),
-    ...createPhoneSharingAdapters(),
-    ...createPhoneWidgetAdapters(),
+    database: createPhoneDatabase(),
+    mediaFiles: phoneMediaFiles,
+    snapshotFiles: phoneSnapshotFiles,
+    keyValueStore: createPhoneKeyValueStore(),
+    secretStore: createPhoneSecretStore(),
+    requestPersistentStorage: async () => true,
+    deleteTemporaryFiles,
+
+    clock: phoneClock,
+    device,
+    connectivity: createPhoneConnectivity(device.defaultServerOrigin),
+    clipboard: phoneClipboard,
+    openSystemSettings: () => Linking.openSettings(),
+
+    imageCapturer: createPhoneImageCapturer(),
+    imageProcessor: phoneImageProcessor,
+    textRecognizer: phoneTextRecognizer,
+    PdfViewer: LazyPdfViewer,
+
+    subscribeToIncomingFiles: observeOpenedFiles(),
+    pickTripFile: null,
+    fileSharer: phoneFileSharer,
+    pdfWriter: phonePdfWriter,
+    HtmlPreview: PhoneHtmlPreview,
+
+    audioPlayer: createPhoneAudioPlayer(),
+    mapRenderer: createPhoneMapRenderer(),
+    notificationScheduler: createPhoneNotificationScheduler(),
+    widgetPublisher: createPhoneWidgetPublisher(),
     createBilling: createPhoneBilling,
   };
 }

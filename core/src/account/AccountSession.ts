@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { STORAGE_KEYS, type SecretStore } from '../foundation/adapters/KeyValueStore';
 import type { ApiClient } from '../api/ApiClient';
 import { ApiError } from '../api/ApiError';
+import { ListenerSet } from '../foundation/async/ListenerSet';
 import type { RecordStore } from '../storage/RecordStore';
 import { resetSync } from '../sync/syncPosition';
 import { tokensSchema } from './accountSchemas';
@@ -35,7 +36,7 @@ export interface AccountSessionDependencies {
 export class AccountSession {
   private state: AccountState;
   private renewal: Promise<boolean> | null = null;
-  private readonly listeners = new Set<() => void | Promise<void>>();
+  private readonly listeners = new ListenerSet<void, void | Promise<void>>();
 
   constructor(
     private readonly dependencies: AccountSessionDependencies,
@@ -49,10 +50,7 @@ export class AccountSession {
   readonly getState = (): AccountState => this.state;
 
   /** `signOut` waits for a listener's promise, so sync can stop before anything is erased. */
-  readonly subscribeToState = (listener: () => void | Promise<void>): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribeToState = this.listeners.addListener;
 
   getServerOrigin(): string {
     return this.dependencies.getServerOrigin() ?? '';
@@ -170,7 +168,7 @@ export class AccountSession {
 
   private async publishState(): Promise<void> {
     this.state = this.deriveState();
-    await Promise.all([...this.listeners].map(listener => listener()));
+    await Promise.all(this.listeners.emitEvent());
   }
 }
 

@@ -1,4 +1,4 @@
-import { createFakeMediaAdapters } from '@stopfolio/dev/fakes/createFakeMediaAdapters';
+import { createFakeImageProcessor } from '../../../dev/fakes/fakeMedia';
 import { InMemoryFileStore } from '@stopfolio/dev/fakes/InMemoryFileStore';
 import { createBlankImage, createPdf, createTaggedPhoto } from '@stopfolio/dev/media/mediaFixtures';
 import fc from 'fast-check';
@@ -12,7 +12,7 @@ const createImage = format => createBlankImage(40, 30).toFormat(format).toBuffer
 
 function prepareImport(bytes, options) {
   const mediaFiles = new InMemoryFileStore();
-  const { imageProcessor } = createFakeMediaAdapters();
+  const imageProcessor = createFakeImageProcessor();
   const file = { ...createMemoryFile('file', Uint8Array.from(bytes)), releaseFile: jest.fn() };
   const decodeImage = jest.spyOn(imageProcessor, 'decodeImage');
   return {

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { FileStore } from '../foundation/adapters/FileStore';
 import type { DecodedImage, ImageProcessor } from '../foundation/adapters/ImageProcessor';
 import type { IncomingFile } from '../foundation/adapters/IncomingFile';
+import type { PdfInspector } from '../foundation/adapters/PdfInspector';
 import { LIMITS } from '../foundation/limits';
 import type { Attachment } from '../records/attachment';
 import { detectFormat, isImageFormat } from './fileFormats';
@@ -17,11 +18,8 @@ const THUMBNAIL_QUALITY = 0.75;
 export interface MediaDependencies {
   mediaFiles: FileStore;
   imageProcessor: ImageProcessor;
-  /** Opens the PDF as a trial. Absent on phones, whose PDF engine exists only as a view. */
-  findPdfDefect?: (bytes: Uint8Array) => Promise<PdfDefect | null>;
+  findPdfDefect?: PdfInspector;
 }
-
-export type PdfDefect = 'corruptPdf' | 'lockedPdf';
 
 /**
  * Stores a PDF unchanged, or an image re-encoded without its metadata, and releases `file`.

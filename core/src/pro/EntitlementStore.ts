@@ -1,5 +1,6 @@
 import { STORAGE_KEYS, type KeyValueStore } from '../foundation/adapters/KeyValueStore';
 import type { Billing, Entitlement, PurchaseResult } from '../foundation/adapters/Billing';
+import { ListenerSet } from '../foundation/async/ListenerSet';
 import { entitlementSchema } from './proAccess';
 
 export interface EntitlementDependencies {
@@ -11,7 +12,7 @@ export interface EntitlementDependencies {
 
 /** The last entitlement that `Billing` confirmed. Only a successful answer replaces it. */
 export class EntitlementStore {
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new ListenerSet();
   /** Lets a slow check detect that a purchase or a later check has superseded it. */
   private sequenceNumber = 0;
 
@@ -23,10 +24,7 @@ export class EntitlementStore {
   readonly getEntitlement = (): Entitlement | null => this.entitlement;
 
   /** Returns the function that unsubscribes. */
-  readonly subscribeToChanges = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribeToChanges = this.listeners.addListener;
 
   /** Never rejects: a failed check keeps the stored entitlement. */
   async checkEntitlement(): Promise<void> {
@@ -60,7 +58,7 @@ export class EntitlementStore {
   private publishEntitlement(entitlement: Entitlement | null): void {
     this.sequenceNumber++;
     this.entitlement = entitlement;
-    this.listeners.forEach(listener => listener());
+    this.listeners.emitEvent();
   }
 
   /** A failed write or report must not fail a paid purchase; the next check repeats both. */

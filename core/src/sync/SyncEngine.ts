@@ -1,5 +1,6 @@
 import { ZodError } from 'zod';
 import { ApiError } from '../api/ApiError';
+import { ListenerSet } from '../foundation/async/ListenerSet';
 import { clearRejections } from './syncBacklog';
 import type { SyncDependencies } from './SyncContext';
 import { SyncRunner } from './SyncRunner';
@@ -22,7 +23,7 @@ export class SyncEngine {
   private runner: SyncRunner | null = null;
   private activity: SyncActivity = { isSyncing: false, failure: null };
   private isInForeground = true;
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new ListenerSet();
 
   constructor(private readonly dependencies: SyncDependencies & { account: SignInState }) {}
 
@@ -62,10 +63,7 @@ export class SyncEngine {
   /** The result keeps its identity until it changes. */
   readonly getActivity = (): SyncActivity => this.activity;
 
-  readonly subscribeToActivity = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribeToActivity = this.listeners.addListener;
 
   private async setRunning(shouldRun: boolean): Promise<void> {
     const { runner } = this;
@@ -89,7 +87,7 @@ export class SyncEngine {
     const failure = error === undefined ? null : classifyError(error);
     if (isSyncing !== this.activity.isSyncing || failure !== this.activity.failure) {
       this.activity = { isSyncing, failure };
-      this.listeners.forEach(listener => listener());
+      this.listeners.emitEvent();
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { ParsedReceipt } from '@stopfolio/core/extraction/receipts/ParsedReceipt';
 import { parseReceipt } from '@stopfolio/core/extraction/receipts/parseReceipt';
-import { createBrowserRecognitionAdapters } from '@stopfolio/frontend/src/adapters/recognition/createBrowserRecognitionAdapters';
+import { createBrowserTextRecognizer } from '@stopfolio/frontend/src/adapters/recognition/createBrowserTextRecognizer';
 import { createManifestContext } from '../createManifestContext';
 
 declare global {
@@ -9,7 +9,7 @@ declare global {
   }
 }
 
-const { textRecognizer } = createBrowserRecognitionAdapters();
+const textRecognizer = createBrowserTextRecognizer();
 
 window.scanReceipt = async (imageBase64, countryCode) => {
   const bytes = Uint8Array.from(atob(imageBase64), character => character.charCodeAt(0));

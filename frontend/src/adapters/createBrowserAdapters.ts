@@ -1,24 +1,62 @@
 import type { PlatformAdapters } from '@stopfolio/mobile/src/adapters/PlatformAdapters';
-import { createBrowserAudioAdapters } from './audio/createBrowserAudioAdapters';
-import { createBrowserBaseAdapters } from './base/createBrowserBaseAdapters';
-import { createBrowserMapAdapters } from './map/createBrowserMapAdapters';
-import { createBrowserMediaAdapters } from './media/createBrowserMediaAdapters';
-import { createBrowserNotificationAdapters } from './notification/createBrowserNotificationAdapters';
-import { createBrowserRecognitionAdapters } from './recognition/createBrowserRecognitionAdapters';
-import { createBrowserSharingAdapters } from './sharing/createBrowserSharingAdapters';
-import { createBrowserWidgetAdapters } from './widget/createBrowserWidgetAdapters';
+import { createBrowserAudioPlayer } from './audio/createBrowserAudioPlayer';
+import {
+  browserClock,
+  browserConnectivity,
+  browserKeyValueStore,
+  createBrowserDatabase,
+  readBrowserProfile,
+} from './base/browserDevice';
+import { createBrowserFileStore } from './base/createBrowserFileStore';
+import { deleteDirectory, TEMPORARY_DIRECTORY_NAME } from './base/privateFileSystem';
 import { createBrowserBilling } from './billing/createBrowserBilling';
+import { browserMapRenderer } from './map/browserMapRenderer';
+import {
+  browserImageCapturer,
+  browserImageProcessor,
+  findPdfDefect,
+  LazyPdfViewer,
+  pickTripFile,
+} from './media/browserMedia';
+import { observeIncomingFiles } from './media/observeIncomingFiles';
+import { createBrowserNotificationScheduler } from './notification/createBrowserNotificationScheduler';
+import { createBrowserTextRecognizer } from './recognition/createBrowserTextRecognizer';
+import { browserFileSharer } from './sharing/browserFileSharer';
+import { BrowserHtmlPreview } from './sharing/BrowserHtmlPreview';
+import { browserPdfWriter } from './sharing/browserPdfWriter';
 
 export function createBrowserAdapters(): PlatformAdapters {
   return {
-    ...createBrowserAudioAdapters(),
-    ...createBrowserBaseAdapters(),
-    ...createBrowserMapAdapters(),
-    ...createBrowserMediaAdapters(),
-    ...createBrowserNotificationAdapters(),
-    ...createBrowserRecognitionAdapters(),
-    ...createBrowserSharingAdapters(),
-    ...createBrowserWidgetAdapters(),
+    database: createBrowserDatabase(),
+    mediaFiles: createBrowserFileStore('media'),
+    snapshotFiles: createBrowserFileStore('snapshots'),
+    keyValueStore: browserKeyValueStore,
+    secretStore: browserKeyValueStore,
+    requestPersistentStorage: () => navigator.storage.persist(),
+    deleteTemporaryFiles: () => deleteDirectory(TEMPORARY_DIRECTORY_NAME),
+
+    clock: browserClock,
+    device: readBrowserProfile(),
+    connectivity: browserConnectivity,
+    clipboard: navigator.clipboard,
+    openSystemSettings: null,
+
+    imageCapturer: browserImageCapturer,
+    imageProcessor: browserImageProcessor,
+    textRecognizer: createBrowserTextRecognizer(),
+    findPdfDefect,
+    PdfViewer: LazyPdfViewer,
+
+    subscribeToIncomingFiles: observeIncomingFiles(),
+    pickTripFile,
+    fileSharer: browserFileSharer,
+    pdfWriter: browserPdfWriter,
+    HtmlPreview: BrowserHtmlPreview,
+
+    audioPlayer: createBrowserAudioPlayer(),
+    mapRenderer: browserMapRenderer,
+    notificationScheduler: createBrowserNotificationScheduler(),
+    widgetPublisher: null,
     createBilling: createBrowserBilling,
   };
 }

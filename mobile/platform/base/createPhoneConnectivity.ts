@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import type { Connectivity } from '../../src/adapters/BaseAdapters';
+import type { Connectivity } from '@stopfolio/core/foundation/adapters/Connectivity';
+import { ListenerSet } from '@stopfolio/core/foundation/async/ListenerSet';
 
 /** The only importer of netinfo: another `configure` call would restore its reachability probe. */
 export function createPhoneConnectivity(serverOrigin: string | null): Connectivity {
@@ -8,17 +9,14 @@ export function createPhoneConnectivity(serverOrigin: string | null): Connectivi
     reachabilityShouldRun: () => false,
     reachabilityUrl: `${serverOrigin ?? ''}/health`,
   });
-  const listeners = new Set<() => void>();
+  const listeners = new ListenerSet();
   let isConnected = true;
   NetInfo.addEventListener(state => {
     isConnected = state.isConnected !== false;
-    listeners.forEach(listener => listener());
+    listeners.emitEvent();
   });
   return {
     isOnline: () => isConnected,
-    subscribeToChanges(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToChanges: listeners.addListener,
   };
 }

@@ -2,7 +2,7 @@ import type { MapCamera } from '@stopfolio/core/maps/viewport';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type MapView from 'react-native-maps';
 import type { Region } from 'react-native-maps';
-import type { MapViewProps } from '../../src/adapters/MapAdapters';
+import type { MapViewProps } from '../../src/adapters/MapRenderer';
 import { convertRegionToCamera, convertViewportToRegion } from './mapRegions';
 import { SystemMap } from './SystemMap';
 

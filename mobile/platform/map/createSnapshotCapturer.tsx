@@ -1,7 +1,7 @@
 import type { SnapshotImage, SnapshotRequest } from '@stopfolio/core/maps/mapSnapshots';
 import type { ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
-import type { MapRenderer } from '../../src/adapters/MapAdapters';
+import type { MapRenderer } from '../../src/adapters/MapRenderer';
 import { createLazyComponent } from '../../src/components/LazyComponent';
 import type { SnapshotViewProps } from './SnapshotView';
 

@@ -8,7 +8,7 @@ import {
   usePhotoOutput,
   type CameraDevice,
 } from 'react-native-vision-camera';
-import type { CameraViewProps } from '../../src/adapters/MediaAdapters';
+import type { CameraViewProps } from '../../src/adapters/ImageCapturer';
 import { openTemporaryFile } from './openTemporaryFile';
 
 export function PhoneCameraView({ isTorchOn, onStateChange }: CameraViewProps): ReactNode {

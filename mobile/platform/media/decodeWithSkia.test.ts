@@ -11,12 +11,12 @@ import {
   encodeJpeg,
 } from '@stopfolio/dev/media/mediaFixtures';
 import { drawPagePhoto, measureCornerError } from '@stopfolio/dev/media/pagePhotos';
-import { createPhoneMediaAdapters } from './createPhoneMediaAdapters';
+import { phoneImageProcessor } from './phoneMedia';
 
 jest.mock('react-native-fs', () => ({}));
 
 // The library's test environment runs Skia itself, compiled to WebAssembly.
-const { imageProcessor } = createPhoneMediaAdapters();
+const imageProcessor = phoneImageProcessor;
 
 async function readMeanColor(bytes) {
   const image = await imageProcessor.decodeImage(bytes);

@@ -2,11 +2,11 @@ import { createEventBuffer } from '@stopfolio/core/foundation/async/createEventB
 import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
 import { Linking } from 'react-native';
 import RNFS from 'react-native-fs';
-import type { MediaAdapters } from '../../src/adapters/MediaAdapters';
+import type { PlatformAdapters } from '../../src/adapters/PlatformAdapters';
 import { convertFileUrlToPath, createTemporaryPath, openTemporaryFile } from './openTemporaryFile';
 
 /** Reports the files that other apps open in this one, at cold and at warm start. */
-export function observeOpenedFiles(): MediaAdapters['subscribeToIncomingFiles'] {
+export function observeOpenedFiles(): PlatformAdapters['subscribeToIncomingFiles'] {
   const urls = createEventBuffer<string | null | undefined>();
   void Linking.getInitialURL().then(urls.emitEvent);
   Linking.addEventListener('url', ({ url }) => urls.emitEvent(url));

@@ -1,11 +1,10 @@
 import { NativeModules } from 'react-native';
-import { createPhoneRecognitionAdapters } from './createPhoneRecognitionAdapters';
+import { phoneTextRecognizer } from './phoneTextRecognizer';
 
 const mockVision = { default: null };
 jest.mock('../specs/NativeVisionText', () => Object.assign(mockVision, { __esModule: true }));
 const mockRecognizeText = jest.fn();
 NativeModules.TextRecognition = { recognize: mockRecognizeText };
-const { textRecognizer } = createPhoneRecognitionAdapters();
 
 const CORNERS = [
   { x: 10, y: 20 },
@@ -15,7 +14,7 @@ const CORNERS = [
 ];
 const FILE_URL = 'file:///media/receipt';
 const recognizeText = (countryCode, fileUrl = FILE_URL) =>
-  textRecognizer.recognizeText({
+  phoneTextRecognizer.recognizeText({
     files: { getFileUri: async () => fileUrl },
     fileId: 'receipt',
     countryCode,

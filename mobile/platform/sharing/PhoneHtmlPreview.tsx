@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { WebView } from 'react-native-webview';
-import type { HtmlPreviewProps } from '../../src/adapters/SharingAdapters';
+import type { HtmlPreviewProps } from '../../src/adapters/HtmlPreview';
 
 export function PhoneHtmlPreview({ html, label }: HtmlPreviewProps): ReactNode {
   return (

@@ -7,3 +7,11 @@ export interface IncomingFile {
   /** Deletes the app's temporary copy, if there is one. */
   releaseFile(): Promise<void>;
 }
+
+/** `system` is the operating system's file open; `page` is a drop or a paste. */
+export type IncomingFileSource = 'system' | 'page';
+
+export interface IncomingFileListener {
+  onFiles: (files: IncomingFile[], source: IncomingFileSource) => void;
+  onError: () => void;
+}

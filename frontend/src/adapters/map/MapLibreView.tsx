@@ -1,5 +1,5 @@
 import type { MapCamera } from '@stopfolio/core/maps/viewport';
-import type { StreetMapViewProps } from '@stopfolio/mobile/src/adapters/MapAdapters';
+import type { StreetMapViewProps } from '@stopfolio/mobile/src/adapters/MapRenderer';
 import { STREET_MAP_COLORS } from '@stopfolio/mobile/src/features/maps/mapTokens';
 import { RouteOverlay } from '@stopfolio/mobile/src/features/maps/RouteOverlay';
 import { useServices } from '@stopfolio/mobile/src/services/useServices';

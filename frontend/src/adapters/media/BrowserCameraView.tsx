@@ -1,5 +1,5 @@
 import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
-import type { CameraViewProps } from '@stopfolio/mobile/src/adapters/MediaAdapters';
+import type { CameraViewProps } from '@stopfolio/mobile/src/adapters/ImageCapturer';
 import { useEffect, useRef, useState, type CSSProperties, type ReactNode } from 'react';
 import { createBrowserFile } from './createBrowserFile';
 

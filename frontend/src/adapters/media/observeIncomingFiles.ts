@@ -1,5 +1,5 @@
 import { createEventBuffer } from '@stopfolio/core/foundation/async/createEventBuffer';
-import type { MediaAdapters } from '@stopfolio/mobile/src/adapters/MediaAdapters';
+import type { PlatformAdapters } from '@stopfolio/mobile/src/adapters/PlatformAdapters';
 import { createBrowserFile } from './createBrowserFile';
 
 declare global {
@@ -11,7 +11,7 @@ declare global {
   }
 }
 
-export function observeIncomingFiles(): MediaAdapters['subscribeToIncomingFiles'] {
+export function observeIncomingFiles(): PlatformAdapters['subscribeToIncomingFiles'] {
   const transfers = createEventBuffer<File[]>();
 
   function receiveFiles(event: Event, transfer: DataTransfer | null): void {

@@ -1,4 +1,4 @@
-import type { HtmlPreviewProps } from '@stopfolio/mobile/src/adapters/SharingAdapters';
+import type { HtmlPreviewProps } from '@stopfolio/mobile/src/adapters/HtmlPreview';
 import type { ReactNode } from 'react';
 
 export function BrowserHtmlPreview({ html, label }: HtmlPreviewProps): ReactNode {

@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useState, useTransition, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { CameraState } from '../../adapters/MediaAdapters';
+import type { CameraState } from '../../adapters/ImageCapturer';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { IconButton } from '../../components/IconButton';

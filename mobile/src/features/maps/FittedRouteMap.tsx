@@ -1,7 +1,7 @@
 import { fitRouteViewport } from '@stopfolio/core/maps/routeDrawing';
 import type { MapCamera } from '@stopfolio/core/maps/viewport';
 import { useMemo, useState, type ReactNode } from 'react';
-import type { MapViewProps } from '../../adapters/MapAdapters';
+import type { MapViewProps } from '../../adapters/MapRenderer';
 import { LiveMap } from './LiveMap';
 
 export interface FittedRouteMapProps extends Pick<MapViewProps, 'route' | 'size'> {

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { MapViewProps } from '../../adapters/MapAdapters';
+import type { MapViewProps } from '../../adapters/MapRenderer';
 import { Column } from '../../components/Column';
 import { IconButton } from '../../components/IconButton';
 import { spacing } from '../../theme/tokens';

@@ -1,7 +1,7 @@
 import { getCoordinatesAtOffset, type MapCamera, type Point } from '@stopfolio/core/maps/viewport';
 import { useRef, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import type { MapViewProps } from '../../adapters/MapAdapters';
+import type { MapViewProps } from '../../adapters/MapRenderer';
 import { useTheme } from '../../theme/useTheme';
 import { OutlineLayer } from './OutlineLayer';
 import { RouteOverlay } from './RouteOverlay';

@@ -7,7 +7,7 @@ import Download from 'lucide-react-native/icons/download';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MapRenderer } from '../../adapters/MapAdapters';
+import type { MapRenderer } from '../../adapters/MapRenderer';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { IconButton } from '../../components/IconButton';

@@ -1,6 +1,6 @@
 import { isPurposeAllowed } from '@stopfolio/core/settings/settings';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { MapRenderer } from '../../adapters/MapAdapters';
+import type { MapRenderer } from '../../adapters/MapRenderer';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSettings } from '../../hooks/useSettings';
 import { useServices } from '../../services/useServices';

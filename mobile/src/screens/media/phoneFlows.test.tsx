@@ -1,6 +1,6 @@
 import { createEventBuffer } from '@stopfolio/core/foundation/async/createEventBuffer';
 import { createMemoryFile } from '../../../../dev/fakes/createMemoryFile';
-import { createFakeMediaAdapters } from '@stopfolio/dev/fakes/createFakeMediaAdapters';
+import { createFakeImageCapturer } from '../../../../dev/fakes/fakeMedia';
 import { FakeNotificationScheduler } from '@stopfolio/dev/fakes/FakeNotificationScheduler';
 import { createPdf, createTaggedPhoto } from '@stopfolio/dev/media/mediaFixtures';
 import { seedDocument, seedTrainCard } from '@stopfolio/dev/media/seedMedia';
@@ -68,7 +68,7 @@ test.each([
     const { settings } = await renderApp({
       adapters: {
         imageCapturer: {
-          ...createFakeMediaAdapters().imageCapturer,
+          ...createFakeImageCapturer(),
           systemScanner: { needsConsent, scanPages },
         },
       },

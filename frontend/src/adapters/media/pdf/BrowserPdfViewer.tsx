@@ -1,4 +1,4 @@
-import type { PdfViewerProps } from '@stopfolio/mobile/src/adapters/MediaAdapters';
+import type { PdfViewerProps } from '@stopfolio/mobile/src/adapters/PdfViewer';
 import { Column } from '@stopfolio/mobile/src/components/Column';
 import { IconButton } from '@stopfolio/mobile/src/components/IconButton';
 import { LoadingState } from '@stopfolio/mobile/src/components/LoadingState';

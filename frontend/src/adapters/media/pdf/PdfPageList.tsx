@@ -1,5 +1,5 @@
 import type { PixelSize } from '@stopfolio/core/foundation/geometry';
-import type { PdfViewerProps } from '@stopfolio/mobile/src/adapters/MediaAdapters';
+import type { PdfViewerProps } from '@stopfolio/mobile/src/adapters/PdfViewer';
 import { sizes, spacing } from '@stopfolio/mobile/src/theme/tokens';
 import type { PDFPageProxy } from 'pdfjs-dist';
 import {

@@ -1,4 +1,4 @@
-import type { PdfDefect } from '@stopfolio/core/media/importAttachment';
+import type { PdfDefect } from '@stopfolio/core/foundation/adapters/PdfInspector';
 import {
   getDocument,
   GlobalWorkerOptions,

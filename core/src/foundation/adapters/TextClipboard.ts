@@ -1,0 +1,4 @@
+export interface TextClipboard {
+  writeText(text: string): Promise<void>;
+  readText(): Promise<string>;
+}

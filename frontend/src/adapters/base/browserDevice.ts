@@ -1,0 +1,43 @@
+import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
+import type { Connectivity } from '@stopfolio/core/foundation/adapters/Connectivity';
+import type { DeviceProfile } from '@stopfolio/core/foundation/adapters/DeviceProfile';
+import type { KeyValueStore } from '@stopfolio/core/foundation/adapters/KeyValueStore';
+import type { SqlDatabase } from '@stopfolio/core/foundation/adapters/SqlDatabase';
+import { wrap } from 'comlink';
+
+export const browserKeyValueStore: KeyValueStore = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+  clearItems: async () => localStorage.clear(),
+};
+
+export const browserConnectivity: Connectivity = {
+  isOnline: () => navigator.onLine,
+  subscribeToChanges(listener) {
+    const controller = new AbortController();
+    ['online', 'offline'].forEach(type => addEventListener(type, () => listener(), controller));
+    return () => controller.abort();
+  },
+};
+
+export const browserClock: Clock = {
+  getTimeMs: () => Date.now(),
+  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+};
+
+export function createBrowserDatabase(): SqlDatabase {
+  const worker = new Worker(new URL('./database.worker.ts', import.meta.url), { type: 'module' });
+  return wrap<SqlDatabase>(worker) as SqlDatabase;
+}
+
+export function readBrowserProfile(): DeviceProfile {
+  // Chromium on Linux can append a modifier, as in `en-US@posix`, which Intl rejects.
+  const locale = navigator.language.replace(/@.*/, '');
+  return {
+    locale,
+    countryCode: new Intl.Locale(locale).maximize().region ?? null,
+    defaultServerOrigin: location.origin,
+    canChangeServer: false,
+  };
+}

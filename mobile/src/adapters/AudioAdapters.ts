@@ -1,5 +1,0 @@
-import type { AudioPlayer } from '@stopfolio/core/foundation/adapters/AudioPlayer';
-
-export interface AudioAdapters {
-  audioPlayer: AudioPlayer;
-}

@@ -1,0 +1,5 @@
+export interface HtmlPreviewProps {
+  html: string;
+  /** Read by screen readers. */
+  label: string;
+}

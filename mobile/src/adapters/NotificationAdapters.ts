@@ -1,5 +1,0 @@
-import type { NotificationScheduler } from '@stopfolio/core/foundation/adapters/NotificationScheduler';
-
-export interface NotificationAdapters {
-  notificationScheduler: NotificationScheduler;
-}
