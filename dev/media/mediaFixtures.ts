@@ -1,3 +1,4 @@
+import type { Size } from '@stopfolio/core/foundation/geometry';
 import type { RgbaImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
 import { PDFDocument, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
@@ -46,9 +47,7 @@ export async function createTaggedPhoto(): Promise<Buffer> {
   return Buffer.concat([jpeg.subarray(0, 2), iptcSegment, jpeg.subarray(2)]);
 }
 
-export interface PhotoDescription {
-  width: number;
-  height: number;
+export interface PhotoDescription extends Size {
   metadataKinds: string[];
   isTopLeftRed: boolean;
 }

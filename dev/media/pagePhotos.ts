@@ -5,7 +5,7 @@ import {
   getDistance,
   mapCorners,
   scaleCorners,
-  type PixelSize,
+  type Size,
   type Quadrilateral,
 } from '@stopfolio/core/foundation/geometry';
 import { calculateHomography, invertMatrix } from '@stopfolio/core/media/perspective';
@@ -70,7 +70,7 @@ export const SCENES = {
 export type SceneName = keyof typeof SCENES;
 
 /** Draws a tilted page in perspective, under uneven light, with a shadow and sensor noise. */
-export function drawPagePhoto(sceneName: SceneName, seed: number, size: PixelSize): PagePhoto {
+export function drawPagePhoto(sceneName: SceneName, seed: number, size: Size): PagePhoto {
   const { paintTable, paintPage }: { paintTable: Painter; paintPage: Painter } = SCENES[sceneName];
   const { width, height } = size;
   const corners = choosePageCorners(seed, width / height);

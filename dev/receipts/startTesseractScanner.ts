@@ -1,3 +1,4 @@
+import type { Point } from '@stopfolio/core/foundation/geometry';
 import { parseReceipt } from '@stopfolio/core/extraction/receipts/parseReceipt';
 import type { TextBox } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import { dirname } from 'node:path';
@@ -34,7 +35,7 @@ export async function startTesseractScanner(): Promise<ReceiptScanner> {
 
 function listWordBoxes({ words, baseline, rowAttributes }: Line): TextBox[] {
   const slope = (baseline.y1 - baseline.y0) / (baseline.x1 - baseline.x0 || 1);
-  const getPoint = (x: number, rise: number): { x: number; y: number } => ({
+  const getPoint = (x: number, rise: number): Point => ({
     x,
     y: baseline.y0 + slope * (x - baseline.x0) - rise,
   });

@@ -3,7 +3,7 @@ export interface Point {
   y: number;
 }
 
-export interface PixelSize {
+export interface Size {
   width: number;
   height: number;
 }
@@ -42,7 +42,7 @@ export function mapCorners(
   return [convert(first, 0), convert(second, 1), convert(third, 2), convert(fourth, 3)];
 }
 
-export function scaleCorners(corners: Quadrilateral, { width, height }: PixelSize): Quadrilateral {
+export function scaleCorners(corners: Quadrilateral, { width, height }: Size): Quadrilateral {
   return mapCorners(corners, ({ x, y }) => ({ x: x * width, y: y * height }));
 }
 
@@ -73,7 +73,7 @@ export function containsPoint(corners: Quadrilateral, point: Point): boolean {
   );
 }
 
-export function scaleSize({ width, height }: PixelSize, scale: number): PixelSize {
+export function scaleSize({ width, height }: Size, scale: number): Size {
   return {
     width: Math.max(1, Math.round(width * scale)),
     height: Math.max(1, Math.round(height * scale)),
@@ -81,6 +81,6 @@ export function scaleSize({ width, height }: PixelSize, scale: number): PixelSiz
 }
 
 /** Never enlarges. */
-export function limitLongSide(size: PixelSize, maxSidePx: number): PixelSize {
+export function limitLongSide(size: Size, maxSidePx: number): Size {
   return scaleSize(size, Math.min(1, maxSidePx / Math.max(size.width, size.height)));
 }

@@ -12,7 +12,8 @@ import {
 } from './mapSnapshots';
 import { listMappableCards, listUncapturedPositions } from './missingMaps';
 import { listStopsToLocate, locateStop } from './stopLocations';
-import { STREET_ZOOM, type Size } from './viewport';
+import { STREET_ZOOM } from './viewport';
+import type { Size } from '../foundation/geometry';
 
 /** The backlog is sorted again after each batch, so a card saved meanwhile waits for one at most. */
 const BATCH_SIZE = 5;

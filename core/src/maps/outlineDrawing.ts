@@ -2,7 +2,8 @@
 import { decode } from '@googlemaps/polyline-codec';
 import outlineLevels from './outline.generated.json';
 import { formatPathData } from './svgPath';
-import { getWorldSize, projectCoordinates, type Point, type Size, type Viewport } from './viewport';
+import { getWorldSize, projectCoordinates, type Viewport } from './viewport';
+import type { Point, Size } from '../foundation/geometry';
 
 const CLIP_MARGIN = 4;
 const MIN_SEGMENT_LENGTH = 1;

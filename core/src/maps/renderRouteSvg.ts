@@ -4,7 +4,7 @@ import type { Stop } from '../records/recordTypes';
 import { drawOutline } from './outlineDrawing';
 import { drawRoute, fitRouteViewport, ROUTE_METRICS, type RouteMarker } from './routeDrawing';
 import { listRoutePoints } from './routePoints';
-import type { Point, Size } from './viewport';
+import type { Point, Size } from '../foundation/geometry';
 
 const PRINT_COLORS = {
   water: '#e6f4ed',

@@ -6,10 +6,9 @@ import {
   fitViewport,
   getWorldSize,
   projectCoordinates,
-  type Point,
-  type Size,
   type Viewport,
 } from './viewport';
+import type { Point, Size } from '../foundation/geometry';
 
 export const ROUTE_METRICS = {
   lineWidth: 3,

@@ -1,4 +1,4 @@
-import type { Point } from './viewport';
+import type { Point } from '../foundation/geometry';
 
 /** SVG path data of an open polyline, to 0.1 points; empty for fewer than two points. */
 export function formatPathData(points: Point[]): string {

@@ -4,6 +4,7 @@ import {
   wrapLongitude,
   type Coordinates,
 } from '../foundation/coordinates';
+import type { Point, Size } from '../foundation/geometry';
 
 /** The world is `TILE_SIZE × 2^zoom` points wide. */
 export const TILE_SIZE = 256;
@@ -14,16 +15,6 @@ export const WORLD_CAMERA: MapCamera = { center: { lat: 32, lon: 15 }, zoom: 1.5
 const MAX_LATITUDE = 85.0511;
 const SINGLE_POINT_ZOOM = 6;
 const MAX_FIT_ZOOM = 10;
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface MapCamera {
   center: Coordinates;

@@ -2,7 +2,7 @@ import {
   getDistance,
   mapCorners,
   scaleCorners,
-  type PixelSize,
+  type Size,
   type Quadrilateral,
 } from '../foundation/geometry';
 
@@ -15,7 +15,7 @@ const TYPICAL_FOCAL_LENGTH = 0.75;
 const MAX_STRETCH = 1.6;
 
 /** Maps the rectangle from (0, 0) to `outputSize` onto `corners`. */
-export function calculateHomography(corners: Quadrilateral, outputSize: PixelSize): Matrix3 {
+export function calculateHomography(corners: Quadrilateral, outputSize: Size): Matrix3 {
   const [topLeft, topRight, bottomRight, bottomLeft] = corners;
   const right = { x: topRight.x - bottomRight.x, y: topRight.y - bottomRight.y };
   const bottom = { x: bottomLeft.x - bottomRight.x, y: bottomLeft.y - bottomRight.y };
@@ -49,7 +49,7 @@ export function invertMatrix([a, b, c, d, e, f, g, h, i]: Matrix3): Matrix3 {
 }
 
 /** The size that keeps the region's resolution and restores the page's true proportions. */
-export function calculateCropSize(corners: Quadrilateral, imageSize: PixelSize): PixelSize {
+export function calculateCropSize(corners: Quadrilateral, imageSize: Size): Size {
   const centeredCorners = scaleCorners(
     mapCorners(corners, ({ x, y }) => ({ x: x - 0.5, y: y - 0.5 })),
     imageSize,

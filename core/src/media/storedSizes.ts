@@ -1,5 +1,5 @@
 import { LIMITS } from '../foundation/limits';
-import { limitLongSide, scaleSize, type PixelSize } from '../foundation/geometry';
+import { limitLongSide, scaleSize, type Size } from '../foundation/geometry';
 
 const LONG_PAGE_ASPECT_RATIO = 2;
 const LONG_PAGE_PIXEL_COUNT = LIMITS.storedImageSidePx ** 2 / LONG_PAGE_ASPECT_RATIO;
@@ -8,7 +8,7 @@ const THUMBNAIL_SHORT_SIDE_PX = 360;
 const THUMBNAIL_MAX_SIDE_PX = 1080;
 
 /** A long receipt is limited by area, since a limit on its height would make it illegible. */
-export function calculateStoredSize(size: PixelSize): PixelSize {
+export function calculateStoredSize(size: Size): Size {
   if (size.height <= size.width * LONG_PAGE_ASPECT_RATIO) {
     return limitLongSide(size, LIMITS.storedImageSidePx);
   }
@@ -17,7 +17,7 @@ export function calculateStoredSize(size: PixelSize): PixelSize {
 }
 
 /** Thumbnails fill square cells, so the short side sets the scale. */
-export function calculateThumbnailSize(size: PixelSize): PixelSize {
+export function calculateThumbnailSize(size: Size): Size {
   const scale = Math.min(1, THUMBNAIL_SHORT_SIDE_PX / Math.min(size.width, size.height));
   return limitLongSide(scaleSize(size, scale), THUMBNAIL_MAX_SIDE_PX);
 }

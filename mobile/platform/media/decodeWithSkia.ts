@@ -11,7 +11,7 @@ import type { DecodedImage } from '@stopfolio/core/foundation/adapters/ImageProc
 import {
   FULL_IMAGE_CORNERS,
   scaleCorners,
-  type PixelSize,
+  type Size,
   type Quadrilateral,
 } from '@stopfolio/core/foundation/geometry';
 import { calculateHomography, invertMatrix } from '@stopfolio/core/media/perspective';
@@ -51,12 +51,12 @@ export function decodeWithSkia(bytes: Uint8Array): DecodedImage | null {
   };
 }
 
-function getSize(image: SkImage): PixelSize {
+function getSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
 /** Draws on the CPU, which has no limit on the texture size and needs no graphics context. */
-function renderRegion(image: SkImage, size: PixelSize, corners: Quadrilateral | null): SkImage {
+function renderRegion(image: SkImage, size: Size, corners: Quadrilateral | null): SkImage {
   const surface = Skia.Surface.Make(size.width, size.height);
   if (!surface) {
     throw new Error(`no surface of size (${size.width} × ${size.height}) could be allocated`);

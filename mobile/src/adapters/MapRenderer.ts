@@ -1,7 +1,8 @@
 import type { ApiClient } from '@stopfolio/core/api/ApiClient';
 import type { SnapshotImage, SnapshotRequest } from '@stopfolio/core/maps/mapSnapshots';
 import type { RoutePoint } from '@stopfolio/core/maps/routePoints';
-import type { MapCamera, Size } from '@stopfolio/core/maps/viewport';
+import type { MapCamera } from '@stopfolio/core/maps/viewport';
+import type { Size } from '@stopfolio/core/foundation/geometry';
 import type { ComponentType } from 'react';
 
 /** The props of all three map views: the system's, MapLibre and the outline. */

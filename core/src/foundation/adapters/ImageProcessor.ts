@@ -1,12 +1,12 @@
-import type { PixelSize, Quadrilateral } from '../geometry';
+import type { Size, Quadrilateral } from '../geometry';
 
 /** Four bytes per pixel, row by row. */
-export interface RgbaImage extends PixelSize {
+export interface RgbaImage extends Size {
   data: Uint8Array | Uint8ClampedArray;
 }
 
 export interface JpegRequest {
-  size: PixelSize;
+  size: Size;
   /** From 0 to 1. */
   quality: number;
   /** The region that is stretched over the output; null for the whole image. */
@@ -14,9 +14,9 @@ export interface JpegRequest {
 }
 
 /** Pixels in memory, upright, over a white background and with no metadata. */
-export interface DecodedImage extends PixelSize {
+export interface DecodedImage extends Size {
   /** The whole image, scaled to `size`. */
-  readPixels(size: PixelSize): Promise<RgbaImage>;
+  readPixels(size: Size): Promise<RgbaImage>;
   encodeJpeg(request: JpegRequest): Promise<Uint8Array>;
   releaseImage(): void;
 }

@@ -1,4 +1,4 @@
-import type { PixelSize, Point } from '../../foundation/geometry';
+import type { Size, Point } from '../../foundation/geometry';
 import type { ImagePlanes } from './imagePlanes';
 
 export interface EdgePixel extends Point {
@@ -61,7 +61,7 @@ export function findEdges(planes: ImagePlanes): EdgePixel[] {
   return edges;
 }
 
-function calculateGradients(plane: Uint8Array, { width, height }: PixelSize): Gradients {
+function calculateGradients(plane: Uint8Array, { width, height }: Size): Gradients {
   const gradients = { x: new Int16Array(plane.length), y: new Int16Array(plane.length) };
   const sums = new Int16Array(width);
   const differences = new Int16Array(width);

@@ -1,4 +1,4 @@
-import type { PixelSize, Point } from '../../foundation/geometry';
+import type { Size, Point } from '../../foundation/geometry';
 import type { EdgePixel } from './findEdges';
 
 /** The points where `x × normalX + y × normalY = offset`. */
@@ -32,7 +32,7 @@ export function getNormalCosine(first: Omit<Line, 'offset'>, second: Line): numb
 }
 
 /** A Hough transform over directed edges: each line's normal points to its whiter side. */
-export function findLines(edges: EdgePixel[], size: PixelSize): DetectedLine[] {
+export function findLines(edges: EdgePixel[], size: Size): DetectedLine[] {
   const edgesByAngle = Array.from({ length: ANGLE_BIN_COUNT }, (): EdgePixel[] => []);
   for (const edge of edges) {
     const turnFraction = Math.atan2(edge.normalY, edge.normalX) / (2 * Math.PI);
@@ -71,7 +71,7 @@ interface Peak extends Line {
   voters: EdgePixel[];
 }
 
-function findPeaks(voters: EdgePixel[], angleIndex: number, size: PixelSize): Peak[] {
+function findPeaks(voters: EdgePixel[], angleIndex: number, size: Size): Peak[] {
   const angle = (angleIndex / ANGLE_BIN_COUNT) * 2 * Math.PI;
   const normalX = Math.cos(angle);
   const normalY = Math.sin(angle);

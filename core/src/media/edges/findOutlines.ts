@@ -1,4 +1,4 @@
-import { getArea, type PixelSize, type Point, type Quadrilateral } from '../../foundation/geometry';
+import { getArea, type Size, type Point, type Quadrilateral } from '../../foundation/geometry';
 import { getNormalCosine, type DetectedLine, type Line } from './findLines';
 
 /** A candidate page, in pixels. */
@@ -32,7 +32,7 @@ const OVERSHOOT_LENGTH_PX = 16;
 const OVERSHOOT_PENALTY = 1.5;
 
 /** Scores each convex quadrilateral whose sides are `lines`, normals inward, or image borders. */
-export function findOutlines(lines: DetectedLine[], size: PixelSize): Outline[] {
+export function findOutlines(lines: DetectedLine[], size: Size): Outline[] {
   const sides = connectSides(lines, size);
   const outlines: Outline[] = [];
   for (const side of sides) {
@@ -64,10 +64,7 @@ export function findOutlines(lines: DetectedLine[], size: PixelSize): Outline[] 
   return outlines;
 }
 
-function isPlausiblePage(
-  corners: readonly [Corner, Corner, Corner, Corner],
-  size: PixelSize,
-): boolean {
+function isPlausiblePage(corners: readonly [Corner, Corner, Corner, Corner], size: Size): boolean {
   return (
     corners.filter(corner => corner.nextSide.cumulativeWeights).length >= 2 &&
     getNormalCosine(corners[0].nextSide, corners[2].nextSide) <= MIN_OPPOSITE_COSINE &&
@@ -75,7 +72,7 @@ function isPlausiblePage(
   );
 }
 
-function connectSides(lines: DetectedLine[], size: PixelSize): Side[] {
+function connectSides(lines: DetectedLine[], size: Size): Side[] {
   const borders: Line[] = [
     { normalX: 0, normalY: 1, offset: 0 },
     { normalX: -1, normalY: 0, offset: 1 - size.width },
@@ -108,7 +105,7 @@ function getPositionIndex(line: Line, { x, y }: Point, weights: Float32Array): n
   return Math.round(x * line.normalY - y * line.normalX + weights.length / 2);
 }
 
-function accumulateWeights(line: DetectedLine, { width, height }: PixelSize): Float32Array {
+function accumulateWeights(line: DetectedLine, { width, height }: Size): Float32Array {
   const weights = new Float32Array(3 * (width + height + OVERSHOOT_LENGTH_PX));
   for (const edge of line.edges) {
     const index = getPositionIndex(line, edge, weights);

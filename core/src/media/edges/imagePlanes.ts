@@ -1,8 +1,8 @@
 import type { RgbaImage } from '../../foundation/adapters/ImageProcessor';
-import type { PixelSize } from '../../foundation/geometry';
+import type { Size } from '../../foundation/geometry';
 
 /** One byte per pixel in each plane. */
-export interface ImagePlanes extends PixelSize {
+export interface ImagePlanes extends Size {
   /** The darkest channel, which is high only on white. */
   whiteness: Uint8Array;
   /** `whiteness` with print and other thin dark marks removed. */

@@ -2,7 +2,7 @@ import type { JpegRequest, RgbaImage } from '@stopfolio/core/foundation/adapters
 import {
   scaleCorners,
   scaleSize,
-  type PixelSize,
+  type Size,
   type Quadrilateral,
 } from '@stopfolio/core/foundation/geometry';
 import { calculateCropSize, calculateHomography } from '@stopfolio/core/media/perspective';
@@ -11,14 +11,14 @@ import { warpPixels } from './warpPixels';
 
 const bitmaps = new Map<string, ImageBitmap>();
 
-function createContext({ width, height }: PixelSize): OffscreenCanvasRenderingContext2D {
+function createContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
   return new OffscreenCanvas(width, height).getContext('2d', {
     alpha: false,
     willReadFrequently: true,
   })!;
 }
 
-function drawScaled(bitmap: ImageBitmap, size: PixelSize): OffscreenCanvasRenderingContext2D {
+function drawScaled(bitmap: ImageBitmap, size: Size): OffscreenCanvasRenderingContext2D {
   const context = createContext(size);
   context.fillStyle = 'white';
   context.fillRect(0, 0, size.width, size.height);
@@ -31,7 +31,7 @@ function drawScaled(bitmap: ImageBitmap, size: PixelSize): OffscreenCanvasRender
 /** A canvas has only affine transforms, so the perspective is resampled by `warpPixels`. */
 function drawRegion(
   bitmap: ImageBitmap,
-  size: PixelSize,
+  size: Size,
   corners: Quadrilateral,
 ): OffscreenCanvasRenderingContext2D {
   const scale = size.width / calculateCropSize(corners, bitmap).width;
@@ -53,7 +53,7 @@ function drawRegion(
 }
 
 const api = {
-  async decodeImage(imageId: string, bytes: Uint8Array<ArrayBuffer>): Promise<PixelSize | null> {
+  async decodeImage(imageId: string, bytes: Uint8Array<ArrayBuffer>): Promise<Size | null> {
     const bitmap = await createImageBitmap(new Blob([bytes])).catch(() => null);
     if (!bitmap) {
       return null;
@@ -62,7 +62,7 @@ const api = {
     return { width: bitmap.width, height: bitmap.height };
   },
 
-  readPixels(imageId: string, size: PixelSize): RgbaImage {
+  readPixels(imageId: string, size: Size): RgbaImage {
     const { data } = drawScaled(bitmaps.get(imageId)!, size).getImageData(
       0,
       0,

@@ -1,5 +1,5 @@
 import type { RgbaImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
-import type { PixelSize } from '@stopfolio/core/foundation/geometry';
+import type { Size } from '@stopfolio/core/foundation/geometry';
 import type { Matrix3 } from '@stopfolio/core/media/perspective';
 
 const ALTERNATE_CHANNELS = 0x00ff00ff;
@@ -19,7 +19,7 @@ function mixPixels(first: number, second: number, weight: number): number {
 export function warpPixels(
   source: RgbaImage,
   homography: Matrix3,
-  { width, height }: PixelSize,
+  { width, height }: Size,
 ): Uint8ClampedArray<ArrayBuffer> {
   const [scaleX, skewX, offsetX, skewY, scaleY, offsetY, perspectiveX, perspectiveY] = homography;
   const { width: sourceWidth, height: sourceHeight, data } = source;

@@ -1,4 +1,4 @@
-import type { PixelSize, Point } from '@stopfolio/core/foundation/geometry';
+import type { Size, Point } from '@stopfolio/core/foundation/geometry';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ export interface CornerHandleProps {
   label: string;
   /** Like `target`, in fractions of `imageSize`. */
   corner: Point;
-  imageSize: PixelSize;
+  imageSize: Size;
   onMove: (target: Point) => void;
   onDragChange: (isDragging: boolean) => void;
 }

@@ -1,5 +1,5 @@
 import { moveCorner, type CropSelection } from '@stopfolio/core/media/cropSelection';
-import { getCorner, scaleSize, type PixelSize } from '@stopfolio/core/foundation/geometry';
+import { getCorner, scaleSize, type Size } from '@stopfolio/core/foundation/geometry';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import type { CropSource } from './useCropSource';
 export interface CropEditorProps {
   source: CropSource;
   selection: CropSelection;
-  areaSize: PixelSize;
+  areaSize: Size;
   onChange: (selection: CropSelection) => void;
 }
 

@@ -2,7 +2,7 @@ import type { CropSelection } from '@stopfolio/core/media/cropSelection';
 import {
   FULL_IMAGE_CORNERS,
   scaleCorners,
-  type PixelSize,
+  type Size,
   type Quadrilateral,
 } from '@stopfolio/core/foundation/geometry';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ export interface CropPreviewProps {
   uri: string;
   selection: CropSelection;
   /** After the turn. */
-  size: PixelSize;
+  size: Size;
 }
 
 /** The turned picture, shaded outside the selection. */

@@ -26,7 +26,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../services/useServices';
 import { sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { MeasuredArea } from '../media/MeasuredArea';
+import { MeasuredView } from '../../components/MeasuredView';
 import { TileButton } from '../media/TileButton';
 import { useFileErrorMessage } from '../media/useAttachmentImport';
 import { CropEditor } from './CropEditor';
@@ -133,8 +133,8 @@ export function CropStep({
       onClose={onClose}
       footer={source && controls}>
       {source ? (
-        <MeasuredArea
-          renderContent={size => (
+        <MeasuredView>
+          {size => (
             <CropEditor
               source={source}
               selection={selection}
@@ -142,7 +142,7 @@ export function CropStep({
               onChange={setSelection}
             />
           )}
-        />
+        </MeasuredView>
       ) : (
         <LoadingState />
       )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { MeasuredView, type MeasuredViewProps } from './MeasuredView';
+import { MeasuredView, type MeasuredViewProps } from '../../components/MeasuredView';
 
 export interface MapFrameProps {
   /** Without it the frame takes the remaining space of its parent. */

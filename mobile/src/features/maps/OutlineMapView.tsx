@@ -1,4 +1,5 @@
-import { getCoordinatesAtOffset, type MapCamera, type Point } from '@stopfolio/core/maps/viewport';
+import { getCoordinatesAtOffset, type MapCamera } from '@stopfolio/core/maps/viewport';
+import type { Point } from '@stopfolio/core/foundation/geometry';
 import { useRef, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import type { MapViewProps } from '../../adapters/MapRenderer';

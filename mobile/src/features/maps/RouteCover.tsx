@@ -5,16 +5,16 @@ import {
   fitViewport,
   getCoordinatesAtOffset,
   WORLD_CAMERA,
-  type Size,
   type Viewport,
 } from '@stopfolio/core/maps/viewport';
+import type { Size } from '@stopfolio/core/foundation/geometry';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 import { MAP_SIZES } from './mapTokens';
-import { MeasuredView } from './MeasuredView';
+import { MeasuredView } from '../../components/MeasuredView';
 import { OutlineLayer } from './OutlineLayer';
 
 export interface RouteCoverProps {

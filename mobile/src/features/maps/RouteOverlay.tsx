@@ -1,6 +1,7 @@
 import { drawRoute, ROUTE_METRICS } from '@stopfolio/core/maps/routeDrawing';
 import type { RoutePoint } from '@stopfolio/core/maps/routePoints';
-import type { Point, Viewport } from '@stopfolio/core/maps/viewport';
+import type { Viewport } from '@stopfolio/core/maps/viewport';
+import type { Point } from '@stopfolio/core/foundation/geometry';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text, type TextProps } from 'react-native-svg';

@@ -1,4 +1,4 @@
-import type { Size } from '@stopfolio/core/maps/viewport';
+import type { Size } from '@stopfolio/core/foundation/geometry';
 import { Dimensions } from 'react-native';
 import { MAP_SIZES } from './mapTokens';
 

@@ -11,7 +11,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useIsWide } from '../../hooks/useIsWide';
 import { createLazyComponent } from '../../components/LazyComponent';
-import { MeasuredArea } from './MeasuredArea';
+import { MeasuredView } from '../../components/MeasuredView';
 
 const ZoomGallery = createLazyComponent(async () => (await import('./ZoomGallery')).ZoomGallery);
 
@@ -82,11 +82,11 @@ export function ImageViewerModal({
             )}
           </>
         }>
-        <MeasuredArea
-          renderContent={size => (
+        <MeasuredView>
+          {size => (
             <ZoomGallery images={images} index={index} size={size} onIndexChange={showImage} />
           )}
-        />
+        </MeasuredView>
       </Screen>
     </FullScreenModal>
   );

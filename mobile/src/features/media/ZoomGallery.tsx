@@ -1,5 +1,5 @@
 import type { Attachment } from '@stopfolio/core/records/attachment';
-import type { PixelSize } from '@stopfolio/core/foundation/geometry';
+import type { Size } from '@stopfolio/core/foundation/geometry';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,7 +12,7 @@ import { useMediaUri } from './useMediaUri';
 export interface ZoomGalleryProps {
   images: Attachment[];
   index: number;
-  size: PixelSize;
+  size: Size;
   onIndexChange: (index: number) => void;
 }
 
@@ -50,7 +50,7 @@ export function ZoomGallery({ images, index, size, onIndexChange }: ZoomGalleryP
   );
 }
 
-function FittedImage({ image, size }: { image: Attachment; size: PixelSize }): ReactNode {
+function FittedImage({ image, size }: { image: Attachment; size: Size }): ReactNode {
   if (useMediaUri(image.mediaId) === null) {
     return (
       <View style={size}>

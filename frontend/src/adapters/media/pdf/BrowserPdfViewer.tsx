@@ -3,7 +3,7 @@ import { Column } from '@stopfolio/mobile/src/components/Column';
 import { IconButton } from '@stopfolio/mobile/src/components/IconButton';
 import { LoadingState } from '@stopfolio/mobile/src/components/LoadingState';
 import { Row } from '@stopfolio/mobile/src/components/Row';
-import { MeasuredArea } from '@stopfolio/mobile/src/features/media/MeasuredArea';
+import { MeasuredView } from '@stopfolio/mobile/src/components/MeasuredView';
 import { spacing } from '@stopfolio/mobile/src/theme/tokens';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -34,8 +34,8 @@ export function BrowserPdfViewer({ readBytes, onPageChange, onError }: PdfViewer
   }
   return (
     <Column fills style={{ paddingBottom: spacing.md }}>
-      <MeasuredArea
-        renderContent={size => (
+      <MeasuredView>
+        {size => (
           <PdfPageList
             pages={pages}
             viewportSize={size}
@@ -44,7 +44,7 @@ export function BrowserPdfViewer({ readBytes, onPageChange, onError }: PdfViewer
             onError={onError}
           />
         )}
-      />
+      </MeasuredView>
       <Row justify="center">
         <IconButton
           icon={ZoomOut}

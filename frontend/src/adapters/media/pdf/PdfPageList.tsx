@@ -1,4 +1,4 @@
-import type { PixelSize } from '@stopfolio/core/foundation/geometry';
+import type { Size } from '@stopfolio/core/foundation/geometry';
 import type { PdfViewerProps } from '@stopfolio/mobile/src/adapters/PdfViewer';
 import { sizes, spacing } from '@stopfolio/mobile/src/theme/tokens';
 import type { PDFPageProxy } from 'pdfjs-dist';
@@ -14,7 +14,7 @@ import { PdfPage } from './PdfPage';
 
 export interface PdfPageListProps extends Pick<PdfViewerProps, 'onPageChange' | 'onError'> {
   pages: PDFPageProxy[];
-  viewportSize: PixelSize;
+  viewportSize: Size;
   zoom: number;
 }
 

@@ -1,4 +1,4 @@
-import type { Size } from '@stopfolio/core/maps/viewport';
+import type { Size } from '@stopfolio/core/foundation/geometry';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
@@ -6,7 +6,10 @@ export interface MeasuredViewProps extends Omit<ViewProps, 'children' | 'onLayou
   children: (size: Size) => ReactNode;
 }
 
-/** Renders its content once its own size is known. The content does not affect that size. */
+/**
+ * Renders its content once its own size is known, in whole points. The content does not affect
+ * that size. Without a `style`, it fills the free space of its parent.
+ */
 export function MeasuredView({ children, ...viewProps }: MeasuredViewProps): ReactNode {
   const [size, setSize] = useState<Size | null>(null);
 
@@ -20,8 +23,10 @@ export function MeasuredView({ children, ...viewProps }: MeasuredViewProps): Rea
   }
 
   return (
-    <View {...viewProps} onLayout={handleLayout}>
+    <View style={styles.filling} {...viewProps} onLayout={handleLayout}>
       <View style={StyleSheet.absoluteFill}>{size && children(size)}</View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ filling: { flex: 1 } });
