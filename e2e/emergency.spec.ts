@@ -1,5 +1,5 @@
 import { writeSampleTrip } from '../dev/samples/writeSampleTrip';
-import { TRIP_TAB_NAMES } from '../mobile/src/screens/trips/routes';
+import { TRIP_TAB_NAMES } from '../mobile/src/routes/tripTabs';
 import { fillField, openTab, pickOption, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 

@@ -53,7 +53,7 @@ const SHARED_CONSTANTS: Record<string, [Occurrence, ...Occurrence[]]> = {
 export function checkSharedConstants(sources: NativeSources): string[] {
   const listValues = ([pathPattern, valuePattern]: Occurrence): string[] =>
     listCaptures(joinSources(sources, pathPattern), valuePattern);
-  const routePatterns = listValues([/\/routes\.ts$/, /defineRoute\(\s*'([^']*)'/g]).map(
+  const routePatterns = listValues([/\/rootRoutes\.ts$/, /defineRoute\(\s*'([^']*)'/g]).map(
     path => new RegExp(`^/${path.replace(/:\w+\??/g, '[^/]+')}$`),
   );
   return [

@@ -36,7 +36,7 @@ test.each([
   ['asset (Brand)', checkXcodeProject, 'WidgetStyle.swift', 'AccentColor', 'Brand'],
   ['resource (id/countdown)', checkAndroidProject, 'widget_trip.xml', 'id/countdown', 'id/timer'],
   ['class (app.stopfolio.Home)', checkAndroidProject, 'AndroidManifest', '.MainActivity', '.Home'],
-  ['Swift keys of WidgetTrip', checkDataKeys, 'widgetSummary.ts', 'packedCount:', 'doneCount:'],
+  ['Swift keys of WidgetTrip', checkDataKeys, 'WidgetPublisher.ts', 'packedCount:', 'doneCount:'],
   ['Kotlin keys of WidgetCard', checkDataKeys, 'WidgetSummary.kt', '"dueMs"', '"due"'],
   ['App Group id', checkSharedConstants, 'Widgets.entitlements', 'group.app', 'group.com'],
   ['URL scheme', checkSharedConstants, 'AndroidManifest', '"stopfolio"', '"trips"'],
