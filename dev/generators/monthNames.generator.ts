@@ -1,16 +1,16 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-const OUTPUT_PATH = join(
-  __dirname,
-  '../../core/src/extraction/receipts/vocabulary/monthNames.generated.json',
-);
+const OUTPUT_PATH = join(__dirname, '../../core/src/foundation/time/monthNames.generated.json');
 /** Where two languages give one name to different months, the earlier language wins. */
 const LANGUAGES =
   'en es fr de it pt nl sv da nb id ms tr ro hu el ru uk pl cs sk et fi ar he hi th'.split(' ');
 
-const monthsByName: Record<string, number> = { sept: 9 };
-for (const language of LANGUAGES) {
+/** Common abbreviations that CLDR lacks. */
+const EXTRA_NAMES: Record<string, Record<string, number>> = { en: { sept: 9 }, de: { mrz: 3 } };
+
+function collectMonthNames(language: string): Record<string, number> {
+  const monthsByName = { ...EXTRA_NAMES[language] };
   for (const month of ['long', 'short'] as const) {
     const format = new Intl.DateTimeFormat(language, {
       day: 'numeric',
@@ -26,5 +26,10 @@ for (const language of LANGUAGES) {
       }
     }
   }
+  return monthsByName;
 }
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(monthsByName)}\n`);
+
+const monthsByLanguage = Object.fromEntries(
+  LANGUAGES.map(language => [language, collectMonthNames(language)]),
+);
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(monthsByLanguage)}\n`);

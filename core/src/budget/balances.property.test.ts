@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import fc from 'fast-check';
-import { serializeAmount } from '../foundation/money/minorUnits';
+import { serializeAmount } from '../foundation/money/exactDecimal';
 import { findRate } from '../rates/rateTable';
 import { EXPENSE_CATEGORIES } from '../records/budgetDeclarations';
 import { calculateBalances } from './calculateBalances';
@@ -16,7 +16,7 @@ const TABLE = { base: 'EUR', rates: { JPY: 161.37, OMR: 0.4171 } };
 const currencyArbitrary = fc.constantFrom(...CURRENCIES);
 const travelerArbitrary = fc.constantFrom(...TRAVELER_IDS);
 const createAmount = (thousandths, currency) =>
-  serializeAmount(new Big(thousandths).div(1000), currency);
+  serializeAmount({ coefficient: BigInt(thousandths), scale: 3 }, currency);
 
 const expenseArbitrary = fc
   .record({

@@ -1,9 +1,10 @@
-import Big from 'big.js';
 import {
+  divideDecimal,
   multiplyDecimal,
   parseDecimal,
-  roundToMinorUnits,
-  serializeMinorUnits,
+  roundToSignificantDigits,
+  serializeAmount,
+  serializeDecimal,
   type ExactDecimal,
 } from '../foundation/money/exactDecimal';
 import { isRateInRange } from '../rates/rateTable';
@@ -55,8 +56,10 @@ export function findEffectiveRate(expense: ExpenseValue, budget: Budget): string
   const pricedExpense =
     Number(expense.amount) === 0 ? { ...expense, amount: '1', chargedHomeAmount: null } : expense;
   const value = convertExpense(pricedExpense, budget.homeCurrency, budget.fixedRates);
-  const rate = value && new Big(`${value.coefficient}e-${value.scale}`).div(pricedExpense.amount);
-  return rate && isRateInRange(rate) ? rate.prec(RATE_SIGNIFICANT_DIGIT_COUNT).toFixed() : null;
+  const rate = value && divideDecimal(value, parseDecimal(pricedExpense.amount));
+  return rate && isRateInRange(rate)
+    ? serializeDecimal(roundToSignificantDigits(rate, RATE_SIGNIFICANT_DIGIT_COUNT))
+    : null;
 }
 
 /** What the expense adds to the trip's total, or null when it is outside the total. */
@@ -65,5 +68,5 @@ export function getHomeAmount(
   { homeCurrency, fixedRates }: Pick<Budget, 'homeCurrency' | 'fixedRates'>,
 ): string | null {
   const value = convertExpense(expense, homeCurrency, fixedRates);
-  return value && serializeMinorUnits(roundToMinorUnits(value, homeCurrency), homeCurrency);
+  return value && serializeAmount(value, homeCurrency);
 }

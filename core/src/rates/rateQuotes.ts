@@ -1,4 +1,10 @@
-import Big from 'big.js';
+import {
+  divideDecimal,
+  parseDecimal,
+  roundToSignificantDigits,
+  serializeDecimal,
+  type ExactDecimal,
+} from '../foundation/money/exactDecimal';
 import { normalizeNumberText, readNumber } from '../foundation/money/numberReadings';
 import { MAX_NUMBER_TEXT_LENGTH } from '../foundation/money/parseAmountInput';
 import { estimateRateExponent } from './currencyMagnitudes';
@@ -21,9 +27,8 @@ export function getQuotedPair(fromCurrency: string, toCurrency: string): Currenc
 
 /** Turns `rate`, in `toCurrency` per `fromCurrency`, into the rounded quote of their pair. */
 export function convertRateToQuote(rate: string, fromCurrency: string, toCurrency: string): string {
-  return orientRate(new Big(rate), fromCurrency, toCurrency)
-    .prec(QUOTE_SIGNIFICANT_DIGIT_COUNT)
-    .toFixed();
+  const quote = orientRate(parseDecimal(rate), fromCurrency, toCurrency);
+  return serializeDecimal(roundToSignificantDigits(quote, QUOTE_SIGNIFICANT_DIGIT_COUNT));
 }
 
 /**
@@ -41,13 +46,15 @@ export function parseQuoteInput(
   const { baseCurrency, quoteCurrency } = getQuotedPair(fromCurrency, toCurrency);
   const { fractional, integral } = readNumber(normalizeNumberText(text));
   const maxPlausibleQuote = 10 ** (estimateRateExponent(baseCurrency, quoteCurrency) + 1.5);
-  const quote = integral?.lt(maxPlausibleQuote) ? integral : (fractional ?? integral);
+  const reading =
+    integral && Number(integral) < maxPlausibleQuote ? integral : (fractional ?? integral);
+  const quote = reading === null ? null : parseDecimal(reading);
   return quote && isRateInRange(quote)
-    ? orientRate(quote, fromCurrency, toCurrency).toFixed()
+    ? serializeDecimal(orientRate(quote, fromCurrency, toCurrency))
     : null;
 }
 
-function orientRate(rate: Big, fromCurrency: string, toCurrency: string): Big {
+function orientRate(rate: ExactDecimal, fromCurrency: string, toCurrency: string): ExactDecimal {
   const isInverted = getQuotedPair(fromCurrency, toCurrency).baseCurrency !== fromCurrency;
-  return isInverted ? new Big(1).div(rate) : rate;
+  return isInverted ? divideDecimal(parseDecimal('1'), rate) : rate;
 }

@@ -1,5 +1,10 @@
-import Big from 'big.js';
 import * as z from 'zod';
+import {
+  convertNumberToDecimal,
+  divideDecimal,
+  serializeDecimal,
+  type ExactDecimal,
+} from '../foundation/money/exactDecimal';
 import { currencyCodeSchema } from '../records/fieldSchemas';
 
 /** The body of `GET /rates`. Each rate is units of its currency per unit of `base`. */
@@ -16,8 +21,9 @@ const MIN_RATE = 1e-10;
 const MAX_RATE = 1e10;
 
 /** Whether a rate keeps at least ten significant digits when stored, in either direction. */
-export function isRateInRange(rate: Big): boolean {
-  return rate.gte(MIN_RATE) && rate.lte(MAX_RATE);
+export function isRateInRange(rate: ExactDecimal): boolean {
+  const approximateRate = Number(serializeDecimal(rate));
+  return approximateRate >= MIN_RATE && approximateRate <= MAX_RATE;
 }
 
 /** Units of `toCurrency` per unit of `fromCurrency`, or null when `table` lacks either. */
@@ -32,6 +38,9 @@ export function findRate(
   const [fromRate, toRate] = [fromCurrency, toCurrency].map(currency =>
     currency === table?.base ? 1 : table?.rates[currency],
   );
-  const rate = fromRate && toRate ? new Big(toRate).div(fromRate) : null;
-  return rate && isRateInRange(rate) ? rate.toFixed() : null;
+  const rate =
+    fromRate && toRate
+      ? divideDecimal(convertNumberToDecimal(toRate), convertNumberToDecimal(fromRate))
+      : null;
+  return rate && isRateInRange(rate) ? serializeDecimal(rate) : null;
 }

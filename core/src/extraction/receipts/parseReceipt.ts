@@ -1,8 +1,6 @@
-import Big from 'big.js';
-import { serializeAmount } from '../../foundation/money/minorUnits';
 import { isTotalRole } from './amounts/createLabelClassifier';
 import type { Amount } from './amounts/findAmounts';
-import { UNIT } from './amounts/numberFormat';
+import { serializeThousandths } from '../printed/numberFormat';
 import { getSpanCorners, joinRows } from './layout/ReceiptRow';
 import { findCategory } from './merchant/findCategory';
 import { findMerchant } from './merchant/findMerchant';
@@ -22,7 +20,7 @@ export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedR
   const { rows, amounts, total, currency, date } = readFigures(boxes, context);
   const refund = total && detectRefund(rows, total);
   const formatValue = (value: number): string =>
-    serializeAmount(new Big(refund?.value ? -value : value).div(UNIT), currency?.value ?? '');
+    serializeThousandths(refund?.value ? -value : value, currency?.value ?? '');
   const formatFinding = (finding: Finding<number> | null): Finding<string> | null =>
     finding && { ...finding, value: formatValue(finding.value) };
   const merchant = findMerchant(rows, amounts);

@@ -2,7 +2,7 @@ import { convertColonPrices } from './amounts/convertColonPrices';
 import { createLabelClassifier } from './amounts/createLabelClassifier';
 import { findAmounts, type Amount } from './amounts/findAmounts';
 import { findNumberTokens } from './amounts/findNumberTokens';
-import { detectNumberFormat } from './amounts/numberFormat';
+import { detectNumberFormat } from '../printed/numberFormat';
 import { findReceiptCurrency } from './currency/findReceiptCurrency';
 import { rankCountries } from './currency/rankCountries';
 import { findDate } from './date/findDate';

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { CURRENCIES } from '../regions/regions';
 
 const DEFAULT_MINOR_DIGIT_COUNT = 2;
@@ -9,14 +8,4 @@ const MINOR_DIGIT_COUNTS = new Map(
 /** ISO 4217 digits after the decimal separator: 0 for JPY, 2 for EUR, 3 for OMR. */
 export function getMinorDigitCount(currency: string): number {
   return MINOR_DIGIT_COUNTS.get(currency) ?? DEFAULT_MINOR_DIGIT_COUNT;
-}
-
-/** Rounds half away from zero, so a refund mirrors the expense that it reverses. */
-export function roundToCurrency(amount: Big, currency: string): Big {
-  return amount.round(getMinorDigitCount(currency), Big.roundHalfUp);
-}
-
-/** The stored form of an amount: a point, no grouping, and the currency's number of digits. */
-export function serializeAmount(amount: Big, currency: string): string {
-  return roundToCurrency(amount, currency).toFixed(getMinorDigitCount(currency));
 }

@@ -1,5 +1,6 @@
-import { findCurrency } from '../regions/regions';
-import { getMinorDigitCount, roundToCurrency, serializeAmount } from './minorUnits';
+import { canDenoteCurrency, findMarkMeaning } from './currencySymbols';
+import { parseDecimal, serializeAmount } from './exactDecimal';
+import { getMinorDigitCount } from './minorUnits';
 import { normalizeNumberText, readNumber } from './numberReadings';
 
 export const MAX_NUMBER_TEXT_LENGTH = 60;
@@ -7,19 +8,8 @@ const AMOUNT_LIMIT = 1e12;
 /** Sign, currency mark, sign, number, the dash of `12.-`, currency mark. */
 const AMOUNT_PATTERN =
   /^([+-]?) ?([\p{Sc}\p{L}]{0,4})((?:\. )?) ?([+-]?)([\d.,](?:[\d., ]*[\d.,])?)(-?) ?([\p{Sc}\p{L}]{1,4}\.?)?$/u;
-/** Abbreviations without a currency sign. Others, such as the multiplier in `50k`, are refused. */
-const CURRENCY_ABBREVIATION_PATTERN = /^(kr|kč|zł|ft|fr|lei|rm|rp|rs|tl|r|đ|円|元|원|руб|บาท)$/i;
-
-/** The dollar sign stands for any currency that is not listed here. */
-const CURRENCIES_BY_SIGN: Record<string, string> = {
-  '€': 'EUR',
-  '£': 'GBP EGP FKP GIP LBP SDG SHP SSP SYP',
-  '¥': 'JPY CNY',
-  '₹': 'INR',
-  '₩': 'KRW KPW',
-  '฿': 'THB',
-  '₫': 'VND',
-};
+/** A sign with a country's letters, as in `RD$` or `$US`. A lone K, L or M is a multiplier. */
+const QUALIFIED_SIGN_PATTERN = /^(?:[A-JN-Z]|[A-Z]{2,3})?(\p{Sc})(?:[A-Z]{2,3})?$/u;
 
 /** Each is also the translation key `errors.<code>`. */
 export type AmountErrorCode =
@@ -53,30 +43,24 @@ export function parseAmountInput(text: string, currency: string): AmountParseRes
   if (markErrorCode) {
     return { errorCode: markErrorCode };
   }
-  if (value.gte(AMOUNT_LIMIT)) {
+  const [integerDigits, fractionDigits = ''] = value.split('.');
+  if (Number(integerDigits) >= AMOUNT_LIMIT) {
     return { errorCode: 'amountTooLarge' };
   }
-  if (!roundToCurrency(value, currency).eq(value)) {
+  if (/[1-9]/.test(fractionDigits.slice(getMinorDigitCount(currency)))) {
     return { errorCode: 'amountTooPrecise' };
   }
   const isNegative = outerSign === '-' || innerSign === '-';
-  return { amount: serializeAmount(isNegative ? value.neg() : value, currency) };
+  return { amount: serializeAmount(parseDecimal(isNegative ? `-${value}` : value), currency) };
 }
 
 function checkCurrencyMark(text: string, currency: string): AmountErrorCode | undefined {
   const mark = text.replace('.', '');
-  const namedCurrency = findCurrency(mark.toUpperCase());
-  if (namedCurrency) {
-    return namedCurrency.code === currency ? undefined : 'amountCurrencyMismatch';
+  const sign = QUALIFIED_SIGN_PATTERN.exec(mark)?.[1];
+  const knownMark = [mark, sign].find(candidate => candidate && findMarkMeaning(candidate));
+  if (knownMark) {
+    return canDenoteCurrency(knownMark, currency) ? undefined : 'amountCurrencyMismatch';
   }
-  const isOtherSign = Object.entries(CURRENCIES_BY_SIGN).some(([sign, currencies]) =>
-    mark.includes(currencies.includes(currency) ? '$' : sign),
-  );
-  if (isOtherSign) {
-    return 'amountCurrencyMismatch';
-  }
-  const isCurrencyMark =
-    /^(([A-JN-Z]|[A-Z]{2,3})?\p{Sc}([A-Z]{2,3})?)?$/u.test(mark) ||
-    CURRENCY_ABBREVIATION_PATTERN.test(mark);
-  return isCurrencyMark ? undefined : 'amountInvalid';
+  // Other letters, such as the multiplier in `50k`, are refused.
+  return mark === '' || sign ? undefined : 'amountInvalid';
 }

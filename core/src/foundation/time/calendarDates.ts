@@ -9,6 +9,13 @@ export interface DateRange {
 
 // A calendar date is `YYYY-MM-DD` text. Arithmetic runs in UTC, where every day has 24 hours.
 
+/** `year` has four digits and `month` counts from 1. Undefined for a day that the calendar lacks. */
+export function buildCalendarDate(year: number, month: number, day: number): string | undefined {
+  const instant = new Date(Date.UTC(year, month - 1, day));
+  const isValid = instant.getUTCMonth() === month - 1 && instant.getUTCDate() === day;
+  return isValid ? instant.toISOString().slice(0, 10) : undefined;
+}
+
 export function addCalendarDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }

@@ -1,4 +1,4 @@
-import type { Day, Month } from 'date-fns';
+import type { Day } from 'date-fns';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
@@ -6,6 +6,7 @@ import { fr } from 'date-fns/locale/fr';
 import { it } from 'date-fns/locale/it';
 import { nl } from 'date-fns/locale/nl';
 import { pt } from 'date-fns/locale/pt';
+import { createMonthIndex } from '../../../foundation/time/monthNames';
 import { foldText } from './normalizeBookingText';
 
 export const BOOKING_LOCALES = [enUS, de, fr, es, it, pt, nl];
@@ -15,7 +16,10 @@ function foldName(name: string): string {
 }
 
 /** Folded month names and abbreviations, to month numbers from 1. */
-export const MONTH_NUMBERS = new Map<string, number>([['mrz', 3]]);
+export const MONTH_NUMBERS = createMonthIndex(
+  foldName,
+  BOOKING_LOCALES.map(({ code }) => code.slice(0, 2)),
+);
 /** Folded weekday names and abbreviations, to day indexes from Sunday. */
 export const WEEKDAY_INDEXES = new Map<string, number>([
   ['tues', 2],
@@ -24,11 +28,6 @@ export const WEEKDAY_INDEXES = new Map<string, number>([
 ]);
 
 for (const { localize, code } of BOOKING_LOCALES) {
-  for (let index = 0; index < 12; index++) {
-    const fullName = foldName(localize.month(index as Month, { width: 'wide' }));
-    const abbreviation = foldName(localize.month(index as Month, { width: 'abbreviated' }));
-    [fullName, abbreviation].forEach(name => MONTH_NUMBERS.set(name, index + 1));
-  }
   // Two-letter weekdays are customary in German and Dutch only; elsewhere they collide with words.
   const shortestWidth = code === 'de' || code === 'nl' ? 'short' : 'abbreviated';
   for (let index = 0; index < 7; index++) {

@@ -2,15 +2,10 @@ import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
 import { AIRLINE_DESIGNATORS } from '../vocabulary/airlineDesignators';
 import { findConcept } from '../vocabulary/findConcept';
 import { WEEKDAY_INDEXES } from './calendarNames';
+import { MONEY_PATTERN } from './moneyPattern';
 import type { TextMatch, TextScanner } from './TextScanner';
 import type { Token } from './Token';
 
-const CURRENCY = String.raw`(?:[€$£¥₹]|\b(?:eur|usd|gbp|chf|sek|nok|dkk|pln|czk|huf|aud|cad|nzd|brl|mxn|inr|jpy|thb|euros?|rs|kr)\b)`;
-const AMOUNT = String.raw`\d{1,9}(?:[.,]\d{2,3}){0,4}`;
-const MONEY_PATTERN = new RegExp(
-  String.raw`(?:\b(?:us|au|ca|nz|r)(?=\$))?${CURRENCY}\.? ?${AMOUNT}|\b(?<!:)${AMOUNT} ?${CURRENCY}(?! ?\d)`,
-  'g',
-);
 const DURATION_PATTERN =
   /\b\d{1,2} ?(?:h|hrs?|hours?|std\.?|u|uur),? ?\d{1,2} ?(?:m|mins?|minutes?)\b|\b(?<![:.])\d{1,3} ?(?:hours?|minut[a-z]+|mins?|stunden?|heures|horas|ore(?! \d))\b/g;
 /** "24h" and "2h before" count hours; "20h" alone is a time of day. */

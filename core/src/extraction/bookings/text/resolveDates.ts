@@ -1,4 +1,4 @@
-import { countDaysBetween } from '../../../foundation/time/calendarDates';
+import { buildCalendarDate, countDaysBetween } from '../../../foundation/time/calendarDates';
 import type { PrintedDate } from './findPrintedDates';
 
 export interface ResolvedDates {
@@ -105,9 +105,9 @@ function completeYears(printedDates: PrintedDate[], referenceDate: string): (str
       printedYears.get(`${date.month}-${date.day}`) ??
       findRangeYear(date, printedDates[index + 1]);
     return year
-      ? buildDate(year, date)
+      ? buildCalendarDate(year, date.month, date.day)
       : [0, 1, 2, 3, 4]
-          .map(offset => buildDate(referenceYear + offset, date))
+          .map(offset => buildCalendarDate(referenceYear + offset, date.month, date.day))
           .find(candidate => candidate !== undefined && candidate >= referenceDate);
   });
 }
@@ -117,9 +117,4 @@ function findRangeYear(date: PrintedDate, nextDate: PrintedDate | undefined): nu
     return undefined;
   }
   return date.month > nextDate.month ? nextDate.year - 1 : nextDate.year;
-}
-
-function buildDate(year: number, { month, day }: PrintedDate): string | undefined {
-  const date = new Date(Date.UTC(year, month - 1, day));
-  return date.getUTCMonth() === month - 1 ? date.toISOString().slice(0, 10) : undefined;
 }

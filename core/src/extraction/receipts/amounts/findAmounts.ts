@@ -1,7 +1,7 @@
 import type { ReceiptRow } from '../layout/ReceiptRow';
 import { isTotalRole, type AmountRole, type LabelClassifier } from './createLabelClassifier';
 import type { NumberToken } from './findNumberTokens';
-import { isPriceFormatted, readTokenValue, type NumberFormat } from './numberFormat';
+import { isPriceFormatted, readTokenValue, type NumberFormat } from '../../printed/numberFormat';
 
 export interface Amount extends NumberToken {
   /** Unsigned thousandths. */

@@ -2,11 +2,11 @@ import { findCountry } from '../../../foundation/regions/regions';
 import { getMinorDigitCount } from '../../../foundation/money/minorUnits';
 import type { Amount } from '../amounts/findAmounts';
 import type { NumberToken } from '../amounts/findNumberTokens';
-import { UNIT } from '../amounts/numberFormat';
+import { UNIT } from '../../printed/numberFormat';
 import { getSpanCorners, type ReceiptRow } from '../layout/ReceiptRow';
 import type { Finding } from '../ParsedReceipt';
-import { FORMER_CURRENCIES } from '../vocabulary/currencySymbols';
-import { listCurrencyMarks, type CurrencyMark } from '../amounts/currencyMarks';
+import { FORMER_CURRENCIES } from '../../../foundation/money/currencySymbols';
+import { listCurrencyMarks, type CurrencyMark } from '../../printed/currencyMarks';
 import { rankCountries, type CountryScore } from './rankCountries';
 
 export interface CurrencyEvidence {
@@ -14,6 +14,10 @@ export interface CurrencyEvidence {
   tokens: NumberToken[];
   countries: CountryScore[];
   date: string | null;
+}
+
+interface RowMark extends CurrencyMark {
+  row: ReceiptRow;
 }
 
 /** A mark at the total beats the place; marks elsewhere may belong to a converted amount. */
@@ -46,7 +50,9 @@ export function findReceiptCurrency(
   const labeledTotals = totals.filter((amount, index) => index === 0 || amount.role !== 'item');
   const totalMarks = listMarks(labeledTotals).filter(mark => mark.isDistinct);
   const numberMarks = listMarks(tokens);
-  const headingMarks = rows.flatMap(listCurrencyMarks).filter(isHeading);
+  const headingMarks = rows
+    .flatMap(row => listCurrencyMarks(row.text).map(mark => ({ ...mark, row })))
+    .filter(isHeading);
   const marks = [...totalMarks, ...numberMarks, ...headingMarks];
   for (const currency of new Set(marks.flatMap(mark => mark.currencies))) {
     const countMarks = (list: CurrencyMark[]): number =>
@@ -75,12 +81,14 @@ export function findReceiptCurrency(
   };
 }
 
-function listMarks(tokens: NumberToken[]): CurrencyMark[] {
-  return tokens.flatMap(token => token.currencyMark ?? []);
+function listMarks(tokens: NumberToken[]): RowMark[] {
+  return tokens.flatMap(({ currencyMark, row }) =>
+    currencyMark ? [{ ...currencyMark, row }] : [],
+  );
 }
 
 /** A mark that stands alone in its column or in brackets, as above a column of prices. */
-function isHeading({ row, start, end, isDistinct }: CurrencyMark): boolean {
+function isHeading({ row, start, end, isDistinct }: RowMark): boolean {
   return (
     isDistinct &&
     /(^|[\t(])$/.test(row.text.slice(0, start)) &&

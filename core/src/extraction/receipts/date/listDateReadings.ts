@@ -1,7 +1,7 @@
-import { calendarDateSchema } from '../../../records/fieldSchemas';
-import { getMatchSpan, type Span } from '../layout/ReceiptRow';
+import { buildCalendarDate } from '../../../foundation/time/calendarDates';
+import { createMonthIndex } from '../../../foundation/time/monthNames';
+import { getMatchSpan, type Span } from '../../printed/Span';
 import { ERA_OFFSETS, MONTH_FIRST_COUNTRIES, YEAR_FIRST_COUNTRIES } from '../vocabulary/dateTerms';
-import monthNames from '../vocabulary/monthNames.generated.json';
 import { splitWords } from '../vocabulary/splitWords';
 
 /** One way to read a printed date. */
@@ -16,11 +16,7 @@ type ReadFields = (groups: string[], countryCode: string) => Fields[];
 
 const UNUSUAL_ORDER = -1.5;
 const RARE_FORM = -3;
-const MONTHS = new Map(
-  Object.entries(monthNames)
-    .map(([name, month]) => [splitWords(name).join(''), month] as const)
-    .reverse(),
-);
+const MONTHS = createMonthIndex(name => splitWords(name).join(''));
 
 /** Each pattern's first group is the character before the date. */
 const DATE_FORMS: [RegExp, ReadFields][] = [
@@ -82,14 +78,12 @@ export function listDateReadings(text: string, countryCode: string): DateReading
     [...text.matchAll(pattern)].flatMap(match => {
       const [, prefix = '', ...groups] = match;
       const { start, end } = getMatchSpan(match);
-      return readFields(groups, countryCode).map(([year, month, day, formScore = 0]) => ({
-        date: [year, month, day].map(field => String(field).padStart(2, '0')).join('-'),
-        formScore,
-        start: start + prefix.length,
-        end,
-      }));
+      return readFields(groups, countryCode).flatMap(([year, month, day, formScore = 0]) => {
+        const date = month && buildCalendarDate(year, month, day);
+        return date ? [{ date, formScore, start: start + prefix.length, end }] : [];
+      });
     }),
-  ).filter(({ date }) => calendarDateSchema.safeParse(date).success);
+  );
 }
 
 function readNumericDate(

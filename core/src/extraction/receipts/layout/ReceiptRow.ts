@@ -1,6 +1,7 @@
 import type { Point } from '../../../foundation/geometry';
 import { normalizeNumberText } from '../../../foundation/money/numberReadings';
 import type { TextCorners } from '../../../foundation/adapters/TextRecognizer';
+import type { Span } from '../../printed/Span';
 import type { PlacedBox } from './buildRows';
 import { repairDigits } from './repairDigits';
 
@@ -8,11 +9,6 @@ import { repairDigits } from './repairDigits';
 export const COLUMN_SEPARATOR = '\t';
 /** In line heights. */
 const MIN_COLUMN_GAP = 1.2;
-
-export interface Span {
-  start: number;
-  end: number;
-}
 
 export interface ReceiptRow {
   index: number;
@@ -38,11 +34,6 @@ export function createRow(boxes: PlacedBox[], index: number): ReceiptRow {
 
 export function joinRows(rows: ReceiptRow[]): string {
   return rows.map(row => row.text).join('\n');
-}
-
-export function getMatchSpan(match: RegExpMatchArray): Span {
-  const start = match.index ?? 0;
-  return { start, end: start + match[0].length };
 }
 
 function listCells(row: ReceiptRow, { start, end }: Span): ReceiptRow['cells'] {

@@ -1,6 +1,6 @@
 import { isTotalRole, type AmountRole } from '../amounts/createLabelClassifier';
 import type { Amount } from '../amounts/findAmounts';
-import { UNIT } from '../amounts/numberFormat';
+import { UNIT } from '../../printed/numberFormat';
 
 /** `result` is `base` plus or minus every amount in `adjustments`. */
 export interface Derivation {

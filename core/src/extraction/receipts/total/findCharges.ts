@@ -1,6 +1,6 @@
 import type { AmountRole } from '../amounts/createLabelClassifier';
 import type { Amount } from '../amounts/findAmounts';
-import { UNIT } from '../amounts/numberFormat';
+import { UNIT } from '../../printed/numberFormat';
 import { getSpanCorners } from '../layout/ReceiptRow';
 import type { Finding } from '../ParsedReceipt';
 import { findDerivations, findTaxesByGross, listPriceColumn } from './arithmeticChecks';

@@ -1,8 +1,12 @@
-import Big from 'big.js';
-import { getMinorDigitCount } from '../../../foundation/money/minorUnits';
-import { readNumber } from '../../../foundation/money/numberReadings';
-import { WHOLE_UNIT_CURRENCIES } from '../vocabulary/currencySymbols';
-import type { NumberToken } from './findNumberTokens';
+import { WHOLE_UNIT_CURRENCIES } from '../../foundation/money/currencySymbols';
+import {
+  convertNumberToDecimal,
+  divideDecimal,
+  serializeAmount,
+} from '../../foundation/money/exactDecimal';
+import { getMinorDigitCount } from '../../foundation/money/minorUnits';
+import { readNumber } from '../../foundation/money/numberReadings';
+import type { PrintedNumber } from './findPrintedNumbers';
 
 /** Amounts are held as integer thousandths, so that sums are exact in every currency. */
 export const UNIT = 1000;
@@ -15,7 +19,7 @@ export interface NumberFormat {
   hasWholePrices: boolean;
 }
 
-export function detectNumberFormat(tokens: NumberToken[], currency: string | null): NumberFormat {
+export function detectNumberFormat(tokens: PrintedNumber[], currency: string | null): NumberFormat {
   const countMatches = (pattern: RegExp): number =>
     tokens.filter(token => pattern.test(token.text)).length;
   const [pointCount, commaCount] = [countMatches(/\.\d\d$/), countMatches(/,\d\d$/)];
@@ -46,13 +50,25 @@ export function readTokenValue(text: string, format: NumberFormat): number | nul
     format.fractionDigitCount === 3 ||
     (lastSeparator === format.decimalSeparator && !format.hasWholePrices);
   const reading = isFractional ? (fractional ?? integral) : (integral ?? fractional);
+  if (reading === null) {
+    return null;
+  }
+  const [integerDigits, fractionDigits = ''] = reading.split('.');
   // A digit beyond the format's own is a misread tax code or currency sign.
   const digitCount = Math.max(2, format.fractionDigitCount);
-  return reading?.round(digitCount, Big.roundDown).times(UNIT).toNumber() ?? null;
+  return Number(integerDigits + fractionDigits.slice(0, digitCount).padEnd(3, '0'));
+}
+
+/** The stored form of an amount that is held in thousandths. */
+export function serializeThousandths(value: number, currency: string): string {
+  return serializeAmount(
+    divideDecimal(convertNumberToDecimal(value), convertNumberToDecimal(UNIT)),
+    currency,
+  );
 }
 
 export function isPriceFormatted(
-  { text, currencyMark }: NumberToken,
+  { text, currencyMark }: PrintedNumber,
   format: NumberFormat,
 ): boolean {
   if (/[.,]\d{2,3}$/.test(text)) {
