@@ -1,3 +1,6 @@
+import { isTextKind, type TextKind } from '../records/fields/Field';
+import type { FieldName } from '../records/fields/fieldTables';
+import { listFields } from '../records/fields/listFields';
 import type { Stop } from '../records/recordTypes';
 import { addCalendarDays } from '../foundation/time/calendarDates';
 import { getDatePart, getTimePart, joinDateAndTime } from '../foundation/time/localDateTimes';
@@ -25,17 +28,16 @@ export interface CardSchedule extends CardTimes {
   stopId: string | null;
 }
 
+const EMPTY_TEXTS = Object.fromEntries(
+  listFields('card')
+    .filter(({ kind }) => isTextKind(kind))
+    .map(({ name }) => [name, '']),
+) as Record<FieldName<'card', { kind: TextKind }>, string>;
+
 const EMPTY_FORM: CardForm = {
+  ...EMPTY_TEXTS,
   type: 'hotel',
-  title: '',
-  confirmation: '',
-  phone: '',
-  email: '',
-  notes: '',
   attachments: [],
-  address: '',
-  localName: '',
-  localAddress: '',
   stopId: AUTOMATIC_STOP_ID,
   startDate: null,
   startTime: null,
@@ -44,14 +46,6 @@ const EMPTY_FORM: CardForm = {
   endTime: null,
   endTimeZone: null,
   transportMode: null,
-  flightNumber: '',
-  origin: '',
-  originCode: '',
-  destination: '',
-  destinationCode: '',
-  terminal: '',
-  gate: '',
-  seat: '',
 };
 
 /** A stop or zone that equals the derived one stays automatic, so it follows a change of date. */

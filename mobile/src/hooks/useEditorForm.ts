@@ -1,13 +1,6 @@
 import type { EditBase } from '@stopfolio/core/storage/Transaction';
 import { ValidationError } from '@stopfolio/core/foundation/validation/ValidationError';
 import { useEffect, useRef, useState } from 'react';
-import {
-  useForm,
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  type PathValue,
-} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TranslationNamespace } from '../i18n/i18n';
 import { useServices } from '../services/useServices';
@@ -52,7 +45,7 @@ interface Draft<Values> {
   base: EditBase | null;
 }
 
-export function useEditorForm<Values extends FieldValues, Result>({
+export function useEditorForm<Values extends object, Result>({
   draftKey,
   initialValues,
   base,
@@ -63,9 +56,8 @@ export function useEditorForm<Values extends FieldValues, Result>({
   const { t } = useTranslation();
   const { store } = useServices();
   const { describeIssue, describeError } = useErrorMessages(errorNamespace);
-  const { watch, getValues, setValue, reset, formState } = useForm<Values>({
-    defaultValues: initialValues as DefaultValues<Values>,
-  });
+  const [openedValues] = useState(initialValues);
+  const [values, setRenderedValues] = useState(openedValues);
   const [fieldErrors, setFieldErrors] = useState<Record<string, string | undefined>>({});
   const [errorMessage, setErrorMessage] = useState<string>();
   const [failedSaveCount, setFailedSaveCount] = useState(0);
@@ -74,21 +66,27 @@ export function useEditorForm<Values extends FieldValues, Result>({
   const [openedBase] = useState(
     base ? { id: base.id, versionId: base.versionId, ancestors: base.ancestors } : null,
   );
-  const edit = useRef({ base: openedBase, isEdited: false, isSaving: false }).current;
+  // Handlers read this, since it is current before the next render.
+  const edit = useRef({
+    values: openedValues,
+    base: openedBase,
+    isEdited: false,
+    isSaving: false,
+  }).current;
   const storageKey = draftKey && `draft:${draftKey}`;
-  const { isDirty } = formState;
 
   useEffect(() => {
     if (storageKey) {
       void store.getLocalValue<Draft<Values>>(storageKey).then(draft => {
         if (draft && !edit.isEdited) {
           Object.assign(edit, { base: draft.base, isEdited: true });
-          reset({ ...getValues(), ...draft.values }, { keepDefaultValues: true });
+          edit.values = { ...edit.values, ...draft.values };
+          setRenderedValues(edit.values);
           setIsDraftRestored(true);
         }
       });
     }
-  }, [store, storageKey, edit, reset, getValues]);
+  }, [store, storageKey, edit]);
 
   async function writeDraft(draft: Draft<Values> | null): Promise<void> {
     edit.isEdited = draft !== null;
@@ -98,21 +96,23 @@ export function useEditorForm<Values extends FieldValues, Result>({
     }
   }
 
-  function setValues(patch: FieldValues): void {
-    for (const [name, value] of Object.entries(patch)) {
-      setValue(name as Path<Values>, value as PathValue<Values, Path<Values>>, {
-        shouldDirty: true,
-      });
-      setFieldErrors(errors => (errors[name] ? { ...errors, [name]: undefined } : errors));
-    }
+  function hasChanges(currentValues: Values): boolean {
+    return JSON.stringify(currentValues) !== JSON.stringify(openedValues);
+  }
+
+  function setValues(patch: Partial<Values>): void {
+    edit.values = { ...edit.values, ...patch };
+    setRenderedValues(edit.values);
+    setFieldErrors(errors =>
+      Object.fromEntries(Object.entries(errors).filter(([name]) => !(name in patch))),
+    );
     setErrorMessage(undefined);
-    const isUnchanged = JSON.stringify(getValues()) === JSON.stringify(formState.defaultValues);
-    void writeDraft(isUnchanged ? null : { values: getValues(), base: edit.base });
+    void writeDraft(hasChanges(edit.values) ? { values: edit.values, base: edit.base } : null);
   }
 
   function discardChanges(): void {
-    edit.base = openedBase;
-    reset();
+    Object.assign(edit, { values: openedValues, base: openedBase });
+    setRenderedValues(openedValues);
     setIsDraftRestored(false);
     void writeDraft(null);
   }
@@ -124,7 +124,7 @@ export function useEditorForm<Values extends FieldValues, Result>({
       Object.fromEntries([...issues].reverse().map(issue => [issue.field, describeIssue(issue)])),
     );
     setErrorMessage(
-      issues.length > 0 && issues.every(issue => issue.field in getValues())
+      issues.length > 0 && issues.every(issue => issue.field in edit.values)
         ? t('editor.checkFields')
         : describeError(error),
     );
@@ -137,7 +137,7 @@ export function useEditorForm<Values extends FieldValues, Result>({
     edit.isSaving = true;
     setIsSaving(true);
     try {
-      const result = await save(getValues(), edit.base);
+      const result = await save(edit.values, edit.base);
       if (result !== null) {
         await writeDraft(null);
         onSaved(result);
@@ -150,11 +150,10 @@ export function useEditorForm<Values extends FieldValues, Result>({
     }
   }
 
-  const values = watch();
   return {
     values,
     setValues,
-    isDirty,
+    isDirty: hasChanges(values),
     isSaving,
     isDraftRestored,
     errorMessage,
@@ -164,7 +163,7 @@ export function useEditorForm<Values extends FieldValues, Result>({
     hasUnsavedChanges: () => edit.isEdited,
     bindField: name => ({
       value: values[name],
-      onChange: value => setValues({ [name]: value }),
+      onChange: value => setValues({ [name]: value } as Record<string, unknown> as Partial<Values>),
       error: fieldErrors[name],
     }),
   };

@@ -10,10 +10,14 @@ export interface FilledField<Type extends RecordType> extends NamedField<Type> {
   value: string;
 }
 
+/** Undefined for a field that only a newer release declares. */
+export function findField(type: RecordType, name: string): Field | undefined {
+  return listFields(type).find(field => field.name === name);
+}
+
 /** Every row of a type's table, in order. */
 export function listFields(type: RecordType): (Field & { name: string })[] {
-  const table: Record<string, Field> = FIELD_TABLES[type];
-  return Object.entries(table).map(([name, field]) => ({ ...field, name }));
+  return Object.entries<Field>(FIELD_TABLES[type]).map(([name, field]) => ({ ...field, name }));
 }
 
 /** The plain fields in `sections`, or with none given in every section, in table order. */

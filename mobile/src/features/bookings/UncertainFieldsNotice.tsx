@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { useCardFormatters } from '../cards/useCardFormatters';
 
 export function UncertainFieldsNotice({ proposal }: { proposal: CardProposal }): ReactNode {
-  const { t } = useTranslation(['cards', 'bookings']);
+  const { t } = useTranslation(['bookings', 'fields']);
   const { getEndpointLabel } = useCardFormatters();
 
   function getFieldLabel(field: BookingField): string {
@@ -14,19 +14,19 @@ export function UncertainFieldsNotice({ proposal }: { proposal: CardProposal }):
     switch (field) {
       case 'startDate':
       case 'endDate':
-        return t('fields.endpointDate', { endpoint });
+        return t('fields:card.endpointDate', { endpoint });
       case 'startTime':
       case 'endTime':
-        return t('fields.endpointTime', { endpoint });
+        return t('fields:card.endpointTime', { endpoint });
       case 'originCode':
-        return t('fields.origin');
+        return t('fields:card.origin');
       case 'destinationCode':
-        return t('fields.destination');
+        return t('fields:card.destination');
       default:
-        return t(`fields.${field}`);
+        return t(`fields:card.${field}`);
     }
   }
 
   const fields = proposal.uncertainFields.map(getFieldLabel).join(', ');
-  return fields ? <Notice tone="warning" message={t('bookings:uncertain', { fields })} /> : null;
+  return fields ? <Notice tone="warning" message={t('uncertain', { fields })} /> : null;
 }

@@ -12,6 +12,7 @@ import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { TextField } from '../../components/TextField';
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
+import { PlainFieldInputs } from '../records/PlainFieldInputs';
 import { CategoryField } from './CategoryField';
 import { ConversionFields } from './ConversionFields';
 import type { ExpenseFormProps } from './expenseForm';
@@ -35,7 +36,7 @@ export function ExpenseFields({
   autoFocus,
   decorateField = (_name, field) => field,
 }: ExpenseFieldsProps): ReactNode {
-  const { t } = useTranslation('budget');
+  const { t } = useTranslation(['budget', 'fields']);
   const formatMoney = useMoneyFormatter();
   const { values } = form;
   const [showsDetails, setShowsDetails] = useState(false);
@@ -50,7 +51,7 @@ export function ExpenseFields({
           {decorateField(
             'amount',
             <AmountField
-              label={t(values.isRefund ? 'editor.refundAmount' : 'editor.amount')}
+              label={t(values.isRefund ? 'editor.refundAmount' : 'fields:expense.amount')}
               placeholder="0"
               help={Number(preview.amount) ? formatMoney(preview.amount, values.currency) : ''}
               autoFocus={autoFocus}
@@ -60,7 +61,7 @@ export function ExpenseFields({
           {decorateField(
             'currency',
             <CurrencyField
-              label={t('editor.currency')}
+              label={t('fields:expense.currency')}
               suggestedCodes={listTripCurrencies(context.trip, context.stops)}
               {...form.bindField('currency')}
               onChange={currency =>
@@ -79,7 +80,7 @@ export function ExpenseFields({
           {decorateField(
             'merchant',
             <TextField
-              label={t('editor.merchant')}
+              label={t('fields:expense.merchant')}
               placeholder={t('editor.merchantPlaceholder')}
               {...form.bindField('merchant')}
             />,
@@ -87,7 +88,7 @@ export function ExpenseFields({
           {decorateField(
             'date',
             <DateField
-              label={t('editor.date')}
+              label={t('fields:expense.date')}
               highlightedRange={context.trip.data}
               {...form.bindField('date')}
             />,
@@ -95,7 +96,7 @@ export function ExpenseFields({
         </FieldRow>
         {decorateField(
           'category',
-          <CategoryField label={t('editor.category')} {...form.bindField('category')} />,
+          <CategoryField label={t('fields:expense.category')} {...form.bindField('category')} />,
         )}
       </Panel>
       <SplitFields
@@ -109,14 +110,14 @@ export function ExpenseFields({
           <FieldRow>
             {decorateField(
               'tax',
-              <AmountField label={t('editor.tax')} {...form.bindField('tax')} />,
+              <AmountField label={t('fields:expense.tax')} {...form.bindField('tax')} />,
             )}
             {decorateField(
               'tip',
-              <AmountField label={t('editor.tip')} {...form.bindField('tip')} />,
+              <AmountField label={t('fields:expense.tip')} {...form.bindField('tip')} />,
             )}
           </FieldRow>
-          <TextField multiline label={t('editor.notes')} {...form.bindField('notes')} />
+          <PlainFieldInputs type="expense" section="details" bindField={form.bindField} />
         </Panel>
       ) : (
         <PillButton

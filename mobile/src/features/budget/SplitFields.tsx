@@ -24,7 +24,7 @@ export interface SplitFieldsProps extends ExpenseFieldGroupProps {
 }
 
 export function SplitFields({ form, context, preview, isStored }: SplitFieldsProps): ReactNode {
-  const { t } = useTranslation('budget');
+  const { t } = useTranslation(['budget', 'fields']);
   const formatMoney = useMoneyFormatter();
   const { homeCurrency, travelers, fixedRates } = context.budget;
   const { payerId, splitAmong, isRefund } = form.values;
@@ -88,15 +88,15 @@ export function SplitFields({ form, context, preview, isStored }: SplitFieldsPro
       ) : (
         <Panel>
           <ChipField
-            label={t(isRefund ? 'editor.refundRecipient' : 'editor.payer')}
+            label={t(isRefund ? 'editor.refundRecipient' : 'fields:expense.payerId')}
             options={options}
             {...form.bindField('payerId')}
           />
           <FieldFrame
-            label={t('editor.splitAmong')}
+            label={t('fields:expense.splitAmong')}
             help={describeShare()}
             error={form.bindField('splitAmong').error}>
-            <Row wraps role="group" aria-label={t('editor.splitAmong')}>
+            <Row wraps role="group" aria-label={t('fields:expense.splitAmong')}>
               {options.map(({ value, label }) => (
                 <FilterChip
                   key={value}

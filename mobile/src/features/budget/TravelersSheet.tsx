@@ -38,7 +38,7 @@ export function TravelersSheet({
   onRemoved,
   onClose,
 }: TravelersSheetProps): ReactNode {
-  const { t } = useTranslation(['budget', 'common']);
+  const { t } = useTranslation(['budget', 'common', 'fields']);
   const { store } = useServices();
   const { describeError } = useErrorMessages('budget');
   const inputRef = useRef<TextInput>(null);
@@ -101,7 +101,7 @@ export function TravelersSheet({
         <>
           <TextField
             ref={inputRef}
-            label={t(renamedTraveler ? 'travelers.newName' : 'travelers.name')}
+            label={t(renamedTraveler ? 'travelers.newName' : 'fields:traveler.name')}
             placeholder={t(activeTravelers.length ? 'travelers.nextName' : 'travelers.ownName')}
             autoCapitalize="words"
             autoCorrect={false}

@@ -36,7 +36,7 @@ export function AttachmentsField({
   onChange,
   subject = 'photo',
 }: AttachmentsFieldProps): ReactNode {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation(['media', 'common', 'fields']);
   const [removal, setRemoval] = useState<Removal | null>(null);
   const isWide = useIsWide();
   // An import outlasts the render that started it. Null once the form has closed.
@@ -80,7 +80,7 @@ export function AttachmentsField({
   return (
     <Panel>
       <FieldFrame
-        label={t(isDocument ? 'field.pages' : 'field.attachments')}
+        label={t(isDocument ? 'fields:document.pages' : 'fields:card.attachments')}
         help={capture.openPdfPicker ? dropHelp : t('field.openHelp')}>
         <Column gap="sm">
           <AttachmentItems attachments={value} onRemove={removeAttachment} />

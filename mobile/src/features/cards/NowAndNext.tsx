@@ -1,4 +1,4 @@
-import { BOARDING_FIELDS } from '@stopfolio/core/cards/cardFields';
+import { listFilledFields } from '@stopfolio/core/records/fields/listFields';
 import { getStartDate } from '@stopfolio/core/cards/cardTimes';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { Card, Trip } from '@stopfolio/core/records/recordTypes';
@@ -15,11 +15,11 @@ import { Panel } from '../../components/Panel';
 import { Touchable } from '../../components/Touchable';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCurrentTimeMs, useToday } from '../../hooks/useCurrentTime';
+import { getFieldLabel } from '../../i18n/getFieldLabel';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { spacing } from '../../theme/tokens';
 import { getCardIcon } from '../records/cardIcons';
 import { ConfirmationTag } from './ConfirmationTag';
-import { getFieldLabelKey } from './getFieldLabelKey';
 import { useCardFormatters } from './useCardFormatters';
 import { useItinerary } from './useItinerary';
 import { useNowAndNext } from './useNowAndNext';
@@ -49,8 +49,8 @@ export function NowAndNext({ trip, onOpenCard }: NowAndNextProps): ReactNode {
 
   function renderRow({ id, data }: Card, label: string, caption: string | null): ReactNode {
     const boardingText = joinCaptionParts(
-      ...BOARDING_FIELDS.map(
-        field => data[field] && `${t(getFieldLabelKey(data, field))} ${data[field]}`,
+      ...listFilledFields('card', data, 'boarding').map(
+        ({ name, value }) => `${getFieldLabel('card', name, data)} ${value}`,
       ),
     );
     return (

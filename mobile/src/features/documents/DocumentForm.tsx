@@ -19,6 +19,7 @@ import { useRecords } from '../../hooks/useStoreQuery';
 import { useServices } from '../../services/useServices';
 import { AttachmentsField } from '../capture/AttachmentsField';
 import { useNotificationPermission } from '../notifications/useNotificationPermission';
+import { PlainFieldInputs } from '../records/PlainFieldInputs';
 import { DOCUMENT_ICONS } from './documentIcons';
 import { MaskedNumber } from './MaskedNumber';
 
@@ -38,7 +39,7 @@ export function DocumentForm({
   initialData,
   onSaved,
 }: DocumentFormProps): ReactNode {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'fields']);
   const { store } = useServices();
   const trips = useRecords('trip') ?? [];
   const { permission, requestPermission } = useNotificationPermission();
@@ -72,7 +73,7 @@ export function DocumentForm({
     <EditorScreen title={t(document ? 'editor.editTitle' : 'editor.newTitle')} form={form}>
       <Panel>
         <ChipField
-          label={t('editor.kind')}
+          label={t('fields:document.kind')}
           options={DOCUMENT_KINDS.map(kind => ({
             value: kind,
             label: t(`kinds.${kind}`),
@@ -81,7 +82,7 @@ export function DocumentForm({
           {...bindField('kind')}
           onChange={changeKind}
         />
-        <TextField label={t('editor.title')} {...bindField('title')} />
+        <PlainFieldInputs type="document" section="heading" bindField={bindField} />
       </Panel>
       <AttachmentsField subject="document" {...bindField('pages')} />
       <Panel>
@@ -90,7 +91,7 @@ export function DocumentForm({
         ) : (
           <TextField
             isCode
-            label={t('editor.number')}
+            label={t('fields:document.number')}
             help={t('editor.numberHelp')}
             autoComplete="off"
             autoFocus={isNumberRevealed}
@@ -102,14 +103,14 @@ export function DocumentForm({
           />
         )}
         <DateField
-          label={t('editor.expiresOn')}
+          label={t('fields:document.expiresOn')}
           placeholder={t('editor.noExpiry')}
           {...bindField('expiresOn')}
           onClear={() => setValues({ expiresOn: null })}
         />
         {values.expiresOn ? (
           <SelectField
-            label={t('editor.reminder')}
+            label={t('fields:document.reminderDaysBefore')}
             options={REMINDER_DAY_COUNTS.map(count => ({
               value: String(count),
               label: t('editor.reminderLead', { count }),
@@ -120,7 +121,7 @@ export function DocumentForm({
           />
         ) : null}
         <SelectField
-          label={t('editor.trip')}
+          label={t('fields:document.tripId')}
           options={[
             { value: ALL_TRIPS, label: t('editor.allTrips') },
             ...trips.map(({ id, data }) => ({ value: id, label: data.name })),

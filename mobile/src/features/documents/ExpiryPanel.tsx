@@ -27,14 +27,14 @@ export interface ExpiryPanelProps {
 }
 
 export function ExpiryPanel({ document }: ExpiryPanelProps): ReactNode {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'fields']);
   const { formatDate } = useFormatters();
   const today = useToday();
   const expiry = getDocumentExpiry(document, today);
   return (
     expiry && (
       <Panel>
-        <FieldFrame label={t('editor.expiresOn')}>
+        <FieldFrame label={t('fields:document.expiresOn')}>
           <Row wraps justify="space-between">
             <AppText variant="heading">{formatDate(expiry.expiresOn)}</AppText>
             {expiry.status !== 'valid' && <ExpiryBadge document={document} today={today} />}

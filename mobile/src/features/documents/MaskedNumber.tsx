@@ -22,10 +22,10 @@ export interface MaskedNumberProps {
 const MASK = '•••• ••••';
 
 export function MaskedNumber({ revealedNumber, action, onPress }: MaskedNumberProps): ReactNode {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'fields']);
   const { colors } = useTheme();
   return (
-    <FieldFrame label={t('editor.number')}>
+    <FieldFrame label={t('fields:document.number')}>
       <Row>
         <Touchable
           aria-label={revealedNumber ?? t('detail.showNumber')}

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
-import { useOpenUrl } from '../cards/useOpenUrl';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 export interface ContactRowProps {
   label: string;

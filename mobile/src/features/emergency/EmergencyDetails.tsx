@@ -1,9 +1,13 @@
 import type { EmergencyForm } from '@stopfolio/core/emergency/saveEmergencyInfo';
+import type { FieldSection } from '@stopfolio/core/records/fields/fieldTables';
+import { listFilledFields } from '@stopfolio/core/records/fields/listFields';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
-import { LabeledValue } from '../cards/view/LabeledValue';
+import { LabeledValue } from '../../components/LabeledValue';
+import { getFieldLabel } from '../../i18n/getFieldLabel';
+import { PlainFieldValue } from '../records/PlainFieldValue';
 import { ContactRow, ContactSection } from './ContactSection';
 
 export interface EmergencyDetailsProps {
@@ -11,45 +15,52 @@ export interface EmergencyDetailsProps {
 }
 
 export function EmergencyDetails({ info }: EmergencyDetailsProps): ReactNode {
-  const { t } = useTranslation('emergency');
+  const { t } = useTranslation(['emergency', 'fields']);
+  const medicalValues = renderSection(info, 'medical');
+  const insuranceValues = renderSection(info, 'insurance');
   return (
     <>
-      {info.bloodType || info.allergies || info.medications ? (
+      {info.bloodType || medicalValues.length > 0 ? (
         <Section title={t('medical')}>
           <Panel>
             <LabeledValue
               variant="keyFigure"
-              label={t('fields.bloodType')}
+              label={t('fields:emergencyInfo.bloodType')}
               value={info.bloodType.replace(/[+−]$/, sign =>
                 t(sign === '+' ? 'rhesus.positive' : 'rhesus.negative'),
               )}
             />
-            <LabeledValue variant="section" label={t('fields.allergies')} value={info.allergies} />
-            <LabeledValue
-              variant="section"
-              label={t('fields.medications')}
-              value={info.medications}
-            />
+            {medicalValues}
           </Panel>
         </Section>
       ) : null}
-      <ContactSection title={t('contacts')} contacts={info.contacts} />
-      {info.insurer || info.policyNumber || info.insurerPhone ? (
+      <ContactSection title={t('fields:emergencyInfo.contacts')} contacts={info.contacts} />
+      {insuranceValues.length > 0 ? (
         <Section title={t('insurance')}>
-          <Panel>
-            <LabeledValue variant="section" label={t('fields.insurer')} value={info.insurer} />
-            <LabeledValue
-              variant="code"
-              label={t('fields.policyNumber')}
-              value={info.policyNumber}
-              copyLabel={t('copyPolicyNumber')}
-            />
-            {info.insurerPhone ? (
-              <ContactRow label={t('fields.insurerPhone')} phone={info.insurerPhone} />
-            ) : null}
-          </Panel>
+          <Panel>{insuranceValues}</Panel>
         </Section>
       ) : null}
     </>
+  );
+}
+
+/** Text is set large, and a phone number is a call button. */
+function renderSection(info: EmergencyForm, section: FieldSection<'emergencyInfo'>): ReactNode[] {
+  return listFilledFields('emergencyInfo', info, section).map(field =>
+    field.kind === 'phone' ? (
+      <ContactRow
+        key={field.name}
+        label={getFieldLabel('emergencyInfo', field.name)}
+        phone={field.value}
+      />
+    ) : (
+      <PlainFieldValue
+        key={field.name}
+        type="emergencyInfo"
+        data={info}
+        field={field}
+        variant={field.kind === 'code' ? 'code' : 'section'}
+      />
+    ),
   );
 }

@@ -23,6 +23,7 @@ import { SelectField } from '../../components/SelectField';
 import { TextField } from '../../components/TextField';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useServices } from '../../services/useServices';
+import { PlainFieldInputs } from '../records/PlainFieldInputs';
 
 const BLANK_CONTACT = { label: '', phone: '' };
 
@@ -32,7 +33,7 @@ export interface EmergencyEditorProps {
 }
 
 export function EmergencyEditor({ info, onClose }: EmergencyEditorProps): ReactNode {
-  const { t } = useTranslation('emergency');
+  const { t } = useTranslation(['emergency', 'fields']);
   const { store } = useServices();
   const form = useEditorForm({
     draftKey: 'emergencyInfo',
@@ -45,41 +46,24 @@ export function EmergencyEditor({ info, onClose }: EmergencyEditorProps): ReactN
   return (
     <FullScreenModal label={t('editTitle')} onClose={onClose}>
       <EditorScreen title={t('editTitle')} form={form} onClose={onClose}>
-        <Section title={t('contacts')}>
+        <Section title={t('fields:emergencyInfo.contacts')}>
           <ContactFields {...form.bindField('contacts')} />
         </Section>
         <Section title={t('medical')}>
           <Panel>
             <SelectField
-              label={t('fields.bloodType')}
+              label={t('fields:emergencyInfo.bloodType')}
               options={BLOOD_TYPES.map(value => ({ value, label: value }))}
               valueText={form.values.bloodType}
               {...form.bindField('bloodType')}
               onClear={() => form.setValues({ bloodType: '' })}
             />
-            <TextField multiline label={t('fields.allergies')} {...form.bindField('allergies')} />
-            <TextField
-              multiline
-              autoCorrect={false}
-              label={t('fields.medications')}
-              {...form.bindField('medications')}
-            />
+            <PlainFieldInputs type="emergencyInfo" section="medical" bindField={form.bindField} />
           </Panel>
         </Section>
         <Section title={t('insurance')}>
           <Panel>
-            <TextField label={t('fields.insurer')} {...form.bindField('insurer')} />
-            <TextField
-              isCode
-              autoCapitalize="characters"
-              label={t('fields.policyNumber')}
-              {...form.bindField('policyNumber')}
-            />
-            <TextField
-              inputMode="tel"
-              label={t('fields.insurerPhone')}
-              {...form.bindField('insurerPhone')}
-            />
+            <PlainFieldInputs type="emergencyInfo" section="insurance" bindField={form.bindField} />
           </Panel>
         </Section>
       </EditorScreen>
@@ -92,7 +76,7 @@ function ContactFields({
   onChange,
   error,
 }: Omit<FieldProps<EmergencyForm['contacts']>, 'label'>): ReactNode {
-  const { t } = useTranslation('emergency');
+  const { t } = useTranslation(['emergency', 'fields']);
   const updateContact = (contactIndex: number, patch: Partial<typeof BLANK_CONTACT>): void =>
     onChange(
       contacts.map((contact, index) =>
@@ -106,13 +90,13 @@ function ContactFields({
           <Column fills>
             <TextField
               autoCapitalize="words"
-              label={t('fields.contactName', { number: index + 1 })}
+              label={t('fields:emergencyInfo.contactName', { number: index + 1 })}
               value={contact.label}
               onChange={label => updateContact(index, { label })}
             />
             <TextField
               inputMode="tel"
-              label={t('fields.contactPhone', { number: index + 1 })}
+              label={t('fields:emergencyInfo.contactPhone', { number: index + 1 })}
               value={contact.phone}
               onChange={phone => updateContact(index, { phone })}
             />

@@ -14,7 +14,7 @@ import { SelectField } from '../../components/SelectField';
 import { Touchable } from '../../components/Touchable';
 import { radius, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
-import { useOpenUrl } from '../cards/useOpenUrl';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 export interface EmergencyNumbersProps {
   /** Listed first in the picker. The first of them is preselected. */

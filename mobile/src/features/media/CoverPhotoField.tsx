@@ -23,7 +23,7 @@ export interface CoverPhotoFieldProps {
 }
 
 export function CoverPhotoField({ mediaId, onChange }: CoverPhotoFieldProps): ReactNode {
-  const { t } = useTranslation('media');
+  const { t } = useTranslation(['media', 'fields']);
   const { imageCapturer } = useServices().adapters;
   const { importFiles, isImporting } = useAttachmentImport({ allowsPdf: false });
   const choosePhoto = useAction(async () =>
@@ -33,7 +33,9 @@ export function CoverPhotoField({ mediaId, onChange }: CoverPhotoFieldProps): Re
 
   return (
     <Panel image={mediaId ? <MediaImage mediaId={mediaId} style={styles.cover} /> : undefined}>
-      <FieldFrame label={t('cover.label')} help={mediaId ? undefined : t('cover.help')}>
+      <FieldFrame
+        label={t('fields:trip.coverPhotoId')}
+        help={mediaId ? undefined : t('cover.help')}>
         <Row>
           <Column fills>
             <PillButton

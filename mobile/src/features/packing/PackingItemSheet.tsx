@@ -7,7 +7,8 @@ import { FieldRow } from '../../components/FieldRow';
 import { ModalSheet } from '../../components/ModalSheet';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
-import { FormSubmitContext, TextField } from '../../components/TextField';
+import { FormSubmitContext } from '../../components/TextField';
+import { PlainFieldInputs } from '../records/PlainFieldInputs';
 import { useDeleteWithUndo } from '../trash/useDeleteWithUndo';
 import { useDiscardQuestion } from '../../components/Question';
 import { useEditorForm } from '../../hooks/useEditorForm';
@@ -45,8 +46,7 @@ export function PackingItemSheet({ item, onClose }: PackingItemSheetProps): Reac
         </FieldRow>
       }>
       <FormSubmitContext value={form.submitForm}>
-        <TextField label={t('name')} {...form.bindField('name')} />
-        <TextField label={t('category')} {...form.bindField('category')} />
+        <PlainFieldInputs type="packingItem" section="details" bindField={form.bindField} />
       </FormSubmitContext>
       {form.errorMessage ? <Notice tone="danger" message={form.errorMessage} /> : null}
       {questionSheet}

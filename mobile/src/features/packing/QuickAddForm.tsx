@@ -20,7 +20,7 @@ export interface QuickAddFormProps {
 }
 
 export function QuickAddForm({ tripId, usedCategories }: QuickAddFormProps): ReactNode {
-  const { t } = useTranslation(['packing', 'common']);
+  const { t } = useTranslation(['packing', 'common', 'fields']);
   const { store } = useServices();
   const [text, setText] = useState('');
   const [category, setCategory] = useState<string>(t('suggestedCategories.essentials'));
@@ -75,7 +75,7 @@ export function QuickAddForm({ tripId, usedCategories }: QuickAddFormProps): Rea
         />
       </Row>
       <ScrollView horizontal keyboardShouldPersistTaps="handled">
-        <Row role="radiogroup" aria-label={t('category')}>
+        <Row role="radiogroup" aria-label={t('fields:packingItem.category')}>
           {categories.map(name => (
             <FilterChip
               key={name}

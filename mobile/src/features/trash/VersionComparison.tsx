@@ -1,4 +1,4 @@
-import { idSchema, localDateTimeSchema } from '@stopfolio/core/records/fieldSchemas';
+import { findField } from '@stopfolio/core/records/fields/listFields';
 import { listFieldDifferences, type ConflictDetails } from '@stopfolio/core/trash/conflicts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,8 @@ import { AppText, type AppTextProps } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
-import { useFormatters } from '../../hooks/useFormatters';
+import { getFieldLabel } from '../../i18n/getFieldLabel';
+import { useFieldFormatter } from '../records/useFieldFormatter';
 
 export interface VersionComparisonProps {
   details: ConflictDetails;
@@ -15,33 +16,16 @@ export interface VersionComparisonProps {
 /** Sets side by side the values that differ and that a person can read. */
 export function VersionComparison({ details }: VersionComparisonProps): ReactNode {
   const { t } = useTranslation('trash', { keyPrefix: 'conflicts' });
-  const { formatDate, formatTime } = useFormatters();
-
-  function formatValue(value: unknown): string {
-    if (typeof value === 'boolean') {
-      return t(value ? 'yes' : 'no');
-    }
-    if (Array.isArray(value) && value[0]?.mediaId) {
-      return t('fileCount', { count: value.length });
-    }
-    if (value && typeof value === 'object') {
-      return Object.values(value).map(formatValue).filter(Boolean).join(', ');
-    }
-    if (typeof value !== 'string' || idSchema.safeParse(value).success) {
-      return '';
-    }
-    return localDateTimeSchema.safeParse(value).success
-      ? `${formatDate(value)} ${value.includes('T') ? formatTime(value) : ''}`
-      : value;
-  }
-
+  const formatValue = useFieldFormatter();
+  const { type, data } = details.winner ?? details.loser;
   const rows = listFieldDifferences(details)
     .map(({ field, winnerValue, loserValue }) => ({
       field,
-      texts: [winnerValue, loserValue].map(formatValue),
+      texts: [winnerValue, loserValue].map(value =>
+        formatValue(findField(type, field)?.kind ?? 'text', value),
+      ),
     }))
     .filter(({ texts }) => texts.some(Boolean));
-  const fieldLabels: Record<string, string> = t('fields', { returnObjects: true });
   const renderRow = (texts: string[], variant?: AppTextProps['variant']): ReactNode => (
     <Row gap="md" align="flex-start">
       {texts.map((text, columnIndex) => (
@@ -61,7 +45,7 @@ export function VersionComparison({ details }: VersionComparisonProps): ReactNod
       {renderRow([t('current'), t('other')], 'label')}
       {rows.map(({ field, texts }) => (
         <Column key={field} gap="xxs">
-          <AppText variant="caption">{fieldLabels[field]}</AppText>
+          <AppText variant="caption">{getFieldLabel(type, field, data)}</AppText>
           {renderRow(texts)}
         </Column>
       ))}

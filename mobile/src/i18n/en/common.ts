@@ -20,6 +20,13 @@ export const common = {
   tryAgain: 'Try again',
   undo: 'Undo',
   deletedMessage: '{{kind}} deleted',
+  cannotOpenLink: 'No app on this device can open that.',
+  fieldValues: {
+    fileCount_one: '{{count}} file',
+    fileCount_other: '{{count}} files',
+    yes: 'Yes',
+    no: 'No',
+  },
   recordTypes: {
     trip: 'Trip',
     stop: 'Stop',

@@ -34,6 +34,11 @@ export const fields = {
     destinationCode: 'Arrival airport',
     endAt: 'End',
     endTimeZone: 'End time zone',
+    time: 'Time',
+    timeZone: 'Time zone',
+    endpointDate: '{{endpoint}} date',
+    endpointTime: '{{endpoint}} time',
+    endpointTimeZone: '{{endpoint}} time zone',
     terminal: 'Terminal',
     gate: 'Platform',
     gate_flight: 'Gate',
@@ -48,7 +53,7 @@ export const fields = {
     email: 'Email',
     emailCopy: 'Copy email address',
     notes: 'Notes',
-    attachments: 'Files',
+    attachments: 'Photos and PDFs',
   },
   document: {
     tripId: 'Use for',
@@ -75,7 +80,7 @@ export const fields = {
     tip: 'Tip included',
     notes: 'Notes',
     receiptDocId: 'Receipt',
-    attachments: 'Files',
+    attachments: 'Photos and PDFs',
   },
   traveler: { name: 'Name', archived: 'Removed' },
   settlementPayment: {
@@ -90,6 +95,8 @@ export const fields = {
   photo: { image: 'Photo' },
   emergencyInfo: {
     contacts: 'Emergency contacts',
+    contactName: 'Contact {{number}} name',
+    contactPhone: 'Contact {{number}} phone',
     bloodType: 'Blood type',
     allergies: 'Allergies',
     medications: 'Medications',

@@ -1,7 +1,5 @@
 export const media = {
   field: {
-    attachments: 'Photos and PDFs',
-    pages: 'Pages',
     camera: 'Camera',
     scan: 'Scan',
     library: 'Photos',
@@ -15,7 +13,6 @@ export const media = {
   },
   attachment: { photo: 'Photo {{number}}', pdf: 'PDF', open: 'Open {{name}}' },
   cover: {
-    label: 'Cover photo',
     help: 'Without a photo, the cover shows your route.',
     choose: 'Choose photo',
     change: 'Change photo',

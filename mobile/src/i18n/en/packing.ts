@@ -7,7 +7,6 @@ export const packing = {
   addItems: 'Add items',
   addPlaceholder: 'Charger, socks',
   alreadyListed: 'That’s already on the list.',
-  category: 'Category',
   newCategory: 'New category',
   categoryName: 'Category name',
   uncategorized: 'Other',
@@ -20,7 +19,6 @@ export const packing = {
   },
   editItem: 'Edit {{name}}',
   editTitle: 'Edit item',
-  name: 'Item',
   copy: {
     action: 'Copy from another trip',
     itemCount_one: '{{count}} item',

@@ -48,7 +48,7 @@ function StopForm({
   stops: Stop[];
   stop: Stop | null;
 }): ReactNode {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['trips', 'fields']);
   const navigation = useAppNavigation();
   const { store } = useServices();
   const { formatDateRange } = useFormatters();
@@ -72,7 +72,7 @@ function StopForm({
       {stop && <ConflictNotice recordId={stop.id} onRestored={navigation.goBack} />}
       <Panel>
         <TextField
-          label={t('stops.name')}
+          label={t('fields:stop.name')}
           placeholder={t('stops.namePlaceholder')}
           autoFocus={!stop}
           {...form.bindField('name')}
@@ -92,12 +92,12 @@ function StopForm({
         )}
         <FieldRow>
           <DateField
-            label={t('stops.arrive')}
+            label={t('fields:stop.arrive')}
             highlightedRange={trip.data}
             {...form.bindField('arrive')}
           />
           <DateField
-            label={t('stops.depart')}
+            label={t('fields:stop.depart')}
             highlightedRange={{ ...trip.data, startDate: values.arrive ?? trip.data.startDate }}
             {...form.bindField('depart')}
           />
@@ -105,7 +105,7 @@ function StopForm({
       </Panel>
       <Panel>
         <CountryField
-          label={t('stops.country')}
+          label={t('fields:stop.countryCode')}
           {...form.bindField('countryCode')}
           onChange={countryCode =>
             countryCode !== values.countryCode &&
@@ -119,7 +119,7 @@ function StopForm({
           onClear={() => form.setValues({ countryCode: null })}
         />
         <TimeZoneField
-          label={t('stops.timeZone')}
+          label={t('fields:stop.timeZone')}
           help={t('stops.timeZoneHelp')}
           countryCode={values.countryCode}
           {...form.bindField('timeZone')}

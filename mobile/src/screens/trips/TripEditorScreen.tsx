@@ -32,7 +32,7 @@ export function TripEditorScreen({ tripId }: TripEditorScreenProps): ReactNode {
 }
 
 function TripForm({ trip }: { trip: Trip | null }): ReactNode {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['trips', 'fields']);
   const navigation = useAppNavigation();
   const { store, adapters } = useServices();
   const defaultCurrency = useHomeCurrency();
@@ -71,25 +71,25 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
       {trip && <ConflictNotice recordId={trip.id} onRestored={navigation.goBack} />}
       <Panel>
         <TextField
-          label={t('editor.name')}
+          label={t('fields:trip.name')}
           placeholder={t('editor.namePlaceholder')}
           autoFocus={!trip}
           {...form.bindField('name')}
         />
         <FieldRow>
           <DateField
-            label={t('editor.startDate')}
+            label={t('fields:trip.startDate')}
             highlightedRange={pickedRange}
             {...form.bindField('startDate')}
           />
           <DateField
-            label={t('editor.endDate')}
+            label={t('fields:trip.endDate')}
             highlightedRange={pickedRange}
             {...form.bindField('endDate')}
           />
         </FieldRow>
         <CurrencyField
-          label={t('editor.homeCurrency')}
+          label={t('fields:trip.homeCurrency')}
           help={t('editor.homeCurrencyHelp')}
           {...form.bindField('homeCurrency')}
         />

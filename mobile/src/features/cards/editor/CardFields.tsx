@@ -1,5 +1,7 @@
 import { CARD_TYPES, TRANSPORT_MODES } from '@stopfolio/core/records/cardDeclaration';
-import { BOARDING_FIELDS, isFieldVisible } from '@stopfolio/core/cards/cardFields';
+import { isFieldVisible } from '@stopfolio/core/cards/cardFields';
+import type { FieldSection } from '@stopfolio/core/records/fields/fieldTables';
+import { listPlainFields } from '@stopfolio/core/records/fields/listFields';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import type { DateRange } from '@stopfolio/core/foundation/time/calendarDates';
 import Languages from 'lucide-react-native/icons/languages';
@@ -11,11 +13,9 @@ import { Panel } from '../../../components/Panel';
 import { PillButton } from '../../../components/PillButton';
 import { TextField } from '../../../components/TextField';
 import { CARD_TYPE_ICONS, TRANSPORT_MODE_ICONS } from '../../records/cardIcons';
-import { CardTextField, type CardFormProps, type CardTextFieldName } from './CardTextField';
+import { PlainFieldInput } from '../../records/PlainFieldInputs';
+import type { CardFormProps } from './CardFormProps';
 import { ScheduleFields } from './ScheduleFields';
-
-const BOOKING_FIELDS = ['flightNumber', 'confirmation'] as const;
-const CONTACT_FIELDS = ['phone', 'email', 'address'] as const;
 
 export interface CardFieldsProps extends CardFormProps {
   range: DateRange;
@@ -24,28 +24,38 @@ export interface CardFieldsProps extends CardFormProps {
 
 /** The panels of a card's form, without its attachments. */
 export function CardFields({ range, stops, ...formProps }: CardFieldsProps): ReactNode {
-  const { t } = useTranslation('cards');
+  const { t } = useTranslation(['cards', 'fields']);
   const { values, onChange, getError } = formProps;
   const [isLocalScriptOpen, setIsLocalScriptOpen] = useState(false);
-  if (!isLocalScriptOpen && (values.localName || values.localAddress)) {
+  if (
+    !isLocalScriptOpen &&
+    listPlainFields('card', 'localScript').some(({ name }) => values[name])
+  ) {
     setIsLocalScriptOpen(true);
   }
-  const renderVisibleFields = (fields: readonly CardTextFieldName[]): ReactNode[] =>
-    fields
-      .filter(field => isFieldVisible(values, field))
-      .map(field => <CardTextField key={field} field={field} {...formProps} />);
-  const bookingFields = renderVisibleFields(BOOKING_FIELDS);
-  const boardingFields = renderVisibleFields(BOARDING_FIELDS);
-  const contactFields = renderVisibleFields(CONTACT_FIELDS);
+  const renderSection = (section: FieldSection<'card'>): ReactNode[] =>
+    listPlainFields('card', section)
+      .filter(({ name }) => isFieldVisible(values, name))
+      .map(field => (
+        <PlainFieldInput
+          key={field.name}
+          type="card"
+          field={field}
+          data={values}
+          value={values[field.name]}
+          error={getError(field.name)}
+          onChange={text => onChange({ [field.name]: text })}
+        />
+      ));
+  const bookingFields = [...renderSection('service'), ...renderSection('booking')];
+  const boardingFields = renderSection('boarding');
+  const contactFields = [...renderSection('contact'), ...renderSection('address')];
 
   const contactPanel = (contactFields.length > 0 || isLocalScriptOpen) && (
     <Panel>
       {contactFields}
       {isLocalScriptOpen ? (
-        <>
-          <CardTextField field="localName" {...formProps} />
-          <CardTextField field="localAddress" {...formProps} />
-        </>
+        renderSection('localScript')
       ) : (
         <PillButton
           variant="text"
@@ -61,7 +71,7 @@ export function CardFields({ range, stops, ...formProps }: CardFieldsProps): Rea
     <>
       <Panel>
         <ChipField
-          label={t('fields.type')}
+          label={t('fields:card.type')}
           options={CARD_TYPES.map(value => ({
             value,
             label: t(`types.${value}`),
@@ -71,7 +81,7 @@ export function CardFields({ range, stops, ...formProps }: CardFieldsProps): Rea
           onChange={type => onChange({ type })}
         />
         <TextField
-          label={t('fields.title')}
+          label={t('fields:card.title')}
           placeholder={t(`editor.titlePlaceholders.${values.type}`)}
           value={values.title}
           error={getError('title')}
@@ -79,7 +89,7 @@ export function CardFields({ range, stops, ...formProps }: CardFieldsProps): Rea
         />
         {values.type === 'transport' && (
           <ChipField
-            label={t('fields.transportMode')}
+            label={t('fields:card.transportMode')}
             options={TRANSPORT_MODES.map(value => ({
               value,
               label: t(`modes.${value}`),
@@ -99,9 +109,7 @@ export function CardFields({ range, stops, ...formProps }: CardFieldsProps): Rea
         </Panel>
       )}
       {values.type !== 'contact' && contactPanel}
-      <Panel>
-        <CardTextField field="notes" {...formProps} />
-      </Panel>
+      <Panel>{renderSection('notes')}</Panel>
     </>
   );
 }

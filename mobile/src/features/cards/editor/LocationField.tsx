@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { TextField } from '../../../components/TextField';
-import type { CardFormProps } from './CardTextField';
+import type { CardFormProps } from './CardFormProps';
 
 const MAX_SUGGESTION_COUNT = 5;
 
@@ -26,7 +26,7 @@ export function LocationField({
   onChange,
   getError,
 }: LocationFieldProps): ReactNode {
-  const { t } = useTranslation('cards');
+  const { t } = useTranslation(['cards', 'fields']);
   const [isEdited, setIsEdited] = useState(false);
   const isFlight = values.type === 'flight';
   const { data: directory, isLoading } = useQuery({
@@ -55,7 +55,7 @@ export function LocationField({
   return (
     <View>
       <TextField
-        label={t(`fields.${field}`)}
+        label={t(`fields:card.${field}`)}
         placeholder={isFlight ? t('editor.airportPlaceholder') : undefined}
         help={joinCaptionParts(code, airport?.name)}
         autoCorrect={false}

@@ -16,7 +16,7 @@ import { TimeField } from '../../../components/TimeField';
 import { TimeZoneField } from '../../../components/TimeZoneField';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useCardFormatters } from '../useCardFormatters';
-import type { CardFormProps } from './CardTextField';
+import type { CardFormProps } from './CardFormProps';
 import { LocationField } from './LocationField';
 
 export interface ScheduleFieldsProps extends CardFormProps {
@@ -26,13 +26,13 @@ export interface ScheduleFieldsProps extends CardFormProps {
 
 /** Where and when. A value that the form leaves automatic is shown as it will be saved. */
 export function ScheduleFields({ range, stops, ...formProps }: ScheduleFieldsProps): ReactNode {
-  const { t } = useTranslation('cards');
+  const { t } = useTranslation(['cards', 'fields']);
   const { formatDateRange } = useFormatters();
   const schedule = resolveSchedule(formProps.values, stops);
   const endpointProps = { ...formProps, range, schedule };
   const stopField = stops.length > 0 && (
     <SelectField
-      label={t('fields.stop')}
+      label={t('fields:card.stopId')}
       placeholder={t('editor.noStop')}
       options={stops.map(({ id, data }) => ({
         value: id,
@@ -82,7 +82,7 @@ interface EndpointProps extends CardFormProps {
 }
 
 function EndpointFields({ endpoint, range, schedule, ...formProps }: EndpointProps): ReactNode {
-  const { t } = useTranslation('cards');
+  const { t } = useTranslation(['cards', 'fields']);
   const { getEndpointLabel, formatDayOffset } = useCardFormatters();
   const { values, onChange, getError } = formProps;
   const dateField = `${endpoint}Date` as const;
@@ -100,7 +100,11 @@ function EndpointFields({ endpoint, range, schedule, ...formProps }: EndpointPro
         <FieldRow>
           {hasDate && (
             <DateField
-              label={hasPlainLabels ? t('fields.day') : t('fields.endpointDate', labelValues)}
+              label={
+                hasPlainLabels
+                  ? t('fields:card.dayDate')
+                  : t('fields:card.endpointDate', labelValues)
+              }
               highlightedRange={
                 endpoint === 'end'
                   ? { ...range, startDate: values.startDate ?? range.startDate }
@@ -114,7 +118,9 @@ function EndpointFields({ endpoint, range, schedule, ...formProps }: EndpointPro
           )}
           {hasTime && (
             <TimeField
-              label={hasPlainLabels ? t('fields.time') : t('fields.endpointTime', labelValues)}
+              label={
+                hasPlainLabels ? t('fields:card.time') : t('fields:card.endpointTime', labelValues)
+              }
               help={hasDate ? undefined : formatDayOffset(schedule)}
               value={values[timeField]}
               onChange={time => onChange({ [timeField]: time })}
@@ -128,15 +134,15 @@ function EndpointFields({ endpoint, range, schedule, ...formProps }: EndpointPro
 }
 
 function EndpointTimeZoneField({ endpoint, schedule, values, onChange }: EndpointProps): ReactNode {
-  const { t } = useTranslation('cards');
+  const { t } = useTranslation(['cards', 'fields']);
   const { getEndpointLabel } = useCardFormatters();
   const field = `${endpoint}TimeZone` as const;
   return (
     <TimeZoneField
       label={
         hasRoute(values)
-          ? t('fields.endpointTimeZone', { endpoint: getEndpointLabel(values, endpoint) })
-          : t('fields.timeZone')
+          ? t('fields:card.endpointTimeZone', { endpoint: getEndpointLabel(values, endpoint) })
+          : t('fields:card.timeZone')
       }
       value={schedule[field]}
       onChange={timeZone => onChange({ [field]: timeZone })}

@@ -1,4 +1,4 @@
-import { BOARDING_FIELDS } from '@stopfolio/core/cards/cardFields';
+import { listFilledFields } from '@stopfolio/core/records/fields/listFields';
 import {
   getDayOffset,
   getStartDate,
@@ -21,10 +21,10 @@ import { useRecord } from '../../../hooks/useStoreQuery';
 import { radius, sizes, spacing } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { getCardIcon } from '../../records/cardIcons';
+import { PlainFieldValue } from '../../records/PlainFieldValue';
 import { CardSpan, hasSpan } from '../CardSpan';
-import { getFieldLabelKey } from '../getFieldLabelKey';
 import { useCardFormatters } from '../useCardFormatters';
-import { LabeledValue } from './LabeledValue';
+import { LabeledValue } from '../../../components/LabeledValue';
 
 /** A longer confirmation number uses smaller type, so that it fits a phone's width. */
 const MAX_LARGE_CODE_LENGTH = 15;
@@ -35,7 +35,7 @@ export interface CardTicketProps {
 
 /** What is asked for at a counter: the title, the times, the seat and the confirmation number. */
 export function CardTicket({ card }: CardTicketProps): ReactNode {
-  const { t } = useTranslation('cards');
+  const { t } = useTranslation(['cards', 'fields']);
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const trip = useRecord('trip', card.tripId);
@@ -43,12 +43,13 @@ export function CardTicket({ card }: CardTicketProps): ReactNode {
   const startDate = getStartDate(card);
   const progress = trip && startDate ? getTripProgress(trip.data, startDate) : null;
   const caption = joinCaptionParts(
-    card.flightNumber,
+    ...listFilledFields('card', card, 'service').map(({ value }) => value),
     card.type === 'transport' && card.transportMode && t(`modes.${card.transportMode}`),
     progress?.phase === 'current' && t('dayNumber', { dayNumber: progress.dayNumber }),
     stop?.data.name,
   );
-  const boardingFields = BOARDING_FIELDS.filter(field => card[field]);
+  const boardingFields = listFilledFields('card', card, 'boarding');
+  const bookingFields = listFilledFields('card', card, 'booking');
 
   return (
     <Panel style={styles.ticket}>
@@ -68,36 +69,33 @@ export function CardTicket({ card }: CardTicketProps): ReactNode {
       {hasSpan(card) ? <CardSpan card={card} isDetailed /> : <CardPeriod card={card} />}
       {!hasRoute(card) && (
         <>
-          <LabeledValue label={t('fields.origin')} value={card.origin} />
-          <LabeledValue label={t('fields.destination')} value={card.destination} />
+          <LabeledValue label={t('fields:card.origin')} value={card.origin} />
+          <LabeledValue label={t('fields:card.destination')} value={card.destination} />
         </>
       )}
       {boardingFields.length > 0 && (
         <Row wraps align="stretch">
           {boardingFields.map(field => (
-            <View key={field} style={[styles.cell, { backgroundColor: colors.panelInset }]}>
-              <LabeledValue
-                variant="heading"
-                label={t(getFieldLabelKey(card, field))}
-                value={card[field]}
-              />
+            <View key={field.name} style={[styles.cell, { backgroundColor: colors.panelInset }]}>
+              <PlainFieldValue type="card" data={card} field={field} variant="heading" />
             </View>
           ))}
         </Row>
       )}
-      {card.confirmation ? (
-        <>
-          <TicketDivider />
-          <LabeledValue
-            variant={
-              card.confirmation.length * fontScale > MAX_LARGE_CODE_LENGTH ? 'code' : 'keyCode'
-            }
-            label={t('fields.confirmation')}
-            value={card.confirmation}
-            copyLabel={t('view.copy.confirmation')}
+      {bookingFields.length > 0 && <TicketDivider />}
+      {bookingFields.map(field => {
+        const isLarge =
+          field.kind === 'code' && field.value.length * fontScale <= MAX_LARGE_CODE_LENGTH;
+        return (
+          <PlainFieldValue
+            key={field.name}
+            type="card"
+            data={card}
+            field={field}
+            variant={isLarge ? 'keyCode' : undefined}
           />
-        </>
-      ) : null}
+        );
+      })}
     </Panel>
   );
 }

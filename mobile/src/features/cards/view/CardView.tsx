@@ -1,9 +1,5 @@
-import {
-  buildDirectionsUrl,
-  buildEmailUrl,
-  buildPhoneUrl,
-  hasLocation,
-} from '@stopfolio/core/cards/contactUrls';
+import { buildDirectionsUrl, buildPhoneUrl, hasLocation } from '@stopfolio/core/cards/contactUrls';
+import { listFilledFields } from '@stopfolio/core/records/fields/listFields';
 import type { Card } from '@stopfolio/core/records/recordTypes';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -21,11 +17,11 @@ import { sizes, spacing } from '../../../theme/tokens';
 import { FlightStatusPanel } from '../../flights/FlightStatusPanel';
 import { CardMap } from '../../maps/CardMap';
 import { AttachmentList } from '../../media/AttachmentList';
+import { PlainFieldValue } from '../../records/PlainFieldValue';
 import { ConflictNotice } from '../../trash/ConflictNotice';
-import { useOpenUrl } from '../useOpenUrl';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { CardTicket } from './CardTicket';
 import { DriverView } from './DriverView';
-import { LabeledValue } from './LabeledValue';
 
 /** Longer notes, such as a pasted email, go below the attachments and the address. */
 const MAX_LEADING_NOTES_LENGTH = 300;
@@ -36,13 +32,15 @@ export interface CardViewProps {
 
 /** Everything on a card, read-only. */
 export function CardView({ card }: CardViewProps): ReactNode {
-  const { t } = useTranslation('cards');
   const { data } = card;
-  const hasDetails = hasLocation(data) || Boolean(data.localName || data.phone || data.email);
+  const detailFields = listFilledFields('card', data, 'address', 'localScript', 'contact');
+  const noteFields = listFilledFields('card', data, 'notes');
   const hasLongNotes = data.notes.length > MAX_LEADING_NOTES_LENGTH;
-  const notesPanel = data.notes.trim() !== '' && (
+  const notesPanel = noteFields.length > 0 && (
     <Panel>
-      <LabeledValue variant="body" label={t('fields.notes')} value={data.notes} />
+      {noteFields.map(field => (
+        <PlainFieldValue key={field.name} type="card" data={data} field={field} variant="body" />
+      ))}
     </Panel>
   );
   return (
@@ -53,32 +51,11 @@ export function CardView({ card }: CardViewProps): ReactNode {
       {data.type === 'flight' && <FlightStatusPanel flight={data} />}
       {!hasLongNotes && notesPanel}
       <AttachmentList attachments={data.attachments} />
-      {hasDetails && (
+      {(detailFields.length > 0 || hasLocation(data)) && (
         <Panel>
-          <LabeledValue
-            label={t('fields.address')}
-            value={data.address}
-            copyLabel={t('view.copy.address')}
-          />
-          <LabeledValue label={t('fields.localName')} value={data.localName} />
-          <LabeledValue
-            label={t('fields.localAddress')}
-            value={data.localAddress}
-            copyLabel={t('view.copy.localAddress')}
-          />
-          <LabeledValue
-            variant="code"
-            label={t('fields.phone')}
-            value={data.phone}
-            url={buildPhoneUrl(data.phone)}
-            copyLabel={t('view.copy.phone')}
-          />
-          <LabeledValue
-            label={t('fields.email')}
-            value={data.email}
-            url={buildEmailUrl(data.email)}
-            copyLabel={t('view.copy.email')}
-          />
+          {detailFields.map(field => (
+            <PlainFieldValue key={field.name} type="card" data={data} field={field} />
+          ))}
           <CardMap card={card} />
         </Panel>
       )}

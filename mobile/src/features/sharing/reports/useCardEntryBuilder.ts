@@ -1,4 +1,4 @@
-import { BOARDING_FIELDS, LOCATION_FIELDS } from '@stopfolio/core/cards/cardFields';
+import { LOCATION_FIELDS } from '@stopfolio/core/cards/cardFields';
 import {
   getLocalEndpoint,
   hasRoute,
@@ -9,21 +9,12 @@ import type { ReportDetail, ReportEntry } from '@stopfolio/core/exchange/reports
 import { shortenNotes } from '@stopfolio/core/exchange/reports/shortenNotes';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
+import { listFilledFields } from '@stopfolio/core/records/fields/listFields';
 import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { getFieldLabelKey } from '../../cards/getFieldLabelKey';
+import { getFieldLabel } from '../../../i18n/getFieldLabel';
 import { useCardFormatters } from '../../cards/useCardFormatters';
-
-const DETAIL_FIELDS = [
-  'flightNumber',
-  ...BOARDING_FIELDS,
-  'address',
-  'localName',
-  'localAddress',
-  'phone',
-  'email',
-] as const;
 
 /** Returns a function that describes a card at one of its events, or with no `event`, as a whole. */
 export function useCardEntryBuilder(): (card: CardData, event?: CardEvent) => ReportEntry {
@@ -43,10 +34,9 @@ export function useCardEntryBuilder(): (card: CardData, event?: CardEvent) => Re
       ...(hasRoute(card) && !isScheduled
         ? [describeLocation('start'), describeLocation('end')]
         : []),
-      ...DETAIL_FIELDS.map(field => ({
-        label: t(getFieldLabelKey(card, field)),
-        value: card[field],
-      })),
+      ...listFilledFields('card', card)
+        .filter(({ name }) => name !== 'confirmation' && name !== 'notes')
+        .map(({ name, value }) => ({ label: getFieldLabel('card', name, card), value })),
     ].filter(detail => detail.value);
   }
 
@@ -62,7 +52,7 @@ export function useCardEntryBuilder(): (card: CardData, event?: CardEvent) => Re
       title: card.title,
       caption: joinCaptionParts(kind, event ? describeEvent(event) : formatPeriod(card)),
       code: card.confirmation
-        ? { label: t('fields.confirmation'), value: card.confirmation }
+        ? { label: getFieldLabel('card', 'confirmation'), value: card.confirmation }
         : undefined,
       details: listDetails(card, event !== undefined),
       notes: isShortened ? t('sharing:report.shortenedNotes', { text }) : text,

@@ -1,13 +1,13 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Row';
-import { Touchable } from '../../../components/Touchable';
-import { useCopyText } from '../../../hooks/useCopyText';
-import { sizes, spacing, type TextVariant } from '../../../theme/tokens';
-import { useOpenUrl } from '../useOpenUrl';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Row } from '../Row';
+import { Touchable } from '../Touchable';
+import { useCopyText } from '../../hooks/useCopyText';
+import { sizes, spacing, type TextVariant } from '../../theme/tokens';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 export interface LabeledValueProps {
   label: string;

@@ -1,0 +1,47 @@
+import type { Attachment } from '@stopfolio/core/records/attachment';
+import type { FieldKind } from '@stopfolio/core/records/fields/Field';
+import type { RecordData } from '@stopfolio/core/records/recordTypes';
+import { getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+
+/** Returns a function that gives a field's value as text: empty if a person cannot read it. */
+export function useFieldFormatter(): (kind: FieldKind, value: unknown) => string {
+  const { t } = useTranslation('common', { keyPrefix: 'fieldValues' });
+  const { formatDate, formatTime } = useFormatters();
+
+  function formatDateTime(value: string): string {
+    return getTimePart(value) ? `${formatDate(value)} ${formatTime(value)}` : formatDate(value);
+  }
+
+  function formatFileCount({ length: count }: Attachment[]): string {
+    return count > 0 ? t('fileCount', { count }) : '';
+  }
+
+  return (kind, value) => {
+    if (value === null || value === undefined) {
+      return '';
+    }
+    switch (kind) {
+      case 'boolean':
+        return t(value ? 'yes' : 'no');
+      case 'date':
+      case 'dateTime':
+        return formatDateTime(value as string);
+      case 'attachment':
+        return (value as Attachment).name;
+      case 'attachments':
+        return formatFileCount(value as Attachment[]);
+      case 'contacts':
+        return (value as RecordData<'emergencyInfo'>['contacts'])
+          .flatMap(({ label, phone }) => [label, phone])
+          .filter(Boolean)
+          .join(', ');
+      case 'reference':
+      case 'internal':
+        return '';
+      default:
+        return typeof value === 'string' ? value : '';
+    }
+  };
+}
