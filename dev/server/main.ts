@@ -10,14 +10,18 @@ import { DEV_CONFIG } from './devConfig';
 import { createInMemoryPersistence } from './memory/createInMemoryPersistence';
 import { TEST_LOGIN } from './testLogin';
 
-const { DATABASE_URL, MEDIA_DIRECTORY, PORT, WEB_DIRECTORY } = process.env;
+// DATABASE_URL and MEDIA_DIRECTORY may name production's storage, which must not get the test login.
+const { DEV_DATABASE_URL, DEV_MEDIA_DIRECTORY, PORT, WEB_DIRECTORY } = process.env;
 
 async function createPersistence(): Promise<Persistence> {
-  if (!DATABASE_URL) {
+  if (!DEV_DATABASE_URL) {
     return createInMemoryPersistence();
   }
   const { openPersistence } = await import('@stopfolio/backend/src/database/open-persistence');
-  return openPersistence(DATABASE_URL, MEDIA_DIRECTORY || join(__dirname, '../build/media'));
+  return openPersistence(
+    DEV_DATABASE_URL,
+    DEV_MEDIA_DIRECTORY || join(__dirname, '../build/media'),
+  );
 }
 
 async function runDevServer(): Promise<void> {
@@ -43,7 +47,7 @@ async function runDevServer(): Promise<void> {
   const origin = await application.getUrl();
   console.log(`Development server: ${origin} (API reference at /docs)`);
   console.log(
-    `Storage: ${DATABASE_URL ? 'PostgreSQL' : 'in memory (set DATABASE_URL to keep data)'}`,
+    `Storage: ${DEV_DATABASE_URL ? 'PostgreSQL' : 'in memory (set DEV_DATABASE_URL to keep data)'}`,
   );
   console.log(`Test login: ${TEST_LOGIN.email} / ${TEST_LOGIN.password}`);
   process.on('disconnect', () => process.exit());

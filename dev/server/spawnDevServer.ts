@@ -31,8 +31,8 @@ export async function spawnDevServer(options: SpawnOptions = {}): Promise<DevSer
       NODE_OPTIONS: options.nodeOptions,
       PORT: String(options.port ?? 0),
       WEB_DIRECTORY: options.webDirectory && resolve(options.webDirectory),
-      DATABASE_URL: options.databaseUrl,
-      MEDIA_DIRECTORY: options.mediaDirectory,
+      DEV_DATABASE_URL: options.databaseUrl,
+      DEV_MEDIA_DIRECTORY: options.mediaDirectory,
     },
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
