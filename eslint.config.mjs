@@ -18,6 +18,13 @@ const NETWORK_GLOBALS = [
   'importScripts',
 ];
 
+const DATABASE_SELECTORS = [
+  "MemberExpression[property.name='database'][object.name!='adapters']",
+  'MemberExpression[property.name=/^(queryRows|executeBatch|statements)$/]',
+  'ObjectPattern > Property[key.name=/^(database|queryRows|executeBatch|statements)$/]',
+  'ImportDeclaration[source.value=/storage.recordRows$/]',
+];
+
 const forbidWorkspaces = (...names) => ({
   regex: `^(@stopfolio/|(\\.\\./)+)(${names.join('|')})(/|$)`,
   message: 'Imports run frontend → mobile/src → core ← backend, and only tests import dev.',
@@ -100,6 +107,19 @@ export default typescript.config(
           message: NETWORK_MESSAGE,
         })),
         { property: 'toSorted', message: 'Hermes has no Array.prototype.toSorted.' },
+      ],
+    },
+  },
+  {
+    files: APP_FILES,
+    ignores: [...TEST_FILES, 'core/src/{storage,sync}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...DATABASE_SELECTORS.map(selector => ({
+          selector,
+          message: 'Only core/src/storage and core/src/sync run SQL. Add a typed query there.',
+        })),
       ],
     },
   },

@@ -41,3 +41,16 @@ test.each([
     expect(listRestrictedLines(filePath, lines)).toEqual(lines);
   },
 );
+
+test('only storage and sync may reach the database', () => {
+  const lines = [
+    "import '../storage/recordRows';",
+    'readRows(store.database);',
+    'const { database } = store;',
+    "adapters.database.queryRows('SELECT 1');",
+    'adapters.database.executeBatch([]);',
+    "transaction.statements.push({ sql: 'DELETE FROM outbox' });",
+  ];
+  expect(listRestrictedLines('core/src/trips/sample.ts', lines)).toEqual(lines);
+  expect(listRestrictedLines('core/src/sync/sample.ts', lines)).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import type { RecordKey } from '@stopfolio/core/storage/recordRows';
+import type { RecordKey } from '@stopfolio/core/records/recordTypes';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { QueryRunner } from '../database/connect-database';
 import { checkpoints, media } from '../database/schema';

@@ -1,6 +1,6 @@
 import { HttpStatus } from '@nestjs/common';
 import { LIMITS } from '@stopfolio/core/foundation/limits';
-import type { RecordKey } from '@stopfolio/core/storage/recordRows';
+import type { RecordKey } from '@stopfolio/core/records/recordTypes';
 import { ApiException } from '../common/api-exception';
 import { issueTimestamp } from './change-timestamps';
 import {

@@ -1,4 +1,4 @@
-import type { RecordKey } from '@stopfolio/core/storage/recordRows';
+import type { RecordKey } from '@stopfolio/core/records/recordTypes';
 
 export interface AccountSyncState {
   /** The newest change timestamp. */

@@ -3,6 +3,7 @@ import { STORAGE_KEYS, type SecretStore } from '../foundation/adapters/KeyValueS
 import type { ApiClient } from '../api/ApiClient';
 import { ApiError } from '../api/ApiError';
 import { ListenerSet } from '../foundation/async/ListenerSet';
+import { hasAnyEnvelope } from '../storage/envelopeQueries';
 import type { RecordStore } from '../storage/RecordStore';
 import { resetSync } from '../sync/syncPosition';
 import { tokensSchema } from './accountSchemas';
@@ -74,8 +75,7 @@ export class AccountSession {
     if (!owner || (owner.email === email && owner.origin === this.getServerOrigin())) {
       return null;
     }
-    const rows = await this.dependencies.store.database.queryRows('SELECT 1 FROM records LIMIT 1');
-    return rows.length > 0 ? owner.email : null;
+    return (await hasAnyEnvelope(this.dependencies.store)) ? owner.email : null;
   }
 
   /** Joins the account: every local record and file is queued for upload. */

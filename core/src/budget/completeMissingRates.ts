@@ -1,5 +1,6 @@
 import { getRateTable, RATE_CACHE_KEY } from '../rates/rateCache';
 import { findRate, type RateTable } from '../rates/rateTable';
+import { listTripIdsNeedingRates } from '../storage/budgetQueries';
 import type { RecordStore } from '../storage/RecordStore';
 import type { Transaction } from '../storage/Transaction';
 import { findFixedRate } from './convertExpense';
@@ -40,20 +41,13 @@ export async function completeMissingRates(store: RecordStore): Promise<void> {
   }
 }
 
-/**
- * The trips with an expense that lacks a rate, or with an amount recorded in another home currency.
- * It matches JSON text, as Android's SQLite has no JSON functions, so that no other trip is parsed.
- */
-async function listCandidateTripIds({ database }: RecordStore): Promise<string[]> {
-  const homeCurrency = `substr(trip.data, instr(trip.data, '"homeCurrency":"') + 16, 3)`;
-  const rows = await database.queryRows<{ id: string }>(
-    `SELECT id FROM records trip WHERE type = 'trip' AND deleted = 0 AND EXISTS (
-      SELECT 1 FROM records WHERE trip_id = trip.id AND deleted = 0
-        AND type IN ('expense', 'settlementPayment')
-        AND (instr(data, '"rateToHome":null') > 0 OR instr(data,
-          CASE type WHEN 'expense' THEN '"homeCurrency":"' ELSE '"currency":"' END || ${homeCurrency}) = 0))`,
+async function listCandidateTripIds(store: RecordStore): Promise<string[]> {
+  const trips = await store.listRecords('trip');
+  const homeCurrencies = [...new Set(trips.map(({ data }) => data.homeCurrency))];
+  const tripIdGroups = await Promise.all(
+    homeCurrencies.map(currency => listTripIdsNeedingRates(store, currency)),
   );
-  return rows.map(({ id }) => id);
+  return tripIdGroups.flat();
 }
 
 async function fillExpenseRates(

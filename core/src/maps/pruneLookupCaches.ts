@@ -2,7 +2,7 @@ import type { FileStore } from '../foundation/adapters/FileStore';
 import { findFlightQuery } from '../flights/flightLegs';
 import { FLIGHT_STATUS_KEY_PREFIX, getFlightStatusKey } from '../flights/flightStatusCache';
 import type { AnyRecord } from '../records/recordTypes';
-import { queryRecords } from '../storage/recordRows';
+import { findRecords } from '../storage/recordQueries';
 import type { RecordStore } from '../storage/RecordStore';
 import { FORECAST_KEY_PREFIX, getForecastKey } from '../weather/forecastCache';
 import { GEOCODE_FAILURE_KEY_PREFIX } from './cardLocations';
@@ -41,8 +41,8 @@ export async function pruneLookupCaches(
     if (snapshots.size + valueKeys.length === 0) {
       return fileIds;
     }
-    const records = await queryRecords(store.database, "type IN ('trip', 'stop', 'card')", []);
-    const neededKeys = new Set((records as AnyRecord[]).flatMap(listCacheKeys));
+    const records = await findRecords(store, { types: ['trip', 'stop', 'card'] });
+    const neededKeys = new Set(records.flatMap(listCacheKeys));
     valueKeys
       .filter(key => !neededKeys.has(key))
       .forEach(key => transaction.setLocalValue(key, null));

@@ -1,4 +1,5 @@
 import type { PackingItem } from '../records/recordTypes';
+import { countRecordsByTrip } from '../storage/recordQueries';
 import type { RecordStore } from '../storage/RecordStore';
 import { assertNoIssues, findMissingFields } from '../foundation/validation/ValidationError';
 
@@ -120,9 +121,6 @@ export function setItemPacked(
   );
 }
 
-export async function countPackingItemsByTrip(store: RecordStore): Promise<Record<string, number>> {
-  const rows = await store.database.queryRows<{ trip_id: string; item_count: number }>(
-    "SELECT trip_id, count(*) AS item_count FROM records WHERE type = 'packingItem' AND deleted = 0 GROUP BY trip_id",
-  );
-  return Object.fromEntries(rows.map(row => [row.trip_id, row.item_count]));
+export function countPackingItemsByTrip(store: RecordStore): Promise<Record<string, number>> {
+  return countRecordsByTrip(store, 'packingItem');
 }

@@ -33,7 +33,11 @@ export const travelerDeclaration = declareRecord(
     /** A removed traveler is archived, never deleted, so that every expense keeps its names. */
     archived: z.boolean().default(false),
   },
-  { references: { tripId: 'trip' }, getTitle: traveler => traveler.name },
+  {
+    audience: 'budgetRecipients',
+    references: { tripId: 'trip' },
+    getTitle: traveler => traveler.name,
+  },
 );
 
 export const expenseDeclaration = declareRecord(
@@ -61,6 +65,7 @@ export const expenseDeclaration = declareRecord(
     createdAt: allowNull(z.iso.datetime()),
   },
   {
+    audience: 'budgetRecipients',
     references: {
       tripId: 'trip',
       payerId: 'traveler',
@@ -88,6 +93,7 @@ export const settlementPaymentDeclaration = declareRecord(
     date: calendarDateSchema,
   },
   {
+    audience: 'budgetRecipients',
     references: { tripId: 'trip', payerId: 'traveler', payeeId: 'traveler' },
     getTitle: payment => `${payment.amount} ${payment.currency}`,
   },
@@ -105,6 +111,7 @@ export const fixedRateDeclaration = declareRecord(
     rate: decimalSchema,
   },
   {
+    audience: 'budgetRecipients',
     references: { tripId: 'trip' },
     getTitle: ({ fromCurrency, toCurrency }) => `${fromCurrency}/${toCurrency}`,
   },

@@ -65,6 +65,7 @@ export const cardDeclaration = declareRecord(
     seat: shortTextSchema,
   },
   {
+    audience: 'allRecipients',
     references: { tripId: 'trip', stopId: 'stop' },
     getTitle: card => card.title,
     listSearchTexts: card => [

@@ -10,5 +10,5 @@ export const conflictDeclaration = declareRecord(
     updatedAt: z.string(),
     data: z.record(z.string(), z.unknown()),
   },
-  { references: {}, getTitle: () => '' },
+  { audience: 'ownerOnly', references: {}, getTitle: () => '' },
 );

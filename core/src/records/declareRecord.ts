@@ -1,6 +1,14 @@
 import * as z from 'zod';
 
+/**
+ * Who receives a record in a trip file: every recipient, those given the packing list, those given
+ * the budget, those for whom the user selects that record, or nobody. A backup holds every record.
+ */
+export type RecordAudience =
+  'allRecipients' | 'packingRecipients' | 'budgetRecipients' | 'selectedRecipients' | 'ownerOnly';
+
 interface RecordTraits<Data> {
+  audience: RecordAudience;
   /** Fields that hold the id, or a list of ids, of other records, with the type they refer to. */
   references: { [Field in keyof Data]?: string };
   /** Names the record in search results and in "Recently deleted". */

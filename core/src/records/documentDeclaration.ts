@@ -36,6 +36,7 @@ export const documentDeclaration = declareRecord(
     recognizedText: longTextSchema,
   },
   {
+    audience: 'selectedRecipients',
     references: { tripId: 'trip' },
     getTitle: document => document.title,
     listSearchTexts: document => [document.title, document.number, document.recognizedText],

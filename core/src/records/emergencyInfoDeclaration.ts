@@ -17,5 +17,5 @@ export const emergencyInfoDeclaration = declareRecord(
     policyNumber: shortTextSchema,
     insurerPhone: shortTextSchema,
   },
-  { references: {}, getTitle: () => '' },
+  { audience: 'ownerOnly', references: {}, getTitle: () => '' },
 );

@@ -11,6 +11,7 @@ export const packingItemDeclaration = declareRecord(
     order: z.number().default(0),
   },
   {
+    audience: 'packingRecipients',
     references: { tripId: 'trip' },
     getTitle: item => item.name,
     listSearchTexts: item => [item.name],

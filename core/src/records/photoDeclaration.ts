@@ -6,6 +6,7 @@ import { idSchema } from './fieldSchemas';
 export const photoDeclaration = declareRecord(
   { tripId: idSchema, image: attachmentSchema },
   {
+    audience: 'allRecipients',
     references: { tripId: 'trip' },
     getTitle: photo => photo.image.name,
     listMediaIds: photo => listAttachmentMediaIds([photo.image]),

@@ -37,6 +37,11 @@ export type RecordInput<Type extends RecordType> = z.input<(typeof DECLARATIONS)
 
 export const RECORD_TYPES = Object.keys(DECLARATIONS) as RecordType[];
 
+export interface RecordKey {
+  type: string;
+  id: string;
+}
+
 export interface RecordVersion {
   versionId: string;
   ancestors: string[];

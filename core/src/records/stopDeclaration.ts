@@ -24,6 +24,7 @@ export const stopDeclaration = declareRecord(
     depart: calendarDateSchema,
   },
   {
+    audience: 'allRecipients',
     references: { tripId: 'trip' },
     getTitle: stop => stop.name,
     listSearchTexts: stop => [stop.name],

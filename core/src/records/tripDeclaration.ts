@@ -19,6 +19,7 @@ export const tripDeclaration = declareRecord(
     createdAt: allowNull(z.iso.datetime()),
   },
   {
+    audience: 'allRecipients',
     references: {},
     getTitle: trip => trip.name,
     listSearchTexts: trip => [trip.name],

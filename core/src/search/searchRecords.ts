@@ -4,7 +4,7 @@ import {
   type AnyRecord,
   type RecordType,
 } from '../records/recordTypes';
-import { queryRecords } from '../storage/recordRows';
+import { findRecordsByText } from '../storage/searchQueries';
 import type { RecordStore } from '../storage/RecordStore';
 import { normalizeSearchText } from '../foundation/text/normalizeSearchText';
 
@@ -41,21 +41,10 @@ export async function searchRecords(
   if (terms.length === 0) {
     return [];
   }
-  // Normalized terms hold no GLOB metacharacter, and GLOB scans faster than instr or LIKE.
-  const matchCondition = terms.map(() => 'text GLOB ?').join(' AND ');
-  const patterns = terms.map(term => `*${term.slice(0, 1000)}*`);
-  const limitClause = `LIMIT ${groupLimit + 1}`;
+  const limit = groupLimit + 1;
   const groups = await Promise.all(
     SEARCHABLE_TYPES.map(async type => {
-      const records = await queryRecords(
-        store.database,
-        `type = ? AND id IN (
-          SELECT * FROM (SELECT id FROM search_texts WHERE type = ? AND ${matchCondition} ${limitClause})
-          UNION ALL
-          SELECT * FROM (SELECT id FROM records CROSS JOIN search_texts USING (type, id)
-            WHERE trip_id = ? AND type = ? AND ${matchCondition} ${limitClause}))`,
-        [type, type, ...patterns, preferredTripId, type, ...patterns],
-      );
+      const records = await findRecordsByText(store, { type, terms, preferredTripId, limit });
       return {
         type,
         records: rankRecords(records, terms, preferredTripId).slice(0, groupLimit),

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { Clock } from '../foundation/adapters/Clock';
 import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
+import { ListenerSet } from '../foundation/async/ListenerSet';
 import type { RecordType, StoredRecord } from '../records/recordTypes';
 import { migrateDatabase } from './migrations';
 import { queryRecords } from './recordRows';
@@ -10,7 +11,7 @@ import { Transaction, type StoreChange } from './Transaction';
 export class RecordStore {
   private readonly writeMutex = new Mutex();
   private isClosed = false;
-  private readonly listeners = new Set<(change: StoreChange) => void>();
+  private readonly listeners = new ListenerSet<StoreChange>();
 
   constructor(
     readonly database: SqlDatabase,
@@ -77,7 +78,7 @@ export class RecordStore {
       return builtResult;
     });
     if (transaction.statements.length > 0) {
-      this.listeners.forEach(listener => listener(transaction.change));
+      this.listeners.emitEvent(transaction.change);
     }
     return result;
   }
@@ -90,8 +91,7 @@ export class RecordStore {
 
   /** Returns the function that unsubscribes. */
   subscribeToChanges(listener: (change: StoreChange) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.listeners.addListener(listener);
   }
 
   private async queryLiveRecords<Type extends RecordType>(

@@ -1,5 +1,7 @@
 import { v4 as createUuid, v7 as createOrderedUuid } from 'uuid';
 import type { SqlDatabase, SqlStatement } from '../foundation/adapters/SqlDatabase';
+import { convertZodError } from '../foundation/validation/ValidationError';
+import { buildPurgeStatements, buildStoreStatements, queryEnvelopes } from './recordRows';
 import {
   getDeclaration,
   type RecordData,
@@ -8,15 +10,9 @@ import {
   type RecordType,
   type RecordVersion,
   type StoredRecord,
-} from '../records/recordTypes';
-import { convertZodError } from '../foundation/validation/ValidationError';
-import {
-  buildPurgeStatements,
-  buildStoreStatements,
-  parseRecordData,
-  queryEnvelopes,
   type RecordKey,
-} from './recordRows';
+} from '../records/recordTypes';
+import { parseRecordData } from '../records/recordData';
 
 const MAX_ANCESTOR_COUNT = 50;
 

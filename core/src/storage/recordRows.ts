@@ -1,9 +1,11 @@
 import type { SqlDatabase, SqlStatement } from '../foundation/adapters/SqlDatabase';
+import { getOwningTripId, listMediaIds } from '../records/recordData';
 import {
   getDeclaration,
   isRecordType,
   type AnyRecord,
   type RecordEnvelope,
+  type RecordKey,
 } from '../records/recordTypes';
 import { normalizeSearchText } from '../foundation/text/normalizeSearchText';
 
@@ -17,11 +19,6 @@ interface RecordRow {
   revision: number;
   ancestors: string;
   data: string;
-}
-
-export interface RecordKey {
-  type: string;
-  id: string;
 }
 
 /** Reads envelopes without validating `data`. `clauses` is the SQL after `FROM records`. */
@@ -63,37 +60,6 @@ export async function queryRecords(
     record =>
       ({ ...record, data: getDeclaration(record.type).schema.parse(record.data) }) as AnyRecord,
   );
-}
-
-/** Returns undefined when this release does not know `type` or `data` does not fit its schema. */
-export function parseRecordData(type: string, data: unknown): Record<string, unknown> | undefined {
-  return isRecordType(type) ? getDeclaration(type).schema.safeParse(data).data : undefined;
-}
-
-/** The trip that a record belongs to; for a trip, its own id. */
-export function getOwningTripId({
-  type,
-  id,
-  data,
-}: Pick<RecordEnvelope, 'type' | 'id' | 'data'>): string | null {
-  if (type === 'trip') {
-    return id;
-  }
-  return typeof data.tripId === 'string' ? data.tripId : null;
-}
-
-export function listMediaIds(
-  type: string,
-  validData: Record<string, unknown> | undefined,
-): string[] {
-  if (!validData || !isRecordType(type)) {
-    return [];
-  }
-  if (type === 'conflict') {
-    const loserType = String(validData.type);
-    return listMediaIds(loserType, parseRecordData(loserType, validData.data));
-  }
-  return getDeclaration(type).listMediaIds?.(validData) ?? [];
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
-import type { RecordKey } from '../storage/recordRows';
+import type { RecordKey } from '../records/recordTypes';
 import type { Transaction } from '../storage/Transaction';
 import { formatRecordKey, type ServerRecord } from './protocol';
 import { splitIntoChunks } from './splitIntoChunks';

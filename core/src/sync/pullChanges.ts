@@ -1,5 +1,5 @@
 import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
-import type { RecordKey } from '../storage/recordRows';
+import type { RecordKey } from '../records/recordTypes';
 import { queryLocalVersions, storeServerRecords } from './localVersions';
 import { formatRecordKey, pullResponseSchema, type PullResponse } from './protocol';
 import { runDuringRequest } from './runDuringRequest';

@@ -1,4 +1,5 @@
-import { parseRecordData, queryEnvelopes } from '../storage/recordRows';
+import { queryEnvelopes } from '../storage/recordRows';
+import { parseRecordData } from '../records/recordData';
 import type { RecordStore } from '../storage/RecordStore';
 import { clearMediaStates, readMediaStates } from './mediaStates';
 import { listLiveMediaReferences } from './offlineReadiness';

@@ -1,5 +1,5 @@
 import { isRecordType, type AnyRecord, type Conflict } from '../records/recordTypes';
-import { parseRecordData } from '../storage/recordRows';
+import { parseRecordData } from '../records/recordData';
 import type { RecordStore } from '../storage/RecordStore';
 
 export interface ConflictDetails {

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { FileStore } from '../foundation/adapters/FileStore';
-import type { RecordKey } from '../storage/recordRows';
+import { findUnreferencedMediaIds } from '../storage/mediaQueries';
+import { listTombstoneKeysBefore } from '../storage/trashQueries';
 import type { RecordStore } from '../storage/RecordStore';
 import { hasJoinedAccount } from '../sync/syncPosition';
 import { getTrashCutoff } from './listTrash';
@@ -13,10 +14,7 @@ export function purgeGuestTombstones(store: RecordStore): Promise<void> {
     if (await hasJoinedAccount(store)) {
       return;
     }
-    const expiredKeys = await store.database.queryRows<RecordKey>(
-      'SELECT type, id FROM records WHERE deleted = 1 AND updated_at < ?',
-      [getTrashCutoff(transaction.timeMs)],
-    );
+    const expiredKeys = await listTombstoneKeysBefore(store, getTrashCutoff(transaction.timeMs));
     expiredKeys.forEach(key => transaction.purgeRecord(key));
   });
 }
@@ -31,20 +29,11 @@ export async function deleteUnreferencedFiles(
 ): Promise<void> {
   const fileIds = await mediaFiles.listFileIds();
   await store.runTransaction(async transaction => {
-    const references = await store.database.queryRows<{ media_id: string }>(
-      'SELECT DISTINCT media_id FROM media_references',
-    );
-    const referencedIds = new Set(references.map(row => row.media_id));
-    const localValues = await store.database.queryRows<{ value: string }>(
-      'SELECT key || value AS value FROM local_values WHERE key <> ?',
-      [UNREFERENCED_FILES_KEY],
-    );
+    const unreferencedIds = await findUnreferencedMediaIds(store, fileIds, UNREFERENCED_FILES_KEY);
     const previousTimesMs =
       await store.getLocalValue<Record<string, number>>(UNREFERENCED_FILES_KEY);
     const firstSeenTimesMs: Record<string, number> = {};
-    for (const fileId of fileIds.filter(
-      id => !referencedIds.has(id) && !localValues.some(({ value }) => value.includes(id)),
-    )) {
+    for (const fileId of unreferencedIds) {
       const firstSeenMs = previousTimesMs?.[fileId] ?? transaction.timeMs;
       if (transaction.timeMs - firstSeenMs >= millisecondsInDay) {
         await mediaFiles.deleteFile(fileId);

@@ -1,5 +1,7 @@
 import type { RecordInput, RecordType } from '../records/recordTypes';
-import { getOwningTripId, queryEnvelopes, queryRecords } from '../storage/recordRows';
+import { hasEnvelope } from '../storage/envelopeQueries';
+import { findRecords } from '../storage/recordQueries';
+import { getOwningTripId } from '../records/recordData';
 import type { RecordStore } from '../storage/RecordStore';
 import type { Transaction } from '../storage/Transaction';
 
@@ -18,7 +20,7 @@ export function deleteRecord(store: RecordStore, key: TypedRecordKey): Promise<v
       await transaction.setDeleted(key, true);
       return;
     }
-    const records = await queryRecords(store.database, 'trip_id = ?', [key.id]);
+    const records = await findRecords(store, { tripId: key.id });
     const latestMs = records.reduce(
       (maxMs, record) => Math.max(maxMs, Date.parse(record.updatedAt)),
       transaction.timeMs,
@@ -40,7 +42,7 @@ export function restoreRecord(
   replacementTrip?: RecordInput<'trip'>,
 ): Promise<void> {
   return store.runTransaction(async transaction => {
-    const [record] = await queryRecords(store.database, 'type = ? AND id = ?', [type, id]);
+    const [record] = await findRecords(store, { types: [type], id });
     if (!record) {
       throw new Error(`no record of type (${type}) has id (${id})`);
     }
@@ -49,10 +51,7 @@ export function restoreRecord(
     }
     const tripId = getOwningTripId(record);
     if (tripId) {
-      const [trip] = await queryEnvelopes(store.database, "WHERE type = 'trip' AND id = ?", [
-        tripId,
-      ]);
-      if (trip) {
+      if (await hasEnvelope(store, { type: 'trip', id: tripId })) {
         await restoreTrip(store, transaction, tripId);
       } else if (replacementTrip) {
         transaction.createRecord('trip', replacementTrip, tripId);
@@ -69,7 +68,7 @@ async function restoreTrip(
   transaction: Transaction,
   tripId: string,
 ): Promise<void> {
-  const tombstones = await queryRecords(store.database, 'trip_id = ? AND deleted = 1', [tripId]);
+  const tombstones = await findRecords(store, { tripId, deleted: true });
   const deletedAt = tombstones.find(record => record.type === 'trip')?.updatedAt;
   for (const record of tombstones.filter(({ updatedAt }) => updatedAt === deletedAt)) {
     await transaction.setDeleted(record, false);

@@ -1,5 +1,5 @@
 import type { RecordData, RecordType } from '../../records/recordTypes';
-import { listMediaIds, parseRecordData } from '../../storage/recordRows';
+import { listMediaIds, parseRecordData } from '../../records/recordData';
 import type { FileRecord } from './tripFileFormat';
 
 export interface ContentSummary {

@@ -1,5 +1,5 @@
 import { getDeclaration, type RecordType } from '../../records/recordTypes';
-import { parseRecordData } from '../../storage/recordRows';
+import { parseRecordData } from '../../records/recordData';
 import { listAttachments } from './fileRecords';
 import type { FileRecord } from './tripFileFormat';
 

@@ -1,4 +1,5 @@
-import { getOwningTripId } from '../../storage/recordRows';
+import { getOwningTripId } from '../../records/recordData';
+import { getVersionIdsByRecordId } from '../../storage/envelopeQueries';
 import type { RecordStore } from '../../storage/RecordStore';
 import type { OpenedTripFile } from './openTripFile';
 import type { FileRecord } from './tripFileFormat';
@@ -19,10 +20,7 @@ export async function planImport(
   store: RecordStore,
   { manifest, records }: OpenedTripFile,
 ): Promise<ImportPlan> {
-  const rows = await store.database.queryRows<{ id: string; version_id: string }>(
-    'SELECT id, version_id FROM records',
-  );
-  const storedVersionIds = new Map(rows.map(row => [row.id, row.version_id]));
+  const storedVersionIds = await getVersionIdsByRecordId(store);
   const getGroupId = (record: FileRecord): string => getOwningTripId(record) ?? record.id;
   const clashingGroupIds = new Set<string>();
   const changedGroupIds = new Set<string>();

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { readdirSync, readFileSync } from 'node:fs';
 import { EMERGENCY_INFO_ID } from '../../records/emergencyInfoDeclaration';
+import { getDeclaration } from '../../records/recordTypes';
 import { settingsSchema } from '../../settings/settings';
 import { deleteRecord } from '../../trash/deleteRecord';
 import { selectRestorableSettings } from './selectRestorableSettings';
@@ -60,6 +61,20 @@ describe('a trip file', () => {
     const bytes = await sender.exportTrip(trip.id);
     expect(readArchiveText(bytes)).not.toContain('SECRET');
     expect(Object.keys(unzipSync(bytes)).filter(name => name.startsWith('media/'))).toHaveLength(6);
+  });
+
+  test('neither exports nor imports a type that is declared for its owner only', async () => {
+    const bytes = await sender.exportTrip(trip.id);
+    const audience = jest.replaceProperty(getDeclaration('packingItem'), 'audience', 'ownerOnly');
+    try {
+      expect(readArchiveText(bytes)).toContain('Rain jacket');
+      expect(readArchiveText(await sender.exportTrip(trip.id))).not.toContain('Rain jacket');
+      await expect(recipient.importFile(bytes)).rejects.toMatchObject({
+        code: 'unreadableTripFile',
+      });
+    } finally {
+      audience.restore();
+    }
   });
 
   test('files a ticked passport under the shared trip', async () => {

@@ -1,11 +1,12 @@
 import type { DocumentKind } from '../../records/documentDeclaration';
 import {
   getDeclaration,
+  RECORD_TYPES,
   type AnyRecord,
-  type RecordType,
   type TravelDocument,
 } from '../../records/recordTypes';
-import { getOwningTripId, parseRecordData, queryRecords } from '../../storage/recordRows';
+import { findRecords } from '../../storage/recordQueries';
+import { getOwningTripId, parseRecordData } from '../../records/recordData';
 import type { RecordStore } from '../../storage/RecordStore';
 import type { FileRecord } from './tripFileFormat';
 
@@ -24,15 +25,20 @@ export const DEFAULT_SHARE_SELECTION: ShareSelection = {
 };
 
 const PRIVATE_DOCUMENT_KINDS: DocumentKind[] = ['passport', 'visa', 'insurance'];
-const BUDGET_TYPES: RecordType[] = ['expense', 'traveler', 'settlementPayment', 'fixedRate'];
+const SELECTABLE_TYPES = RECORD_TYPES.filter(
+  type => getDeclaration(type).audience === 'selectedRecipients',
+);
 
-/** The trip's live records, and the documents that belong to all trips. */
-export function loadShareableRecords(store: RecordStore, tripId: string): Promise<AnyRecord[]> {
-  return queryRecords(
-    store.database,
-    "deleted = 0 AND (trip_id = ? OR (trip_id IS NULL AND type = 'document'))",
-    [tripId],
-  );
+/** The trip's live records, and the selectable ones that belong to all trips. */
+export async function loadShareableRecords(
+  store: RecordStore,
+  tripId: string,
+): Promise<AnyRecord[]> {
+  const recordGroups = await Promise.all([
+    findRecords(store, { tripId, deleted: false }),
+    findRecords(store, { types: SELECTABLE_TYPES, tripId: null, deleted: false }),
+  ]);
+  return recordGroups.flat();
 }
 
 /** The documents that the user chooses one by one: all but the receipts of expenses. */
@@ -64,22 +70,37 @@ export function selectSharedRecords(
   selection: ShareSelection,
 ): FileRecord[] {
   const selectableIds = new Set(listSelectableDocuments(records).map(({ id }) => id));
-  const sharedRecords = records.filter(record => {
-    if (record.type === 'document') {
-      return selectableIds.has(record.id)
-        ? isDocumentSelected(record, selection)
-        : selection.includesBudget;
-    }
-    if (record.type === 'packingItem') {
-      return selection.includesPacking;
-    }
-    return selection.includesBudget || !BUDGET_TYPES.includes(record.type);
-  });
+  const sharedRecords = records.filter(record => isRecordShared(record, selection, selectableIds));
   const sharedIds = new Set(sharedRecords.map(({ id }) => id));
   return sharedRecords.map(record => {
     const data = removeDanglingReferences(record, sharedIds);
     return { ...record, ancestors: [], data: getOwningTripId(record) ? data : { ...data, tripId } };
   });
+}
+
+function isRecordShared(
+  record: AnyRecord,
+  selection: ShareSelection,
+  selectableIds: Set<string>,
+): boolean {
+  switch (getDeclaration(record.type).audience) {
+    case 'allRecipients':
+      return true;
+    case 'packingRecipients':
+      return selection.includesPacking;
+    case 'budgetRecipients':
+      return selection.includesBudget;
+    case 'selectedRecipients':
+      // `selection` has choices for documents only. An expense's receipt is selected with the budget.
+      return (
+        record.type === 'document' &&
+        (selectableIds.has(record.id)
+          ? isDocumentSelected(record, selection)
+          : selection.includesBudget)
+      );
+    case 'ownerOnly':
+      return false;
+  }
 }
 
 function removeDanglingReferences(

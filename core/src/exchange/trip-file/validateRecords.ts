@@ -2,7 +2,7 @@ import { EMERGENCY_INFO_ID } from '../../records/emergencyInfoDeclaration';
 import { LIMITS } from '../../foundation/limits';
 import { exceedsDepth } from '../../records/exceedsDepth';
 import { getDeclaration, isRecordType } from '../../records/recordTypes';
-import { getOwningTripId, parseRecordData } from '../../storage/recordRows';
+import { getOwningTripId, parseRecordData } from '../../records/recordData';
 import { countDaysBetween } from '../../foundation/time/calendarDates';
 import { selectRecordData } from './fileRecords';
 import { assertReadable, TripFileError } from './TripFileError';
@@ -48,10 +48,10 @@ function validateTripRecord(record: FileRecord, tripId: string | undefined): voi
   if (!isRecordType(type)) {
     throw new TripFileError('newerTripFile', `type (${type}) of record (${id}) is unknown`);
   }
-  const canBelongToTrip = type === 'trip' || 'tripId' in getDeclaration(type).references;
+  const isShareable = getDeclaration(type).audience !== 'ownerOnly';
   assertReadable(!deleted && parseRecordData(type, data), `record (${id}) is not a valid ${type}`);
   assertReadable(
-    canBelongToTrip && getOwningTripId(record) === tripId,
+    isShareable && getOwningTripId(record) === tripId,
     `record (${id}) does not belong to trip (${tripId})`,
   );
 }

@@ -1,7 +1,7 @@
 import type { AnyRecord, Trip } from '@stopfolio/core/records/recordTypes';
 import { findMatchExcerpt, highlightMatches } from '@stopfolio/core/search/highlightMatches';
 import type { SearchGroup } from '@stopfolio/core/search/searchRecords';
-import { getOwningTripId } from '@stopfolio/core/storage/recordRows';
+import { getOwningTripId } from '@stopfolio/core/records/recordData';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';

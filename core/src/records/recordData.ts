@@ -1,0 +1,32 @@
+import { getDeclaration, isRecordType, type RecordEnvelope } from './recordTypes';
+
+/** Returns undefined when this release does not know `type` or `data` does not fit its schema. */
+export function parseRecordData(type: string, data: unknown): Record<string, unknown> | undefined {
+  return isRecordType(type) ? getDeclaration(type).schema.safeParse(data).data : undefined;
+}
+
+/** The trip that a record belongs to; for a trip, its own id. */
+export function getOwningTripId({
+  type,
+  id,
+  data,
+}: Pick<RecordEnvelope, 'type' | 'id' | 'data'>): string | null {
+  if (type === 'trip') {
+    return id;
+  }
+  return typeof data.tripId === 'string' ? data.tripId : null;
+}
+
+export function listMediaIds(
+  type: string,
+  validData: Record<string, unknown> | undefined,
+): string[] {
+  if (!validData || !isRecordType(type)) {
+    return [];
+  }
+  if (type === 'conflict') {
+    const loserType = String(validData.type);
+    return listMediaIds(loserType, parseRecordData(loserType, validData.data));
+  }
+  return getDeclaration(type).listMediaIds?.(validData) ?? [];
+}

@@ -1,0 +1,25 @@
+import type { RecordEnvelope, RecordKey } from '../records/recordTypes';
+import { queryEnvelopes } from './recordRows';
+import type { RecordStore } from './RecordStore';
+
+// These queries include tombstones and the records that only a newer release can read.
+
+export function listEnvelopes(store: RecordStore): Promise<RecordEnvelope[]> {
+  return queryEnvelopes(store.database, '');
+}
+
+export async function hasEnvelope(store: RecordStore, { type, id }: RecordKey): Promise<boolean> {
+  const sql = 'SELECT 1 FROM records WHERE type = ? AND id = ?';
+  return (await store.database.queryRows(sql, [type, id])).length > 0;
+}
+
+export async function hasAnyEnvelope(store: RecordStore): Promise<boolean> {
+  return (await store.database.queryRows('SELECT 1 FROM records LIMIT 1')).length > 0;
+}
+
+export async function getVersionIdsByRecordId(store: RecordStore): Promise<Map<string, string>> {
+  const rows = await store.database.queryRows<{ id: string; version_id: string }>(
+    'SELECT id, version_id FROM records',
+  );
+  return new Map(rows.map(row => [row.id, row.version_id]));
+}
