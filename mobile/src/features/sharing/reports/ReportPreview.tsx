@@ -1,4 +1,6 @@
 import { buildFileName } from '@stopfolio/core/exchange/outgoingFiles';
+import { buildExpenseReport } from '@stopfolio/core/exchange/reports/buildExpenseReport';
+import { buildItineraryReport } from '@stopfolio/core/exchange/reports/buildItineraryReport';
 import { renderReportHtml } from '@stopfolio/core/exchange/reports/renderReportHtml';
 import { renderReportText } from '@stopfolio/core/exchange/reports/renderReportText';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
@@ -16,8 +18,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { useServices } from '../../../services/useServices';
 import { radius, spacing } from '../../../theme/tokens';
 import { useExportAction } from '../useExportAction';
-import { useExpenseReportBuilder } from './useExpenseReportBuilder';
-import { useItineraryReportBuilder } from './useItineraryReportBuilder';
+import { useReportContext } from './useReportContext';
 
 export type ReportFormat = 'text' | 'itinerary' | 'expenses';
 
@@ -36,8 +37,7 @@ const ACTION_LABEL_KEYS =
 export function ReportPreview({ trip, format, onClose }: ReportPreviewProps): ReactNode {
   const { t, i18n } = useTranslation('sharing');
   const { fileSharer, pdfWriter, HtmlPreview } = useServices().adapters;
-  const buildItineraryReport = useItineraryReportBuilder();
-  const buildExpenseReport = useExpenseReportBuilder();
+  const reportContext = useReportContext();
   const isText = format === 'text';
   const { data: { title = '', content = '' } = {} } = useQuery({
     queryKey: ['report', trip.id, format],
@@ -46,8 +46,8 @@ export function ReportPreview({ trip, format, onClose }: ReportPreviewProps): Re
     throwOnError: true,
     async queryFn() {
       const report = await (format === 'expenses'
-        ? buildExpenseReport(trip)
-        : buildItineraryReport(trip, { hasMap: !isText }));
+        ? buildExpenseReport(reportContext, trip)
+        : buildItineraryReport(reportContext, trip, { hasMap: !isText }));
       return {
         title: report.title,
         content: isText ? renderReportText(report) : renderReportHtml(report, i18n.language),
