@@ -1,5 +1,5 @@
 const swcTransform = {
-  '\\.(ts|mjs)$': [
+  '\\.(ts|m?js)$': [
     '@swc/jest',
     {
       jsc: {
@@ -10,6 +10,7 @@ const swcTransform = {
     },
   ],
 };
+const esmOnlyCorePackages = ['image-dimensions'];
 const hermesSetupFile = '<rootDir>/dev/testing/removeNonHermesApis.ts';
 const modulePathIgnorePatterns = ['<rootDir>/[a-z0-9]+/(dist|build)/'];
 
@@ -19,6 +20,7 @@ function createNodeProject(directory, setupFiles = []) {
     roots: [`<rootDir>/${directory}`],
     testMatch: ['**/*.test.ts'],
     transform: swcTransform,
+    transformIgnorePatterns: [`node_modules/(?!${esmOnlyCorePackages.join('|')})`],
     // A global look-up inside Jest's sandbox is slow enough to dominate image processing.
     sandboxInjectedGlobals: ['Math'],
     modulePathIgnorePatterns,
@@ -36,6 +38,7 @@ const untranspiledPackages = [
   'd3-',
   'internmap',
   'uuid',
+  ...esmOnlyCorePackages,
 ];
 
 module.exports = {

@@ -57,6 +57,7 @@ test.each([
   ['an SVG', 'unsupportedFormat', async () => Buffer.from('<svg width="9" height="9"/>')],
   ['a truncated JPEG', 'corruptImage', async () => (await createTaggedPhoto()).subarray(0, -40)],
   ['a truncated PNG', 'corruptImage', async () => (await createImage('png')).subarray(0, -20)],
+  ['a truncated WebP', 'corruptImage', async () => (await createImage('webp')).subarray(0, -4)],
   ['a truncated PDF', 'corruptPdf', async () => (await createTicket()).subarray(0, -30)],
   [
     'a PDF cut inside an update',

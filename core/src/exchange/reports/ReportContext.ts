@@ -6,13 +6,39 @@ import type { RecordStore } from '../../storage/RecordStore';
 import type { CardEvent } from '../../timeline/cardEvents';
 
 type ItineraryTextKey =
-  | 'localTimes' | 'days' | 'route' | 'stop' | 'dates' | 'stay' | 'freeDay' | 'freeDays'
-  | 'arriveAt' | 'stayingAt' | 'inTransit' | 'shortenedNotes';
+  | 'localTimes'
+  | 'days'
+  | 'route'
+  | 'stop'
+  | 'dates'
+  | 'stay'
+  | 'freeDay'
+  | 'freeDays'
+  | 'arriveAt'
+  | 'stayingAt'
+  | 'inTransit'
+  | 'shortenedNotes';
 
 type ExpenseTextKey =
-  | 'expenseTitle' | 'expenses' | 'number' | 'date' | 'merchant' | 'category' | 'payer' | 'amount'
-  | 'homeAmount' | 'total' | 'noRate' | 'unconverted' | 'categories' | 'receipts' | 'receiptsNote'
-  | 'receiptNumber' | 'receiptPage' | 'receiptPdf' | 'receiptMissing';
+  | 'expenseTitle'
+  | 'expenses'
+  | 'number'
+  | 'date'
+  | 'merchant'
+  | 'category'
+  | 'payer'
+  | 'amount'
+  | 'homeAmount'
+  | 'total'
+  | 'noRate'
+  | 'unconverted'
+  | 'categories'
+  | 'receipts'
+  | 'receiptsNote'
+  | 'receiptNumber'
+  | 'receiptPage'
+  | 'receiptPdf'
+  | 'receiptMissing';
 
 export interface ReportLabels {
   /** Text that only reports use, with `values` interpolated. Screens share the other labels. */

@@ -44,7 +44,10 @@ function listLocationDetails(formatters: ReportFormatters, card: CardData): Repo
   return (['start', 'end'] as const)
     .map(endpoint => ({
       label: formatters.getEndpointLabel(card, endpoint),
-      value: joinCaptionParts(card[`${LOCATION_FIELDS[endpoint]}Code`], card[LOCATION_FIELDS[endpoint]]),
+      value: joinCaptionParts(
+        card[`${LOCATION_FIELDS[endpoint]}Code`],
+        card[LOCATION_FIELDS[endpoint]],
+      ),
     }))
     .filter(({ value }) => value);
 }

@@ -19,7 +19,10 @@ export async function buildExpenseReport(context: ReportContext, trip: Trip): Pr
   const sections: ReportSection[] = [
     {
       heading: labels.getText('expenses'),
-      caption: unconvertedCount > 0 ? labels.getText('unconverted', { count: unconvertedCount }) : undefined,
+      caption:
+        unconvertedCount > 0
+          ? labels.getText('unconverted', { count: unconvertedCount })
+          : undefined,
       table: buildExpenseTable(context, budget, expenses, total),
     },
     {
@@ -86,7 +89,9 @@ function buildExpenseTable(
       return [
         ...textColumns.map(name => texts[name]),
         formatters.formatMoney(data.amount, data.currency),
-        homeAmount === null ? labels.getText('noRate') : formatters.formatMoney(homeAmount, homeCurrency),
+        homeAmount === null
+          ? labels.getText('noRate')
+          : formatters.formatMoney(homeAmount, homeCurrency),
       ];
     }),
     totalRow: [...textColumns.map(() => ''), labels.getText('total'), total],

@@ -1,7 +1,12 @@
 import { joinCaptionParts } from '../../foundation/text/joinCaptionParts';
 import { countDaysBetween } from '../../foundation/time/calendarDates';
 import type { Card, Stop, Trip } from '../../records/recordTypes';
-import { buildTimeline, isFreeDay, type TimelineDay, type TimelineRow } from '../../timeline/buildTimeline';
+import {
+  buildTimeline,
+  isFreeDay,
+  type TimelineDay,
+  type TimelineRow,
+} from '../../timeline/buildTimeline';
 import type { CardEvent } from '../../timeline/cardEvents';
 import { sortStops } from '../../trips/stopOrder';
 import { buildCardEntry } from './buildCardEntry';
@@ -103,8 +108,14 @@ function buildDaySection(
   }
   const { day } = row;
   return {
-    heading: joinCaptionParts(labels.getDayLabel(day.dayNumber), formatters.formatDate(day.date, 'full')),
-    caption: joinCaptionParts(isFreeDay(day) && labels.getText('freeDay'), describeDays(labels, [day])),
+    heading: joinCaptionParts(
+      labels.getDayLabel(day.dayNumber),
+      formatters.formatDate(day.date, 'full'),
+    ),
+    caption: joinCaptionParts(
+      isFreeDay(day) && labels.getText('freeDay'),
+      describeDays(labels, [day]),
+    ),
     entries: day.events.map(event => buildEntry(event.card, event)),
   };
 }

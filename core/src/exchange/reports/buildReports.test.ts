@@ -30,7 +30,12 @@ const formatters = {
 };
 
 function createContext(store) {
-  const decodeImage = async bytes => ({ width: 300, height: 400, encodeJpeg: async () => bytes, releaseImage() {} });
+  const decodeImage = async bytes => ({
+    width: 300,
+    height: 400,
+    encodeJpeg: async () => bytes,
+    releaseImage() {},
+  });
   const media = { mediaFiles: new InMemoryFileStore(), imageProcessor: { decodeImage } };
   return { store, media, labels, formatters, today: '2027-05-20' };
 }
@@ -49,19 +54,27 @@ async function buildItinerary(records, hasMap = false) {
 const listEntries = report => report.sections.flatMap(({ entries = [] }) => entries);
 
 describe('a card entry', () => {
-  const buildEntry = fields => buildCardEntry({ labels, formatters }, { ...createCardFixture({}).data, ...fields });
+  const buildEntry = fields =>
+    buildCardEntry({ labels, formatters }, { ...createCardFixture({}).data, ...fields });
 
   test('has every plain field of the field table once', () => {
     const names = listPlainFields('card').map(({ name }) => name);
-    const { code, details, notes } = buildEntry(Object.fromEntries(names.map(name => [name, name])));
+    const { code, details, notes } = buildEntry(
+      Object.fromEntries(names.map(name => [name, name])),
+    );
     expect([code.value, notes, ...details.map(({ value }) => value)].sort()).toEqual(names.sort());
   });
 
   test('names the mode and the known locations of an unscheduled journey', () => {
-    expect(buildEntry({ type: 'transport', transportMode: 'train', origin: 'Porto', seat: '12' })).toMatchObject({
+    expect(
+      buildEntry({ type: 'transport', transportMode: 'train', origin: 'Porto', seat: '12' }),
+    ).toMatchObject({
       lead: '',
       caption: 'train',
-      details: [{ label: 'start', value: 'Porto' }, { label: 'seat', value: '12' }],
+      details: [
+        { label: 'start', value: 'Porto' },
+        { label: 'seat', value: '12' },
+      ],
     });
   });
 
@@ -71,10 +84,17 @@ describe('a card entry', () => {
 });
 
 describe('an itinerary', () => {
-  const lisbon = ['stop', { name: 'Lisbon', order: 0, arrive: '2027-06-01', depart: '2027-06-04', lat: 38.7, lon: -9.1 }];
+  const lisbon = [
+    'stop',
+    { name: 'Lisbon', order: 0, arrive: '2027-06-01', depart: '2027-06-04', lat: 38.7, lon: -9.1 },
+  ];
 
   test('lists the route, the days and then unscheduled cards', async () => {
-    const report = await buildItinerary([lisbon, ['card', { type: 'restaurant', title: 'Dinner', startAt: '2027-06-01T20:00' }], ['card', { type: 'contact', title: 'Ana' }]]);
+    const report = await buildItinerary([
+      lisbon,
+      ['card', { type: 'restaurant', title: 'Dinner', startAt: '2027-06-01T20:00' }],
+      ['card', { type: 'contact', title: 'Ana' }],
+    ]);
     expect(report).toMatchObject({
       title: 'Summer trip',
       subtitle: '2027-06-01/2027-06-10 · days 10',
@@ -85,7 +105,10 @@ describe('an itinerary', () => {
     expect(firstDay.heading).toBe('day 1 · 2027-06-01');
     expect(firstDay.caption).toContain('arriveAt Lisbon');
     expect(report.sections.at(-2).heading).toBe('freeDays 2 10 · 2027-06-02/2027-06-10');
-    expect(report.sections.at(-1)).toMatchObject({ heading: 'unscheduled', entries: [{ title: 'Ana' }] });
+    expect(report.sections.at(-1)).toMatchObject({
+      heading: 'unscheduled',
+      entries: [{ title: 'Ana' }],
+    });
   });
 
   test('has a map only on request', async () => {
@@ -94,7 +117,15 @@ describe('an itinerary', () => {
   });
 
   test('repeats only the confirmation number at check-out', async () => {
-    const hotel = { type: 'hotel', title: 'Casa', startAt: '2027-06-01T15:00', endAt: '2027-06-03T11:00', confirmation: 'A1', address: 'Rua 1', notes: 'Door 12' };
+    const hotel = {
+      type: 'hotel',
+      title: 'Casa',
+      startAt: '2027-06-01T15:00',
+      endAt: '2027-06-03T11:00',
+      confirmation: 'A1',
+      address: 'Rua 1',
+      notes: 'Door 12',
+    };
     const code = { label: 'confirmation', value: 'A1' };
     expect(listEntries(await buildItinerary([['card', hotel]]))).toMatchObject([
       { lead: '15:00', code, details: [{ label: 'address', value: 'Rua 1' }], notes: 'Door 12' },
@@ -105,7 +136,13 @@ describe('an itinerary', () => {
   test('prints the notes of one booking once', async () => {
     const flights = ['A1', 'A1', 'B2'].map((confirmation, index) => [
       'card',
-      { type: 'flight', title: 'Flight', startAt: `2027-06-0${index + 1}T09:00`, confirmation, notes: 'One bag' },
+      {
+        type: 'flight',
+        title: 'Flight',
+        startAt: `2027-06-0${index + 1}T09:00`,
+        confirmation,
+        notes: 'One bag',
+      },
     ]);
     const entries = listEntries(await buildItinerary(flights));
     expect(entries.map(({ notes }) => notes)).toEqual(['One bag', '', 'One bag']);
@@ -115,9 +152,18 @@ describe('an itinerary', () => {
 describe('an expense report', () => {
   test('numbers expenses by date and leaves one without a rate out of the total', async () => {
     const budget = await createBudgetFixture('EUR');
-    await budget.saveExpense({ date: '2027-06-05', merchant: 'Ramen', category: 'food', amount: '900', currency: 'JPY' });
+    await budget.saveExpense({
+      date: '2027-06-05',
+      merchant: 'Ramen',
+      category: 'food',
+      amount: '900',
+      currency: 'JPY',
+    });
     await budget.saveExpense({ merchant: 'Café', category: 'food', amount: '12' });
-    const { subtitle, sections } = await buildExpenseReport(createContext(budget.store), budget.trip);
+    const { subtitle, sections } = await buildExpenseReport(
+      createContext(budget.store),
+      budget.trip,
+    );
     expect(subtitle).toBe('2027-06-01/2027-06-10 · 2 expenses · 12 EUR');
     expect(sections).toMatchObject([
       {
@@ -146,12 +192,19 @@ describe('an expense report', () => {
     const budget = await createBudgetFixture('EUR');
     const context = createContext(budget.store);
     const attachments = ['image/jpeg', 'image/jpeg', 'application/pdf'].map(mimeType => ({
-      mediaId: randomUUID(), thumbnailId: null, mimeType, name: 'receipt', byteCount: 3,
+      mediaId: randomUUID(),
+      thumbnailId: null,
+      mimeType,
+      name: 'receipt',
+      byteCount: 3,
     }));
     await context.media.mediaFiles.writeFile(attachments[0].mediaId, Uint8Array.of(1, 2, 3));
     await budget.saveExpense({ merchant: 'Café', amount: '12', attachments });
     expect((await buildExpenseReport(context, budget.trip)).sections[2].figures).toEqual([
-      { imageUri: 'data:image/jpeg;base64,AQID', caption: 'receiptNumber 1 · Café · 12 EUR · receiptPage 1 3' },
+      {
+        imageUri: 'data:image/jpeg;base64,AQID',
+        caption: 'receiptNumber 1 · Café · 12 EUR · receiptPage 1 3',
+      },
       { imageUri: null, caption: expect.stringMatching(/receiptPage 2 3 · receiptMissing$/) },
       { imageUri: null, caption: expect.stringMatching(/receiptPage 3 3 · receiptPdf$/) },
     ]);

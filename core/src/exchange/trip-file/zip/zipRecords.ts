@@ -1,7 +1,7 @@
 import { assertReadable } from '../TripFileError';
 
-// fflate inflates and deflates, but its ZIP classes write no ZIP64, which a backup over 4 GB needs,
-// and verify no checksum. These are the records of the ZIP specification (PKWARE APPNOTE 4.3).
+// The records of the ZIP specification (PKWARE APPNOTE 4.3) that `readZip` decodes. The library
+// table in docs/architecture.md says why no library reads them.
 
 export const MAX_UINT16 = 0xffff;
 export const MAX_UINT32 = 0xffffffff;
@@ -11,8 +11,6 @@ export const ZIP64_FIELD_ID = 1;
 
 export interface ZipRecord<Field extends string> {
   byteCount: number;
-  /** An omitted field is 0. */
-  encode(values: Partial<Record<Field, number>>): Uint8Array;
   decode(bytes: Uint8Array, offset?: number): Record<Field, number>;
   isAt(bytes: Uint8Array, offset: number): boolean;
 }
@@ -39,16 +37,6 @@ function defineRecord<Field extends string>(
   return {
     byteCount,
     isAt,
-    encode(values) {
-      const bytes = new Uint8Array(byteCount);
-      bytes.set(signature);
-      for (const { name, size, offset } of fields) {
-        for (let index = 0; index < size; index++) {
-          bytes[offset + index] = Math.floor((values[name] ?? 0) / 256 ** index) % 256;
-        }
-      }
-      return bytes;
-    },
     decode(bytes, start = 0) {
       assertReadable(
         isAt(bytes, start),
@@ -85,7 +73,6 @@ export const DIRECTORY_HEADER = defineRecord([0x50, 0x4b, 1, 2], {
   attributes: 6,
   headerOffset: 4,
 });
-export const ZIP64_OFFSET_FIELD = defineRecord([ZIP64_FIELD_ID, 0, 8, 0], { headerOffset: 8 });
 export const ZIP64_END = defineRecord([0x50, 0x4b, 6, 6], {
   remainingSize: 8,
   versionMadeBy: 2,
