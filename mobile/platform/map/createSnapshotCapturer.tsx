@@ -1,5 +1,6 @@
 import type { SnapshotImage, SnapshotRequest } from '@stopfolio/core/maps/mapSnapshots';
 import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { createStore, useStore } from 'zustand';
 import type { MapRenderer } from '../../src/adapters/MapRenderer';
 import { createLazyComponent } from '../../src/components/LazyComponent';
@@ -43,7 +44,9 @@ export function createSnapshotCapturer(): Pick<MapRenderer, 'captureSnapshot' | 
 
   function CaptureHost(): ReactNode {
     return useStore(pendingCaptures).map(({ captureId, ...props }) => (
-      <SnapshotView key={captureId} {...props} />
+      <ErrorBoundary key={captureId} fallback={null} onError={props.onFailure}>
+        <SnapshotView {...props} />
+      </ErrorBoundary>
     ));
   }
 

@@ -1,6 +1,6 @@
 import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
-import { useEffect, useState, type ReactNode } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Camera,
   getDefaultCameraDevice,
@@ -9,6 +9,7 @@ import {
   type CameraDevice,
 } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../../src/adapters/ImageCapturer';
+import { isAppInForeground, subscribeToAppState } from '../../src/services/appState';
 import { openTemporaryFile } from './openTemporaryFile';
 
 export function PhoneCameraView({ isTorchOn, onStateChange }: CameraViewProps): ReactNode {
@@ -17,14 +18,7 @@ export function PhoneCameraView({ isTorchOn, onStateChange }: CameraViewProps): 
   const [isRunning, setIsRunning] = useState(false);
   // The default on iOS is HEIF, which Skia cannot decode.
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
-  const [isInForeground, setIsInForeground] = useState(true);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      setIsInForeground(state !== 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
+  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
 
   useEffect(() => {
     const reportUnavailable = (): void => onStateChange({ status: 'unavailable' });

@@ -1,32 +1,46 @@
-import type { ReactNode } from 'react';
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { SyncTask } from '../features/account/SyncTask';
-import { ReminderTask } from '../features/documents/ReminderTask';
-import { MapCaptureTask } from '../features/maps/MapCaptureTask';
-import { IncomingFileTask } from '../features/sharing/IncomingFileTask';
-import { EntitlementTask } from '../features/pro/EntitlementTask';
-import { RatesTask } from '../features/rates/RatesTask';
-import { RecognitionTask } from '../features/receipts/RecognitionTask';
-import { CleanupTask } from '../features/trash/CleanupTask';
-import { WidgetTask } from '../features/widgets/WidgetTask';
+import { createLazyComponent } from '../components/LazyComponent';
+import { useAppNavigation } from '../routes/useAppNavigation';
+import { subscribeToActivation } from '../services/appState';
+import { TASK_NAMES } from '../services/taskNames';
+import { useServices } from '../services/useServices';
 
-const TASKS = [
-  IncomingFileTask,
-  SyncTask,
-  EntitlementTask,
-  RatesTask,
-  ReminderTask,
-  WidgetTask,
-  MapCaptureTask,
-  RecognitionTask,
-  CleanupTask,
+/** Views that accompany tasks. No task depends on their being mounted to keep running. */
+const TASK_VIEWS = [
+  createLazyComponent(async () => (await import('../features/account/SignInPrompt')).SignInPrompt),
+  createLazyComponent(async () => (await import('../features/maps/MapCaptureHost')).MapCaptureHost),
 ];
 
-/** Work that runs while the app is open. A task that fails never takes a screen down. */
+/** Runs the background tasks while mounted. */
 export function BackgroundTasks(): ReactNode {
-  return TASKS.map((Task, index) => (
+  const services = useServices();
+  const navigation = useAppNavigation();
+  const openPath = useLinkTo();
+
+  useEffect(() => {
+    const { taskSupervisor } = services;
+    for (const name of TASK_NAMES) {
+      // Loading is part of each start, so that a failed load is supervised too.
+      taskSupervisor.startTask(name, async scope => {
+        const [{ BACKGROUND_TASKS }, { createTaskHost }] = await Promise.all([
+          import('../services/tasks/backgroundTasks'),
+          import('./createTaskHost'),
+        ]);
+        scope.runAction(() =>
+          BACKGROUND_TASKS[name](scope, services, createTaskHost(navigation, openPath)),
+        );
+      });
+    }
+    return () => taskSupervisor.stopTasks();
+  }, [services, navigation, openPath]);
+
+  useEffect(() => subscribeToActivation(services.taskSupervisor.restartFailedTasks), [services]);
+
+  return TASK_VIEWS.map((TaskView, index) => (
     <ErrorBoundary key={index} fallback={null}>
-      <Task />
+      <TaskView />
     </ErrorBoundary>
   ));
 }

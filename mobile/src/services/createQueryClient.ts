@@ -9,7 +9,7 @@ export interface StoreDependencies {
   localKeyPrefixes?: string[];
 }
 
-function isAffectedBy(
+export function isAffectedBy(
   { recordTypes = [], localKeyPrefixes = [] }: StoreDependencies,
   change: StoreChange,
 ): boolean {

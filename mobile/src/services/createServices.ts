@@ -1,5 +1,6 @@
 import { ApiClient } from '@stopfolio/core/api/ApiClient';
 import { NetworkLog } from '@stopfolio/core/api/NetworkLog';
+import { TaskSupervisor } from '@stopfolio/core/foundation/async/TaskSupervisor';
 import { isPurposeAllowed } from '@stopfolio/core/settings/settings';
 import { openRecordStore } from '@stopfolio/core/storage/RecordStore';
 import type { QueryClient } from '@tanstack/react-query';
@@ -10,12 +11,14 @@ import { createAccountServices, type AccountServices } from './createAccountServ
 import { createProServices, type ProServices } from './createProServices';
 import { createQueryClient } from './createQueryClient';
 import { createSettingsStore } from './createSettingsStore';
+import type { TaskName } from './taskNames';
 
 export interface AppServices extends BaseServices {
   account: AccountServices;
   pro: ProServices;
   formatters: Formatters;
   queryClient: QueryClient;
+  taskSupervisor: TaskSupervisor<TaskName>;
 }
 
 /** Opens the device's storage. Makes no network request. */
@@ -43,5 +46,8 @@ export async function createServices(adapters: PlatformAdapters): Promise<AppSer
     pro,
     formatters: createFormatters(adapters.device.locale),
     queryClient: createQueryClient(store),
+    taskSupervisor: new TaskSupervisor((name, error) =>
+      console.warn(`background task (${name}) failed`, error),
+    ),
   };
 }

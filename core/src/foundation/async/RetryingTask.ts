@@ -1,7 +1,4 @@
-const FIRST_RETRY_DELAY_MS = 2000;
-const MAX_RETRY_DELAY_MS = 15 * 60_000;
-/** Spreads out the devices that a server outage failed at the same moment. */
-const JITTER_FRACTION = 0.2;
+import { calculateRetryDelayMs } from './calculateRetryDelayMs';
 
 /** Runs `action` one at a time, and after a failure again with exponential backoff. */
 export class RetryingTask {
@@ -67,11 +64,7 @@ export class RetryingTask {
         this.failureCount = 0;
       } catch (error) {
         this.lastError = error;
-        const delayMs = Math.min(
-          FIRST_RETRY_DELAY_MS * 2 ** this.failureCount++,
-          MAX_RETRY_DELAY_MS,
-        );
-        this.scheduleRun(delayMs * (1 - JITTER_FRACTION * Math.random()));
+        this.scheduleRun(calculateRetryDelayMs(this.failureCount++));
       }
     }
     this.activeRun = null;

@@ -28,7 +28,7 @@ import { sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { MeasuredView } from '../../components/MeasuredView';
 import { TileButton } from '../media/TileButton';
-import { useFileErrorMessage } from '../media/useAttachmentImport';
+import { describeFileError } from '../media/fileErrorMessages';
 import { CropEditor } from './CropEditor';
 import { useCropSource } from './useCropSource';
 
@@ -52,7 +52,6 @@ export function CropStep({
   const { t } = useTranslation('media');
   const { colors } = useTheme();
   const { mediaFiles } = useServices().adapters;
-  const describeFileError = useFileErrorMessage();
   const source = useCropSource(file, error => {
     showSnackbar({ text: describeFileError(file, error) });
     onSkip();

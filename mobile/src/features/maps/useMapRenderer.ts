@@ -1,8 +1,8 @@
-import { isPurposeAllowed } from '@stopfolio/core/settings/settings';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { MapRenderer } from '../../adapters/MapRenderer';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSettings } from '../../hooks/useSettings';
+import { getAllowedMapRenderer } from '../../services/getAllowedMapRenderer';
 import { useServices } from '../../services/useServices';
 
 export interface StreetMap {
@@ -10,12 +10,8 @@ export interface StreetMap {
   attribution: string;
 }
 
-/** The device's street map if the user's privacy choices allow it, whether or not it is online. */
 export function useMapRenderer(): MapRenderer | null {
-  const { mapRenderer } = useServices().adapters;
-  const settings = useSettings();
-  const hasConsent = !mapRenderer?.vendor || settings.allowsSystemMaps;
-  return hasConsent && isPurposeAllowed(settings, 'mapTiles') ? mapRenderer : null;
+  return getAllowedMapRenderer(useServices().adapters, useSettings());
 }
 
 /** The street map if it can be shown now; null when it cannot, undefined while that is unknown. */

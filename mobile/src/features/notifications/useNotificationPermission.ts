@@ -2,15 +2,14 @@ import type { NotificationPermission } from '@stopfolio/core/foundation/adapters
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { subscribeToActivation } from '../../services/appState';
+import { createNotificationPermissionQuery } from '../../services/sharedQueries';
 import { useServices } from '../../services/useServices';
 
 export interface NotificationPermissionState {
   /** Undefined while loading. */
   permission: NotificationPermission | undefined;
-  /** Changes with each reading, and so on each return to the foreground. */
-  checkedAtMs: number;
   requestPermission: () => Promise<void>;
   /** The button that leads to the permission, where there is one. */
   grantAction: { label: string; onPress: () => void } | undefined;
@@ -18,23 +17,10 @@ export interface NotificationPermissionState {
 
 export function useNotificationPermission(): NotificationPermissionState {
   const { t } = useTranslation('documents');
-  const { notificationScheduler, openSystemSettings } = useServices().adapters;
-  const {
-    data: permission,
-    dataUpdatedAt: checkedAtMs,
-    refetch,
-  } = useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => notificationScheduler.getPermission(),
-    staleTime: Infinity,
-  });
-  useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      state => state === 'active' && refetch(),
-    );
-    return () => subscription.remove();
-  }, [refetch]);
+  const services = useServices();
+  const { notificationScheduler, openSystemSettings } = services.adapters;
+  const { data: permission, refetch } = useQuery(createNotificationPermissionQuery(services));
+  useEffect(() => subscribeToActivation(refetch), [refetch]);
 
   const requestPermission = useAction(async () => {
     await notificationScheduler.requestPermission();
@@ -49,7 +35,6 @@ export function useNotificationPermission(): NotificationPermissionState {
   };
   return {
     permission,
-    checkedAtMs,
     requestPermission,
     grantAction: permission && grantActions[permission],
   };

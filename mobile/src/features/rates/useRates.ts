@@ -1,10 +1,11 @@
-import { RATE_CACHE_KEY, refreshRates, type RateCache } from '@stopfolio/core/rates/rateCache';
+import { RATE_CACHE_KEY, type RateCache } from '@stopfolio/core/rates/rateCache';
 import type { RateTable } from '@stopfolio/core/rates/rateTable';
 import { getLocalDateTime } from '@stopfolio/core/foundation/time/calendarDates';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocalValue } from '../../hooks/useStoreQuery';
+import { createRateRefreshMutation } from '../../services/sharedQueries';
 import { useServices } from '../../services/useServices';
 
 /** Undefined while loading; null until the first table has arrived. */
@@ -12,10 +13,8 @@ export function useRateCache(): RateCache | null | undefined {
   return useLocalValue<RateCache>(RATE_CACHE_KEY);
 }
 
-/** Refreshes share one scope and run in turn, so simultaneous callers make one request. */
 export function useRateRefresh(): UseMutationResult<void, Error, void> {
-  const { store, apiClient } = useServices();
-  return useMutation({ mutationFn: () => refreshRates(store, apiClient), scope: { id: 'rates' } });
+  return useMutation(createRateRefreshMutation(useServices()));
 }
 
 /** "Rates as of <date>", in the device's time zone. */

@@ -5,12 +5,12 @@ import { Column } from '../../components/Column';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { useTheme } from '../../theme/useTheme';
-import { useScanProgress } from './useScans';
+import { useScanFraction } from './useScans';
 
 export function ScanProgress(): ReactNode {
   const { t } = useTranslation('receipts');
   const { colors } = useTheme();
-  const fraction = useScanProgress(progress => progress.fraction);
+  const fraction = useScanFraction();
   return (
     <Row gap="sm">
       <ActivityIndicator aria-hidden color={colors.accent} />

@@ -6,7 +6,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { subscribeToAppState } from '../../services/appState';
 import { IconButton } from '../../components/IconButton';
 import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
@@ -80,9 +80,9 @@ function DocumentNumber({ number }: { number: string }): ReactNode {
   const [isRevealed, setIsRevealed] = useState(false);
   useFocusEffect(
     useCallback(() => {
-      const subscription = AppState.addEventListener('change', () => setIsRevealed(false));
+      const unsubscribe = subscribeToAppState(() => setIsRevealed(false));
       return () => {
-        subscription.remove();
+        unsubscribe();
         setIsRevealed(false);
       };
     }, []),

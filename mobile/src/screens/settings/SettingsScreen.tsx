@@ -19,6 +19,7 @@ import { ProSection } from '../../features/pro/ProSection';
 import { RatesSection } from '../../features/rates/RatesSection';
 import { TemperatureUnitField } from '../../features/weather/TemperatureUnitField';
 import { CountdownSection } from '../../features/widgets/CountdownSection';
+import { FailedTasksNotice } from '../../features/settings/FailedTasksNotice';
 import { useHomeCurrency } from '../../features/settings/useHomeCurrency';
 
 export function SettingsScreen(): ReactNode {
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('common:settings')}>
       <ScrollContent>
+        <FailedTasksNotice />
         <AccountSection />
         <Section title={t('preferences')}>
           <Panel>

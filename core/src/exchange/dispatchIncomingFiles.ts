@@ -1,0 +1,47 @@
+import type { IncomingFile, IncomingFileSource } from '../foundation/adapters/IncomingFile';
+import { isTripFile } from '../media/fileFormats';
+import type { MediaDependencies } from '../media/importAttachment';
+import { importAttachments, type FileFailure } from '../media/importAttachments';
+import type { Attachment } from '../records/attachment';
+
+/** A handler that is given files takes over the duty to release them. */
+export interface IncomingFileHandlers {
+  openTripFile(file: IncomingFile): void;
+  /** The focused screen, if it takes dropped and pasted files. */
+  getActiveReceiver(): { onFiles: (files: IncomingFile[]) => unknown } | undefined;
+  requestDestination(attachments: Attachment[]): void;
+  reportFailures(failures: FileFailure[]): void;
+}
+
+/** Dispatches the files that the system opens in the app, and those dropped or pasted on it. */
+export async function dispatchIncomingFiles(
+  dependencies: MediaDependencies,
+  handlers: IncomingFileHandlers,
+  files: IncomingFile[],
+  source: IncomingFileSource,
+): Promise<void> {
+  const mediaFiles: IncomingFile[] = [];
+  for (const file of files) {
+    if (await isTripFile(file)) {
+      handlers.openTripFile(file);
+    } else {
+      mediaFiles.push(file);
+    }
+  }
+  const receiver = source === 'page' && mediaFiles.length > 0 && handlers.getActiveReceiver();
+  if (receiver) {
+    await receiver.onFiles(mediaFiles);
+    return;
+  }
+  const attachments: Attachment[] = [];
+  const failures = await importAttachments(dependencies, mediaFiles, {
+    allowsPdf: true,
+    onImported: attachment => attachments.push(attachment),
+  });
+  if (failures.length > 0) {
+    handlers.reportFailures(failures);
+  }
+  if (attachments.length > 0) {
+    handlers.requestDestination(attachments);
+  }
+}
