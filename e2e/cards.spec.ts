@@ -106,7 +106,7 @@ test('acceptance check 1: a fresh install is empty, and a trip entered there wor
     }
     await device.goOffline();
   } finally {
-    await server.stop();
+    await server.killProcess();
   }
 
   const page = await device.restartBrowser({ isOffline: true });

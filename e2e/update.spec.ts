@@ -47,7 +47,7 @@ test('an update of the computer app keeps all data and files, and starts offline
     await pressButton(device.page, 'Reload');
     await expect(device.page.locator('html')).toHaveAttribute('data-release', '2');
 
-    await server.stop();
+    await server.killProcess();
     const page = await device.restartBrowser({ isOffline: true });
     await expect(page.locator('html')).toHaveAttribute('data-release', '2');
     await pressButton(page, /Japan, Korea and Vietnam/);
@@ -56,6 +56,6 @@ test('an update of the computer app keeps all data and files, and starts offline
     expect(expectedMedia).toHaveLength(2);
     expect(await readStoredMedia(page)).toEqual(expectedMedia);
   } finally {
-    await server.stop();
+    await server.killProcess();
   }
 });

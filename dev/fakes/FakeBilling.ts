@@ -33,7 +33,7 @@ export class FakeBilling implements Billing {
     return this.keyValueStore.setItem(EXPIRY_KEY, expiresAt);
   }
 
-  lapseSubscription(): Promise<void> {
+  expireSubscription(): Promise<void> {
     return this.keyValueStore.setItem(EXPIRY_KEY, new Date(this.clock.getTimeMs()).toISOString());
   }
 

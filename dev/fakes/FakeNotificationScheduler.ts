@@ -12,7 +12,7 @@ export class FakeNotificationScheduler implements NotificationScheduler {
 
   constructor(
     public permission: NotificationPermission = 'granted',
-    private readonly userAnswer: NotificationPermission = 'granted',
+    private readonly promptResult: NotificationPermission = 'granted',
   ) {}
 
   async getPermission(): Promise<NotificationPermission> {
@@ -21,7 +21,7 @@ export class FakeNotificationScheduler implements NotificationScheduler {
 
   async requestPermission(): Promise<NotificationPermission> {
     if (this.permission === 'undetermined') {
-      this.permission = this.userAnswer;
+      this.permission = this.promptResult;
     }
     return this.permission;
   }

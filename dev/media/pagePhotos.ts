@@ -73,7 +73,7 @@ export type SceneName = keyof typeof SCENES;
 export function drawPagePhoto(sceneName: SceneName, seed: number, size: Size): PagePhoto {
   const { paintTable, paintPage }: { paintTable: Painter; paintPage: Painter } = SCENES[sceneName];
   const { width, height } = size;
-  const corners = choosePageCorners(seed, width / height);
+  const corners = samplePageCorners(seed, width / height);
   const [a, b, c, d, e, f, g, h, i] = invertMatrix(
     calculateHomography(scaleCorners(corners, size), { width: 1, height: 1 }),
   );
@@ -96,17 +96,17 @@ export function drawPagePhoto(sceneName: SceneName, seed: number, size: Size): P
   return { width, height, data, corners };
 }
 
-function choosePageCorners(seed: number, aspectRatio: number): Quadrilateral {
-  const chooseValue = (index: number, min: number, max: number): number =>
+function samplePageCorners(seed: number, aspectRatio: number): Quadrilateral {
+  const sampleValue = (index: number, min: number, max: number): number =>
     min + (max - min) * hashNumbers(seed, index);
-  const angle = chooseValue(1, -0.4, 0.4);
+  const angle = sampleValue(1, -0.4, 0.4);
   return mapCorners(FULL_IMAGE_CORNERS, corner => {
     const x =
-      (corner.x - 0.5) * chooseValue(2, 0.28, 0.42) * (corner.y ? 1 : chooseValue(3, 0.75, 1));
-    const y = (corner.y - 0.5) * chooseValue(4, 0.55, 0.74);
+      (corner.x - 0.5) * sampleValue(2, 0.28, 0.42) * (corner.y ? 1 : sampleValue(3, 0.75, 1));
+    const y = (corner.y - 0.5) * sampleValue(4, 0.55, 0.74);
     return {
-      x: chooseValue(5, 0.47, 0.53) + (x * Math.cos(angle) - y * Math.sin(angle)) / aspectRatio,
-      y: chooseValue(6, 0.46, 0.54) + x * Math.sin(angle) + y * Math.cos(angle),
+      x: sampleValue(5, 0.47, 0.53) + (x * Math.cos(angle) - y * Math.sin(angle)) / aspectRatio,
+      y: sampleValue(6, 0.46, 0.54) + x * Math.sin(angle) + y * Math.cos(angle),
     };
   });
 }

@@ -16,11 +16,11 @@ export function BillingPanel(): ReactNode {
   const [behavior, setBehavior] = useState(billing.behavior);
 
   async function toggleSubscription(): Promise<void> {
-    await (hasAccess ? billing.lapseSubscription() : billing.grantSubscription());
+    await (hasAccess ? billing.expireSubscription() : billing.grantSubscription());
     await pro.entitlementStore.checkEntitlement();
   }
 
-  async function subscribeElsewhere(): Promise<void> {
+  async function subscribeOnOtherDevice(): Promise<void> {
     await billing.grantSubscription();
     showSnackbar({ text: 'The store has a subscription to restore.' });
   }
@@ -36,7 +36,11 @@ export function BillingPanel(): ReactNode {
           label={hasAccess ? 'Lapse Pro' : 'Grant Pro'}
           onPress={toggleSubscription}
         />
-        <PillButton variant="outlined" label="Buy on another phone" onPress={subscribeElsewhere} />
+        <PillButton
+          variant="outlined"
+          label="Buy on another phone"
+          onPress={subscribeOnOtherDevice}
+        />
       </Row>
       <ChipField
         label="Answer to a purchase"

@@ -18,7 +18,7 @@ afterEach(async () => {
 test('the development server ignores DATABASE_URL', async () => {
   jest.replaceProperty(process, 'env', { ...process.env, DATABASE_URL: database.databaseUrl });
   const server = await spawnDevServer();
-  await server.stop();
+  await server.killProcess();
 
   const sql = "SELECT tablename FROM pg_tables WHERE schemaname = 'public'";
   expect(await runSql(database.databaseUrl, sql)).toEqual([]);
@@ -28,7 +28,7 @@ test('it creates the test login on DEV_DATABASE_URL and ignores MEDIA_DIRECTORY'
   const productionDirectory = join(database.mediaDirectory, 'production');
   jest.replaceProperty(process, 'env', { ...process.env, MEDIA_DIRECTORY: productionDirectory });
   const server = await spawnDevServer(database);
-  await server.stop();
+  await server.killProcess();
 
   expect(await runSql(database.databaseUrl, 'SELECT email FROM accounts')).toEqual([
     { email: TEST_LOGIN.email },

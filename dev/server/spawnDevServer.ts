@@ -18,7 +18,7 @@ export interface DevServerProcess {
   origin: string;
   processId: number;
   /** Kills the process without a shutdown, as a crash would. */
-  stop(): Promise<void>;
+  killProcess(): Promise<void>;
 }
 
 /** Starts the development backend in a child process and resolves once it is listening. */
@@ -45,7 +45,7 @@ export async function spawnDevServer(options: SpawnOptions = {}): Promise<DevSer
   ]);
   return {
     ...(message as Pick<DevServerProcess, 'origin' | 'processId'>),
-    stop: async () => {
+    killProcess: async () => {
       child.kill('SIGKILL');
       await exited;
     },

@@ -36,12 +36,12 @@ export class SimulatedUser {
     const { device, history, openCard } = this;
     const title = `edit ${history.titles.size}`;
     const records = await listEnvelopes(device);
-    const chooseRecord = (type: string, includesDeleted = false): RecordEnvelope | undefined => {
+    const selectRecord = (type: string, includesDeleted = false): RecordEnvelope | undefined => {
       const matches = records.filter(row => row.type === type && (includesDeleted || !row.deleted));
       return matches[choice % matches.length];
     };
-    const card = chooseRecord('card', action === 'toggleDeleted') as Card | undefined;
-    const conflict = chooseRecord('conflict');
+    const card = selectRecord('card', action === 'toggleDeleted') as Card | undefined;
+    const conflict = selectRecord('conflict');
 
     if (openCard) {
       this.openCard = undefined;

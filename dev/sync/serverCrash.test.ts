@@ -25,7 +25,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  await Promise.all(servers.map(server => server.stop()));
+  await Promise.all(servers.map(server => server.killProcess()));
   await database.dropDatabase();
 });
 
@@ -42,7 +42,7 @@ test('killing a server during a push loses nothing acknowledged, and its peer ta
   await blocker.query('BEGIN; LOCK TABLE checkpoints IN SHARE MODE');
   const pushResult = account.pushRecords(interrupted, checkpoint).catch(error => error.code);
   await waitForBlockedQuery();
-  await servers[0].stop();
+  await servers[0].killProcess();
   await blocker.end();
   expect(await pushResult).toBe('ECONNRESET');
 

@@ -116,10 +116,10 @@ describe.each([
       expect(expectedTitles.filter(title => !keptTitles.includes(title))).toEqual([]);
 
       // Only a restore may bring back a version, and only one whose tombstone was purged.
-      const revivedRecords = liveRecords.filter(record =>
+      const undeletedRecords = liveRecords.filter(record =>
         history.supersededVersionIds.has(record.versionId),
       );
-      expect(restoresServer ? [] : revivedRecords).toEqual([]);
+      expect(restoresServer ? [] : undeletedRecords).toEqual([]);
     },
   );
 });

@@ -8,7 +8,7 @@ const LINE_HEIGHT = 26;
 /** The boxes that an engine would report for monospaced `text`. Two spaces separate boxes. */
 export function layOutTextBoxes(
   text: string,
-  transform = (point: Point): Point => point,
+  transformPoint = (point: Point): Point => point,
 ): TextBox[] {
   return text.split('\n').flatMap((line, lineIndex) =>
     [...line.matchAll(/\S+( \S+)*/g)].map(match => {
@@ -20,7 +20,7 @@ export function layOutTextBoxes(
         { x: right, y: bottom },
         { x: left, y: bottom },
       ] as const;
-      return { text: match[0], corners: mapCorners(corners, transform) };
+      return { text: match[0], corners: mapCorners(corners, transformPoint) };
     }),
   );
 }

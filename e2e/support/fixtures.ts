@@ -14,7 +14,7 @@ export const test = baseTest.extend<TestFixtures, { serverOrigin: string }>({
     async ({}, provideFixture) => {
       const server = await spawnDevServer({ port: 0, webDirectory: WEB_DIRECTORY });
       await provideFixture(server.origin);
-      await server.stop();
+      await server.killProcess();
     },
     { scope: 'worker' },
   ],

@@ -28,15 +28,15 @@ export class EntitlementService {
     const [best] = (await this.repository.listEntitlements(accountId))
       // An operator's grant needs no phone to confirm it.
       .map(row => (row.source === OPERATOR_SOURCE ? { ...row, checkedAt: timeMs } : row))
-      .sort((left, right) => getLapseTimeMs(right) - getLapseTimeMs(left));
+      .sort((left, right) => getExpiryTimeMs(right) - getExpiryTimeMs(left));
     return {
-      pro: best !== undefined && getLapseTimeMs(best) > timeMs,
+      pro: best !== undefined && getExpiryTimeMs(best) > timeMs,
       expiresAt: best?.expiresAt == null ? null : new Date(best.expiresAt).toISOString(),
       checkedAt: new Date(best?.checkedAt ?? timeMs).toISOString(),
     };
   }
 }
 
-function getLapseTimeMs({ pro, expiresAt, checkedAt }: EntitlementRow): number {
+function getExpiryTimeMs({ pro, expiresAt, checkedAt }: EntitlementRow): number {
   return pro ? (expiresAt ?? checkedAt + OPEN_ENDED_LIFETIME_MS) : 0;
 }

@@ -7,7 +7,7 @@ import {
   createConflictVersion,
   isLaterVersion,
   parseStoredVersion,
-  stampVersion,
+  assignChangedAt,
   type Rejection,
   type StoredVersion,
   type Version,
@@ -17,7 +17,7 @@ import type { AccountTransaction, RecordRow } from './sync.repository';
 /** Bounds the server's memory when small pushed records name large stored ones. */
 const MAX_LOADED_BYTE_COUNT = 2 * LIMITS.syncRequestByteCount;
 /** Lets a full account still delete records. */
-const DELETION_HEADROOM_BYTE_COUNT = LIMITS.syncRequestByteCount;
+const DELETION_EXTRA_BYTE_COUNT = LIMITS.syncRequestByteCount;
 
 /** Resolves the versions of one push in memory, between one bulk read and one bulk write. */
 export class PushBatch {
@@ -41,7 +41,7 @@ export class PushBatch {
     const hasDuplicateKeys = new Set(versions.map(({ key }) => key)).size < versions.length;
     const possibleLosers = versions.flatMap(version => {
       const stored = this.storedVersions.get(version.key);
-      if (!hasDuplicateKeys && this.isUncontested(version, stored)) {
+      if (!hasDuplicateKeys && this.isConflictFree(version, stored)) {
         return [];
       }
       return stored ? [version, stored] : [version];
@@ -110,7 +110,7 @@ export class PushBatch {
     }
   }
 
-  private isUncontested(version: Version, stored: Version | undefined): boolean {
+  private isConflictFree(version: Version, stored: Version | undefined): boolean {
     if (this.loggedVersionIds.has(version.versionId)) {
       return stored?.versionId === version.versionId;
     }
@@ -125,8 +125,8 @@ export class PushBatch {
   }
 
   private fitsAccount({ record, byteCount }: Version): boolean {
-    const headroom = record.deleted ? DELETION_HEADROOM_BYTE_COUNT : 0;
-    return this.transaction.state.byteCount + byteCount <= this.accountByteLimit + headroom;
+    const extraByteCount = record.deleted ? DELETION_EXTRA_BYTE_COUNT : 0;
+    return this.transaction.state.byteCount + byteCount <= this.accountByteLimit + extraByteCount;
   }
 
   private mergeVersion(version: Version): void {
@@ -160,7 +160,7 @@ export class PushBatch {
 
   private storeVersion(version: Version): void {
     const { state } = this.transaction;
-    const stored = stampVersion(version, issueTimestamp(state, this.timeMs));
+    const stored = assignChangedAt(version, issueTimestamp(state, this.timeMs));
     const { changedAt, json, byteCount } = stored;
     const replaced = this.storedVersions.get(version.key);
     state.byteCount += byteCount - (replaced?.byteCount ?? 0);

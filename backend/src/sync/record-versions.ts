@@ -53,7 +53,7 @@ export function parseStoredVersion(json: string): StoredVersion {
   return { ...createVersion(record, json), changedAt: record.changedAt };
 }
 
-export function stampVersion(version: Version, changedAt: number): StoredVersion {
+export function assignChangedAt(version: Version, changedAt: number): StoredVersion {
   const { key, versionId, ancestors, record } = version;
   const suffix = `,"changedAt":${changedAt}`;
   const json = `${version.json.slice(0, -1)}${suffix}}`;

@@ -36,10 +36,15 @@ export function getCorner(corners: Quadrilateral, index: number): Point {
 
 export function mapCorners(
   corners: Quadrilateral,
-  convert: (corner: Point, index: number) => Point,
+  convertCorner: (corner: Point, index: number) => Point,
 ): Quadrilateral {
   const [first, second, third, fourth] = corners;
-  return [convert(first, 0), convert(second, 1), convert(third, 2), convert(fourth, 3)];
+  return [
+    convertCorner(first, 0),
+    convertCorner(second, 1),
+    convertCorner(third, 2),
+    convertCorner(fourth, 3),
+  ];
 }
 
 export function scaleCorners(corners: Quadrilateral, { width, height }: Size): Quadrilateral {

@@ -53,7 +53,7 @@ describe('a stop saved without a position', () => {
     lon: -7.93,
     timeZone: 'Europe/Lisbon',
   };
-  const NAMESAKE = { ...FARO, lat: 38.6, lon: -28.1, timeZone: 'Atlantic/Azores' };
+  const SAME_NAME_PLACE = { ...FARO, lat: 38.6, lon: -28.1, timeZone: 'Atlantic/Azores' };
   const addStop = fields =>
     store.runTransaction(transaction =>
       transaction.createRecord('stop', {
@@ -68,9 +68,9 @@ describe('a stop saved without a position', () => {
     );
 
   test.each([
-    ['a namesake abroad', {}, [{ ...NAMESAKE, countryCode: 'BR' }, FARO]],
-    ['a district of that name', {}, [{ ...NAMESAKE, kind: 'area' }, FARO]],
-    ['a namesake in another time zone', { timeZone: 'Europe/Lisbon' }, [NAMESAKE, FARO]],
+    ['a namesake abroad', {}, [{ ...SAME_NAME_PLACE, countryCode: 'BR' }, FARO]],
+    ['a district of that name', {}, [{ ...SAME_NAME_PLACE, kind: 'area' }, FARO]],
+    ['a namesake in another time zone', { timeZone: 'Europe/Lisbon' }, [SAME_NAME_PLACE, FARO]],
   ])('is located despite %s, without changing updatedAt', async (_title, fields, places) => {
     server.setResponse(places);
     const stop = await addStop(fields);
@@ -83,7 +83,7 @@ describe('a stop saved without a position', () => {
   });
 
   test.each([
-    ['two places have its name', [FARO, NAMESAKE]],
+    ['two places have its name', [FARO, SAME_NAME_PLACE]],
     ['the name matches only in part', [{ ...FARO, name: 'Farol' }]],
   ])('stays unlocated when %s, until it is edited', async (_title, places) => {
     server.setResponse(places);

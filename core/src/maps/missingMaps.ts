@@ -34,11 +34,11 @@ export async function countMissingMaps(
     listMappableCards(store, tripId),
     listGeocodeFailures(store),
   ]);
-  const awaitedCards = cards.filter(card => {
+  const pendingCards = cards.filter(card => {
     const failure = findGeocodeFailure(failures, card);
     return canGeocode && needsGeocoding(card) && (!failure || failure.reason === 'requestFailed');
   });
-  return awaitedCards.length + (await listUncapturedPositions(store, cards)).length;
+  return pendingCards.length + (await listUncapturedPositions(store, cards)).length;
 }
 
 /** The live cards with an address or a position, most recently edited first. */

@@ -24,7 +24,7 @@ const VALUE_KEY_PREFIXES = [
 
 /**
  * Removes the map images, forecasts and flight statuses that no record needs; a record in
- * "Recently deleted" keeps its own. Also forgets images whose file is gone, as after a restore from
+ * "Recently deleted" keeps its own. Also drops entries whose file is gone, as after a restore from
  * the phone's backup, so that they are captured again.
  */
 export async function pruneLookupCaches(

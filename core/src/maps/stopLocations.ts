@@ -53,14 +53,14 @@ export async function locateStop(
 
 /** The one place of that name in the stop's country. Its kind and time zone break a tie. */
 function findClearMatch(places: Place[], { data }: Stop): Place | null {
-  const namesakes = places.filter(
+  const sameNamePlaces = places.filter(
     ({ name, countryCode, kind }) =>
       kind !== 'address' &&
       countryCode === data.countryCode &&
       normalizeSearchText(name) === normalizeSearchText(data.name),
   );
   const [first, ...others] = preferPlaces(
-    preferPlaces(namesakes, ({ timeZone }) => timeZone === data.timeZone),
+    preferPlaces(sameNamePlaces, ({ timeZone }) => timeZone === data.timeZone),
     ({ kind }) => kind === 'city' || kind === 'island',
   );
   return first &&

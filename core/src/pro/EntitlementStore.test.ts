@@ -42,7 +42,7 @@ test('a failed check or restore keeps the stored entitlement, also across a rest
 test('a successful check applies a lapse', async () => {
   const { store, billing, hasAccess } = await createFixture();
   await store.purchaseProduct('pro.yearly');
-  await billing.lapseSubscription();
+  await billing.expireSubscription();
   await store.checkEntitlement();
   expect(hasAccess()).toBe(false);
 });

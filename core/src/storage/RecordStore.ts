@@ -60,18 +60,18 @@ export class RecordStore {
   }
 
   /**
-   * Runs `build` with no other writer active, then commits its statements atomically and notifies
-   * the subscribers. Nothing is written if `build` throws. Calls must not be nested.
+   * Runs `buildStatements` with no other writer active, then commits its statements atomically and notifies
+   * the subscribers. Nothing is written if `buildStatements` throws. Calls must not be nested.
    */
   async runTransaction<Result>(
-    build: (transaction: Transaction) => Result | Promise<Result>,
+    buildStatements: (transaction: Transaction) => Result | Promise<Result>,
   ): Promise<Result> {
     const transaction = new Transaction(this.database, this.clock.getTimeMs());
     const result = await this.writeMutex.runExclusive(async () => {
       if (this.isClosed) {
         throw new Error('runTransaction was called after closeStore');
       }
-      const builtResult = await build(transaction);
+      const builtResult = await buildStatements(transaction);
       if (transaction.statements.length > 0) {
         await this.database.executeBatch(transaction.statements);
       }

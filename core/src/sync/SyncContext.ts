@@ -35,10 +35,10 @@ export function buildSyncRequest(
 
 export function runSyncTransaction<Result>(
   context: SyncContext,
-  build: (transaction: Transaction) => Result | Promise<Result>,
+  buildStatements: (transaction: Transaction) => Result | Promise<Result>,
 ): Promise<Result> {
   return context.store.runTransaction(transaction => {
     assertActive(context);
-    return build(transaction);
+    return buildStatements(transaction);
   });
 }

@@ -27,13 +27,13 @@ export async function findMediaMissingOnServer(
 }
 
 /**
- * Runs `transfer` for each id in order, a few at a time. One file's failure does not hold up the
+ * Runs `runTransfer` for each id in order, a few at a time. One file's failure does not hold up the
  * others; a failure of the connection ends the run. Rejects with the first error.
  */
 export async function runTransfers(
   context: SyncContext,
   mediaIds: string[],
-  transfer: (mediaId: string) => Promise<MediaState | null>,
+  runTransfer: (mediaId: string) => Promise<MediaState | null>,
 ): Promise<void> {
   const queue = [...mediaIds];
   const errors: unknown[] = [];
@@ -44,7 +44,7 @@ export async function runTransfers(
       unsavedStates.splice(0).forEach(([id, state]) => setMediaState(transaction, id, state)),
     ).catch(error => errors.push(error));
   const transferFile = async (mediaId: string): Promise<void> => {
-    const state = await transfer(mediaId);
+    const state = await runTransfer(mediaId);
     if (unsavedStates.push([mediaId, state]) === 1) {
       saveTimer = setTimeout(saveStates, SAVE_DELAY_MS);
     }

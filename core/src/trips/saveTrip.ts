@@ -52,7 +52,7 @@ export async function listRecordsLeavingRange(
   trip: Trip,
   range: DateRange,
 ): Promise<(Stop | Card)[]> {
-  const isLeaving = (date: string | null): boolean =>
+  const becomesOutOfRange = (date: string | null): boolean =>
     date !== null &&
     isDateWithin(date, trip.data.startDate, trip.data.endDate) &&
     !isDateWithin(date, range.startDate, range.endDate);
@@ -61,8 +61,8 @@ export async function listRecordsLeavingRange(
     store.listRecords('card', trip.id),
   ]);
   return [
-    ...stops.filter(({ data }) => isLeaving(data.arrive) || isLeaving(data.depart)),
-    ...cards.filter(({ data }) => isLeaving(data.dayDate)),
+    ...stops.filter(({ data }) => becomesOutOfRange(data.arrive) || becomesOutOfRange(data.depart)),
+    ...cards.filter(({ data }) => becomesOutOfRange(data.dayDate)),
   ];
 }
 

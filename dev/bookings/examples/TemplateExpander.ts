@@ -42,7 +42,7 @@ export class TemplateExpander {
         if (modifier === '+') {
           return this.expandLegs(name);
         }
-        const choice = this.legChoices?.get(reference) ?? this.chooseTemplate(name, modifier);
+        const choice = this.legChoices?.get(reference) ?? this.selectTemplate(name, modifier);
         if (choice === undefined) {
           return this.scenario.getValue(name, rule => this.expandTemplate(rule));
         }
@@ -51,7 +51,7 @@ export class TemplateExpander {
       });
   }
 
-  private chooseTemplate(name: string, modifier: string): string | undefined {
+  private selectTemplate(name: string, modifier: string): string | undefined {
     const { random } = this;
     if (modifier === '?') {
       return random.drawBoolean() ? `{${name}}` : '';

@@ -21,7 +21,7 @@ const EPOCH_COUNT = 3;
 const LEARNING_RATE = 0.12;
 /** Damps the first steps of a rare feature. */
 const INITIAL_SQUARED_GRADIENT = 1;
-/** Hiding features at random keeps the model from relying on one cue that real texts may lack. */
+/** Hiding features at random keeps the model from relying on one feature that real texts may lack. */
 const DROPOUT_PROBABILITY = 0.35;
 /** Features with smaller weights are not stored. */
 const MIN_STORED_WEIGHT = 0.1;

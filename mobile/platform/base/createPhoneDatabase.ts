@@ -17,10 +17,10 @@ interface Connection {
 
 /** The library's own promise mode resolves `openDatabase` even when opening fails. */
 function callLibrary<Result = void>(
-  call: (...callbacks: Callbacks<Result>) => void,
+  callDriver: (...callbacks: Callbacks<Result>) => void,
 ): Promise<Result> {
   return new Promise((resolve, reject) =>
-    call(resolve, reason =>
+    callDriver(resolve, reason =>
       reject(new Error(typeof reason === 'string' ? reason : reason.message)),
     ),
   );

@@ -101,7 +101,7 @@ test('shows a due countdown once, with its text kept as text', async () => {
   ]);
 });
 
-test('tells a refusal from an unasked permission on Android, and then schedules nothing', async () => {
+test('distinguishes a denied from an unrequested permission on Android, and then schedules nothing', async () => {
   const { scheduler, nativeModule } = await startPhone('android', { authorizationStatus: 0 });
   expect(await scheduler.getPermission()).toBe('undetermined');
   expect(await scheduler.requestPermission()).toBe('denied');

@@ -9,7 +9,7 @@ import { ROOT_ROUTES } from './rootRoutes';
 
 export const linking: LinkingOptions<Record<string, NavigatorScreenParams<ParamListBase>>> = {
   prefixes: ['stopfolio://'],
-  // The default gives up after 150 ms, which loses a widget's link on a slow cold start.
+  // The default times out after 150 ms, which loses a widget's link on a slow cold start.
   getInitialURL: () => Linking.getInitialURL(),
   config: {
     // Puts Trip List under a deep link, so that Back always has somewhere to go.

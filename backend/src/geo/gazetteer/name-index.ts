@@ -32,19 +32,19 @@ export class NameIndex {
     this.pendingRows.clear();
   }
 
-  visitPrefixMatches(prefix: string, visit: (value: number, isExact: boolean) => void): void {
+  visitPrefixMatches(prefix: string, visitMatch: (value: number, isExact: boolean) => void): void {
     const bucket = this.getBucket(prefix);
     const pattern = `\n${prefix}`;
     for (let rowStart = bucket.indexOf(pattern); rowStart >= 0;) {
       const nameEnd = bucket.indexOf('\t', rowStart);
       const rowEnd = bucket.indexOf('\n', nameEnd);
-      visit(Number(bucket.slice(nameEnd + 1, rowEnd)), nameEnd === rowStart + pattern.length);
+      visitMatch(Number(bucket.slice(nameEnd + 1, rowEnd)), nameEnd === rowStart + pattern.length);
       rowStart = bucket.indexOf(pattern, rowEnd);
     }
   }
 
   /** Visits the names within one edit of `name`, or two of a long one, that begin as it does. */
-  visitApproximateMatches(name: string, visit: (value: number) => void): void {
+  visitApproximateMatches(name: string, visitMatch: (value: number) => void): void {
     if (name.length < MIN_APPROXIMATE_LENGTH) {
       return;
     }
@@ -55,7 +55,7 @@ export class NameIndex {
     );
     for (const [, candidate = '', value] of this.getBucket(name).matchAll(rowPattern)) {
       if (distance(name, candidate) <= maxEditCount) {
-        visit(Number(value));
+        visitMatch(Number(value));
       }
     }
   }

@@ -104,9 +104,9 @@ function parseJson<Output>(schema: z.ZodType<Output>, text: string): Output {
   return convertParseError(() => schema.parse(JSON.parse(text)));
 }
 
-function convertParseError<Result>(parse: () => Result): Result {
+function convertParseError<Result>(parseContent: () => Result): Result {
   try {
-    return parse();
+    return parseContent();
   } catch (error) {
     throw new TripFileError('unreadableTripFile', `entry content is not valid: ${error}`);
   }

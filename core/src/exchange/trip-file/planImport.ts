@@ -22,12 +22,12 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const storedVersionIds = await getVersionIdsByRecordId(store);
   const getGroupId = (record: FileRecord): string => getOwningTripId(record) ?? record.id;
-  const clashingGroupIds = new Set<string>();
+  const collidingGroupIds = new Set<string>();
   const changedGroupIds = new Set<string>();
   for (const record of records) {
     const groupId = getGroupId(record);
     if (storedVersionIds.has(record.id) || storedVersionIds.has(groupId)) {
-      clashingGroupIds.add(groupId);
+      collidingGroupIds.add(groupId);
     }
     // A copy consists of live records, so tombstones and sync conflicts are no reason for one.
     const isCopyable = !record.deleted && record.type !== 'conflict';
@@ -47,7 +47,7 @@ export async function planImport(
   };
   for (const record of records) {
     const groupId = getGroupId(record);
-    if (!clashingGroupIds.has(groupId)) {
+    if (!collidingGroupIds.has(groupId)) {
       plan.addedRecords.push(record);
     } else if (!changedGroupIds.has(groupId)) {
       plan.unchangedRecords.push(record);

@@ -95,7 +95,7 @@ describe('a trip file', () => {
     expect(text).not.toMatch(new RegExp(`Mleczny|"Ben"|Rain jacket|${stop.id}`));
   });
 
-  test('gets new ids on a clash, with every reference intact and the original untouched', async () => {
+  test('gets new ids on a collision, with every reference intact and the original untouched', async () => {
     const originalRecords = await sender.listEnvelopes();
     const bytes = await sender.exportTrip(trip.id, await selectDocuments(trip.id));
     expect((await sender.previewFile(bytes)).trips).toMatchObject([

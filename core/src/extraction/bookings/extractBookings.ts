@@ -14,7 +14,7 @@ import { tokenizeText } from './text/tokenizeText';
 
 const AMBIGUOUS_DATE_CONFIDENCE = 0.5;
 /** For a booking with neither a code nor a time. */
-const MIN_SOLE_DATE_CONFIDENCE = 0.35;
+const MIN_DATE_ONLY_CONFIDENCE = 0.35;
 const CONFIRMING_SYMBOLS = new Set(['booked', 'confirmed', 'confirmation', 'thanks']);
 const MAX_SECTION_COUNT = 20;
 
@@ -67,7 +67,7 @@ function extractOneKind(source: TokenizedText, kind: BookingKind): Booking[] {
     .filter(
       ({ confirmation, startDate, startTime }) =>
         confirmation ??
-        (startDate && (startTime ?? startDate.confidence >= MIN_SOLE_DATE_CONFIDENCE)),
+        (startDate && (startTime ?? startDate.confidence >= MIN_DATE_ONLY_CONFIDENCE)),
     )
     .map(fields => ({ kind, fields }));
 }

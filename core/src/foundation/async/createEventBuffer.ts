@@ -6,16 +6,16 @@ export interface EventBuffer<Event> {
 
 /** Holds the events that an adapter receives before the app has started listening. */
 export function createEventBuffer<Event>(): EventBuffer<Event> {
-  const heldEvents: Event[] = [];
-  const holdEvent = (event: Event): void => void heldEvents.push(event);
-  let activeListener = holdEvent;
+  const bufferedEvents: Event[] = [];
+  const bufferEvent = (event: Event): void => void bufferedEvents.push(event);
+  let activeListener = bufferEvent;
   return {
     emitEvent: event => activeListener(event),
     setListener(listener) {
       activeListener = listener;
-      heldEvents.splice(0).forEach(event => listener(event));
+      bufferedEvents.splice(0).forEach(event => listener(event));
       return () => {
-        activeListener = holdEvent;
+        activeListener = bufferEvent;
       };
     },
   };

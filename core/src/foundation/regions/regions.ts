@@ -35,7 +35,7 @@ export function findCurrency(code: string | null | undefined): Currency | undefi
 }
 
 /** The country's time zone, or null when it has several. */
-export function findSoleTimeZone(countryCode: string | null): string | null {
+export function findUniqueTimeZone(countryCode: string | null): string | null {
   const [firstZone, secondZone] = TIME_ZONES.filter(zone => zone.countryCode === countryCode);
   return firstZone && !secondZone ? firstZone.id : null;
 }

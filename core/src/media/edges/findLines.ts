@@ -16,7 +16,7 @@ const MAX_LINE_COUNT = 40;
 /** Keeps stripes or wood grain from taking every slot. */
 const MAX_PARALLEL_LINE_COUNT = 7;
 const PARALLEL_COSINE = Math.cos(Math.PI / 9);
-/** Paper curls, so its edge may stray this far from a straight line. */
+/** Paper curls, so its edge may deviate this far from a straight line. */
 const LINE_TOLERANCE_PX = 2.5;
 
 export interface DetectedLine extends Line {
@@ -46,19 +46,19 @@ export function findLines(edges: EdgePixel[], size: Size): DetectedLine[] {
     .sort((left, right) => right.weight - left.weight);
 
   const lines: DetectedLine[] = [];
-  const claimedEdges = new Set<EdgePixel>();
+  const assignedEdges = new Set<EdgePixel>();
   for (const peak of peaks) {
     const parallelLines = lines.filter(line => getNormalCosine(line, peak) > PARALLEL_COSINE);
     if (parallelLines.length >= MAX_PARALLEL_LINE_COUNT) {
       continue;
     }
     const voters = selectEdges(peak.voters, peak);
-    if (voters.filter(edge => claimedEdges.has(edge)).length > voters.length * 0.7) {
+    if (voters.filter(edge => assignedEdges.has(edge)).length > voters.length * 0.7) {
       continue;
     }
     const line = fitLine(voters, peak);
     const lineEdges = selectEdges(edges, line);
-    lineEdges.forEach(edge => claimedEdges.add(edge));
+    lineEdges.forEach(edge => assignedEdges.add(edge));
     if (lines.push({ ...line, edges: lineEdges }) === MAX_LINE_COUNT) {
       break;
     }

@@ -8,8 +8,8 @@ export function createBrowserBilling(fetchAccountEntitlement: () => Promise<Enti
     if (!entitlement.pro || entitlement.expiresAt !== null) {
       return entitlement;
     }
-    const lapseTimeMs = Date.parse(entitlement.checkedAt) + OPEN_ENDED_LIFETIME_MS;
-    return { ...entitlement, expiresAt: new Date(lapseTimeMs).toISOString() };
+    const expiryTimeMs = Date.parse(entitlement.checkedAt) + OPEN_ENDED_LIFETIME_MS;
+    return { ...entitlement, expiresAt: new Date(expiryTimeMs).toISOString() };
   }
   return {
     hasStore: false,

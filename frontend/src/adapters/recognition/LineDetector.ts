@@ -63,8 +63,8 @@ function alignWithCommonAxis(lines: TextCorners[]): TextCorners[] {
     getEdge(first, second),
     getEdge(second, third),
   ]);
-  const sumComponent = (project: (angle: number) => number): number =>
-    edges.reduce((sum, edge) => sum + edge.length * project(2 * edge.angle), 0);
+  const sumComponent = (projectAngle: (angle: number) => number): number =>
+    edges.reduce((sum, edge) => sum + edge.length * projectAngle(2 * edge.angle), 0);
   const axisAngle = Math.atan2(sumComponent(Math.sin), sumComponent(Math.cos)) / 2;
   const getAlignment = ([start, end]: TextCorners): number =>
     Math.cos(getEdge(start, end).angle - axisAngle);

@@ -76,7 +76,7 @@ export async function readLines(
     2 * countLegibleCharacters(uprightSamples) + SAMPLE_COUNT;
   const samples = isInverted ? invertedSamples : uprightSamples;
 
-  const widthScale = chooseWidthScale(samples);
+  const widthScale = selectWidthScale(samples);
   let readCount = samples.length;
   // Longest first, so that the workers finish together.
   otherLines.sort((first, second) => getAspect(second) - getAspect(first));
@@ -97,7 +97,7 @@ function countLegibleCharacters(boxes: LineBox[]): number {
     .reduce((sum, box) => sum + box.text.length, 0);
 }
 
-function chooseWidthScale(samples: LineBox[]): number {
+function selectWidthScale(samples: LineBox[]): number {
   const characterAspects = samples
     .filter(box => box.confidence >= MIN_UPRIGHT_CONFIDENCE)
     // An ideograph needs the width of two letters.

@@ -23,13 +23,13 @@ export function CropEditor({ source, selection, areaSize, onChange }: CropEditor
   const { t } = useTranslation('media');
   const [draggedIndex, setDraggedIndex] = useState<number | null>(null);
   const { image, previewUri } = source;
-  const turnedSize =
+  const rotatedSize =
     selection.quarterTurnCount % 2 === 0 ? image : { width: image.height, height: image.width };
   const size = scaleSize(
-    turnedSize,
+    rotatedSize,
     Math.min(
-      (areaSize.width - sizes.touchTarget) / turnedSize.width,
-      (areaSize.height - sizes.touchTarget) / turnedSize.height,
+      (areaSize.width - sizes.touchTarget) / rotatedSize.width,
+      (areaSize.height - sizes.touchTarget) / rotatedSize.height,
     ),
   );
   const draggedCorner = draggedIndex === null ? null : getCorner(selection.corners, draggedIndex);

@@ -27,14 +27,14 @@ export function CropPreview({
     `M${scaleCorners(outline, size)
       .map(({ x, y }) => `${x} ${y}`)
       .join('L')}Z`;
-  const unturnedSize =
+  const unrotatedSize =
     quarterTurnCount % 2 === 0 ? size : { width: size.height, height: size.width };
   return (
     <View aria-hidden style={[styles.preview, size]}>
       <Image
         source={{ uri }}
         fadeDuration={0}
-        style={[unturnedSize, { transform: [{ rotate: `${quarterTurnCount * 90}deg` }] }]}
+        style={[unrotatedSize, { transform: [{ rotate: `${quarterTurnCount * 90}deg` }] }]}
       />
       <Svg {...size} style={StyleSheet.absoluteFill}>
         <Path

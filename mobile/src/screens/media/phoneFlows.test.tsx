@@ -85,8 +85,8 @@ test.each([
   ['denied', 'Blocked', 0],
 ])(
   'once notifications are %s, Settings says "%s" and %i reminder is scheduled',
-  async (userAnswer, expectedStatus, expectedCount) => {
-    const notificationScheduler = new FakeNotificationScheduler('undetermined', userAnswer);
+  async (promptResult, expectedStatus, expectedCount) => {
+    const notificationScheduler = new FakeNotificationScheduler('undetermined', promptResult);
     await renderApp({
       adapters: { notificationScheduler },
       async seedStorage(store) {

@@ -53,7 +53,7 @@ test('after a lapse the expenses stay readable and scanning opens the Paywall', 
   await screen.findByText('Tasca');
   await act(() => pro.entitlementStore.checkEntitlement());
   expect(pro.entitlementStore.getEntitlement().pro).toBe(true);
-  await pro.billing.lapseSubscription();
+  await pro.billing.expireSubscription();
   await act(() => pro.entitlementStore.checkEntitlement());
   expect(screen.getByText('Tasca')).toBeOnTheScreen();
   await pressButton('Scan receipt');

@@ -31,7 +31,7 @@ export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
     PRO_FEATURES.find(candidate => candidate === feature) ?? PRO_FEATURES[0],
   );
   const [selectedId, setSelectedId] = useState<string>();
-  const isSelling = billing.hasStore && !hasAccess;
+  const canPurchase = billing.hasStore && !hasAccess;
   const {
     data: products = [],
     isFetching,
@@ -39,7 +39,7 @@ export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
   } = useQuery({
     queryKey: ['billingProducts'],
     queryFn: () => billing.getProducts(),
-    enabled: isSelling,
+    enabled: canPurchase,
   });
   const product = products.find(({ id }) => id === selectedId) ?? products[0];
 
@@ -59,7 +59,7 @@ export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
           <PillButton label={t('continue')} onPress={closePaywall} />
         ) : (
           <>
-            {isSelling && !product && !isFetching && (
+            {canPurchase && !product && !isFetching && (
               <Notice
                 tone="warning"
                 message={t('plans.unavailable')}
@@ -87,7 +87,7 @@ export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
           value={previewedFeature}
           onChange={setPreviewedFeature}
         />
-        {isSelling && product && (
+        {canPurchase && product && (
           <PlanList products={products} selectedId={product.id} onSelect={setSelectedId} />
         )}
       </ScrollContent>

@@ -1,5 +1,5 @@
 import type { Stop, Trip } from '@stopfolio/core/records/recordTypes';
-import { findSoleTimeZone } from '@stopfolio/core/foundation/regions/regions';
+import { findUniqueTimeZone } from '@stopfolio/core/foundation/regions/regions';
 import { createStopInput, renameStop, saveStop } from '@stopfolio/core/trips/saveStop';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -111,7 +111,7 @@ function StopForm({
             countryCode !== values.countryCode &&
             form.setValues({
               countryCode,
-              timeZone: findSoleTimeZone(countryCode),
+              timeZone: findUniqueTimeZone(countryCode),
               lat: null,
               lon: null,
             })

@@ -67,8 +67,8 @@ function assemblePrintedLegs(evidence: Evidence): BookingFields[] {
 
 function listStartDates({ dates }: Evidence): Mention[] {
   const startDates = dates.filter(date => date.role === 'start');
-  const likeliestDate = selectDate(dates, 'start');
-  return startDates.length === 0 && likeliestDate ? [likeliestDate] : startDates;
+  const mostProbableDate = selectDate(dates, 'start');
+  return startDates.length === 0 && mostProbableDate ? [mostProbableDate] : startDates;
 }
 
 function alignFlightNumbers(flightNumbers: Mention[], legs: Leg[]): (Mention | undefined)[] {

@@ -121,7 +121,7 @@ function getLabel(tokens: Token[], { firstIndex }: Mention): string {
     .join();
 }
 
-/** Adds the codes that the model doubts, but whose designator is that of the other flights. */
+/** Adds the low-confidence codes whose designator is that of the other flights. */
 function selectFlightNumbers(tokens: Token[], codes: Mention[]): Mention[] {
   const isProbable = (code: Mention): boolean => code.confidence >= MIN_FLIGHT_NUMBER_CONFIDENCE;
   const getDesignator = (code: Mention): string => code.value.slice(0, 2);

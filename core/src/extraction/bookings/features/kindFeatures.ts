@@ -28,7 +28,7 @@ const SUBJECT_SYMBOLS = new Set([
   'appointment',
   'promotion',
 ]);
-const PROOF_SYMBOLS = [
+const EVIDENCE_SYMBOLS = [
   'booking',
   'booked',
   'confirmation',
@@ -88,7 +88,7 @@ export function listKindFeatures(tokens: Token[]): string[] {
     `firstMovement:${symbols.find(symbol => symbol === 'depart' || symbol === 'arrive')}`,
     `dateCount:${countValues(tokens, 'date')}`,
     `schedule:${countValues(tokens, 'date')}+${countValues(tokens, 'time')}`,
-    `proofCount:${Math.min(3, PROOF_SYMBOLS.filter(symbol => counts.has(symbol)).length)}`,
+    `proofCount:${Math.min(3, EVIDENCE_SYMBOLS.filter(symbol => counts.has(symbol)).length)}`,
   ];
 }
 

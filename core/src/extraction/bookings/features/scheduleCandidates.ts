@@ -19,7 +19,7 @@ export interface ScheduleCandidate extends Candidate {
 }
 
 /** Concepts that give a role to the dates and times after them, also from a table's header. */
-const CUE_SYMBOLS = new Set([
+const KEYWORD_SYMBOLS = new Set([
   'checkIn',
   'checkOut',
   'depart',
@@ -42,7 +42,7 @@ const CUE_SYMBOLS = new Set([
   'previous',
   'support',
 ]);
-const MAX_CUE_DISTANCE = 50;
+const MAX_KEYWORD_DISTANCE = 50;
 const MAX_CANDIDATE_COUNT = 400;
 
 /** Times are decoded first, and their roles in `timeRoles` (by token index) describe the dates. */
@@ -63,7 +63,7 @@ export function listScheduleCandidates(
   return spans.map((span, spanIndex) => {
     const index = span.firstIndex;
     const { shape, value } = tokens[index] as Token;
-    const cueFeatures = listCueFeatures(tokens, index);
+    const keywordFeatures = listKeywordFeatures(tokens, index);
     const previousFeatures = listNeighborFeatures(
       'previous',
       tokens,
@@ -91,7 +91,7 @@ export function listScheduleCandidates(
       features: addFamilyFeatures(
         [
           ...listContextFeatures(tokens, span),
-          ...cueFeatures,
+          ...keywordFeatures,
           ...previousFeatures,
           ...followingFeatures,
           ...valueFeatures,
@@ -103,7 +103,7 @@ export function listScheduleCandidates(
       ),
       stateFeatures: [
         'bias',
-        ...cueFeatures.slice(0, 1),
+        ...keywordFeatures.slice(0, 1),
         ...textFeatures.slice(0, 1),
         ...previousFeatures,
         ...followingFeatures.slice(0, 1),
@@ -119,7 +119,7 @@ export function listStateFeatures(candidate: ScheduleCandidate, state: ScheduleS
 
 function listTimeRoleFeatures(timeRoles: Map<number, string>, tokenIndex: number): string[] {
   const [before, after] = [-1, 1].map(step => {
-    for (let distance = 1; distance <= MAX_CUE_DISTANCE; distance++) {
+    for (let distance = 1; distance <= MAX_KEYWORD_DISTANCE; distance++) {
       const role = timeRoles.get(tokenIndex + step * distance);
       if (role && role !== 'other') {
         return { role, distance, summary: `${role}@${getBucket(distance, [2, 4, 10])}` };
@@ -138,34 +138,34 @@ function listTimeRoleFeatures(timeRoles: Map<number, string>, tokenIndex: number
   ];
 }
 
-/** Names the nearest cues, and how many values of the same kind already followed them. */
-function listCueFeatures(tokens: Token[], tokenIndex: number): string[] {
-  const cues: string[] = [];
+/** Names the nearest keywords, and how many values of the same kind already followed them. */
+function listKeywordFeatures(tokens: Token[], tokenIndex: number): string[] {
+  const keywords: string[] = [];
   let valueCount = 0;
   let lineCount = 0;
   for (
     let index = tokenIndex - 1;
-    index >= Math.max(0, tokenIndex - MAX_CUE_DISTANCE) && cues.length < 3;
+    index >= Math.max(0, tokenIndex - MAX_KEYWORD_DISTANCE) && keywords.length < 3;
     index--
   ) {
     const symbol = getSymbol(tokens, index);
     if (symbol === getSymbol(tokens, tokenIndex)) {
-      if (cues.length > 0) {
+      if (keywords.length > 0) {
         break;
       }
       valueCount++;
-    } else if (CUE_SYMBOLS.has(symbol) && !cues.includes(symbol)) {
-      cues.push(symbol);
-    } else if (symbol === 'newline' && cues.length === 0) {
+    } else if (KEYWORD_SYMBOLS.has(symbol) && !keywords.includes(symbol)) {
+      keywords.push(symbol);
+    } else if (symbol === 'newline' && keywords.length === 0) {
       lineCount++;
     }
   }
   const position = Math.min(valueCount, 3);
   return [
-    `cue:${cues[0]}#${position}@${getBucket(lineCount, [0, 2])}`,
-    `cue:${cues[0]}#${position}`,
-    `cues:${cues.slice(0, 2).join('+')}#${position}`,
-    ...cues.slice(1).map(cue => `earlierCue:${cue}#${position}`),
+    `cue:${keywords[0]}#${position}@${getBucket(lineCount, [0, 2])}`,
+    `cue:${keywords[0]}#${position}`,
+    `cues:${keywords.slice(0, 2).join('+')}#${position}`,
+    ...keywords.slice(1).map(keyword => `earlierCue:${keyword}#${position}`),
   ];
 }
 

@@ -2,7 +2,7 @@ import { getSymbol, type Token, type TokenizedText } from '../text/Token';
 import { getBucket, readLineSymbols } from './contextFeatures';
 
 /** The concepts that can head a column of times. */
-const COLUMN_CUES = new Map(
+const COLUMN_KEYWORDS = new Map(
   Object.entries({
     depart: 'depart',
     arrive: 'arrive',
@@ -33,7 +33,7 @@ const MAX_HEADER_GAP = 14;
 /** Describes each time, by token index, in relation to the whole text. */
 export function mapTimeFeatures(source: TokenizedText): Map<number, string[]> {
   const { tokens } = source;
-  const headerCues = mapHeaderCues(tokens);
+  const headerKeywords = mapHeaderKeywords(tokens);
   const isIssueDate = createIssueDateTest(source);
   const hasColonTime = tokens.some(token => token.shape === 'colon');
   const features = new Map<number, string[]>();
@@ -46,9 +46,9 @@ export function mapTimeFeatures(source: TokenizedText): Map<number, string[]> {
       getBucket(Math.abs(offset), [3, 8, 18, MAX_ANCHOR_DISTANCE]),
     );
     const nearestDate = tokens[index + (offsets[0] ?? Infinity)];
-    const headerCue = headerCues.get(index);
+    const headerKeyword = headerKeywords.get(index);
     features.set(index, [
-      `header:${headerCue}`,
+      `header:${headerKeyword}`,
       ...distances.map(
         (distance, anchorIndex) => `${ANCHOR_SYMBOLS[anchorIndex]}Distance:${distance}`,
       ),
@@ -86,37 +86,37 @@ function findNearestOffset(tokens: Token[], index: number, symbol: string): numb
 }
 
 /** After a header such as "Boarding, Departs, Arrives", unlabelled times take its cues in turn. */
-function mapHeaderCues(tokens: Token[]): Map<number, string> {
-  const cuesByIndex = new Map<number, string>();
+function mapHeaderKeywords(tokens: Token[]): Map<number, string> {
+  const keywordsByIndex = new Map<number, string>();
   let header: string[] = [];
-  let pendingCues = new Set<string>();
-  let lastCueIndex = 0;
+  let pendingKeywords = new Set<string>();
+  let lastKeywordIndex = 0;
   let timeCount = 0;
   tokens.forEach(({ symbol }, index) => {
-    const cue = COLUMN_CUES.get(symbol);
-    const distance = index - lastCueIndex;
-    if (symbol === 'prose' || (cue && distance > MAX_HEADER_GAP)) {
-      pendingCues = new Set();
+    const keyword = COLUMN_KEYWORDS.get(symbol);
+    const distance = index - lastKeywordIndex;
+    if (symbol === 'prose' || (keyword && distance > MAX_HEADER_GAP)) {
+      pendingKeywords = new Set();
     }
-    if (cue) {
-      pendingCues.add(cue);
-      lastCueIndex = index;
+    if (keyword) {
+      pendingKeywords.add(keyword);
+      lastKeywordIndex = index;
     } else if (symbol === 'time') {
-      if (pendingCues.size > 1 && distance <= MAX_ANCHOR_DISTANCE) {
-        header = [...pendingCues];
+      if (pendingKeywords.size > 1 && distance <= MAX_ANCHOR_DISTANCE) {
+        header = [...pendingKeywords];
         timeCount = 0;
       }
-      if (header.length > 0 && !(pendingCues.size === 1 && distance <= MAX_LABEL_DISTANCE)) {
-        cuesByIndex.set(
+      if (header.length > 0 && !(pendingKeywords.size === 1 && distance <= MAX_LABEL_DISTANCE)) {
+        keywordsByIndex.set(
           index,
           `${header[timeCount % header.length]}+${timeCount < header.length}+${header.length}`,
         );
         timeCount++;
       }
-      pendingCues = new Set();
+      pendingKeywords = new Set();
     }
   });
-  return cuesByIndex;
+  return keywordsByIndex;
 }
 
 /** The role that a label on the same line gives a journey's time, as in "Departs: 5 May 10:00". */
@@ -124,7 +124,7 @@ export function findLabelledRole(tokens: Token[], timeIndex: number): string | u
   const [label = '', qualifier = ''] = readLineSymbols(tokens, timeIndex - 1, -1).filter(
     symbol => !LABEL_FILLER_SYMBOLS.has(symbol),
   );
-  if (COLUMN_CUES.has(qualifier) || ADVICE_SYMBOLS.has(qualifier)) {
+  if (COLUMN_KEYWORDS.has(qualifier) || ADVICE_SYMBOLS.has(qualifier)) {
     return undefined;
   }
   return LABEL_ROLES.get(label);

@@ -11,7 +11,7 @@ export interface ResolvedDates {
 const INVALID_DATE_COST = 100;
 const WRONG_WEEKDAY_COST = 12;
 const MAX_DISTANCE_COST = 12;
-const UNCUSTOMARY_ORDER_COST = 40;
+const NONSTANDARD_ORDER_COST = 40;
 const UNLIKELY_ORDER_COST = 1;
 const NO_SHORT_RANGE_COST = 12;
 const MAX_SHORT_RANGE_DAY_COUNT = 21;
@@ -57,7 +57,7 @@ function getMonthFirstCost(foldedText: string): number {
   if (AMERICAN_PATTERN.test(foldedText) && ENGLISH_PATTERN.test(foldedText)) {
     return -UNLIKELY_ORDER_COST;
   }
-  return ENGLISH_PATTERN.test(foldedText) ? UNLIKELY_ORDER_COST : UNCUSTOMARY_ORDER_COST;
+  return ENGLISH_PATTERN.test(foldedText) ? UNLIKELY_ORDER_COST : NONSTANDARD_ORDER_COST;
 }
 
 function calculateCost(

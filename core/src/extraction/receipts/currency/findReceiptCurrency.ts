@@ -20,7 +20,7 @@ interface RowMark extends CurrencyMark {
   row: ReceiptRow;
 }
 
-/** A mark at the total beats the place; marks elsewhere may belong to a converted amount. */
+/** A mark at the total overrides the location; marks elsewhere may belong to a converted amount. */
 const SCORES = {
   atTotal: 6,
   labelLanguage: 3,

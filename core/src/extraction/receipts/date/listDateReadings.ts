@@ -14,7 +14,7 @@ export interface DateReading extends Span {
 type Fields = [year: number, month: number | undefined, day: number, formScore?: number];
 type ReadFields = (groups: string[], countryCode: string) => Fields[];
 
-const UNUSUAL_ORDER = -1.5;
+const NONSTANDARD_ORDER_SCORE = -1.5;
 const RARE_FORM = -3;
 const MONTHS = createMonthIndex(name => splitWords(name).join(''));
 
@@ -99,9 +99,15 @@ function readNumericDate(
       Number(second),
       first,
       countryCode,
-      isYearFirst || isMonthFirst ? UNUSUAL_ORDER : 0,
+      isYearFirst || isMonthFirst ? NONSTANDARD_ORDER_SCORE : 0,
     ),
-    ...expandYear(third, Number(first), second, countryCode, isMonthFirst ? 0 : UNUSUAL_ORDER),
+    ...expandYear(
+      third,
+      Number(first),
+      second,
+      countryCode,
+      isMonthFirst ? 0 : NONSTANDARD_ORDER_SCORE,
+    ),
     ...(canBeYearFirst
       ? expandYear(first, Number(second), third, countryCode, isYearFirst ? 0 : RARE_FORM)
       : []),

@@ -91,7 +91,7 @@ function listRowLinks(
       });
     })
     .filter(link => link.offset < MAX_ROW_OFFSET)
-    .sort((better, worse) => better.offset - worse.offset);
+    .sort((left, right) => left.offset - right.offset);
 }
 
 function estimateLocalSlope(origin: PlacedBox, longBoxes: PlacedBox[]): number {

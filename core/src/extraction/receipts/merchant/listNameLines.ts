@@ -3,7 +3,7 @@ import { BUSINESS_TERMS } from '../vocabulary/categoryTerms';
 import {
   GREETING_PATTERN,
   NAME_AND_ADDRESS_TERMS,
-  STOCK_PHRASE_TERMS,
+  BOILERPLATE_TERMS,
   type HeaderConcept,
 } from '../vocabulary/headerTerms';
 import { splitWords } from '../vocabulary/splitWords';
@@ -26,7 +26,7 @@ export interface NameLine {
 const EXACT_MATCHER = new TermMatcher(
   listTerms([NAME_AND_ADDRESS_TERMS, { trade: Object.values(BUSINESS_TERMS).join() }]),
 );
-const TOLERANT_MATCHER = new TermMatcher(listTerms([STOCK_PHRASE_TERMS], { allowsEdits: true }));
+const TOLERANT_MATCHER = new TermMatcher(listTerms([BOILERPLATE_TERMS], { allowsEdits: true }));
 const MAX_NAME_LENGTH = 80;
 const MIN_LOGO_HEIGHT = 1.2;
 const MIN_LEGIBLE_CONFIDENCE = 0.8;
@@ -106,7 +106,7 @@ function endsWithLegalForm(text: string): boolean {
 
 function createNameLine(row: ReceiptRow, medianHeight: number): NameLine {
   const confidence = Math.max(...row.cells.map(cell => cell.box.confidence ?? 1));
-  // A logo beside the name is read as a stray character or two.
+  // A logo beside the name is read as a spurious character or two.
   const text = row.cells
     .filter(({ box }) => box.text.length > 2 || (box.confidence ?? 1) >= MIN_LEGIBLE_CONFIDENCE)
     .map(cell => cell.box.text.normalize('NFKC'))

@@ -12,7 +12,7 @@ export type Total = Finding<number> & TotalCandidate;
 const MIN_SCORE = 1;
 const MIN_CERTAIN_SCORE = 7.4;
 /** For a value that is printed twice and follows from arithmetic, which needs no label. */
-const MIN_CORROBORATED_SCORE = 5;
+const MIN_CROSS_CHECKED_SCORE = 5;
 const MIN_CERTAIN_MARGIN = 2.5;
 /** Recognition confidence that lets a total stand with nothing to confirm it. */
 const MIN_UNCONFIRMED_CONFIDENCE = 0.9;
@@ -77,9 +77,9 @@ function isConfirmed(
   const [source] = occurrences;
   const isRepeated = occurrences.some(({ row }) => row !== source.row);
   if (isVerified && isRepeated) {
-    return score >= MIN_CORROBORATED_SCORE;
+    return score >= MIN_CROSS_CHECKED_SCORE;
   }
-  const isUndisputed =
+  const isUnambiguous =
     getSpanConfidence(source.row, source) >= MIN_UNCONFIRMED_CONFIDENCE &&
     !amounts.some(
       ({ role, isPrice }) =>
@@ -88,7 +88,7 @@ function isConfirmed(
     !computedTotals.some(computed => differsByOneDigit(computed, value));
   return (
     score >= MIN_CERTAIN_SCORE &&
-    (isVerified || isRepeated || computedTotals.includes(value) || isUndisputed)
+    (isVerified || isRepeated || computedTotals.includes(value) || isUnambiguous)
   );
 }
 

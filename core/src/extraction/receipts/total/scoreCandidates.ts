@@ -10,7 +10,7 @@ import {
   type Derivation,
 } from './arithmeticChecks';
 
-/** One distinct value, with every place where it is printed, the most convincing first. */
+/** One distinct value, with each of its occurrences, the highest score first. */
 export interface TotalCandidate {
   value: number;
   occurrences: [Amount, ...Amount[]];

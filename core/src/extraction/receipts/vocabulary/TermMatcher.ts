@@ -75,14 +75,15 @@ export class TermMatcher<Key extends string> {
 
 function createTerm<Key>(key: Key, entry: string, allowsEdits: boolean): Term<Key> {
   const text = splitWords(entry).join('');
-  const isLoose = !entry.trim().endsWith('!');
+  const allowsInexactMatch = !entry.trim().endsWith('!');
   const editCount = MIN_LENGTH_FOR_EDITS.filter(length => text.length >= length).length;
   return {
     key,
     text,
     isEmbeddable:
-      isLoose && (text.length >= MIN_EMBEDDED_LENGTH || UNSPACED_SCRIPT_PATTERN.test(text)),
-    maxEditCount: isLoose && allowsEdits ? editCount : 0,
+      allowsInexactMatch &&
+      (text.length >= MIN_EMBEDDED_LENGTH || UNSPACED_SCRIPT_PATTERN.test(text)),
+    maxEditCount: allowsInexactMatch && allowsEdits ? editCount : 0,
   };
 }
 

@@ -15,7 +15,7 @@ export const NAME_AND_ADDRESS_TERMS: TermTable<HeaderConcept> = {
 };
 
 /** Matched with a misread letter allowed. */
-export const STOCK_PHRASE_TERMS: TermTable<HeaderConcept> = {
+export const BOILERPLATE_TERMS: TermTable<HeaderConcept> = {
   legalForm: 'sdn bhd, limited',
   trade: 'enterprise, trading, restaurant, restoran, cash carry, cash and carry',
   boilerplate: `please, goods sold, returnable, refundable, original, official, here, receipt, invoice, bill, order, table, check, chk, guest, guests, server!, cashier, customer, copy, reprint,

@@ -5,7 +5,7 @@ import { normalizeSearchText } from '../../../foundation/text/normalizeSearchTex
  * an engine without those scripts reads in their capitals. Han characters become simplified ones,
  * since engines mix the forms.
  */
-const LOOKALIKE_PAIRS = [
+const HOMOGLYPH_PAIRS = [
   'αa βb γf δo εe ζz ηh θo ιi κk λn μm νn ξe οo πn ρp σe τt υy χx ωo',
   'аa б6 вb гr дa еe з3 иn іi кk лn мm нh оo пn рp сc тt уy хx ч4 ьb',
   '計计 總总 総总 額额 稅税 現现 應应 實实 費费 務务 價价 優优 數数 點点 預预 釣钓 銭钱 錢钱 値值',
@@ -13,7 +13,7 @@ const LOOKALIKE_PAIRS = [
   '員员 銀银 聯联 統统 廳厅 館馆 飯饭 藥药 薬药 車车 場场 鐵铁 鉄铁 歡欢 臨临 謝谢 灣湾 幣币 結结',
   '帳账 賬账 機机 區区 樓楼 貨货 餘余 積积 門门 續续 贖赎 減减 後后 國国 華华 當当 麵面 麺面',
 ].flatMap(line => line.split(' '));
-const LOOKALIKES = new Map(LOOKALIKE_PAIRS.map(pair => [pair.charAt(0), pair.charAt(1)]));
+const HOMOGLYPHS = new Map(HOMOGLYPH_PAIRS.map(pair => [pair.charAt(0), pair.charAt(1)]));
 
 /** The words of `text` with case, accents and look-alike letters folded. */
 export function splitWords(text: string): string[] {
@@ -26,7 +26,7 @@ export function splitWords(text: string): string[] {
     .map(word =>
       normalizeSearchText(word)
         .normalize('NFC')
-        .replace(/[^a-z]/g, letter => LOOKALIKES.get(letter) ?? letter),
+        .replace(/[^a-z]/g, letter => HOMOGLYPHS.get(letter) ?? letter),
     )
     .filter(Boolean);
 }
