@@ -7,7 +7,7 @@ import { joinDateAndTime } from '@stopfolio/core/foundation/time/localDateTimes'
 import sample from './sampleTrip.json';
 
 /** `start` and `end` are a trip day number, optionally followed by a time: `2 15:00`. */
-type SampleCard = Omit<RecordInput<'card'>, 'tripId' | 'attachments'> & {
+type SampleCard = Omit<RecordInput<'card'>, 'tripId' | 'attachments' | 'travelers'> & {
   start?: string;
   end?: string;
 };

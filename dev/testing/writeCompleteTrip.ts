@@ -81,6 +81,19 @@ export async function writeCompleteTrip(store: RecordStore, mediaFiles: FileStor
       email: 'desk@orzel.example',
       notes: 'Door code 4417\n"Quiet" room, <b>please</b> 🙂',
       attachments: [voucher],
+      travelers: [
+        {
+          id: randomUUID(),
+          name: 'Ana',
+          seat: '12',
+          ticketId: voucher.mediaId,
+          barcode: { format: 'qr', payload: 'UE8tNDQ3MQ==' },
+        },
+      ],
+      price: '1260.00',
+      priceCurrency: 'PLN',
+      link: 'https://orzel.example/booking',
+      cancelBy: '2027-05-30T18:00',
       address: 'Rynek 7, Wrocław',
       localName: 'Hotel Pod Orłem',
       localAddress: 'Rynek 7, 50-106 Wrocław',
@@ -116,6 +129,7 @@ export async function writeCompleteTrip(store: RecordStore, mediaFiles: FileStor
       type: 'transport',
       transportMode: 'train',
       title: 'Rail pass',
+      cancelled: true,
     });
     const ana = transaction.createRecord('traveler', { tripId, name: 'Ana', order: 1 });
     const ben = transaction.createRecord('traveler', {

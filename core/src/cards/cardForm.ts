@@ -46,6 +46,11 @@ const EMPTY_FORM: CardForm = {
   endTime: null,
   endTimeZone: null,
   transportMode: null,
+  travelers: [],
+  price: null,
+  priceCurrency: null,
+  cancelBy: null,
+  cancelled: false,
 };
 
 /** A stop or zone that equals the derived one stays automatic, so it follows a change of date. */

@@ -1,9 +1,12 @@
 import * as z from 'zod';
 import { attachmentListSchema, listAttachmentMediaIds } from './attachment';
+import { cardTravelerSchema } from './cardTraveler';
 import { declareRecord } from './declareRecord';
 import {
   allowNull,
   calendarDateSchema,
+  currencyCodeSchema,
+  decimalSchema,
   idSchema,
   latitudeSchema,
   localDateTimeSchema,
@@ -62,7 +65,17 @@ export const cardDeclaration = declareRecord(
     terminal: shortTextSchema,
     /** The gate of a flight or the platform of other transport. */
     gate: shortTextSchema,
+    /** The seat of a booking that names no travelers. */
     seat: shortTextSchema,
+    travelers: z.array(cardTravelerSchema).default([]),
+
+    /** The total of the booking. */
+    price: allowNull(decimalSchema),
+    priceCurrency: allowNull(currencyCodeSchema),
+    link: shortTextSchema,
+    /** The end of free cancellation, in the zone of the card's start. */
+    cancelBy: allowNull(localDateTimeSchema),
+    cancelled: z.boolean().default(false),
   },
   {
     audience: 'allRecipients',
@@ -81,6 +94,7 @@ export const cardDeclaration = declareRecord(
       card.localAddress,
       card.phone,
       card.email,
+      ...card.travelers.map(traveler => traveler.name),
       card.notes,
     ],
     listMediaIds: card => listAttachmentMediaIds(card.attachments),

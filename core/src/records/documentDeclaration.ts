@@ -4,6 +4,7 @@ import { declareRecord } from './declareRecord';
 import {
   allowNull,
   calendarDateSchema,
+  countryCodeSchema,
   idSchema,
   longTextSchema,
   nameSchema,
@@ -30,7 +31,10 @@ export const documentDeclaration = declareRecord(
     kind: z.enum(DOCUMENT_KINDS),
     title: nameSchema,
     pages: attachmentListSchema,
+    holder: shortTextSchema,
     number: shortTextSchema,
+    nationality: allowNull(countryCodeSchema),
+    birthDate: allowNull(calendarDateSchema),
     expiresOn: allowNull(calendarDateSchema),
     reminderDaysBefore: z.int().min(0).max(3660).default(DEFAULT_REMINDER_DAY_COUNT),
     recognizedText: longTextSchema,
@@ -39,7 +43,12 @@ export const documentDeclaration = declareRecord(
     audience: 'selectedRecipients',
     references: { tripId: 'trip' },
     getTitle: document => document.title,
-    listSearchTexts: document => [document.title, document.number, document.recognizedText],
+    listSearchTexts: document => [
+      document.title,
+      document.holder,
+      document.number,
+      document.recognizedText,
+    ],
     listMediaIds: document => listAttachmentMediaIds(document.pages),
   },
 );

@@ -19,6 +19,7 @@ export type FieldKind =
   | 'attachment'
   | 'attachments'
   | 'contacts'
+  | 'travelers'
   | 'internal';
 
 /** A plain field: the form, the view and the reports show every field of a section, in table order. */

@@ -40,6 +40,13 @@ export const CARD_FIELD_TABLE = {
   terminal: { kind: 'code', section: 'boarding', cardTypes: ROUTE_TYPES },
   gate: { kind: 'code', section: 'boarding', cardTypes: ROUTE_TYPES },
   seat: { kind: 'code', section: 'boarding', cardTypes: ROUTE_TYPES },
+  travelers: { kind: 'travelers', cardTypes: BOOKING_TYPES },
+
+  price: { kind: 'decimal', cardTypes: BOOKING_TYPES },
+  priceCurrency: { kind: 'currency', cardTypes: BOOKING_TYPES },
+  link: { kind: 'name' },
+  cancelBy: { kind: 'dateTime', cardTypes: BOOKING_TYPES },
+  cancelled: { kind: 'boolean', cardTypes: BOOKING_TYPES },
 
   address: { kind: 'name', section: 'address', cardTypes: PLACE_TYPES, isCopyable: true },
   lat: { kind: 'internal' },

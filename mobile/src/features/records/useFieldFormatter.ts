@@ -37,6 +37,10 @@ export function useFieldFormatter(): (kind: FieldKind, value: unknown) => string
           .flatMap(({ label, phone }) => [label, phone])
           .filter(Boolean)
           .join(', ');
+      case 'travelers':
+        return (value as RecordData<'card'>['travelers'])
+          .map(({ name, seat }) => `${name} ${seat}`.trim())
+          .join(', ');
       case 'reference':
       case 'internal':
         return '';
