@@ -1,10 +1,10 @@
-import { loadAirportDirectory } from '@stopfolio/core/airports/loadAirportDirectory';
+import { loadExtractionContext } from '@stopfolio/core/extraction/bookings/ExtractionContext';
+import { proposeCards } from '@stopfolio/core/extraction/bookings/proposeCards';
 import { readFileSync } from 'node:fs';
 import { summarizeCards } from './summarizeCards';
 
 /** Reads a JSON Lines manifest of `{file, referenceDate}` and prints `{file, cards}` for each line. */
 async function parseBookings(manifestPath: string): Promise<void> {
-  const airports = await loadAirportDirectory();
   const lines = readFileSync(manifestPath, 'utf8')
     .split('\n')
     .filter(line => line.trim());
@@ -14,7 +14,9 @@ async function parseBookings(manifestPath: string): Promise<void> {
       console.log(
         JSON.stringify({
           file,
-          cards: summarizeCards(readFileSync(file, 'utf8'), referenceDate, airports),
+          cards: summarizeCards(
+            proposeCards(readFileSync(file, 'utf8'), await loadExtractionContext(referenceDate)),
+          ),
         }),
       );
     } catch (error) {

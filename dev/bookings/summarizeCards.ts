@@ -1,5 +1,4 @@
-import type { AirportDirectory } from '@stopfolio/core/airports/AirportDirectory';
-import { proposeCards } from '@stopfolio/core/extraction/bookings/proposeCards';
+import type { CardProposal } from '@stopfolio/core/extraction/bookings/proposeCards';
 import { resolveSchedule } from '@stopfolio/core/cards/cardForm';
 import { getDatePart } from '@stopfolio/core/foundation/time/localDateTimes';
 
@@ -17,18 +16,33 @@ const REPORTED_FIELDS = [
   'originCode',
   'destination',
   'destinationCode',
+  'terminal',
+  'gate',
   'address',
+  'localName',
+  'localAddress',
   'phone',
+  'price',
+  'link',
+  'cancelBy',
 ] as const;
 
-/** The cards that Smart Paste would save for `text`. An empty field is null. */
-export function summarizeCards(
-  text: string,
-  referenceDate: string,
-  airports: AirportDirectory,
-): Record<string, string | null>[] {
-  return proposeCards(text, referenceDate, airports).map(({ form }) => {
+export type CardSummary = Record<string, string | string[] | null>;
+
+/** The cards that saving `proposals` would give. An empty field is null. */
+export function summarizeCards(proposals: CardProposal[]): CardSummary[] {
+  return proposals.map(({ form, uncertainFields }) => {
     const values = { ...form, endDate: getDatePart(resolveSchedule(form, []).endAt) };
-    return Object.fromEntries(REPORTED_FIELDS.map(field => [field, values[field] || null]));
+    return {
+      ...Object.fromEntries(REPORTED_FIELDS.map(field => [field, values[field] || null])),
+      travelers: form.travelers.map(({ name }) => name).join(', ') || null,
+      seat: form.travelers[0]?.seat || form.seat || null,
+      barcode: null,
+      currency: form.priceCurrency,
+      status: form.cancelled ? 'cancelled' : null,
+      uncertainFields: uncertainFields.map(field =>
+        field === 'priceCurrency' ? 'currency' : field,
+      ),
+    };
   });
 }

@@ -7,21 +7,21 @@ import { summarizeCards } from '../../../../dev/bookings/summarizeCards';
 import { createStoreFixture, createTripFixture } from '../../../../dev/testing/storeFixtures';
 import fc from 'fast-check';
 import { NIL } from 'uuid';
-import { loadAirportDirectory } from '../../airports/loadAirportDirectory';
 import { cardDeclaration } from '../../records/cardDeclaration';
 import { resolveSchedule } from '../../cards/cardForm';
 import { saveCards } from '../../cards/saveCard';
 import { LIMITS } from '../../foundation/limits';
+import { loadExtractionContext } from './ExtractionContext';
 import { getReferenceDate, proposeCards } from './proposeCards';
 
 const samples = readBookingSamples();
-let airports;
+let context;
 beforeAll(async () => {
-  airports = await loadAirportDirectory();
+  context = await loadExtractionContext(SAMPLE_REFERENCE_DATE);
 });
 
 const readCards = (text, referenceDate = SAMPLE_REFERENCE_DATE) =>
-  summarizeCards(text, referenceDate, airports);
+  summarizeCards(proposeCards(text, { ...context, referenceDate }));
 
 test.each(samples)('reads the sample: $name', ({ text, expectedCards }) => {
   expect(readCards(text)).toMatchObject(expectedCards);
@@ -62,7 +62,7 @@ test('saves a ferry’s date and time, with its day, its stop and the text as no
   const cards = await saveCards(
     store,
     trip.id,
-    proposeCards(text, getReferenceDate(trip.data), airports),
+    proposeCards(text, { ...context, referenceDate: getReferenceDate(trip.data) }),
   );
   expect(cards).toMatchObject([
     {
@@ -105,7 +105,9 @@ test('reads an ambiguous date as near the trip, and marks it as uncertain', () =
   const text = 'Your table for 2 at Casa Verde is confirmed for 04/09/2027 at 20:00';
   expect(readCards(text, '2027-04-01')).toMatchObject([{ startDate: '2027-04-09' }]);
   expect(readCards(text, '2027-08-25')).toMatchObject([{ startDate: '2027-09-04' }]);
-  expect(proposeCards(text, '2027-04-01', airports)[0].uncertainFields).toContain('startDate');
+  expect(
+    proposeCards(text, { ...context, referenceDate: '2027-04-01' })[0].uncertainFields,
+  ).toContain('startDate');
 });
 
 test('carries a stay without years into the new year', () => {

@@ -1,10 +1,10 @@
-import type { AirportDirectory } from '../../airports/AirportDirectory';
 import { LIMITS } from '../../foundation/limits';
 import { ValidationError } from '../../foundation/validation/ValidationError';
 import { assembleJourney } from './assembly/assembleJourney';
 import { assembleReservation } from './assembly/assembleReservation';
 import { collectEvidence } from './assembly/collectEvidence';
 import { BOOKING_FAMILIES, type Booking, type BookingKind } from './Booking';
+import type { ExtractionContext } from './ExtractionContext';
 import { classifyText } from './model/classifyText';
 import { normalizeBookingText } from './text/normalizeBookingText';
 import { removeMailTimestamps, removeSupersededItinerary, splitSections } from './text/sections';
@@ -24,8 +24,7 @@ const MAX_SECTION_COUNT = 20;
  */
 export function extractBookings(
   text: string,
-  referenceDate: string,
-  airports: AirportDirectory,
+  { referenceDate, airports }: ExtractionContext,
 ): Booking[] {
   assertTextLength(text);
   const source = tokenizeText(
@@ -69,7 +68,7 @@ function extractOneKind(source: TokenizedText, kind: BookingKind): Booking[] {
         confirmation ??
         (startDate && (startTime ?? startDate.confidence >= MIN_DATE_ONLY_CONFIDENCE)),
     )
-    .map(fields => ({ kind, fields }));
+    .map(fields => ({ kind, status: 'confirmed', fields, travelers: [] }));
 }
 
 /** Reads a text with sections such as "Flight" and "Hotel"; undefined unless two kinds are whole. */

@@ -1,15 +1,18 @@
+import { v4 as createUuid } from 'uuid';
 import type { Airport, AirportDirectory } from '../../airports/AirportDirectory';
 import { createCardForm, type CardForm } from '../../cards/cardForm';
 import { LIMITS } from '../../foundation/limits';
 import { addCalendarDays, type DateRange } from '../../foundation/time/calendarDates';
 import {
   BOOKING_FAMILIES,
+  MIN_CERTAIN_CONFIDENCE,
   type Booking,
   type BookingField,
   type BookingKind,
   type FieldValue,
 } from './Booking';
 import { extractBookings } from './extractBookings';
+import type { ExtractionContext } from './ExtractionContext';
 
 export interface CardProposal {
   form: CardForm;
@@ -17,7 +20,6 @@ export interface CardProposal {
   uncertainFields: BookingField[];
 }
 
-const MIN_CERTAIN_CONFIDENCE = 0.6;
 /** How long before its trip a booking may begin. */
 const REFERENCE_DAY_COUNT = 14;
 
@@ -33,17 +35,19 @@ const CARD_KINDS: Record<BookingKind, Pick<CardForm, 'type' | 'transportMode'>> 
 };
 
 /** One form per booking in `text`, with `text` as its notes. Saving derives its day and stop. */
-export function proposeCards(
-  text: string,
-  referenceDate: string,
-  airports: AirportDirectory,
-): CardProposal[] {
-  return extractBookings(text, referenceDate, airports).map(booking => ({
-    form: { ...createForm(booking, airports), notes: text },
+export function proposeCards(text: string, context: ExtractionContext): CardProposal[] {
+  return extractBookings(text, context).map(booking =>
+    editProposal(proposeCard(booking, context.airports), { notes: text }),
+  );
+}
+
+export function proposeCard(booking: Booking, airports: AirportDirectory): CardProposal {
+  return {
+    form: createForm(booking, airports),
     uncertainFields: (Object.keys(booking.fields) as BookingField[]).filter(
       field => (booking.fields[field]?.confidence ?? 1) < MIN_CERTAIN_CONFIDENCE,
     ),
-  }));
+  };
 }
 
 /** Dates without a year, or with an unclear order of day and month, are read as near the trip. */
@@ -62,7 +66,10 @@ export function editProposal(
   };
 }
 
-function createForm({ kind, fields }: Booking, airports: AirportDirectory): CardForm {
+function createForm(
+  { kind, status, fields, travelers }: Booking,
+  airports: AirportDirectory,
+): CardForm {
   const getText = (field: BookingField): string =>
     fields[field]?.value.slice(0, LIMITS.shortTextLength) ?? '';
   const findAirport = (code?: FieldValue, name?: FieldValue): Airport | undefined =>
@@ -79,16 +86,33 @@ function createForm({ kind, fields }: Booking, airports: AirportDirectory): Card
     confirmation: getText('confirmation'),
     flightNumber: getText('flightNumber'),
     address: getText('address'),
+    localName: getText('localName'),
+    localAddress: getText('localAddress'),
     phone: getText('phone'),
+    terminal: getText('terminal'),
+    gate: getText('gate'),
+    seat: getText('seat'),
+    travelers: travelers.map(({ name, seat }) => ({
+      id: createUuid(),
+      name,
+      seat,
+      ticketId: null,
+      barcode: null,
+    })),
+    price: fields.price?.value ?? null,
+    priceCurrency: fields.priceCurrency?.value ?? null,
+    link: getText('link'),
+    cancelBy: fields.cancelBy?.value ?? null,
+    cancelled: status === 'cancelled',
     origin,
     originCode: originAirport?.code ?? '',
     destination,
     destinationCode: destinationAirport?.code ?? '',
     startDate: fields.startDate?.value ?? null,
     startTime: fields.startTime?.value ?? null,
-    startTimeZone: originAirport?.timeZone ?? null,
+    startTimeZone: originAirport?.timeZone ?? fields.startTimeZone?.value ?? null,
     endDate: fields.endDate?.value ?? null,
     endTime: fields.endTime?.value ?? null,
-    endTimeZone: destinationAirport?.timeZone ?? null,
+    endTimeZone: destinationAirport?.timeZone ?? fields.endTimeZone?.value ?? null,
   };
 }

@@ -1,4 +1,4 @@
-import { loadAirportDirectory } from '@stopfolio/core/airports/loadAirportDirectory';
+import { loadExtractionContext } from '@stopfolio/core/extraction/bookings/ExtractionContext';
 import {
   getReferenceDate,
   proposeCards,
@@ -73,9 +73,12 @@ export function useSmartPasteForm(trip: Trip, stops: Stop[]): SmartPasteForm {
 
   async function extractProposals(text: string): Promise<void> {
     assertNoIssues(findMissingFields({ text }, ['text']));
-    const airports = await loadAirportDirectory();
+    const context = await loadExtractionContext(
+      getReferenceDate(trip.data),
+      stops.map(stop => stop.data.name),
+    );
     runWithAccess(() => {
-      const proposals = proposeCards(text, getReferenceDate(trip.data), airports).map(proposal => ({
+      const proposals = proposeCards(text, context).map(proposal => ({
         ...proposal,
         form: addDefaultTitle(proposal.form),
       }));
