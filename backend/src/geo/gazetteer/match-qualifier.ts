@@ -12,7 +12,7 @@ const COUNTRY_ALIASES: Record<string, string[]> = {
   US: ['USA', 'United States of America'],
 };
 
-const COUNTRY_NAMES = new Map(
+export const COUNTRY_NAMES = new Map(
   COUNTRIES.map(({ code, name }) => {
     const localLanguage = new Intl.Locale('und', { region: code }).maximize().language;
     const localName =
