@@ -206,6 +206,8 @@ export async function writeCompleteTrip(store: RecordStore, mediaFiles: FileStor
     transaction.createRecord(
       'emergencyInfo',
       {
+        fullName: 'Zofia Nowak',
+        birthDate: '1988-03-04',
         contacts: [{ label: 'Mum', phone: '+48 71 555 01 99' }],
         bloodType: 'O+',
         allergies: 'Penicillin',

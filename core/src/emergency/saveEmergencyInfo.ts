@@ -1,3 +1,5 @@
+import { getToday } from '../foundation/time/calendarDates';
+import { ValidationError } from '../foundation/validation/ValidationError';
 import type { EmergencyInfo, RecordData, RecordVersion } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import { EMERGENCY_INFO_ID } from '../records/emergencyInfoDeclaration';
@@ -11,11 +13,21 @@ export function hasEmergencyInfo({ contacts, ...texts }: EmergencyForm): boolean
 }
 
 /** Drops blank contacts. `base` is the version that the editor opened, if there was one. */
-export function saveEmergencyInfo(
+export async function saveEmergencyInfo(
   store: RecordStore,
   form: EmergencyForm,
   base: RecordVersion | null,
 ): Promise<EmergencyInfo> {
+  const today = getToday(store.clock);
+  if (form.birthDate && form.birthDate > today) {
+    throw new ValidationError([
+      {
+        field: 'birthDate',
+        code: 'birthDateInFuture',
+        message: `birthDate (${form.birthDate}) must be on or before today (${today})`,
+      },
+    ]);
+  }
   const contacts = form.contacts.filter(({ label, phone }) => `${label}${phone}`.trim() !== '');
   return store.runTransaction(transaction =>
     base

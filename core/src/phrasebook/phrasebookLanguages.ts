@@ -43,9 +43,13 @@ export const PHRASEBOOK_LANGUAGES = Object.keys(LANGUAGE_DETAILS) as PhrasebookL
 /** The language of the current or next stop; English where the phrasebook has none for it. */
 export function chooseLanguage(stops: Stop[], today: string): PhrasebookLanguage {
   const stop = findCurrentOrNextStop(stops, today) ?? sortStops(stops).at(-1);
-  const countryCode = stop?.data.countryCode;
-  const language = PHRASEBOOK_LANGUAGES.find(
+  return findCountryLanguage(stop?.data.countryCode) ?? 'en';
+}
+
+export function findCountryLanguage(
+  countryCode: string | null | undefined,
+): PhrasebookLanguage | undefined {
+  return PHRASEBOOK_LANGUAGES.find(
     candidate => countryCode && LANGUAGE_DETAILS[candidate].countryCodes.includes(countryCode),
   );
-  return language ?? 'en';
 }

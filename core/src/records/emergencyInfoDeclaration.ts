@@ -1,12 +1,14 @@
 import * as z from 'zod';
 import { declareRecord } from './declareRecord';
-import { longTextSchema, shortTextSchema } from './fieldSchemas';
+import { allowNull, calendarDateSchema, longTextSchema, shortTextSchema } from './fieldSchemas';
 
 /** The same on every device, so that sync merges the single record instead of duplicating it. */
 export const EMERGENCY_INFO_ID = '00000000-0000-4000-8000-000000000112';
 
 export const emergencyInfoDeclaration = declareRecord(
   {
+    fullName: shortTextSchema,
+    birthDate: allowNull(calendarDateSchema),
     contacts: z
       .array(z.looseObject({ label: shortTextSchema, phone: shortTextSchema }))
       .default([]),

@@ -87,6 +87,8 @@ export const FIELD_TABLES = {
     image: { kind: 'attachment' },
   },
   emergencyInfo: {
+    fullName: { kind: 'name', section: 'identity' },
+    birthDate: { kind: 'date' },
     contacts: { kind: 'contacts' },
     bloodType: { kind: 'choice' },
     allergies: { kind: 'text', section: 'medical', isMultiline: true },

@@ -1,8 +1,7 @@
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { createContext, useContext, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FullScreenModal } from '../FullScreenModal';
-import { IconButton } from '../IconButton';
+import { SosButton } from './SosButton';
 
 /** The component that the button presents. Null hides the button, as inside that component. */
 export const EmergencyCardContext = createContext<ComponentType<{ onClose: () => void }> | null>(
@@ -22,12 +21,7 @@ export function EmergencyButton(): ReactNode {
   }
   return (
     <EmergencyCardContext value={null}>
-      <IconButton
-        icon={HeartPulse}
-        tone="danger"
-        label={t('emergency')}
-        onPress={() => setIsOpen(true)}
-      />
+      <SosButton onPress={() => setIsOpen(true)} />
       {isOpen && (
         <FullScreenModal label={t('emergency')} onClose={() => setIsOpen(false)}>
           <EmergencyCard onClose={() => setIsOpen(false)} />

@@ -13,16 +13,19 @@ export interface ContactRowProps {
   label: string;
   phone: string;
   email?: string;
+  /** Shown under the label. */
+  children?: ReactNode;
 }
 
 export interface ContactSectionProps {
   title: string;
+  trailing?: ReactNode;
   contacts: ContactRowProps[];
 }
 
-export function ContactSection({ title, contacts }: ContactSectionProps): ReactNode {
+export function ContactSection({ contacts, ...sectionProps }: ContactSectionProps): ReactNode {
   return contacts.length === 0 ? null : (
-    <Section title={title}>
+    <Section {...sectionProps}>
       <Panel isList>
         {contacts.map((contact, index) => (
           <ContactRow key={index} {...contact} />
@@ -33,7 +36,7 @@ export function ContactSection({ title, contacts }: ContactSectionProps): ReactN
 }
 
 /** Tapping the row calls the number. */
-export function ContactRow({ label, phone, email }: ContactRowProps): ReactNode {
+export function ContactRow({ label, phone, email, children }: ContactRowProps): ReactNode {
   const { t } = useTranslation('emergency');
   const openUrl = useOpenUrl();
   const url = buildPhoneUrl(phone);
@@ -47,6 +50,7 @@ export function ContactRow({ label, phone, email }: ContactRowProps): ReactNode 
         'aria-label': t('call', { name: label, number: phone }),
         onPress: () => openUrl(url),
       })}>
+      {children}
       {label ? (
         <AppText variant="code" color="textSecondary">
           {phone || email}

@@ -2,7 +2,7 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import { EMERGENCY_INFO_ID } from '@stopfolio/core/records/emergencyInfoDeclaration';
 import { loadEmergencyContext } from '@stopfolio/core/emergency/loadEmergencyContext';
 import { hasEmergencyInfo } from '@stopfolio/core/emergency/saveEmergencyInfo';
-import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +16,9 @@ import { useRecord, useStoreQuery } from '../../hooks/useStoreQuery';
 import { useServices } from '../../services/useServices';
 import { ConflictNotice } from '../trash/ConflictNotice';
 import { ContactSection } from './ContactSection';
-import { EmergencyDetails } from './EmergencyDetails';
 import { EmergencyEditor } from './EmergencyEditor';
 import { EmergencyNumbers } from './EmergencyNumbers';
+import { TranslatedDetails } from './TranslatedDetails';
 
 export interface EmergencyCardProps {
   onClose: () => void;
@@ -45,6 +45,8 @@ export function EmergencyCard({ onClose }: EmergencyCardProps): ReactNode {
     keepsPreviousResult: true,
     read: store => loadEmergencyContext(store, openTripId),
   });
+  const [pickedCountryCode, setPickedCountryCode] = useState<string>();
+  const countryCode = pickedCountryCode ?? context?.countryCodes[0] ?? null;
   const openEditor = (): void => setIsEditing(true);
 
   return (
@@ -56,13 +58,17 @@ export function EmergencyCard({ onClose }: EmergencyCardProps): ReactNode {
         <LoadingState />
       ) : (
         <ScrollContent>
-          <EmergencyNumbers countryCodes={context.countryCodes} />
+          <EmergencyNumbers
+            countryCodes={context.countryCodes}
+            countryCode={countryCode}
+            onCountryChange={setPickedCountryCode}
+          />
           <ConflictNotice recordId={EMERGENCY_INFO_ID} />
           {info && hasEmergencyInfo(info.data) ? (
-            <EmergencyDetails info={info.data} />
+            <TranslatedDetails info={info.data} countryCode={countryCode} />
           ) : (
             <EmptyState
-              icon={HeartPulse}
+              icon={BriefcaseMedical}
               title={t('empty.title')}
               message={t('empty.message')}
               action={{ label: t('empty.action'), onPress: openEditor }}

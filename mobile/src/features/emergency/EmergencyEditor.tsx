@@ -9,6 +9,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BirthDateField } from '../../components/BirthDateField';
 import { Column } from '../../components/Column';
 import { EditorScreen } from '../../components/EditorScreen';
 import type { FieldProps } from '../../components/FieldFrame';
@@ -40,12 +41,21 @@ export function EmergencyEditor({ info, onClose }: EmergencyEditorProps): ReactN
     initialValues:
       info?.data ?? emergencyInfoDeclaration.schema.parse({ contacts: [BLANK_CONTACT] }),
     base: info,
+    errorNamespace: 'emergency',
     save: (values, base) => saveEmergencyInfo(store, values, base),
     onSaved: onClose,
   });
   return (
     <FullScreenModal label={t('editTitle')} onClose={onClose}>
       <EditorScreen title={t('editTitle')} form={form} onClose={onClose}>
+        <Panel>
+          <PlainFieldInputs type="emergencyInfo" section="identity" bindField={form.bindField} />
+          <BirthDateField
+            label={t('fields:emergencyInfo.birthDate')}
+            {...form.bindField('birthDate')}
+            onClear={() => form.setValues({ birthDate: null })}
+          />
+        </Panel>
         <Section title={t('fields:emergencyInfo.contacts')}>
           <ContactFields {...form.bindField('contacts')} />
         </Section>

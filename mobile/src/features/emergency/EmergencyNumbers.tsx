@@ -2,7 +2,7 @@ import { listEmergencyNumbers } from '@stopfolio/core/emergency/emergencyNumbers
 import { COUNTRIES, findCountry } from '@stopfolio/core/foundation/regions/regions';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -17,16 +17,20 @@ import { useTheme } from '../../theme/useTheme';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 
 export interface EmergencyNumbersProps {
-  /** Listed first in the picker. The first of them is preselected. */
+  /** Listed first in the picker. */
   countryCodes: string[];
+  countryCode: string | null;
+  onCountryChange: (countryCode: string) => void;
 }
 
-export function EmergencyNumbers({ countryCodes }: EmergencyNumbersProps): ReactNode {
+export function EmergencyNumbers({
+  countryCodes,
+  countryCode,
+  onCountryChange,
+}: EmergencyNumbersProps): ReactNode {
   const { t } = useTranslation('emergency');
   const { colors } = useTheme();
   const openUrl = useOpenUrl();
-  const [pickedCountryCode, setPickedCountryCode] = useState<string>();
-  const countryCode = pickedCountryCode ?? countryCodes[0] ?? null;
   const numbers = countryCode ? listEmergencyNumbers(countryCode) : [];
   const options = [...new Set([...countryCodes.map(findCountry), ...COUNTRIES])].flatMap(country =>
     country ? [{ value: country.code, label: country.name }] : [],
@@ -38,7 +42,7 @@ export function EmergencyNumbers({ countryCodes }: EmergencyNumbersProps): React
         placeholder={t('chooseCountry')}
         options={options}
         value={countryCode}
-        onChange={setPickedCountryCode}
+        onChange={onCountryChange}
       />
       {numbers.length === 0 ? (
         <Notice message={t('noNumbers')} />

@@ -11,6 +11,7 @@ export const common = {
   done: 'Done',
   edit: 'Edit',
   emergency: 'Emergency',
+  emergencySign: 'SOS',
   loading: 'Loading',
   more: 'More',
   noMatches: 'Nothing matches. Check the spelling.',
@@ -56,7 +57,14 @@ export const common = {
     previousYear: 'Previous year',
     nextYear: 'Next year',
   },
-  clock: { chooseHour: 'Choose the hour', chooseMinute: 'Now the minutes' },
+  clock: {
+    type: 'Type the time',
+    example: '0930',
+    example_twelveHour: '930p',
+    invalid: 'Enter a time such as {{example}}.',
+    chooseHour: 'Or choose the hour',
+    chooseMinute: 'Now the minutes',
+  },
   editor: {
     checkFields: 'Not saved yet. Check the fields marked in red.',
     discardTitle: 'Discard your changes?',

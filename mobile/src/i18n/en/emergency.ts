@@ -13,9 +13,16 @@ export const emergency = {
   insurance: 'Insurance',
   empty: {
     title: 'Help others help you',
-    message: 'Add who to call, your blood type, allergies, medications and insurance.',
+    message: 'Add your name, who to call, your blood type, allergies, medications and insurance.',
     action: 'Add emergency info',
   },
+  translation: {
+    label: 'Also show in',
+    none: 'English only',
+    notice:
+      'An AI model wrote these translations, and no doctor or translator has checked them. Only common allergies and medicines are translated, without doses.',
+  },
+  errors: { birthDateInFuture: 'This date is in the future.' },
   addContact: 'Add contact',
   removeContact: 'Remove contact {{number}}',
 };

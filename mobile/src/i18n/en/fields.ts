@@ -103,6 +103,8 @@ export const fields = {
   packingItem: { name: 'Item', category: 'Category', packed: 'Packed' },
   photo: { image: 'Photo' },
   emergencyInfo: {
+    fullName: 'Full name',
+    birthDate: 'Date of birth',
     contacts: 'Emergency contacts',
     contactName: 'Contact {{number}} name',
     contactPhone: 'Contact {{number}} phone',
