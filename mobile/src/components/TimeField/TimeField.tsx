@@ -8,6 +8,7 @@ import { PickerField, type PickedValueProps } from '../PickerField';
 import { PickerGrid } from '../PickerGrid';
 import { PillButton } from '../PillButton';
 import { Row } from '../Row';
+import { TimeEntry } from './TimeEntry';
 
 /** The value is `HH:mm`. */
 export type TimeFieldProps = PickedValueProps;
@@ -27,7 +28,7 @@ export function TimeField(props: TimeFieldProps): ReactNode {
   );
 }
 
-/** Any time in two taps: the hour, then the minute. */
+/** Any time by typing it, or in two taps: the hour, then the minute. */
 function TimePicker({
   value,
   onPick,
@@ -41,6 +42,7 @@ function TimePicker({
   if (pickedHour === null) {
     return (
       <>
+        <TimeEntry onPick={onPick} />
         <AppText color="textSecondary">{t('clock.chooseHour')}</AppText>
         <PickerGrid
           columnCount={4}
