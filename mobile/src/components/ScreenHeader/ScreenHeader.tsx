@@ -9,6 +9,7 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { EmergencyButton } from '../EmergencyButton';
+import { FittedText } from '../FittedText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 
@@ -44,14 +45,14 @@ export function ScreenHeader({
         <IconButton icon={ArrowLeft} label={t('back')} onPress={navigation.goBack} />
       )}
       <Column fills gap="xxs" style={styles.titles}>
-        <AppText
+        <FittedText
           variant={isTitleLarge ? 'title' : 'heading'}
           role="heading"
           aria-level={1}
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}>
           {title}
-        </AppText>
+        </FittedText>
         {subtitle ? (
           <AppText variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {subtitle}
