@@ -54,6 +54,7 @@ export async function createFakeAdapters(
     },
     HtmlPreview: () => null,
     audioPlayer: { playClip: async () => {}, stopClip: () => {} },
+    display: { controlsBrightness: true, keepScreenBright: () => () => {} },
     mapRenderer: null,
     notificationScheduler: new FakeNotificationScheduler(),
     widgetPublisher: new FakeWidgetPublisher(),

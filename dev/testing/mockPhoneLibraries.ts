@@ -21,3 +21,6 @@ jest.mock('@stopfolio/mobile/platform/specs/NativeStoreBilling', () => ({
   getPurchases: jest.fn(async () => []),
 }));
 jest.mock('@stopfolio/mobile/platform/specs/NativeTripWidgets', () => ({ setSummary: jest.fn() }));
+jest.mock('@stopfolio/mobile/platform/specs/NativeScreenBrightness', () => ({
+  setOverride: jest.fn(),
+}));

@@ -12,6 +12,7 @@ import {
 } from './base/phoneDevice';
 import { deleteTemporaryFiles, phoneMediaFiles, phoneSnapshotFiles } from './base/phoneFiles';
 import { createPhoneBilling } from './billing/createPhoneBilling';
+import { createPhoneDisplayController } from './display/createPhoneDisplayController';
 import { createPhoneMapRenderer } from './map/createPhoneMapRenderer';
 import { observeOpenedFiles } from './media/observeOpenedFiles';
 import { createPhoneImageCapturer, LazyPdfViewer, phoneImageProcessor } from './media/phoneMedia';
@@ -51,6 +52,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     HtmlPreview: PhoneHtmlPreview,
 
     audioPlayer: createPhoneAudioPlayer(),
+    display: createPhoneDisplayController(),
     mapRenderer: createPhoneMapRenderer(),
     notificationScheduler: createPhoneNotificationScheduler(),
     widgetPublisher: createPhoneWidgetPublisher(),

@@ -10,6 +10,7 @@ import {
 import { createBrowserFileStore } from './base/createBrowserFileStore';
 import { deleteDirectory, TEMPORARY_DIRECTORY_NAME } from './base/privateFileSystem';
 import { createBrowserBilling } from './billing/createBrowserBilling';
+import { browserDisplayController } from './display/browserDisplayController';
 import { browserMapRenderer } from './map/browserMapRenderer';
 import {
   browserImageCapturer,
@@ -54,6 +55,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     HtmlPreview: BrowserHtmlPreview,
 
     audioPlayer: createBrowserAudioPlayer(),
+    display: browserDisplayController,
     mapRenderer: browserMapRenderer,
     notificationScheduler: createBrowserNotificationScheduler(),
     widgetPublisher: null,

@@ -3,6 +3,7 @@ import type { Billing, Entitlement } from '@stopfolio/core/foundation/adapters/B
 import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
 import type { Connectivity } from '@stopfolio/core/foundation/adapters/Connectivity';
 import type { DeviceProfile } from '@stopfolio/core/foundation/adapters/DeviceProfile';
+import type { DisplayController } from '@stopfolio/core/foundation/adapters/DisplayController';
 import type { FileSharer } from '@stopfolio/core/foundation/adapters/FileSharer';
 import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
 import type { ImageProcessor } from '@stopfolio/core/foundation/adapters/ImageProcessor';
@@ -65,6 +66,7 @@ export interface PlatformAdapters {
   HtmlPreview: ComponentType<HtmlPreviewProps>;
 
   audioPlayer: AudioPlayer;
+  display: DisplayController;
   /** Null where only the outline map can be drawn: on Android without a Maps key. */
   mapRenderer: MapRenderer | null;
   notificationScheduler: NotificationScheduler;
