@@ -129,3 +129,22 @@ export async function downloadFile(page: Page, buttonName: string | RegExp) {
   ]);
   return { [download.suggestedFilename()]: readFileSync(await download.path()) };
 }
+
+/** Two separate presses at a button's centre, the second once `nextView` has replaced it. */
+export async function doubleTapButton(page: Page, name: string, nextView: Locator) {
+  const button = (await getTopLayer(page)).getByRole('button', { name, exact: true });
+  await button.hover();
+  const { x, y, width, height } = await button.boundingBox();
+  const center = [x + width / 2, y + height / 2] as const;
+  // A busy machine would otherwise let the double-click interval pass between the presses.
+  const timers = await page.evaluateHandle(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      setTimeout(callback, delayMs >= 500 ? delayMs * 8 : delayMs, ...args);
+    return { restoreTimers: () => void (window.setTimeout = setTimeout) };
+  });
+  await page.mouse.click(...center);
+  await nextView.waitFor();
+  await page.mouse.click(...center);
+  await timers.evaluate(({ restoreTimers }) => restoreTimers());
+}

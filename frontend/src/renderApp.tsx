@@ -13,6 +13,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { acquireTabLock } from './acquireTabLock';
+import { handleBackOnFirstEntry } from './handleBackOnFirstEntry';
+import { handleLayerKeys } from './handleLayerKeys';
 import './page.css';
 
 export async function renderApp(
@@ -43,6 +45,8 @@ export async function renderApp(
       action: { label: i18n.t('otherTab.action'), onPress: requestHandover },
     }),
   );
+  handleLayerKeys();
+  handleBackOnFirstEntry();
   root.render(
     <App adapters={createAdapters()}>
       <PageTheme />

@@ -5,9 +5,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import type { PlatformAdapters } from './adapters/PlatformAdapters';
 import { createLazyComponent } from './components/LazyComponent';
 import { EmergencyCardContext } from './components/EmergencyButton';
-import { UndoSnackbar } from './components/UndoSnackbar';
 import { useSettings } from './hooks/useSettings';
 import { i18n } from './i18n/i18n';
+import { RootLayer } from './navigation/RootLayer';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StartFailureScreen } from './screens/recovery/StartFailureScreen';
 import { useAppLifecycle } from './navigation/useAppLifecycle';
@@ -43,9 +43,10 @@ export function App({ adapters, children }: AppProps): ReactNode {
             <QueryClientProvider client={lifecycle.services.queryClient}>
               <PreferredTheme>
                 <EmergencyCardContext value={EmergencyCard}>
-                  <RootNavigator ignoresInitialLink={wasErased}>{children}</RootNavigator>
+                  <RootLayer>
+                    <RootNavigator ignoresInitialLink={wasErased}>{children}</RootNavigator>
+                  </RootLayer>
                 </EmergencyCardContext>
-                <UndoSnackbar />
               </PreferredTheme>
             </QueryClientProvider>
           </ServicesContext>

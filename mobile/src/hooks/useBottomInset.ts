@@ -4,10 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../theme/tokens';
 
 export const TabBarHeightContext = createContext(0);
+/** True while the snackbar stands between the content and the bars at the window's bottom. */
+export const IsAboveSnackbarContext = createContext(false);
 
 /** The height that the home bar and the floating tab bar cover. */
 export function useBottomInset(): number {
-  return useSafeAreaInsets().bottom + useContext(TabBarHeightContext);
+  const barHeight = useSafeAreaInsets().bottom + useContext(TabBarHeightContext);
+  return useContext(IsAboveSnackbarContext) ? 0 : barHeight;
 }
 
 /** Lets scrolling content end above the tab bar and the floating add button. */

@@ -1,15 +1,29 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { RecoveryScreen } from '../screens/recovery/RecoveryScreen';
 import { useTheme } from '../theme/useTheme';
 import { createLazyComponent } from '../components/LazyComponent';
+import { showPressShield } from '../components/Touchable';
+import { closeTopLayer, isBackOverModal } from '../hooks/useLayer';
 import { linking } from './linking';
 import { ROOT_ROUTES } from './rootRoutes';
-import { SceneContainer } from './SceneContainer';
+import { SceneContainer, type SceneContainerProps } from './SceneContainer';
 
 /** Leaves the first screen's reads and render uncontended. */
 const BACKGROUND_TASK_DELAY_MS = 400;
@@ -46,6 +60,12 @@ const SCREENS = Object.entries(ROOT_ROUTES).map(([name, { component }]) => {
   );
 });
 
+function StackScene({ children }: SceneContainerProps): ReactNode {
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => showPressShield(), [isFocused]);
+  return <SceneContainer>{children}</SceneContainer>;
+}
+
 export interface RootNavigatorProps {
   ignoresInitialLink: boolean;
   children?: ReactNode;
@@ -79,7 +99,15 @@ export function RootNavigator({ ignoresInitialLink, children }: RootNavigatorPro
       <Stack.Navigator
         initialRouteName="TripList"
         screenOptions={SCREEN_OPTIONS}
-        screenLayout={({ children }) => <SceneContainer>{children}</SceneContainer>}>
+        screenListeners={{
+          beforeRemove(event) {
+            if (isBackOverModal(event.data.action)) {
+              event.preventDefault();
+              closeTopLayer();
+            }
+          },
+        }}
+        screenLayout={({ children }) => <StackScene>{children}</StackScene>}>
         {SCREENS}
       </Stack.Navigator>
       {children}

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { HIDDEN_LAYER_INDEX, LayerIndexContext } from '../hooks/useLayer';
 import { useTheme } from '../theme/useTheme';
 
 export interface SceneContainerProps {
@@ -13,10 +14,14 @@ export interface SceneContainerProps {
  */
 export function SceneContainer({ children }: SceneContainerProps): ReactNode {
   const { colors } = useTheme();
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const layerIndex = useContext(LayerIndexContext);
+  const isFocused = useIsFocused();
+  const isHidden = !isFocused && Platform.OS === 'web';
   return (
     <View style={[styles.scene, { backgroundColor: colors.background }, isHidden && styles.hidden]}>
-      {children}
+      <LayerIndexContext value={isFocused ? layerIndex : HIDDEN_LAYER_INDEX}>
+        {children}
+      </LayerIndexContext>
     </View>
   );
 }

@@ -11,6 +11,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FLOATING_TAB_BAR_HEIGHT, FloatingTabBar } from '../components/FloatingTabBar';
 import type { IconGlyph } from '../components/Icon';
+import { SnackbarArea } from '../components/UndoSnackbar';
 import { TabBarHeightContext } from '../hooks/useBottomInset';
 import { useIsWide } from '../hooks/useIsWide';
 import { createLazyComponent } from '../components/LazyComponent';
@@ -91,7 +92,9 @@ function TabScene({ name, trip }: TripTabProps & { name: TripTabName }): ReactNo
   const { Content } = TABS[name];
   return (
     <SceneContainer>
-      <Content trip={trip} />
+      <SnackbarArea>
+        <Content trip={trip} />
+      </SnackbarArea>
     </SceneContainer>
   );
 }

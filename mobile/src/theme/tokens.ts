@@ -57,6 +57,7 @@ export const typography = {
   section: { fontFamily: fonts.bold, fontSize: 17, letterSpacing: -0.3 },
   rowTitle: { fontFamily: fonts.semibold, fontSize: 16, letterSpacing: -0.2 },
   label: { fontFamily: fonts.semibold, fontSize: 14 },
+  tabLabel: { fontFamily: fonts.semibold, fontSize: 12 },
   input: { fontFamily: fonts.regular, fontSize: 16 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   help: { fontFamily: fonts.regular, fontSize: 13.5, lineHeight: 18 },

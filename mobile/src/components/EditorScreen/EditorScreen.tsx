@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { EditorFormState } from '../../hooks/useEditorForm';
+import { TrackInputContext } from '../../hooks/usePendingInput';
 import { useDiscardQuestion } from '../Question';
 import { spacing } from '../../theme/tokens';
 import { InvalidFieldsContext } from '../FieldFrame';
+import { LayerRegistration } from '../ModalLayer';
 import { NavigationGuard } from '../NavigationGuard';
 import { Notice } from '../Notice';
 import { PillButton } from '../PillButton';
@@ -12,6 +14,7 @@ import { Screen, type ScreenProps } from '../Screen';
 import { ScrollContent } from '../ScrollContent';
 import { FormSubmitContext } from '../TextField';
 import { useErrorScrolling } from './useErrorScrolling';
+import { useFormWithPendingInput } from './useFormWithPendingInput';
 
 export interface EditorScreenProps extends Omit<ScreenProps, 'footer'> {
   form: EditorFormState;
@@ -20,13 +23,14 @@ export interface EditorScreenProps extends Omit<ScreenProps, 'footer'> {
 
 /** A form with a fixed Save button, which asks before changes are dropped. In a modal, pass `onClose`. */
 export function EditorScreen({
-  form,
+  form: editedForm,
   saveLabel,
   onClose,
   children,
   ...screenProps
 }: EditorScreenProps): ReactNode {
   const { t } = useTranslation();
+  const { form, trackInput } = useFormWithPendingInput(editedForm);
   const { questionSheet, confirmLeaving } = useDiscardQuestion(form);
   const { scrollRef, contentRef, invalidFields } = useErrorScrolling(form.failedSaveCount);
 
@@ -55,11 +59,17 @@ export function EditorScreen({
                 action={{ label: t('editor.discardDraft'), onPress: form.discardChanges }}
               />
             )}
-            <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+            <InvalidFieldsContext value={invalidFields}>
+              <TrackInputContext value={trackInput}>{children}</TrackInputContext>
+            </InvalidFieldsContext>
           </View>
         </ScrollContent>
       </FormSubmitContext>
-      {!onClose && <NavigationGuard isActive={form.isDirty} confirmLeaving={confirmLeaving} />}
+      {onClose ? (
+        <LayerRegistration onClose={() => confirmLeaving(onClose)} />
+      ) : (
+        <NavigationGuard isActive={form.isDirty} confirmLeaving={confirmLeaving} />
+      )}
       {questionSheet}
     </Screen>
   );

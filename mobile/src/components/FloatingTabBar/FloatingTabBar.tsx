@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { TONES } from '../../theme/palettes';
@@ -24,9 +24,8 @@ export interface FloatingTabBarProps {
 }
 
 const VISIBLE_TAB_COUNT = 4;
-/** In a narrower window, the selected tab shows its label without its icon. */
-const MIN_ICON_AND_LABEL_WIDTH = 370;
-export const FLOATING_TAB_BAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm + spacing.md;
+const BAR_TAB_HEIGHT = sizes.touchTarget + spacing.sm;
+export const FLOATING_TAB_BAR_HEIGHT = BAR_TAB_HEIGHT + 2 * spacing.xs + spacing.md;
 
 /** A floating pill with the first tabs and "More"; in a wide window, a sidebar with all of them. */
 export function FloatingTabBar({ tabs }: FloatingTabBarProps): ReactNode {
@@ -40,7 +39,7 @@ export function FloatingTabBar({ tabs }: FloatingTabBarProps): ReactNode {
       <ScrollView style={styles.sidebar}>
         <View role="tablist" style={[styles.sidebarPanel, panelColors]}>
           {tabs.map(tab => (
-            <TabButton key={tab.label} {...tab} text={tab.label} />
+            <TabButton key={tab.label} {...tab} />
           ))}
         </View>
       </ScrollView>
@@ -52,7 +51,7 @@ export function FloatingTabBar({ tabs }: FloatingTabBarProps): ReactNode {
     <View style={[styles.dock, { bottom: insets.bottom + spacing.md }]}>
       <View role="tablist" style={[styles.bar, panelColors]}>
         {tabs.slice(0, VISIBLE_TAB_COUNT).map(tab => (
-          <TabButton key={tab.label} {...tab} text={tab.isSelected ? tab.label : undefined} />
+          <TabButton key={tab.label} {...tab} />
         ))}
         <TabButton
           label={[selectedOverflowTab?.label, t('more')].filter(Boolean).join(', ')}
@@ -75,14 +74,13 @@ export function FloatingTabBar({ tabs }: FloatingTabBarProps): ReactNode {
 
 function TabButton({
   label,
-  text,
+  text = label,
   icon,
   isSelected,
   onPress,
 }: TabItem & { text?: string }): ReactNode {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForBoth = width / fontScale >= MIN_ICON_AND_LABEL_WIDTH;
+  const isWide = useIsWide();
   const { foreground, background } = TONES[isSelected ? 'filled' : 'plain'];
   return (
     <Touchable
@@ -92,15 +90,17 @@ function TabButton({
       onPress={onPress}
       style={[
         styles.tab,
-        text ? styles.labelledTab : styles.iconTab,
+        isWide ? styles.sidebarTab : styles.barTab,
         { backgroundColor: colors[background] },
       ]}>
-      {(!text || hasRoomForBoth) && <Icon glyph={icon} color={foreground} />}
-      {text ? (
-        <AppText variant="label" color={foreground} numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {text}
-        </AppText>
-      ) : null}
+      <Icon glyph={icon} color={foreground} />
+      <AppText
+        variant={isWide ? 'label' : 'tabLabel'}
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={isWide ? 1.4 : 1.2}>
+        {text}
+      </AppText>
     </Touchable>
   );
 }
@@ -117,31 +117,34 @@ const styles = StyleSheet.create({
   },
   dock: {
     position: 'absolute',
-    left: spacing.xs,
-    right: spacing.xs,
+    left: spacing.sm,
+    right: spacing.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
   bar: {
-    maxWidth: '100%',
+    width: '100%',
+    maxWidth: sizes.sheetWidth,
     flexDirection: 'row',
-    padding: spacing.sm,
+    padding: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: sizes.hairline,
     boxShadow: shadows.tabBar,
   },
-  tab: {
+  tab: { alignItems: 'center', borderRadius: radius.pill },
+  sidebarTab: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
-    borderRadius: radius.pill,
+    paddingHorizontal: spacing.lg,
   },
-  labelledTab: { flexShrink: 1, paddingHorizontal: spacing.lg },
-  iconTab: {
-    flexShrink: 1000,
-    width: sizes.control,
+  barTab: {
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: sizes.touchTarget,
+    height: BAR_TAB_HEIGHT,
     justifyContent: 'center',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xs,
   },
 });

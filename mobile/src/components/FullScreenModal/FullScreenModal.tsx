@@ -1,35 +1,25 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { TabBarHeightContext } from '../../hooks/useBottomInset';
 import { useTheme } from '../../theme/useTheme';
 import { Column } from '../Column';
+import { ModalLayer, type ModalLayerProps } from '../ModalLayer';
 import { FormSubmitContext } from '../TextField';
-import { UndoSnackbar } from '../UndoSnackbar';
+import { SnackbarArea } from '../UndoSnackbar';
 
-export interface FullScreenModalProps {
-  label: string;
-  /** Called for Escape and for Android's Back. */
-  onClose: () => void;
-  children: ReactNode;
-}
+export type FullScreenModalProps = Omit<ModalLayerProps, 'animationType'>;
 
 /** Covers the window while mounted. The screen or sheet beneath keeps its state. */
-export function FullScreenModal({ label, onClose, children }: FullScreenModalProps): ReactNode {
+export function FullScreenModal({ children, ...layerProps }: FullScreenModalProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+    <ModalLayer {...layerProps}>
       <Column fills style={{ backgroundColor: colors.background }}>
         <TabBarHeightContext value={0}>
-          <FormSubmitContext value={undefined}>{children}</FormSubmitContext>
+          <SnackbarArea>
+            <FormSubmitContext value={undefined}>{children}</FormSubmitContext>
+          </SnackbarArea>
         </TabBarHeightContext>
-        <UndoSnackbar />
       </Column>
-    </Modal>
+    </ModalLayer>
   );
 }

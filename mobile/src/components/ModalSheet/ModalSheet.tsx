@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWide } from '../../hooks/useIsWide';
 import { radius, shadows, sizes, spacing } from '../../theme/tokens';
@@ -10,9 +10,10 @@ import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { EmergencyButton } from '../EmergencyButton';
 import { IconButton } from '../IconButton';
+import { ModalLayer } from '../ModalLayer';
 import { Row } from '../Row';
 import { acceptPress, type PressEvent } from '../Touchable';
-import { UndoSnackbar } from '../UndoSnackbar';
+import { SheetSnackbar } from './SheetSnackbar';
 
 export interface ModalSheetProps {
   title: string;
@@ -42,22 +43,15 @@ export function ModalSheet({
       ? { onClick: (event: PressEvent) => acceptPress(event) && onClose() }
       : { onStartShouldSetResponder: () => true, onResponderRelease: () => onClose() };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
+    <ModalLayer
+      label={title}
       animationType={Platform.OS === 'android' ? 'fade' : 'none'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+      onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[
-          styles.backdrop,
-          isWide && styles.centered,
-          { backgroundColor: colors.backdrop, paddingTop: insets.top },
-        ]}>
+        style={[styles.backdrop, { backgroundColor: colors.backdrop, paddingTop: insets.top }]}>
         <View style={StyleSheet.absoluteFill} {...backdropProps} />
+        <SheetSnackbar />
         <View
           style={[
             styles.sheet,
@@ -91,16 +85,17 @@ export function ModalSheet({
           )}
           {footer ? <Column style={styles.content}>{footer}</Column> : null}
         </View>
-        <UndoSnackbar />
+        {isWide && <View style={styles.spacer} />}
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  centered: { justifyContent: 'center' },
+  backdrop: { flex: 1, alignItems: 'center' },
+  spacer: { flex: 1, pointerEvents: 'none' },
   sheet: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: sizes.sheetWidth,
     maxHeight: '94%',

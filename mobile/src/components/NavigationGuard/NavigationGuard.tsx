@@ -1,4 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
+import { isBackOverModal, useLayer } from '../../hooks/useLayer';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 
 export interface NavigationGuardProps {
@@ -6,9 +7,14 @@ export interface NavigationGuardProps {
   confirmLeaving: (leaveEditor: () => void) => void;
 }
 
-/** Routes every way of leaving the screen through `confirmLeaving`. */
+/** Lets Escape leave an editor's screen, and routes every way of leaving through `confirmLeaving`. */
 export function NavigationGuard({ isActive, confirmLeaving }: NavigationGuardProps): null {
   const navigation = useAppNavigation();
-  usePreventRemove(isActive, ({ data }) => confirmLeaving(() => navigation.dispatch(data.action)));
+  useLayer({ onClose: navigation.goBack });
+  usePreventRemove(isActive, ({ data: { action } }) => {
+    if (!isBackOverModal(action)) {
+      confirmLeaving(() => navigation.dispatch(action));
+    }
+  });
   return null;
 }

@@ -36,6 +36,7 @@ export function PillButton({
   const borderColor = colors[variant === 'outlined' ? 'borderStrong' : 'transparent'];
   return (
     <Touchable
+      actionKey={label}
       {...touchableProps}
       disabled={disabled || isBusy}
       style={[

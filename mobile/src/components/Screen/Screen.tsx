@@ -5,6 +5,7 @@ import { sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { Column } from '../Column';
 import { ScreenHeader, type ScreenHeaderProps } from '../ScreenHeader';
+import { SnackbarArea } from '../UndoSnackbar';
 
 const MAX_WIDTHS = { normal: sizes.contentWidth, wide: sizes.wideContentWidth, full: undefined };
 
@@ -38,7 +39,7 @@ export function Screen({
       ]}>
       <View role="main" style={[styles.column, { maxWidth: MAX_WIDTHS[width] }]}>
         <ScreenHeader {...headerProps} />
-        <View style={styles.filling}>{children}</View>
+        <SnackbarArea isAboveFooter={Boolean(footer)}>{children}</SnackbarArea>
         {footer ? (
           <Column gap="sm" style={[styles.footer, { marginBottom: insets.bottom }]}>
             {footer}

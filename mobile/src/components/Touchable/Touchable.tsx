@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useId, useLayoutEffect, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -9,11 +9,13 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { motion, opacities } from '../../theme/tokens';
-import { acceptPress } from './acceptPress';
+import { acceptPress, showPressShield } from './pressShieldStore';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
+  /** Changes when the control takes on another action, which a double press must not reach. */
+  actionKey?: string;
   ref?: Ref<View>;
 }
 
@@ -29,7 +31,14 @@ export function getKeyHandlerProps(handlers: Record<string, (() => void) | undef
 }
 
 /** A button, unless `role` says otherwise, with the app's press feedback. */
-export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  onPress,
+  actionKey,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const controlId = useId();
+  useLayoutEffect(() => () => showPressShield(controlId), [controlId, actionKey]);
   // react-native-web presses only buttons on Space; checkboxes, switches and tabs need it too.
   const keyProps =
     pressableProps.role &&
@@ -41,7 +50,7 @@ export function Touchable({ style, onPress, ...pressableProps }: TouchableProps)
       role="button"
       {...keyProps}
       {...pressableProps}
-      onPress={event => acceptPress(event) && onPress?.()}
+      onPress={event => acceptPress(event, controlId) && onPress?.()}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

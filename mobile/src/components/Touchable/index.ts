@@ -1,2 +1,3 @@
+export * from './PressShield';
+export { acceptPress, showPressShield, type PressEvent } from './pressShieldStore';
 export * from './Touchable';
-export * from './acceptPress';

@@ -1,49 +1,22 @@
-import { useEffect, useId, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { showSnackbar, useSnackbarStore } from '../../hooks/useSnackbarStore';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { showSnackbar, type SnackbarMessage } from '../../hooks/useSnackbarStore';
 import { radius, shadows, sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
 
-const PLAIN_DURATION_MS = 5000;
-const ACTION_DURATION_MS = 10_000;
-const READING_MS_PER_CHARACTER = 80;
+export interface UndoSnackbarProps extends Pick<ViewProps, 'style' | 'onLayout'> {
+  /** From `useHostedMessage`. */
+  message: SnackbarMessage | null;
+}
 
-/** Mounted once at the root and once in each modal. Only the topmost shows the message. */
-export function UndoSnackbar(): ReactNode {
+/** Takes its own room in the layout, and none without a message. */
+export function UndoSnackbar({ message, style, onLayout }: UndoSnackbarProps): ReactNode {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const hostId = useId();
-  const message = useSnackbarStore(state =>
-    state.hostIds.at(-1) === hostId ? state.message : null,
-  );
-
-  useEffect(() => {
-    useSnackbarStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-    return () =>
-      useSnackbarStore.setState(({ hostIds }) => ({
-        hostIds: hostIds.filter(id => id !== hostId),
-      }));
-  }, [hostId]);
-
-  useEffect(() => {
-    if (message) {
-      const timer = setTimeout(
-        () => showSnackbar(null),
-        Math.max(
-          message.action ? ACTION_DURATION_MS : PLAIN_DURATION_MS,
-          message.text.length * READING_MS_PER_CHARACTER,
-        ),
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [message]);
-
   return (
-    <View aria-live="polite" style={[styles.host, { marginBottom: insets.bottom }]}>
+    <View aria-live="polite" style={[styles.host, style]} onLayout={onLayout}>
       {message && (
         <Row style={[styles.bar, { backgroundColor: colors.textPrimary }]}>
           <AppText color="panel" style={styles.text}>
@@ -68,22 +41,15 @@ export function UndoSnackbar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Clear of the tab bar, a footer button and the floating add button.
-  host: {
-    position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen + sizes.floatingButton + spacing.sm,
-    bottom: sizes.floatingButton + spacing.xxl,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  host: { paddingHorizontal: spacing.screen, alignItems: 'center', pointerEvents: 'box-none' },
   bar: {
     width: '100%',
     maxWidth: sizes.sheetWidth,
     minHeight: sizes.control,
+    marginVertical: spacing.sm,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.thumbnail,
-    boxShadow: shadows.sheet,
+    boxShadow: shadows.panel,
     pointerEvents: 'box-none',
   },
   text: { flex: 1, padding: spacing.sm, pointerEvents: 'none' },

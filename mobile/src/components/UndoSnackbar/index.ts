@@ -1,1 +1,2 @@
+export * from './SnackbarArea';
 export * from './UndoSnackbar';

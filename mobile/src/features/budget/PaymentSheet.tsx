@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountField } from '../../components/AmountField';
 import { ModalSheet } from '../../components/ModalSheet';
 import { PillButton } from '../../components/PillButton';
+import { useDiscardQuestion } from '../../components/Question';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useServices } from '../../services/useServices';
 
@@ -25,11 +26,12 @@ export function PaymentSheet({ title, trip, transfer, onClose }: PaymentSheetPro
     save: values => recordPayment(store, trip, values),
     onSaved: onClose,
   });
+  const { questionSheet, confirmLeaving } = useDiscardQuestion(form);
   const amountField = form.bindField('amount');
   return (
     <ModalSheet
       title={title}
-      onClose={onClose}
+      onClose={() => confirmLeaving(onClose)}
       footer={
         <PillButton
           label={t('settle.recordPayment')}
@@ -44,6 +46,7 @@ export function PaymentSheet({ title, trip, transfer, onClose }: PaymentSheetPro
         error={amountField.error ?? form.errorMessage}
         onSubmitEditing={form.submitForm}
       />
+      {questionSheet}
     </ModalSheet>
   );
 }

@@ -40,9 +40,14 @@ export function ImageViewerModal({
   const shownTitle = title || image.name || t('viewer.photo');
   const showImage = (newIndex: number): void => onChange(images[newIndex]?.mediaId);
   const closeViewer = (): void => onChange(undefined);
+  const showPrevious = index > 0 ? () => showImage(index - 1) : undefined;
+  const showNext = index < images.length - 1 ? () => showImage(index + 1) : undefined;
 
   return (
-    <FullScreenModal label={shownTitle} onClose={closeViewer}>
+    <FullScreenModal
+      label={shownTitle}
+      onClose={closeViewer}
+      keyHandlers={{ ArrowLeft: showPrevious, ArrowRight: showNext }}>
       <Screen
         title={shownTitle}
         subtitle={
@@ -57,8 +62,8 @@ export function ImageViewerModal({
                 <IconButton
                   icon={ChevronLeft}
                   label={t('viewer.previous')}
-                  disabled={index === 0}
-                  onPress={() => showImage(index - 1)}
+                  disabled={!showPrevious}
+                  onPress={showPrevious}
                 />
               )}
               <Column fills>
@@ -70,8 +75,8 @@ export function ImageViewerModal({
                 <IconButton
                   icon={ChevronRight}
                   label={t('viewer.next')}
-                  disabled={index === images.length - 1}
-                  onPress={() => showImage(index + 1)}
+                  disabled={!showNext}
+                  onPress={showNext}
                 />
               )}
             </Row>

@@ -1,13 +1,17 @@
 import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
 import { importAttachments } from '@stopfolio/core/media/importAttachments';
 import type { Attachment } from '@stopfolio/core/records/attachment';
-import { useState } from 'react';
+import { useContext } from 'react';
+import { TrackInputContext, usePendingInput } from '../../hooks/usePendingInput';
 import { useServices } from '../../services/useServices';
 import { showFileFailures } from './fileErrorMessages';
 
 export interface AttachmentImport {
   isImporting: boolean;
-  /** Imports one file at a time. A refused file is reported to the user, and the rest go on. */
+  /**
+   * Imports one file at a time. A refused file is reported to the user, and the rest go on. An
+   * editor's Save waits for it.
+   */
   importFiles: (
     files: IncomingFile[],
     onImported: (attachment: Attachment) => unknown,
@@ -16,14 +20,13 @@ export interface AttachmentImport {
 
 export function useAttachmentImport(options: { allowsPdf: boolean }): AttachmentImport {
   const { adapters } = useServices();
-  const [activeCount, setActiveCount] = useState(0);
+  const { hasPendingInput, trackInput } = usePendingInput();
+  const trackEditorInput = useContext(TrackInputContext);
 
   const importFiles: AttachmentImport['importFiles'] = async (files, onImported) => {
-    setActiveCount(count => count + 1);
-    const failures = await importAttachments(adapters, files, { ...options, onImported });
-    setActiveCount(count => count - 1);
-    showFileFailures(failures);
+    const failuresPromise = importAttachments(adapters, files, { ...options, onImported });
+    showFileFailures(await trackEditorInput(trackInput(failuresPromise)));
   };
 
-  return { importFiles, isImporting: activeCount > 0 };
+  return { importFiles, isImporting: hasPendingInput };
 }
