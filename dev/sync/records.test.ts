@@ -168,7 +168,7 @@ test.each(['9999999999999', 'damaged'])(
 
 test('keeps the fields and counts the records of a newer release', async () => {
   const data = { tripId: randomUUID(), type: 'other', title: 'Known', loyaltyTier: 'gold' };
-  const records = [{ data }, { type: 'visaRule' }, { data: { ...data, type: 'cruise' } }].map(
+  const records = [{ data }, { type: 'visaRule' }, { data: { ...data, title: 7 } }].map(
     createRecordFixture,
   );
   await createAgent(server.origin, phone.account.getAccessToken())

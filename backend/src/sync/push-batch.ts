@@ -5,6 +5,7 @@ import { ApiException } from '../common/api-exception';
 import { issueTimestamp } from './change-timestamps';
 import {
   createConflictVersion,
+  findMergedEditId,
   isLaterVersion,
   parseStoredVersion,
   assignChangedAt,
@@ -114,6 +115,9 @@ export class PushBatch {
     if (this.loggedVersionIds.has(version.versionId)) {
       return stored?.versionId === version.versionId;
     }
+    if ((!stored || stored.record.deleted) && findMergedEditId(version)) {
+      return false;
+    }
     return (
       !stored || (version.ancestors.includes(stored.versionId) && isLaterVersion(version, stored))
     );
@@ -137,8 +141,14 @@ export class PushBatch {
       }
       return;
     }
+    const hasNoNewEdit = this.loggedVersionIds.has(findMergedEditId(version) ?? '');
     this.logVersion(version);
     const stored = this.storedVersions.get(version.key);
+    if (hasNoNewEdit && (!stored || stored.record.deleted)) {
+      // Only a user's edit restores a deleted or purged record.
+      this.mergeVersion(createConflictVersion(version));
+      return;
+    }
     const [winner, loser] =
       !stored || isLaterVersion(version, stored) ? [version, stored] : [stored, version];
     if (loser && !loser.record.deleted && !winner.ancestors.includes(loser.versionId)) {

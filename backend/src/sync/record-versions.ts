@@ -1,4 +1,5 @@
 import { LIMITS } from '@stopfolio/core/foundation/limits';
+import { deriveConflict, isDerivedId } from '@stopfolio/core/records/derivedVersions';
 import { exceedsDepth } from '@stopfolio/core/records/exceedsDepth';
 import {
   formatRecordKey,
@@ -6,12 +7,9 @@ import {
   type PushedRecord,
   type RejectionReason,
 } from '@stopfolio/core/sync/protocol';
-import { v5 as deriveUuid } from 'uuid';
 import * as z from 'zod';
 import { describeIssues } from '../common/describe-issues';
 
-const CONFLICT_ID_NAMESPACE = '6f1c2f0e-52a4-4d0b-9a57-0c8f6e1b7a31';
-const CONFLICT_VERSION_NAMESPACE = 'b3d9a7c4-18e6-4f72-8c05-5e2a9d4f6b90';
 /** A conflict record wraps a record of up to the full limit, and is pushed back when dismissed. */
 const CONFLICT_OVERHEAD_BYTE_COUNT = 4096;
 const MAX_DATA_DEPTH = 64;
@@ -66,7 +64,7 @@ export function parseVersion(input: unknown): Version | Rejection {
   if (!record) {
     return { reason: 'invalid_record', message: describeIssues(error) };
   }
-  if (exceedsDepth(record.data, MAX_DATA_DEPTH)) {
+  if (exceedsDepth(record.data, MAX_DATA_DEPTH) || exceedsDepth(record.stamps, MAX_DATA_DEPTH)) {
     return { reason: 'invalid_record', message: `data is nested over ${MAX_DATA_DEPTH} levels` };
   }
   const version = createVersion(record);
@@ -80,22 +78,21 @@ export function parseVersion(input: unknown): Version | Rejection {
   return version;
 }
 
+/** A merge keeps the `updatedAt` of the version that it extends, so a descendant wins a tie. */
 export function isLaterVersion(version: Version, other: Version): boolean {
   const differenceMs = Date.parse(version.record.updatedAt) - Date.parse(other.record.updatedAt);
-  return differenceMs === 0 ? version.versionId > other.versionId : differenceMs > 0;
+  return differenceMs === 0
+    ? version.ancestors.includes(other.versionId) || version.versionId > other.versionId
+    : differenceMs > 0;
 }
 
-/** The same loser always yields the same conflict record, so a retry adds no second one. */
+/** For a live version that a merge wrote, the newest of its ancestors that a user wrote. */
+export function findMergedEditId({ record, versionId, ancestors }: Version): string | undefined {
+  return isDerivedId(versionId) && !record.deleted
+    ? ancestors.filter(ancestorId => !isDerivedId(ancestorId)).at(-1)
+    : undefined;
+}
+
 export function createConflictVersion(loser: Version): Version {
-  const { type, id, updatedAt, data } = loser.record;
-  return createVersion({
-    type: 'conflict',
-    id: deriveUuid(loser.versionId, CONFLICT_ID_NAMESPACE),
-    updatedAt,
-    versionId: deriveUuid(loser.versionId, CONFLICT_VERSION_NAMESPACE),
-    ancestors: [],
-    revision: 0,
-    deleted: false,
-    data: { type, id, updatedAt, data },
-  });
+  return createVersion(deriveConflict(loser.record));
 }

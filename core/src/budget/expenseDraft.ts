@@ -76,7 +76,10 @@ export function createExpenseDraft({ stops, budget }: ExpenseContext, date: stri
   };
 }
 
-export function convertExpenseToDraft({ data }: Expense, homeCurrency: string): ExpenseDraft {
+export function convertExpenseToDraft(
+  { data }: Pick<Expense, 'data'>,
+  homeCurrency: string,
+): ExpenseDraft {
   return {
     isRefund: data.amount.startsWith('-'),
     amount: removeSign(data.amount),

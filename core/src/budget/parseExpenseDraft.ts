@@ -18,7 +18,7 @@ type Conversion = Omit<ExpenseValue, 'amount' | 'currency'>;
 export function parseExpenseDraft(
   draft: ExpenseDraft,
   { trip, rateTable }: ExpenseContext,
-  storedExpense: Expense | null,
+  storedExpense: Pick<Expense, 'data'> | null,
 ): ParsedExpenseDraft {
   const { isRefund, rateQuote, ...fields } = draft;
   const { currency } = draft;

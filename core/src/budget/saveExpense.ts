@@ -1,18 +1,32 @@
 import type { Expense } from '../records/recordTypes';
 import type { Transaction } from '../storage/Transaction';
 import { assertNoIssues } from '../foundation/validation/ValidationError';
-import type { ExpenseContext, ExpenseDraft } from './expenseDraft';
+import { readBaseData, type EditBase } from '../records/merge/editBase';
+import { convertExpenseToDraft, type ExpenseContext, type ExpenseDraft } from './expenseDraft';
 import { parseExpenseDraft } from './parseExpenseDraft';
 
-/** Creates an expense, or a new version of `storedExpense`. Rejects with `ValidationError`. */
+/** Creates an expense, or saves what `draft` changes in `base`. Rejects with `ValidationError`. */
 export async function saveExpense(
   transaction: Transaction,
   draft: ExpenseDraft,
   context: ExpenseContext,
-  storedExpense: Expense | null = null,
+  base: EditBase | null = null,
 ): Promise<Expense> {
-  const { data, issues } = parseExpenseDraft(draft, context, storedExpense);
+  const stored =
+    base && !base.data && (await transaction.findEnvelope({ type: 'expense', ...base }));
+  const openedData = readBaseData('expense', stored || base);
+  const opened = openedData ? { data: openedData } : null;
+  const { data, issues } = parseExpenseDraft(draft, context, opened);
   assertNoIssues(issues);
-  const createdAt = storedExpense?.data.createdAt ?? new Date(transaction.timeMs).toISOString();
-  return transaction.saveRecord('expense', { ...data, createdAt }, storedExpense);
+  if (!base?.data || !opened) {
+    const createdAt = openedData?.createdAt ?? new Date(transaction.timeMs).toISOString();
+    return transaction.saveRecord('expense', { ...data, createdAt }, base);
+  }
+  // What the untouched form would save, such as a rate that is now known, is not the user's edit.
+  const untouchedDraft = convertExpenseToDraft(opened, context.trip.data.homeCurrency);
+  const untouchedData = parseExpenseDraft(untouchedDraft, context, opened).data;
+  return transaction.saveRecord('expense', data, {
+    ...base,
+    data: { ...openedData, ...untouchedData },
+  });
 }

@@ -19,6 +19,7 @@ import {
   isJourney,
   type CardTimes,
 } from './cardTimes';
+import { readBaseData } from '../records/merge/editBase';
 
 /** The answer to the issue `cardOutsideTrip`. */
 export type OutsideTripResolution = 'extendTrip' | 'leaveUnscheduled';
@@ -49,7 +50,9 @@ export function saveCards(
     let range: DateRange = trip.data;
     const cards: Card[] = [];
     for (const { form, base, sourceCardId = base?.id } of inputs) {
-      const source = sourceCardId ? (await store.getRecord('card', sourceCardId))?.data : undefined;
+      const source =
+        readBaseData('card', base) ??
+        (sourceCardId ? (await store.getRecord('card', sourceCardId))?.data : undefined);
       const schedule = resolveSchedule(form, stops);
       const isOutsideTrip = schedule.dayDate !== null && !findDayInTrip(schedule, range);
       const keepsDate = base && source && getStartDate(source) === form.startDate;

@@ -1,8 +1,9 @@
 import { getToday } from '../foundation/time/calendarDates';
 import { ValidationError } from '../foundation/validation/ValidationError';
-import type { EmergencyInfo, RecordData, RecordVersion } from '../records/recordTypes';
+import type { EmergencyInfo, RecordData } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import { EMERGENCY_INFO_ID } from '../records/emergencyInfoDeclaration';
+import { createEmptyBase, type EditBase } from '../records/merge/editBase';
 
 export type EmergencyForm = RecordData<'emergencyInfo'>;
 
@@ -16,7 +17,7 @@ export function hasEmergencyInfo({ contacts, ...texts }: EmergencyForm): boolean
 export async function saveEmergencyInfo(
   store: RecordStore,
   form: EmergencyForm,
-  base: RecordVersion | null,
+  base: EditBase | null,
 ): Promise<EmergencyInfo> {
   const today = getToday(store.clock);
   if (form.birthDate && form.birthDate > today) {
@@ -30,12 +31,10 @@ export async function saveEmergencyInfo(
   }
   const contacts = form.contacts.filter(({ label, phone }) => `${label}${phone}`.trim() !== '');
   return store.runTransaction(transaction =>
-    base
-      ? transaction.saveRecord(
-          'emergencyInfo',
-          { ...form, contacts },
-          { ...base, id: EMERGENCY_INFO_ID },
-        )
-      : transaction.createRecord('emergencyInfo', { ...form, contacts }, EMERGENCY_INFO_ID),
+    transaction.saveRecord(
+      'emergencyInfo',
+      { ...form, contacts },
+      base ?? createEmptyBase(EMERGENCY_INFO_ID),
+    ),
   );
 }

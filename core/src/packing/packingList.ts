@@ -2,6 +2,7 @@ import type { PackingItem } from '../records/recordTypes';
 import { countRecordsByTrip } from '../storage/recordQueries';
 import type { RecordStore } from '../storage/RecordStore';
 import { assertNoIssues, findMissingFields } from '../foundation/validation/ValidationError';
+import type { EditBase } from '../records/merge/editBase';
 
 export interface PackingEntry {
   name: string;
@@ -102,12 +103,13 @@ export async function copyPackingList(
 
 export async function editPackingItem(
   store: RecordStore,
-  itemId: string,
+  tripId: string,
   entry: PackingEntry,
+  base: EditBase,
 ): Promise<PackingItem> {
   assertNoIssues(findMissingFields(entry, ['name']));
   return store.runTransaction(transaction =>
-    transaction.updateRecord('packingItem', itemId, entry),
+    transaction.saveRecord('packingItem', { ...entry, tripId }, base),
   );
 }
 

@@ -1,9 +1,14 @@
 import * as z from 'zod';
 import { allowNull, idSchema, shortTextSchema } from './fieldSchemas';
 
+/** Stands for a type that only a newer release can open. */
+export const UNKNOWN_MIME_TYPE = 'application/octet-stream';
+
 export const attachmentSchema = z.looseObject({
   mediaId: idSchema,
-  mimeType: z.enum(['image/jpeg', 'image/png', 'application/pdf']),
+  mimeType: z
+    .enum(['image/jpeg', 'image/png', 'application/pdf', UNKNOWN_MIME_TYPE])
+    .catch(UNKNOWN_MIME_TYPE),
   name: shortTextSchema,
   byteCount: z.int().nonnegative(),
   width: allowNull(z.int().positive()),
@@ -16,6 +21,10 @@ export const attachmentListSchema = z.array(attachmentSchema).default([]);
 
 export type Attachment = z.output<typeof attachmentSchema>;
 
+export function getAttachmentKey({ mediaId }: Attachment): string {
+  return mediaId;
+}
+
 export function listAttachmentMediaIds(attachments: Attachment[]): string[] {
   return attachments.flatMap(({ mediaId, thumbnailId }) =>
     thumbnailId ? [mediaId, thumbnailId] : [mediaId],
@@ -23,5 +32,5 @@ export function listAttachmentMediaIds(attachments: Attachment[]): string[] {
 }
 
 export function isImageAttachment(attachment: Attachment): boolean {
-  return attachment.mimeType !== 'application/pdf';
+  return attachment.mimeType.startsWith('image/');
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { attachmentListSchema, listAttachmentMediaIds } from './attachment';
+import { attachmentListSchema, getAttachmentKey, listAttachmentMediaIds } from './attachment';
 import { declareRecord } from './declareRecord';
 import {
   allowNull,
@@ -54,7 +54,7 @@ export const expenseDeclaration = declareRecord(
     /** Null for a personal expense, which counts in the total and in nobody's balance. */
     payerId: allowNull(idSchema),
     splitAmong: z.array(idSchema).default([]),
-    category: z.enum(EXPENSE_CATEGORIES).default('other'),
+    category: z.enum(EXPENSE_CATEGORIES).default('other').catch('other'),
     date: calendarDateSchema,
     merchant: shortTextSchema,
     tax: allowNull(decimalSchema),
@@ -72,6 +72,19 @@ export const expenseDeclaration = declareRecord(
       splitAmong: 'traveler',
       receiptDocId: 'document',
     },
+    mergeGroups: {
+      amounts: [
+        'amount',
+        'currency',
+        'rateToHome',
+        'homeCurrency',
+        'chargedHomeAmount',
+        'tax',
+        'tip',
+      ],
+      split: ['payerId', 'splitAmong'],
+    },
+    keyedLists: { attachments: getAttachmentKey },
     getTitle: expense => expense.merchant || `${expense.amount} ${expense.currency}`,
     listSearchTexts: expense => [
       expense.merchant,
@@ -95,6 +108,7 @@ export const settlementPaymentDeclaration = declareRecord(
   {
     audience: 'budgetRecipients',
     references: { tripId: 'trip', payerId: 'traveler', payeeId: 'traveler' },
+    mergeGroups: { amounts: ['amount', 'currency'], parties: ['payerId', 'payeeId'] },
     getTitle: payment => `${payment.amount} ${payment.currency}`,
   },
 );
@@ -113,6 +127,7 @@ export const fixedRateDeclaration = declareRecord(
   {
     audience: 'budgetRecipients',
     references: { tripId: 'trip' },
+    mergeGroups: { rate: ['fromCurrency', 'toCurrency', 'rate'] },
     getTitle: ({ fromCurrency, toCurrency }) => `${fromCurrency}/${toCurrency}`,
   },
 );

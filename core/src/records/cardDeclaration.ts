@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { attachmentListSchema, listAttachmentMediaIds } from './attachment';
+import { attachmentListSchema, getAttachmentKey, listAttachmentMediaIds } from './attachment';
 import { cardTravelerSchema } from './cardTraveler';
 import { declareRecord } from './declareRecord';
 import {
@@ -35,7 +35,7 @@ export const cardDeclaration = declareRecord(
     tripId: idSchema,
     stopId: allowNull(idSchema),
     dayDate: allowNull(calendarDateSchema),
-    type: z.enum(CARD_TYPES),
+    type: z.enum(CARD_TYPES).catch('other'),
     title: nameSchema,
     confirmation: shortTextSchema,
     phone: shortTextSchema,
@@ -55,7 +55,7 @@ export const cardDeclaration = declareRecord(
     endAt: allowNull(localDateTimeSchema),
     endTimeZone: allowNull(timeZoneSchema),
 
-    transportMode: allowNull(z.enum(TRANSPORT_MODES)),
+    transportMode: allowNull(z.enum(TRANSPORT_MODES)).catch(null),
     flightNumber: shortTextSchema,
     origin: shortTextSchema,
     /** IATA code. */
@@ -80,6 +80,14 @@ export const cardDeclaration = declareRecord(
   {
     audience: 'allRecipients',
     references: { tripId: 'trip', stopId: 'stop' },
+    mergeGroups: {
+      schedule: ['tripId', 'stopId', 'dayDate', 'startAt', 'startTimeZone', 'endAt', 'endTimeZone'],
+      location: ['address', 'lat', 'lon'],
+      origin: ['origin', 'originCode'],
+      destination: ['destination', 'destinationCode'],
+      price: ['price', 'priceCurrency'],
+    },
+    keyedLists: { attachments: getAttachmentKey, travelers: traveler => traveler.id },
     getTitle: card => card.title,
     listSearchTexts: card => [
       card.title,

@@ -16,7 +16,7 @@ export const cardTravelerSchema = z.looseObject({
   seat: shortTextSchema,
   /** The `mediaId` of the card's attachment that is this person's ticket. */
   ticketId: allowNull(idSchema),
-  barcode: allowNull(barcodeSchema),
+  barcode: allowNull(barcodeSchema).catch(null),
 });
 
 export type BarcodeFormat = (typeof BARCODE_FORMATS)[number];

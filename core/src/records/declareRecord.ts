@@ -11,6 +11,17 @@ interface RecordTraits<Data> {
   audience: RecordAudience;
   /** Fields that hold the id, or a list of ids, of other records, with the type they refer to. */
   references: { [Field in keyof Data]?: string };
+  /**
+   * Fields that are meaningful only together, so that a merge takes all of them from one side. Any
+   * other field merges by itself. A released group never changes, nor does its name.
+   */
+  mergeGroups?: Record<string, (keyof Data & string)[]>;
+  /** Lists that merge item by item, each with the function that identifies an item. */
+  keyedLists?: {
+    [Field in keyof Data]?: (item: Data[Field] extends (infer Item)[] ? Item : never) => string;
+  };
+  /** Each device creates the one record under the same id, so creating it counts as an edit. */
+  isSingleton?: boolean;
   /** Names the record in search results and in "Recently deleted". */
   getTitle(data: Data): string;
   /** A type without it does not appear in search. */
@@ -28,7 +39,10 @@ export interface RecordDeclaration<
 type DataOf<Shape extends z.ZodRawShape> = z.output<z.ZodObject<Shape>>;
 type InputOf<Shape extends z.ZodRawShape> = z.input<z.ZodObject<Shape>>;
 
-/** The schema keeps fields that it does not know, so data from a newer release survives an edit. */
+/**
+ * The schema keeps fields that it does not know, so data from a newer release survives an edit.
+ * Every enum needs a `catch`, whose value is shown in place of a newer release's.
+ */
 export function declareRecord<Shape extends z.ZodRawShape>(
   shape: Shape,
   traits: RecordTraits<DataOf<Shape>>,

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { attachmentListSchema, listAttachmentMediaIds } from './attachment';
+import { attachmentListSchema, getAttachmentKey, listAttachmentMediaIds } from './attachment';
 import { declareRecord } from './declareRecord';
 import {
   allowNull,
@@ -28,7 +28,7 @@ export const documentDeclaration = declareRecord(
   {
     /** Null for a document that belongs to all trips. */
     tripId: allowNull(idSchema),
-    kind: z.enum(DOCUMENT_KINDS),
+    kind: z.enum(DOCUMENT_KINDS).catch('other'),
     title: nameSchema,
     pages: attachmentListSchema,
     holder: shortTextSchema,
@@ -42,6 +42,7 @@ export const documentDeclaration = declareRecord(
   {
     audience: 'selectedRecipients',
     references: { tripId: 'trip' },
+    keyedLists: { pages: getAttachmentKey },
     getTitle: document => document.title,
     listSearchTexts: document => [
       document.title,

@@ -1,3 +1,4 @@
+import { v5 as deriveUuid } from 'uuid';
 import * as z from 'zod';
 import { declareRecord } from './declareRecord';
 import { allowNull, calendarDateSchema, longTextSchema, shortTextSchema } from './fieldSchemas';
@@ -19,5 +20,14 @@ export const emergencyInfoDeclaration = declareRecord(
     policyNumber: shortTextSchema,
     insurerPhone: shortTextSchema,
   },
-  { audience: 'ownerOnly', references: {}, getTitle: () => '' },
+  {
+    audience: 'ownerOnly',
+    references: {},
+    isSingleton: true,
+    keyedLists: {
+      // A hash, because the key of a removed contact stays in the stamps.
+      contacts: ({ label, phone }) => deriveUuid(JSON.stringify([label, phone]), EMERGENCY_INFO_ID),
+    },
+    getTitle: () => '',
+  },
 );

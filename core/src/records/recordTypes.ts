@@ -14,6 +14,7 @@ import { conflictDeclaration } from './conflictDeclaration';
 import { stopDeclaration } from './stopDeclaration';
 import { tripDeclaration } from './tripDeclaration';
 import type { RecordDeclaration } from './declareRecord';
+import type { Stamps } from './stamps';
 
 const DECLARATIONS = {
   trip: tripDeclaration,
@@ -60,6 +61,8 @@ export interface RecordEnvelope<
   revision: number;
   deleted: boolean;
   data: Data;
+  /** When each part of `data` was edited. Absent until the record's second version. */
+  stamps?: Stamps;
   /** The server's change timestamp; null for a version that the server has not confirmed. */
   changedAt: number | null;
 }

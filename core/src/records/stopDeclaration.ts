@@ -26,6 +26,10 @@ export const stopDeclaration = declareRecord(
   {
     audience: 'allRecipients',
     references: { tripId: 'trip' },
+    mergeGroups: {
+      location: ['name', 'countryCode', 'lat', 'lon', 'timeZone'],
+      dates: ['arrive', 'depart'],
+    },
     getTitle: stop => stop.name,
     listSearchTexts: stop => [stop.name],
   },

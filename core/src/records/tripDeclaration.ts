@@ -21,6 +21,7 @@ export const tripDeclaration = declareRecord(
   {
     audience: 'allRecipients',
     references: {},
+    mergeGroups: { dates: ['startDate', 'endDate'] },
     getTitle: trip => trip.name,
     listSearchTexts: trip => [trip.name],
     listMediaIds: trip => (trip.coverPhotoId ? [trip.coverPhotoId] : []),

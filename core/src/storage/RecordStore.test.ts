@@ -32,14 +32,14 @@ describe('local writes', () => {
     expect(renamedTrip.ancestors).toEqual([trip.versionId]);
   });
 
-  test('descends from the version that the editor opened', async () => {
+  test('an editor that changed nothing writes nothing', async () => {
     const { store } = await createStoreFixture();
     const openedTrip = await createTripFixture(store);
-    await renameTrip(store, openedTrip.id, 'Concurrent edit');
+    const renamedTrip = await renameTrip(store, openedTrip.id, 'Concurrent edit');
     const savedTrip = await store.runTransaction(transaction =>
       transaction.saveRecord('trip', openedTrip.data, openedTrip),
     );
-    expect(savedTrip.ancestors).toEqual([openedTrip.versionId]);
+    expect(savedTrip).toEqual(renamedTrip);
   });
 
   test('trims ancestors only outside the outbox', async () => {

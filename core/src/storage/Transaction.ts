@@ -1,18 +1,42 @@
-import { v4 as createUuid, v7 as createOrderedUuid } from 'uuid';
+import { v7 as createOrderedUuid } from 'uuid';
 import type { SqlDatabase, SqlStatement } from '../foundation/adapters/SqlDatabase';
-import { convertZodError } from '../foundation/validation/ValidationError';
-import { buildPurgeStatements, buildStoreStatements, queryEnvelopes } from './recordRows';
+import { deriveConflict } from '../records/derivedVersions';
+import { createEmptyBase, inferBase, type EditBase } from '../records/merge/editBase';
+import {
+  createVersionIdentity,
+  getEditStamp,
+  requireStampedData,
+  validateData,
+  type VersionIdentity,
+} from '../records/merge/editedVersions';
+import {
+  listLostUnits,
+  mergeVersions,
+  stampEdit,
+  type StampedData,
+  type VersionContent,
+} from '../records/merge/mergeVersions';
+import { keepUnknownValues } from '../records/merge/unknownValues';
+import { parseRecordData } from '../records/recordData';
 import {
   getDeclaration,
+  type Conflict,
   type RecordData,
   type RecordEnvelope,
   type RecordInput,
   type RecordType,
-  type RecordVersion,
   type StoredRecord,
   type RecordKey,
 } from '../records/recordTypes';
-import { parseRecordData } from '../records/recordData';
+import { getNewestStampTimeMs, getStamps } from '../records/stamps';
+import {
+  buildPurgeStatements,
+  buildStoreStatements,
+  queryEnvelope,
+  queryRecords,
+} from './recordRows';
+
+export type { EditBase };
 
 const MAX_ANCESTOR_COUNT = 50;
 
@@ -24,10 +48,7 @@ export interface StoreChange {
   hasOutboxEntries: boolean;
 }
 
-/** Identifies the record that an editor opened, in the version that the user saw. */
-export interface EditBase extends RecordVersion {
-  id: string;
-}
+type VersionFields = VersionIdentity & Partial<Pick<RecordEnvelope, 'data' | 'stamps' | 'deleted'>>;
 
 /**
  * Collects the statements of one atomic write. Its own methods see its pending records; reads
@@ -40,7 +61,8 @@ export class Transaction {
     localKeys: new Set(),
     hasOutboxEntries: false,
   };
-  private readonly pendingRecords = new Map<string, RecordEnvelope>();
+  /** A purged record's entry is undefined. */
+  private readonly pendingRecords = new Map<string, RecordEnvelope | undefined>();
 
   constructor(
     private readonly database: SqlDatabase,
@@ -57,35 +79,72 @@ export class Transaction {
     input: RecordInput<Type>,
     id: string = createOrderedUuid(),
   ): StoredRecord<Type> {
-    return this.enqueueRecord({
-      type,
-      id,
-      updatedAt: new Date(this.timeMs).toISOString(),
-      versionId: createUuid(),
-      ancestors: [],
-      revision: 0,
-      deleted: false,
-      data: validateData(type, input),
-      changedAt: null,
-    });
+    const identity = createVersionIdentity(this.timeMs, []);
+    const data = validateData(type, input);
+    const content = getDeclaration(type).isSingleton
+      ? stampEdit(
+          requireStampedData({ type, ...createEmptyBase(id) }),
+          data,
+          getEditStamp(identity),
+        )
+      : { type, data };
+    return this.writeFirstVersion({ id, ...identity, ...content }, data) as StoredRecord<Type>;
   }
 
   /**
-   * Writes an editor's result: a new record without `base`, otherwise a new version that descends
-   * from `base`. Fields absent from `input` keep their stored values. Saving over a tombstone
-   * restores it, so typed text is not lost to a concurrent delete.
+   * Writes an editor's result: a new record without `base`, otherwise the units in which `input`
+   * differs from `base`. A stored value that they replace and `base` lacks is kept as a conflict.
+   * Saving over a tombstone restores it, so typed text is not lost to a concurrent delete.
    */
   async saveRecord<Type extends RecordType>(
     type: Type,
     input: RecordInput<Type>,
     base?: EditBase | null,
   ): Promise<StoredRecord<Type>> {
-    const stored = base && (await this.findEnvelope({ type, id: base.id }));
-    if (!stored) {
-      return this.createRecord(type, input, base?.id);
+    if (!base) {
+      return this.createRecord(type, input);
     }
-    const data = validateData(type, { ...stored.data, ...input });
-    return this.enqueueRecord(await this.buildVersion(stored, { data, deleted: false }, base));
+    const { id, updatedAt, data: baseData } = base;
+    const stored = await this.findEnvelope({ type, id });
+    const opened =
+      updatedAt && baseData
+        ? requireStampedData({ ...base, type, updatedAt, data: baseData })
+        : undefined;
+    const editedData = validateData(type, { ...(baseData ?? stored?.data), ...input });
+    if (!stored) {
+      const identity = createVersionIdentity(this.timeMs, [base]);
+      const content = opened && stampEdit(opened, editedData, getEditStamp(identity));
+      return readRecord(
+        this.writeFirstVersion({ type, id, data: editedData, ...identity, ...content }),
+      );
+    }
+    const current = requireStampedData(stored);
+    const data = keepUnknownValues(type, current.data, editedData);
+    const editBase = opened
+      ? { ...opened, data: keepUnknownValues(type, current.data, opened.data) }
+      : inferBase(current, data);
+    return readRecord(await this.writeEdit(stored, editBase, data));
+  }
+
+  /**
+   * Merges a version from elsewhere, such as a trip file, as the user's edit. A stored value that
+   * it replaces unseen is kept as a conflict. A deleted record returns only for an edit later than
+   * the deletion. Resolves to null when nothing changes.
+   */
+  async mergeRecord(version: VersionContent): Promise<RecordEnvelope | null> {
+    const other = requireStampedData(version);
+    const stored = await this.findEnvelope(version);
+    const identity = createVersionIdentity(this.timeMs, [stored, other]);
+    if (!stored) {
+      return this.writeFirstVersion({ id: version.id, ...identity, ...other });
+    }
+    const current = requireStampedData(stored);
+    const result = mergeVersions(current, other);
+    const staysDeleted =
+      stored.deleted && getNewestStampTimeMs(other.stamps) <= Date.parse(stored.updatedAt);
+    return result === current || staysDeleted
+      ? null
+      : this.writeMergeResult(stored, result, identity);
   }
 
   /** Gives a record these values whether it is live, deleted or absent. */
@@ -105,20 +164,16 @@ export class Transaction {
     patch: Partial<RecordInput<Type>>,
   ): Promise<StoredRecord<Type>> {
     const stored = await this.getEnvelope({ type, id });
-    const data = validateData(type, { ...stored.data, ...patch });
-    return this.enqueueRecord(await this.buildVersion(stored, { data }));
+    const current = requireStampedData(stored);
+    const identity = createVersionIdentity(this.timeMs, [stored]);
+    const { data, stamps } = stampEdit(current, applyPatch(current, patch), getEditStamp(identity));
+    return readRecord(await this.writeVersion(stored, { ...identity, data, stamps }));
   }
 
-  /** Tombstones or restores one record. `minUpdatedAt` is a lower bound for the new `updatedAt`. */
-  async setDeleted(
-    key: RecordKey,
-    deleted: boolean,
-    minUpdatedAt?: string,
-  ): Promise<RecordEnvelope> {
+  /** Tombstones or restores one record. */
+  async setDeleted(key: RecordKey, deleted: boolean): Promise<RecordEnvelope> {
     const stored = await this.getEnvelope(key);
-    const record = await this.buildVersion(stored, { deleted }, stored, minUpdatedAt);
-    this.importRecord(record);
-    return record;
+    return this.writeVersion(stored, { ...createVersionIdentity(this.timeMs, [stored]), deleted });
   }
 
   /**
@@ -136,9 +191,57 @@ export class Transaction {
     }
     const entries = Object.entries(patch).filter(([field]) => (stored.data[field] ?? '') === '');
     if (entries.length > 0) {
-      const data = validateData(type, { ...stored.data, ...Object.fromEntries(entries) });
-      this.enqueueRecord({ ...stored, data, revision: stored.revision + 1 });
+      const data = applyPatch(requireStampedData(stored), Object.fromEntries(entries));
+      this.importRecord({ ...stored, data, revision: stored.revision + 1 });
     }
+  }
+
+  /** Stamps the change from `base` to `data`, and merges it into `stored`. */
+  async writeEdit(
+    stored: RecordEnvelope,
+    base: StampedData,
+    data: StampedData['data'],
+  ): Promise<RecordEnvelope> {
+    const current = requireStampedData(stored);
+    const identity = createVersionIdentity(this.timeMs, [stored, base]);
+    const result = mergeVersions(current, stampEdit(base, data, getEditStamp(identity)));
+    return result === current && !stored.deleted
+      ? stored
+      : this.writeMergeResult(stored, result, identity);
+  }
+
+  /** Makes `result` the live version. If `stored` loses a value, it first becomes a conflict. */
+  async writeMergeResult(
+    stored: RecordEnvelope,
+    result: StampedData,
+    identity: VersionIdentity,
+  ): Promise<RecordEnvelope> {
+    const current = requireStampedData(stored);
+    if (listLostUnits(current, result).length > 0) {
+      const conflict = deriveConflict({ ...stored, stamps: current.stamps });
+      if (!(await this.findEnvelope(conflict))) {
+        this.importRecord({ ...conflict, changedAt: null });
+      }
+    }
+    const { data, stamps } = result;
+    return this.writeVersion(stored, { ...identity, data, stamps, deleted: false });
+  }
+
+  /** Queues a descendant of `stored`. */
+  async writeVersion(stored: RecordEnvelope, fields: VersionFields): Promise<RecordEnvelope> {
+    const ancestors = [...stored.ancestors, stored.versionId];
+    // Ancestors of an unsent version are the server's only evidence of what it supersedes.
+    const canTrim = ancestors.length > MAX_ANCESTOR_COUNT && !(await this.isInOutbox(stored));
+    const record = {
+      ...stored,
+      ...(stored.type !== 'conflict' && { stamps: getStamps(stored) }),
+      ...fields,
+      ancestors: canTrim ? ancestors.slice(-MAX_ANCESTOR_COUNT) : ancestors,
+      revision: 0,
+      changedAt: null,
+    };
+    this.importRecord(record);
+    return record;
   }
 
   /** Stores a record from the server unchanged, outside the outbox. */
@@ -154,6 +257,7 @@ export class Transaction {
 
   /** Removes every trace of a record from this device. */
   purgeRecord(key: RecordKey): void {
+    this.pendingRecords.set(`${key.type}/${key.id}`, undefined);
     this.statements.push(...buildPurgeStatements(key));
     this.change.recordTypes.add(key.type);
   }
@@ -171,44 +275,32 @@ export class Transaction {
     this.change.localKeys.add(key);
   }
 
-  private async findEnvelope({ type, id }: RecordKey): Promise<RecordEnvelope | undefined> {
-    return (
-      this.pendingRecords.get(`${type}/${id}`) ??
-      (await queryEnvelopes(this.database, 'WHERE type = ? AND id = ?', [type, id]))[0]
-    );
+  /** The live conflicts. */
+  async listConflicts(): Promise<Conflict[]> {
+    const committed = await queryRecords(this.database, "type = 'conflict' AND deleted = 0");
+    const pending = [...this.pendingRecords.values()].flatMap(record => {
+      const isLiveConflict = record?.type === 'conflict' && !record.deleted;
+      const data = isLiveConflict && parseRecordData(record.type, record.data);
+      return data ? [{ ...record, data }] : [];
+    });
+    return [
+      ...committed.filter(({ type, id }) => !this.pendingRecords.has(`${type}/${id}`)),
+      ...pending,
+    ] as Conflict[];
   }
 
-  private async getEnvelope(key: RecordKey): Promise<RecordEnvelope> {
+  async findEnvelope({ type, id }: RecordKey): Promise<RecordEnvelope | undefined> {
+    return this.pendingRecords.has(`${type}/${id}`)
+      ? this.pendingRecords.get(`${type}/${id}`)
+      : queryEnvelope(this.database, { type, id });
+  }
+
+  async getEnvelope(key: RecordKey): Promise<RecordEnvelope> {
     const stored = await this.findEnvelope(key);
     if (!stored) {
       throw new Error(`no record of type (${key.type}) has id (${key.id})`);
     }
     return stored;
-  }
-
-  private async buildVersion(
-    stored: RecordEnvelope,
-    fields: Partial<Pick<RecordEnvelope, 'data' | 'deleted'>>,
-    base: RecordVersion = stored,
-    minUpdatedAt: string = stored.updatedAt,
-  ): Promise<RecordEnvelope> {
-    const ancestors = [...base.ancestors, base.versionId];
-    // Ancestors of an unsent version are the server's only evidence of what it supersedes.
-    const canTrim = ancestors.length > MAX_ANCESTOR_COUNT && !(await this.isInOutbox(stored));
-    const updatedAtMs = Math.max(
-      this.timeMs,
-      Date.parse(stored.updatedAt) + 1,
-      Date.parse(minUpdatedAt),
-    );
-    return {
-      ...stored,
-      ...fields,
-      updatedAt: new Date(updatedAtMs).toISOString(),
-      versionId: createUuid(),
-      ancestors: canTrim ? ancestors.slice(-MAX_ANCESTOR_COUNT) : ancestors,
-      revision: 0,
-      changedAt: null,
-    };
   }
 
   private async isInOutbox({ type, id }: RecordKey): Promise<boolean> {
@@ -219,11 +311,14 @@ export class Transaction {
     return rows.length > 0;
   }
 
-  /** `record.data` is a result of `validateData`. */
-  private enqueueRecord<Result>(record: RecordEnvelope): Result {
-    this.stageRecord(record, record.data);
+  private writeFirstVersion(
+    content: VersionContent,
+    validData = parseRecordData(content.type, content.data),
+  ): RecordEnvelope {
+    const record = { ...content, ancestors: [], revision: 0, deleted: false, changedAt: null };
+    this.stageRecord(record, validData);
     this.addOutboxEntry(record);
-    return record as Result;
+    return record;
   }
 
   private addOutboxEntry(record: RecordKey): void {
@@ -245,10 +340,10 @@ export class Transaction {
   }
 }
 
-function validateData(type: RecordType, input: unknown): Record<string, unknown> {
-  const result = getDeclaration(type).schema.safeParse(input);
-  if (!result.success) {
-    throw convertZodError(type, result.error);
-  }
-  return result.data;
+function applyPatch({ type, data }: StampedData, patch: object): StampedData['data'] {
+  return keepUnknownValues(type, data, validateData(type, { ...data, ...patch }));
+}
+
+function readRecord<Type extends RecordType>(record: RecordEnvelope): StoredRecord<Type> {
+  return { ...record, data: parseRecordData(record.type, record.data) } as StoredRecord<Type>;
 }

@@ -1,5 +1,5 @@
 import type { RecordEnvelope, RecordKey } from '../records/recordTypes';
-import { queryEnvelopes } from './recordRows';
+import { queryEnvelope, queryEnvelopes } from './recordRows';
 import type { RecordStore } from './RecordStore';
 
 // These queries include tombstones and the records that only a newer release can read.
@@ -8,9 +8,16 @@ export function listEnvelopes(store: RecordStore): Promise<RecordEnvelope[]> {
   return queryEnvelopes(store.database, '');
 }
 
-export async function hasEnvelope(store: RecordStore, { type, id }: RecordKey): Promise<boolean> {
-  const sql = 'SELECT 1 FROM records WHERE type = ? AND id = ?';
-  return (await store.database.queryRows(sql, [type, id])).length > 0;
+/** A trip and the records that belong to it. */
+export function listTripEnvelopes(store: RecordStore, tripId: string): Promise<RecordEnvelope[]> {
+  return queryEnvelopes(store.database, 'WHERE trip_id = ?', [tripId]);
+}
+
+export function findEnvelope(
+  store: RecordStore,
+  key: RecordKey,
+): Promise<RecordEnvelope | undefined> {
+  return queryEnvelope(store.database, key);
 }
 
 export async function hasAnyEnvelope(store: RecordStore): Promise<boolean> {
@@ -22,4 +29,8 @@ export async function getVersionIdsByRecordId(store: RecordStore): Promise<Map<s
     'SELECT id, version_id FROM records',
   );
   return new Map(rows.map(row => [row.id, row.version_id]));
+}
+
+export async function hasEnvelope(store: RecordStore, key: RecordKey): Promise<boolean> {
+  return (await findEnvelope(store, key)) !== undefined;
 }

@@ -14,7 +14,21 @@ export async function findUnreferencedMediaIds(
     'SELECT key || value AS value FROM local_values WHERE key <> ?',
     [ignoredKey],
   );
-  return mediaIds.filter(
-    id => !referencedIds.has(id) && !localValues.some(({ value }) => value.includes(id)),
-  );
+  const unreferencedIds: string[] = [];
+  for (const id of mediaIds) {
+    const isReferenced =
+      referencedIds.has(id) ||
+      localValues.some(({ value }) => value.includes(id)) ||
+      (await occursInRecordData(store, id));
+    if (!isReferenced) {
+      unreferencedIds.push(id);
+    }
+  }
+  return unreferencedIds;
+}
+
+/** `media_references` misses the files of the fields and types that only a newer release knows. */
+async function occursInRecordData(store: RecordStore, mediaId: string): Promise<boolean> {
+  const sql = 'SELECT 1 FROM records WHERE instr(data, ?) > 0 LIMIT 1';
+  return (await store.database.queryRows(sql, [mediaId])).length > 0;
 }

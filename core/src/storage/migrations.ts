@@ -24,6 +24,15 @@ const MIGRATIONS: string[][] = [
     'CREATE INDEX media_references_by_trip ON media_references (trip_id)',
     'CREATE TABLE local_values (key TEXT NOT NULL PRIMARY KEY, value TEXT NOT NULL)',
   ],
+  [
+    'ALTER TABLE records ADD COLUMN stamps TEXT',
+    // A draft named the version that it opened. It now holds that version, to tell its own changes.
+    `UPDATE local_values SET value = ifnull((
+      SELECT replace(value, '"base":{', '"base":{"updatedAt":"' || updated_at || '","data":' || data || ',')
+      FROM records
+      WHERE instr(value, '"base":{"id":"' || id || '","versionId":"' || version_id || '"') > 0), value)
+    WHERE key GLOB 'draft:*'`,
+  ],
 ];
 
 export class NewerDatabaseError extends Error {

@@ -19,6 +19,7 @@ interface RecordRow {
   revision: number;
   ancestors: string;
   data: string;
+  stamps: string | null;
 }
 
 /** Reads envelopes without validating `data`. `clauses` is the SQL after `FROM records`. */
@@ -28,7 +29,7 @@ export async function queryEnvelopes(
   parameters: (string | number)[] = [],
 ): Promise<RecordEnvelope[]> {
   const rows = await database.queryRows<RecordRow>(
-    `SELECT type, id, deleted, updated_at, changed_at, version_id, revision, ancestors, data
+    `SELECT type, id, deleted, updated_at, changed_at, version_id, revision, ancestors, data, stamps
      FROM records ${clauses}`,
     parameters,
   );
@@ -41,8 +42,16 @@ export async function queryEnvelopes(
     revision: row.revision,
     deleted: row.deleted === 1,
     data: JSON.parse(row.data),
+    ...(row.stamps ? { stamps: JSON.parse(row.stamps) } : {}),
     changedAt: row.changed_at,
   }));
+}
+
+export async function queryEnvelope(
+  database: SqlDatabase,
+  { type, id }: RecordKey,
+): Promise<RecordEnvelope | undefined> {
+  return (await queryEnvelopes(database, 'WHERE type = ? AND id = ?', [type, id]))[0];
 }
 
 /** Reads and validates the records that this release can display. `condition` is a SQL expression. */
@@ -79,7 +88,7 @@ export function buildStoreStatements(
       : undefined;
   return [
     {
-      sql: 'INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+      sql: 'INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
       parameters: [
         type,
         id,
@@ -93,6 +102,7 @@ export function buildStoreStatements(
         JSON.stringify(record.ancestors),
         searchTexts?.filter(Boolean).map(normalizeSearchText).join(' ') ?? null,
         JSON.stringify(record.data),
+        record.stamps ? JSON.stringify(record.stamps) : null,
       ],
     },
     ...(isNew ? [] : [buildDeleteStatement('media_references', record)]),

@@ -3,12 +3,15 @@ import type { RecordKey } from '../records/recordTypes';
 import type { Transaction } from '../storage/Transaction';
 import { formatRecordKey, type ServerRecord } from './protocol';
 import { splitIntoChunks } from './splitIntoChunks';
+import { optionalStampsSchema } from '../records/stamps';
+import { markTripReturned } from './returnedTrips';
 
 const IDS_PER_QUERY = 500;
 
 interface LocalVersion extends RecordKey {
   versionId: string;
   revision: number;
+  deleted: 0 | 1;
   changedAt: number | null;
   /** Null when the record is not in the outbox. */
   outboxSequence: number | null;
@@ -19,8 +22,8 @@ type LocalVersions = Map<string, LocalVersion>;
 
 /** A `LocalVersion` as JSON. One joined value leaves SQLite much faster than thousands of cells. */
 const LOCAL_VERSION_SQL = `printf(
-  '{"type":"%s","id":"%s","versionId":"%s","revision":%d,"changedAt":%s,"outboxSequence":%s}',
-  type, id, version_id, revision,
+  '{"type":"%s","id":"%s","versionId":"%s","revision":%d,"deleted":%d,"changedAt":%s,"outboxSequence":%s}',
+  type, id, version_id, revision, deleted,
   ifnull(CAST(changed_at AS INTEGER), 'null'), ifnull(sequence, 'null'))`;
 
 export async function queryLocalVersions(
@@ -48,6 +51,10 @@ function isSameVersion(local: LocalVersion, record: ServerRecord): boolean {
   return local.versionId === record.versionId && local.revision === record.revision;
 }
 
+function overridesDeletion(record: ServerRecord, local: LocalVersion): boolean {
+  return local.deleted === 1 && !record.deleted && !record.ancestors.includes(local.versionId);
+}
+
 /** Stores the server's records, except those with a local change that is still in the outbox. */
 export function storeServerRecords(
   transaction: Transaction,
@@ -60,7 +67,11 @@ export function storeServerRecords(
     // server derives a conflict record from another revision.
     const isStored = local?.changedAt === record.changedAt && isSameVersion(local, record);
     if (!isStored && local?.outboxSequence == null) {
-      transaction.storeRemoteRecord(record, { isNew: !local });
+      const stamps = record.stamps && optionalStampsSchema.parse(record.stamps);
+      transaction.storeRemoteRecord({ ...record, stamps }, { isNew: !local });
+      if (record.type === 'trip' && local && overridesDeletion(record, local)) {
+        markTripReturned(transaction, record.id);
+      }
     }
   }
 }

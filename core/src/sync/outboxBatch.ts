@@ -9,8 +9,9 @@ const PENDING_ROWS_SQL =
 
 /** Splices the stored JSON into the wire format. No other column holds a character to escape. */
 const RECORD_JSON_SQL = `printf(
-  '{"type":"%s","id":"%s","updatedAt":"%s","versionId":"%s","ancestors":%s,"revision":%d,"deleted":%s,"data":%s}',
-  type, id, updated_at, version_id, ancestors, revision, CASE WHEN deleted THEN ? ELSE ? END, data)`;
+  '{"type":"%s","id":"%s","updatedAt":"%s","versionId":"%s","ancestors":%s,"revision":%d,"deleted":%s,"data":%s%s}',
+  type, id, updated_at, version_id, ancestors, revision, CASE WHEN deleted THEN ? ELSE ? END, data,
+  ifnull(',"stamps":' || stamps, ''))`;
 
 export interface OutboxBatch {
   /** A JSON array of the records. */
@@ -34,7 +35,8 @@ export async function readOutboxBatch(
     ORDER BY sequence LIMIT ${maxRecordCount}`;
   const [size] = await database.queryRows<{ byteCount: number }>(
     `SELECT total(byte_count) AS byteCount
-     FROM (SELECT length(CAST(data AS BLOB)) + length(ancestors) AS byte_count ${rowsSql})`,
+     FROM (SELECT length(CAST(data AS BLOB)) + length(ancestors) + ifnull(length(stamps), 0)
+       AS byte_count ${rowsSql})`,
   );
   if (maxRecordCount > 1 && size && size.byteCount > BATCH_BYTE_COUNT) {
     return readOutboxBatch(database, Math.ceil(maxRecordCount / 2), previousBatch);

@@ -26,6 +26,7 @@ export const pushedRecordSchema = recordKeySchema.extend({
   revision: z.int().nonnegative(),
   deleted: z.boolean(),
   data: opaqueObjectSchema,
+  stamps: opaqueObjectSchema.optional(),
 });
 
 const serverRecordSchema = pushedRecordSchema.extend({ changedAt: timestampSchema });

@@ -1,6 +1,7 @@
 import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
 import type { RecordKey } from '../records/recordTypes';
 import { queryLocalVersions, storeServerRecords } from './localVersions';
+import { mergeConflicts } from './mergeConflicts';
 import { formatRecordKey, pullResponseSchema, type PullResponse } from './protocol';
 import { runDuringRequest } from './runDuringRequest';
 import { buildSyncRequest, runSyncTransaction, type SyncContext } from './SyncContext';
@@ -55,6 +56,7 @@ async function applyPage(
         .filter(key => !versions.has(formatRecordKey(key)))
         .forEach(key => transaction.purgeRecord(key));
     }
+    await mergeConflicts(transaction);
     savePosition(transaction, nextPosition);
   });
   await saveCursorCopy(context, nextPosition);

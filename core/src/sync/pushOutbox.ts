@@ -2,6 +2,7 @@ import { ApiError } from '../api/ApiError';
 import { LIMITS } from '../foundation/limits';
 import { queryLocalVersions, storeServerRecords } from './localVersions';
 import { clearMediaStates } from './mediaStates';
+import { mergeConflicts } from './mergeConflicts';
 import { readOutboxBatch, type OutboxBatch } from './outboxBatch';
 import {
   formatRecordKey,
@@ -109,6 +110,7 @@ async function applyResponse(
     purged
       .filter(key => versions.get(formatRecordKey(key))?.outboxSequence === null)
       .forEach(key => transaction.purgeRecord(key));
+    await mergeConflicts(transaction);
     savePosition(transaction, position);
   });
   await saveCursorCopy(context, position);

@@ -2,6 +2,7 @@ import { ApiError } from '../api/ApiError';
 import { hasPendingRecords } from './outboxBatch';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
+import { restoreReturnedTrips } from './returnedTrips';
 import { runSyncTransaction, type SyncContext } from './SyncContext';
 import { resetSync } from './syncPosition';
 
@@ -25,5 +26,8 @@ async function exchangeRecords(context: SyncContext): Promise<void> {
   do {
     await pushOutbox(context);
     await pullChanges(context);
+    await runSyncTransaction(context, transaction =>
+      restoreReturnedTrips(context.store, transaction),
+    );
   } while (await hasPendingRecords(context.store.database));
 }

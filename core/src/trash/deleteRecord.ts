@@ -1,9 +1,12 @@
 import type { RecordInput, RecordType } from '../records/recordTypes';
-import { hasEnvelope } from '../storage/envelopeQueries';
+import { listTripEnvelopes } from '../storage/envelopeQueries';
 import { findRecords } from '../storage/recordQueries';
 import { getOwningTripId } from '../records/recordData';
 import type { RecordStore } from '../storage/RecordStore';
 import type { Transaction } from '../storage/Transaction';
+import { createVersionIdentity } from '../records/merge/editedVersions';
+import { getStamps } from '../records/stamps';
+import { mergeConflicts } from '../sync/mergeConflicts';
 
 export interface TypedRecordKey {
   type: RecordType;
@@ -20,14 +23,20 @@ export function deleteRecord(store: RecordStore, key: TypedRecordKey): Promise<v
       await transaction.setDeleted(key, true);
       return;
     }
-    const records = await findRecords(store, { tripId: key.id });
+    const records = await listTripEnvelopes(store, key.id);
     const latestMs = records.reduce(
       (maxMs, record) => Math.max(maxMs, Date.parse(record.updatedAt)),
       transaction.timeMs,
     );
-    const deletedAt = new Date(latestMs + 1).toISOString();
-    for (const record of records.filter(({ deleted }) => !deleted)) {
-      await transaction.setDeleted(record, true, deletedAt);
+    const liveRecords = records.filter(({ deleted }) => !deleted);
+    // The trip is pushed first, so no device sees these tombstones before its deletion is decided.
+    liveRecords.sort((left, right) => Number(right.type === 'trip') - Number(left.type === 'trip'));
+    for (const record of liveRecords) {
+      await transaction.writeVersion(record, {
+        ...createVersionIdentity(latestMs + 1, []),
+        deleted: true,
+        stamps: { ...getStamps(record), deletedWithTrip: true },
+      });
     }
   });
 }
@@ -46,29 +55,28 @@ export function restoreRecord(
     if (!record) {
       throw new Error(`no record of type (${type}) has id (${id})`);
     }
-    if (record.type === 'trip') {
-      return restoreTrip(store, transaction, id);
-    }
     const tripId = getOwningTripId(record);
     if (tripId) {
-      if (await hasEnvelope(store, { type: 'trip', id: tripId })) {
+      if (await transaction.findEnvelope({ type: 'trip', id: tripId })) {
         await restoreTrip(store, transaction, tripId);
       } else if (replacementTrip) {
         transaction.createRecord('trip', replacementTrip, tripId);
       }
     }
-    if (record.deleted) {
+    if ((await transaction.getEnvelope(record)).deleted) {
       await transaction.setDeleted(record, false);
     }
+    await mergeConflicts(transaction);
   });
 }
 
-async function restoreTrip(
+/** Restores a trip with everything deleted along with it. A live trip is left as it is. */
+export async function restoreTrip(
   store: RecordStore,
   transaction: Transaction,
   tripId: string,
 ): Promise<void> {
-  const tombstones = await findRecords(store, { tripId, deleted: true });
+  const tombstones = (await listTripEnvelopes(store, tripId)).filter(({ deleted }) => deleted);
   const deletedAt = tombstones.find(record => record.type === 'trip')?.updatedAt;
   for (const record of tombstones.filter(({ updatedAt }) => updatedAt === deletedAt)) {
     await transaction.setDeleted(record, false);

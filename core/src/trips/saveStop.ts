@@ -8,6 +8,7 @@ import {
 } from '../foundation/validation/ValidationError';
 import { sortStops } from './stopOrder';
 import { isDateWithin, type DateRange } from '../foundation/time/calendarDates';
+import { readBaseData } from '../records/merge/editBase';
 
 export interface StopInput extends Omit<
   RecordData<'stop'>,
@@ -81,6 +82,7 @@ export async function saveStop(
       ({ data }) => data.arrive + data.depart > dates.arrive + dates.depart,
     );
     const order =
+      readBaseData('stop', base)?.order ??
       stops.find(stop => stop.id === base?.id)?.data.order ??
       getOrderAtIndex(stops, laterIndex < 0 ? stops.length : laterIndex);
     return transaction.saveRecord('stop', { ...input, ...dates, tripId: trip.id, order }, base);

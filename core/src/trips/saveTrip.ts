@@ -10,6 +10,7 @@ import {
   shiftLocalDateTime,
   type DateRange,
 } from '../foundation/time/calendarDates';
+import { restoreTrip } from '../trash/deleteRecord';
 
 export interface TripInput {
   name: string;
@@ -76,6 +77,8 @@ export async function saveTrip(
   const range = validateTripInput(input);
   const { importedCover, ...fields } = input;
   return store.runTransaction(async transaction => {
+    // Sync may have deleted the trip while its editor was open.
+    await (base && restoreTrip(store, transaction, base.id));
     const creation = base ? {} : { createdAt: new Date(transaction.timeMs).toISOString() };
     const trip = await transaction.saveRecord('trip', { ...fields, ...range, ...creation }, base);
     if (importedCover) {

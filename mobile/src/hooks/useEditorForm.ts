@@ -1,20 +1,25 @@
-import type { EditBase } from '@stopfolio/core/storage/Transaction';
+import { isJsonEqual } from '@stopfolio/core/foundation/isJsonEqual';
+import type { EditBase } from '@stopfolio/core/records/merge/editBase';
 import { ValidationError } from '@stopfolio/core/foundation/validation/ValidationError';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TranslationNamespace } from '../i18n/i18n';
 import { useServices } from '../services/useServices';
+import { hasChanges, openVersion, rebaseDraft, type EditorDraft } from './editorDraft';
 import { useErrorMessages } from './useErrorMessages';
 
 export interface EditorFormOptions<Values, Result> {
   /** Names the draft that survives the app being killed. Null stores none, as for passwords. */
   draftKey: string | null;
-  /** Must be JSON. Read once, on mount. */
+  /** Must be JSON. Read on mount, and again for each new version of `base`. */
   initialValues: Values;
-  /** The record being edited. Read once, on mount. */
+  /** The record being edited. The fields that the user has not changed follow it. */
   base?: EditBase | null;
   errorNamespace?: TranslationNamespace;
-  /** Throws `ValidationError` for field errors. Resolves to null when the user cancels. */
+  /**
+   * `base` is the version that `values` started from. Throws `ValidationError` for field errors.
+   * Resolves to null when the user cancels.
+   */
   save: (values: Values, base: EditBase | null) => Promise<Result | null>;
   onSaved: (result: Result) => void;
 }
@@ -40,11 +45,6 @@ export interface EditorForm<Values> extends EditorFormState {
   ) => { value: Values[Name]; onChange: (value: Values[Name]) => void; error: string | undefined };
 }
 
-interface Draft<Values> {
-  values: Values;
-  base: EditBase | null;
-}
-
 export function useEditorForm<Values extends object, Result>({
   draftKey,
   initialValues,
@@ -56,20 +56,19 @@ export function useEditorForm<Values extends object, Result>({
   const { t } = useTranslation();
   const { store } = useServices();
   const { describeIssue, describeError } = useErrorMessages(errorNamespace);
-  const [openedValues] = useState(initialValues);
-  const [values, setRenderedValues] = useState(openedValues);
+  const [draft, setRenderedDraft] = useState<EditorDraft<Values>>(() => ({
+    ...openVersion(initialValues, base),
+    values: initialValues,
+  }));
   const [fieldErrors, setFieldErrors] = useState<Record<string, string | undefined>>({});
   const [errorMessage, setErrorMessage] = useState<string>();
   const [failedSaveCount, setFailedSaveCount] = useState(0);
   const [isSaving, setIsSaving] = useState(false);
   const [isDraftRestored, setIsDraftRestored] = useState(false);
-  const [openedBase] = useState(
-    base ? { id: base.id, versionId: base.versionId, ancestors: base.ancestors } : null,
-  );
   // Handlers read this, since it is current before the next render.
   const edit = useRef({
-    values: openedValues,
-    base: openedBase,
+    draft,
+    latest: openVersion(initialValues, base),
     isEdited: false,
     isSaving: false,
   }).current;
@@ -77,44 +76,50 @@ export function useEditorForm<Values extends object, Result>({
 
   useEffect(() => {
     if (storageKey) {
-      void store.getLocalValue<Draft<Values>>(storageKey).then(draft => {
-        if (draft && !edit.isEdited) {
-          Object.assign(edit, { base: draft.base, isEdited: true });
-          edit.values = { ...edit.values, ...draft.values };
-          setRenderedValues(edit.values);
+      void store.getLocalValue<EditorDraft<Values>>(storageKey).then(storedDraft => {
+        if (storedDraft && !edit.isEdited) {
+          Object.assign(edit, { draft: rebaseDraft(storedDraft, edit.latest), isEdited: true });
+          setRenderedDraft(edit.draft);
           setIsDraftRestored(true);
         }
       });
     }
   }, [store, storageKey, edit]);
 
-  async function writeDraft(draft: Draft<Values> | null): Promise<void> {
-    edit.isEdited = draft !== null;
+  useEffect(() => {
+    const isNewVersion = base && base.versionId !== edit.latest.base?.versionId;
+    if (isNewVersion && !edit.isSaving && !isJsonEqual(initialValues, edit.latest.openedValues)) {
+      edit.latest = openVersion(initialValues, base);
+      edit.draft = rebaseDraft(edit.draft, edit.latest);
+      setRenderedDraft(edit.draft);
+    }
+  }, [base, initialValues, edit]);
+
+  async function storeDraft(storedDraft: EditorDraft<Values> | null): Promise<void> {
+    edit.isEdited = storedDraft !== null;
     if (storageKey) {
       // The form still holds the values, and Save reports a storage failure.
-      await store.setLocalValue(storageKey, draft).catch(() => undefined);
+      await store.setLocalValue(storageKey, storedDraft).catch(() => undefined);
     }
   }
 
-  function hasChanges(currentValues: Values): boolean {
-    return JSON.stringify(currentValues) !== JSON.stringify(openedValues);
+  function replaceDraft(nextDraft: EditorDraft<Values>): void {
+    edit.draft = nextDraft;
+    setRenderedDraft(nextDraft);
+    void storeDraft(hasChanges(nextDraft) ? nextDraft : null);
   }
 
   function setValues(patch: Partial<Values>): void {
-    edit.values = { ...edit.values, ...patch };
-    setRenderedValues(edit.values);
+    replaceDraft({ ...edit.draft, values: { ...edit.draft.values, ...patch } });
     setFieldErrors(errors =>
       Object.fromEntries(Object.entries(errors).filter(([name]) => !(name in patch))),
     );
     setErrorMessage(undefined);
-    void writeDraft(hasChanges(edit.values) ? { values: edit.values, base: edit.base } : null);
   }
 
   function discardChanges(): void {
-    Object.assign(edit, { values: openedValues, base: openedBase });
-    setRenderedValues(openedValues);
+    replaceDraft({ ...edit.latest, values: edit.latest.openedValues });
     setIsDraftRestored(false);
-    void writeDraft(null);
   }
 
   function showSaveError(error: unknown): void {
@@ -124,7 +129,7 @@ export function useEditorForm<Values extends object, Result>({
       Object.fromEntries([...issues].reverse().map(issue => [issue.field, describeIssue(issue)])),
     );
     setErrorMessage(
-      issues.length > 0 && issues.every(issue => issue.field in edit.values)
+      issues.length > 0 && issues.every(issue => issue.field in edit.draft.values)
         ? t('editor.checkFields')
         : describeError(error),
     );
@@ -137,9 +142,9 @@ export function useEditorForm<Values extends object, Result>({
     edit.isSaving = true;
     setIsSaving(true);
     try {
-      const result = await save(edit.values, edit.base);
+      const result = await save(edit.draft.values, edit.draft.base);
       if (result !== null) {
-        await writeDraft(null);
+        await storeDraft(null);
         onSaved(result);
       }
     } catch (error) {
@@ -150,10 +155,11 @@ export function useEditorForm<Values extends object, Result>({
     }
   }
 
+  const { values } = draft;
   return {
     values,
     setValues,
-    isDirty: hasChanges(values),
+    isDirty: hasChanges(draft),
     isSaving,
     isDraftRestored,
     errorMessage,

@@ -93,8 +93,18 @@ export function createTripFile(
 
 function* serializeRecords(records: FileRecord[]): Generator<string> {
   let lines = '';
-  for (const { type, id, updatedAt, versionId, ancestors, revision, deleted, data } of records) {
-    lines += `${JSON.stringify({ type, id, updatedAt, versionId, ancestors, revision, deleted, data })}\n`;
+  for (const {
+    type,
+    id,
+    updatedAt,
+    versionId,
+    ancestors,
+    revision,
+    deleted,
+    data,
+    stamps,
+  } of records) {
+    lines += `${JSON.stringify({ type, id, updatedAt, versionId, ancestors, revision, deleted, data, stamps })}\n`;
     if (lines.length >= RECORD_ENTRY_LENGTH) {
       yield lines;
       lines = '';

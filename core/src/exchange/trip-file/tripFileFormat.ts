@@ -3,6 +3,7 @@ import { LIMITS } from '../../foundation/limits';
 import { idSchema } from '../../records/fieldSchemas';
 import { settingsSchema } from '../../settings/settings';
 import { TripFileError } from './TripFileError';
+import { optionalStampsSchema } from '../../records/stamps';
 
 // docs/trip-file.md describes the format.
 
@@ -43,6 +44,7 @@ export const fileRecordSchema = z.object({
   revision: z.int().nonnegative().default(0),
   deleted: z.boolean().default(false),
   data: z.record(z.string(), z.unknown()),
+  stamps: optionalStampsSchema,
 });
 
 export type Manifest = z.output<typeof manifestSchema>;

@@ -101,7 +101,9 @@ export const FIELD_TABLES = {
     type: { kind: 'internal' },
     id: { kind: 'internal' },
     updatedAt: { kind: 'internal' },
+    versionId: { kind: 'internal' },
     data: { kind: 'internal' },
+    stamps: { kind: 'internal' },
   },
 } as const satisfies { [Type in RecordType]: FieldTable<RecordData<Type>> };
 

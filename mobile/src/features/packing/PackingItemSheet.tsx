@@ -26,7 +26,8 @@ export function PackingItemSheet({ item, onClose }: PackingItemSheetProps): Reac
   const form = useEditorForm({
     draftKey: null,
     initialValues: { name: item.data.name, category: item.data.category },
-    save: values => editPackingItem(store, item.id, values),
+    base: item,
+    save: (values, base) => editPackingItem(store, item.data.tripId, values, base ?? item),
     onSaved: onClose,
   });
   const { questionSheet, confirmLeaving } = useDiscardQuestion(form);

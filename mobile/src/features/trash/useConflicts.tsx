@@ -1,14 +1,10 @@
 import { RECORD_TYPES } from '@stopfolio/core/records/recordTypes';
-import {
-  listConflicts,
-  restoreConflict,
-  type ConflictDetails,
-} from '@stopfolio/core/trash/conflicts';
+import { listConflicts, type ConflictDetails } from '@stopfolio/core/trash/conflicts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRecordTitle } from '../records/RecordRow';
 import { useAction } from '../../hooks/useAction';
-import { useDeleteWithUndo } from './useDeleteWithUndo';
+import { dismissConflict, restoreConflict } from '@stopfolio/core/trash/resolveConflict';
 import { useQuestion } from '../../components/Question';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { useServices } from '../../services/useServices';
@@ -24,7 +20,6 @@ export function useConflicts(recordId?: string, onRestored?: () => void): Confli
   const { t } = useTranslation('trash');
   const { store } = useServices();
   const { questionSheet, askQuestion } = useQuestion();
-  const deleteWithUndo = useDeleteWithUndo();
   const conflicts = useStoreQuery({
     key: ['conflicts', recordId],
     recordTypes: RECORD_TYPES,
@@ -41,7 +36,7 @@ export function useConflicts(recordId?: string, onRestored?: () => void): Confli
       ],
     });
     if (answer === 'keep') {
-      await deleteWithUndo(details.conflict);
+      await dismissConflict(store, details);
     } else if (answer === 'restore') {
       await restoreConflict(store, details);
       onRestored?.();

@@ -9,7 +9,7 @@ import { saveExpense } from '@stopfolio/core/budget/saveExpense';
 import type { Expense, Trip } from '@stopfolio/core/records/recordTypes';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../components/EditorScreen';
 import { IconButton } from '../../components/IconButton';
@@ -64,20 +64,15 @@ function ExpenseEditor({ context, expense }: ExpenseEditorProps): ReactNode {
   const today = useToday();
   const deleteWithUndo = useDeleteWithUndo();
   const receipt = useRecord('document', expense?.data.receiptDocId);
-  const [initialValues] = useState(() =>
-    expense
-      ? convertExpenseToDraft(expense, context.budget.homeCurrency)
-      : createExpenseDraft(context, getDefaultExpenseDate(context.trip, today)),
-  );
   const form = useEditorForm<ExpenseDraft, Expense>({
     draftKey: `expense:${expense?.id ?? `new:${context.trip.id}`}`,
-    initialValues,
+    initialValues: expense
+      ? convertExpenseToDraft(expense, context.budget.homeCurrency)
+      : createExpenseDraft(context, getDefaultExpenseDate(context.trip, today)),
     base: expense,
     errorNamespace: 'budget',
     save: (draft, base) =>
-      store.runTransaction(transaction =>
-        saveExpense(transaction, draft, context, expense && { ...expense, ...base }),
-      ),
+      store.runTransaction(transaction => saveExpense(transaction, draft, context, base)),
     onSaved: () => navigation.goBack(),
   });
 

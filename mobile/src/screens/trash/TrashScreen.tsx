@@ -68,7 +68,7 @@ export function TrashScreen(): ReactNode {
                 <Panel isList>
                   {conflicts.map(details => (
                     <RecordRow
-                      key={details.conflict.id}
+                      key={details.loser.id}
                       record={details.loser}
                       tone="warning"
                       caption={getCaption(details.loser)}
