@@ -10,7 +10,12 @@ const swcTransform = {
     },
   ],
 };
-const esmOnlyCorePackages = ['image-dimensions'];
+const esmOnlyCorePackages = [
+  'image-dimensions',
+  'htmlparser2',
+  'dom(handler|utils|elementtype|-serializer)',
+  'entities',
+];
 const hermesSetupFile = '<rootDir>/dev/testing/removeNonHermesApis.ts';
 const modulePathIgnorePatterns = ['<rootDir>/[a-z0-9]+/(dist|build)/'];
 

@@ -43,6 +43,7 @@ export async function createFakeAdapters(
     imageCapturer: createFakeImageCapturer(),
     imageProcessor: createFakeImageProcessor(),
     textRecognizer: { recognizeText: async () => [] },
+    documentDecoder: { decodePdf: async () => ({ pages: [] }), decodeBarcodes: async () => [] },
     PdfViewer: () => null,
     subscribeToIncomingFiles: () => () => {},
     pickTripFile: null,

@@ -13,6 +13,7 @@ import {
 import { deleteTemporaryFiles, phoneMediaFiles, phoneSnapshotFiles } from './base/phoneFiles';
 import { createPhoneBilling } from './billing/createPhoneBilling';
 import { createPhoneDisplayController } from './display/createPhoneDisplayController';
+import { phoneDocumentDecoder } from './documents/phoneDocumentDecoder';
 import { createPhoneMapRenderer } from './map/createPhoneMapRenderer';
 import { observeOpenedFiles } from './media/observeOpenedFiles';
 import { createPhoneImageCapturer, LazyPdfViewer, phoneImageProcessor } from './media/phoneMedia';
@@ -43,6 +44,8 @@ export function createPhoneAdapters(): PlatformAdapters {
     imageCapturer: createPhoneImageCapturer(),
     imageProcessor: phoneImageProcessor,
     textRecognizer: phoneTextRecognizer,
+    documentDecoder: phoneDocumentDecoder,
+    loadTextDecoding: () => import('./polyfills/installTextDecoding'),
     PdfViewer: LazyPdfViewer,
 
     subscribeToIncomingFiles: observeOpenedFiles(),

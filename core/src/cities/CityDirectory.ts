@@ -1,3 +1,4 @@
+import { calculateDistanceKm, type Coordinates } from '../foundation/coordinates';
 import { normalizeSearchText } from '../foundation/text/normalizeSearchText';
 import { splitSearchWords } from '../foundation/text/splitSearchWords';
 
@@ -81,6 +82,15 @@ export class CityDirectory {
     const prefixMatches = key.length < MIN_QUERY_LENGTH ? [] : this.listByPrefix(key);
     const cities = [...this.listByText(query), ...prefixMatches.map(({ city }) => city)];
     return [...new Set(cities)].slice(0, limit);
+  }
+
+  /** Reads the whole table, which takes some milliseconds. */
+  findNearest(coordinates: Coordinates): City | undefined {
+    const distancesKm = this.rows.map((_row, index) =>
+      calculateDistanceKm(coordinates, this.getCity(index)),
+    );
+    const index = distancesKm.indexOf(distancesKm.reduce((left, right) => Math.min(left, right)));
+    return index < 0 ? undefined : this.getCity(index);
   }
 
   /** The normalized texts that may follow the city's name: its region, its country, or both. */

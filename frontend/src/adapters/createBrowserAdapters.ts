@@ -11,6 +11,7 @@ import { createBrowserFileStore } from './base/createBrowserFileStore';
 import { deleteDirectory, TEMPORARY_DIRECTORY_NAME } from './base/privateFileSystem';
 import { createBrowserBilling } from './billing/createBrowserBilling';
 import { browserDisplayController } from './display/browserDisplayController';
+import { browserDocumentDecoder } from './documents/browserDocumentDecoder';
 import { browserMapRenderer } from './map/browserMapRenderer';
 import {
   browserImageCapturer,
@@ -45,6 +46,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     imageCapturer: browserImageCapturer,
     imageProcessor: browserImageProcessor,
     textRecognizer: createBrowserTextRecognizer(),
+    documentDecoder: browserDocumentDecoder,
     findPdfDefect,
     PdfViewer: LazyPdfViewer,
 

@@ -4,6 +4,7 @@ import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
 import type { Connectivity } from '@stopfolio/core/foundation/adapters/Connectivity';
 import type { DeviceProfile } from '@stopfolio/core/foundation/adapters/DeviceProfile';
 import type { DisplayController } from '@stopfolio/core/foundation/adapters/DisplayController';
+import type { DocumentDecoder } from '@stopfolio/core/foundation/adapters/DocumentDecoder';
 import type { FileSharer } from '@stopfolio/core/foundation/adapters/FileSharer';
 import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
 import type { ImageProcessor } from '@stopfolio/core/foundation/adapters/ImageProcessor';
@@ -49,6 +50,9 @@ export interface PlatformAdapters {
   imageCapturer: ImageCapturer;
   imageProcessor: ImageProcessor;
   textRecognizer: TextRecognizer;
+  documentDecoder: DocumentDecoder;
+  /** Installs `TextDecoder` and a `Blob` of bytes. Absent in a browser, which has both. */
+  loadTextDecoding?(): Promise<unknown>;
   /** Absent on phones, whose PDF engine exists only as a view. */
   findPdfDefect?: PdfInspector;
   PdfViewer: ComponentType<PdfViewerProps>;

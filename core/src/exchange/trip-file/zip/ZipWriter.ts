@@ -1,7 +1,7 @@
 import CRC32 from 'crc-32';
 import { deflateSync, Zip, type ZipInputFile } from 'fflate';
 import type { AppendBytes } from '../../../foundation/adapters/FileSharer';
-import { DEFLATE_METHOD, STORED_METHOD } from './zipRecords';
+import { DEFLATE_METHOD, STORED_METHOD } from '../../../foundation/zip/zipRecords';
 
 /** The format's first day. The manifest has the time of the export. */
 const ENTRY_TIME = '1980-01-01T12:00:00';

@@ -2,6 +2,7 @@ import type { PdfDefect } from '@stopfolio/core/foundation/adapters/PdfInspector
 import {
   getDocument,
   GlobalWorkerOptions,
+  type PDFDocumentProxy,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
@@ -25,8 +26,11 @@ class BundledDataFactory {
   }
 }
 
-/** Resolves to every page. Aborting `signal` frees the document and its worker. */
-export async function openPdf(bytes: Uint8Array, signal: AbortSignal): Promise<PDFPageProxy[]> {
+/** Aborting `signal` frees the document and its worker. */
+export async function openPdfDocument(
+  bytes: Uint8Array,
+  signal: AbortSignal,
+): Promise<PDFDocumentProxy> {
   signal.throwIfAborted();
   const loadingTask = getDocument({
     data: bytes,
@@ -35,7 +39,16 @@ export async function openPdf(bytes: Uint8Array, signal: AbortSignal): Promise<P
     BinaryDataFactory: BundledDataFactory,
   });
   signal.addEventListener('abort', () => void loadingTask.destroy());
-  const pdf = await loadingTask.promise;
+  return loadingTask.promise;
+}
+
+export function getPdfDefect(error: unknown): PdfDefect {
+  return (error as Error).name === 'PasswordException' ? 'lockedPdf' : 'corruptPdf';
+}
+
+/** Resolves to every page. */
+export async function openPdf(bytes: Uint8Array, signal: AbortSignal): Promise<PDFPageProxy[]> {
+  const pdf = await openPdfDocument(bytes, signal);
   return Promise.all(Array.from({ length: pdf.numPages }, (_, index) => pdf.getPage(index + 1)));
 }
 
@@ -46,7 +59,7 @@ export async function findPdfDefect(bytes: Uint8Array): Promise<PdfDefect | null
     await openPdf(bytes.slice(), controller.signal);
     return null;
   } catch (error) {
-    return (error as Error).name === 'PasswordException' ? 'lockedPdf' : 'corruptPdf';
+    return getPdfDefect(error);
   } finally {
     controller.abort();
   }

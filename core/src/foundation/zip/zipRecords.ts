@@ -1,4 +1,4 @@
-import { assertReadable } from '../TripFileError';
+import { assertWellFormed } from './ZipError';
 
 // The records of the ZIP specification (PKWARE APPNOTE 4.3) that `readZip` decodes. The library
 // table in docs/architecture.md says why no library reads them.
@@ -38,7 +38,7 @@ function defineRecord<Field extends string>(
     byteCount,
     isAt,
     decode(bytes, start = 0) {
-      assertReadable(
+      assertWellFormed(
         isAt(bytes, start),
         `ZIP record with signature (${signature.join(' ')}) is missing`,
       );

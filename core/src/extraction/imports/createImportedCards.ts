@@ -1,0 +1,110 @@
+import type { AirportDirectory } from '../../airports/AirportDirectory';
+import { LIMITS } from '../../foundation/limits';
+import { countDaysBetween } from '../../foundation/time/calendarDates';
+import { getInstantMs } from '../../foundation/time/localDateTimes';
+import type { BookingStatus } from '../bookings/Booking';
+import { editProposal, proposeCard, type CardProposal } from '../bookings/proposeCards';
+import { createFields, type FoundBooking, type OriginalFile } from './model/FoundBooking';
+
+/** `form` has no attachments and no `ticketId` yet, because nothing is stored. */
+export interface ImportedCard extends CardProposal {
+  status: BookingStatus;
+  /** The files to attach. Cards from the same file share one object. */
+  originals: OriginalFile[];
+  /** By the `id` in `form.travelers`: the one of `originals` that is this person's ticket. */
+  ticketsByTravelerId: Map<string, OriginalFile>;
+}
+
+export function createImportedCards(
+  bookings: FoundBooking[],
+  airports: AirportDirectory,
+): ImportedCard[] {
+  const cards = sortByStart(
+    bookings.map(booking => createCard(distributeSeats(booking), airports)),
+  );
+  // Markup and passes repeat a booking's total on each of its legs.
+  const priceKeys = new Set<string>();
+  return cards.map(card => {
+    const { confirmation, price } = card.form;
+    const key = `${confirmation} ${price}`;
+    const isRepeated = confirmation !== '' && price !== null && priceKeys.has(key);
+    priceKeys.add(key);
+    return isRepeated
+      ? { ...card, ...editProposal(card, { price: null, priceCurrency: null }) }
+      : card;
+  });
+}
+
+/** A card has a seat of its own only when it has no travelers. */
+function distributeSeats(booking: FoundBooking): FoundBooking {
+  const { fields, travelers } = booking;
+  const [first] = travelers;
+  if (first && travelers.length === 1 && !first.name && !first.barcode && !first.ticket) {
+    return {
+      ...booking,
+      travelers: [],
+      fields: { ...fields, ...createFields({ seat: first.seat }) },
+    };
+  }
+  if (!fields.seat || !first) {
+    return booking;
+  }
+  if (travelers.some(({ seat }) => seat)) {
+    return { ...booking, fields: { ...fields, seat: undefined } };
+  }
+  const parts = fields.seat.value.split(/, ?/);
+  const seats = parts.length === travelers.length ? parts : [fields.seat.value];
+  return {
+    ...booking,
+    travelers: travelers.map((traveler, index) => ({ ...traveler, seat: seats[index] ?? '' })),
+  };
+}
+
+function createCard(booking: FoundBooking, airports: AirportDirectory): ImportedCard {
+  const { form, ...proposal } = proposeCard(booking, airports);
+  const ticketsByTravelerId = new Map<string, OriginalFile>();
+  const travelers = form.travelers.map((traveler, index) => {
+    const { barcode = null, ticket } = booking.travelers[index] ?? {};
+    if (ticket) {
+      ticketsByTravelerId.set(traveler.id, ticket);
+    }
+    return {
+      ...traveler,
+      name: traveler.name.slice(0, LIMITS.shortTextLength),
+      seat: traveler.seat.slice(0, LIMITS.shortTextLength),
+      barcode,
+    };
+  });
+  return {
+    ...proposal,
+    form: {
+      ...form,
+      travelers,
+      seat: travelers.length > 0 ? '' : form.seat,
+      transportMode: booking.transportMode ?? form.transportMode,
+    },
+    status: booking.status,
+    originals: booking.originals,
+    ticketsByTravelerId,
+  };
+}
+
+/** By day, and within a day by time among cards of one type: a check-in time says nothing of the order. */
+function sortByStart(cards: ImportedCard[]): ImportedCard[] {
+  return cards.sort(({ form: left }, { form: right }) => {
+    if (!left.startDate || !right.startDate) {
+      return 0;
+    }
+    if (!left.startTime || !right.startTime || left.type !== right.type) {
+      return countDaysBetween(right.startDate, left.startDate);
+    }
+    const hasZones = left.startTimeZone && right.startTimeZone;
+    const [leftMs, rightMs] = [left, right].map(form =>
+      getInstantMs(
+        `${form.startDate}T${form.startTime}`,
+        (hasZones && form.startTimeZone) || 'UTC',
+      ),
+    );
+    return (leftMs ?? 0) - (rightMs ?? 0);
+  });
+}

@@ -1,0 +1,28 @@
+import PostalMime from 'postal-mime';
+import { addCalendarDays } from '../../../foundation/time/calendarDates';
+import type { BookingReader } from '../model/BookingReader';
+import { assertMarkupSize } from '../model/ImportError';
+import { parseIsoTimestamp } from '../values/timestamps';
+import { readHtml } from './readTextFiles';
+
+export const readMail: BookingReader = async (bytes, context) => {
+  // An attached mail stays whole, so that it is read with its own date.
+  const mail = await PostalMime.parse(bytes, { forceRfc822Attachments: true });
+  const sentDate = parseIsoTimestamp(mail.date ?? '')?.date;
+  // The date is in UTC, where the sender's day may have ended.
+  const referenceDate = sentDate ? addCalendarDays(sentDate, -1) : context.referenceDate;
+  assertMarkupSize(mail.text?.length ?? 0);
+  const html = readHtml(mail.html ?? '', { ...context, referenceDate });
+  const heading = mail.subject ? `Subject: ${mail.subject}\n` : '';
+  const texts = [html.text, mail.text?.trim()].filter(Boolean).map(body => heading + body);
+  return {
+    text: texts[0] ?? heading,
+    referenceDate,
+    sections: [{ bookings: html.bookings, texts }],
+    enclosedFiles: mail.attachments.map(({ filename, content, related, disposition }) => ({
+      name: filename ?? '',
+      bytes: new Uint8Array(content as ArrayBuffer),
+      isInline: Boolean(related) && disposition !== 'attachment',
+    })),
+  };
+};

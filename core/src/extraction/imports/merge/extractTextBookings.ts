@@ -1,0 +1,29 @@
+import { LIMITS } from '../../../foundation/limits';
+import type { Booking } from '../../bookings/Booking';
+import { extractBookings } from '../../bookings/extractBookings';
+import type { ExtractionContext } from '../../bookings/ExtractionContext';
+import { CONFIDENCE, createTravelers, type FoundBooking } from '../model/FoundBooking';
+import { mergeReadings, rateReading } from './mergeBookingLists';
+
+/** Runs the text extractor on each rendering of one content. The best reading decides. */
+export function extractTextBookings(texts: string[], context: ExtractionContext): FoundBooking[] {
+  return texts
+    .map(text => extractBookings(text.slice(0, LIMITS.longTextLength), context).map(convertBooking))
+    .sort((left, right) => rateReading(right) - rateReading(left))
+    .reduce(mergeReadings, []);
+}
+
+function convertBooking(booking: Booking): FoundBooking {
+  const entries = Object.entries(booking.fields).flatMap(([field, value]) =>
+    value
+      ? [[field, { ...value, confidence: Math.min(value.confidence, CONFIDENCE.printed) }]]
+      : [],
+  );
+  return {
+    ...booking,
+    fields: Object.fromEntries(entries),
+    travelers: booking.travelers.flatMap(createTravelers),
+    isStructured: false,
+    originals: [],
+  };
+}

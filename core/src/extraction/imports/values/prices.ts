@@ -1,0 +1,27 @@
+import { parseAmountInput } from '../../../foundation/money/parseAmountInput';
+import { findCurrency } from '../../../foundation/regions/regions';
+import type { BookingFields } from '../../bookings/Booking';
+import { listCurrencyMarks } from '../../printed/currencyMarks';
+import { CONFIDENCE, createFields } from '../model/FoundBooking';
+
+/** Without `currencyCode`, `text` must name its currency. */
+export function createPriceFields(text: string, currencyCode = ''): BookingFields {
+  const statedCurrency = findCurrency(currencyCode.toUpperCase())?.code;
+  const [currency, otherCurrency] = statedCurrency
+    ? [statedCurrency]
+    : (listCurrencyMarks(`${currencyCode} ${text}`).sort(
+        (left, right) => left.currencies.length - right.currencies.length,
+      )[0]?.currencies ?? []);
+  const numberText = /\d(?:[\d.,'\s]{0,20}\d)?/.exec(text)?.[0] ?? '';
+  const price = currency && parseAmountInput(numberText, currency).amount;
+  if (!Number(price)) {
+    return {};
+  }
+  return {
+    ...createFields({ price }),
+    ...createFields(
+      { priceCurrency: currency },
+      otherCurrency ? CONFIDENCE.doubtful : CONFIDENCE.stated,
+    ),
+  };
+}

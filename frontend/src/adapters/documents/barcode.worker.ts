@@ -1,0 +1,4 @@
+import { expose } from 'comlink';
+import { readBarcodes } from './readBarcodes';
+
+expose(readBarcodes);

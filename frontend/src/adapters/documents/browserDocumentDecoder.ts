@@ -1,0 +1,11 @@
+import type { DocumentDecoder } from '@stopfolio/core/foundation/adapters/DocumentDecoder';
+import type { BarcodeReader } from './readBarcodes';
+
+const readBarcodes: BarcodeReader = async image =>
+  (await import('./readBarcodesInWorker')).readBarcodesInWorker(image);
+
+export const browserDocumentDecoder: DocumentDecoder = {
+  decodePdf: async bytes => (await import('./decodePdf')).decodePdf(bytes, readBarcodes),
+  decodeBarcodes: async bytes =>
+    (await import('./decodeImageBarcodes')).decodeImageBarcodes(bytes, readBarcodes),
+};

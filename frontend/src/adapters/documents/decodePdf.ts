@@ -1,0 +1,108 @@
+import type { DecodedPage, DecodedPdf } from '@stopfolio/core/foundation/adapters/DocumentDecoder';
+import type { TextBox } from '@stopfolio/core/foundation/adapters/TextRecognizer';
+import type { Point } from '@stopfolio/core/foundation/geometry';
+import { LIMITS } from '@stopfolio/core/foundation/limits';
+import { Util, type PageViewport, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { getPdfDefect, openPdfDocument } from '../media/pdf/openPdf';
+import type { BarcodeReader } from './readBarcodes';
+import { readCanvasPixels, runWithCanvas } from './runWithCanvas';
+
+type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
+type TextItem = Extract<TextContent['items'][number], { str: string }>;
+
+/** About 200 dpi on A4, which resolves the densest rail tickets. */
+const PAGE_LONG_SIDE_PX = 2400;
+/** A scan can carry a header or a footer as text. */
+const MAX_SCAN_CHARACTER_COUNT = 150;
+const SCAN_QUALITY = 0.9;
+
+export async function decodePdf(
+  bytes: Uint8Array,
+  readBarcodes: BarcodeReader,
+): Promise<DecodedPdf> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), LIMITS.decodeTimeoutMs);
+  try {
+    return await Promise.race([
+      decodePages(bytes, readBarcodes, controller.signal),
+      new Promise<never>((_resolve, reject) =>
+        controller.signal.addEventListener('abort', () =>
+          reject(new Error(`decoding exceeded the timeout (${LIMITS.decodeTimeoutMs} ms)`)),
+        ),
+      ),
+    ]);
+  } finally {
+    clearTimeout(timer);
+    controller.abort();
+  }
+}
+
+async function decodePages(
+  bytes: Uint8Array,
+  readBarcodes: BarcodeReader,
+  signal: AbortSignal,
+): Promise<DecodedPdf> {
+  // PDF.js transfers the buffer that it is given to its worker.
+  const pdf = await openPdfDocument(bytes.slice(), signal).catch(getPdfDefect);
+  if (typeof pdf === 'string') {
+    return { defect: pdf };
+  }
+  if (pdf.numPages > LIMITS.importPageCount) {
+    return { defect: 'tooManyPages' };
+  }
+  const pages: DecodedPage[] = [];
+  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+    pages.push(await decodePage(await pdf.getPage(pageNumber), readBarcodes));
+  }
+  return { pages };
+}
+
+async function decodePage(page: PDFPageProxy, readBarcodes: BarcodeReader): Promise<DecodedPage> {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: PAGE_LONG_SIDE_PX / Math.max(width, height) });
+  const boxes = (await readTextItems(page)).map(item => createTextBox(item, viewport));
+  // A font without a character map yields symbols, which do not count as text.
+  const characterCount = boxes.flatMap(box => box.text.match(/[\p{L}\p{N}]/gu) ?? []).length;
+  const isScan = characterCount <= MAX_SCAN_CHARACTER_COUNT;
+  const needsImage = isScan && page.pageNumber <= LIMITS.importScanCount;
+  return runWithCanvas(viewport, async context => {
+    const { canvas } = context;
+    // The display intent waits for animation frames, which a hidden page never gets.
+    await page.render({ canvas, viewport, intent: 'print' }).promise;
+    page.cleanup();
+    const image = needsImage ? canvas.toDataURL('image/jpeg', SCAN_QUALITY).split(',')[1] : null;
+    return {
+      boxes,
+      isScan,
+      barcodes: await readBarcodes(readCanvasPixels(context)),
+      image: image ?? null,
+    };
+  });
+}
+
+/** `getTextContent` iterates a stream asynchronously, which Safari does not support. */
+async function readTextItems(page: PDFPageProxy): Promise<TextItem[]> {
+  const reader = (page.streamTextContent() as ReadableStream<TextContent>).getReader();
+  const items: TextContent['items'] = [];
+  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    items.push(...chunk.value.items);
+  }
+  return items.filter((item): item is TextItem => 'str' in item && item.str.trim() !== '');
+}
+
+function createTextBox(item: TextItem, viewport: PageViewport): TextBox {
+  const [runX = 1, runY = 0, riseX = 0, riseY = 1, x = 0, y = 0]: number[] = Util.transform(
+    viewport.transform,
+    item.transform,
+  );
+  const angle = Math.atan2(runY, runX);
+  const [width, height] = [item.width * viewport.scale, Math.hypot(riseX, riseY)];
+  const getCorner = (advance: number, rise: number): Point => ({
+    x: x + advance * Math.cos(angle) + rise * Math.sin(angle),
+    y: y + advance * Math.sin(angle) - rise * Math.cos(angle),
+  });
+  return {
+    text: item.str,
+    corners: [getCorner(0, height), getCorner(width, height), getCorner(width, 0), getCorner(0, 0)],
+  };
+}
