@@ -2,6 +2,7 @@ import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore'
 import { EMERGENCY_INFO_ID } from '@stopfolio/core/records/emergencyInfoDeclaration';
 import { randomUUID } from 'node:crypto';
 import { createPdf } from '../dev/media/mediaFixtures';
+import { createFakeProof } from '../dev/fakes/fakePurchaseProofs';
 import { createAccountFixture } from '../dev/sync/apiFixtures';
 import { createTripFixture } from '../dev/testing/storeFixtures';
 import {
@@ -133,9 +134,15 @@ test('switching accounts asks first, brings Pro, and can erase or delete', async
   serverOrigin,
 }) => {
   const proAccount = await createAccountFixture(serverOrigin);
+  const proof = createFakeProof({
+    id: proAccount.email,
+    paidAt: Date.now(),
+    expiresAt: Date.parse('2099-01-01'),
+  });
   await proAccount.agent
     .put('/account/entitlement')
-    .send({ pro: true, expiresAt: null, checkedAt: new Date().toISOString() });
+    .send({ proofs: [proof] })
+    .expect(204);
   const { page } = await openDevice({ seedStorage: seedTrip });
   const { password } = await registerAccount(page);
   await pressButton(page, /^Account/);

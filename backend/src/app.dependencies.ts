@@ -3,6 +3,8 @@ import type { AccountRepository } from './account/account.repository';
 import type { SessionRepository } from './auth/session.repository';
 import type { LookupProviders } from './lookups/lookup-providers';
 import type { MediaStorage } from './media/media.storage';
+import type { EntitlementRepository } from './pro/entitlement.repository';
+import type { PurchaseVerifiers } from './pro/purchase-verifier';
 import type { SyncRepository } from './sync/sync.repository';
 
 // Abstract classes serve as both the contract and the injection token.
@@ -20,6 +22,11 @@ export abstract class ServerConfig {
   abstract readonly trustedProxyCount: number;
   /** scrypt's parameter N for new password hashes. */
   abstract readonly passwordHashCost: number;
+  /** Without it, anyone can register. */
+  abstract readonly invitationCode?: string;
+  /** Gives every account Pro. */
+  abstract readonly includesPro: boolean;
+  abstract readonly purchaseVerifiers: PurchaseVerifiers;
   /** A build of the computer app. Without it, only the API is served. */
   abstract readonly webDirectory?: string;
 }
@@ -27,6 +34,7 @@ export abstract class ServerConfig {
 export abstract class Persistence {
   abstract readonly accountRepository: AccountRepository;
   abstract readonly sessionRepository: SessionRepository;
+  abstract readonly entitlementRepository: EntitlementRepository;
   abstract readonly syncRepository: SyncRepository;
   abstract readonly mediaStorage: MediaStorage;
   /** Rejects when the database or the media storage is unavailable. */

@@ -1,24 +1,31 @@
 import { Module, type DynamicModule, type OnApplicationShutdown } from '@nestjs/common';
-import { APP_FILTER, APP_PIPE } from '@nestjs/core';
+import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { ZodValidationPipe } from 'nestjs-zod';
 import { AccountModule } from './account/account.module';
 import { AccountRepository } from './account/account.repository';
 import { Persistence, ServerClock, ServerConfig, type AppDependencies } from './app.dependencies';
 import { AuthModule } from './auth/auth.module';
 import { SessionRepository } from './auth/session.repository';
+import { CapabilitiesController } from './capabilities/capabilities.controller';
 import { ApiExceptionFilter } from './common/api-exception.filter';
 import { HealthController } from './health/health.controller';
+import { BodyInterceptor } from './http/body.interceptor';
+import { ConnectionDrainService } from './http/connection-drain.service';
 import { LookupsModule } from './lookups/lookups.module';
 import { MaintenanceModule } from './maintenance/maintenance.module';
 import { MediaModule } from './media/media.module';
 import { MediaStorage } from './media/media.storage';
+import { EntitlementRepository } from './pro/entitlement.repository';
+import { ProModule } from './pro/pro.module';
 import { SyncModule } from './sync/sync.module';
 import { SyncRepository } from './sync/sync.repository';
 
 @Module({
-  imports: [AuthModule, AccountModule, SyncModule, MediaModule, MaintenanceModule],
-  controllers: [HealthController],
+  imports: [AuthModule, AccountModule, ProModule, SyncModule, MediaModule, MaintenanceModule],
+  controllers: [HealthController, CapabilitiesController],
   providers: [
+    ConnectionDrainService,
+    { provide: APP_INTERCEPTOR, useClass: BodyInterceptor },
     { provide: APP_PIPE, useClass: ZodValidationPipe },
     { provide: APP_FILTER, useClass: ApiExceptionFilter },
   ],
@@ -33,6 +40,7 @@ export class AppModule implements OnApplicationShutdown {
       { provide: Persistence, useValue: persistence },
       { provide: AccountRepository, useValue: persistence.accountRepository },
       { provide: SessionRepository, useValue: persistence.sessionRepository },
+      { provide: EntitlementRepository, useValue: persistence.entitlementRepository },
       { provide: SyncRepository, useValue: persistence.syncRepository },
       { provide: MediaStorage, useValue: persistence.mediaStorage },
     ];

@@ -1,7 +1,6 @@
 import { NestFactory } from '@nestjs/core';
 import { ExpressAdapter, type NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import { LIMITS } from '@stopfolio/core/foundation/limits';
 import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -13,6 +12,8 @@ import { createWebRouter } from './web/create-web-router';
 
 /** Long enough for the largest media file on a slow mobile connection. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
+/** Closes a connection on which a request makes no progress. Longer than any response takes. */
+const INACTIVITY_TIMEOUT_MS = 120_000;
 /** Longer than a reverse proxy keeps an idle connection, so that the proxy closes it first. */
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
@@ -38,8 +39,6 @@ export async function createApplication(
     response.set('Cache-Control', 'no-store');
     next();
   });
-  server.use('/sync/push', express.json({ limit: LIMITS.syncRequestByteCount }));
-  server.use(['/auth', '/account', '/media/missing'], express.json());
 
   const application = await NestFactory.create<NestExpressApplication>(
     AppModule.register(dependencies),
@@ -48,6 +47,7 @@ export async function createApplication(
   );
   Object.assign(application.getHttpServer(), {
     requestTimeout: REQUEST_TIMEOUT_MS,
+    timeout: INACTIVITY_TIMEOUT_MS,
     keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
   });
   serveOpenApi(application);

@@ -1,11 +1,11 @@
 import { emailSchema } from '@stopfolio/core/account/accountSchemas';
 import { calendarDateSchema } from '@stopfolio/core/records/fieldSchemas';
 import { parseArgs } from 'node:util';
-import { OPERATOR_SOURCE } from './account/account.repository';
 import { PostgresAccountRepository } from './account/postgres-account.repository';
 import { runCommand } from './common/run-command';
 import { databaseEnvironmentSchema, parseEnvironment } from './config/environment';
-import { connectDatabase } from './database/connect-database';
+import { closeDatabase, connectDatabase } from './database/connect-database';
+import { PostgresEntitlementRepository } from './pro/postgres-entitlement.repository';
 
 const USAGE = 'Usage: npm run grant-pro -- <email> [--until YYYY-MM-DD | --revoke]';
 
@@ -30,22 +30,18 @@ runCommand(async () => {
   const expiresAt = until === undefined ? null : parseExpiry(until);
   const { DATABASE_URL } = parseEnvironment(databaseEnvironmentSchema, process.env);
   const database = await connectDatabase(DATABASE_URL);
-  const repository = new PostgresAccountRepository(database);
-  const account = await repository.findAccountByEmail(email);
+  const account = await new PostgresAccountRepository(database).findAccountByEmail(email);
   if (!account) {
     throw new Error(`no account has email (${email})`);
   }
-  await repository.saveEntitlement({
-    accountId: account.id,
-    source: OPERATOR_SOURCE,
-    pro: !revoke,
-    expiresAt,
-    checkedAt: Date.now(),
-  });
-  await database.$client.end();
+  const repository = new PostgresEntitlementRepository(database);
+  await (revoke
+    ? repository.revokeEntitlements(account.id, Date.now())
+    : repository.saveGrant(account.id, expiresAt));
+  await closeDatabase(database);
   console.log(
     revoke
-      ? `Revoked the Pro grant of ${email}`
+      ? `Revoked the Pro grant and purchases of ${email}`
       : `Granted Pro to ${email} ${until ? `until ${until}` : 'with no end date'}`,
   );
 });

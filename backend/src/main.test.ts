@@ -56,6 +56,10 @@ describe('configuration', () => {
     ['MEDIA_DIRECTORY', ''],
     ['PORT', 'http'],
     ['ACCOUNT_LIMIT_MB', '5 GB'],
+    ['INVITATION_CODE', '1-2-3-4-5'],
+    ['PRO_FOR_ALL_ACCOUNTS', 'everyone'],
+    ['APPLE_ROOT_CERTIFICATE_FILE', 'package.json'],
+    ['GOOGLE_PLAY_PUBLIC_KEY', 'AAAA'],
   ])('refuses %s=%s', (name, value) => {
     expect(() =>
       parseEnvironment(serverEnvironmentSchema, { ...environment, [name]: value }),

@@ -1,7 +1,11 @@
 import { Module } from '@nestjs/common';
+import { AccountDeletionService } from './account-deletion.service';
 import { AccountController } from './account.controller';
 import { AccountService } from './account.service';
-import { EntitlementService } from './entitlement.service';
 
-@Module({ controllers: [AccountController], providers: [AccountService, EntitlementService] })
+@Module({
+  controllers: [AccountController],
+  providers: [AccountService, AccountDeletionService],
+  exports: [AccountDeletionService],
+})
 export class AccountModule {}

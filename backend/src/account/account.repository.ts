@@ -1,5 +1,3 @@
-export const OPERATOR_SOURCE = 'operator';
-
 export interface AccountSecrets {
   passwordHash: string;
   recoveryCodeHash: string;
@@ -8,15 +6,6 @@ export interface AccountSecrets {
 export interface Account extends AccountSecrets {
   id: string;
   email: string;
-}
-
-export interface EntitlementRow {
-  accountId: string;
-  /** The id of the session that reported it, or `OPERATOR_SOURCE`. */
-  source: string;
-  pro: boolean;
-  expiresAt: number | null;
-  checkedAt: number;
 }
 
 export abstract class AccountRepository {
@@ -33,9 +22,10 @@ export abstract class AccountRepository {
     secrets: Partial<AccountSecrets>,
     keptSessionId?: string,
   ): Promise<boolean>;
-  /** Deletes the account and every row that belongs to it. */
-  abstract deleteAccount(accountId: string): Promise<void>;
-  /** Replaces the row of the same account and source. */
-  abstract saveEntitlement(entitlement: EntitlementRow): Promise<void>;
-  abstract listEntitlements(accountId: string): Promise<EntitlementRow[]>;
+  /** Deletes the account and every row of it but its records, and lists it as a pending deletion. */
+  abstract beginDeletion(accountId: string): Promise<void>;
+  abstract listPendingDeletions(): Promise<string[]>;
+  /** Deletes the records and the version log of a deleted account. */
+  abstract deleteRecords(accountId: string): Promise<void>;
+  abstract finishDeletion(accountId: string): Promise<void>;
 }

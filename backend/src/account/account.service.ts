@@ -9,14 +9,14 @@ import {
   verifyPassword,
 } from '../auth/secrets';
 import { ApiException } from '../common/api-exception';
-import { MediaStorage } from '../media/media.storage';
+import { AccountDeletionService } from './account-deletion.service';
 import { AccountRepository, type Account } from './account.repository';
 
 @Injectable()
 export class AccountService {
   constructor(
     private readonly accountRepository: AccountRepository,
-    private readonly mediaStorage: MediaStorage,
+    private readonly deletionService: AccountDeletionService,
     private readonly config: ServerConfig,
   ) {}
 
@@ -40,8 +40,7 @@ export class AccountService {
 
   async deleteAccount(accountId: string, password: string): Promise<void> {
     await this.confirmPassword(accountId, password);
-    await this.accountRepository.deleteAccount(accountId);
-    await this.mediaStorage.deleteAccountFiles(accountId);
+    await this.deletionService.deleteAccount(accountId);
   }
 
   private async confirmPassword(accountId: string, password: string): Promise<Account> {

@@ -1,12 +1,11 @@
-import { and, eq, gt, ne, type SQL } from 'drizzle-orm';
+import { and, eq, gt, ne, sql, type SQL, type Table } from 'drizzle-orm';
 import type { Database } from '../database/connect-database';
-import { accounts, entitlements, records, sessions, versions } from '../database/schema';
-import type {
-  Account,
-  AccountRepository,
-  AccountSecrets,
-  EntitlementRow,
-} from './account.repository';
+import { runTransaction } from '../database/run-transaction';
+import { accounts, deletions, records, sessions, versions } from '../database/schema';
+import type { Account, AccountRepository, AccountSecrets } from './account.repository';
+
+/** Keeps each statement within the database timeout, however large the account. */
+const DELETION_BATCH_SIZE = 1000;
 
 export class PostgresAccountRepository implements AccountRepository {
   constructor(private readonly database: Database) {}
@@ -29,7 +28,7 @@ export class PostgresAccountRepository implements AccountRepository {
     secrets: Partial<AccountSecrets>,
     keptSessionId?: string,
   ): Promise<boolean> {
-    return this.database.transaction(async transaction => {
+    return runTransaction(this.database, async transaction => {
       const { rowCount } = await transaction
         .update(accounts)
         .set(secrets)
@@ -50,30 +49,35 @@ export class PostgresAccountRepository implements AccountRepository {
     });
   }
 
-  deleteAccount(accountId: string): Promise<void> {
-    return this.database.transaction(async transaction => {
-      // Deleting this row first waits for a push that holds its lock.
+  beginDeletion(accountId: string): Promise<void> {
+    return runTransaction(this.database, async transaction => {
+      // Waits for a push that holds the row's lock. No later one can write.
       await transaction.delete(accounts).where(eq(accounts.id, accountId));
-      await transaction.delete(versions).where(eq(versions.accountId, accountId));
-      await transaction
-        .delete(records)
-        // Every changedAt is positive; the condition selects the partial index.
-        .where(and(eq(records.accountId, accountId), gt(records.changedAt, 0)));
+      await transaction.insert(deletions).values({ accountId }).onConflictDoNothing();
     });
   }
 
-  async saveEntitlement(entitlement: EntitlementRow): Promise<void> {
-    await this.database
-      .insert(entitlements)
-      .values(entitlement)
-      .onConflictDoUpdate({
-        target: [entitlements.accountId, entitlements.source],
-        set: entitlement,
-      });
+  async listPendingDeletions(): Promise<string[]> {
+    return (await this.database.select().from(deletions)).map(row => row.accountId);
   }
 
-  listEntitlements(accountId: string): Promise<EntitlementRow[]> {
-    return this.database.select().from(entitlements).where(eq(entitlements.accountId, accountId));
+  async deleteRecords(accountId: string): Promise<void> {
+    // Every changedAt is positive; the condition selects the partial index.
+    await this.deleteRows(records, and(eq(records.accountId, accountId), gt(records.changedAt, 0)));
+    await this.deleteRows(versions, eq(versions.accountId, accountId));
+  }
+
+  async finishDeletion(accountId: string): Promise<void> {
+    await this.database.delete(deletions).where(eq(deletions.accountId, accountId));
+  }
+
+  private async deleteRows(table: Table, condition: SQL | undefined): Promise<void> {
+    const statement = sql`DELETE FROM ${table} WHERE ctid = ANY(ARRAY(
+      SELECT ctid FROM ${table} WHERE ${condition} LIMIT ${DELETION_BATCH_SIZE} FOR UPDATE))`;
+    let rowCount;
+    do {
+      ({ rowCount } = await this.database.execute(statement));
+    } while (rowCount);
   }
 
   private async selectAccount(condition: SQL): Promise<Account | null> {

@@ -3,10 +3,14 @@ import { PassportStrategy } from '@nestjs/passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
 import { ServerConfig } from '../app.dependencies';
 import type { AccessTokenClaims, Principal } from './principal';
+import { RevokedSessions } from './revoked-sessions';
 
 @Injectable()
 export class AccessTokenStrategy extends PassportStrategy(Strategy) {
-  constructor(config: ServerConfig) {
+  constructor(
+    config: ServerConfig,
+    private readonly revokedSessions: RevokedSessions,
+  ) {
     super({
       jwtFromRequest: ExtractJwt.fromAuthHeaderAsBearerToken(),
       secretOrKey: config.jwtSecret,
@@ -14,7 +18,7 @@ export class AccessTokenStrategy extends PassportStrategy(Strategy) {
     });
   }
 
-  validate({ sub, sid }: AccessTokenClaims): Principal {
-    return { accountId: sub, sessionId: sid };
+  validate({ sub, sid }: AccessTokenClaims): Principal | false {
+    return !this.revokedSessions.has(sid) && { accountId: sub, sessionId: sid };
   }
 }

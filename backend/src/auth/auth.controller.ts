@@ -1,6 +1,7 @@
-import { Body, Controller, HttpCode, HttpStatus, Post } from '@nestjs/common';
+import { Body, Controller, HttpCode, HttpStatus, Ip, Post } from '@nestjs/common';
 import { ApiCreatedResponse, ApiOkResponse, ApiOperation, ApiTags } from '@nestjs/swagger';
 import { AllowGuests } from './allow-guests.decorator';
+import { AttemptLimiter } from './attempt-limiter';
 import { AuthService } from './auth.service';
 import {
   CredentialsDto,
@@ -16,14 +17,22 @@ import { LimitPasswordAttempts } from './rate-limit.guard';
 @Controller('auth')
 @AllowGuests()
 export class AuthController {
-  constructor(private readonly authService: AuthService) {}
+  constructor(
+    private readonly authService: AuthService,
+    private readonly attemptLimiter: AttemptLimiter,
+  ) {}
 
   @Post('register')
   @LimitPasswordAttempts()
   @ApiOperation({ summary: 'Creates an account and its first session' })
   @ApiCreatedResponse({ type: TokensWithRecoveryCodeDto })
-  registerAccount(@Body() body: RegistrationDto): Promise<TokensWithRecoveryCodeDto> {
-    return this.authService.registerAccount(body);
+  registerAccount(
+    @Body() body: RegistrationDto,
+    @Ip() address: string,
+  ): Promise<TokensWithRecoveryCodeDto> {
+    return this.attemptLimiter.limitRegistration(address, () =>
+      this.authService.registerAccount(body),
+    );
   }
 
   @Post('login')
@@ -31,8 +40,10 @@ export class AuthController {
   @LimitPasswordAttempts()
   @ApiOperation({ summary: 'Opens a session' })
   @ApiOkResponse({ type: TokensDto })
-  signIn(@Body() body: CredentialsDto): Promise<TokensDto> {
-    return this.authService.signIn(body);
+  signIn(@Body() body: CredentialsDto, @Ip() address: string): Promise<TokensDto> {
+    return this.attemptLimiter.limitSignIn(body.email, address, () =>
+      this.authService.signIn(body),
+    );
   }
 
   @Post('refresh')

@@ -2,12 +2,15 @@ import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { ThrottlerModule } from '@nestjs/throttler';
-import { ServerConfig } from '../app.dependencies';
+import { ServerClock, ServerConfig } from '../app.dependencies';
 import { AccessTokenGuard } from './access-token.guard';
 import { AccessTokenStrategy } from './access-token.strategy';
+import { AttemptLimiter } from './attempt-limiter';
 import { AuthController } from './auth.controller';
 import { AuthService } from './auth.service';
-import { RATE_LIMITS, RateLimitGuard } from './rate-limit.guard';
+import { createRateLimits, RateLimitGuard } from './rate-limit.guard';
+import { RevokedSessions } from './revoked-sessions';
+import { SessionGuard } from './session.guard';
 
 @Module({
   imports: [
@@ -18,15 +21,18 @@ import { RATE_LIMITS, RateLimitGuard } from './rate-limit.guard';
         signOptions: { expiresIn: '1h' },
       }),
     }),
-    ThrottlerModule.forRoot(RATE_LIMITS),
+    ThrottlerModule.forRootAsync({ inject: [ServerClock], useFactory: createRateLimits }),
   ],
   controllers: [AuthController],
   providers: [
     AuthService,
     AccessTokenStrategy,
-    // Guards run in this order; rate limits depend on the principal.
+    AttemptLimiter,
+    RevokedSessions,
+    // Guards run in this order: rate limits depend on the principal, and precede any 401 or query.
     { provide: APP_GUARD, useClass: AccessTokenGuard },
     { provide: APP_GUARD, useClass: RateLimitGuard },
+    { provide: APP_GUARD, useClass: SessionGuard },
   ],
 })
 export class AuthModule {}

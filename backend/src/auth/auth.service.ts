@@ -4,6 +4,7 @@ import { days } from '@nestjs/throttler';
 import type {
   Credentials,
   Recovery,
+  Registration,
   Tokens,
   TokensWithRecoveryCode,
 } from '@stopfolio/core/account/accountSchemas';
@@ -11,6 +12,7 @@ import { randomUUID } from 'node:crypto';
 import { AccountRepository, type Account } from '../account/account.repository';
 import { ServerClock, ServerConfig } from '../app.dependencies';
 import { ApiException } from '../common/api-exception';
+import { assertInvitationCode } from './invitation-code';
 import type { AccessTokenClaims } from './principal';
 import {
   generateRecoveryCode,
@@ -35,7 +37,12 @@ export class AuthService {
     private readonly clock: ServerClock,
   ) {}
 
-  async registerAccount({ email, password }: Credentials): Promise<TokensWithRecoveryCode> {
+  async registerAccount({
+    email,
+    password,
+    invitationCode,
+  }: Registration): Promise<TokensWithRecoveryCode> {
+    assertInvitationCode(this.config.invitationCode, invitationCode);
     const recoveryCode = generateRecoveryCode();
     const account = {
       id: randomUUID(),
@@ -83,6 +90,7 @@ export class AuthService {
     return this.sessionRepository.deleteSession(hashToken(refreshToken));
   }
 
+  /** Needs no limit per account, because a recovery code is too long to guess. */
   async recoverAccount(recovery: Recovery): Promise<TokensWithRecoveryCode> {
     const recoveryCode = generateRecoveryCode();
     const secrets = {

@@ -1,11 +1,15 @@
 import { JwtService } from '@nestjs/jwt';
 import { DEV_CONFIG } from '@stopfolio/dev/server/devConfig';
-import { createAccountFixture, createAgent } from '@stopfolio/dev/sync/apiFixtures';
+import {
+  createAccountFixture,
+  createAgent,
+  createCredentials,
+} from '@stopfolio/dev/sync/apiFixtures';
 import { DAY_MS, setUpTestServer } from '@stopfolio/dev/sync/startTestServer';
 import { STORAGE_KINDS } from '@stopfolio/dev/sync/testStorage';
-import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { hashPassword, PASSWORD_HASH_COST, verifyPassword } from './secrets';
+import { MAX_ACCOUNT_SESSION_COUNT } from './session.repository';
 
 describe.each(STORAGE_KINDS)('auth on %s', storageKind => {
   const server = setUpTestServer(storageKind);
@@ -95,6 +99,18 @@ describe.each(STORAGE_KINDS)('auth on %s', storageKind => {
     await postAuth('refresh', { refreshToken }).expect(401);
   });
 
+  test('past the session limit, the one unused the longest is revoked', async () => {
+    const { email, password, refreshToken } = account;
+    const { body: unused } = await postAuth('login', { email, password });
+    server.clock.timeMs += 1000;
+    await postAuth('refresh', { refreshToken }).expect(200);
+    for (let sessionCount = 2; sessionCount <= MAX_ACCOUNT_SESSION_COUNT; sessionCount++) {
+      await postAuth('login', { email, password }).expect(200);
+    }
+    await postAuth('refresh', { refreshToken: unused.refreshToken }).expect(401);
+    await postAuth('refresh', { refreshToken }).expect(200);
+  });
+
   test('signing out revokes that session at once, and no other', async () => {
     const { email, password, refreshToken } = account;
     const { body } = await postAuth('login', { email, password });
@@ -121,34 +137,28 @@ describe.each(STORAGE_KINDS)('auth on %s', storageKind => {
   });
 });
 
-describe('rate limits', () => {
-  const proxiedServer = setUpTestServer('memory', { rateLimitFactor: 0.2, trustedProxyCount: 1 });
-  const directServer = setUpTestServer('memory', { rateLimitFactor: 0.2 });
+describe('with an invitation code', () => {
+  const server = setUpTestServer('memory', { invitationCode: 'Lisbon-2027-tram' });
+  const registerAccount = invitationCode =>
+    supertest(server.origin)
+      .post('/auth/register')
+      .send({ ...createCredentials(), invitationCode });
 
-  async function countAllowedAttempts(server, getClientAddress, getEmail) {
-    for (let attemptCount = 0; attemptCount < 20; attemptCount++) {
-      const { status } = await supertest(server.origin)
-        .post('/auth/login')
-        .set('X-Forwarded-For', getClientAddress(attemptCount))
-        .send({ email: getEmail(), password: 'wrong' });
-      if (status === 429) {
-        return attemptCount;
-      }
-    }
-    return Infinity;
-  }
-  const createEmail = () => `${randomUUID()}@example.com`;
-  const createAddress = index => `192.0.2.${index}`;
-
-  test('counts sign-in attempts per client address and per e-mail address', async () => {
-    expect(await countAllowedAttempts(proxiedServer, () => '192.0.2.200', createEmail)).toBe(2);
-    expect(await countAllowedAttempts(proxiedServer, createAddress, () => 'ana@example.com')).toBe(
-      12,
-    );
+  test.each([undefined, '', '-', 'Lisbon-2027'])('%j creates no account', async code => {
+    await registerAccount(code).expect(403, /invalid_invitation_code/);
   });
 
-  test('ignores X-Forwarded-For unless a proxy is trusted', async () => {
-    expect(await countAllowedAttempts(directServer, createAddress, createEmail)).toBe(2);
+  test.each(['Lisbon-2027-tram', ' lisbon 2027 TRAM.\n', '\u200bLisbon–２０２７–tram'])(
+    '%j is accepted',
+    async code => {
+      await registerAccount(code).expect(201);
+    },
+  );
+
+  test('the server says that it needs one, and not which', async () => {
+    const { body, text } = await supertest(server.origin).get('/capabilities').expect(200);
+    expect(body.requiresInvitation).toBe(true);
+    expect(text).not.toMatch(/lisbon/i);
   });
 });
 

@@ -1,6 +1,7 @@
 import { applyDecorators } from '@nestjs/common';
 import { minutes, Throttle } from '@nestjs/throttler';
 import { AllowGuests } from './allow-guests.decorator';
+import { findPrincipal } from './principal';
 
 const SIGNED_IN_FACTOR = 10;
 
@@ -14,9 +15,7 @@ export function LookupRoute(guestRequestsPerMinute: number): MethodDecorator & C
     Throttle({
       default: {
         ttl: minutes(1),
-        limit: context =>
-          guestRequestsPerMinute *
-          (context.switchToHttp().getRequest<{ user?: unknown }>().user ? SIGNED_IN_FACTOR : 1),
+        limit: context => guestRequestsPerMinute * (findPrincipal(context) ? SIGNED_IN_FACTOR : 1),
       },
     }),
   );

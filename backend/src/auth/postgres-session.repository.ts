@@ -1,19 +1,31 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lte } from 'drizzle-orm';
 import type { Database } from '../database/connect-database';
+import { runTransaction } from '../database/run-transaction';
 import { accounts, sessions } from '../database/schema';
-import type { Session, SessionRepository } from './session.repository';
+import {
+  MAX_ACCOUNT_SESSION_COUNT,
+  type Session,
+  type SessionRepository,
+} from './session.repository';
 
 export class PostgresSessionRepository implements SessionRepository {
   constructor(private readonly database: Database) {}
 
   createSession(session: Session, passwordHash: string): Promise<boolean> {
-    return this.database.transaction(async transaction => {
+    return runTransaction(this.database, async transaction => {
       const [account] = await transaction
         .select({ id: accounts.id })
         .from(accounts)
         .where(and(eq(accounts.id, session.accountId), eq(accounts.passwordHash, passwordHash)))
         .for('share');
       if (account) {
+        const excessIds = transaction
+          .select({ id: sessions.id })
+          .from(sessions)
+          .where(eq(sessions.accountId, account.id))
+          .orderBy(desc(sessions.expiresAt))
+          .offset(MAX_ACCOUNT_SESSION_COUNT - 1);
+        await transaction.delete(sessions).where(inArray(sessions.id, excessIds));
         await transaction.insert(sessions).values(session);
       }
       return account !== undefined;

@@ -1,4 +1,5 @@
-import { createParamDecorator, HttpStatus } from '@nestjs/common';
+import { createParamDecorator, HttpStatus, type ExecutionContext } from '@nestjs/common';
+import { normalizeIp } from '@nestjs/throttler';
 import { ApiException } from '../common/api-exception';
 
 /** The identity that an access token proves. */
@@ -12,9 +13,19 @@ export interface AccessTokenClaims {
   sid: string;
 }
 
-export const CurrentPrincipal = createParamDecorator(
-  (_data: unknown, context) => context.switchToHttp().getRequest<{ user: Principal }>().user,
+/** Passport sets `user` to false for a request without a valid access token. */
+export function findPrincipal(context: ExecutionContext): Principal | null {
+  return context.switchToHttp().getRequest<{ user: Principal | false }>().user || null;
+}
+
+export const CurrentPrincipal = createParamDecorator((_data: unknown, context) =>
+  findPrincipal(context),
 );
+
+/** Whom a request counts against: its account, or without a valid token its network address. */
+export function getClientKey({ user, ip = '' }: { user?: unknown; ip?: string }): string {
+  return user ? (user as Principal).accountId : normalizeIp(ip);
+}
 
 export function createInvalidTokenException(): ApiException {
   return new ApiException(

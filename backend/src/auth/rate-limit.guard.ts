@@ -1,44 +1,43 @@
-import { Inject, Injectable, type ExecutionContext } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import {
-  hours,
   minutes,
   Throttle,
   ThrottlerGuard,
   type ThrottlerModuleOptions,
   type ThrottlerRequest,
 } from '@nestjs/throttler';
-import { emailSchema } from '@stopfolio/core/account/accountSchemas';
-import type { Request } from 'express';
-import { ServerConfig } from '../app.dependencies';
+import { ServerConfig, type ServerClock } from '../app.dependencies';
+import { findPrincipal, getClientKey } from './principal';
+import { RateCounters } from './rate-counters';
 
-function findEmail(context: ExecutionContext): string {
-  return emailSchema.safeParse(context.switchToHttp().getRequest<Request>().body?.email).data ?? '';
-}
+const DEFAULT_REQUESTS_PER_MINUTE = 300;
 
 /** Each limit counts the requests to one route. */
-export const RATE_LIMITS: ThrottlerModuleOptions = {
-  errorMessage: (_context, { limit, ttl }) =>
-    `the request count exceeds the limit (${limit} in ${ttl / 1000} seconds)`,
-  throttlers: [
-    { name: 'default', ttl: minutes(1), limit: 300 },
-    {
-      // Slows guessing at one account from many network addresses.
-      name: 'email',
-      ttl: hours(1),
-      limit: 60,
-      skipIf: context => findEmail(context) === '',
-      getTracker: (_request, context) => findEmail(context),
-    },
-  ],
-};
+export function createRateLimits(clock: ServerClock): ThrottlerModuleOptions {
+  return {
+    errorMessage: (_context, { limit, ttl }) =>
+      `the request count exceeds the limit (${limit} in ${ttl / 1000} seconds)`,
+    throttlers: [{ ttl: minutes(1), limit: DEFAULT_REQUESTS_PER_MINUTE }],
+    storage: new RateCounters(clock),
+  };
+}
 
-/** For routes that hash a password. */
-export const LimitPasswordAttempts = (): MethodDecorator => Throttle({ default: { limit: 10 } });
+export const PASSWORD_ATTEMPTS_PER_MINUTE = 10;
 
-/** Counts per account, so that travellers behind one hotel's address do not share a limit. */
-export const LimitPerAccount = (requestsPerMinute: number): ClassDecorator =>
+/** For guests' routes that check a secret. */
+export const LimitPasswordAttempts = (): MethodDecorator =>
+  Throttle({ default: { limit: PASSWORD_ATTEMPTS_PER_MINUTE } });
+
+/**
+ * Counts per account, so that travellers behind one hotel's address do not share a limit. Requests
+ * without a valid token count per network address.
+ */
+export const LimitPerAccount = (requestsPerMinute: number): MethodDecorator & ClassDecorator =>
   Throttle({
-    default: { limit: requestsPerMinute, getTracker: request => request.user.accountId },
+    default: {
+      limit: context => (findPrincipal(context) ? requestsPerMinute : DEFAULT_REQUESTS_PER_MINUTE),
+      getTracker: getClientKey,
+    },
   });
 
 @Injectable()

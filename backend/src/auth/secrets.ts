@@ -1,5 +1,6 @@
 import { normalizeRecoveryCode } from '@stopfolio/core/account/accountSchemas';
 import { createHash, randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
+import { SerialQueue } from '../common/serial-queue';
 
 /** With the block size and parallelization below, one of OWASP's scrypt settings: 32 MiB a hash. */
 export const PASSWORD_HASH_COST = 2 ** 15;
@@ -11,7 +12,16 @@ const SALT_BYTE_COUNT = 16;
 const CROCKFORD_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const RECOVERY_CODE_TEMPLATE = 'xxxx-xxxx-xxxx-xxxx-xxxx';
 
+const MAX_HASH_WAIT_MS = 15_000;
+
+/** Parallel hashes would multiply their memory, and take the threads that files and gzip need. */
+const hashQueue = new SerialQueue(MAX_HASH_WAIT_MS);
+
 function deriveKey(password: string, salt: string, cost: number): Promise<Buffer> {
+  return hashQueue.runAction('scrypt', () => runScrypt(password, salt, cost));
+}
+
+function runScrypt(password: string, salt: string, cost: number): Promise<Buffer> {
   const options = { N: cost, r: BLOCK_SIZE, p: PARALLELIZATION, maxmem: 256 * cost * BLOCK_SIZE };
   return new Promise((resolve, reject) => {
     // Keyboards differ in how they encode the same accented or full-width character.

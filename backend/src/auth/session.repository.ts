@@ -1,3 +1,5 @@
+export const MAX_ACCOUNT_SESSION_COUNT = 100;
+
 /** One signed-in device. */
 export interface Session {
   id: string;
@@ -9,7 +11,8 @@ export interface Session {
 export abstract class SessionRepository {
   /**
    * Resolves to false, and stores nothing, unless the account still has `passwordHash`. A sign-in
-   * that overlaps a password change therefore cannot outlive it.
+   * that overlaps a password change therefore cannot outlive it. Past `MAX_ACCOUNT_SESSION_COUNT`,
+   * the session that has gone unused the longest is revoked.
    */
   abstract createSession(session: Session, passwordHash: string): Promise<boolean>;
   abstract hasSession(sessionId: string): Promise<boolean>;

@@ -9,15 +9,15 @@ import {
 import type { Response } from 'express';
 import { ZodValidationException } from 'nestjs-zod';
 import type { ZodError } from 'zod';
-import { ApiException } from './api-exception';
+import { isDatabaseOutage } from '../database/is-database-outage';
+import { ApiException, createStatusException } from './api-exception';
 import { describeError } from './describe-error';
 import { describeIssues } from './describe-issues';
 
-/** The shape of the errors of Express and its body parser. */
+/** The shape of the errors of Express and its middleware. */
 interface MiddlewareError {
   status?: number;
   message?: string;
-  limit?: number;
 }
 
 /** Gives every error the body of an `ApiException`, and logs only the unexpected ones. */
@@ -46,18 +46,17 @@ export class ApiExceptionFilter implements ExceptionFilter {
     if (error instanceof HttpException) {
       return createStatusException(error.getStatus(), error.message);
     }
-    const { status, message = '', limit } = Object(error) as MiddlewareError;
+    const { status, message = '' } = Object(error) as MiddlewareError;
     if (status && status >= 400 && status < 500) {
-      return createStatusException(
-        status,
-        limit ? `the request body exceeds the limit (${limit} bytes)` : message,
-      );
+      return createStatusException(status, message);
     }
     this.logger.error(describeError(error));
-    return createStatusException(HttpStatus.INTERNAL_SERVER_ERROR, 'the request failed');
+    return isDatabaseOutage(error)
+      ? new ApiException(
+          HttpStatus.SERVICE_UNAVAILABLE,
+          'storage_unavailable',
+          'the database is unavailable',
+        )
+      : createStatusException(HttpStatus.INTERNAL_SERVER_ERROR, 'the request failed');
   }
-}
-
-function createStatusException(status: number, message: string): ApiException {
-  return new ApiException(status, HttpStatus[status]?.toLowerCase() ?? 'error', message);
 }

@@ -2,23 +2,26 @@ import { PostgresAccountRepository } from '../account/postgres-account.repositor
 import type { Persistence } from '../app.dependencies';
 import { PostgresSessionRepository } from '../auth/postgres-session.repository';
 import { openDirectoryMediaStorage } from '../media/directory-media.storage';
+import { PostgresEntitlementRepository } from '../pro/postgres-entitlement.repository';
 import { PostgresSyncRepository } from '../sync/postgres-sync.repository';
-import { connectDatabase } from './connect-database';
+import { closeDatabase, connectDatabase } from './connect-database';
 
 export async function openPersistence(
   databaseUrl: string,
   mediaDirectory: string,
+  timeoutMs?: number,
 ): Promise<Persistence> {
   const mediaStorage = await openDirectoryMediaStorage(mediaDirectory);
-  const database = await connectDatabase(databaseUrl);
+  const database = await connectDatabase(databaseUrl, timeoutMs);
   return {
     accountRepository: new PostgresAccountRepository(database),
     sessionRepository: new PostgresSessionRepository(database),
+    entitlementRepository: new PostgresEntitlementRepository(database),
     syncRepository: new PostgresSyncRepository(database),
     mediaStorage,
     checkHealth: async () => {
       await Promise.all([database.$client.query('SELECT 1'), mediaStorage.assertWritable()]);
     },
-    closeConnections: () => database.$client.end(),
+    closeConnections: () => closeDatabase(database),
   };
 }

@@ -30,17 +30,27 @@ export const sessions = pgTable(
   table => [index('sessions_by_account').on(table.accountId)],
 );
 
-export const entitlements = pgTable(
-  'entitlements',
+/** Pro from the operator. */
+export const grants = pgTable('grants', {
+  accountId: createAccountReference().primaryKey(),
+  expiresAt: createIntegerColumn(),
+});
+
+/** Pro from a store. The primary key lets one purchase serve one account. */
+export const purchases = pgTable(
+  'purchases',
   {
+    id: text().primaryKey(),
     accountId: createAccountReference(),
-    source: text().notNull(),
-    pro: boolean().notNull(),
-    expiresAt: createIntegerColumn(),
-    checkedAt: createIntegerColumn().notNull(),
+    sessionId: uuid().notNull(),
+    expiresAt: createIntegerColumn().notNull(),
+    revokedAt: createIntegerColumn().notNull().default(0),
   },
-  table => [primaryKey({ columns: [table.accountId, table.source] })],
+  table => [index('purchases_by_account').on(table.accountId)],
 );
+
+/** Deleted accounts whose records or files may remain. */
+export const deletions = pgTable('deletions', { accountId: uuid().primaryKey() });
 
 export const checkpoints = pgTable(
   'checkpoints',
@@ -61,7 +71,7 @@ export const media = pgTable(
 );
 
 // The two bulk tables have no foreign key, which would run a trigger for each row. They are written
-// only under the account's row lock, and deleted in the transaction that deletes the account.
+// only under the account's row lock, and deleted in batches after the account.
 
 export const versions = pgTable(
   'versions',

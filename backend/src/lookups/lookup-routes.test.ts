@@ -1,3 +1,4 @@
+import { capabilitiesSchema } from '@stopfolio/core/api/capabilities';
 import { flightStatusSchema } from '@stopfolio/core/flights/flightStatus';
 import { placeListSchema } from '@stopfolio/core/maps/place';
 import { tileSourceSchema } from '@stopfolio/core/maps/tileSource';
@@ -18,6 +19,11 @@ const JSON_ROUTES = [
 
 describe('with no provider set', () => {
   const server = setUpTestServer('memory', {}, createConfiguredProviders({ TILE_URL: ' ' }));
+
+  test('/capabilities offers none of them', async () => {
+    const { body } = await supertest(server.origin).get('/capabilities').expect(200);
+    expect(new Set(Object.values(capabilitiesSchema.parse(body)))).toEqual(new Set([false]));
+  });
 
   test.each([...JSON_ROUTES.map(([path]) => path), '/tiles/0/0/0'])(
     '%s says so and invents nothing',

@@ -5,7 +5,8 @@ import {
   type OnModuleDestroy,
 } from '@nestjs/common';
 import { hours, minutes } from '@nestjs/throttler';
-import { exhaustMap, timer, type Subscription } from 'rxjs';
+import { exhaustMap, interval, merge, timer, type Subscription } from 'rxjs';
+import { AccountDeletionService } from '../account/account-deletion.service';
 import { ServerClock } from '../app.dependencies';
 import { SessionRepository } from '../auth/session.repository';
 import { describeError } from '../common/describe-error';
@@ -15,14 +16,19 @@ import { SyncService } from '../sync/sync.service';
 
 const FIRST_RUN_DELAY_MS = minutes(10);
 const RUN_INTERVAL_MS = hours(6);
+const DELETION_RETRY_INTERVAL_MS = minutes(1);
 
-/** Removes expired sessions, tombstones and unused files. Safe to run in several processes. */
+/**
+ * Removes expired sessions, tombstones, unused files and what deleted accounts left. Safe to run in
+ * several processes.
+ */
 @Injectable()
 export class MaintenanceService implements OnApplicationBootstrap, OnModuleDestroy {
   private schedule?: Subscription;
 
   constructor(
     private readonly sessionRepository: SessionRepository,
+    private readonly deletionService: AccountDeletionService,
     private readonly syncService: SyncService,
     private readonly mediaStorage: MediaStorage,
     private readonly mediaSweepService: MediaSweepService,
@@ -30,9 +36,14 @@ export class MaintenanceService implements OnApplicationBootstrap, OnModuleDestr
   ) {}
 
   onApplicationBootstrap(): void {
-    this.schedule = timer(FIRST_RUN_DELAY_MS, RUN_INTERVAL_MS)
-      .pipe(exhaustMap(() => this.runMaintenance().catch(logError)))
-      .subscribe();
+    this.schedule = merge(
+      timer(FIRST_RUN_DELAY_MS, RUN_INTERVAL_MS).pipe(
+        exhaustMap(() => this.runMaintenance().catch(logError)),
+      ),
+      interval(DELETION_RETRY_INTERVAL_MS).pipe(
+        exhaustMap(() => this.deletionService.resumeDeletions().catch(logError)),
+      ),
+    ).subscribe();
   }
 
   onModuleDestroy(): void {
@@ -40,6 +51,7 @@ export class MaintenanceService implements OnApplicationBootstrap, OnModuleDestr
   }
 
   async runMaintenance(): Promise<void> {
+    await this.deletionService.resumeDeletions();
     await this.sessionRepository.deleteExpiredSessions(this.clock.getTimeMs());
     for (const accountId of await this.syncService.listAccountIdsToPurge()) {
       await this.syncService.purgeAccount(accountId).catch(logError);

@@ -1,4 +1,14 @@
-import { access, constants, mkdir, open, readdir, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  open,
+  readdir,
+  rm,
+  stat,
+  statfs,
+  writeFile,
+} from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { validate as isUuid } from 'uuid';
@@ -6,6 +16,10 @@ import type { MediaStorage } from './media.storage';
 
 const DIRECTORY_OPTIONS = { recursive: true, mode: 0o700 };
 const FILE_MODE = 0o600;
+// PostgreSQL may be on the same disk, and stops when it is full.
+const RESERVED_DISK_FRACTION = 0.1;
+const MAX_RESERVED_BYTE_COUNT = 1024 ** 3;
+const RESERVED_INODE_FRACTION = 0.01;
 
 function ignoreMissingFile(error: NodeJS.ErrnoException): null {
   if (error.code !== 'ENOENT') {
@@ -20,6 +34,17 @@ export class DirectoryMediaStorage implements MediaStorage {
 
   assertWritable(): Promise<void> {
     return access(this.root, constants.W_OK);
+  }
+
+  async getAvailableByteCount(): Promise<number> {
+    const { bsize, blocks, bavail, files, ffree } = await statfs(this.root);
+    const reservedByteCount = Math.min(
+      RESERVED_DISK_FRACTION * blocks * bsize,
+      MAX_RESERVED_BYTE_COUNT,
+    );
+    return ffree < RESERVED_INODE_FRACTION * files
+      ? 0
+      : Math.max(bavail * bsize - reservedByteCount, 0);
   }
 
   async writeFile(

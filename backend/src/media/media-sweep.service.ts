@@ -4,6 +4,7 @@ import { AccountRepository } from '../account/account.repository';
 import { ServerClock } from '../app.dependencies';
 import { SyncRepository, type AccountTransaction, type MediaRow } from '../sync/sync.repository';
 import { PAGE_LIMITS } from '../sync/sync.service';
+import { getChargedByteCount } from './get-charged-byte-count';
 import { MediaStorage } from './media.storage';
 
 /** Protects a file whose record, or whose own row, has not arrived yet. */
@@ -53,7 +54,10 @@ async function deleteUnreferencedRows(
   const unreferencedRows = await listUnreferencedRows(transaction);
   const expiredRows = unreferencedRows.filter(row => row.uploadedAt <= thresholdMs);
   await transaction.deleteMedia(expiredRows.map(row => row.id));
-  transaction.state.byteCount -= expiredRows.reduce((total, row) => total + row.byteCount, 0);
+  transaction.state.byteCount -= expiredRows.reduce(
+    (total, row) => total + getChargedByteCount(row),
+    0,
+  );
   transaction.state.needsMediaSweep = expiredRows.length < unreferencedRows.length;
 }
 

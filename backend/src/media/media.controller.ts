@@ -23,7 +23,8 @@ import type { Request, Response } from 'express';
 import { pipeline } from 'node:stream/promises';
 import { CurrentPrincipal, type Principal } from '../auth/principal';
 import { LimitPerAccount } from '../auth/rate-limit.guard';
-import { ApiException } from '../common/api-exception';
+import { AcceptBody } from '../http/body.interceptor';
+import { readBodyChunks } from '../http/request-body';
 import { MediaIdListDto, MediaParametersDto, StoredMediaDto } from './dto/media.dto';
 import { MediaService } from './media.service';
 
@@ -45,6 +46,7 @@ export class MediaController {
   constructor(private readonly mediaService: MediaService) {}
 
   @Post('missing')
+  @LimitPerAccount(600)
   @HttpCode(HttpStatus.OK)
   @ApiOperation({ summary: 'Returns those of the given ids that have no stored file' })
   @ApiOkResponse({ type: MediaIdListDto })
@@ -56,6 +58,7 @@ export class MediaController {
   }
 
   @Put(':id')
+  @AcceptBody('stream')
   @ApiOperation({ summary: 'Stores a file, whole or not at all' })
   @ApiConsumes(BINARY_TYPE)
   @ApiBody({ schema: BINARY_SCHEMA })
@@ -66,15 +69,10 @@ export class MediaController {
     @Req() request: Request,
   ): Promise<StoredMediaDto> {
     const upload = {
-      stream: readBody(request),
+      stream: readBodyChunks(request),
       byteCount: Number(request.headers['content-length'] ?? 0),
     };
-    try {
-      return { byteCount: await this.mediaService.storeMedia(accountId, id, upload) };
-    } finally {
-      // Browsers read a refusal only after they have sent the whole body.
-      request.resume();
-    }
+    return { byteCount: await this.mediaService.storeMedia(accountId, id, upload) };
   }
 
   @Get(':id')
@@ -93,17 +91,5 @@ export class MediaController {
         throw error;
       }
     });
-  }
-}
-
-async function* readBody(request: Request): AsyncIterable<Uint8Array> {
-  try {
-    yield* request.iterator({ destroyOnReturn: false });
-  } catch {
-    throw new ApiException(
-      HttpStatus.BAD_REQUEST,
-      'upload_aborted',
-      'the request body ended early',
-    );
   }
 }

@@ -2,10 +2,11 @@ import { Module } from '@nestjs/common';
 import { MediaSweepService } from './media-sweep.service';
 import { MediaController } from './media.controller';
 import { MediaService } from './media.service';
+import { UploadSlots } from './upload-slots';
 
 @Module({
   controllers: [MediaController],
-  providers: [MediaService, MediaSweepService],
+  providers: [MediaService, MediaSweepService, UploadSlots],
   exports: [MediaSweepService],
 })
 export class MediaModule {}

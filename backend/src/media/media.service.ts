@@ -4,8 +4,11 @@ import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { ServerClock, ServerConfig } from '../app.dependencies';
 import { ApiException } from '../common/api-exception';
+import { isDatabaseOutage } from '../database/is-database-outage';
 import { SyncRepository, type AccountTransaction, type MediaRow } from '../sync/sync.repository';
+import { getChargedByteCount } from './get-charged-byte-count';
 import { MediaStorage } from './media.storage';
+import { UploadSlots } from './upload-slots';
 
 export interface MediaStream<Stream> {
   stream: Stream;
@@ -18,6 +21,7 @@ export class MediaService {
   constructor(
     private readonly repository: SyncRepository,
     private readonly storage: MediaStorage,
+    private readonly uploadSlots: UploadSlots,
     private readonly config: ServerConfig,
     private readonly clock: ServerClock,
   ) {}
@@ -36,17 +40,24 @@ export class MediaService {
     const row = { id, fileName: randomUUID(), byteCount: 0, uploadedAt: this.clock.getTimeMs() };
     let unusedFileName: string | undefined = row.fileName;
     try {
-      await this.storage.writeFile(accountId, row.fileName, countChunks(upload.stream, row));
+      await this.uploadSlots.runUpload(accountId, upload.byteCount, () =>
+        this.storage.writeFile(accountId, row.fileName, countChunks(upload.stream, row)),
+      );
       unusedFileName = await this.repository.runTransaction(accountId, async transaction => {
         const replaced = await this.checkCapacity(transaction, id, row.byteCount);
-        transaction.state.byteCount += row.byteCount - (replaced?.byteCount ?? 0);
+        transaction.state.byteCount += getChargedByteCount(row) - getChargedByteCount(replaced);
         transaction.state.needsMediaSweep = true;
         await transaction.saveMedia(row);
         return replaced?.fileName;
       });
+    } catch (error) {
+      // The commit may have succeeded although its answer was lost.
+      unusedFileName = isDatabaseOutage(error) ? undefined : unusedFileName;
+      throw error;
     } finally {
       if (unusedFileName) {
-        await this.storage.deleteFile(accountId, unusedFileName);
+        // The sweep removes any file that no row names.
+        await this.storage.deleteFile(accountId, unusedFileName).catch(() => undefined);
       }
     }
     return row.byteCount;
@@ -90,7 +101,8 @@ export class MediaService {
   ): Promise<MediaRow | undefined> {
     const [replaced] = await transaction.listMedia([mediaId]);
     const { accountByteLimit } = this.config;
-    if (transaction.state.byteCount + byteCount - (replaced?.byteCount ?? 0) > accountByteLimit) {
+    const addedByteCount = getChargedByteCount({ byteCount }) - getChargedByteCount(replaced);
+    if (transaction.state.byteCount + addedByteCount > accountByteLimit) {
       throw new ApiException(
         HttpStatus.PAYLOAD_TOO_LARGE,
         'account_full',

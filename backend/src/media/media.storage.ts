@@ -2,6 +2,8 @@ import type { Readable } from 'node:stream';
 
 /** Holds the bytes of media files. A file is visible to clients only once a row names it. */
 export abstract class MediaStorage {
+  /** The room for uploads, which leaves a reserve for whatever shares the disk. */
+  abstract getAvailableByteCount(): Promise<number>;
   /** Resolves once the file is durable. After a rejection, a partial file may remain. */
   abstract writeFile(
     accountId: string,

@@ -120,6 +120,44 @@ describe.each(STORAGE_KINDS)('media on %s', storageKind => {
     expect(await listFileNames()).toHaveLength(1);
   });
 
+  test('a file counts as whole disk blocks', async () => {
+    await account.putMedia(mediaId, Buffer.alloc(LIMITS.mediaByteCount - 4096)).expect(200);
+    await account.putMedia(randomUUID(), Buffer.alloc(1)).expect(200);
+    await account.putMedia(randomUUID(), Buffer.alloc(1)).expect(413, /account_full/);
+  });
+
+  test("bounds an account's unfinished uploads", async () => {
+    const uploads = Array.from({ length: 17 }, () =>
+      openChunkedUpload()
+        .setHeader('Content-Length', 2)
+        .on('error', () => undefined),
+    );
+    const responses = uploads.map(upload => once(upload, 'response'));
+    uploads.forEach(upload => upload.write('a'));
+    expect(await Promise.race(responses)).toMatchObject([{ statusCode: 429 }]);
+    uploads.forEach(upload => upload.end('b'));
+    const statuses = (await Promise.all(responses)).map(([{ statusCode }]) => statusCode);
+    expect(statuses.filter(status => status === 200)).toHaveLength(16);
+  });
+
+  test('a nearly full disk stops uploads and fails /health, and nothing else', async () => {
+    const { mediaStorage } = server.persistence;
+    await account.putMedia(mediaId, bytes).expect(200);
+    const spy = jest
+      .spyOn(mediaStorage, 'getAvailableByteCount')
+      .mockResolvedValue(bytes.length - 1);
+    await account.putMedia(randomUUID(), bytes).expect(503, /disk_full/);
+    await account.agent.get('/health').expect(503, /disk_full/);
+    await account.agent.get(`/media/${mediaId}`).expect(200);
+    await account.pushRecords([createRecordFixture()]);
+    spy.mockRestore();
+    await account.agent.get('/health').expect(200);
+
+    jest.spyOn(mediaStorage, 'writeFile').mockRejectedValueOnce({ code: 'ENOSPC' });
+    await account.putMedia(randomUUID(), bytes).expect(503, /disk_full/);
+    expect(await listFileNames()).toHaveLength(1);
+  });
+
   test('reports a file that the storage has lost as missing', async () => {
     await account.putMedia(mediaId, bytes);
     await server.persistence.mediaStorage.deleteAccountFiles(account.accountId);

@@ -12,6 +12,9 @@ import type {
   RecordRow,
 } from './sync.repository';
 
+/** Keeps a purge within the database timeout. */
+const PURGE_BATCH_SIZE = 5000;
+
 /**
  * Binds `values`, which hold no line break, as one array parameter. Unlike an array literal, this
  * needs no escaping of the quotes in JSON.
@@ -96,8 +99,10 @@ export class PostgresAccountTransaction implements AccountTransaction {
   async deleteTombstones(maxChangedAt: number): Promise<PurgeResult | null> {
     const { rows } = await this.runner.execute<Record<keyof PurgeResult, number>>(sql`
       WITH purged AS (
-        DELETE FROM records
-        WHERE account_id = ${this.accountId} AND deleted AND changed_at <= ${maxChangedAt}
+        DELETE FROM records WHERE ctid = ANY(ARRAY(
+          SELECT ctid FROM records
+          WHERE account_id = ${this.accountId} AND deleted AND changed_at <= ${maxChangedAt}
+          ORDER BY changed_at LIMIT ${PURGE_BATCH_SIZE}))
         RETURNING changed_at, octet_length(json) AS byte_count
       )
       SELECT max(changed_at)::float8 AS "maxChangedAt", sum(byte_count)::float8 AS "byteCount"

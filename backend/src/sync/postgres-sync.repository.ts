@@ -1,19 +1,31 @@
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 import { createInvalidTokenException } from '../auth/principal';
-import type { Database } from '../database/connect-database';
+import { SerialQueue } from '../common/serial-queue';
+import { DATABASE_TIMEOUT_MS, type Database } from '../database/connect-database';
+import { runTransaction } from '../database/run-transaction';
 import { accounts, checkpoints, records } from '../database/schema';
 import { PostgresAccountTransaction } from './postgres-account.transaction';
 import type { AccountTransaction, SyncRepository } from './sync.repository';
 
 export class PostgresSyncRepository implements SyncRepository {
+  /** Requests wait here and not at the row lock, so one account cannot take the whole pool. */
+  private readonly accountQueue = new SerialQueue(DATABASE_TIMEOUT_MS);
+
   constructor(private readonly database: Database) {}
 
   runTransaction<Result>(
     accountId: string,
     action: (transaction: AccountTransaction) => Promise<Result>,
   ): Promise<Result> {
-    return this.database.transaction(async transaction => {
+    return this.accountQueue.runAction(accountId, () => this.runLocked(accountId, action));
+  }
+
+  private runLocked<Result>(
+    accountId: string,
+    action: (transaction: AccountTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    return runTransaction(this.database, async transaction => {
       const { checkpoint, purgedThrough, byteCount, needsMediaSweep } = accounts;
       const [storedState] = await transaction
         .select({ checkpoint, purgedThrough, byteCount, needsMediaSweep })

@@ -2,6 +2,7 @@ import { HttpStatus } from '@nestjs/common';
 import { LIMITS } from '@stopfolio/core/foundation/limits';
 import type { RecordKey } from '@stopfolio/core/records/recordTypes';
 import { ApiException } from '../common/api-exception';
+import { countJsonValues } from '../http/json-scanner';
 import { issueTimestamp } from './change-timestamps';
 import {
   createConflictVersion,
@@ -13,10 +14,11 @@ import {
   type StoredVersion,
   type Version,
 } from './record-versions';
-import type { AccountTransaction, RecordRow } from './sync.repository';
+import { LOG_ENTRY_BYTE_COUNT, type AccountTransaction, type RecordRow } from './sync.repository';
 
-/** Bounds the server's memory when small pushed records name large stored ones. */
+// These bound the server's memory when small pushed records name large stored ones.
 const MAX_LOADED_BYTE_COUNT = 2 * LIMITS.syncRequestByteCount;
+const MAX_LOADED_VALUE_COUNT = 3 * LIMITS.syncRequestValueCount;
 /** Lets a full account still delete records. */
 const DELETION_EXTRA_BYTE_COUNT = LIMITS.syncRequestByteCount;
 
@@ -97,11 +99,11 @@ export class PushBatch {
     }
     const keys = new Map(versions.map(version => [version.key, getRecordKey(version)]));
     const texts = await this.transaction.findRecords([...keys.values()], MAX_LOADED_BYTE_COUNT);
-    if (!texts) {
+    if (!texts || countJsonValues(texts) > MAX_LOADED_VALUE_COUNT) {
       throw new ApiException(
         HttpStatus.PAYLOAD_TOO_LARGE,
         'response_too_large',
-        `the stored records exceed the limit (${MAX_LOADED_BYTE_COUNT} bytes): push fewer at once`,
+        `the stored records exceed the limit (${MAX_LOADED_BYTE_COUNT} bytes, ${MAX_LOADED_VALUE_COUNT} values): push fewer at once`,
       );
     }
     for (const json of texts) {
@@ -128,9 +130,13 @@ export class PushBatch {
     return stored?.versionId === versionId && record.revision > stored.record.revision;
   }
 
-  private fitsAccount({ record, byteCount }: Version): boolean {
+  private fitsAccount({ record, ancestors, byteCount }: Version): boolean {
+    const newIdCount = 1 + ancestors.filter(id => !this.loggedVersionIds.has(id)).length;
+    const addedByteCount = byteCount + newIdCount * LOG_ENTRY_BYTE_COUNT;
     const extraByteCount = record.deleted ? DELETION_EXTRA_BYTE_COUNT : 0;
-    return this.transaction.state.byteCount + byteCount <= this.accountByteLimit + extraByteCount;
+    return (
+      this.transaction.state.byteCount + addedByteCount <= this.accountByteLimit + extraByteCount
+    );
   }
 
   private mergeVersion(version: Version): void {
@@ -164,6 +170,7 @@ export class PushBatch {
       if (!this.loggedVersionIds.has(versionId)) {
         this.loggedVersionIds.add(versionId);
         this.newVersionIds.push(versionId);
+        this.transaction.state.byteCount += LOG_ENTRY_BYTE_COUNT;
       }
     }
   }

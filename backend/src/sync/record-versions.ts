@@ -1,6 +1,7 @@
 import { LIMITS } from '@stopfolio/core/foundation/limits';
 import { deriveConflict, isDerivedId } from '@stopfolio/core/records/derivedVersions';
 import { exceedsDepth } from '@stopfolio/core/records/exceedsDepth';
+import { idSchema } from '@stopfolio/core/records/fieldSchemas';
 import {
   formatRecordKey,
   pushedRecordSchema,
@@ -9,12 +10,14 @@ import {
 } from '@stopfolio/core/sync/protocol';
 import * as z from 'zod';
 import { describeIssues } from '../common/describe-issues';
+import { OVERSIZED_ITEM } from '../http/request-body';
 
 /** A conflict record wraps a record of up to the full limit, and is pushed back when dismissed. */
 const CONFLICT_OVERHEAD_BYTE_COUNT = 4096;
 const MAX_DATA_DEPTH = 64;
 
 const compiledRecordSchema = z.compile(pushedRecordSchema);
+const compiledIdSchema = z.compile(idSchema);
 
 /** A record with its serialization, and its ids in the lower case that the server compares. */
 export interface Version {
@@ -60,6 +63,17 @@ export function assignChangedAt(version: Version, changedAt: number): StoredVers
 }
 
 export function parseVersion(input: unknown): Version | Rejection {
+  if (input === OVERSIZED_ITEM) {
+    return {
+      reason: 'record_too_large',
+      message: `the record exceeds the limit (${LIMITS.recordValueCount} JSON values)`,
+    };
+  }
+  // The record's schema would build an issue for each invalid ancestor.
+  const { ancestors } = Object(input);
+  if (Array.isArray(ancestors) && ancestors.some(id => !compiledIdSchema.safeParse(id).success)) {
+    return { reason: 'invalid_record', message: 'ancestors: each must be a UUID' };
+  }
   const { data: record, error } = compiledRecordSchema.safeParse(input);
   if (!record) {
     return { reason: 'invalid_record', message: describeIssues(error) };

@@ -6,6 +6,7 @@ import {
 } from '@stopfolio/dev/sync/apiFixtures';
 import { DAY_MS, setUpTestServer } from '@stopfolio/dev/sync/startTestServer';
 import { STORAGE_KINDS } from '@stopfolio/dev/sync/testStorage';
+import { randomUUID } from 'node:crypto';
 
 const ACCOUNT_BYTE_LIMIT = 13_500_000;
 
@@ -107,6 +108,54 @@ describe.each(STORAGE_KINDS)('sync input on %s', storageKind => {
         },
       ]);
       expect((await account.pullRecords()).records).toMatchObject([base]);
+    });
+
+    test('takes the 26,000 ancestors of a long time offline, and counts them', async () => {
+      const createLongHistory = () =>
+        createRecordFixture({ ancestors: Array.from({ length: 26_000 }, () => randomUUID()) });
+      await account.pushRecords([base]);
+      const edit = createEditFixture(base, {
+        ancestors: [base.versionId, ...createLongHistory().ancestors],
+      });
+      expect((await account.pushRecords([edit])).records).toEqual([
+        { ...edit, changedAt: expect.any(Number) },
+      ]);
+
+      // Each version replaces the last, so only the version log grows.
+      const reasons = [];
+      for (const delayMs of [1, 2, 3]) {
+        const { ancestors } = createLongHistory();
+        const version = createEditFixture(edit, { ancestors, deleted: delayMs < 3 }, delayMs);
+        reasons.push((await account.pushRecords([version])).rejected[0]?.reason);
+      }
+      expect(reasons).toEqual([undefined, undefined, 'account_full']);
+    });
+
+    test('counts the checkpoint of a write that adds nothing else', async () => {
+      const getByteCount = () =>
+        server.persistence.syncRepository.runTransaction(
+          account.accountId,
+          async ({ state }) => state.byteCount,
+        );
+      await account.pushRecords([base]);
+      const byteCount = await getByteCount();
+      await account.pushRecords([base]);
+      expect(await getByteCount()).toBe(byteCount);
+      await account.pushRecords([{ ...base, revision: 1 }]);
+      expect(await getByteCount()).toBe(byteCount + 128);
+    });
+
+    test('does not parse more stored values than a request may bring', async () => {
+      const records = createRecords(13, { data: { list: Array(49_000).fill(0) } });
+      for (const record of records) {
+        await account.agent
+          .post('/sync/push')
+          .send({ records: [record], omitEcho: true })
+          .expect(200);
+      }
+      const smallCopies = records.map(record => ({ ...record, data: {} }));
+      await account.agent.post('/sync/push').send({ records: smallCopies }).expect(413);
+      expect((await account.pushRecords(smallCopies.slice(0, 1))).records).toHaveLength(1);
     });
 
     test('bounds responses and the account by size, and still accepts a deletion', async () => {

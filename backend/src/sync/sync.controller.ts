@@ -7,8 +7,10 @@ import {
   ApiOperation,
   ApiTags,
 } from '@nestjs/swagger';
+import { LIMITS } from '@stopfolio/core/foundation/limits';
 import { CurrentPrincipal, type Principal } from '../auth/principal';
 import { LimitPerAccount } from '../auth/rate-limit.guard';
+import { AcceptBody } from '../http/body.interceptor';
 import {
   PullQueryDto,
   PullResponseDto,
@@ -27,6 +29,11 @@ export class SyncController {
   constructor(private readonly syncService: SyncService) {}
 
   @Post('push')
+  @AcceptBody({
+    maxByteCount: LIMITS.syncRequestByteCount,
+    maxValueCount: LIMITS.syncRequestValueCount,
+    maxItemValueCount: LIMITS.recordValueCount,
+  })
   @HttpCode(HttpStatus.OK)
   @Header('Content-Type', 'application/json')
   @ApiOperation({ summary: 'Merges changed records and returns their stored versions' })

@@ -1,10 +1,13 @@
 import type { RecordKey } from '@stopfolio/core/records/recordTypes';
 
+/** What a logged version id or checkpoint counts towards the account's limit: its row and index. */
+export const LOG_ENTRY_BYTE_COUNT = 128;
+
 export interface AccountSyncState {
   /** The newest change timestamp. */
   checkpoint: number;
   purgedThrough: number;
-  /** The size of all records and media files. */
+  /** The size of all records, log entries and media files. */
   byteCount: number;
   /** True while the account may have a file that no record refers to. */
   needsMediaSweep: boolean;
@@ -55,7 +58,7 @@ export interface AccountTransaction {
   insertRecords(rows: RecordRow[]): Promise<void>;
   replaceRecords(rows: RecordRow[]): Promise<void>;
   readRecordPage(since: number, limits: PageLimits): Promise<RecordPage>;
-  /** Resolves to null when no tombstone is that old. */
+  /** Deletes the oldest first, and may leave some for the next call. Null when no tombstone is that old. */
   deleteTombstones(maxChangedAt: number): Promise<PurgeResult | null>;
   /** All of the account's media, or only those of `mediaIds`. */
   listMedia(mediaIds?: string[]): Promise<MediaRow[]>;

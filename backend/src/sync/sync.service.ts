@@ -8,7 +8,12 @@ import { ApiException } from '../common/api-exception';
 import { issueTimestamp } from './change-timestamps';
 import { PushBatch } from './push-batch';
 import { parseVersion, type Rejection, type StoredVersion, type Version } from './record-versions';
-import { SyncRepository, type AccountTransaction, type PageLimits } from './sync.repository';
+import {
+  LOG_ENTRY_BYTE_COUNT,
+  SyncRepository,
+  type AccountTransaction,
+  type PageLimits,
+} from './sync.repository';
 
 export const PAGE_LIMITS: PageLimits = {
   recordCount: LIMITS.syncRequestRecordCount,
@@ -31,7 +36,7 @@ export class SyncService {
     { records: inputs, checkpoint, omitEcho }: PushRequest,
   ): Promise<string> {
     const results = inputs.map(parseVersion);
-    return this.repository.runTransaction(accountId, async transaction => {
+    return this.runTransaction(accountId, async transaction => {
       await assertCheckpoint(transaction, checkpoint);
       await this.purgeTombstones(transaction);
       const previousCheckpoint = transaction.state.checkpoint;
@@ -60,7 +65,7 @@ export class SyncService {
   }
 
   pullRecords(accountId: string, since: number, checkpoint: number): Promise<string> {
-    return this.repository.runTransaction(accountId, async transaction => {
+    return this.runTransaction(accountId, async transaction => {
       await assertCheckpoint(transaction, checkpoint);
       await this.purgeTombstones(transaction);
       const { state } = transaction;
@@ -81,13 +86,28 @@ export class SyncService {
     return this.repository.listAccountIdsWithTombstones(this.getPurgeThreshold());
   }
 
-  purgeAccount(accountId: string): Promise<void> {
-    return this.repository.runTransaction(accountId, transaction =>
-      this.purgeTombstones(transaction),
-    );
+  async purgeAccount(accountId: string): Promise<void> {
+    if (await this.runTransaction(accountId, transaction => this.purgeTombstones(transaction))) {
+      await this.purgeAccount(accountId);
+    }
   }
 
-  private async purgeTombstones(transaction: AccountTransaction): Promise<void> {
+  /** Counts the checkpoint that the transaction logs. */
+  private runTransaction<Result>(
+    accountId: string,
+    action: (transaction: AccountTransaction) => Promise<Result>,
+  ): Promise<Result> {
+    return this.repository.runTransaction(accountId, async transaction => {
+      const { state } = transaction;
+      const { checkpoint } = state;
+      const result = await action(transaction);
+      state.byteCount += state.checkpoint === checkpoint ? 0 : LOG_ENTRY_BYTE_COUNT;
+      return result;
+    });
+  }
+
+  /** Resolves to whether it purged any. */
+  private async purgeTombstones(transaction: AccountTransaction): Promise<boolean> {
     const purge = await transaction.deleteTombstones(this.getPurgeThreshold());
     if (purge) {
       const { state } = transaction;
@@ -96,6 +116,7 @@ export class SyncService {
       state.byteCount -= purge.byteCount;
       state.needsMediaSweep = true;
     }
+    return purge !== null;
   }
 
   private getPurgeThreshold(): number {

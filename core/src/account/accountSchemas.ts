@@ -32,7 +32,11 @@ export const emailSchema = z
 const secretSchema = z.string().min(1).max(MAX_SECRET_LENGTH);
 const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_SECRET_LENGTH);
 
-export const registrationSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const registrationSchema = z.object({
+  email: emailSchema,
+  password: newPasswordSchema,
+  invitationCode: z.string().max(MAX_SECRET_LENGTH).optional(),
+});
 export const loginSchema = z.object({ email: emailSchema, password: secretSchema });
 export const recoverySchema = z.object({
   email: emailSchema,
@@ -51,6 +55,7 @@ export const recoveryCodeSchema = z.object({ recoveryCode: z.string() });
 export const tokensWithRecoveryCodeSchema = tokensSchema.extend(recoveryCodeSchema.shape);
 
 export type Credentials = z.output<typeof loginSchema>;
+export type Registration = z.output<typeof registrationSchema>;
 export type Recovery = z.output<typeof recoverySchema>;
 export type PasswordConfirmation = z.output<typeof passwordConfirmationSchema>;
 export type PasswordChange = z.output<typeof passwordChangeSchema>;

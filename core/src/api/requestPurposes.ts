@@ -21,5 +21,5 @@ export const PURPOSE_PATH_SEGMENTS: Record<RequestPurpose, string[]> = {
 
 /** Matches the paths that the backend answers itself, as opposed to the computer app's screens. */
 export const API_PATH_PATTERN = new RegExp(
-  `^/(${['docs', ...Object.values(PURPOSE_PATH_SEGMENTS).flat()].join('|')})\\b`,
+  `^/(${['docs', 'capabilities', ...Object.values(PURPOSE_PATH_SEGMENTS).flat()].join('|')})\\b`,
 );

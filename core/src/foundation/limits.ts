@@ -21,7 +21,10 @@ export const LIMITS = {
   backupRecordCount: 1_000_000,
   syncRequestRecordCount: 1000,
   syncRequestByteCount: 5 * MEGABYTE,
+  syncRequestValueCount: 200_000,
   recordByteCount: MEGABYTE,
+  /** JSON values. More than the ancestors that fit in `recordByteCount`. */
+  recordValueCount: 50_000,
   accountByteCount: 5 * GIGABYTE,
   tombstoneDayCount: 30,
 } as const;

@@ -2,11 +2,12 @@ import type {
   Account,
   AccountRepository,
   AccountSecrets,
-  EntitlementRow,
 } from '@stopfolio/backend/src/account/account.repository';
 import { createSyncTables, type InMemoryTables } from './InMemoryTables';
 
 export class InMemoryAccountRepository implements AccountRepository {
+  private readonly pendingDeletions = new Set<string>();
+
   constructor(private readonly tables: InMemoryTables) {}
 
   async createAccount(account: Account): Promise<boolean> {
@@ -14,7 +15,7 @@ export class InMemoryAccountRepository implements AccountRepository {
       return false;
     }
     const sync = createSyncTables();
-    this.tables.set(account.id, { account, sessions: [], entitlements: new Map(), sync });
+    this.tables.set(account.id, { account, sessions: [], purchases: new Map(), sync });
     return true;
   }
 
@@ -42,16 +43,20 @@ export class InMemoryAccountRepository implements AccountRepository {
     return true;
   }
 
-  async deleteAccount(accountId: string): Promise<void> {
+  async beginDeletion(accountId: string): Promise<void> {
     this.tables.delete(accountId);
+    this.pendingDeletions.add(accountId);
   }
 
-  async saveEntitlement(entitlement: EntitlementRow): Promise<void> {
-    this.tables.get(entitlement.accountId)?.entitlements.set(entitlement.source, entitlement);
+  async listPendingDeletions(): Promise<string[]> {
+    return [...this.pendingDeletions];
   }
 
-  async listEntitlements(accountId: string): Promise<EntitlementRow[]> {
-    return [...(this.tables.get(accountId)?.entitlements.values() ?? [])];
+  /** The records went with the account's entry. */
+  async deleteRecords(): Promise<void> {}
+
+  async finishDeletion(accountId: string): Promise<void> {
+    this.pendingDeletions.delete(accountId);
   }
 
   private selectByEmail(email: string): Account | null {

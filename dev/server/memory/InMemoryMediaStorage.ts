@@ -8,6 +8,10 @@ export class InMemoryMediaStorage implements MediaStorage {
     Map<string, { bytes: Buffer; writeTimeMs: number }>
   >();
 
+  async getAvailableByteCount(): Promise<number> {
+    return Infinity;
+  }
+
   async writeFile(
     accountId: string,
     fileName: string,

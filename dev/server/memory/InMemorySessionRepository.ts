@@ -1,4 +1,8 @@
-import type { Session, SessionRepository } from '@stopfolio/backend/src/auth/session.repository';
+import {
+  MAX_ACCOUNT_SESSION_COUNT,
+  type Session,
+  type SessionRepository,
+} from '@stopfolio/backend/src/auth/session.repository';
 import type { InMemoryTables } from './InMemoryTables';
 
 export class InMemorySessionRepository implements SessionRepository {
@@ -9,7 +13,8 @@ export class InMemorySessionRepository implements SessionRepository {
     if (entry?.account.passwordHash !== passwordHash) {
       return false;
     }
-    entry.sessions.push(session);
+    const others = entry.sessions.sort((left, right) => right.expiresAt - left.expiresAt);
+    entry.sessions = [session, ...others].slice(0, MAX_ACCOUNT_SESSION_COUNT);
     return true;
   }
 

@@ -1,4 +1,4 @@
-import type { Account, EntitlementRow } from '@stopfolio/backend/src/account/account.repository';
+import type { Account } from '@stopfolio/backend/src/account/account.repository';
 import type { Session } from '@stopfolio/backend/src/auth/session.repository';
 import type {
   AccountSyncState,
@@ -17,7 +17,8 @@ export interface SyncTables {
 export interface AccountTables {
   account: Account;
   sessions: Session[];
-  entitlements: Map<string, EntitlementRow>;
+  grant?: { expiresAt: number | null };
+  purchases: Map<string, { sessionId: string; expiresAt: number; revokedAt: number }>;
   sync: SyncTables;
 }
 

@@ -3,10 +3,8 @@ import {
   passwordConfirmationSchema,
   recoveryCodeSchema,
 } from '@stopfolio/core/account/accountSchemas';
-import { entitlementSchema } from '@stopfolio/core/pro/proAccess';
 import { createZodDto } from 'nestjs-zod';
 
 export class PasswordChangeDto extends createZodDto(passwordChangeSchema) {}
 export class PasswordConfirmationDto extends createZodDto(passwordConfirmationSchema) {}
 export class RecoveryCodeDto extends createZodDto(recoveryCodeSchema) {}
-export class EntitlementDto extends createZodDto(entitlementSchema) {}

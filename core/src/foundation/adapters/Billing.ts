@@ -6,6 +6,15 @@ export interface Entitlement {
   checkedAt: string;
 }
 
+/** A store's signed record of a subscription, which the server verifies. */
+export interface PurchaseProof {
+  store: 'appStore' | 'googlePlay';
+  /** StoreKit's transaction as a JWS, or Play Billing's purchase JSON. */
+  signedData: string;
+  /** Google's signature of `signedData`, in Base64. */
+  signature?: string;
+}
+
 export interface BillingProduct {
   id: string;
   title: string;
