@@ -159,15 +159,35 @@ test('offline, a Japanese PDF without fonts is legible, and one that cannot open
   await expect(page.getByRole('group', { name: 'Page 1' })).toContainText('東京');
 });
 
-test('a PDF dropped outside a form asks where it goes', async ({ openDevice }) => {
+test('Save waits for the photos that were just picked', async ({ openDevice }) => {
+  const { page } = await openDevice({ seedStorage: seedCardEditor });
+  const cardId = page.url().split('/').pop();
+  const photo = await createBlankImage(4000, 3000, 'teal').jpeg().toBuffer();
+  await pickFiles(page, 'Photos', { 'a.jpg': photo, 'b.jpg': photo, 'c.jpg': photo });
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page).not.toHaveURL(/edit-card/);
+  await page.goto(`/cards/${cardId}`);
+  await expect(page.getByRole('button', { name: /^Open [abc]\.jpg/ })).toHaveCount(3);
+});
+
+test('a PDF dropped outside a form asks where it goes, and is kept until it is saved', async ({ openDevice }) => {
   const { page } = await openDevice({
     seedStorage: async store => void (await seedCardEditor(store)),
   });
   await expect(getVisibleText(page, 'Summer trip')).toBeVisible();
   await transferFiles(page, 'drop', { 'Vietnam e-visa.pdf': await createPdf([{ text: 'Visa' }]) });
+  await expect(page).toHaveURL(/add-file/);
+  await page.goto('/');
+  await expect(getVisibleText(page, '1 file is waiting to be added')).toBeVisible();
+  await pressButton(page, 'Continue');
   await pressButton(page, /^New document/);
+  await expect(page).toHaveURL(/document-editor/);
+  await page.reload();
   await page.getByRole('radio', { name: 'Visa' }).click();
   await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Vietnam e-visa' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Open Vietnam e-visa.pdf' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
+  await expect(page.getByText('waiting to be added')).toHaveCount(0);
 });

@@ -60,3 +60,39 @@ test('a cover photo is chosen in the trip editor', async ({ openDevice }) => {
     400,
   );
 });
+
+test('arrow keys move between photos, and a long screenshot zooms to the full width', async ({
+  openDevice,
+}) => {
+  const { page } = await openDevice({
+    async seedStorage(store, mediaFiles) {
+      const trip = await createTripFixture(store);
+      const image = await seedImage(mediaFiles, 'berth.jpg', await createPhoto('teal'));
+      return `/trips/${trip.id}/edit-card/${(await seedTrainCard(store, trip.id, [image])).id}`;
+    },
+  });
+  const screenshot = await createBlankImage(1080, 18_000, 'gold').png().toBuffer();
+  await pickFiles(page, 'Photos', { 'chat.png':
+  screenshot });
+  await expect(page.getByRole('button', { name: 'Open chat.png' })).toBeVisible();
+  await pressButton(page, 'Open berth.jpg');
+  for (const [key, name] of [
+    ['ArrowLeft', 'berth.jpg'],
+    ['ArrowRight', 'chat.png'],
+    ['ArrowLeft', 'berth.jpg'],
+    ['ArrowRight', 'chat.png'],
+    ['ArrowRight', 'chat.png'],
+  ]) {
+    await page.keyboard.press(key);
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+  }
+
+  const image = page.getByRole('dialog').locator('img').last();
+  await expect(image).toHaveJSProperty('naturalWidth', 900);
+  await expect(async () => {
+    await page.mouse.dblclick(195, 400);
+    await expect
+      .poll(async () => (await image.boundingBox()).width, { timeout: 5000 })
+      .toBeCloseTo(390, -1);
+  }).toPass();
+});

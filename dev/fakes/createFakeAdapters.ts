@@ -1,3 +1,4 @@
+import { COMPLETE_APP_CACHE } from '@stopfolio/core/foundation/adapters/AppCache';
 import { createTextFile } from '@stopfolio/core/exchange/outgoingFiles';
 import type { PlatformAdapters } from '@stopfolio/mobile/src/adapters/PlatformAdapters';
 import { createInMemoryDatabase } from '../testing/InMemoryDatabase';
@@ -36,6 +37,7 @@ export async function createFakeAdapters(
         clipboardText = text;
       },
     },
+    appCache: COMPLETE_APP_CACHE,
     requestPersistentStorage: async () => true,
     deleteTemporaryFiles: async () => {},
     createBilling: () => createFakeBilling(adapters),

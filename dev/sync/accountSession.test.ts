@@ -1,10 +1,12 @@
 import {
   changePassword,
+  confirmAccountExists,
   deleteAccount,
   registerAccount,
   signIn,
 } from '@stopfolio/core/account/accountActions';
 import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore';
+import { EMERGENCY_INFO_ID } from '@stopfolio/core/records/emergencyInfoDeclaration';
 import { readSyncBacklog } from '@stopfolio/core/sync/syncBacklog';
 import { SyncEngine } from '@stopfolio/core/sync/SyncEngine';
 import supertest from 'supertest';
@@ -106,6 +108,47 @@ test("one account's records go to another only with consent", async () => {
   await signIn(tablet, other);
   await syncDevices(phone, tablet);
   expect(await listEnvelopes(tablet)).toHaveLength(1);
+});
+
+const saveEmergencyInfo = ({ store }, data) =>
+  store.runTransaction(transaction =>
+    transaction.overwriteRecord('emergencyInfo', EMERGENCY_INFO_ID, data),
+  );
+
+test("one person's medical details never reach another's account", async () => {
+  const other = createCredentials();
+  const [otherDevice] = await createSignedInDevices(server.origin, 1, other);
+  await saveEmergencyInfo(otherDevice, { bloodType: 'O−' });
+  await saveEmergencyInfo(tablet, { allergies: 'Penicillin, latex' });
+  await saveEmergencyInfo(phone, { allergies: 'Penicillin' });
+  await addCard(phone);
+  await syncDevices(otherDevice, tablet, phone, tablet, phone);
+  expect(await phone.store.listRecords('conflict')).not.toEqual([]);
+  await phone.account.signOut();
+  await signIn(phone, { ...other, mergesLocalData: true });
+  await syncDevices(phone, otherDevice);
+  for (const device of [phone, otherDevice]) {
+    const envelopes = await listEnvelopes(device);
+    expect(envelopes).toMatchObject([{ type: 'card' }, { data: { bloodType: 'O−' } }]);
+    expect(JSON.stringify(envelopes)).not.toContain('Penicillin');
+  }
+});
+
+test('signing in to the same account again keeps an unsynced Emergency Card', async () => {
+  await saveEmergencyInfo(phone, { allergies: 'Penicillin' });
+  await phone.account.signOut();
+  await signIn(phone, credentials);
+  await syncDevices(phone, tablet);
+  expect(await listEnvelopes(tablet)).toMatchObject([{ data: { allergies: 'Penicillin' } }]);
+});
+
+test('an account is confirmed only while the server answers for it', async () => {
+  expect(await confirmAccountExists(phone)).toBe(true);
+  await setSwitches({ isOffline: true });
+  expect(await confirmAccountExists(phone)).toBe(false);
+  await setSwitches({});
+  await deleteAccount(tablet, credentials);
+  expect(await confirmAccountExists(phone)).toBe(false);
 });
 
 test('tokens serve neither another server nor a reinstalled app', async () => {

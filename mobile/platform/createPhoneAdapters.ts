@@ -1,3 +1,4 @@
+import { COMPLETE_APP_CACHE } from '@stopfolio/core/foundation/adapters/AppCache';
 import { Linking } from 'react-native';
 import type { PlatformAdapters } from '../src/adapters/PlatformAdapters';
 import { createPhoneAudioPlayer } from './audio/createPhoneAudioPlayer';
@@ -32,6 +33,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     snapshotFiles: phoneSnapshotFiles,
     keyValueStore: createPhoneKeyValueStore(),
     secretStore: createPhoneSecretStore(),
+    appCache: COMPLETE_APP_CACHE,
     requestPersistentStorage: async () => true,
     deleteTemporaryFiles,
 

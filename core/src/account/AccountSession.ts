@@ -7,13 +7,14 @@ import { hasAnyEnvelope } from '../storage/envelopeQueries';
 import type { RecordStore } from '../storage/RecordStore';
 import { resetSync } from '../sync/syncPosition';
 import { tokensSchema } from './accountSchemas';
+import { purgeEmergencyInfo } from './purgeEmergencyInfo';
 
 const OWNER_KEY = 'account.owner';
 const UNAUTHORIZED = 401;
 
 const storedSessionSchema = tokensSchema.extend({ origin: z.string(), email: z.string() });
 
-type StoredSession = z.output<typeof storedSessionSchema>;
+export type StoredSession = z.output<typeof storedSessionSchema>;
 
 /** The account that the local records were last synced with. It outlives a sign-out. */
 interface DataOwner {
@@ -78,12 +79,16 @@ export class AccountSession {
     return (await hasAnyEnvelope(this.dependencies.store)) ? owner.email : null;
   }
 
-  /** Joins the account: every local record and file is queued for upload. */
+  /** Joins the account: all but another person's Emergency Card is queued for upload. */
   async startSession(session: StoredSession): Promise<void> {
     const owner = { origin: session.origin, email: session.email, hasSignedOut: false };
     this.session = null;
     await this.publishState();
-    await this.dependencies.store.runTransaction(transaction => {
+    const { store } = this.dependencies;
+    await store.runTransaction(async transaction => {
+      if (this.owner && this.owner.email !== session.email) {
+        await purgeEmergencyInfo(store, transaction);
+      }
       transaction.setLocalValue(OWNER_KEY, owner);
       resetSync(transaction);
     });

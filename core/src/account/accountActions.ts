@@ -13,7 +13,9 @@ import {
   type PasswordConfirmation,
   type Recovery,
 } from './accountSchemas';
-import type { AccountSession } from './AccountSession';
+import type { AccountSession, StoredSession } from './AccountSession';
+
+const CONFIRMATION_TIMEOUT_MS = 3000;
 
 // Each action rejects with `ValidationError` for a fault in a field, and otherwise with `ApiError`.
 
@@ -25,6 +27,8 @@ export interface AccountClients {
 export interface JoinOptions {
   /** The user's consent to upload another account's records. See `OtherOwnerError`. */
   mergesLocalData?: boolean;
+  /** Receives the session instead of this device, for a caller that erases the device first. */
+  deferSession?(session: StoredSession): void;
 }
 
 /** Resolves to the recovery code, which the server does not show again. */
@@ -78,20 +82,31 @@ export async function deleteAccount(
   await clients.account.signOut();
 }
 
+/** False when the account was deleted, its session was revoked or the server does not answer. */
+export async function confirmAccountExists({ api, account }: AccountClients): Promise<boolean> {
+  if (account.getState().status !== 'signedIn') {
+    return false;
+  }
+  return api
+    .requestJson({ purpose: 'sync', path: '/account/entitlement', timeoutMs: CONFIRMATION_TIMEOUT_MS })
+    .then(() => true, () => false);
+}
+
 async function joinAccount(
   clients: AccountClients,
   path: string,
   body: { email: string },
-  { mergesLocalData }: JoinOptions,
+  { mergesLocalData, deferSession }: JoinOptions,
 ): Promise<unknown> {
   const { account } = clients;
-  const ownerEmail = mergesLocalData ? null : await account.findOtherOwner(body.email);
+  const ownerEmail = mergesLocalData || deferSession ? null : await account.findOtherOwner(body.email);
   if (ownerEmail) {
     throw new OtherOwnerError(ownerEmail);
   }
   const origin = account.getServerOrigin();
   const response = await sendForm(clients, 'POST', path, body);
-  await account.startSession({ ...tokensSchema.parse(response), origin, email: body.email });
+  const session = { ...tokensSchema.parse(response), origin, email: body.email };
+  await (deferSession ? deferSession(session) : account.startSession(session));
   return response;
 }
 

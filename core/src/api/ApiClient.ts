@@ -2,6 +2,7 @@ import axios, { type AxiosResponse, type GenericAbortSignal } from 'axios';
 import { strFromU8, strToU8 } from 'fflate';
 import { ApiError } from './ApiError';
 import { PURPOSE_PATH_SEGMENTS, type RequestPurpose } from './requestPurposes';
+import { StallMonitor } from './StallMonitor';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 /** An absolute path with no scheme, host, dot segment or query. */
@@ -35,10 +36,17 @@ export interface ApiClientOptions {
 
 /** The app's only way to the network. It reaches no origin but the backend's. */
 export class ApiClient {
+  private readonly stallMonitor = new StallMonitor();
+
   constructor(private readonly options: ApiClientOptions) {}
 
   getServerOrigin(): string | null {
     return this.options.getServerOrigin();
+  }
+
+  /** Fails the cancelable requests in flight that make no progress within a few seconds. */
+  abortStalledRequests(): void {
+    this.stallMonitor.shortenTimeouts();
   }
 
   /** Resolves to the parsed body, or to null for an empty one. Rejects with `ApiError`. */
@@ -89,6 +97,7 @@ export class ApiClient {
     const accessToken = this.options.getAccessToken();
     const data = body && serializeBody(body);
     const sentByteCount = url.length + countBytes(data ?? '');
+    const { signal, reportProgress, stopMonitoring } = this.stallMonitor.monitorRequest(request);
     let response: AxiosResponse<Data>;
     try {
       response = await axios.request<Data>({
@@ -106,13 +115,17 @@ export class ApiClient {
         transformRequest: [],
         transformResponse: [],
         timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
-        signal: request.signal,
+        signal,
+        onUploadProgress: reportProgress,
+        onDownloadProgress: reportProgress,
         maxRedirects: 0,
         validateStatus: null,
       });
     } catch (error) {
       this.options.recordActivity({ purpose, sentByteCount, receivedByteCount: 0 });
       throw new ApiError('unreachable', `${path} got no response: ${String(error)}`);
+    } finally {
+      stopMonitoring();
     }
     this.options.recordActivity({
       purpose,

@@ -9,7 +9,7 @@ export interface IncomingFileHandlers {
   openTripFile(file: IncomingFile): void;
   /** The focused screen, if it takes dropped and pasted files. */
   getActiveReceiver(): { onFiles: (files: IncomingFile[]) => unknown } | undefined;
-  requestDestination(attachments: Attachment[]): void;
+  requestDestination(attachments: Attachment[]): Promise<void>;
   reportFailures(failures: FileFailure[]): void;
 }
 
@@ -42,6 +42,6 @@ export async function dispatchIncomingFiles(
     handlers.reportFailures(failures);
   }
   if (attachments.length > 0) {
-    handlers.requestDestination(attachments);
+    await handlers.requestDestination(attachments);
   }
 }

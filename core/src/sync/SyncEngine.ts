@@ -18,6 +18,11 @@ interface SignInState {
   subscribeToState(listener: () => void): () => void;
 }
 
+interface SyncEngineDependencies extends SyncDependencies {
+  account: SignInState;
+  abortStalledRequests?(): void;
+}
+
 /** Keeps the device in sync for as long as the account is signed in. */
 export class SyncEngine {
   private runner: SyncRunner | null = null;
@@ -25,7 +30,7 @@ export class SyncEngine {
   private isInForeground = true;
   private readonly listeners = new ListenerSet();
 
-  constructor(private readonly dependencies: SyncDependencies & { account: SignInState }) {}
+  constructor(private readonly dependencies: SyncEngineDependencies) {}
 
   /** Returns the function that stops it. */
   startSyncing(): () => Promise<void> {
@@ -40,8 +45,11 @@ export class SyncEngine {
     };
   }
 
-  /** Syncs at once, skipping any backoff. Never rejects: a failure shows in the activity. */
+  /** Skips any backoff and retries hung requests. Never rejects: a failure shows in the activity. */
   async syncNow(): Promise<void> {
+    if (this.activity.isSyncing) {
+      this.dependencies.abortStalledRequests?.();
+    }
     await this.runner?.runAllTasks();
   }
 

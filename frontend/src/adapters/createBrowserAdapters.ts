@@ -7,6 +7,7 @@ import {
   createBrowserDatabase,
   readBrowserProfile,
 } from './base/browserDevice';
+import { createBrowserAppCache } from './base/createBrowserAppCache';
 import { createBrowserFileStore } from './base/createBrowserFileStore';
 import { deleteDirectory, TEMPORARY_DIRECTORY_NAME } from './base/privateFileSystem';
 import { createBrowserBilling } from './billing/createBrowserBilling';
@@ -34,6 +35,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     snapshotFiles: createBrowserFileStore('snapshots'),
     keyValueStore: browserKeyValueStore,
     secretStore: browserKeyValueStore,
+    appCache: createBrowserAppCache(),
     requestPersistentStorage: () => navigator.storage.persist(),
     deleteTemporaryFiles: () => deleteDirectory(TEMPORARY_DIRECTORY_NAME),
 

@@ -1,3 +1,4 @@
+import type { AppCache } from '@stopfolio/core/foundation/adapters/AppCache';
 import type { AudioPlayer } from '@stopfolio/core/foundation/adapters/AudioPlayer';
 import type { Billing, Entitlement } from '@stopfolio/core/foundation/adapters/Billing';
 import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
@@ -35,6 +36,7 @@ export interface PlatformAdapters {
   snapshotFiles: FileStore;
   keyValueStore: KeyValueStore;
   secretStore: SecretStore;
+  appCache: AppCache;
   /** Asks the system never to evict the app's data, and resolves to whether it agreed. */
   requestPersistentStorage(): Promise<boolean>;
   /** Removes what pickers, scanners and exports left in the app's temporary directories. */

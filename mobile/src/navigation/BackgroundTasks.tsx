@@ -29,7 +29,7 @@ export function BackgroundTasks(): ReactNode {
           import('./createTaskHost'),
         ]);
         scope.runAction(() =>
-          BACKGROUND_TASKS[name](scope, services, createTaskHost(navigation, openPath)),
+          BACKGROUND_TASKS[name](scope, services, createTaskHost(services.store, navigation, openPath)),
         );
       });
     }

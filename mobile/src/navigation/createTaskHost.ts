@@ -1,15 +1,20 @@
+import { appendToBatch } from '@stopfolio/core/exchange/incomingBatches';
 import type { Attachment } from '@stopfolio/core/records/attachment';
+import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
+import { v4 as createUuid } from 'uuid';
 import { getSnapshotSize } from '../features/maps/getSnapshotSize';
 import { MAP_ASPECT_RATIOS } from '../features/maps/mapTokens';
 import { showFileFailures } from '../features/media/fileErrorMessages';
-import { useIncomingAttachmentStore } from '../features/media/incomingAttachmentStore';
+import { openFormReceivers } from '../features/media/useIncomingBatch';
 import { getActiveReceiver } from '../features/media/useIncomingFiles';
 import { setImportFile } from '../features/sharing/importFileStore';
 import { showSnackbar } from '../hooks/useSnackbarStore';
+import type { RootRouteParams } from '../routes/RootRouteParams';
 import type { AppNavigation } from '../routes/useAppNavigation';
 import type { TaskHost } from '../services/tasks/TaskHost';
 
 export function createTaskHost(
+  store: RecordStore,
   navigation: AppNavigation,
   openPath: (path: string) => void,
 ): TaskHost {
@@ -20,7 +25,7 @@ export function createTaskHost(
         navigation.navigate('ImportTrip');
       },
       getActiveReceiver,
-      requestDestination: attachments => requestDestination(navigation, attachments),
+      requestDestination: attachments => requestDestination(store, navigation, attachments),
       reportFailures: showFileFailures,
     },
     openPath,
@@ -29,16 +34,19 @@ export function createTaskHost(
   };
 }
 
-function requestDestination(navigation: AppNavigation, attachments: Attachment[]): void {
+/** Files that arrive while the question is open join its batch. */
+async function requestDestination(
+  store: RecordStore,
+  navigation: AppNavigation,
+  attachments: Attachment[],
+): Promise<void> {
   const route = navigation.getState()?.routes.at(-1);
-  useIncomingAttachmentStore.setState(state =>
-    route?.name === 'FileDestination'
-      ? { attachments: [...state.attachments, ...attachments] }
-      : {
-          attachments,
-          addToOpenForm: getActiveReceiver()?.onAttachments,
-          openTripId: route?.params && 'tripId' in route.params ? route.params.tripId : undefined,
-        },
-  );
-  navigation.navigate('FileDestination');
+  const { tripId, batchId: openBatchId } = (route?.params ?? {}) as RootRouteParams['FileDestination'];
+  if (route?.name === 'FileDestination' && openBatchId) {
+    return appendToBatch(store, openBatchId, attachments);
+  }
+  const batchId = createUuid();
+  openFormReceivers.set(batchId, getActiveReceiver()?.onAttachments);
+  await appendToBatch(store, batchId, attachments);
+  navigation.navigate('FileDestination', { batchId, ...(tripId && { tripId }) });
 }

@@ -27,8 +27,8 @@ export type RootRouteParams = {
 
   DocumentList: undefined;
   DocumentDetail: { documentId: string };
-  DocumentEditor: { tripId?: string; documentId?: string; pageId?: string };
-  FileDestination: undefined;
+  DocumentEditor: { tripId?: string; documentId?: string; batchId?: string };
+  FileDestination: { batchId?: string; tripId?: string };
 
   PinEditor: { cardId: string };
 

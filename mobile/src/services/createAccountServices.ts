@@ -39,6 +39,7 @@ export async function createAccountServices({
       api: apiClient,
       fileStore: mediaFiles,
       account: session,
+      abortStalledRequests: () => apiClient.abortStalledRequests(),
     }),
     getAccessToken: () => session.getAccessToken(),
     renewAccessToken: () => session.renewAccessToken(),

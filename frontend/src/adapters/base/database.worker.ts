@@ -9,6 +9,8 @@ import { openDirectory } from './privateFileSystem';
 
 const DIRECTORY_NAME = 'database';
 const FILE_NAME = '/stopfolio.db';
+/** The database, its journal and a temporary file. */
+const POOL_CAPACITY = 3;
 const RELEASE_TIMEOUT_MS = 10_000;
 const RELEASE_POLL_INTERVAL_MS = 20;
 
@@ -48,7 +50,10 @@ async function openPool(): Promise<SAHPoolUtil> {
       waitForReleasedFiles(directory, performance.now() + RELEASE_TIMEOUT_MS),
     ),
   ]);
-  return sqlite.installOpfsSAHPoolVfs({ directory: DIRECTORY_NAME, initialCapacity: 3 });
+  const openedPool = await sqlite.installOpfsSAHPoolVfs({ directory: DIRECTORY_NAME, initialCapacity: POOL_CAPACITY });
+  // `initialCapacity` applies only to an empty pool, and an interrupted first start leaves a partial one.
+  await openedPool.reserveMinimumCapacity(POOL_CAPACITY);
+  return openedPool;
 }
 
 // Only the pool VFS is used. The others would each start a worker of their own.

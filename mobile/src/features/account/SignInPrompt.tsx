@@ -1,44 +1,35 @@
-import { isPurposeAllowed } from '@stopfolio/core/settings/settings';
-import { useEffect, useState, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createLazyComponent } from '../../components/LazyComponent';
-import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSettings } from '../../hooks/useSettings';
-import { showSnackbar } from '../../hooks/useSnackbarStore';
-import { useAccountState } from './useAccount';
+import { showSnackbar, useSnackbarStore } from '../../hooks/useSnackbarStore';
+import { useAppNavigation } from '../../routes/useAppNavigation';
+import { useSignInPrompt } from './useSignInPrompt';
 
-const SignInSheet = createLazyComponent(async () => (await import('./SignInSheet')).SignInSheet);
+/** These say for as long as it lasts that sync is paused. */
+const ROUTES_WITH_SYNC_STATUS = ['TripList', 'Settings', 'Account'];
 
-/** Offers to sign in, on any screen, when sync is paused for want of a session. */
+/** Offers to sign in, on the other screens, when sync pauses for want of a session. */
 export function SignInPrompt(): ReactNode {
   const { t } = useTranslation('account');
-  const { describeError } = useErrorMessages();
-  const { status } = useAccountState();
-  const isAllowed = isPurposeAllowed(useSettings(), 'sync');
-  const needsSignIn = useIsOnline() && isAllowed && status === 'signInRequired';
-  const [isSigningIn, setIsSigningIn] = useState(false);
+  const navigation = useAppNavigation();
+  const { isSyncPaused, openSignIn, signInSheet } = useSignInPrompt();
+  const canSignIn = useIsOnline() && isSyncPaused;
 
   useEffect(() => {
-    if (needsSignIn) {
-      showSnackbar({
+    const routeName = navigation.getState()?.routes.at(-1)?.name ?? 'TripList';
+    if (canSignIn && !ROUTES_WITH_SYNC_STATUS.includes(routeName)) {
+      const message = {
         text: t('status.signInRequired'),
-        action: { label: t('join.signIn.submit'), onPress: () => setIsSigningIn(true) },
-      });
+        action: { label: t('join.signIn.submit'), onPress: openSignIn },
+      };
+      showSnackbar(message);
+      return () => {
+        if (useSnackbarStore.getState().message === message) {
+          showSnackbar(null);
+        }
+      };
     }
-  }, [needsSignIn, t]);
+  }, [canSignIn, navigation, openSignIn, t]);
 
-  function handleSheetError(error: unknown): void {
-    setIsSigningIn(false);
-    showSnackbar({ text: describeError(error) });
-  }
-
-  return (
-    isSigningIn && (
-      <ErrorBoundary fallback={null} onError={handleSheetError}>
-        <SignInSheet onClose={() => setIsSigningIn(false)} />
-      </ErrorBoundary>
-    )
-  );
+  return signInSheet;
 }

@@ -1,9 +1,7 @@
 import { recoverAccount, registerAccount, signIn } from '@stopfolio/core/account/accountActions';
-import { OtherOwnerError } from '@stopfolio/core/account/accountErrors';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { SegmentedSwitch } from '../../components/SegmentedSwitch';
 import { TextField } from '../../components/TextField';
@@ -11,6 +9,7 @@ import { useEditorForm } from '../../hooks/useEditorForm';
 import { FormSheet } from './FormSheet';
 import { PasswordField } from './PasswordField';
 import { useAccountClients, useAccountState } from './useAccount';
+import { useJoinAccount } from './useJoinAccount';
 
 const JOIN_ACTIONS = { register: registerAccount, signIn, recover: recoverAccount };
 const TAB_MODES = ['register', 'signIn'] as const;
@@ -25,30 +24,20 @@ export function SignInSheet({ onClose }: SignInSheetProps): ReactNode {
   const state = useAccountState();
   const email = state.status === 'guest' ? '' : state.email;
   const [mode, setMode] = useState<keyof typeof JOIN_ACTIONS>(email ? 'signIn' : 'register');
-  const [ownerEmail, setOwnerEmail] = useState<string>();
+  const { joinAccount, finishJoining, questionSheet } = useJoinAccount();
   const [recoveryCode, setRecoveryCode] = useState<string>();
   const form = useEditorForm({
     draftKey: null,
     errorNamespace: 'account',
     initialValues: { email, password: '', recoveryCode: '', newPassword: '' },
-    async save(values) {
-      try {
-        return await JOIN_ACTIONS[mode](clients, {
-          ...values,
-          mergesLocalData: ownerEmail !== undefined,
-        });
-      } catch (error) {
-        const needsConsent = error instanceof OtherOwnerError;
-        setOwnerEmail(needsConsent ? error.ownerEmail : undefined);
-        if (!needsConsent) {
-          throw error;
-        }
-        return null;
-      }
-    },
-    onSaved: newCode => (newCode ? setRecoveryCode(newCode) : onClose()),
+    save: values => joinAccount<string | void>(options => JOIN_ACTIONS[mode](clients, { ...values, ...options })),
+    onSaved: newCode => (newCode ? setRecoveryCode(newCode) : closeSheet()),
   });
-  const sheetProps = { title: t(`join.${mode}.title`), form, recoveryCode, onClose };
+
+  function closeSheet(): void {
+    onClose();
+    finishJoining();
+  }
 
   function changeMode(nextMode: typeof mode): void {
     setMode(nextMode);
@@ -56,15 +45,8 @@ export function SignInSheet({ onClose }: SignInSheetProps): ReactNode {
     form.setValues(form.values);
   }
 
-  if (ownerEmail) {
-    return (
-      <FormSheet {...sheetProps} submitButton={{ label: t('join.merge') }}>
-        <Notice tone="warning" message={t('join.otherOwner', { ownerEmail })} />
-      </FormSheet>
-    );
-  }
   return (
-    <FormSheet {...sheetProps} submitButton={{ label: t(`join.${mode}.submit`) }}>
+    <FormSheet title={t(`join.${mode}.title`)} form={form} recoveryCode={recoveryCode} onClose={closeSheet} submitButton={{ label: t(`join.${mode}.submit`) }}>
       {mode !== 'recover' && (
         <SegmentedSwitch
           label={t('join.modeLabel')}
@@ -111,6 +93,7 @@ export function SignInSheet({ onClose }: SignInSheetProps): ReactNode {
           onPress={() => changeMode('recover')}
         />
       )}
+      {questionSheet}
     </FormSheet>
   );
 }

@@ -8,11 +8,13 @@ import { useMediaUri } from './useMediaUri';
 
 export interface MediaImageProps {
   mediaId: string;
+  /** Android otherwise decodes the image at the size of its unzoomed frame. */
+  isZoomable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Covers its frame with a stored image, or marks the file as absent. */
-export function MediaImage({ mediaId, style }: MediaImageProps): ReactNode {
+export function MediaImage({ mediaId, isZoomable, style }: MediaImageProps): ReactNode {
   const { t } = useTranslation('media');
   const { colors } = useTheme();
   const uri = useMediaUri(mediaId);
@@ -28,6 +30,7 @@ export function MediaImage({ mediaId, style }: MediaImageProps): ReactNode {
           <Image
             key={uri}
             source={{ uri }}
+            resizeMethod={isZoomable ? 'none' : 'auto'}
             accessibilityIgnoresInvertColors
             style={StyleSheet.absoluteFill}
             onError={() => setFailedUri(uri)}

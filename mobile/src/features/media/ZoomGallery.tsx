@@ -16,12 +16,23 @@ export interface ZoomGalleryProps {
   onIndexChange: (index: number) => void;
 }
 
-const MAX_SCALE = 4;
+const PHOTO_MAX_SCALE = 4;
+
+function fitImage({ width, height }: Attachment, size: Size): Size {
+  return fitContainer((width ?? 1) / (height ?? 1), size);
+}
+
+/** A long screenshot zooms further than a photo: to the viewer's width, or to its own if less. */
+function calculateMaxScale(image: Attachment, size: Size): number {
+  const readingWidth = Math.min(size.width, image.width ?? 0);
+  return Math.max(PHOTO_MAX_SCALE, readingWidth / fitImage(image, size).width);
+}
 
 export function ZoomGallery({ images, index, size, onIndexChange }: ZoomGalleryProps): ReactNode {
   const galleryRef = useRef<GalleryRefType>(null);
   const [initialIndex] = useState(index);
   const shownIndex = useRef(index);
+  const shownImage = images[index];
 
   useEffect(() => {
     if (index !== shownIndex.current) {
@@ -39,7 +50,7 @@ export function ZoomGallery({ images, index, size, onIndexChange }: ZoomGalleryP
         renderItem={image => <FittedImage image={image} size={size} />}
         windowSize={3}
         gap={spacing.lg}
-        maxScale={MAX_SCALE}
+        maxScale={shownImage && calculateMaxScale(shownImage, size)}
         tapOnEdgeToItem={false}
         onIndexChange={newIndex => {
           shownIndex.current = newIndex;
@@ -61,7 +72,8 @@ function FittedImage({ image, size }: { image: Attachment; size: Size }): ReactN
   return (
     <MediaImage
       mediaId={image.mediaId}
-      style={fitContainer((image.width ?? 1) / (image.height ?? 1), size)}
+      isZoomable
+      style={fitImage(image, size)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { confirmAccountExists } from '@stopfolio/core/account/accountActions';
 import { useQuery } from '@tanstack/react-query';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
@@ -8,11 +9,15 @@ import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { useQuestion } from '../../components/Question';
 import { useServices } from '../../services/useServices';
+import { EraseWarnings } from '../account/EraseWarnings';
+import { useAccountClients, useAccountState } from '../account/useAccount';
 import { ExportAllDataRow } from '../sharing/ExportAllDataRow';
 
 export function DeviceDataSection(): ReactNode {
   const { t } = useTranslation('privacy');
   const { adapters, eraseDevice } = useServices();
+  const clients = useAccountClients();
+  const { status } = useAccountState();
   const { questionSheet, askQuestion } = useQuestion();
   const { data: isStoragePersistent } = useQuery({
     queryKey: ['persistentStorage'],
@@ -20,10 +25,12 @@ export function DeviceDataSection(): ReactNode {
   });
 
   async function confirmErase(): Promise<void> {
+    const isConfirmed = await confirmAccountExists(clients);
     if (
       await askQuestion({
         title: t('erase.question'),
-        message: t('erase.message'),
+        message: t(isConfirmed ? 'erase.message' : 'erase.unconfirmedMessage'),
+        details: <EraseWarnings mayBeLastCopy={!isConfirmed} countsUnsynced={status !== 'guest'} />,
         choices: [{ value: 'erase', label: t('erase.confirm'), variant: 'danger' }],
       })
     ) {

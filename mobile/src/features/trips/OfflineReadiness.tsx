@@ -1,7 +1,8 @@
 import { readOfflineReadiness } from '@stopfolio/core/sync/offlineReadiness';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import type { ReactNode } from 'react';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
@@ -15,7 +16,9 @@ export interface OfflineReadinessProps {
 
 export function OfflineReadiness({ tripId }: OfflineReadinessProps): ReactNode {
   const { t } = useTranslation('account');
-  const { mediaFiles } = useServices().adapters;
+  const { adapters: { mediaFiles, appCache }, account: { syncEngine } } = useServices();
+  const isAppCached = useSyncExternalStore(appCache.subscribeToChanges, appCache.isComplete);
+  const syncFailure = useSyncExternalStore(syncEngine.subscribeToActivity, () => syncEngine.getActivity().failure);
   const { status } = useAccountState();
   const missingMapCount = useMissingMapCount(tripId);
   const readiness = useStoreQuery({
@@ -27,12 +30,20 @@ export function OfflineReadiness({ tripId }: OfflineReadinessProps): ReactNode {
     return null;
   }
   const { fileCount, storedFileCount, isPullIncomplete } = readiness;
+  if (status === 'signInRequired') {
+    return <StatusBadge tone="warning" icon={CloudOff} label={t('status.signInRequired')} />;
+  }
   if (storedFileCount < fileCount) {
     const label = t('readiness.files', { storedFileCount, fileCount });
     return <StatusBadge tone="warning" icon={CloudDownload} label={label} />;
   }
-  if (isPullIncomplete && status !== 'guest') {
+  // An unreachable server is no fault: that is when the trip is used offline.
+  const isSyncFailing = syncFailure === 'serverError' || syncFailure === 'storageError';
+  if ((isPullIncomplete || isSyncFailing) && status !== 'guest') {
     return <StatusBadge tone="warning" icon={CloudDownload} label={t('readiness.pulling')} />;
+  }
+  if (!isAppCached) {
+    return <StatusBadge tone="warning" icon={CloudDownload} label={t('readiness.app')} />;
   }
   if (missingMapCount > 0) {
     return (

@@ -50,6 +50,7 @@ export const account = {
     ready: 'Ready offline',
     files: '{{storedFileCount}} of {{fileCount}} files offline',
     pulling: 'Not fully synced',
+    app: 'App not saved yet',
     maps_one: '{{count}} map not saved yet',
     maps_other: '{{count}} maps not saved yet',
   },
@@ -86,8 +87,10 @@ export const account = {
     },
     forgotPassword: 'Forgot your password?',
     backToSignIn: 'Back to sign-in',
+    otherOwnerTitle: 'Whose trips are these?',
     otherOwner:
-      'The trips and documents on this device belong to another account, {{ownerEmail}}. Continue only if they should be uploaded to this one too. Otherwise, first erase this device under Privacy.',
+      'The trips and documents on this device belong to another account, {{ownerEmail}}. Erase them from this device, or upload them to your account if they are yours. Either way, its Emergency Card is removed from this device.',
+    erase: 'Erase and sign in',
     merge: 'Upload them and continue',
   },
   recoveryCode: {
@@ -120,11 +123,17 @@ export const account = {
     question: 'Keep your trips on this device?',
     message:
       'They stay in your account either way. Erase them here if someone else uses this device.',
+    unconfirmedMessage: 'We can’t confirm that your account still holds them. It may have been deleted, or be out of reach.',
+    keep: 'Sign out and keep them',
+    erase: 'Sign out and erase this device',
+  },
+  eraseWarnings: {
+    lastCopy: 'This may be the last copy of these trips and documents. Before you erase it, use “Export all my data” under Privacy.',
     unsynced_one: '{{count}} change or file hasn’t synced. Erasing loses it for good.',
     unsynced_other:
       '{{count, number}} changes or files haven’t synced. Erasing loses them for good.',
-    keep: 'Sign out and keep them',
-    erase: 'Sign out and erase this device',
+    scans_one: '{{count}} receipt awaiting review hasn’t synced. Erasing loses it for good.',
+    scans_other: '{{count, number}} receipts awaiting review haven’t synced. Erasing loses them for good.',
   },
   server: {
     title: 'Server address',

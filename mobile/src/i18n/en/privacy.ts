@@ -78,6 +78,7 @@ export const privacy = {
     question: 'Erase everything on this device?',
     message:
       'This can’t be undone. Whatever has already synced stays in your account; everything else is gone for good.',
+    unconfirmedMessage: 'This can’t be undone.',
     confirm: 'Erase everything',
     done: 'Everything was erased from this device.',
     failed: 'Some data couldn’t be erased. Please try again.',

@@ -1,3 +1,4 @@
+import { confirmAccountExists } from '@stopfolio/core/account/accountActions';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -5,35 +6,31 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useAction } from '../../hooks/useAction';
 import { useQuestion } from '../../components/Question';
 import { useServices } from '../../services/useServices';
+import { EraseWarnings } from '../../features/account/EraseWarnings';
 import { PasswordSheet, type PasswordSheetProps } from '../../features/account/PasswordSheet';
 import { SyncPanel } from '../../features/account/SyncPanel';
-import { useAccountState, useSyncBacklog } from '../../features/account/useAccount';
+import { useAccountClients, useAccountState } from '../../features/account/useAccount';
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation('account');
   const { account, eraseDevice } = useServices();
   const { status } = useAccountState();
-  const {
-    pendingRecordCount = 0,
-    pendingFileCount = 0,
-    rejectedCount = 0,
-  } = useSyncBacklog() ?? {};
+  const clients = useAccountClients();
   const { questionSheet, askQuestion } = useQuestion();
   const [action, setAction] = useState<PasswordSheetProps['action']>();
 
   const signOut = useAction(async () => {
-    const count = pendingRecordCount + pendingFileCount + rejectedCount;
+    const isConfirmed = await confirmAccountExists(clients);
     const answer = await askQuestion({
       title: t('signOut.question'),
-      message: t('signOut.message'),
-      details: count > 0 && <Notice tone="warning" message={t('signOut.unsynced', { count })} />,
+      message: t(isConfirmed ? 'signOut.message' : 'signOut.unconfirmedMessage'),
+      details: <EraseWarnings mayBeLastCopy={!isConfirmed} />,
       choices: [
         { value: 'keep', label: t('signOut.keep') },
         { value: 'erase', label: t('signOut.erase'), variant: 'danger' },

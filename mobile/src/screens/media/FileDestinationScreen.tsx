@@ -13,6 +13,7 @@ import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
+import { LoadingState } from '../../components/LoadingState';
 import { Panel } from '../../components/Panel';
 import { RecordRow } from '../../features/records/RecordRow';
 import { Screen } from '../../components/Screen';
@@ -26,15 +27,23 @@ import { useRecords, useStoreQuery } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme/tokens';
-import { useIncomingAttachmentStore } from '../../features/media/incomingAttachmentStore';
+import { openFormReceivers, useIncomingBatch } from '../../features/media/useIncomingBatch';
 import { AttachmentList } from '../../features/media/AttachmentList';
 
-export function FileDestinationScreen(): ReactNode {
+export interface FileDestinationScreenProps {
+  batchId?: string;
+  /** The trip that was open when the first file arrived. */
+  tripId?: string;
+}
+
+export function FileDestinationScreen({ batchId, tripId: openTripId }: FileDestinationScreenProps): ReactNode {
   const { t } = useTranslation(['media', 'common']);
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
   const { store } = useServices();
-  const { attachments, addToOpenForm, openTripId } = useIncomingAttachmentStore();
+  const storedAttachments = useIncomingBatch(batchId);
+  const attachments = storedAttachments ?? [];
+  const addToOpenForm = openFormReceivers.get(batchId ?? '');
   const trips = sortTrips(useRecords('trip') ?? [], useToday());
   const [chosenTripId, setTripId] = useState(openTripId);
   const tripId = chosenTripId ?? trips[0]?.id;
@@ -49,13 +58,9 @@ export function FileDestinationScreen(): ReactNode {
     return joinCaptionParts(t(`common:recordTypes.${type}`), date && formatDate(date));
   }
 
-  function closeScreen(): void {
-    navigation.goBack();
-    useIncomingAttachmentStore.setState({ attachments: [] }, true);
-  }
   const addToRecord = useAction(async (owner: AttachmentOwner) => {
     await attachToRecord(store, owner, attachments);
-    closeScreen();
+    navigation.goBack();
     showSnackbar({ text: t(`incoming.added.${owner.type}`) });
   });
 
@@ -69,7 +74,7 @@ export function FileDestinationScreen(): ReactNode {
             title={t('incoming.openForm')}
             onPress={() => {
               addToOpenForm(attachments);
-              closeScreen();
+              navigation.goBack();
             }}
           />
         )}
@@ -80,7 +85,7 @@ export function FileDestinationScreen(): ReactNode {
           onPress={() =>
             navigation.replace('DocumentEditor', {
               ...(tripId && { tripId }),
-              pageId: attachments[0]?.mediaId,
+              batchId,
             })
           }
         />
@@ -99,13 +104,15 @@ export function FileDestinationScreen(): ReactNode {
 
   return (
     <Screen title={t('incoming.title')}>
-      {attachments.length === 0 ? (
+      {!storedAttachments && <LoadingState />}
+      {storedAttachments?.length === 0 && (
         <EmptyState
           icon={FilePlus}
           title={t('incoming.emptyTitle')}
           message={t('incoming.emptyMessage')}
         />
-      ) : (
+      )}
+      {attachments.length > 0 && (
         <VirtualList
           data={owners}
           keyExtractor={owner => owner.id}

@@ -145,3 +145,23 @@ test('the scans of a purged trip are removed at start', async () => {
   });
   await waitFor(async () => expect(await listScans(store)).toEqual([]));
 });
+
+test('a double tap on Save does not save the next receipt', async () => {
+  const { store } = await renderReview(async () => RECEIPT_BOXES, { scanCount: 2 });
+  const tapSave = async () =>
+    fireEvent.press(await screen.findByRole('button', { name: 'Save', disabled: false }), {
+      nativeEvent: { pageX: 195, pageY: 800 },
+    });
+  await screen.findByRole('button', { name: 'Save' });
+  await waitFor(async () => expect((await listScans(store))[1].status).toBe('recognized'));
+  jest.useFakeTimers();
+  await tapSave();
+  await screen.findByText('€23.40 added to your budget');
+  await tapSave();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(await store.listRecords('expense')).toHaveLength(1);
+  await tapSave();
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  jest.useRealTimers();
+  expect(await store.listRecords('expense')).toHaveLength(2);
+});

@@ -23,6 +23,8 @@ import { useRecords } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { spacing } from '../../theme/tokens';
 import { NowAndNext } from '../../features/cards/NowAndNext';
+import { SyncPausedBanner } from '../../features/account/SyncPausedBanner';
+import { WaitingFilesBanner } from '../../features/media/WaitingFilesBanner';
 import { ImportTripButton } from '../../features/sharing/ImportTripButton';
 import { buildTripListRows } from '../../features/trips/buildTripListRows';
 import { TripPanel } from '../../features/trips/TripPanel';
@@ -56,6 +58,8 @@ export function TripListScreen(): ReactNode {
           />
         </>
       }>
+      <SyncPausedBanner />
+      <WaitingFilesBanner />
       {!trips && <LoadingState />}
       {trips?.length === 0 && (
         <ScrollContent>
