@@ -170,7 +170,9 @@ test('Save waits for the photos that were just picked', async ({ openDevice }) =
   await expect(page.getByRole('button', { name: /^Open [abc]\.jpg/ })).toHaveCount(3);
 });
 
-test('a PDF dropped outside a form asks where it goes, and is kept until it is saved', async ({ openDevice }) => {
+test('a PDF dropped outside a form asks where it goes, and is kept until it is saved', async ({
+  openDevice,
+}) => {
   const { page } = await openDevice({
     seedStorage: async store => void (await seedCardEditor(store)),
   });

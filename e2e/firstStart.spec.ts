@@ -10,8 +10,13 @@ test('"Ready offline" waits for the app itself, whose failed download is repeate
   openDevice,
 }, testInfo) => {
   const webDirectory = testInfo.outputPath('web');
-  cpSync(WEB_DIRECTORY, webDirectory, { recursive: true, filter: path => !/\.(map|br|gz)$/.test(path) });
-  const scriptName = readdirSync(join(webDirectory, 'assets')).find(name => /^AboutScreen.*\.js$/.test(name));
+  cpSync(WEB_DIRECTORY, webDirectory, {
+    recursive: true,
+    filter: path => !/\.(map|br|gz)$/.test(path),
+  });
+  const scriptName = readdirSync(join(webDirectory, 'assets')).find(name =>
+    /^AboutScreen.*\.js$/.test(name),
+  );
   const scriptPath = join(webDirectory, 'assets', scriptName);
   const server = await spawnDevServer({ webDirectory });
   try {

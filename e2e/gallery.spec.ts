@@ -72,8 +72,7 @@ test('arrow keys move between photos, and a long screenshot zooms to the full wi
     },
   });
   const screenshot = await createBlankImage(1080, 18_000, 'gold').png().toBuffer();
-  await pickFiles(page, 'Photos', { 'chat.png':
-  screenshot });
+  await pickFiles(page, 'Photos', { 'chat.png': screenshot });
   await expect(page.getByRole('button', { name: 'Open chat.png' })).toBeVisible();
   await pressButton(page, 'Open berth.jpg');
   for (const [key, name] of [

@@ -167,5 +167,8 @@ test('switching accounts asks first, brings Pro, and can erase or delete', async
   await pressButton(page, 'Sign out');
   await pressButton(page, 'Sign out and erase this device');
   await expectText(page, 'No trips yet');
-  expect((await proAccount.pullRecords()).records.map(({ type }) => type).sort()).toEqual(['card', 'trip']);
+  expect((await proAccount.pullRecords()).records.map(({ type }) => type).sort()).toEqual([
+    'card',
+    'trip',
+  ]);
 });

@@ -112,7 +112,7 @@ test("one account's records go to another only with consent", async () => {
 
 const saveEmergencyInfo = ({ store }, data) =>
   store.runTransaction(transaction =>
-    transaction.overwriteRecord('emergencyInfo', EMERGENCY_INFO_ID, data),
+    transaction.createRecord('emergencyInfo', data, EMERGENCY_INFO_ID),
   );
 
 test("one person's medical details never reach another's account", async () => {

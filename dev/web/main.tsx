@@ -5,4 +5,7 @@ import { addDevAdapters } from '../panel/addDevAdapters';
 import { DevPanel } from '../panel/DevPanel';
 
 // The development server has no service worker to wait for.
-void renderApp(() => addDevAdapters({ ...createBrowserAdapters(), appCache: COMPLETE_APP_CACHE }), <DevPanel />);
+void renderApp(
+  () => addDevAdapters({ ...createBrowserAdapters(), appCache: COMPLETE_APP_CACHE }),
+  <DevPanel />,
+);

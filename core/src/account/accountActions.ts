@@ -88,8 +88,15 @@ export async function confirmAccountExists({ api, account }: AccountClients): Pr
     return false;
   }
   return api
-    .requestJson({ purpose: 'sync', path: '/account/entitlement', timeoutMs: CONFIRMATION_TIMEOUT_MS })
-    .then(() => true, () => false);
+    .requestJson({
+      purpose: 'sync',
+      path: '/account/entitlement',
+      timeoutMs: CONFIRMATION_TIMEOUT_MS,
+    })
+    .then(
+      () => true,
+      () => false,
+    );
 }
 
 async function joinAccount(
@@ -99,7 +106,8 @@ async function joinAccount(
   { mergesLocalData, deferSession }: JoinOptions,
 ): Promise<unknown> {
   const { account } = clients;
-  const ownerEmail = mergesLocalData || deferSession ? null : await account.findOtherOwner(body.email);
+  const ownerEmail =
+    mergesLocalData || deferSession ? null : await account.findOtherOwner(body.email);
   if (ownerEmail) {
     throw new OtherOwnerError(ownerEmail);
   }

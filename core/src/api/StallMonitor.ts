@@ -19,7 +19,13 @@ export class StallMonitor {
   private readonly stallCountsByPath = new Map<string, number>();
   private readonly shorteningListeners = new ListenerSet();
 
-  monitorRequest({ path, signal }: { path: string; signal?: GenericAbortSignal }): MonitoredRequest {
+  monitorRequest({
+    path,
+    signal,
+  }: {
+    path: string;
+    signal?: GenericAbortSignal;
+  }): MonitoredRequest {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const stallCount = this.stallCountsByPath.get(path) ?? 0;

@@ -29,7 +29,11 @@ export function BackgroundTasks(): ReactNode {
           import('./createTaskHost'),
         ]);
         scope.runAction(() =>
-          BACKGROUND_TASKS[name](scope, services, createTaskHost(services.store, navigation, openPath)),
+          BACKGROUND_TASKS[name](
+            scope,
+            services,
+            createTaskHost(services.store, navigation, openPath),
+          ),
         );
       });
     }

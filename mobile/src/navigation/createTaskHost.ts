@@ -41,7 +41,8 @@ async function requestDestination(
   attachments: Attachment[],
 ): Promise<void> {
   const route = navigation.getState()?.routes.at(-1);
-  const { tripId, batchId: openBatchId } = (route?.params ?? {}) as RootRouteParams['FileDestination'];
+  const { tripId, batchId: openBatchId } = (route?.params ??
+    {}) as RootRouteParams['FileDestination'];
   if (route?.name === 'FileDestination' && openBatchId) {
     return appendToBatch(store, openBatchId, attachments);
   }

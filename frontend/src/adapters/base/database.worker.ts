@@ -50,7 +50,10 @@ async function openPool(): Promise<SAHPoolUtil> {
       waitForReleasedFiles(directory, performance.now() + RELEASE_TIMEOUT_MS),
     ),
   ]);
-  const openedPool = await sqlite.installOpfsSAHPoolVfs({ directory: DIRECTORY_NAME, initialCapacity: POOL_CAPACITY });
+  const openedPool = await sqlite.installOpfsSAHPoolVfs({
+    directory: DIRECTORY_NAME,
+    initialCapacity: POOL_CAPACITY,
+  });
   // `initialCapacity` applies only to an empty pool, and an interrupted first start leaves a partial one.
   await openedPool.reserveMinimumCapacity(POOL_CAPACITY);
   return openedPool;

@@ -30,7 +30,8 @@ export function SignInSheet({ onClose }: SignInSheetProps): ReactNode {
     draftKey: null,
     errorNamespace: 'account',
     initialValues: { email, password: '', recoveryCode: '', newPassword: '' },
-    save: values => joinAccount<string | void>(options => JOIN_ACTIONS[mode](clients, { ...values, ...options })),
+    save: values =>
+      joinAccount<string | void>(options => JOIN_ACTIONS[mode](clients, { ...values, ...options })),
     onSaved: newCode => (newCode ? setRecoveryCode(newCode) : closeSheet()),
   });
 
@@ -46,7 +47,12 @@ export function SignInSheet({ onClose }: SignInSheetProps): ReactNode {
   }
 
   return (
-    <FormSheet title={t(`join.${mode}.title`)} form={form} recoveryCode={recoveryCode} onClose={closeSheet} submitButton={{ label: t(`join.${mode}.submit`) }}>
+    <FormSheet
+      title={t(`join.${mode}.title`)}
+      form={form}
+      recoveryCode={recoveryCode}
+      onClose={closeSheet}
+      submitButton={{ label: t(`join.${mode}.submit`) }}>
       {mode !== 'recover' && (
         <SegmentedSwitch
           label={t('join.modeLabel')}

@@ -69,11 +69,5 @@ function FittedImage({ image, size }: { image: Attachment; size: Size }): ReactN
       </View>
     );
   }
-  return (
-    <MediaImage
-      mediaId={image.mediaId}
-      isZoomable
-      style={fitImage(image, size)}
-    />
-  );
+  return <MediaImage mediaId={image.mediaId} isZoomable style={fitImage(image, size)} />;
 }

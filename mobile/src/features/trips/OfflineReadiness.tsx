@@ -16,9 +16,15 @@ export interface OfflineReadinessProps {
 
 export function OfflineReadiness({ tripId }: OfflineReadinessProps): ReactNode {
   const { t } = useTranslation('account');
-  const { adapters: { mediaFiles, appCache }, account: { syncEngine } } = useServices();
+  const {
+    adapters: { mediaFiles, appCache },
+    account: { syncEngine },
+  } = useServices();
   const isAppCached = useSyncExternalStore(appCache.subscribeToChanges, appCache.isComplete);
-  const syncFailure = useSyncExternalStore(syncEngine.subscribeToActivity, () => syncEngine.getActivity().failure);
+  const syncFailure = useSyncExternalStore(
+    syncEngine.subscribeToActivity,
+    () => syncEngine.getActivity().failure,
+  );
   const { status } = useAccountState();
   const missingMapCount = useMissingMapCount(tripId);
   const readiness = useStoreQuery({

@@ -123,17 +123,20 @@ export const account = {
     question: 'Keep your trips on this device?',
     message:
       'They stay in your account either way. Erase them here if someone else uses this device.',
-    unconfirmedMessage: 'We can’t confirm that your account still holds them. It may have been deleted, or be out of reach.',
+    unconfirmedMessage:
+      'We can’t confirm that your account still holds them. It may have been deleted, or be out of reach.',
     keep: 'Sign out and keep them',
     erase: 'Sign out and erase this device',
   },
   eraseWarnings: {
-    lastCopy: 'This may be the last copy of these trips and documents. Before you erase it, use “Export all my data” under Privacy.',
+    lastCopy:
+      'This may be the last copy of these trips and documents. Before you erase it, use “Export all my data” under Privacy.',
     unsynced_one: '{{count}} change or file hasn’t synced. Erasing loses it for good.',
     unsynced_other:
       '{{count, number}} changes or files haven’t synced. Erasing loses them for good.',
     scans_one: '{{count}} receipt awaiting review hasn’t synced. Erasing loses it for good.',
-    scans_other: '{{count, number}} receipts awaiting review haven’t synced. Erasing loses them for good.',
+    scans_other:
+      '{{count, number}} receipts awaiting review haven’t synced. Erasing loses them for good.',
   },
   server: {
     title: 'Server address',

@@ -36,7 +36,10 @@ export interface FileDestinationScreenProps {
   tripId?: string;
 }
 
-export function FileDestinationScreen({ batchId, tripId: openTripId }: FileDestinationScreenProps): ReactNode {
+export function FileDestinationScreen({
+  batchId,
+  tripId: openTripId,
+}: FileDestinationScreenProps): ReactNode {
   const { t } = useTranslation(['media', 'common']);
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
