@@ -1,14 +1,19 @@
-import type { GenericAbortSignal } from 'axios';
 import { ListenerSet } from '../foundation/async/ListenerSet';
 
-declare const AbortController: new () => { signal: GenericAbortSignal; abort(): void };
+interface AbortSignal {
+  readonly aborted: boolean;
+  addEventListener?(type: 'abort', listener: () => void): void;
+  removeEventListener?(type: 'abort', listener: () => void): void;
+}
+
+declare const AbortController: new () => { signal: AbortSignal; abort(): void };
 
 const STALL_TIMEOUT_MS = 30_000;
 const SHORT_STALL_TIMEOUT_MS = 3000;
 
 export interface MonitoredRequest {
   /** Aborted when the request stalls, or when the caller's signal is. */
-  signal: GenericAbortSignal;
+  signal: AbortSignal;
   reportProgress: () => void;
   stopMonitoring: () => void;
 }
@@ -19,13 +24,7 @@ export class StallMonitor {
   private readonly stallCountsByPath = new Map<string, number>();
   private readonly shorteningListeners = new ListenerSet();
 
-  monitorRequest({
-    path,
-    signal,
-  }: {
-    path: string;
-    signal?: GenericAbortSignal;
-  }): MonitoredRequest {
+  monitorRequest({ path, signal }: { path: string; signal?: AbortSignal }): MonitoredRequest {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const stallCount = this.stallCountsByPath.get(path) ?? 0;
