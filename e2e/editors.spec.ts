@@ -49,6 +49,8 @@ for (const [type, label] of [
     await pressButton(page, 'Compare versions');
     await pressButton(page, 'Use the other version');
     const nameField = page.getByRole('textbox', { name: label, exact: true });
+    await expect(nameField).toHaveValue('Braga');
+    await pressButton(page, 'Save');
     await expect(nameField).toBeHidden();
     await page.goto(path);
     await expect(nameField).toHaveValue('Braga');

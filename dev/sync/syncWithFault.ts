@@ -1,6 +1,6 @@
 import { ApiError } from '@stopfolio/core/api/ApiError';
-import { pullResponseSchema } from '@stopfolio/core/sync/protocol';
-import { interceptRequests, startDevice, syncDevices, type TestDevice } from './TestDevice';
+import type { PullResponse } from '@stopfolio/core/sync/protocol';
+import { interceptRequests, syncDevices, type TestDevice } from './TestDevice';
 
 export const FAULT_KINDS = [
   'none',
@@ -19,22 +19,27 @@ export interface Fault {
   pageLength: number;
 }
 
+interface SyncCallbacks {
+  syncDevice?(device: TestDevice): Promise<void>;
+  writeConcurrently?(): Promise<void>;
+}
+
 const INJECTED_ERROR = new Error('injected fault');
 
 function truncatePage<Body>(body: Body, pageLength: number): Body {
-  const { records } = pullResponseSchema.parse(body);
+  const { records } = body as PullResponse;
   const page = records.slice(0, pageLength);
   return page.length < records.length
     ? { ...body, records: page, cursor: page.at(-1)?.changedAt, hasMore: true }
     : body;
 }
 
-/** Runs one sync with `fault`, and resolves to the device after a restart. */
+/** Runs one sync with `fault`. Sync holds no state between cycles, so the next is like a restart. */
 export async function syncWithFault(
   device: TestDevice,
   fault: Fault,
-  writeConcurrently: () => Promise<void>,
-): Promise<TestDevice> {
+  { syncDevice = syncDevices, writeConcurrently }: SyncCallbacks = {},
+): Promise<void> {
   let requestCount = 0;
   const keyValueStore = Object.create(device.keyValueStore);
   const faultyDevice = interceptRequests(
@@ -60,16 +65,15 @@ export async function syncWithFault(
       } else if (kind === 'crashBeforeCursorCopy') {
         keyValueStore.setItem = () => Promise.reject(INJECTED_ERROR);
       } else if (kind === 'concurrentWrite') {
-        await writeConcurrently();
+        await writeConcurrently?.();
       }
       return path === '/sync/pull' ? truncatePage(body, fault.pageLength) : body;
     },
   );
-  await syncDevices(faultyDevice).catch(error => {
+  await syncDevice(faultyDevice).catch(error => {
     if (error !== INJECTED_ERROR) {
       throw error;
     }
   });
   device.database.writeError = null;
-  return startDevice(device);
 }

@@ -19,7 +19,7 @@ export class InMemoryDatabase implements SqlDatabase {
 
   async queryRows<Row>(sql: string, parameters: (string | number)[] = []): Promise<Row[]> {
     assertAndroidSql(sql, parameters);
-    const statement = this.connection.prepare(sql);
+    const statement = this.prepareStatement({ sql });
     try {
       // Android binds every query parameter as text.
       statement.bind(parameters.map(String));
@@ -29,7 +29,7 @@ export class InMemoryDatabase implements SqlDatabase {
       }
       return rows;
     } finally {
-      statement.free();
+      statement.reset();
     }
   }
 
@@ -39,7 +39,7 @@ export class InMemoryDatabase implements SqlDatabase {
     }
     this.connection.run('BEGIN');
     try {
-      statements.forEach(statement => this.prepareWrite(statement).run(statement.parameters));
+      statements.forEach(statement => this.prepareStatement(statement).run(statement.parameters));
       this.connection.run('COMMIT');
     } catch (error) {
       this.connection.run('ROLLBACK');
@@ -59,7 +59,7 @@ export class InMemoryDatabase implements SqlDatabase {
     return this.connection.export();
   }
 
-  private prepareWrite({ sql, parameters = [] }: SqlStatement): Statement {
+  private prepareStatement({ sql, parameters = [] }: SqlStatement): Statement {
     let statement = this.preparedStatements.get(sql);
     if (!statement) {
       assertAndroidSql(sql, parameters);

@@ -44,7 +44,7 @@ export async function seedFilledTrip(store, mediaFiles) {
   const { passport, umbrella } = await store.runTransaction(async transaction => {
     transaction.createRecord('photo', { tripId, image });
     transaction.createRecord('conflict', { ...flight, data: { ...flight.data, seat: '12C' } });
-    await transaction.overwriteRecord('emergencyInfo', EMERGENCY_INFO_ID, {
+    const emergencyInfo = {
       contacts: [{ label: 'Home', phone: '+1 213 555 0142' }],
       bloodType: 'O+',
       allergies: 'Penicillin',
@@ -52,7 +52,8 @@ export async function seedFilledTrip(store, mediaFiles) {
       insurer: 'Wayfarer Mutual',
       policyNumber: 'WM-204817',
       insurerPhone: '+1 213 555 0188',
-    });
+    };
+    transaction.createRecord('emergencyInfo', emergencyInfo, EMERGENCY_INFO_ID);
     return {
       passport: transaction.createRecord('document', {
         kind: 'passport',

@@ -5,6 +5,7 @@ import {
 } from '@stopfolio/dev/sync/apiFixtures';
 import { DAY_MS, setUpTestServer } from '@stopfolio/dev/sync/startTestServer';
 import { STORAGE_KINDS } from '@stopfolio/dev/sync/testStorage';
+import { deriveVersionId } from '@stopfolio/core/records/derivedVersions';
 
 describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
   const server = setUpTestServer(storageKind);
@@ -73,6 +74,26 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
         expect((await account.pullRecords()).records).toEqual(records);
       },
     );
+
+    test('a merge wins the tie with the version that it extends', async () => {
+      const edit = createEditFixture(base, { versionId: 'ffffffff-0000-4000-8000-000000000000' });
+      const stamps = { opaque: ['to the server'] };
+      const merge = createEditFixture(edit, { versionId: deriveVersionId([edit.versionId]), stamps }, 0);
+      await account.pushRecords([edit]);
+      expect((await account.pushRecords([merge])).records).toMatchObject([merge]);
+    });
+
+    test.each([0, 31])('a merge does not restore a record deleted %i days ago', async dayCount => {
+      await account.pushRecords([createEditFixture(base, { deleted: true })]);
+      server.clock.timeMs += dayCount * DAY_MS;
+      const merge = createEditFixture(base, { versionId: deriveVersionId([base.versionId]), stamps: {} }, 2000);
+      const { body } = await account.agent.post('/auth/refresh').send({ refreshToken: account.refreshToken });
+      account.agent.auth(body.accessToken, { type: 'bearer' });
+      const { records } = await account.pushRecords([merge]);
+      expect(records.filter(({ deleted }) => !deleted)).toMatchObject([
+        { type: 'conflict', data: { versionId: merge.versionId, stamps: {} } },
+      ]);
+    });
 
     test('a tie goes to the greater versionId, and a losing tombstone leaves no conflict', async () => {
       const winner = { ...base, versionId: 'ffffffff-0000-4000-8000-000000000000' };

@@ -1,5 +1,6 @@
 import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
-import type { RecordKey } from '../records/recordTypes';
+import { readStampedData } from '../records/merge/mergeVersions';
+import type { RecordEnvelope, RecordKey } from '../records/recordTypes';
 import type { Transaction } from '../storage/Transaction';
 import { formatRecordKey, type ServerRecord } from './protocol';
 import { splitIntoChunks } from './splitIntoChunks';
@@ -55,12 +56,21 @@ function overridesDeletion(record: ServerRecord, local: LocalVersion): boolean {
   return local.deleted === 1 && !record.deleted && !record.ancestors.includes(local.versionId);
 }
 
+/** The server keeps no losing tombstone, though it may hold edits that `version` lacks. */
+async function keepDeletedEdits(transaction: Transaction, version: RecordEnvelope): Promise<void> {
+  const tombstone = await transaction.getEnvelope(version);
+  const result = readStampedData(version);
+  if (result && tombstone.stamps) {
+    await transaction.keepLostValues(tombstone, result);
+  }
+}
+
 /** Stores the server's records, except those with a local change that is still in the outbox. */
-export function storeServerRecords(
+export async function storeServerRecords(
   transaction: Transaction,
   records: ServerRecord[],
   localVersions: LocalVersions,
-): void {
+): Promise<void> {
   for (const record of records) {
     const local = localVersions.get(formatRecordKey(record));
     // Equal versions can differ in data: two devices fill in the same revision, or a restored
@@ -68,10 +78,14 @@ export function storeServerRecords(
     const isStored = local?.changedAt === record.changedAt && isSameVersion(local, record);
     if (!isStored && local?.outboxSequence == null) {
       const stamps = record.stamps && optionalStampsSchema.parse(record.stamps);
-      transaction.storeRemoteRecord({ ...record, stamps }, { isNew: !local });
-      if (record.type === 'trip' && local && overridesDeletion(record, local)) {
-        markTripReturned(transaction, record.id);
+      const version = { ...record, stamps };
+      if (local && overridesDeletion(record, local)) {
+        await keepDeletedEdits(transaction, version);
+        if (record.type === 'trip') {
+          markTripReturned(transaction, record.id);
+        }
       }
+      transaction.storeRemoteRecord(version, { isNew: !local });
     }
   }
 }

@@ -49,9 +49,9 @@ async function applyPage(
       // Tombstones were purged before this device saw them. A push of everything reveals which.
       enqueueAllRecords(transaction);
       const newRecords = records.filter(record => !versions.has(formatRecordKey(record)));
-      storeServerRecords(transaction, newRecords, versions);
+      await storeServerRecords(transaction, newRecords, versions);
     } else {
-      storeServerRecords(transaction, records, versions);
+      await storeServerRecords(transaction, records, versions);
       (await listPurgedTombstones(database, purgedThrough))
         .filter(key => !versions.has(formatRecordKey(key)))
         .forEach(key => transaction.purgeRecord(key));

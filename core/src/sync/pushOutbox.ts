@@ -106,7 +106,7 @@ async function applyResponse(
         local.outboxSequence = null;
       }
     }
-    storeServerRecords(transaction, records, versions);
+    await storeServerRecords(transaction, records, versions);
     purged
       .filter(key => versions.get(formatRecordKey(key))?.outboxSequence === null)
       .forEach(key => transaction.purgeRecord(key));

@@ -18,6 +18,7 @@ import { CATEGORY_ICONS } from './categoryIcons';
 import { isolateName } from './isolateName';
 import { useTravelerNames } from './useBudget';
 import { WrappingRow } from './WrappingRow';
+import { ConflictBadge } from '../trash/ConflictBadge';
 
 export interface ExpenseRowProps {
   expense: Expense;
@@ -73,6 +74,7 @@ export function ExpenseRow({ expense: { id, data }, budget }: ExpenseRowProps): 
             {caption}
           </AppText>
         ) : null}
+        <ConflictBadge recordId={id} />
       </WrappingRow>
     </Panel>
   );

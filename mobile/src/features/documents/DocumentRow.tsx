@@ -7,6 +7,7 @@ import { Panel } from '../../components/Panel';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { DOCUMENT_ICONS } from './documentIcons';
 import { ExpiryBadge } from './ExpiryBadge';
+import { ConflictBadge } from '../trash/ConflictBadge';
 
 export interface DocumentRowProps {
   document: TravelDocument;
@@ -30,6 +31,7 @@ export function DocumentRow({ document, today }: DocumentRowProps): ReactNode {
         caption={joinCaptionParts(...captionParts.filter(part => part !== title))}
         onPress={() => navigation.navigate('DocumentDetail', { documentId: document.id })}>
         <ExpiryBadge document={document} today={today} />
+        <ConflictBadge recordId={document.id} />
       </ListRow>
     </Panel>
   );

@@ -1,4 +1,4 @@
-import { isImageAttachment, type Attachment } from '@stopfolio/core/records/attachment';
+import { isImageAttachment, UNKNOWN_MIME_TYPE, type Attachment } from '@stopfolio/core/records/attachment';
 import FileText from 'lucide-react-native/icons/file-text';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -28,7 +28,8 @@ export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps)
     return null;
   }
   const images = attachments.filter(isImageAttachment);
-  const pdfs = attachments.filter(attachment => !isImageAttachment(attachment));
+  const pdfs = attachments.filter(({ mimeType }) => mimeType === 'application/pdf');
+  const unknownFiles = attachments.filter(({ mimeType }) => mimeType === UNKNOWN_MIME_TYPE);
   const openedImage = images.find(({ mediaId }) => mediaId === openedMediaId);
   const openedPdf = pdfs.find(({ mediaId }) => mediaId === openedMediaId);
 
@@ -73,6 +74,19 @@ export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps)
             trailing={onRemove && null}
             action={renderRemoveButton(pdf, name)}
             onPress={() => setOpenedMediaId(pdf.mediaId)}
+          />
+        );
+      })}
+      {unknownFiles.map(file => {
+        const name = file.name || t('attachment.file');
+        return (
+          <ListRow
+            key={file.mediaId}
+            icon={FileText}
+            tone="neutral"
+            title={name}
+            description={t('attachment.needsUpdate')}
+            action={renderRemoveButton(file, name)}
           />
         );
       })}

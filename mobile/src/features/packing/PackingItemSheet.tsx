@@ -13,6 +13,7 @@ import { useDeleteWithUndo } from '../trash/useDeleteWithUndo';
 import { useDiscardQuestion } from '../../components/Question';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useServices } from '../../services/useServices';
+import { ConflictNotice } from '../trash/ConflictNotice';
 
 export interface PackingItemSheetProps {
   item: PackingItem;
@@ -46,6 +47,7 @@ export function PackingItemSheet({ item, onClose }: PackingItemSheetProps): Reac
           <PillButton label={t('common:save')} isBusy={form.isSaving} onPress={form.submitForm} />
         </FieldRow>
       }>
+      <ConflictNotice recordId={item.id} />
       <FormSubmitContext value={form.submitForm}>
         <PlainFieldInputs type="packingItem" section="details" bindField={form.bindField} />
       </FormSubmitContext>

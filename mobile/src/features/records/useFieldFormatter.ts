@@ -4,6 +4,7 @@ import type { RecordData } from '@stopfolio/core/records/recordTypes';
 import { getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
+import { findCountry, getTimeZoneCity } from '@stopfolio/core/foundation/regions/regions';
 
 /** Returns a function that gives a field's value as text: empty if a person cannot read it. */
 export function useFieldFormatter(): (kind: FieldKind, value: unknown) => string {
@@ -12,10 +13,6 @@ export function useFieldFormatter(): (kind: FieldKind, value: unknown) => string
 
   function formatDateTime(value: string): string {
     return getTimePart(value) ? `${formatDate(value)} ${formatTime(value)}` : formatDate(value);
-  }
-
-  function formatFileCount({ length: count }: Attachment[]): string {
-    return count > 0 ? t('fileCount', { count }) : '';
   }
 
   return (kind, value) => {
@@ -29,9 +26,14 @@ export function useFieldFormatter(): (kind: FieldKind, value: unknown) => string
       case 'dateTime':
         return formatDateTime(value as string);
       case 'attachment':
-        return (value as Attachment).name;
       case 'attachments':
-        return formatFileCount(value as Attachment[]);
+        return ([value].flat() as Attachment[]).map(({ name }) => name || t('file')).join(', ');
+      case 'country':
+        return findCountry(value as string)?.name ?? String(value);
+      case 'timeZone':
+        return getTimeZoneCity(value as string);
+      case 'integer':
+        return String(value);
       case 'contacts':
         return (value as RecordData<'emergencyInfo'>['contacts'])
           .flatMap(({ label, phone }) => [label, phone])

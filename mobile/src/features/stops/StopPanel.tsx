@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../routes/useAppNavigation';
 import { radius, sizes } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { StopForecast } from '../weather/StopForecast';
+import { ConflictBadge } from '../trash/ConflictBadge';
 
 export interface StopPanelProps {
   trip: Trip;
@@ -53,6 +54,7 @@ export function StopPanel({ trip, stop, stopNumber, handle }: StopPanelProps): R
             {t('stops.outsideTrip')}
           </AppText>
         )}
+        <ConflictBadge recordId={stop.id} />
       </ListRow>
       <StopForecast stop={stop} />
     </Panel>

@@ -1,28 +1,38 @@
-import type { ReactNode } from 'react';
+import type { ConflictDetails } from '@stopfolio/core/trash/conflicts';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Notice } from '../../components/Notice';
-import { useConflicts } from './useConflicts';
+import { ComparisonSheet } from './ComparisonSheet';
+import { useConflict } from './useConflicts';
 
 export interface ConflictNoticeProps {
   recordId: string;
-  /** Called once the other version has replaced the current one, which an editor still holds. */
-  onRestored?: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ConflictNotice({ recordId, onRestored }: ConflictNoticeProps): ReactNode {
-  const { t } = useTranslation('trash');
-  const { conflicts, comparisonSheet, compareVersions } = useConflicts(recordId, onRestored);
-  const details = conflicts?.[0];
+export function ConflictNotice({ recordId, style }: ConflictNoticeProps): ReactNode {
+  const details = useConflict(recordId);
+  return (
+    details && (
+      <View style={style}>
+        <WaitingConflict details={details} />
+      </View>
+    )
+  );
+}
+
+function WaitingConflict({ details }: { details: ConflictDetails }): ReactNode {
+  const { t } = useTranslation('trash', { keyPrefix: 'conflicts' });
+  const [isComparing, setIsComparing] = useState(false);
   return (
     <>
-      {details && (
-        <Notice
-          tone="warning"
-          message={t('conflicts.notice')}
-          action={{ label: t('conflicts.compare'), onPress: () => compareVersions(details) }}
-        />
-      )}
-      {comparisonSheet}
+      <Notice
+        tone="warning"
+        message={t(details.loser.type === 'trip' ? 'tripNotice' : 'notice')}
+        action={{ label: t('compare'), onPress: () => setIsComparing(true) }}
+      />
+      {isComparing && <ComparisonSheet details={details} onClose={() => setIsComparing(false)} />}
     </>
   );
 }

@@ -21,6 +21,7 @@ import { MediaImage } from '../media/MediaImage';
 import { useStops } from '../stops/useStops';
 import { CurrentWeatherBadge } from '../weather/CurrentWeatherBadge';
 import { useTripProgressText } from './useTripProgressText';
+import { ConflictBadge } from '../trash/ConflictBadge';
 
 export interface TripPanelProps {
   trip: Trip;
@@ -63,6 +64,7 @@ export function TripPanel({ trip, phase }: TripPanelProps): ReactNode {
         <Row wraps gap="xs">
           {phase !== 'past' && nextStop && <CurrentWeatherBadge stop={nextStop} />}
           {phase !== 'past' && <PassportWarningBadge trip={trip} />}
+          <ConflictBadge recordId={trip.id} />
           <OfflineReadiness tripId={trip.id} />
         </Row>
       </Column>

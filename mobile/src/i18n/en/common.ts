@@ -23,8 +23,7 @@ export const common = {
   deletedMessage: '{{kind}} deleted',
   cannotOpenLink: 'No app on this device can open that.',
   fieldValues: {
-    fileCount_one: '{{count}} file',
-    fileCount_other: '{{count}} files',
+    file: 'File',
     yes: 'Yes',
     no: 'No',
   },

@@ -30,6 +30,7 @@ import type { TripTabProps } from '../../routes/tripTabs';
 import { CopyListButton } from '../../features/packing/CopyListButton';
 import { PackingItemSheet } from '../../features/packing/PackingItemSheet';
 import { QuickAddForm } from '../../features/packing/QuickAddForm';
+import { ConflictBadge } from '../../features/trash/ConflictBadge';
 
 export function PackingTab({ trip }: TripTabProps): ReactNode {
   const { t } = useTranslation('packing');
@@ -75,7 +76,7 @@ export function PackingTab({ trip }: TripTabProps): ReactNode {
         </Section>
       ))}
       <CopyListButton tripId={trip.id} />
-      {editedItem && <PackingItemSheet item={editedItem} onClose={() => setEditedItem(null)} />}
+      {editedItem && <PackingItemSheet item={items.find(({ id }) => id === editedItem.id) ?? editedItem} onClose={() => setEditedItem(null)} />}
     </ScrollContent>
   );
 }
@@ -121,8 +122,9 @@ const PackingRow = memo(
             label={t('editItem', { name })}
             onPress={() => onEdit(item)}
           />
-        }
-      />
+        }>
+        <ConflictBadge recordId={item.id} />
+      </ListRow>
     );
   },
   (previous, next) => previous.item.versionId === next.item.versionId,

@@ -69,7 +69,7 @@ function StopForm({
         dates: formatDateRange(trip.data.startDate, trip.data.endDate, 'short'),
       })}
       form={form}>
-      {stop && <ConflictNotice recordId={stop.id} onRestored={navigation.goBack} />}
+      {stop && <ConflictNotice recordId={stop.id} />}
       <Panel>
         <TextField
           label={t('fields:stop.name')}

@@ -12,7 +12,7 @@ import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { getRecordTitle, RecordRow } from '../../features/records/RecordRow';
 import { Screen } from '../../components/Screen';
-import { Section } from '../../components/Section';
+import { Column } from '../../components/Column';
 import { showSnackbar } from '../../hooks/useSnackbarStore';
 import { VirtualList } from '../../components/VirtualList';
 import { useAgeFormatter } from '../../hooks/useFormatters';
@@ -23,6 +23,8 @@ import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme/tokens';
 import { useHomeCurrency } from '../../features/settings/useHomeCurrency';
 import { useConflicts } from '../../features/trash/useConflicts';
+import { ConflictList } from '../../features/trash/ConflictList';
+import { listDiscardedConflicts } from '@stopfolio/core/trash/conflicts';
 
 export function TrashScreen(): ReactNode {
   const { t } = useTranslation(['trash', 'common']);
@@ -35,7 +37,12 @@ export function TrashScreen(): ReactNode {
     recordTypes: RECORD_TYPES,
     read: listTrash,
   });
-  const { conflicts, comparisonSheet, compareVersions } = useConflicts();
+  const conflicts = useConflicts();
+  const discardedConflicts = useStoreQuery({
+    key: ['discardedConflicts', today],
+    recordTypes: RECORD_TYPES,
+    read: listDiscardedConflicts,
+  });
   const getCaption = (record: AnyRecord): string =>
     joinCaptionParts(
       t(`common:recordTypes.${record.type}`),
@@ -53,9 +60,9 @@ export function TrashScreen(): ReactNode {
 
   return (
     <Screen title={t('title')} subtitle={t('subtitle')}>
-      {!records || !conflicts ? (
+      {!records || !conflicts || !discardedConflicts ? (
         <LoadingState />
-      ) : records.length + conflicts.length === 0 ? (
+      ) : records.length + conflicts.length + discardedConflicts.length === 0 ? (
         <EmptyState icon={Trash} title={t('empty.title')} message={t('empty.message')} />
       ) : (
         <VirtualList
@@ -63,20 +70,11 @@ export function TrashScreen(): ReactNode {
           keyExtractor={record => record.type + record.id}
           ListHeaderComponentStyle={styles.header}
           ListHeaderComponent={
-            conflicts.length === 0 ? null : (
-              <Section title={t('conflicts.title')}>
-                <Panel isList>
-                  {conflicts.map(details => (
-                    <RecordRow
-                      key={details.loser.id}
-                      record={details.loser}
-                      tone="warning"
-                      caption={getCaption(details.loser)}
-                      onPress={() => compareVersions(details)}
-                    />
-                  ))}
-                </Panel>
-              </Section>
+            conflicts.length + discardedConflicts.length === 0 ? null : (
+              <Column gap="md">
+                <ConflictList title={t('conflicts.title')} tone="warning" conflicts={conflicts} />
+                <ConflictList title={t('conflicts.discardedTitle')} tone="neutral" conflicts={discardedConflicts} />
+              </Column>
             )
           }
           renderItem={({ item }) => (
@@ -98,7 +96,6 @@ export function TrashScreen(): ReactNode {
           )}
         />
       )}
-      {comparisonSheet}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
 import { IconButton } from '../../components/IconButton';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
@@ -18,6 +19,8 @@ import { useRecord } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import type { TripTabProps } from '../../routes/tripTabs';
 import { useTripProgressText } from '../../features/trips/useTripProgressText';
+import { ConflictNotice } from '../../features/trash/ConflictNotice';
+import { spacing } from '../../theme/tokens';
 
 export interface TripDetailScreenProps {
   tripId: string;
@@ -78,6 +81,7 @@ function TripDetail({ trip, children }: { trip: Trip; children: ReactNode }): Re
           <IconButton icon={Ellipsis} label={t('menu.title')} onPress={() => setIsMenuOpen(true)} />
         </>
       }>
+      <ConflictNotice recordId={trip.id} style={styles.notice} />
       {children}
       {isMenuOpen && (
         <ActionSheet
@@ -89,3 +93,7 @@ function TripDetail({ trip, children }: { trip: Trip; children: ReactNode }): Re
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+});

@@ -68,7 +68,7 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
     : null;
   return (
     <EditorScreen title={t(trip ? 'editor.editTitle' : 'editor.newTitle')} form={form}>
-      {trip && <ConflictNotice recordId={trip.id} onRestored={navigation.goBack} />}
+      {trip && <ConflictNotice recordId={trip.id} />}
       <Panel>
         <TextField
           label={t('fields:trip.name')}

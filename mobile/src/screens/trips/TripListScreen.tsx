@@ -28,6 +28,7 @@ import { WaitingFilesBanner } from '../../features/media/WaitingFilesBanner';
 import { ImportTripButton } from '../../features/sharing/ImportTripButton';
 import { buildTripListRows } from '../../features/trips/buildTripListRows';
 import { TripPanel } from '../../features/trips/TripPanel';
+import { ReturnedTripNotices } from '../../features/trips/ReturnedTripNotices';
 
 const WIDE_COLUMN_COUNT = 3;
 
@@ -95,6 +96,7 @@ function TripGrid({ trips, today }: { trips: Trip[]; today: string }): ReactNode
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.phase}
+      ListHeaderComponent={<ReturnedTripNotices />}
       ListFooterComponent={<ImportTripButton />}
       ListFooterComponentStyle={styles.footer}
       renderItem={({ item: { phase, startsPhase, cells } }) => (

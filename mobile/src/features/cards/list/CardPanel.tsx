@@ -16,6 +16,7 @@ import { ConfirmationTag } from '../ConfirmationTag';
 import { EventRow } from '../EventRow';
 import { useCardFormatters } from '../useCardFormatters';
 import type { CardItem } from './buildCardListItems';
+import { ConflictBadge } from '../../trash/ConflictBadge';
 
 export interface CardPanelProps {
   item: CardItem;
@@ -37,20 +38,21 @@ export const CardPanel = memo(function CardPanel({
       testID="card-panel"
       onPress={() => onOpenCard(id)}
       style={[styles.panel, { borderColor: isSelected ? colors.accent : colors.panel }]}>
-      {item.kind === 'card' && <CardSummary card={data} />}
+      {item.kind === 'card' && <CardSummary id={id} card={data} />}
       {item.kind === 'transit' && (
         <ListRow icon={getCardIcon(data)} title={data.title} caption={t('inTransit')} />
       )}
       {item.kind === 'event' && (
         <EventRow event={item.event}>
           <ConfirmationTag confirmation={data.confirmation} />
+          <ConflictBadge recordId={id} />
         </EventRow>
       )}
     </Panel>
   );
 });
 
-function CardSummary({ card }: { card: CardData }): ReactNode {
+function CardSummary({ id, card }: { id: string; card: CardData }): ReactNode {
   const { t } = useTranslation('cards');
   const { formatPeriod } = useCardFormatters();
   const attachmentCount = card.attachments.length;
@@ -78,6 +80,7 @@ function CardSummary({ card }: { card: CardData }): ReactNode {
           </AppText>
         ) : null}
         <ConfirmationTag confirmation={card.confirmation} />
+        <ConflictBadge recordId={id} />
       </ListRow>
       {hasSpan(card) && (
         <View style={styles.span}>
