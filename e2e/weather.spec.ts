@@ -31,7 +31,7 @@ test('each forecast names its stop, and a stop with no coordinates has none', as
   await pressButton(page, 'Back');
   await expect(getVisibleText(page, /^\d+°C in Sapporo · /)).toBeVisible();
   expect(device.requestedUrls.filter(url => url.includes('/weather?'))).toEqual([
-    `${device.origin}/weather?lat=43.1&lon=141.4`,
+    `${device.origin}/weather?lat=43.07&lon=141.35`,
   ]);
 });
 

@@ -1,7 +1,7 @@
 // Writes the city table: the well-known part of the server's gazetteer, which is GeoNames' data.
 import { convertCity } from '@stopfolio/backend/src/geo/gazetteer/convert-city';
 import type { GazetteerEntry } from '@stopfolio/backend/src/geo/gazetteer/gazetteer-entry';
-import { COUNTRY_NAMES } from '@stopfolio/backend/src/geo/gazetteer/match-qualifier';
+import { COUNTRY_NAMES } from '@stopfolio/backend/src/geo/gazetteer/country-names';
 import { readDestinations } from '@stopfolio/backend/src/geo/gazetteer/read-destinations';
 import {
   readGeoNamesRows,

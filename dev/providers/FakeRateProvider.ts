@@ -13,6 +13,8 @@ const RATES = {
 
 export class FakeRateProvider implements RateProvider {
   async getRateTable(): Promise<RateTable> {
-    return { base: 'EUR', rates: RATES, fetchedAt: new Date().toISOString() };
+    const fetchedAt = new Date().toISOString();
+    const dates = Object.fromEntries(Object.keys(RATES).map(code => [code, fetchedAt.slice(0, 10)]));
+    return { base: 'EUR', rates: RATES, dates, fetchedAt };
   }
 }

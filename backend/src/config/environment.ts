@@ -27,6 +27,8 @@ export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: requiredTextSchema.regex(/^postgres(ql)?:\/\//, 'must begin with postgresql://'),
 });
 
+export const mediaEnvironmentSchema = z.object({ MEDIA_DIRECTORY: requiredTextSchema });
+
 export const serverEnvironmentSchema = databaseEnvironmentSchema
   .extend({
     JWT_SECRET: requiredTextSchema.refine(
@@ -34,7 +36,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema
         secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_SECRET_ALPHABET_SIZE,
       `must be at least ${MIN_SECRET_LENGTH} random characters (openssl rand -hex 32)`,
     ),
-    MEDIA_DIRECTORY: requiredTextSchema,
+    ...mediaEnvironmentSchema.shape,
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

@@ -26,9 +26,7 @@ export async function connectDatabase(
   databaseUrl: string,
   timeoutMs = DATABASE_TIMEOUT_MS,
 ): Promise<Database> {
-  await runWithConnection(databaseUrl, applyMigrations).catch((error: Error) => {
-    throw new Error(`DATABASE_URL is not usable: ${error.message}`);
-  });
+  await runWithConnection(databaseUrl, applyMigrations);
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: timeoutMs,
@@ -58,7 +56,7 @@ export async function runWithConnection<Result>(
     return await action(client).finally(() => client.end());
   } catch (error) {
     const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
-    throw new Error(message || code);
+    throw new Error(`DATABASE_URL is not usable: ${message || code}`);
   }
 }
 

@@ -18,11 +18,10 @@ export class FlightStatusClient implements FlightStatusProvider {
 
   constructor(
     private readonly options: ProviderOptions,
-    private readonly token?: string,
   ) {
     this.client = new ProviderClient({
+      ...options,
       name: 'flights',
-      timeoutMs: options.timeoutMs,
       cacheTtlMs: minutes(1),
       parseBody: body => parseJsonBody(body, flightStatusSchema),
     });
@@ -31,7 +30,6 @@ export class FlightStatusClient implements FlightStatusProvider {
   getFlightStatus({ number, date }: FlightQuery): Promise<FlightStatus> {
     return this.client.getResult(
       buildProviderUrl(this.options.url, '', { number, date }),
-      this.token ? { Authorization: `Bearer ${this.token}` } : {},
     );
   }
 }

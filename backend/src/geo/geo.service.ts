@@ -4,6 +4,7 @@ import { MAX_PLACE_COUNT, type Place } from '@stopfolio/core/maps/place';
 import { normalizeSearchText } from '@stopfolio/core/foundation/text/normalizeSearchText';
 import { LookupProviders, requireProvider } from '../lookups/lookup-providers';
 import type { Gazetteer } from './gazetteer/gazetteer';
+import { loadGazetteer } from './gazetteer/load-gazetteer';
 
 /** A less prominent town may be the namesake of a landmark: Lake Como is also in New Jersey. */
 const MIN_CONCLUSIVE_PROMINENCE = 5;
@@ -17,10 +18,7 @@ export class GeoService {
 
   /** The geocoder sees only the queries that the installed data cannot settle. */
   async searchPlaces(query: string): Promise<Place[]> {
-    this.gazetteer ??= import('./gazetteer/load-gazetteer').then(({ loadGazetteer }) =>
-      loadGazetteer(),
-    );
-    const matches = (await this.gazetteer).searchPlaces(query);
+    const matches = (await this.getGazetteer()).searchPlaces(query);
     const localPlaces = matches.map(match => match.place);
     const { geocoder } = this.providers;
     if (
@@ -44,6 +42,18 @@ export class GeoService {
   /** Never consults the gazetteer: a city's centre is not the position of an address in it. */
   searchAddresses(address: string, bias: Coordinates | null): Promise<Place[]> {
     return requireProvider(this.providers, 'geocoder').searchAddresses(address, bias);
+  }
+
+  async findElevationM(coordinates: Coordinates): Promise<number | undefined> {
+    return (await this.getGazetteer()).findElevationM(coordinates);
+  }
+
+  private getGazetteer(): Promise<Gazetteer> {
+    this.gazetteer ??= loadGazetteer().catch((error: unknown) => {
+      this.gazetteer = undefined;
+      throw error;
+    });
+    return this.gazetteer;
   }
 }
 

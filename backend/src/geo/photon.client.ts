@@ -23,8 +23,8 @@ export class PhotonClient implements Geocoder {
 
   constructor(private readonly options: ProviderOptions) {
     this.client = new ProviderClient({
+      ...options,
       name: 'geocoder',
-      timeoutMs: options.timeoutMs,
       cacheTtlMs: days(1),
       parseBody: body =>
         parseJsonBody(body, responseSchema)?.features.flatMap(feature =>

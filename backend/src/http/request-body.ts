@@ -1,5 +1,6 @@
 import { HttpStatus } from '@nestjs/common';
 import type { Request } from 'express';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ApiException, createStatusException } from '../common/api-exception';
 import { JsonScanner, type ByteRange } from './json-scanner';
 
@@ -49,7 +50,10 @@ export async function readJsonBody(
     scanner.scanChunk(chunk);
     assertWithinLimit(scanner.byteCount, maxByteCount, 'bytes');
     reserveBytes(scanner.byteCount + chunks.length * BYTES_PER_CHUNK);
-    chunks.push(chunk);
+    if (chunks.push(chunk) > 1) {
+      // Node reads up to 2 MB of one socket in a row, and every other request would wait for it.
+      await yieldToEventLoop();
+    }
   }
   assertWithinLimit(scanner.valueCount, maxValueCount, 'JSON values');
   reserveBytes(scanner.byteCount + scanner.valueCount * BYTES_PER_VALUE);

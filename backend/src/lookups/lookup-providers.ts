@@ -15,7 +15,8 @@ export interface Geocoder {
 }
 
 export interface WeatherProvider {
-  getForecast(coordinates: Coordinates): Promise<Forecast>;
+  /** `elevationM` is a town's own. In a valley, its rounded position may be far up the slope. */
+  getForecast(coordinates: Coordinates, elevationM?: number): Promise<Forecast>;
 }
 
 export interface RateProvider {

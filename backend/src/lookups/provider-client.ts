@@ -6,20 +6,22 @@ import { ApiException } from '../common/api-exception';
 
 const USER_AGENT = 'Stopfolio/1.0 (trip organizer backend)';
 const MAX_RESPONSE_BYTE_COUNT = 2 * 1024 * 1024;
-const MAX_CACHE_BYTE_COUNT = 32 * 1024 * 1024;
-const MAX_CACHE_ENTRY_COUNT = 20_000;
+const DEFAULT_CACHE_BYTE_COUNT = 3 * 1024 * 1024;
+const MAX_CACHE_ENTRY_COUNT = 5000;
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
 const MAX_RETRY_AFTER_SECONDS = 3600;
 
 export interface ProviderOptions {
   url: string;
+  /** Sent as a bearer token. Photon and Frankfurter reject a key among the URL's parameters. */
+  token?: string;
   timeoutMs: number;
 }
 
-interface ProviderClientOptions<Result> {
+interface ProviderClientOptions<Result> extends Omit<ProviderOptions, 'url'> {
   name: string;
-  timeoutMs: number;
   cacheTtlMs: number;
+  cacheByteCount?: number;
   /** Returns undefined for a body that is not in the provider's documented shape. */
   parseBody(body: Buffer): Result | undefined;
 }
@@ -37,7 +39,7 @@ export class ProviderClient<Result extends object> {
     this.cache = new LRUCache({
       ttl: options.cacheTtlMs,
       max: MAX_CACHE_ENTRY_COUNT,
-      maxSize: MAX_CACHE_BYTE_COUNT,
+      maxSize: options.cacheByteCount ?? DEFAULT_CACHE_BYTE_COUNT,
       // The eviction of a pending entry must not fail the requests that wait for it.
       ignoreFetchAbort: true,
       fetchMethod: async (url, _staleResult, { context: headers, options: entryOptions }) => {
@@ -79,11 +81,11 @@ export class ProviderClient<Result extends object> {
     url: string,
     headers: Record<string, string>,
   ): Promise<AxiosResponse<Buffer>> {
-    const { timeoutMs } = this.options;
+    const { timeoutMs, token } = this.options;
     const signal = AbortSignal.timeout(timeoutMs);
     try {
       return await axios.get<Buffer>(url, {
-        headers: { ...headers, 'User-Agent': USER_AGENT },
+        headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }), 'User-Agent': USER_AGENT },
         responseType: 'arraybuffer',
         maxContentLength: MAX_RESPONSE_BYTE_COUNT,
         maxRedirects: 0,

@@ -1,5 +1,6 @@
 import { Logger } from '@nestjs/common';
 import { setUpStubServer } from '@stopfolio/dev/providers/StubServer';
+import { resolveBaseUrl } from '../weather/open-meteo.client';
 import { createConfiguredProviders } from './create-configured-providers';
 import { ProviderClient } from './provider-client';
 
@@ -11,11 +12,11 @@ const CLIENTS = {
   geocoder: {
     sendRequest: geocoder => geocoder.searchPlaces('Gion'),
     body: { type: 'FeatureCollection', features: [] },
-    expectedRequest: { path: '/photon/api', query: { q: 'Gion', limit: '5' } },
+    expectedRequest: { path: '/photon/api', query: { q: 'Gion', limit: '5' }, authorization: 'Bearer secret' },
     expectedResult: [],
   },
   weather: {
-    sendRequest: weather => weather.getForecast({ lat: 35, lon: 135.8 }),
+    sendRequest: weather => weather.getForecast({ lat: 35, lon: 135.8 }, 0),
     body: {
       timezone: 'Asia/Tokyo',
       current: { time: '2027-06-01T21:00', temperature_2m: 0, weather_code: 2, is_day: 0 },
@@ -32,6 +33,7 @@ const CLIENTS = {
         apikey: 'secret',
         latitude: '35',
         longitude: '135.8',
+        elevation: '0',
         current: 'temperature_2m,weather_code,is_day',
         daily: 'weather_code,temperature_2m_min,temperature_2m_max',
         timezone: 'auto',
@@ -51,19 +53,20 @@ const CLIENTS = {
   rates: {
     sendRequest: rates => rates.getRateTable(),
     body: [
-      createRateRow('EUR', 1),
+      createRateRow('EUR', 1, '2027-07-01'),
       createRateRow('USD', 1.1),
       createRateRow('VND', 27500, '2027-05-28'),
       createRateRow('XAU', 0.0004),
-      createRateRow('USDT', 1.1),
+      createRateRow('USDT', 1.1, '2027-07-01'),
       createRateRow('JPY', null),
       createRateRow('GBP', 0),
       createRateRow('ARS', 900, '2026-01-01'),
     ],
-    expectedRequest: { path: '/v2/rates', query: { base: 'EUR' } },
+    expectedRequest: { path: '/v2/rates', query: { base: 'EUR' }, authorization: `Basic ${btoa('ana:secret')}` },
     expectedResult: {
       base: 'EUR',
       rates: { EUR: 1, USD: 1.1, VND: 27500 },
+      dates: { USD: '2027-06-01', VND: '2027-05-28' },
       fetchedAt: expect.stringMatching(/Z$/),
     },
   },
@@ -115,7 +118,8 @@ describe.each(Object.entries(CLIENTS))(
       client = createConfiguredProviders({
         PHOTON_URL: ` ${provider.origin}/photon/ `,
         OPEN_METEO_URL: `${provider.origin}?apikey=secret`,
-        FRANKFURTER_URL: provider.origin,
+        PHOTON_TOKEN: 'secret',
+        FRANKFURTER_URL: provider.origin.replace('//', '//ana:secret@'),
         FLIGHT_STATUS_URL: `${provider.origin}/status`,
         FLIGHT_STATUS_TOKEN: 'secret',
         TILE_URL: `${provider.origin}/{z}/{x}/{y}@2x.png?key=secret`,
@@ -169,6 +173,14 @@ describe.each(Object.entries(CLIENTS))(
     });
   },
 );
+
+test.each([
+  ['https://api.open-meteo.com/?apikey=key', 'https://customer-api.open-meteo.com/?apikey=key'],
+  ['https://api.open-meteo.com/', 'https://api.open-meteo.com/'],
+  ['https://weather.example.com/?apikey=key', 'https://weather.example.com/?apikey=key'],
+])('the Open-Meteo URL %s resolves to %s', (url, expectedUrl) => {
+  expect(resolveBaseUrl(url)).toBe(expectedUrl);
+});
 
 test('a response that never ends exceeds the timeout', async () => {
   provider.handleRequest = response => response.write('{');

@@ -13,7 +13,7 @@ import {
 } from '../lookups/provider-client';
 
 const BASE_CURRENCY = 'EUR';
-/** Each row has its own date, but the app shows one date for the whole table. */
+/** A rate this far behind the others has lost its source. */
 const MAX_ROW_LAG_DAY_COUNT = 14;
 
 const responseSchema = z.array(
@@ -30,8 +30,8 @@ export class FrankfurterClient implements RateProvider {
 
   constructor(private readonly options: ProviderOptions) {
     this.client = new ProviderClient({
+      ...options,
       name: 'rates',
-      timeoutMs: options.timeoutMs,
       cacheTtlMs: hours(1),
       parseBody: parseRateTable,
     });
@@ -46,23 +46,20 @@ export class FrankfurterClient implements RateProvider {
 
 /** Omits metals and cryptocurrencies. A new instance's empty table is invalid. */
 function parseRateTable(body: Buffer): RateTable | undefined {
-  const rows = parseJsonBody(body, responseSchema) ?? [];
-  const latestDate = rows.reduce((latest, { date }) => (date > latest ? date : latest), '');
-  const entries = rows.flatMap(({ date, quote, rate }) =>
-    rate !== null &&
-    rate > 0 &&
-    quote !== BASE_CURRENCY &&
-    findCurrency(quote) &&
-    countDaysBetween(date, latestDate) <= MAX_ROW_LAG_DAY_COUNT
-      ? [[quote, rate] as const]
+  const rows = (parseJsonBody(body, responseSchema) ?? []).flatMap(({ date, quote, rate }) =>
+    rate !== null && rate > 0 && quote !== BASE_CURRENCY && findCurrency(quote)
+      ? { date, quote, rate }
       : [],
   );
-  if (entries.length === 0) {
+  if (rows.length === 0) {
     return undefined;
   }
+  const latestDate = rows.reduce((latest, { date }) => (date > latest ? date : latest), '');
+  const currentRows = rows.filter(({ date }) => countDaysBetween(date, latestDate) <= MAX_ROW_LAG_DAY_COUNT);
   return {
     base: BASE_CURRENCY,
-    rates: { [BASE_CURRENCY]: 1, ...Object.fromEntries(entries) },
+    rates: { [BASE_CURRENCY]: 1, ...Object.fromEntries(currentRows.map(row => [row.quote, row.rate])) },
+    dates: Object.fromEntries(currentRows.map(row => [row.quote, row.date])),
     fetchedAt: new Date().toISOString(),
   };
 }

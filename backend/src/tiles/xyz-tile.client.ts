@@ -3,6 +3,7 @@ import type { TileIndex } from '@stopfolio/core/maps/tileSource';
 import type { TileImage, TileProvider } from '../lookups/lookup-providers';
 import { ProviderClient, type ProviderOptions } from '../lookups/provider-client';
 
+const CACHE_BYTE_COUNT = 16 * 1024 * 1024;
 const SIGNATURE_BYTE_COUNT = 12;
 const IMAGE_SIGNATURES: [contentType: string, hexPattern: RegExp][] = [
   ['image/png', /^89504e470d0a1a0a/],
@@ -18,9 +19,10 @@ export class XyzTileClient implements TileProvider {
     readonly attribution: string,
   ) {
     this.client = new ProviderClient({
+      ...options,
       name: 'tiles',
-      timeoutMs: options.timeoutMs,
       cacheTtlMs: days(7),
+      cacheByteCount: CACHE_BYTE_COUNT,
       parseBody: parseTileImage,
     });
   }

@@ -15,6 +15,7 @@ import {
   type ProviderOptions,
 } from '../lookups/provider-client';
 
+const FREE_API_HOSTNAME = 'api.open-meteo.com';
 const ATTRIBUTION = { text: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' };
 
 const WMO_CODES: [WeatherCondition, number[]][] = [
@@ -49,18 +50,19 @@ export class OpenMeteoClient implements WeatherProvider {
 
   constructor(private readonly options: ProviderOptions) {
     this.client = new ProviderClient({
+      ...options,
       name: 'weather',
-      timeoutMs: options.timeoutMs,
       cacheTtlMs: minutes(15),
       parseBody: parseForecast,
     });
   }
 
-  getForecast({ lat, lon }: Coordinates): Promise<Forecast> {
+  getForecast({ lat, lon }: Coordinates, elevationM?: number): Promise<Forecast> {
     return this.client.getResult(
-      buildProviderUrl(this.options.url, '/v1/forecast', {
+      buildProviderUrl(resolveBaseUrl(this.options.url), '/v1/forecast', {
         latitude: lat,
         longitude: lon,
+        ...(elevationM !== undefined && { elevation: elevationM }),
         current: 'temperature_2m,weather_code,is_day',
         daily: 'weather_code,temperature_2m_min,temperature_2m_max',
         timezone: 'auto',
@@ -68,6 +70,15 @@ export class OpenMeteoClient implements WeatherProvider {
       }),
     );
   }
+}
+
+/** The free API answers a request that has a key with a redirect to the customers' host. */
+export function resolveBaseUrl(baseUrl: string): string {
+  const url = new URL(baseUrl);
+  if (url.hostname === FREE_API_HOSTNAME && url.searchParams.has('apikey')) {
+    url.hostname = `customer-${FREE_API_HOSTNAME}`;
+  }
+  return url.href;
 }
 
 /** A null temperature removes its entry, so that it is never shown as 0°. */

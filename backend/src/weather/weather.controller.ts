@@ -1,8 +1,8 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation, ApiTags } from '@nestjs/swagger';
-import { roundCoordinates } from '@stopfolio/core/foundation/coordinates';
-import type { Forecast } from '@stopfolio/core/weather/forecast';
+import { getForecastPosition, type Forecast } from '@stopfolio/core/weather/forecast';
 import { LookupRoute } from '../auth/lookup-route.decorator';
+import { GeoService } from '../geo/geo.service';
 import { LookupProviders, requireProvider } from '../lookups/lookup-providers';
 import { ForecastDto, WeatherQueryDto } from './dto/weather.dto';
 
@@ -10,12 +10,14 @@ import { ForecastDto, WeatherQueryDto } from './dto/weather.dto';
 @Controller('weather')
 @LookupRoute(120)
 export class WeatherController {
-  constructor(private readonly providers: LookupProviders) {}
+  constructor(private readonly providers: LookupProviders, private readonly geoService: GeoService) {}
 
   @Get()
-  @ApiOperation({ summary: 'Current weather and the daily forecast at a position rounded to 0.1°' })
+  @ApiOperation({ summary: 'Current weather and the daily forecast at a position rounded to 0.01°' })
   @ApiOkResponse({ type: ForecastDto })
-  getForecast(@Query() query: WeatherQueryDto): Promise<Forecast> {
-    return requireProvider(this.providers, 'weather').getForecast(roundCoordinates(query));
+  async getForecast(@Query() query: WeatherQueryDto): Promise<Forecast> {
+    const provider = requireProvider(this.providers, 'weather');
+    const position = getForecastPosition(query);
+    return provider.getForecast(position, await this.geoService.findElevationM(position));
   }
 }

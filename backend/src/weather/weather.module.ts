@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
+import { GeoModule } from '../geo/geo.module';
 import { WeatherController } from './weather.controller';
 
-@Module({ controllers: [WeatherController] })
+@Module({ imports: [GeoModule], controllers: [WeatherController] })
 export class WeatherModule {}

@@ -89,7 +89,7 @@ const PAYLOAD_TABLE = {
   },
   weather: {
     actions: [({ store, api, stop }) => refreshForecast(store, api, stop.data)],
-    listExpectedRequests: () => [describeGet('/weather', { lat: '35', lon: '135.8' })],
+    listExpectedRequests: () => [describeGet('/weather', { lat: '35.02', lon: '135.75' })],
   },
   rates: {
     actions: [({ store, api }) => refreshRates(store, api)],

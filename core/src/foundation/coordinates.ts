@@ -17,9 +17,9 @@ export function findCoordinates({
   return lat === null || lon === null ? null : { lat, lon };
 }
 
-/** Rounds to 0.1°, about 11 km: the precision that look-ups may disclose. */
-export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
-  return { lat: Number(lat.toFixed(1)), lon: Number(lon.toFixed(1)) };
+/** Limits what a look-up discloses: one decimal digit is about 11 km. */
+export function roundCoordinates({ lat, lon }: Coordinates, digitCount = 1): Coordinates {
+  return { lat: Number(lat.toFixed(digitCount)), lon: Number(lon.toFixed(digitCount)) };
 }
 
 /** The equivalent longitude in [−180, 180). */

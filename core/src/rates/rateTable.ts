@@ -5,12 +5,14 @@ import {
   serializeDecimal,
   type ExactDecimal,
 } from '../foundation/money/exactDecimal';
-import { currencyCodeSchema } from '../records/fieldSchemas';
+import { calendarDateSchema, currencyCodeSchema } from '../records/fieldSchemas';
 
 /** The body of `GET /rates`. Each rate is units of its currency per unit of `base`. */
 export const rateTableSchema = z.object({
   base: currencyCodeSchema,
   rates: z.record(currencyCodeSchema, z.number().positive()),
+  /** The day for which each rate was published. A table cached by release 1.0.0 has none. */
+  dates: z.record(currencyCodeSchema, calendarDateSchema).optional(),
   /** ISO instant at which the server received the table from its provider. */
   fetchedAt: z.iso.datetime(),
 });
@@ -43,4 +45,10 @@ export function findRate(
       ? divideDecimal(convertNumberToDecimal(toRate), convertNumberToDecimal(fromRate))
       : null;
   return rate && isRateInRange(rate) ? serializeDecimal(rate) : null;
+}
+
+/** The date of the oldest rate among `currencies`, or without one the table's latest date. */
+export function findRateDate({ dates = {} }: RateTable, currencies: string[] = []): string | undefined {
+  const [oldestDate] = currencies.flatMap(currency => dates[currency] ?? []).sort();
+  return oldestDate ?? Object.values(dates).sort().at(-1);
 }

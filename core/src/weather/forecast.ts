@@ -1,8 +1,14 @@
 import * as z from 'zod';
+import { roundCoordinates, type Coordinates } from '../foundation/coordinates';
 import { calendarDateSchema, nameSchema } from '../records/fieldSchemas';
 
 /** The length of a forecast, today included. */
 export const FORECAST_DAY_COUNT = 16;
+
+/** Rounds to about 1 km, which names a town but no address, and tells a valley from its peaks. */
+export function getForecastPosition(coordinates: Coordinates): Coordinates {
+  return roundCoordinates(coordinates, 2);
+}
 
 const conditionSchema = z.enum([
   'clear',

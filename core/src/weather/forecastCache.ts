@@ -1,8 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { ApiClient } from '../api/ApiClient';
-import { roundCoordinates, type Coordinates } from '../foundation/coordinates';
+import type { Coordinates } from '../foundation/coordinates';
 import type { RecordStore } from '../storage/RecordStore';
-import { forecastSchema, type Forecast } from './forecast';
+import { forecastSchema, getForecastPosition, type Forecast } from './forecast';
 
 export const FORECAST_KEY_PREFIX = 'weather.forecast/';
 
@@ -14,7 +14,7 @@ export interface CachedForecast extends Forecast {
 
 /** Keyed by position, so a stop that moves never shows the forecast of its former location. */
 export function getForecastKey(coordinates: Coordinates): string {
-  const { lat, lon } = roundCoordinates(coordinates);
+  const { lat, lon } = getForecastPosition(coordinates);
   return `${FORECAST_KEY_PREFIX}${lat},${lon}`;
 }
 
@@ -23,7 +23,7 @@ export function isForecastFresh(forecast: CachedForecast | null, timeMs: number)
   return forecast !== null && Math.abs(timeMs - forecast.fetchedAtMs) < FORECAST_TTL_MS;
 }
 
-/** Sends only the position, rounded to 0.1°. On failure it rejects and keeps the cached forecast. */
+/** Sends only the rounded position. On failure it rejects and keeps the cached forecast. */
 export async function refreshForecast(
   store: RecordStore,
   apiClient: ApiClient,
@@ -32,7 +32,7 @@ export async function refreshForecast(
   const response = await apiClient.requestJson({
     purpose: 'weather',
     path: '/weather',
-    query: { ...roundCoordinates(coordinates) },
+    query: { ...getForecastPosition(coordinates) },
   });
   const forecast = { ...forecastSchema.parse(response), fetchedAtMs: store.clock.getTimeMs() };
   await store.setLocalValue(getForecastKey(coordinates), forecast);

@@ -33,6 +33,7 @@ export function convertCity(row: GeoNamesRow): GazetteerEntry {
     // The number of translations measures how well known a town is abroad.
     prominence: Math.log10((row.population + 1) * (alternateNames.length + 1)),
     regionCode,
+    elevationM: row.elevationM,
     synonyms,
     alternateNames,
   };

@@ -1,12 +1,17 @@
 import { calculateDistanceKm } from '@stopfolio/core/foundation/coordinates';
 import { placeListSchema } from '@stopfolio/core/maps/place';
+import { readFileSync } from 'node:fs';
 import { GeoService } from '../geo.service';
+import { Gazetteer } from './gazetteer';
+import { INDEX_PATH } from './index-format';
 import { readAirports } from './read-airports';
 import { readDestinations } from './read-destinations';
 import { readGeoNamesRows } from './read-geonames-rows';
+import { writeIndexFile } from './write-index-file';
 
 const providers = { geocoder: null };
 const service = new GeoService(providers);
+beforeAll(writeIndexFile, 300_000);
 afterEach(() => {
   providers.geocoder = null;
 });
@@ -56,6 +61,27 @@ test.each([
   'a '.repeat(500),
 ])('%# finds nothing for an address or nonsense', async query => {
   expect(await service.searchPlaces(query)).toEqual([]);
+});
+
+test('the first search reads under 1% of the index', () => {
+  const bytes = readFileSync(INDEX_PATH);
+  let readByteCount = 0;
+  const gazetteer = new Gazetteer((start, end) => {
+    readByteCount += end - start;
+    return bytes.toString('utf8', start, end);
+  }, bytes.length);
+  expect(gazetteer.searchPlaces('Kyoto')[0].place.name).toBe('Kyoto');
+  expect(readByteCount).toBeLessThan(bytes.length / 100);
+});
+
+test.each([
+  ['Zermatt', 1608],
+  ['Chamonix', 1060],
+  ['Lauterbrunnen', 787],
+  ['Wengen, Switzerland', 1280],
+])('the position of %s has the elevation of the town', async (query, expectedElevationM) => {
+  const [place] = await service.searchPlaces(query);
+  expect(Math.abs((await service.findElevationM(place)) - expectedElevationM)).toBeLessThan(30);
 });
 
 test('the geocoder is asked only when the installed data is inconclusive', async () => {

@@ -1,15 +1,22 @@
-import { MAX_PLACE_COUNT, type Place } from '@stopfolio/core/maps/place';
+import type { Coordinates } from '@stopfolio/core/foundation/coordinates';
 import { normalizeSearchText } from '@stopfolio/core/foundation/text/normalizeSearchText';
 import { splitSearchWords } from '@stopfolio/core/foundation/text/splitSearchWords';
-import type { GazetteerEntry } from './gazetteer-entry';
-import { matchesQualifier } from './match-qualifier';
+import { MAX_PLACE_COUNT, type Place } from '@stopfolio/core/maps/place';
+import {
+  FOOTER_LENGTH,
+  getAirportKey,
+  getPositionKey,
+  MAX_ENTRY_BYTE_COUNT,
+  type IndexDirectory,
+  type IndexedEntry,
+  type ReadText,
+} from './index-format';
 import { NameIndex } from './name-index';
 
 const MAX_QUALIFIER_WORD_COUNT = 6;
-// A score is an entry's prominence less these penalties.
+// A match's score is that of its name less these penalties.
 const LOWERCASE_CODE_PENALTY = 1.5;
 const PREFIX_PENALTY = 2.7;
-const ALTERNATE_NAME_PENALTY = 1.6;
 
 export interface GazetteerMatch {
   place: Place;
@@ -18,91 +25,83 @@ export interface GazetteerMatch {
   isApproximate: boolean;
 }
 
-type IndexedEntry = Pick<GazetteerEntry, 'place' | 'prominence' | 'regionCode'>;
-
 /** Place search by name prefix, with an optional region or country after the name. */
 export class Gazetteer {
-  private readonly entries: IndexedEntry[] = [];
-  private readonly airportsByCode = new Map<string, IndexedEntry>();
-  /** A value is twice the entry's index, plus one for an alternate name. */
-  private readonly nameIndex = new NameIndex();
+  private readonly directory: IndexDirectory;
+  private readonly nameIndex: NameIndex;
 
-  addEntries(entries: GazetteerEntry[]): void {
-    for (const { place, prominence, regionCode, synonyms, alternateNames, iataCode } of entries) {
-      const entry = { place, prominence, regionCode };
-      const entryIndex = this.entries.push(entry) - 1;
-      const indexedNames = new Set(['']);
-      [place.name, ...synonyms, ...alternateNames].forEach((name, nameIndex) => {
-        const normalizedName = normalizeSearchText(name);
-        if (!indexedNames.has(normalizedName)) {
-          indexedNames.add(normalizedName);
-          this.nameIndex.addName(
-            normalizedName,
-            entryIndex * 2 + Number(nameIndex > synonyms.length),
-          );
-        }
-      });
-      if (iataCode) {
-        this.airportsByCode.set(iataCode.toLowerCase(), entry);
-      }
-    }
-    this.nameIndex.packRows();
+  constructor(
+    private readonly readText: ReadText,
+    indexByteCount: number,
+  ) {
+    const footerStart = indexByteCount - FOOTER_LENGTH;
+    this.directory = JSON.parse(readText(Number(readText(footerStart, indexByteCount)), footerStart));
+    this.nameIndex = new NameIndex(this.directory.blocks, readText);
   }
 
   /** Best first. Every word of `query` must match, so a street address finds nothing. */
   searchPlaces(query: string): GazetteerMatch[] {
     const words = splitSearchWords(query);
+    const name = words.join('');
     const ranking = new Ranking();
-    const airport = this.airportsByCode.get(words.join('').replace(/airport$/, ''));
-    if (airport) {
+    this.nameIndex.visitExactMatches(getAirportKey(name.replace(/airport$/, '')), (offset, score) =>
       // "GOA" is Genoa's airport, but "Goa" is in India.
-      ranking.addEntry(
-        airport,
-        /\p{Lu}{3}/u.test(query) ? Infinity : airport.prominence - LOWERCASE_CODE_PENALTY,
-      );
-    }
+      ranking.addEntry(offset, /\p{Lu}{3}/u.test(query) ? Infinity : score - LOWERCASE_CODE_PENALTY),
+    );
+    this.nameIndex.visitPrefixMatches(name, (offset, score, isExact) =>
+      ranking.addEntry(offset, isExact ? score : score - PREFIX_PENALTY),
+    );
     const minNameWordCount = Math.max(1, words.length - MAX_QUALIFIER_WORD_COUNT);
-    for (let wordCount = words.length; wordCount >= minNameWordCount; wordCount--) {
+    for (let wordCount = words.length - 1; wordCount >= minNameWordCount; wordCount--) {
       const qualifier = words.slice(wordCount).join('');
-      this.nameIndex.visitPrefixMatches(words.slice(0, wordCount).join(''), (value, isExact) => {
-        if (!qualifier || (isExact && matchesQualifier(this.getEntry(value), qualifier))) {
-          this.rankMatch(ranking, value, isExact ? 0 : PREFIX_PENALTY);
+      this.nameIndex.visitExactMatches(words.slice(0, wordCount).join(''), (offset, score) => {
+        if (this.matchesQualifier(this.readEntry(offset), qualifier)) {
+          ranking.addEntry(offset, score);
         }
       });
     }
     const isApproximate = ranking.rows.length === 0;
     if (isApproximate && !/\d/.test(query)) {
-      this.nameIndex.visitApproximateMatches(words.join(''), value =>
-        this.rankMatch(ranking, value, 0),
-      );
+      this.nameIndex.visitApproximateMatches(name, ranking.addEntry);
     }
-    return ranking.rows.map(({ entry: { place, prominence } }) => ({
-      place,
-      prominence,
-      isApproximate,
-    }));
+    return ranking.rows.map(({ entryOffset }) => {
+      const { place, prominence } = this.readEntry(entryOffset);
+      return { place, prominence, isApproximate };
+    });
   }
 
-  private rankMatch(ranking: Ranking, value: number, penalty: number): void {
-    const entry = this.getEntry(value);
-    ranking.addEntry(entry, entry.prominence - penalty - (value % 2) * ALTERNATE_NAME_PENALTY);
+  /** The elevation of the best-known settlement that has the same forecast position. */
+  findElevationM(coordinates: Coordinates): number | undefined {
+    const ranking = new Ranking();
+    this.nameIndex.visitExactMatches(getPositionKey(coordinates), ranking.addEntry);
+    const [best] = ranking.rows;
+    return best && this.readEntry(best.entryOffset).elevationM;
   }
 
-  private getEntry(value: number): IndexedEntry {
-    return this.entries[value >> 1] as IndexedEntry;
+  /** Whether the normalized `qualifier` begins the entry's region, its country, or both in order. */
+  private matchesQualifier({ place, regionCode }: IndexedEntry, qualifier: string): boolean {
+    const countryNames = this.directory.countryNames[place.countryCode ?? ''] ?? [''];
+    return ['', normalizeSearchText(place.region), regionCode?.toLowerCase() ?? '', place.kind].some(
+      prefix => countryNames.some(countryName => (prefix + countryName).startsWith(qualifier)),
+    );
+  }
+
+  private readEntry(entryOffset: number): IndexedEntry {
+    const text = this.readText(entryOffset, entryOffset + MAX_ENTRY_BYTE_COUNT);
+    return JSON.parse(text.slice(0, text.indexOf('\n')));
   }
 }
 
 /** The highest-scoring distinct entries, best first. */
 class Ranking {
-  rows: { entry: IndexedEntry; score: number }[] = [];
+  rows: { entryOffset: number; score: number }[] = [];
 
-  addEntry(entry: IndexedEntry, score: number): void {
+  readonly addEntry = (entryOffset: number, score: number): void => {
     const minScore = this.rows[MAX_PLACE_COUNT - 1]?.score ?? -Infinity;
-    if (score > minScore && !this.rows.some(row => row.entry === entry && row.score >= score)) {
-      this.rows = [...this.rows.filter(row => row.entry !== entry), { entry, score }]
+    if (score > minScore && !this.rows.some(row => row.entryOffset === entryOffset && row.score >= score)) {
+      this.rows = [...this.rows.filter(row => row.entryOffset !== entryOffset), { entryOffset, score }]
         .sort((left, right) => right.score - left.score)
         .slice(0, MAX_PLACE_COUNT);
     }
-  }
+  };
 }

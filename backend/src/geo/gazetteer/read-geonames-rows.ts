@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 const CHUNK_BYTE_COUNT = 512 * 1024;
+const NO_ELEVATION = -9999;
 
 export interface GeoNamesRow {
   name: string;
@@ -14,6 +15,7 @@ export interface GeoNamesRow {
   countryCode: string;
   regionCode: string;
   population: number;
+  elevationM: number | undefined;
   timeZone: string;
 }
 
@@ -43,8 +45,10 @@ function parseRow(line: string): GeoNamesRow {
     8: countryCode = '',
     10: regionCode = '',
     14: population,
+    16: terrainElevation,
     17: timeZone = '',
   } = line.split('\t');
+  const elevationM = Number(terrainElevation || NO_ELEVATION);
   return {
     name,
     asciiName,
@@ -55,6 +59,7 @@ function parseRow(line: string): GeoNamesRow {
     countryCode,
     regionCode,
     population: Number(population),
+    elevationM: elevationM === NO_ELEVATION ? undefined : elevationM,
     timeZone,
   };
 }

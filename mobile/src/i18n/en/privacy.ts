@@ -24,7 +24,7 @@ export const privacy = {
       description: 'The place or address you enter, and the rough area of its stop.',
     },
     mapTiles: { title: 'Map images', description: 'The map area around your stops and addresses.' },
-    weather: { title: 'Weather', description: 'Each stop’s position, rounded to about 10 km.' },
+    weather: { title: 'Weather', description: 'Each stop’s position, rounded to about 1 km.' },
     rates: {
       title: 'Exchange rates',
       description:

@@ -1,6 +1,5 @@
 import { COUNTRIES } from '@stopfolio/core/foundation/regions/regions';
 import { normalizeSearchText } from '@stopfolio/core/foundation/text/normalizeSearchText';
-import type { GazetteerEntry } from './gazetteer-entry';
 
 const COUNTRY_ALIASES: Record<string, string[]> = {
   AE: ['UAE'],
@@ -25,14 +24,3 @@ export const COUNTRY_NAMES = new Map(
     ];
   }),
 );
-
-/** Whether the normalized `qualifier` begins the entry's region, its country, or both in order. */
-export function matchesQualifier(
-  { place, regionCode }: Pick<GazetteerEntry, 'place' | 'regionCode'>,
-  qualifier: string,
-): boolean {
-  const countryNames = COUNTRY_NAMES.get(place.countryCode ?? '') ?? [''];
-  return ['', normalizeSearchText(place.region), regionCode?.toLowerCase() ?? '', place.kind].some(
-    prefix => countryNames.some(countryName => (prefix + countryName).startsWith(qualifier)),
-  );
-}
