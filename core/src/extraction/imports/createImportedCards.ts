@@ -61,7 +61,13 @@ function distributeSeats(booking: FoundBooking): FoundBooking {
 }
 
 function createCard(booking: FoundBooking, airports: AirportDirectory): ImportedCard {
-  const { form, ...proposal } = proposeCard(booking, airports);
+  const fields = { ...booking.fields };
+  // A code names its airport, whatever was read as the name, and stands in for an unknown one.
+  for (const place of ['origin', 'destination'] as const) {
+    const code = fields[`${place}Code`];
+    fields[place] = code && airports.findByCode(code.value) ? code : (fields[place] ?? code);
+  }
+  const { form, ...proposal } = proposeCard({ ...booking, fields }, airports);
   const ticketsByTravelerId = new Map<string, OriginalFile>();
   const travelers = form.travelers.map((traveler, index) => {
     const { barcode = null, ticket } = booking.travelers[index] ?? {};

@@ -1,6 +1,8 @@
 import PostalMime from 'postal-mime';
 import { addCalendarDays } from '../../../foundation/time/calendarDates';
+import { BOOKING_FAMILIES } from '../../bookings/Booking';
 import type { BookingReader } from '../model/BookingReader';
+import { CONFIDENCE, createFields, type FoundBooking } from '../model/FoundBooking';
 import { assertMarkupSize } from '../model/ImportError';
 import { parseIsoTimestamp } from '../values/timestamps';
 import { readHtml } from './readTextFiles';
@@ -18,7 +20,7 @@ export const readMail: BookingReader = async (bytes, context) => {
   return {
     text: texts[0] ?? heading,
     referenceDate,
-    sections: [{ bookings: html.bookings, texts }],
+    sections: [{ bookings: html.bookings, texts, reviseBookings: bookings => bookings.map(booking => addSenderTitle(booking, mail.from?.name)) }],
     enclosedFiles: mail.attachments.map(({ filename, content, related, disposition }) => ({
       name: filename ?? '',
       bytes: new Uint8Array(content as ArrayBuffer),
@@ -26,3 +28,10 @@ export const readMail: BookingReader = async (bytes, context) => {
     })),
   };
 };
+
+/** A small hotel or restaurant may name itself only as the sender. */
+function addSenderTitle(booking: FoundBooking, senderName: string | undefined): FoundBooking {
+  return booking.fields.title || BOOKING_FAMILIES[booking.kind] === 'journey'
+    ? booking
+    : { ...booking, fields: { ...booking.fields, ...createFields({ title: senderName }, CONFIDENCE.doubtful) } };
+}

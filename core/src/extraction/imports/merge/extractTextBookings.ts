@@ -2,7 +2,7 @@ import { LIMITS } from '../../../foundation/limits';
 import type { Booking } from '../../bookings/Booking';
 import { extractBookings } from '../../bookings/extractBookings';
 import type { ExtractionContext } from '../../bookings/ExtractionContext';
-import { CONFIDENCE, createTravelers, type FoundBooking } from '../model/FoundBooking';
+import { CONFIDENCE, createTravelers, limitConfidence, type FoundBooking } from '../model/FoundBooking';
 import { mergeReadings, rateReading } from './mergeBookingLists';
 
 /** Runs the text extractor on each rendering of one content. The best reading decides. */
@@ -14,14 +14,9 @@ export function extractTextBookings(texts: string[], context: ExtractionContext)
 }
 
 function convertBooking(booking: Booking): FoundBooking {
-  const entries = Object.entries(booking.fields).flatMap(([field, value]) =>
-    value
-      ? [[field, { ...value, confidence: Math.min(value.confidence, CONFIDENCE.printed) }]]
-      : [],
-  );
   return {
     ...booking,
-    fields: Object.fromEntries(entries),
+    fields: limitConfidence(booking.fields, CONFIDENCE.printed),
     travelers: booking.travelers.flatMap(createTravelers),
     isStructured: false,
     originals: [],

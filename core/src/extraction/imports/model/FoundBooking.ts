@@ -62,6 +62,12 @@ export function createFields(
   );
 }
 
+export function limitConfidence(fields: BookingFields, maxConfidence: number): BookingFields {
+  return Object.fromEntries(
+    Object.entries(fields).flatMap(([field, value]) => (value ? [[field, { ...value, confidence: Math.min(value.confidence, maxConfidence) }]] : [])),
+  );
+}
+
 /** An empty list when nothing is known about the traveler. */
 export function createTravelers({
   name = '',

@@ -1,5 +1,5 @@
 import type { TextBox } from '../../../foundation/adapters/TextRecognizer';
-import { getDistance } from '../../../foundation/geometry';
+import { getDistance, type Size } from '../../../foundation/geometry';
 import { buildRows, type PlacedBox } from '../../receipts/layout/buildRows';
 
 /** Words that stand together in a row. */
@@ -17,6 +17,8 @@ const MIN_CELL_GAP = 0.9;
 /** Bounds the cost of a page that draws each letter of its small print separately. */
 const MAX_BOX_COUNT = 4000;
 const MAX_COLUMN_INDEX = 200;
+const MIN_PHONE_ASPECT_RATIO = 1.7;
+const STATUS_BAR_FRACTION = 0.06;
 
 /** The rows of a page. Text that runs in another direction, such as a ticket's stub, comes last. */
 export function layOutPage(boxes: TextBox[]): Cell[][] {
@@ -51,6 +53,13 @@ export function formatRows(rows: Cell[][]): string {
       '',
     );
   return rows.map(formatRow).join('\n');
+}
+
+/** The clock at the top of a phone's screenshot is no time of the booking. */
+export function removeStatusBar(boxes: TextBox[], { width, height }: Size): TextBox[] {
+  const isAtTop = ({ corners }: TextBox): boolean => corners[3].y < STATUS_BAR_FRACTION * height;
+  const hasClock = boxes.some(box => isAtTop(box) && /^\d\d?[:.]\d\d\b/.test(box.text));
+  return hasClock && height > MIN_PHONE_ASPECT_RATIO * width ? boxes.filter(box => !isAtTop(box)) : boxes;
 }
 
 /** Some programs make text bold by printing it twice. */

@@ -7,14 +7,17 @@ import { calculateStoredSize } from '../../../media/storedSizes';
 import type { Barcode } from '../../../records/cardTraveler';
 import { selectTicketBarcodes } from '../barcodes/ticketBarcodes';
 import type { BookingReader, FileContent, ReaderContext } from '../model/BookingReader';
+import type { FoundBooking } from '../model/FoundBooking';
 import { ImportError } from '../model/ImportError';
+import { applyTicketLayout } from './applyTicketLayout';
 import { decodeValidPdf } from './decodeValidPdf';
-import { formatRows, layOutPage, type Cell } from './layOutPage';
+import { formatRows, layOutPage, removeStatusBar, type Cell } from './layOutPage';
 
 /** A smaller picture is a logo or a barcode alone. */
 const MIN_SCAN_SIDE_PX = 320;
 /** Recognition must find this many times a page's own text to replace it. */
 const MIN_SCAN_GAIN = 1.5;
+const SCAN_QUALITY = 0.95;
 
 export const readPdf: BookingReader = async (bytes, context) => {
   const pages = await decodeValidPdf(context.adapters.documentDecoder, bytes);
@@ -42,18 +45,9 @@ export const readImage: BookingReader = async (bytes, context) => {
       .decodeBarcodes(bytes)
       .catch(error => context.reportError(new ImportError('decoderFailed', String(error))));
     const isLegible = Math.max(image.width, image.height) >= MIN_SCAN_SIDE_PX;
-    const boxes =
-      isLegible && context.reserveScan()
-        ? await recognizeImage(
-            await image.encodeJpeg({
-              size: calculateStoredSize(image),
-              corners: null,
-              quality: 0.95,
-            }),
-            context,
-          )
-        : [];
-    return convertPages([{ boxes, barcodes: barcodes ?? [] }]);
+    const request = { size: calculateStoredSize(image), corners: null, quality: SCAN_QUALITY };
+    const boxes = isLegible && context.reserveScan() ? await recognizeImage(await image.encodeJpeg(request), context) : [];
+    return convertPages([{ boxes: removeStatusBar(boxes, request.size), barcodes: barcodes ?? [] }]);
   } finally {
     image.releaseImage();
   }
@@ -102,7 +96,8 @@ function convertPages(pages: Pick<DecodedPage, 'boxes' | 'barcodes'>[]): FileCon
   }
   const sections = tickets.map(({ pageRows, barcodes }) => ({
     texts: [pageRows.map(formatRows).join('\n\n').trimEnd()],
-    barcodes,
+ barcodes,
+ reviseBookings: (bookings: FoundBooking[], context: ReaderContext) => applyTicketLayout(bookings, pageRows[0] ?? [], barcodes.length > 0, context),
   }));
   return { text: sections.flatMap(({ texts }) => texts).join('\n\n'), sections };
 }

@@ -22,7 +22,7 @@ import { getObject, getText, listObjects, type JsonObject } from '../values/loos
 import { createCoordinates, type Place } from '../values/placeZones';
 import { createPriceFields } from '../values/prices';
 import { findAirportCode, formatFlightNumber } from '../values/routes';
-import { createScheduleFields, listTimestamps, type Side } from '../values/timestamps';
+import { combineTimestamps, createScheduleFields, listTimestamps, type Side } from '../values/timestamps';
 
 /** What differs between the families of reservations. */
 interface Subject extends Record<Side, { time: unknown; place: unknown }> {
@@ -109,8 +109,8 @@ function convertReservation(
     end: readPlace(subject.end.place, kind, context),
   };
   const readSchedule = (side: Side): BookingFields => {
-    const { time } = subject[side];
-    const [timestamp] = listTimestamps(getText(time, getObject(time)['@value']), context);
+    const texts = [subject[side].time].flat().map(time => getText(time, getObject(time)['@value']));
+    const timestamp = combineTimestamps(texts.flatMap(text => listTimestamps(text, context)));
     // Hotels write midnight for a day without a time.
     const isDateOnly = kind === 'hotel' && timestamp?.time === '00:00';
     return createScheduleFields(
@@ -173,20 +173,8 @@ const SUBJECT_READERS: Record<BookingFamily, (node: JsonObject, item: JsonObject
     };
   },
   stay: (node, lodging) => ({
-    start: {
-      time:
-        node.checkinTime && /\d{4}/.test(JSON.stringify(node.checkinTime))
-          ? node.checkinTime
-          : node.checkinDate,
-      place: lodging,
-    },
-    end: {
-      time:
-        node.checkoutTime && /\d{4}/.test(JSON.stringify(node.checkoutTime))
-          ? node.checkoutTime
-          : node.checkoutDate,
-      place: lodging,
-    },
+    start: { time: [node.checkinTime, node.checkinDate], place: lodging },
+    end: { time: [node.checkoutTime, node.checkoutDate], place: lodging },
     values: {
       title: getName(node.reservationFor),
       address: formatAddress(lodging),

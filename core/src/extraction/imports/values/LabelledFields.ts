@@ -6,7 +6,7 @@ import { findFieldRole, type FieldRole } from './fieldRoles';
 import { formatPersonName } from './formatPersonName';
 import { createPriceFields } from './prices';
 import { findAirportCode, formatFlightNumber } from './routes';
-import { listTimestamps, type Side, type Timestamp } from './timestamps';
+import { combineTimestamps, listTimestamps, type Side, type Timestamp } from './timestamps';
 
 export interface LabelledField {
   /** The name that the sender's program uses. */
@@ -92,11 +92,11 @@ export class LabelledFields {
             ...(this.kind === 'hotel' ? [] : select(1, 'start')),
             ...select(1, 'schedule'),
           ];
-    const dated = candidates.find(({ date }) => date);
-    const timed = candidates.find(({ time }) => time);
-    return timed?.date
-      ? timed
-      : (dated ?? timed) && { ...dated, time: timed?.time, timeZone: undefined };
+    return combineTimestamps(candidates);
+  }
+
+  isBoardingTime(time: string | undefined): boolean {
+    return this.fields.some(({ role, timestamps }) => role === 'boarding' && timestamps[0]?.time === time);
   }
 
   /** The station or airport that a field names in its value or its label. */

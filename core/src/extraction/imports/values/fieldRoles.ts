@@ -36,11 +36,12 @@ const ROLE_TERMS: [FieldRole, string][] = [
   ['start', 'depart origin pickUp begin from =ab'],
   ['end', 'arrive destination dropOff finish to until =an =dest'],
   ['schedule', 'dateLabel timeLabel validity'],
-  ['confirmation', 'locator confirmation reference booking order'],
   ['price', 'payment'],
+  ['confirmation', 'locator confirmation reference booking order'],
   ['phone', 'phone'],
   ['address', 'address =loc'],
   ['person', 'person =visitor =driver =buyer =owner =participant'],
+  ['ignored', 'room night travelClass party table =type =category'],
   ['vehicle', 'flight train bus'],
   ['venue', 'venue'],
   ['title', 'event lodging property restaurant =title =titel =artist'],
@@ -53,8 +54,21 @@ const STAY_TERMS: [FieldRole, string][] = [
   ['end', 'checkOut depart'],
 ];
 const JOURNEY_TERMS: [FieldRole, string][] = [
-  ['boarding', 'checkIn'],
+  ['boarding', 'checkIn validity'],
   ['seatArea', 'car'],
+];
+
+/** Chinese, Japanese and Korean labels have no spaces to split at. */
+const IDEOGRAPHIC_PATTERNS: [FieldRole, RegExp][] = [
+  ['gate', /登[机機]口|搭乗口|ゲート|탑승구|检票口/],
+  ['boarding', /登[机機][时時]|搭乗(?:時|開始)|탑승 ?시/],
+  ['seat', /座位|座席|좌석/],
+  ['start', /出[发發発]|起[飞飛]|入住|開演|チェックイン|출발|체크인/],
+  ['end', /到[达達着]|退房|チェックアウト|도착|체크아웃/],
+  ['schedule', /日期|日[付時]|搭乗日|[时時][间間]|날짜|일시/],
+  ['confirmation', /[订訂][单單]|予約番号|確認番号|예약 ?번호/],
+  ['vehicle', /航班|[车車]次|便名|편명/],
+  ['person', /乘[机機车車]人|旅客|姓名|氏名|名前|성명|승객/],
 ];
 
 /** What a field with this label or key holds, in a booking of `kind`. */
@@ -70,5 +84,5 @@ export function findFieldRole(label: string, kind: BookingKind): FieldRole | und
   const familyTerms = { stay: STAY_TERMS, journey: JOURNEY_TERMS, rental: [], visit: [] }[
     BOOKING_FAMILIES[kind]
   ];
-  return [...familyTerms, ...ROLE_TERMS].find(([, list]) => hasTerm(list))?.[0];
+  return [...familyTerms, ...ROLE_TERMS].find(([, list]) => hasTerm(list))?.[0] ?? IDEOGRAPHIC_PATTERNS.find(([, pattern]) => pattern.test(label))?.[0];
 }

@@ -65,6 +65,13 @@ export function listTimestamps(text: string, context: ReaderContext): Timestamp[
   }));
 }
 
+/** The first time, with its own date or else with the first date. */
+export function combineTimestamps(timestamps: Timestamp[]): Timestamp | undefined {
+  const dated = timestamps.find(({ date }) => date);
+  const timed = timestamps.find(({ time }) => time);
+  return timed?.date || !dated ? timed : { ...dated, time: timed?.time, timeZone: undefined };
+}
+
 /** The date, time and zone of one side of a booking, on the clock of its place. */
 export function createScheduleFields(
   side: Side,
