@@ -10,6 +10,8 @@ export function createMutationArbitrary(bytes: Uint8Array): fc.Arbitrary<Uint8Ar
       edits.forEach(([index, byte]) => (copy[index] = byte));
       return copy;
     }),
-    fc.tuple(offset, offset).map(([end, start]) => Buffer.concat([bytes.subarray(0, end), bytes.subarray(start)])),
+    fc
+      .tuple(offset, offset)
+      .map(([end, start]) => Buffer.concat([bytes.subarray(0, end), bytes.subarray(start)])),
   );
 }

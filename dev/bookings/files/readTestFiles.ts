@@ -1,5 +1,11 @@
-import type { ImportAdapters, ImportOptions } from '@stopfolio/core/extraction/imports/model/BookingReader';
-import { readBookingFiles, type BookingImport } from '@stopfolio/core/extraction/imports/readBookingFiles';
+import type {
+  ImportAdapters,
+  ImportOptions,
+} from '@stopfolio/core/extraction/imports/model/BookingReader';
+import {
+  readBookingFiles,
+  type BookingImport,
+} from '@stopfolio/core/extraction/imports/readBookingFiles';
 import type { DecodedPage } from '@stopfolio/core/foundation/adapters/DocumentDecoder';
 import { TextDecoder } from 'node:util';
 import { createMemoryFile } from '../../fakes/createMemoryFile';
@@ -18,11 +24,24 @@ export function createDecodedPage({ rows, barcode }: TicketFixture): DecodedPage
     row.map((text, columnIndex) => {
       const [left, top] = [200 * columnIndex, 18 * rowIndex];
       const [right, bottom] = [left + 5 * text.length, top + 10];
-      return { text, corners: [{ x: left, y: top }, { x: right, y: top }, { x: right, y: bottom }, { x: left, y: bottom }] as const };
+      return {
+        text,
+        corners: [
+          { x: left, y: top },
+          { x: right, y: top },
+          { x: right, y: bottom },
+          { x: left, y: bottom },
+        ] as const,
+      };
     }),
   );
   const isScan = rows.length === 0;
-  return { boxes, isScan, image: isScan ? 'AAAA' : null, barcodes: barcode ? [{ format: barcode.format, payload: btoa(barcode.text) }] : [] };
+  return {
+    boxes,
+    isScan,
+    image: isScan ? 'AAAA' : null,
+    barcodes: barcode ? [{ format: barcode.format, payload: btoa(barcode.text) }] : [],
+  };
 }
 
 /** Reads nameless files with fake adapters. */
@@ -31,7 +50,9 @@ export function readTestFiles(
   options: Partial<Omit<ImportOptions, 'adapters'>> = {},
   adapters: Partial<ImportAdapters> = {},
 ): Promise<BookingImport> {
-  const files = contents.map((content, index) => createMemoryFile(`file${index + 1}`, new Uint8Array(Buffer.from(content))));
+  const files = contents.map((content, index) =>
+    createMemoryFile(`file${index + 1}`, new Uint8Array(Buffer.from(content))),
+  );
   return readBookingFiles(files, {
     referenceDate: FILE_REFERENCE_DATE,
     fallbackTimeZone: 'America/New_York',
@@ -43,7 +64,11 @@ export function readTestFiles(
       imageProcessor: createFakeImageProcessor(),
       textRecognizer: { recognizeText: async () => [] },
       documentDecoder: {
-        decodePdf: async bytes => ({ pages: JSON.parse(Buffer.from(bytes).toString().split('\n')[1] ?? '').map(createDecodedPage) }),
+        decodePdf: async bytes => ({
+          pages: JSON.parse(Buffer.from(bytes).toString().split('\n')[1] ?? '').map(
+            createDecodedPage,
+          ),
+        }),
         decodeBarcodes: async () => [],
       },
       loadTextDecoding: async () => Object.assign(globalThis, { TextDecoder }),
@@ -52,7 +77,9 @@ export function readTestFiles(
   });
 }
 
-export async function readTestForms(...contents: (Uint8Array | string)[]): Promise<BookingImport['cards'][number]['form'][]> {
+export async function readTestForms(
+  ...contents: (Uint8Array | string)[]
+): Promise<BookingImport['cards'][number]['form'][]> {
   const { cards, problems } = await readTestFiles(contents);
   if (problems[0]) {
     throw problems[0].error;

@@ -20,7 +20,14 @@ function buildMultipart(subtype: string, parts: string[]): string {
   return `Content-Type: multipart/${subtype}; boundary=${subtype}\r\n\r\n${body}--${subtype}--\r\n`;
 }
 
-export function buildMail({ subject = 'Your booking', date = 'Mon, 10 May 2027 09:00:00 +0200', text, charset = 'utf-8', html, attachments = [] }: MailFixture): Buffer {
+export function buildMail({
+  subject = 'Your booking',
+  date = 'Mon, 10 May 2027 09:00:00 +0200',
+  text,
+  charset = 'utf-8',
+  html,
+  attachments = [],
+}: MailFixture): Buffer {
   const bodies = [
     ...(text ? [buildMimePart(`text/plain; charset=${charset}`, text)] : []),
     ...(html ? [buildMimePart('text/html; charset=utf-8', html)] : []),
@@ -28,8 +35,18 @@ export function buildMail({ subject = 'Your booking', date = 'Mon, 10 May 2027 0
   const files = attachments.map(({ name, mimeType = 'application/octet-stream', bytes }) =>
     buildMimePart(`${mimeType}\r\nContent-Disposition: attachment; filename="${name}"`, bytes),
   );
-  const headers = ['From: bookings@example.com', 'To: ines@example.org', `Subject: ${subject}`, `Date: ${date}`, 'MIME-Version: 1.0'];
-  return Buffer.from([...headers, buildMultipart('mixed', [buildMultipart('alternative', bodies), ...files])].join('\r\n'));
+  const headers = [
+    'From: bookings@example.com',
+    'To: ines@example.org',
+    `Subject: ${subject}`,
+    `Date: ${date}`,
+    'MIME-Version: 1.0',
+  ];
+  return Buffer.from(
+    [...headers, buildMultipart('mixed', [buildMultipart('alternative', bodies), ...files])].join(
+      '\r\n',
+    ),
+  );
 }
 
 export function buildJsonLdHtml(data: unknown, body = ''): string {
@@ -44,11 +61,17 @@ export function buildPass(pass: object | string, files: Record<string, Uint8Arra
 
 /** Pass fields from labels and values. */
 export function buildPassFields(valuesByLabel: Record<string, string | number>): object[] {
-  return Object.entries(valuesByLabel).map(([label, value], index) => ({ key: `field${index}`, label, value }));
+  return Object.entries(valuesByLabel).map(([label, value], index) => ({
+    key: `field${index}`,
+    label,
+    value,
+  }));
 }
 
 export function buildPassBundle(passes: Uint8Array[]): Buffer {
-  return buildZip(Object.fromEntries(passes.map((bytes, index) => [`pass${index + 1}.pkpass`, bytes])));
+  return buildZip(
+    Object.fromEntries(passes.map((bytes, index) => [`pass${index + 1}.pkpass`, bytes])),
+  );
 }
 
 export function buildZip(files: Record<string, Uint8Array>): Buffer {
@@ -59,7 +82,11 @@ export function buildZip(files: Record<string, Uint8Array>): Buffer {
 /** Each event is a list of content lines. */
 export function buildCalendar(events: string[][], method = 'PUBLISH'): Buffer {
   const lines = events.flatMap(event => ['BEGIN:VEVENT', ...event, 'END:VEVENT']);
-  return Buffer.from(['BEGIN:VCALENDAR', 'VERSION:2.0', `METHOD:${method}`, ...lines, 'END:VCALENDAR', ''].join('\r\n'));
+  return Buffer.from(
+    ['BEGIN:VCALENDAR', 'VERSION:2.0', `METHOD:${method}`, ...lines, 'END:VCALENDAR', ''].join(
+      '\r\n',
+    ),
+  );
 }
 
 export interface BoardingLeg {
@@ -72,7 +99,11 @@ export interface BoardingLeg {
 }
 
 /** The text of an IATA boarding pass barcode. */
-export function buildBoardingPassText(name: string, confirmation: string, legs: BoardingLeg[]): string {
+export function buildBoardingPassText(
+  name: string,
+  confirmation: string,
+  legs: BoardingLeg[],
+): string {
   const legTexts = legs.map(({ route, flightNumber, dayOfYear, seat, conditionalFields = '' }) =>
     [
       confirmation.padEnd(7),

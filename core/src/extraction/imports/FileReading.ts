@@ -160,11 +160,10 @@ export class FileReading {
   ): Promise<Findings> {
     const results: (Findings & { original: OriginalFile })[] = [];
     for (const file of sortAttachmentsFirst(enclosedFiles)) {
+ // A broken logo is not worth a message.
+ const reading = file.isInline ? new FileReading() : this;
       if (++this.partCount > LIMITS.importPartCount || depth >= MAX_DEPTH) {
-        this.reportError(
-          original,
-          new ImportError(
-            'tooManyParts',
+        reading.reportError(original, new ImportError('tooManyParts',
             `partCount (${this.partCount}) or depth (${depth}) exceeds its limit`,
           ),
         );
@@ -174,7 +173,7 @@ export class FileReading {
       const allowsImageScan = !file.isInline && own.bookings.length === 0;
       const result = context.signal?.aborted
         ? null
-        : await this.readFile(
+        : await reading.readFile(
             { name: file.name || original.name, bytes: file.bytes },
             context,
             depth + 1,
@@ -194,7 +193,7 @@ export class FileReading {
         (left, right) =>
           rankReading(right) - rankReading(left) || rateReading(right) - rateReading(left),
       )
-      .reduce(mergeReadings, []);
+      .reduce((merged, reading) => mergeReadings(merged, reading), []);
     return settleTickets(
       bookings,
       [own, ...results].flatMap(({ tickets }) => tickets),

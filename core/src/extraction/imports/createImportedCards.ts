@@ -4,7 +4,8 @@ import { countDaysBetween } from '../../foundation/time/calendarDates';
 import { getInstantMs } from '../../foundation/time/localDateTimes';
 import type { BookingStatus } from '../bookings/Booking';
 import { editProposal, proposeCard, type CardProposal } from '../bookings/proposeCards';
-import { createFields, type FoundBooking, type OriginalFile } from './model/FoundBooking';
+import { distributeSeats } from './merge/assignTickets';
+import type { FoundBooking, OriginalFile } from './model/FoundBooking';
 
 /** `form` has no attachments and no `ticketId` yet, because nothing is stored. */
 export interface ImportedCard extends CardProposal {
@@ -35,31 +36,6 @@ export function createImportedCards(
   });
 }
 
-/** A card has a seat of its own only when it has no travelers. */
-function distributeSeats(booking: FoundBooking): FoundBooking {
-  const { fields, travelers } = booking;
-  const [first] = travelers;
-  if (first && travelers.length === 1 && !first.name && !first.barcode && !first.ticket) {
-    return {
-      ...booking,
-      travelers: [],
-      fields: { ...fields, ...createFields({ seat: first.seat }) },
-    };
-  }
-  if (!fields.seat || !first) {
-    return booking;
-  }
-  if (travelers.some(({ seat }) => seat)) {
-    return { ...booking, fields: { ...fields, seat: undefined } };
-  }
-  const parts = fields.seat.value.split(/, ?/);
-  const seats = parts.length === travelers.length ? parts : [fields.seat.value];
-  return {
-    ...booking,
-    travelers: travelers.map((traveler, index) => ({ ...traveler, seat: seats[index] ?? '' })),
-  };
-}
-
 function createCard(booking: FoundBooking, airports: AirportDirectory): ImportedCard {
   const fields = { ...booking.fields };
   // A code names its airport, whatever was read as the name, and stands in for an unknown one.
@@ -74,12 +50,7 @@ function createCard(booking: FoundBooking, airports: AirportDirectory): Imported
     if (ticket) {
       ticketsByTravelerId.set(traveler.id, ticket);
     }
-    return {
-      ...traveler,
-      name: traveler.name.slice(0, LIMITS.shortTextLength),
-      seat: traveler.seat.slice(0, LIMITS.shortTextLength),
-      barcode,
-    };
+    return { ...traveler, barcode };
   });
   return {
     ...proposal,

@@ -1,8 +1,7 @@
-import { addCalendarDays } from '../../foundation/time/calendarDates';
 import { readBoardingPass } from './barcodes/boardingPass';
 import { extractTextBookings } from './merge/extractTextBookings';
 import { mergeDuplicateLists, mergeReadings } from './merge/mergeBookingLists';
-import type { ReaderContext, Section } from './model/BookingReader';
+import { moveReferenceDate, type ReaderContext, type Section } from './model/BookingReader';
 import type { FoundBooking } from './model/FoundBooking';
 
 /** Structured data and boarding pass barcodes decide, and the text extractor fills the rest. */
@@ -10,9 +9,7 @@ export function readSection(section: Section, context: ReaderContext): FoundBook
   const { bookings = [], texts = [], barcodes = [] } = section;
   const flights = barcodes.flatMap(barcode => readBoardingPass(barcode, context.referenceDate));
   const [flightDate] = flights.flatMap(({ fields }) => fields.startDate?.value ?? []).sort();
-  const textContext = flightDate
-    ? { ...context, referenceDate: addCalendarDays(flightDate, -1) }
-    : context;
+  const textContext = moveReferenceDate(context, flightDate);
   const printedBookings = extractTextBookings(texts, textContext);
   // A barcode has no year, so a printed one is better than the nearest.
   for (const { startDate } of flights.map(({ fields }) => fields)) {

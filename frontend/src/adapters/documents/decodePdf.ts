@@ -24,7 +24,7 @@ export async function decodePdf(
   const timer = setTimeout(() => controller.abort(), LIMITS.decodeTimeoutMs);
   try {
     return await Promise.race([
-      decodePages(bytes, readBarcodes, controller.signal),
+      decodePages(bytes, readBarcodes, controller.signal).catch(describeFailure),
       new Promise<never>((_resolve, reject) =>
         controller.signal.addEventListener('abort', () =>
           reject(new Error(`decoding exceeded the timeout (${LIMITS.decodeTimeoutMs} ms)`)),
@@ -37,16 +37,21 @@ export async function decodePdf(
   }
 }
 
+/** PDF.js names its errors about a document `…Exception`. Any other is the device's failure. */
+function describeFailure(error: Error): DecodedPdf {
+  if (!error.name.endsWith('Exception')) {
+    throw error;
+  }
+  return { defect: getPdfDefect(error) };
+}
+
 async function decodePages(
   bytes: Uint8Array,
   readBarcodes: BarcodeReader,
   signal: AbortSignal,
 ): Promise<DecodedPdf> {
   // PDF.js transfers the buffer that it is given to its worker.
-  const pdf = await openPdfDocument(bytes.slice(), signal).catch(getPdfDefect);
-  if (typeof pdf === 'string') {
-    return { defect: pdf };
-  }
+  const pdf = await openPdfDocument(bytes.slice(), signal);
   if (pdf.numPages > LIMITS.importPageCount) {
     return { defect: 'tooManyPages' };
   }

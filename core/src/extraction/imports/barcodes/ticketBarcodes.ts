@@ -34,10 +34,11 @@ export function selectTicketBarcodes(barcodes: Barcode[]): Barcode[] {
   return [...new Map(tickets.map(barcode => [barcode.payload, barcode])).values()];
 }
 
-function rankBarcode(barcode: Barcode): number {
-  const text = getBarcodeText(barcode);
-  if (/^(?:https?:|www\.)/i.test(text)) {
-    return /\d/.test(text) ? 2 : 0;
+export function isLink(barcode: Barcode): boolean {
+  return /^(?:https?:|www\.)/i.test(getBarcodeText(barcode));
+}
+
+function rankBarcode(barcode: Barcode): number { if (isLink(barcode)) { return /\d/.test(getBarcodeText(barcode)) ? 2 : 0;
   }
   return barcode.format === 'code128' ? 1 : 3;
 }

@@ -2,7 +2,7 @@ import { addCalendarDays } from '../../../foundation/time/calendarDates';
 import { BOOKING_FAMILIES, type BookingFields, type BookingKind } from '../../bookings/Booking';
 import { extractTextBookings } from '../merge/extractTextBookings';
 import { mergeReadings } from '../merge/mergeBookingLists';
-import type { ReaderContext } from '../model/BookingReader';
+import { moveReferenceDate, type ReaderContext } from '../model/BookingReader';
 import {
   CONFIDENCE,
   createFields,
@@ -10,35 +10,17 @@ import {
   createTravelers,
   type FoundBooking,
 } from '../model/FoundBooking';
-import { findKind, listConcepts } from '../values/concepts';
+import { listConcepts } from '../values/concepts';
 import { LabelledFields, listInlineFields } from '../values/LabelledFields';
 import {
-  findAirportCode,
   findFlightNumber,
   formatFlightNumber,
   splitRoute,
 } from '../values/routes';
 import { createScheduleFields, type Side, type Timestamp } from '../values/timestamps';
+import { findEventKind, splitSummary } from './findEventKind';
 import type { CalendarEvent } from './parseCalendar';
 
-const ONLINE_MEETING_PATTERN = /\b(?:zoom\.us|teams\.microsoft|meet\.google|webex)\b/i;
-const HEADING_PATTERN =
-  /^(.{1,40}?)(?::\s|\s[-–@]\s|\s(?:at|for|bei|im|chez|à|en|presso|bij)\s(?!\d))(.+)$/i;
-const HEADING_CONCEPTS = [
-  'booking',
-  'booked',
-  'confirmation',
-  'confirmed',
-  'cancellation',
-  'stay',
-  'checkIn',
-  'checkOut',
-  'pickUp',
-  'dropOff',
-  'table',
-  'meal',
-  'ticket',
-];
 const MAX_DESCRIPTION_LENGTH = 10_000;
 
 /**
@@ -51,12 +33,12 @@ export function convertEvent(event: CalendarEvent, baseContext: ReaderContext): 
     return [];
   }
   const description = event.description.slice(0, MAX_DESCRIPTION_LENGTH);
-  const context = { ...baseContext, referenceDate: addCalendarDays(start.date, -1) };
+  const context = moveReferenceDate(baseContext, start.date);
   const printedBookings = extractTextBookings(
     [`Subject: ${summary}\n${start.date}\n${description}`],
     context,
   );
-  const kind = findEventKind(event, printedBookings[0]?.kind, context);
+  const kind = findEventKind(event, printedBookings[0], context.airports);
   if (!kind) {
     return [];
   }
@@ -76,7 +58,7 @@ export function convertEvent(event: CalendarEvent, baseContext: ReaderContext): 
     ...createFields(
       isJourney
         ? {}
-        : { title: removeHeading(summary), address: event.location.replace(/\n/g, ', ') },
+        : { title: splitSummary(summary).name, address: event.location.replace(/\n/g, ', ') },
       CONFIDENCE.labelled,
     ),
     ...createFields({ link: /^https?:\/\//.test(event.url) ? event.url : null }),
@@ -95,53 +77,7 @@ export function convertEvent(event: CalendarEvent, baseContext: ReaderContext): 
     },
   );
   // A description often repeats the whole booking, whose other parts have events of their own.
-  return mergeReadings([booking], printedBookings).filter(({ isStructured }) => isStructured);
-}
-
-function findEventKind(
-  event: CalendarEvent,
-  printedKind: BookingKind | undefined,
-  { airports }: ReaderContext,
-): BookingKind | undefined {
-  const { summary, location, description, keywords } = event;
-  const concepts = listConcepts(summary);
-  if (
-    concepts.has('appointment') ||
-    concepts.has('shipping') ||
-    ONLINE_MEETING_PATTERN.test(`${location} ${description}`)
-  ) {
-    return undefined;
-  }
-  const route = splitRoute(summary);
-  if (route?.every(place => findAirportCode(place, airports)) && findKind(summary) !== 'train') {
-    return 'flight';
-  }
-  const isOvernight = event.end !== undefined && event.end.date !== event.start?.date;
-  const isPlausible = (kind: BookingKind): boolean =>
-    ({
-      // A show can be called "Night Train", or take place in a hotel.
-      journey: route !== undefined || /\d/.test(summary) || kind === printedKind,
-      stay: isOvernight || concepts.has('checkIn') || concepts.has('checkOut'),
-      rental:
-        isOvernight || concepts.has('pickUp') || concepts.has('dropOff') || concepts.has('rental'),
-      visit: true,
-    })[BOOKING_FAMILIES[kind]];
-  const kinds = [
-    findKind(summary),
-    findKind(keywords),
-    printedKind,
-    findFlightNumber(summary) && 'flight',
-    findKind(`${location} ${description}`),
-  ] as const;
-  return kinds.find((kind): kind is BookingKind => Boolean(kind && isPlausible(kind))) ?? 'event';
-}
-
-/** "Stay at Casa Azul" and "Check-in: Casa Azul" give "Casa Azul". */
-function removeHeading(summary: string): string {
-  const [, heading = '', name = ''] =
-    HEADING_PATTERN.exec(summary) ?? /^(check[- ]?(?:in|out)) (.+)/i.exec(summary) ?? [];
-  const concepts = listConcepts(heading);
-  return HEADING_CONCEPTS.some(concept => concepts.has(concept)) ? removeHeading(name) : summary;
+  return mergeReadings([booking], printedBookings, { allowsAdditions: false });
 }
 
 function readRoute(

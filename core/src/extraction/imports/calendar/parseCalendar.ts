@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 import type { Coordinates } from '../../../foundation/coordinates';
+import { LIMITS } from '../../../foundation/limits';
 import { TIME_ZONES } from '../../../foundation/regions/regions';
 import { getLocalDateTime } from '../../../foundation/time/calendarDates';
 import { getInstantMs } from '../../../foundation/time/localDateTimes';
@@ -20,6 +21,7 @@ export interface CalendarEvent {
   start: Timestamp | undefined;
   end: Timestamp | undefined;
   coordinates: Coordinates | undefined;
+  attendeeCount: number;
   isCancelled: boolean;
   isRecurring: boolean;
   /** JSON-LD in extension properties. */
@@ -76,12 +78,12 @@ function getValue(properties: Property[], name: string): string {
 }
 
 function parseEvent(properties: Property[], method: string): CalendarEvent {
-  const location = getValue(properties, 'location');
+  const location = getValue(properties, 'location').slice(0, LIMITS.shortTextLength);
   const [, ...locationCoordinates] = /^(-?\d+\.\d+), ?(-?\d+\.\d+)$/.exec(location) ?? [];
   const [lat, lon] = [findProperty(properties, 'geo')?.[3] ?? locationCoordinates].flat();
   const start = parseTimestamp(findProperty(properties, 'dtstart'));
   return {
-    summary: getValue(properties, 'summary'),
+    summary: getValue(properties, 'summary').slice(0, LIMITS.shortTextLength),
     location: locationCoordinates.length > 0 ? '' : location,
     description: getValue(properties, 'description'),
     url: getValue(properties, 'url'),
@@ -91,6 +93,7 @@ function parseEvent(properties: Property[], method: string): CalendarEvent {
       parseTimestamp(findProperty(properties, 'dtend')) ??
       addDuration(start, getValue(properties, 'duration')),
     coordinates: createCoordinates(lat, lon),
+    attendeeCount: properties.filter(([name]) => name === 'attendee').length,
     isCancelled: /cancel/i.test(method + getValue(properties, 'status')),
     isRecurring: findProperty(properties, 'rrule') !== undefined,
     structuredTexts: properties

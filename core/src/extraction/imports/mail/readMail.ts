@@ -1,7 +1,7 @@
-import PostalMime from 'postal-mime';
-import { addCalendarDays } from '../../../foundation/time/calendarDates';
+import PostalMime, { type Attachment } from 'postal-mime';
+import { detectFormat, isImageFormat } from '../../../media/fileFormats';
 import { BOOKING_FAMILIES } from '../../bookings/Booking';
-import type { BookingReader } from '../model/BookingReader';
+import { moveReferenceDate, type BookingReader, type EnclosedFile } from '../model/BookingReader';
 import { CONFIDENCE, createFields, type FoundBooking } from '../model/FoundBooking';
 import { assertMarkupSize } from '../model/ImportError';
 import { parseIsoTimestamp } from '../values/timestamps';
@@ -11,8 +11,7 @@ export const readMail: BookingReader = async (bytes, context) => {
   // An attached mail stays whole, so that it is read with its own date.
   const mail = await PostalMime.parse(bytes, { forceRfc822Attachments: true });
   const sentDate = parseIsoTimestamp(mail.date ?? '')?.date;
-  // The date is in UTC, where the sender's day may have ended.
-  const referenceDate = sentDate ? addCalendarDays(sentDate, -1) : context.referenceDate;
+  const { referenceDate } = moveReferenceDate(context, sentDate);
   assertMarkupSize(mail.text?.length ?? 0);
   const html = readHtml(mail.html ?? '', { ...context, referenceDate });
   const heading = mail.subject ? `Subject: ${mail.subject}\n` : '';
@@ -20,12 +19,15 @@ export const readMail: BookingReader = async (bytes, context) => {
   return {
     text: texts[0] ?? heading,
     referenceDate,
-    sections: [{ bookings: html.bookings, texts, reviseBookings: bookings => bookings.map(booking => addSenderTitle(booking, mail.from?.name)) }],
-    enclosedFiles: mail.attachments.map(({ filename, content, related, disposition }) => ({
-      name: filename ?? '',
-      bytes: new Uint8Array(content as ArrayBuffer),
-      isInline: Boolean(related) && disposition !== 'attachment',
-    })),
+    sections: [
+      {
+        bookings: html.bookings,
+        texts,
+        reviseBookings: bookings =>
+          bookings.map(booking => addSenderTitle(booking, mail.from?.name)),
+      },
+    ],
+    enclosedFiles: [...mail.attachments.map(convertAttachment), ...html.images],
   };
 };
 
@@ -33,5 +35,13 @@ export const readMail: BookingReader = async (bytes, context) => {
 function addSenderTitle(booking: FoundBooking, senderName: string | undefined): FoundBooking {
   return booking.fields.title || BOOKING_FAMILIES[booking.kind] === 'journey'
     ? booking
-    : { ...booking, fields: { ...booking.fields, ...createFields({ title: senderName }, CONFIDENCE.doubtful) } };
+    : {
+        ...booking,
+        fields: { ...booking.fields, ...createFields({ title: senderName }, CONFIDENCE.doubtful) },
+      };
+}
+
+function convertAttachment({ filename, content, related, disposition }: Attachment): EnclosedFile {
+  const bytes = new Uint8Array(content as ArrayBuffer);
+  return { name: filename ?? '', bytes, isInline: related && disposition !== 'attachment' && isImageFormat(detectFormat(bytes)) };
 }

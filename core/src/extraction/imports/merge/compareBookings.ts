@@ -35,6 +35,7 @@ const WEIGHTS: Record<BookingFamily, Weights> = {
 };
 const NAME_FIELDS = new Set<BookingField>(['title', 'origin', 'destination', 'address']);
 const FAMILY_CONFLICT = 2;
+const MAX_NAME_LENGTH = 100;
 
 export function isCertain(value: FieldValue | undefined): value is FieldValue {
   return value !== undefined && value.confidence >= MIN_CERTAIN_CONFIDENCE;
@@ -43,7 +44,7 @@ export function isCertain(value: FieldValue | undefined): value is FieldValue {
 /** Whether every word of the shorter name begins a word of the other, or is begun by one. */
 export function isSimilarName(left: string, right: string): boolean {
   const [shorter = [], longer = []] = [left, right]
-    .map(splitSearchWords)
+    .map(name => splitSearchWords(name.slice(0, MAX_NAME_LENGTH)))
     .sort((first, second) => first.length - second.length);
   return (
     shorter.length > 0 &&

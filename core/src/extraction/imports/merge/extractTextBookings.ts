@@ -2,7 +2,12 @@ import { LIMITS } from '../../../foundation/limits';
 import type { Booking } from '../../bookings/Booking';
 import { extractBookings } from '../../bookings/extractBookings';
 import type { ExtractionContext } from '../../bookings/ExtractionContext';
-import { CONFIDENCE, createTravelers, limitConfidence, type FoundBooking } from '../model/FoundBooking';
+import {
+  CONFIDENCE,
+  createTravelers,
+  limitConfidence,
+  type FoundBooking,
+} from '../model/FoundBooking';
 import { mergeReadings, rateReading } from './mergeBookingLists';
 
 /** Runs the text extractor on each rendering of one content. The best reading decides. */
@@ -10,7 +15,7 @@ export function extractTextBookings(texts: string[], context: ExtractionContext)
   return texts
     .map(text => extractBookings(text.slice(0, LIMITS.longTextLength), context).map(convertBooking))
     .sort((left, right) => rateReading(right) - rateReading(left))
-    .reduce(mergeReadings, []);
+    .reduce((merged, reading) => mergeReadings(merged, reading, { allowsAdditions: false }), []);
 }
 
 function convertBooking(booking: Booking): FoundBooking {

@@ -44,7 +44,9 @@ function scoreDuplicate(left: FoundBooking, right: FoundBooking): number {
   const isRebooked =
     (left.status === 'cancelled') !== (right.status === 'cancelled') &&
     hasConflict('confirmation', left, right);
-  if (isRebooked || (!isRevision && leftDate && rightDate && leftDate !== rightDate)) {
+  // An event is also what a booking of no known kind becomes.
+ const isOtherFamily = BOOKING_FAMILIES[left.kind] !== BOOKING_FAMILIES[right.kind] && left.kind !== 'event' && right.kind !== 'event';
+ if (isOtherFamily || isRebooked || (!isRevision && leftDate && rightDate && leftDate !== rightDate)) {
     return 0;
   }
   const { agreement, conflict } = compareBookings(left, right);
@@ -81,7 +83,7 @@ export function rateReading(bookings: FoundBooking[]): number {
  * Joins two readings of one file, such as its markup and its text. `preferred` decides which
  * bookings exist; `others` complete them, and add only bookings that are whole and clearly different.
  */
-export function mergeReadings(preferred: FoundBooking[], others: FoundBooking[]): FoundBooking[] {
+export function mergeReadings(preferred: FoundBooking[], others: FoundBooking[], { allowsAdditions } = { allowsAdditions: true }): FoundBooking[] {
   if (preferred.length === 0) {
     return others;
   }
@@ -108,7 +110,7 @@ export function mergeReadings(preferred: FoundBooking[], others: FoundBooking[])
       };
     }, booking),
   );
-  return [...completed, ...additions];
+  return allowsAdditions ? [...completed, ...additions] : completed;
 }
 
 /** Pairs the most similar bookings first. */
@@ -201,15 +203,15 @@ function isAdditional(booking: FoundBooking, known: FoundBooking[]): boolean {
   const hasIdentity = isJourney(booking)
     ? Boolean(flightNumber ?? ((origin ?? originCode) && (destination ?? destinationCode)))
     : isCertain(title);
-  const isSimultaneous = known.some(
+  const isRepeated = known.some(
     ({ fields }) =>
       isSameValue('startDate', fields.startDate, startDate) &&
-      isSameValue('startTime', fields.startTime, startTime),
+      (isSameValue('startTime', fields.startTime, startTime) || isSameValue('flightNumber', fields.flightNumber, flightNumber)),
   );
   return (
     hasIdentity &&
     isCertain(startDate) &&
     isCertain(booking.kind === 'hotel' ? endDate : startTime) &&
-    !isSimultaneous
+    !isRepeated
   );
 }

@@ -3,6 +3,7 @@ import type { DocumentDecoder } from '../../../foundation/adapters/DocumentDecod
 import type { FileStore } from '../../../foundation/adapters/FileStore';
 import type { ImageProcessor } from '../../../foundation/adapters/ImageProcessor';
 import type { TextRecognizer } from '../../../foundation/adapters/TextRecognizer';
+import { addCalendarDays } from '../../../foundation/time/calendarDates';
 import type { Barcode } from '../../../records/cardTraveler';
 import type { ExtractionContext } from '../../bookings/ExtractionContext';
 import type { FoundBooking, SourceFile } from './FoundBooking';
@@ -39,6 +40,11 @@ export interface ReaderContext extends ExtractionContext, Omit<ImportOptions, 's
   reserveScan(): boolean;
   /** Reports a failure that leaves the rest of the file readable. */
   reportError(error: unknown): null;
+}
+
+/** Reads dates without a year as following `date`, or the day before it in another time zone. */
+export function moveReferenceDate(context: ReaderContext, date: string | undefined): ReaderContext {
+  return date ? { ...context, referenceDate: addCalendarDays(date, -1) } : context;
 }
 
 /** A part of a file that stands alone, such as one ticket of a PDF or one event of a calendar. */

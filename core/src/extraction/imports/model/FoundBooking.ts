@@ -1,3 +1,4 @@
+import { LIMITS } from '../../../foundation/limits';
 import type { TransportMode } from '../../../records/cardDeclaration';
 import type { Barcode } from '../../../records/cardTraveler';
 import type {
@@ -49,6 +50,10 @@ export const CONFIDENCE = {
   doubtful: 0.5,
 } as const;
 
+function cleanValue(text: string): string {
+  return text.replace(/\s+/g, ' ').trim().slice(0, LIMITS.shortTextLength);
+}
+
 /** Leaves out empty values. */
 export function createFields(
   values: Partial<Record<BookingField, string | null>>,
@@ -56,7 +61,7 @@ export function createFields(
 ): BookingFields {
   return Object.fromEntries(
     Object.entries(values).flatMap(([field, text]) => {
-      const value = text?.replace(/\s+/g, ' ').trim();
+      const value = cleanValue(text ?? '');
       return value ? [[field, { value, confidence }]] : [];
     }),
   );
@@ -64,7 +69,9 @@ export function createFields(
 
 export function limitConfidence(fields: BookingFields, maxConfidence: number): BookingFields {
   return Object.fromEntries(
-    Object.entries(fields).flatMap(([field, value]) => (value ? [[field, { ...value, confidence: Math.min(value.confidence, maxConfidence) }]] : [])),
+    Object.entries(fields).flatMap(([field, value]) =>
+      value ? [[field, { ...value, confidence: Math.min(value.confidence, maxConfidence) }]] : [],
+    ),
   );
 }
 
@@ -74,7 +81,7 @@ export function createTravelers({
   seat = '',
   barcode = null,
 }: Partial<FoundTraveler>): FoundTraveler[] {
-  return name || seat || barcode ? [{ name, seat, barcode, ticket: null }] : [];
+  return name || seat || barcode ? [{ name: cleanValue(name), seat: cleanValue(seat), barcode, ticket: null }] : [];
 }
 
 export function createStructuredBooking(

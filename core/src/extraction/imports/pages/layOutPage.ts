@@ -59,7 +59,9 @@ export function formatRows(rows: Cell[][]): string {
 export function removeStatusBar(boxes: TextBox[], { width, height }: Size): TextBox[] {
   const isAtTop = ({ corners }: TextBox): boolean => corners[3].y < STATUS_BAR_FRACTION * height;
   const hasClock = boxes.some(box => isAtTop(box) && /^\d\d?[:.]\d\d\b/.test(box.text));
-  return hasClock && height > MIN_PHONE_ASPECT_RATIO * width ? boxes.filter(box => !isAtTop(box)) : boxes;
+  return hasClock && height > MIN_PHONE_ASPECT_RATIO * width
+    ? boxes.filter(box => !isAtTop(box))
+    : boxes;
 }
 
 /** Some programs make text bold by printing it twice. */

@@ -46,8 +46,13 @@ export const readImage: BookingReader = async (bytes, context) => {
       .catch(error => context.reportError(new ImportError('decoderFailed', String(error))));
     const isLegible = Math.max(image.width, image.height) >= MIN_SCAN_SIDE_PX;
     const request = { size: calculateStoredSize(image), corners: null, quality: SCAN_QUALITY };
-    const boxes = isLegible && context.reserveScan() ? await recognizeImage(await image.encodeJpeg(request), context) : [];
-    return convertPages([{ boxes: removeStatusBar(boxes, request.size), barcodes: barcodes ?? [] }]);
+    const boxes =
+      isLegible && context.reserveScan()
+        ? await recognizeImage(await image.encodeJpeg(request), context)
+        : [];
+    return convertPages([
+      { boxes: removeStatusBar(boxes, request.size), barcodes: barcodes ?? [] },
+    ]);
   } finally {
     image.releaseImage();
   }
@@ -96,8 +101,9 @@ function convertPages(pages: Pick<DecodedPage, 'boxes' | 'barcodes'>[]): FileCon
   }
   const sections = tickets.map(({ pageRows, barcodes }) => ({
     texts: [pageRows.map(formatRows).join('\n\n').trimEnd()],
- barcodes,
- reviseBookings: (bookings: FoundBooking[], context: ReaderContext) => applyTicketLayout(bookings, pageRows[0] ?? [], barcodes.length > 0, context),
+    barcodes,
+    reviseBookings: (bookings: FoundBooking[], context: ReaderContext) =>
+      applyTicketLayout(bookings, pageRows[0] ?? [], barcodes.length > 0, context),
   }));
   return { text: sections.flatMap(({ texts }) => texts).join('\n\n'), sections };
 }

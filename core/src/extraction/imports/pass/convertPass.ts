@@ -1,8 +1,7 @@
-import { addCalendarDays } from '../../../foundation/time/calendarDates';
 import { BOOKING_FAMILIES, type BookingFields, type BookingKind } from '../../bookings/Booking';
 import { readBoardingPass } from '../barcodes/boardingPass';
 import { mergeFields } from '../merge/mergeBookings';
-import type { ReaderContext, Section } from '../model/BookingReader';
+import { moveReferenceDate, type ReaderContext, type Section } from '../model/BookingReader';
 import {
   CONFIDENCE,
   createFields,
@@ -34,11 +33,9 @@ const TRANSIT_KINDS = new Map<string, BookingKind>([
 /** Semantic tags win over labelled fields, and those over the barcode. A loyalty card gives nothing. */
 export function convertPass(pass: Pass, baseContext: ReaderContext): Section {
   const relevantDate = parseIsoTimestamp(pass.relevantDate)?.date;
-  const context = {
-    ...baseContext,
-    referenceDate: relevantDate ? addCalendarDays(relevantDate, -1) : baseContext.referenceDate,
-  };
-  const legs = pass.barcode ? readBoardingPass(pass.barcode, context.referenceDate) : [];
+  
+  const legs = pass.barcode ? readBoardingPass(pass.barcode, relevantDate ?? baseContext.referenceDate) : [];
+const context = moveReferenceDate(baseContext, relevantDate ?? legs[0]?.fields.startDate?.value);
   const kind = TRANSIT_KINDS.get(pass.transitType) ?? legs[0]?.kind ?? findPassKind(pass);
   if (!kind) {
     return {};
@@ -245,22 +242,12 @@ function readSchedule(
     tags[eventTag],
     getObject(tags[`${eventTag}Info`]).date,
   );
+  const stated = mergeFields(convertTimestamp(parseIsoTimestamp(taggedText)), convertTimestamp(labelled.findTimestamp(side)));
+  // A pass becomes relevant at its start or somewhat earlier: a flight's at boarding.
   const { startDate, startTime } = convertTimestamp(parseIsoTimestamp(pass.relevantDate));
-  return {
-    // A pass becomes relevant at its start or somewhat earlier: a flight's at boarding.
+  const isStartTime = kind !== 'flight' && kind !== 'hotel' && startTime?.value !== '00:00';
+  return mergeFields(stated, {
     ...createFields({ startDate: startDate?.value }, CONFIDENCE.inferred),
-    ...createFields(
-      {
-        startTime:
-          kind === 'flight' || kind === 'hotel' || startTime?.value === '00:00'
-            ? null
-            : startTime?.value,
-      },
-      CONFIDENCE.doubtful,
-    ),
-    ...mergeFields(
-      convertTimestamp(parseIsoTimestamp(taggedText)),
-      convertTimestamp(labelled.findTimestamp(side)),
-    ),
-  };
+    ...createFields({ startTime: isStartTime ? startTime?.value : null }, CONFIDENCE.doubtful),
+  });
 }

@@ -22,7 +22,12 @@ import { getObject, getText, listObjects, type JsonObject } from '../values/loos
 import { createCoordinates, type Place } from '../values/placeZones';
 import { createPriceFields } from '../values/prices';
 import { findAirportCode, formatFlightNumber } from '../values/routes';
-import { combineTimestamps, createScheduleFields, listTimestamps, type Side } from '../values/timestamps';
+import {
+  combineTimestamps,
+  createScheduleFields,
+  listTimestamps,
+  type Side,
+} from '../values/timestamps';
 
 /** What differs between the families of reservations. */
 interface Subject extends Record<Side, { time: unknown; place: unknown }> {
@@ -59,7 +64,7 @@ export function readReservations(
   context: ReaderContext,
 ): FoundBooking[] {
   const reservations = listReservations(data, 0);
-  assertBookingCount(reservations.length);
+  assertBookingCount(reservations.reduce((sum, node) => sum + countTravelers(node), 0));
   return reservations.flatMap(
     reservation => convertReservation(reservation, printedText, context) ?? [],
   );
@@ -79,6 +84,7 @@ function getName(thing: unknown): string {
 function listReservations(data: unknown, depth: number): JsonObject[] {
   return (depth > MAX_DEPTH ? [] : listObjects(data)).flatMap(node => {
     const { subReservation, ...shared } = node;
+ assertBookingCount([subReservation ?? node.reservationFor].flat().length);
     if (subReservation) {
       return listReservations(
         listObjects(subReservation).map(part => ({ ...shared, ...part })),
@@ -250,11 +256,15 @@ function readPrice(node: JsonObject): BookingFields {
   return prices.find(({ price }) => price) ?? {};
 }
 
+function countTravelers({ reservedTicket, underName }: JsonObject): number {
+  return Math.max(1, listObjects(reservedTicket).length, [underName].flat().length);
+}
+
 function listTravelers(node: JsonObject, kind: BookingKind): FoundTraveler[] {
   const tickets = listObjects(node.reservedTicket);
   const people = [node.underName].flat();
-  assertBookingCount(Math.max(tickets.length, people.length));
-  return Array.from({ length: Math.max(tickets.length, people.length) }).flatMap((_item, index) => {
+  
+  return Array.from({ length: countTravelers(node) }).flatMap((_item, index) => {
     const ticket = {
       ...(index === 0 ? node : {}),
       underName: people[index],

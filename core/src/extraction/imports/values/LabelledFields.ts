@@ -2,7 +2,7 @@ import { BOOKING_FAMILIES, type BookingFields, type BookingKind } from '../../bo
 import type { ReaderContext } from '../model/BookingReader';
 import { CONFIDENCE, createFields } from '../model/FoundBooking';
 import { listConcepts } from './concepts';
-import { findFieldRole, type FieldRole } from './fieldRoles';
+import { chooseFieldRole, findFieldRole, type FieldRole } from './fieldRoles';
 import { formatPersonName } from './formatPersonName';
 import { createPriceFields } from './prices';
 import { findAirportCode, formatFlightNumber } from './routes';
@@ -40,15 +40,10 @@ export class LabelledFields {
     this.fields = fields
       .filter(({ value }) => value.length <= MAX_VALUE_LENGTH && /[\p{L}\d]/u.test(value))
       .map(field => {
-        const [labelRole, keyRole] = [field.label, field.key ?? ''].map(text =>
-          findFieldRole(text, kind),
-        );
-        // "Time" says less than `arrivalTime`, and a side's label is often the name of its place.
-        const isKeyPreferred =
-          (keyRole === 'start' || keyRole === 'end' || keyRole === 'boarding') &&
-          !['terminal', 'gate', 'boarding', 'start', 'end', 'ignored'].includes(labelRole ?? '');
-        const role = isKeyPreferred ? keyRole : (labelRole ?? keyRole);
-        const [first, ...others] = listTimestamps(field.value, context);
+        const role = chooseFieldRole(field.label, field.key ?? '', kind);
+        // Airlines print "0845".
+const isCompactTime = kind === 'flight' && ['start', 'end', 'boarding'].includes(role ?? '');
+const [first, ...others] = listTimestamps(isCompactTime ? field.value.replace(/^([012]\d)([0-5]\d)$/, '$1:$2') : field.value, context);
         const [labelTimestamp] = listTimestamps(field.label, context);
         const timestamp = first ?? labelTimestamp;
         const timestamps = timestamp
@@ -96,7 +91,9 @@ export class LabelledFields {
   }
 
   isBoardingTime(time: string | undefined): boolean {
-    return this.fields.some(({ role, timestamps }) => role === 'boarding' && timestamps[0]?.time === time);
+    return this.fields.some(
+      ({ role, timestamps }) => role === 'boarding' && timestamps[0]?.time === time,
+    );
   }
 
   /** The station or airport that a field names in its value or its label. */

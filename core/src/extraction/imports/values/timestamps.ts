@@ -1,3 +1,4 @@
+import { LIMITS } from '../../../foundation/limits';
 import { buildCalendarDate, getLocalDateTime } from '../../../foundation/time/calendarDates';
 import { getDatePart, getInstantMs, getTimePart } from '../../../foundation/time/localDateTimes';
 import type { BookingFields } from '../../bookings/Booking';
@@ -130,5 +131,5 @@ function isTimePrinted(time: string, text: string): boolean {
   return new RegExp(
     `(?<![\\d:T+])(?:0?${hour}[:.h]${minute}(?!\\d|\\s?[ap]m)|${twelveHourTime})`,
     'i',
-  ).test(text);
+  ).test(text.slice(0, LIMITS.longTextLength));
 }
