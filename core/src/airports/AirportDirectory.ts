@@ -23,10 +23,13 @@ interface SearchEntry {
 }
 
 const MIN_QUERY_LENGTH = 2;
+/** About this many of the table's first rows are classed as large airports. */
+const MAJOR_AIRPORT_COUNT = 767;
 
 export class AirportDirectory {
-  private readonly entriesByCode = new Map<string, { airport: Airport; keywords: string }>();
+  private readonly entriesByCode = new Map<string, { airport: Airport; keywords: string; rank: number }>();
   private searchEntries: SearchEntry[] | undefined;
+  private readonly airportsByWord = new Map<string, Airport[]>();
 
   constructor({ rows, timeZones }: AirportTable) {
     for (const row of rows) {
@@ -36,12 +39,31 @@ export class AirportDirectory {
       this.entriesByCode.set(code, {
         airport: { code, name, city, countryCode, timeZone },
         keywords,
+        rank: this.entriesByCode.size,
       });
     }
   }
 
   findByCode(code: string): Airport | undefined {
     return this.entriesByCode.get(normalizeSearchText(code).toUpperCase())?.airport;
+  }
+
+  isMajor({ code }: Airport): boolean {
+    return (this.entriesByCode.get(code)?.rank ?? Infinity) < MAJOR_AIRPORT_COUNT;
+  }
+
+  /** The airports that have `word` in their name, city or keywords; largest first. */
+  listByWord(word: string): Airport[] {
+    if (this.airportsByWord.size === 0) {
+      for (const { airport, words } of this.getSearchEntries()) {
+        for (const key of new Set(words.slice(1))) {
+          const airports = this.airportsByWord.get(key) ?? [];
+          airports.push(airport);
+          this.airportsByWord.set(key, airports);
+        }
+      }
+    }
+    return this.airportsByWord.get(normalizeSearchText(word)) ?? [];
   }
 
   /** Ranks a matching code first, then a matching city, then whole words, then word prefixes. */

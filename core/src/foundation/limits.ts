@@ -5,6 +5,7 @@ export const LIMITS = {
   tripDayCount: 3660,
   shortTextLength: 1000,
   longTextLength: 100_000,
+  textBookingCount: 100,
   imagePixelCount: 50_000_000,
   storedImageSidePx: 2560,
   mediaByteCount: 25 * MEGABYTE,

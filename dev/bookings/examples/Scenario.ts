@@ -1,6 +1,6 @@
 import type { Airport, AirportDirectory } from '@stopfolio/core/airports/AirportDirectory';
 import type { BookingKind } from '@stopfolio/core/extraction/bookings/Booking';
-import { AIRLINE_DESIGNATORS } from '@stopfolio/core/extraction/bookings/vocabulary/airlineDesignators';
+import { AIRLINE_DESIGNATORS } from '@stopfolio/core/extraction/bookings/vocabulary/airlines';
 import { addCalendarDays } from '@stopfolio/core/foundation/time/calendarDates';
 import { minutesInDay } from 'date-fns/constants';
 import type { Random } from '../training/Random';
@@ -100,10 +100,7 @@ export class Scenario {
       return this.cachedValues.get(key) ?? '';
     };
     const getLocation = ({ city }: Airport): string =>
-      annotateValue(
-        'location',
-        getCached(city, () => expandTemplate(`{${kind}Location}`).replace('@', city)),
-      );
+      getCached(city, () => expandTemplate(`{${kind}Location}`).replace('@', city));
     const values: Record<string, () => string | number> = {
       startDate: () => annotateValue('start', format.formatDate(leg.startMinute)),
       endDate: () => annotateValue('end', format.formatDate(leg.endMinute)),
@@ -137,11 +134,7 @@ export class Scenario {
       flightNumber: () => annotateValue('flightNumber', leg.flightNumber),
       legNumber: () => this.legIndex + 1,
       direction: () => expandTemplate(this.legIndex === 0 ? '{Outbound}' : '{Return}'),
-      title: () =>
-        annotateValue(
-          'title',
-          getCached('title', () => expandTemplate(`{${kind}Name}`)),
-        ),
+      title: () => getCached('title', () => expandTemplate(`{${kind}Name}`)),
       code: () =>
         annotateValue(
           'confirmation',
@@ -158,11 +151,7 @@ export class Scenario {
         annotateValue('orderNumber', drawCode(random, random.drawItem(CODE_MASKS.slice(1)))),
       anyCode: () => drawCode(random, random.drawItem(CODE_MASKS)),
       anyFlightNumber: () => `${random.drawItem(DESIGNATORS)}${random.drawInteger(10, 9999)}`,
-      address: () =>
-        annotateValue(
-          'address',
-          getCached('address', () => expandTemplate('{anyAddress}')),
-        ),
+      address: () => getCached('address', () => expandTemplate('{anyAddress}')),
       phone: () => annotateValue('phone', expandTemplate('{anyPhone}')),
       word: () => drawWord(random),
       words: () =>

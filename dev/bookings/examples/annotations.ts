@@ -10,9 +10,6 @@ const ROLES = [
   'confirmation',
   'orderNumber',
   'flightNumber',
-  'title',
-  'location',
-  'address',
   'phone',
 ] as const;
 // Private-use characters mark the values, because they pass through normalization unchanged.

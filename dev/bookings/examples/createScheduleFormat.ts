@@ -1,7 +1,7 @@
-import { BOOKING_LOCALES } from '@stopfolio/core/extraction/bookings/text/calendarNames';
 import { addCalendarDays } from '@stopfolio/core/foundation/time/calendarDates';
 import { minutesInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
+import { de, enUS, es, fr, it, nl, pt } from 'date-fns/locale';
 import { parseISO } from 'date-fns/parseISO';
 import type { Random } from '../training/Random';
 
@@ -11,6 +11,7 @@ export interface ScheduleFormat {
   formatTime(minute: number): string;
 }
 
+const LOCALES = [enUS, de, fr, es, it, pt, nl];
 const DATE_PATTERNS = [
   'd MMMM yyyy',
   'EEEE, d MMMM yyyy',
@@ -38,7 +39,7 @@ export function createScheduleFormat(
   languageIndex: number,
   referenceDate: string,
 ): ScheduleFormat {
-  const locale = BOOKING_LOCALES[languageIndex];
+  const locale = LOCALES[languageIndex];
   const datePattern = random.drawItem(
     languageIndex === 0 ? [...DATE_PATTERNS, ...ENGLISH_DATE_PATTERNS] : DATE_PATTERNS,
   );

@@ -47,8 +47,8 @@ export const COMMON_RULES: Grammar = {
     'Beste {person},|Hoi {word},',
   ],
   heading: [
-    'Booking confirmation|Reservation confirmed|Your booking is confirmed|Thank you for your booking|Booking details|Your reservation|Confirmation|Thanks for booking with {brand}|Your receipt|Reservation reminder|Order confirmation',
-    'Buchungsbestätigung|Vielen Dank für Ihre Buchung|Ihre Reservierung|Buchungsdetails',
+    'Booking confirmation|Reservation confirmed|Your booking is confirmed|Thank you for your booking|Booking details|Your reservation|Confirmation|Thanks for booking with {brand}|Your receipt|Reservation reminder|Order confirmation|Your booking has been cancelled|Cancellation confirmation|Your booking has changed',
+    'Buchungsbestätigung|Vielen Dank für Ihre Buchung|Ihre Reservierung|Buchungsdetails|Ihre Buchung wurde storniert',
     'Confirmation de réservation|Merci pour votre réservation|Votre réservation est confirmée',
     'Confirmación de reserva|Gracias por tu reserva|Detalles de la reserva',
     'Conferma di prenotazione|Grazie per la prenotazione|Dettagli della prenotazione',

@@ -33,15 +33,26 @@ export const JOURNEY_RULES: Grammar = {
     '{Duration}={duration}|{Duration}={duration}|{Boarding}={beforeStartTime}|{Boarding}={beforeStartTime} {unrelatedStartDate}|{Layover}={duration}|{duration} {Layover} {words?}|{Layover} {inCity} {city}|{Validity}={unrelatedStartDate}|{kindExtra}|{extraLine}|{Boarding} {between} {beforeStartTime} {and} {beforeStartTime}|{condition}',
   duration:
     '{digit}h {twoDigits}m|0{digit}:{twoDigits}|{digit}h{twoDigits}|{digit}:{twoDigits} h|{digit}h',
-  leg: '{labelledLeg}|{labelledLeg}|{stackedLeg}|{stackedLeg}|{rowLeg}|{rowLeg}|{sentenceLeg}|{tableLeg}|{stackedLeg}',
-  tableLeg: `^{Date};{From};{Depart};{kindVehicle};{Boarding};{To};{Arrive}^\n{startDate};{kindOrigin};{startTime};{kindService};{beforeStartTime};{kindDestination};{endTime}
+  leg: '{labelledLeg}|{labelledLeg}|{stackedLeg}|{stackedLeg}|{rowLeg}|{rowLeg}|{sentenceLeg}|{tableLeg}|{tableLeg}|{stackedLeg}|{freeLeg}|{freeLeg}|{freeLeg}',
+  tableLeg: `{startDate} {clause?}\n{service}\t{kindOrigin}\t{kindDestination}\t{legText}\n{legText}\n{Duration}\t{Depart}\t{Arrive}\t{words}\n{duration}\t{startTime}\t{endTime}
+    |{kindService}, {route}, {startDate}, {startTime}-{endTime}.
+    |{startDate}, {kindService}, {route}, {startTime}-{endTime}. {clause}
+    |{Date}\t{Station}\t{Arrive}\t{Depart}\t{Seat}\n{startDate}\t{kindOrigin}\t\t{startTime}\t{twoDigits}\n{endDate}\t{kindDestination}\t{endTime}
+    |{startDate};{Depart};{Arrive}\n{kindService}\n{words};{kindOrigin}\n{startTime};{kindDestination}\n{endTime}\n{endDate?}
+    |{service}\n{Depart}\n{kindOrigin} {startTime}\n{words}\n{Arrive}\n{kindDestination} {endTime}\n{startDate}
+    |{kindOrigin};{kindDestination}\n{kindVehicle}\t{Date}\t{Boarding}\n{kindService}\t{startDate}\t{beforeStartTime}\n{Passenger}\t{Seat}\n{person}\t{twoDigits}A
+    |^{kindVehicle}\t{From}\t{To}\t{Depart}\t{Arrive}\t{Boarding}^\n{kindService}\t{kindOrigin}\t{kindDestination}\t{startTime} {startDate}\t{endTime} {endDate}\t{beforeStartTime}
+    |^{Date};{From};{Depart};{kindVehicle};{Boarding};{To};{Arrive}^\n{startDate};{kindOrigin};{startTime};{kindService};{beforeStartTime};{kindDestination};{endTime}
     |^{From};{To};{kindVehicle};{Depart};{Arrive};{Boarding}^\n{kindOrigin};{kindDestination};{kindService};{startTime}\n{startDate};{endTime}\n{endDate};{beforeStartTime}
     |^{kindVehicle};{Date};{Route};{Depart};{Arrive};{Duration}^\n{kindService};{startDate};{route};{startTime};{endTime};{duration}
     |^{Route};{Depart};{Arrive};{kindVehicle}^\n{route};{startDate} {startTime};{endDate} {endTime};{kindService}
     |{route}\n{Date};{Boarding};{Depart};{kindVehicle}\n{startDate};{beforeStartTime};{startTime};{kindService}
     |{route}\n{kindVehicle};{Date};{Depart};{Boarding};{Seat}\n{kindService};{startDate};{startTime};{beforeStartTime};{twoDigits}A
     |{kindVehicle};{Boarding};{Depart}\n{kindService};{unrelatedStartDate};{startDate};{kindOrigin}\n{word};{beforeStartTime};{startTime}\n{Seat};{Arrive}\n{twoDigits}A;{endDate};{kindDestination}\n{endTime}`,
-  labelledLeg: `{route}\n{startDate};{Boarding} {beforeStartTime};{Depart} {startTime}\n{endDate};{Arrive} {endTime}
+  labelledLeg: `{TravelDate}={startDate}\n{From}={kindOrigin} ({startTime})\n{To}={kindDestination} ({endTime})\n{service?}
+    |{service}\n{Depart}={kindOrigin}\n{Date}={startDate}\n{Time}={startTime}\n{Arrive}={kindDestination}\n{Date}={endDate}\n{Time}={endTime}
+    |{service}\n{Depart}={kindOrigin} ({Time}: {startTime} - {startDate})\n{Arrive}={kindDestination} ({Time}: {endTime} - {endDate})
+    |{route}\n{startDate};{Boarding} {beforeStartTime};{Depart} {startTime}\n{endDate};{Arrive} {endTime}
     |{service}\n{From}={kindOrigin}\n{To}={kindDestination}\n{TravelDate}={startDate}\n{Depart}={startTime}\n{Arrive}={endTime} {dayOffset}
     |{TravelDate}={startDate}\n{service}\n{Depart}={kindOrigin};{startTime}\n{Arrive}={kindDestination};{endTime}
     |{service}\n{route}\n{Depart}={startDate} {at?} {startTime}\n{Arrive}={endDate} {at?} {endTime}
@@ -77,7 +88,15 @@ export const JOURNEY_RULES: Grammar = {
     |{startDate};{route}\n{startTime};{duration};{endTime}\n{service}
     |{kindOrigin};{startDate};{Depart} {startTime};{digit};{kindService}\n{kindDestination};{endDate};{Arrive} {endTime};{digit}
     |{startDate};{kindOrigin};{startTime};{kindService}\n{endDate};{kindDestination};{endTime}`,
-  rowLeg: `{startDate};{kindService};{kindOrigin} {startTime};{kindDestination} {endTime} ({endDate});{words?}
+  rowLeg: `{startDate}\n{kindOrigin} ({startTime})~{kindDestination} ({endTime})\n{service?}
+    |{service};{kindOrigin} ({startDate} {startTime});{kindDestination} ({endDate} {endTime})
+    |{TravelDate}={startDate}\n{kindOrigin} ({startTime}) → {kindService} → {kindDestination} ({endTime})
+    |{startDate};{service}\n{kindOrigin} {startTime} {Depart}~{kindDestination} {endTime} {Arrive}
+    |{startDate};{kindService};{route} ({startTime} {Depart})
+    |{legNumber} {kindService} {word} {startDate} {kindOrigin} {kindDestination} {words?} {startTime} {endTime} {endDate?}
+    |{kindOrigin};{kindService};{word};{startDate};{startTime};OK;{anyCode};{unrelatedStartDate};{finalDate}\n{kindDestination};{Arrive} {Time}={endTime};{Arrive} {Date}={endDate}
+    |{startDate};{startTime};{kindOrigin};{kindDestination};{endDate};{endTime};{digit}\n{service}
+    |{startDate};{kindService};{kindOrigin} {startTime};{kindDestination} {endTime} ({endDate});{words?}
     |{startDate}\n{kindService};{kindOrigin} {Depart} {startTime};{kindDestination} {Arrive} {endTime}
     |{startTime};{startDate};{kindOrigin}\n{service}\n{endTime};{endDate};{kindDestination}
     |{kindOrigin};{startDate};{Depart?} {startTime};{service}\n{legExtra?}\n{kindDestination};{endDate};{Arrive?} {endTime}

@@ -1,4 +1,5 @@
 import { COMMON_RULES } from './commonRules';
+import { FREE_LEG_RULES } from './freeLegRules';
 import type { Grammar } from './Grammar';
 import { JOURNEY_RULES } from './journeyRules';
 import { LABEL_RULES } from './labelRules';
@@ -13,6 +14,7 @@ export const RULES: Grammar = {
   ...COMMON_RULES,
   ...STAY_RULES,
   ...JOURNEY_RULES,
+  ...FREE_LEG_RULES,
   ...VEHICLE_RULES,
   ...RENTAL_RULES,
   ...VISIT_RULES,

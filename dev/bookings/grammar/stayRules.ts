@@ -19,7 +19,9 @@ export const STAY_RULES: Grammar = {
     '{title}\n{contactSection}|{title}\n{contactSection}|{Hotel}={title}\n{contactSection}|{Hotel}={title}|{title}, {city}|{title}, {address}|{your} {words};{title}\n{contactSection}|{words};{title}\n{contactSection}|{words}\n{title}',
   stayExtra:
     '{Guest}={person}|{Room}={words}|{words} {Room}|{digit} {Nights}, {digit} {People}|{Nights}={digit}|{digit} {Room}, {digit} {Nights}|{People}={digit}|{Total}={price}|{Room}|Payment={word} at hotel|{unrelatedStartDate};{words};{price}\n{finalDate};{words};{price}',
-  stayDates: `{CheckIn}={startDate}\n{CheckOut}={endDate}\n{stayTimes?}
+  stayDates: `{startDate}\n{endDate}\n{digit} {Nights}
+    |{CheckIn}={startDate} {startTime} -\n{CheckOut}={endDate} - {endTime}
+    |{CheckIn}={startDate}\n{CheckOut}={endDate}\n{stayTimes?}
     |{CheckIn}={startDate};{CheckOut}={endDate}
     |{CheckIn}={startDate} ({since} {startTime})\n{CheckOut}={endDate} ({by} {endTime})
     |{CheckIn}={startDate};{since} {startTime}\n{CheckOut}={endDate};{by} {endTime}
@@ -39,7 +41,7 @@ export const STAY_RULES: Grammar = {
     |{From}={startDate}\n{until}={endDate}\n{Room}
     |{CheckIn}={startDate}\n{Nights}: {digit}`,
   stayTimes:
-    '{CheckIn} {since} {startTime}, {CheckOut} {by} {endTime}.|{CheckIn}={startTime}\n{CheckOut}={endTime}|Check-in {is} {since} {startTime} {and} check-out {is} {at} {endTime}.|Check-in {Time}={startTime}\nCheck-out {Time}={endTime}|Check-in {since} {startTime}.|Check-out {by} {endTime}.',
+    '{Room} {clause} {since} {startTime} {and} {clause} {by} {endTime}.|{CheckIn}={startTime} - {afterStartTime}\n{CheckOut}={beforeEndTime} - {endTime}|{CheckIn} {since} {startTime}, {CheckOut} {by} {endTime}.|{CheckIn}={startTime}\n{CheckOut}={endTime}|Check-in {is} {since} {startTime} {and} check-out {is} {at} {endTime}.|Check-in {Time}={startTime}\nCheck-out {Time}={endTime}|Check-in {since} {startTime}.|Check-out {by} {endTime}.',
   staySentence:
     '{your} {Booking} {in} {title} {from} {startDate} {until} {endDate} {confirmed}.|{clause} {Room} {confirmed} {clause?} {from} {startDate} {until} {endDate}. {clause}.\n{signature}\n{title}\n|{title}: {Room} {confirmed}, {startDate} - {endDate}.|{your} {Room} {in} {title} {confirmed} {for} {digit} {Nights}, {CheckIn} {on} {startDate}, {CheckOut} {on} {endDate}.|{stayIntroduction} {CheckIn} {startDate}, {CheckOut} {endDate}.',
   stayIntroduction: [

@@ -1,16 +1,12 @@
 import type { AirportDirectory } from '@stopfolio/core/airports/AirportDirectory';
 import { BOOKING_FAMILIES } from '@stopfolio/core/extraction/bookings/Booking';
 import { listCodeCandidates } from '@stopfolio/core/extraction/bookings/features/codeCandidates';
-import {
-  listAddressCandidates,
-  listPhoneCandidates,
-} from '@stopfolio/core/extraction/bookings/features/contactCandidates';
 import type { Candidate } from '@stopfolio/core/extraction/bookings/features/contextFeatures';
 import {
   hasAirlineDesignator,
   listKindFeatures,
 } from '@stopfolio/core/extraction/bookings/features/kindFeatures';
-import { listNameCandidates } from '@stopfolio/core/extraction/bookings/features/nameCandidates';
+import { listPhoneCandidates } from '@stopfolio/core/extraction/bookings/features/phoneCandidates';
 import {
   listScheduleCandidates,
   listStateFeatures,
@@ -23,8 +19,6 @@ import { tokenizeText } from '@stopfolio/core/extraction/bookings/text/tokenizeT
 import type { Example } from '../examples/generateExample';
 import type { TrainingRow } from './fitModel';
 
-/** Most runs of words are no name, so only one in this many of those is used. */
-const NAME_SAMPLING_INTERVAL = 2;
 const FLIGHT_SYMBOLS = ['flight', 'airline', 'airport', 'airportCode', 'terminal'];
 
 /** Runs the app's candidate search on `example`, and labels each candidate from its annotations. */
@@ -48,24 +42,23 @@ export function listTrainingRows(
   }
   const family = BOOKING_FAMILIES[example.kind];
 
-  const findLabel = (candidate: Span, roles: string[], isExact = false): string => {
+  const findLabel = (candidate: Span, roles: string[]): string => {
     const start = source.tokens[candidate.firstIndex]?.start ?? 0;
     const end = source.tokens[candidate.lastIndex]?.end ?? 0;
     const annotation = example.annotations.find(
       item =>
         roles.includes(item.role) &&
-        (isExact ? item.start === start && item.end === end : item.start < end && start < item.end),
+        item.start < end && start < item.end,
     );
     return annotation?.role ?? 'other';
   };
   const labelCandidates = (
     candidates: Candidate[],
     roles: string[],
-    isExact = false,
   ): TrainingRow[] =>
     candidates.map(candidate => ({
       features: candidate.features,
-      label: findLabel(candidate, roles, isExact),
+      label: findLabel(candidate, roles),
     }));
   const timeRoles = new Map(
     findTokenSpans(source.tokens, token => token.symbol === 'time').map(span => [
@@ -92,11 +85,6 @@ export function listTrainingRows(
       'orderNumber',
       'flightNumber',
     ]),
-    name: labelCandidates(listNameCandidates(source, family), ['title', 'location'], true).filter(
-      (row, index) =>
-        row.label !== 'other' || (index + example.text.length) % NAME_SAMPLING_INTERVAL === 0,
-    ),
-    address: labelCandidates(listAddressCandidates(source, family), ['address']),
     phone: labelCandidates(listPhoneCandidates(source, family), ['phone']),
   };
 }

@@ -1,5 +1,7 @@
 import type { AirportDirectory } from '../../airports/AirportDirectory';
 import { loadAirportDirectory } from '../../airports/loadAirportDirectory';
+import type { CityDirectory } from '../../cities/CityDirectory';
+import { loadCityDirectory } from '../../cities/loadCityDirectory';
 
 export interface ExtractionContext {
   /** A date without a year is its next occurrence on or after this date. */
@@ -7,11 +9,13 @@ export interface ExtractionContext {
   /** The trip's stops count as known places. */
   stopNames: string[];
   airports: AirportDirectory;
+  cities: CityDirectory;
 }
 
 export async function loadExtractionContext(
   referenceDate: string,
   stopNames: string[] = [],
 ): Promise<ExtractionContext> {
-  return { referenceDate, stopNames, airports: await loadAirportDirectory() };
+  const [airports, cities] = await Promise.all([loadAirportDirectory(), loadCityDirectory()]);
+  return { referenceDate, stopNames, airports, cities };
 }

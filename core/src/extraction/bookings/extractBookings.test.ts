@@ -11,6 +11,7 @@ import { cardDeclaration } from '../../records/cardDeclaration';
 import { resolveSchedule } from '../../cards/cardForm';
 import { saveCards } from '../../cards/saveCard';
 import { LIMITS } from '../../foundation/limits';
+import { addCalendarDays } from '../../foundation/time/calendarDates';
 import { loadExtractionContext } from './ExtractionContext';
 import { getReferenceDate, proposeCards } from './proposeCards';
 
@@ -120,6 +121,22 @@ test('refuses a text over the limit', () => {
   expect(() => readCards('a'.repeat(LIMITS.longTextLength + 1))).toThrow('must not exceed 100000');
 });
 
+const listLegs = count =>
+  Array.from({ length: count }, (_, index) => {
+    const route = index % 2 ? 'JFK - FRA' : 'FRA - JFK';
+    return `Flight LH ${100 + index} ${route} ${addCalendarDays('2027-06-01', index)} 10:00 - 12:00`;
+  }).join('\n');
+
+test('reads every leg up to the limit', () => {
+  const cards = readCards(listLegs(LIMITS.textBookingCount));
+  expect(cards).toHaveLength(100);
+  expect(cards[99]).toMatchObject({ flightNumber: 'LH199', originCode: 'JFK', startDate: '2027-09-08' });
+});
+
+test.each([101, 1900])('refuses %i legs, and states the limit', count => {
+  expect(() => readCards(listLegs(count))).toThrow('must not exceed 100');
+});
+
 test.each([
   'a',
   '1',
@@ -131,7 +148,13 @@ test.each([
   'a@',
   '1 May ',
   '10:00 ',
-  'Flight LH 400 FRA JFK 1 May 10:00 12:00\n',
+  '\t',
+  'Total 1.00 ',
+  'Seat 1A ',
+  'London ',
+  '予約',
+  'http://a',
+  'New flight 1 May\nOld flight 2 May\n',
   'Hotel\nFlight\n',
 ])('finishes on %j repeated up to the limit', unit => {
   expect(readCards(unit.repeat(LIMITS.longTextLength / unit.length)).length).toBeLessThanOrEqual(
@@ -154,7 +177,7 @@ test('proposes only storable cards for mutated texts, and keeps the text', () =>
         const offset = position % (current.length + 1);
         return current.slice(0, offset) + inserted + current.slice(offset + deleteCount);
       }, sample.text);
-      for (const { form } of proposeCards(text, SAMPLE_REFERENCE_DATE, airports)) {
+      for (const { form } of proposeCards(text, context)) {
         const card = {
           ...form,
           ...resolveSchedule(form, []),

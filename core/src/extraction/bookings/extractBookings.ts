@@ -1,46 +1,51 @@
 import { LIMITS } from '../../foundation/limits';
 import { ValidationError } from '../../foundation/validation/ValidationError';
-import { assembleJourney } from './assembly/assembleJourney';
-import { assembleReservation } from './assembly/assembleReservation';
+import { assembleBookings } from './assembly/assembleBookings';
+import { assertBookingCount } from './assembly/assertBookingCount';
 import { collectEvidence } from './assembly/collectEvidence';
-import { BOOKING_FAMILIES, type Booking, type BookingKind } from './Booking';
+import { selectCodes } from './assembly/selectCodes';
+import { splitByKind } from './assembly/splitByKind';
+import { splitReservations } from './assembly/splitReservations';
+import type { Booking } from './Booking';
+import { findLink } from './details/findLink';
 import type { ExtractionContext } from './ExtractionContext';
 import { classifyText } from './model/classifyText';
+import { markPlaces } from './text/markPlaces';
 import { normalizeBookingText } from './text/normalizeBookingText';
-import { removeMailTimestamps, removeSupersededItinerary, splitSections } from './text/sections';
+import { removeMailTimestamps } from './text/removeMailTimestamps';
+import { removeSuperseded } from './text/removeSuperseded';
 import { separateDirectionColumns } from './text/separateDirectionColumns';
 import type { Token, TokenizedText } from './text/Token';
 import { tokenizeText } from './text/tokenizeText';
 
 const AMBIGUOUS_DATE_CONFIDENCE = 0.5;
-/** For a booking with neither a code nor a time. */
-const MIN_DATE_ONLY_CONFIDENCE = 0.35;
 const CONFIRMING_SYMBOLS = new Set(['booked', 'confirmed', 'confirmation', 'thanks']);
-const MAX_SECTION_COUNT = 20;
 
 /**
- * Finds the bookings in a pasted text, in the order of its itinerary; none if it is not a booking.
- * A date without a year is its next occurrence on or after `referenceDate`.
+ * Finds the bookings in a text, in the order of its itinerary; none if it is not a booking.
+ * Throws a `ValidationError` for a text beyond `LIMITS.longTextLength` or `LIMITS.textBookingCount`.
  */
-export function extractBookings(
-  text: string,
-  { referenceDate, airports }: ExtractionContext,
-): Booking[] {
+export function extractBookings(text: string, context: ExtractionContext): Booking[] {
   assertTextLength(text);
   const source = tokenizeText(
     separateDirectionColumns(normalizeBookingText(text)),
-    referenceDate,
-    airports,
+    context.referenceDate,
+    context.airports,
   );
-  source.tokens = removeSupersededItinerary(removeMailTimestamps(source.tokens));
-  const kind = classifyText(source.tokens);
-  const bookings = kind === 'none' ? [] : (extractPackage(source) ?? extractOneKind(source, kind));
+  markPlaces(source.tokens, context);
+  source.tokens = removeMailTimestamps(source.tokens);
+  const bookings = extractSections({ ...source, tokens: removeSuperseded(source.tokens) }, context);
+  assertBookingCount(bookings.length);
   if (isAdvertisement(source.tokens, bookings)) {
     return [];
   }
-  for (const date of bookings.flatMap(({ fields }) => [fields.startDate, fields.endDate])) {
-    if (date && source.hasAmbiguousDates) {
-      date.confidence = Math.min(date.confidence, AMBIGUOUS_DATE_CONFIDENCE);
+  const link = findLink(text);
+  for (const { fields } of bookings) {
+    fields.link = link;
+    for (const date of [fields.startDate, fields.endDate]) {
+      if (date && source.hasAmbiguousDates) {
+        date.confidence = Math.min(date.confidence, AMBIGUOUS_DATE_CONFIDENCE);
+      }
     }
   }
   return bookings;
@@ -55,45 +60,19 @@ function isAdvertisement(tokens: Token[], bookings: Booking[]): boolean {
   );
 }
 
-function extractOneKind(source: TokenizedText, kind: BookingKind): Booking[] {
-  const family = BOOKING_FAMILIES[kind];
-  const evidence = collectEvidence(source, kind);
-  const fieldSets =
-    family === 'journey'
-      ? assembleJourney(evidence, source.referenceDate)
-      : [assembleReservation(evidence, family, source.tokens)];
-  return fieldSets
-    .filter(
-      ({ confirmation, startDate, startTime }) =>
-        confirmation ??
-        (startDate && (startTime ?? startDate.confidence >= MIN_DATE_ONLY_CONFIDENCE)),
-    )
-    .map(fields => ({ kind, status: 'confirmed', fields, travelers: [] }));
-}
-
-/** Reads a text with sections such as "Flight" and "Hotel"; undefined unless two kinds are whole. */
-function extractPackage(source: TokenizedText): Booking[] | undefined {
-  const [preamble, ...sections] = splitSections(source.tokens).slice(0, MAX_SECTION_COUNT);
-  if (!preamble || sections.length < 2) {
-    return undefined;
+function extractSections(source: TokenizedText, context: ExtractionContext): Booking[] {
+  const textKind = classifyText(source.tokens);
+  if (textKind === 'none') {
+    return [];
   }
-  const bookings = sections.flatMap(({ kind, tokens }) =>
-    kind && classifyText(tokens) === kind
-      ? extractOneKind({ ...source, tokens }, kind).filter(isScheduled)
-      : [],
-  );
-  if (new Set(bookings.map(booking => booking.kind)).size < 2) {
-    return undefined;
-  }
-  const { confirmation } = collectEvidence({ ...source, tokens: preamble.tokens }, 'hotel');
+  const sections = splitByKind(source) ?? [{ kind: textKind, tokens: source.tokens }];
+  const preamble = sections.find(({ kind }) => !kind)?.tokens ?? [];
+  const { confirmation } = selectCodes({ ...source, tokens: preamble }, 'hotel');
+  const bookings = sections
+    .flatMap(({ kind, tokens }) => (kind ? splitReservations(collectEvidence({ ...source, tokens }, kind)) : []))
+    .flatMap(evidence => assembleBookings(evidence, context));
   bookings.forEach(({ fields }) => (fields.confirmation ??= confirmation));
   return bookings;
-}
-
-function isScheduled({ kind, fields }: Booking): boolean {
-  return Boolean(
-    fields.startDate && (kind === 'hotel' || kind === 'car' ? fields.endDate : fields.startTime),
-  );
 }
 
 function assertTextLength(text: string): void {

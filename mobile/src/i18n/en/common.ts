@@ -113,6 +113,7 @@ export const common = {
   errors: {
     required: 'Please fill this in.',
     invalid: 'This doesn’t look right.',
+    tooManyBookings: 'That text has more than {{limit, number}} bookings or legs. Add it in parts.',
     tooLong: 'That’s too long. The limit is {{limit, number}} characters.',
     storageFull:
       'This device is out of space, so nothing was saved. Free some space and try again.',

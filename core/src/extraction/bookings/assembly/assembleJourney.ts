@@ -1,45 +1,45 @@
 import { addCalendarDays, countDaysBetween } from '../../../foundation/time/calendarDates';
 import type { BookingFields, FieldValue } from '../Booking';
+import type { ExtractionContext } from '../ExtractionContext';
 import type { Mention } from '../model/assignRoles';
-import { foldText } from '../text/normalizeBookingText';
-import type { Span } from '../text/Token';
+import { findRoutes } from '../places/findRoutes';
+import { findTokenSpans, getSpanText, isOverlapping, type Span, type TokenizedText } from '../text/Token';
 import { alignToLegs } from './alignToLegs';
 import { selectDate } from './assembleReservation';
+import { assertBookingCount } from './assertBookingCount';
 import type { Evidence } from './collectEvidence';
 import { findLegs, MAX_LEG_LENGTH, removeRepeatedValues, type Leg } from './findLegs';
 import { mergeRepeatedLegs } from './mergeRepeatedLegs';
 import { removeSpuriousLegs } from './removeSpuriousLegs';
 
-interface Route extends Span {
-  origin: Mention;
-  destination: Mention;
-}
-
-const MAX_LEG_COUNT = 30;
+/** A text may print each leg in a summary and once per traveler. */
+const MAX_PRINTS_PER_LEG = 4;
 const MAX_LEG_DAY_COUNT = 3;
 const MAX_DAY_OFFSET_DISTANCE = 8;
 
 /** Builds one set of fields per leg, in reading order. */
-export function assembleJourney(evidence: Evidence, referenceDate: string): BookingFields[] {
-  const legs = removeSpuriousLegs(mergeRepeatedLegs(assemblePrintedLegs(evidence)), referenceDate);
-  const [flightNumbers, confirmations] = [
-    removeRepeatedValues(evidence.flightNumbers),
-    evidence.legConfirmations,
-  ].map(codes => (codes.length === legs.length ? codes : undefined));
-  return legs.map((leg, index) => ({
-    ...leg,
-    flightNumber: flightNumbers?.[index] ?? leg.flightNumber,
-    confirmation: confirmations?.[index] ?? evidence.confirmation,
-  }));
+export function assembleJourney(evidence: Evidence, context: ExtractionContext): BookingFields[] {
+  const legs = removeSpuriousLegs(mergeRepeatedLegs(assemblePrintedLegs(evidence, context)), context.referenceDate);
+  const [flightNumbers, confirmations] = [evidence.flightNumbers, evidence.legConfirmations]
+    .map(removeRepeatedValues)
+    .map(codes => (codes.length === legs.length ? codes : undefined));
+  let confirmation: FieldValue | undefined = evidence.confirmation;
+  return legs.map((leg, index) => {
+    confirmation = confirmations?.[index] ?? leg.confirmation ?? confirmation;
+    return { ...leg, flightNumber: flightNumbers?.[index] ?? leg.flightNumber, confirmation };
+  });
 }
 
-function assemblePrintedLegs(evidence: Evidence): BookingFields[] {
+function assemblePrintedLegs(evidence: Evidence, context: ExtractionContext): BookingFields[] {
   const startDates = listStartDates(evidence);
-  const legs = findLegs(evidence, startDates).slice(0, MAX_LEG_COUNT);
-  const legDates = alignToLegs(startDates, legs);
+  const legs = findLegs(evidence, startDates);
+  assertBookingCount(Math.ceil(legs.length / MAX_PRINTS_PER_LEG));
+  const legDates = alignToLegs(startDates.filter((date, index) => !legs.some(leg => isOvernightArrival(date, startDates[index - 1], leg))), legs);
   const flightNumbers = alignFlightNumbers(evidence.flightNumbers, legs);
-  const airportRoutes = alignToLegs(pairEndpoints(evidence.airportCodes), legs);
-  const namedRoutes = alignToLegs(pairEndpoints(evidence.locations), legs);
+  const trainNumbers = alignToLegs(evidence.kind === 'train' ? findTrainNumbers(evidence.source) : [], legs);
+  const ownCodes = alignToLegs(evidence.legConfirmations, legs);
+  const confirmations = new Set(ownCodes.flatMap(code => code?.value ?? [])).size > 1 ? ownCodes : [];
+  const routes = findRoutes(evidence.source, evidence.kind, legs, context);
   const getLegStartIndex = (index: number): number =>
     Math.min(legs[index]?.firstIndex ?? Infinity, legDates[index]?.firstIndex ?? Infinity);
 
@@ -51,15 +51,13 @@ function assemblePrintedLegs(evidence: Evidence): BookingFields[] {
       lastIndex: Math.min(getLegStartIndex(index + 1), leg.lastIndex + MAX_LEG_LENGTH),
     };
     journey.push({
-      flightNumber: flightNumbers[index],
+      flightNumber: flightNumbers[index] ?? trainNumbers[index],
+      confirmation: confirmations[index],
       startDate,
       startTime: leg.startTime,
       endDate: startDate && findPrintedEndDate(evidence, leg, section, startDate),
       endTime: leg.endTime,
-      origin: namedRoutes[index]?.origin,
-      destination: namedRoutes[index]?.destination,
-      originCode: airportRoutes[index]?.origin,
-      destinationCode: airportRoutes[index]?.destination,
+      ...routes[index],
     });
   });
   return journey;
@@ -71,6 +69,17 @@ function listStartDates({ dates }: Evidence): Mention[] {
   return startDates.length === 0 && mostProbableDate ? [mostProbableDate] : startDates;
 }
 
+/** True for the next day's date between a departure and an arrival that is earlier in the day. */
+function isOvernightArrival(date: Mention, previousDate: Mention | undefined, leg: Leg): boolean {
+  return (
+    isOverlapping(date, leg) &&
+    (leg.endTime?.value ?? '24') < (leg.startTime?.value ?? '') &&
+    previousDate !== undefined &&
+    date.firstIndex - leg.firstIndex > leg.lastIndex - date.firstIndex &&
+    countDaysBetween(previousDate.value, date.value) === 1
+  );
+}
+
 function alignFlightNumbers(flightNumbers: Mention[], legs: Leg[]): (Mention | undefined)[] {
   const distinctNumbers = removeRepeatedValues(flightNumbers);
   return distinctNumbers.length === legs.length
@@ -78,28 +87,16 @@ function alignFlightNumbers(flightNumbers: Mention[], legs: Leg[]): (Mention | u
     : alignToLegs(flightNumbers, legs);
 }
 
-/** Pairs consecutive endpoints. A repeated one, as in a layover note, replaces its predecessor. */
-function pairEndpoints(endpoints: Mention[]): Route[] {
-  const routes: Route[] = [];
-  let origin: Mention | undefined;
-  for (const endpoint of endpoints) {
-    if (
-      origin &&
-      foldText(origin.value) !== foldText(endpoint.value) &&
-      endpoint.firstIndex - origin.lastIndex <= MAX_LEG_LENGTH / 2
-    ) {
-      routes.push({
-        firstIndex: origin.firstIndex,
-        lastIndex: endpoint.lastIndex,
-        origin,
-        destination: endpoint,
-      });
-      origin = undefined;
-    } else {
-      origin = endpoint;
-    }
-  }
-  return routes;
+/** A train's type or the word for a train, with its number: "ICE 943". */
+function findTrainNumbers(source: TokenizedText): Mention[] {
+  const { tokens } = source;
+  return findTokenSpans(
+    tokens,
+    ({ symbol }, index) => symbol === 'train' && /^\d{2,5}$/.test(tokens[index + 1]?.text ?? ''),
+  ).map(({ firstIndex }) => {
+    const span = { firstIndex, lastIndex: firstIndex + 1 };
+    return { ...span, value: getSpanText(source, span), confidence: 1 };
+  });
 }
 
 /** A leg without a date of its own leaves at the next such time after the previous leg. */

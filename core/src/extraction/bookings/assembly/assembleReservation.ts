@@ -1,5 +1,5 @@
 import { addCalendarDays } from '../../../foundation/time/calendarDates';
-import type { BookingFamily, BookingFields, FieldValue } from '../Booking';
+import { BOOKING_FAMILIES, type BookingFamily, type BookingFields, type FieldValue } from '../Booking';
 import { findBestMention, type Mention, type ScheduleMention } from '../model/assignRoles';
 import { getSymbol, type Token } from '../text/Token';
 import { MIN_FIELD_CONFIDENCE, type Evidence } from './collectEvidence';
@@ -31,14 +31,12 @@ export function selectDate(dates: ScheduleMention[], role: 'start' | 'end'): Men
   );
 }
 
-/** Builds the fields of a booking that is one card: a stay, a rental, a table or an event. */
-export function assembleReservation(
-  evidence: Evidence,
-  family: BookingFamily,
-  tokens: Token[],
-): BookingFields {
-  const { title, confirmation, address, phone, dates, times, locations } = evidence;
-  const startDate = selectDate(dates, 'start');
+/** The schedule and codes of a booking that is one card: a stay, a rental, a table or an event. */
+export function assembleReservation({ source, kind, confirmation, phone, dates, times }: Evidence): BookingFields {
+  const family = BOOKING_FAMILIES[kind];
+  const startDate =
+    (family !== 'visit' && selectDate(dates.filter(date => beginsPeriod(date, dates)), 'start')) ||
+    selectDate(dates, 'start');
   const startTime = selectByRole(times, 'start');
   const endTime = selectByRole(
     times.filter(time => time.firstIndex !== startTime?.firstIndex),
@@ -52,8 +50,8 @@ export function assembleReservation(
         date.value === startDate.value &&
         date.firstIndex !== startDate.firstIndex),
   );
-  const fields = { title, confirmation, address, phone, startDate, startTime, endTime };
-  const dayCount = family === 'stay' ? findNightCount(tokens) : countVisitDays(family, fields);
+  const fields = { confirmation, phone, startDate, startTime, endTime };
+  const dayCount = family === 'stay' ? findNightCount(source.tokens) : countVisitDays(family, fields);
   const impliedEndDate: FieldValue | undefined =
     startDate && dayCount !== undefined
       ? { value: addCalendarDays(startDate.value, dayCount), confidence: startDate.confidence }
@@ -65,9 +63,14 @@ export function assembleReservation(
       endDate && endDate.confidence >= MIN_CERTAIN_END_DATE_CONFIDENCE
         ? endDate
         : (impliedEndDate ?? endDate),
-    origin: locations[0],
-    destination: locations.length > 1 ? locations.at(-1) : undefined,
   };
+}
+
+function beginsPeriod({ value, probabilities }: ScheduleMention, dates: ScheduleMention[]): boolean {
+  return (
+    (probabilities.start ?? 0) >= MIN_FIELD_CONFIDENCE &&
+    dates.some(date => date.value > value && (date.probabilities.end ?? 0) >= MIN_FIELD_CONFIDENCE)
+  );
 }
 
 /** Reads "3 nights" or "Nights: 3". */

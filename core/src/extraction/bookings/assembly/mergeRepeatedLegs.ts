@@ -11,8 +11,8 @@ export function mergeRepeatedLegs(printedLegs: BookingFields[]): BookingFields[]
     if (original) {
       for (const field of Object.keys(leg) as BookingField[]) {
         const isConfirmed =
-          leg[field]?.value === original[field]?.value &&
-          (leg[field]?.confidence ?? 0) > (original[field]?.confidence ?? 0);
+          (leg[field]?.value === original[field]?.value || /^(?:origin|destination)/.test(field)) &&
+          (leg[field]?.confidence ?? 0) >= (original[field]?.confidence ?? 0);
         original[field] = isConfirmed ? leg[field] : (original[field] ?? leg[field]);
       }
     } else {

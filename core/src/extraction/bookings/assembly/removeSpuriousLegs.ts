@@ -1,4 +1,5 @@
-import type { BookingFields } from '../Booking';
+import { MIN_CERTAIN_CONFIDENCE, type BookingFields } from '../Booking';
+import { isShortlyBefore } from '../features/timeFeatures';
 
 const MIN_CERTAIN_DEPARTURE_CONFIDENCE = 0.7;
 
@@ -8,12 +9,12 @@ export function removeSpuriousLegs(legs: BookingFields[], referenceDate: string)
     isRestatedTime(leg, other) ||
     (!leg.flightNumber &&
       countDetails(other) > countDetails(leg) &&
-      (isTimestamp(leg, other, referenceDate) || isImprobable(leg, other)));
+      (isTimestamp(leg, other, referenceDate) || isImprobable(leg, other) || isReportingTime(leg, other)));
   return legs.filter(leg => !legs.some(other => isSpurious(leg, other)));
 }
 
-function countDetails({ flightNumber, endTime, origin, originCode }: BookingFields): number {
-  return [flightNumber, endTime, origin ?? originCode].filter(Boolean).length;
+function countDetails({ flightNumber, endTime, origin }: BookingFields): number {
+  return [flightNumber, endTime, (origin?.confidence ?? 0) >= MIN_CERTAIN_CONFIDENCE].filter(Boolean).length;
 }
 
 /** `leg` only repeats the departure or the arrival of `other`. */
@@ -50,4 +51,9 @@ function isImprobable(leg: BookingFields, other: BookingFields): boolean {
     lacksDetail &&
     ((leg.startTime?.confidence ?? 1) < MIN_CERTAIN_DEPARTURE_CONFIDENCE || countDetails(leg) === 0)
   );
+}
+
+/** `leg` has no date of its own, and is shortly before the departure of `other`. */
+function isReportingTime(leg: BookingFields, other: BookingFields): boolean {
+  return (leg.startDate?.confidence ?? 0) < MIN_CERTAIN_CONFIDENCE && isShortlyBefore(leg.startTime?.value, other.startTime?.value);
 }

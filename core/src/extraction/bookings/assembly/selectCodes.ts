@@ -8,25 +8,32 @@ import { readContentSymbols, readLineSymbols } from '../features/contextFeatures
 import { hasAirlineDesignator } from '../features/kindFeatures';
 import { scoreCandidates, type Mention } from '../model/assignRoles';
 import { getModel } from '../model/getModel';
-import { getSymbol, type Token, type TokenizedText } from '../text/Token';
+import { readLabel } from '../text/readLabel';
+import { getSymbol, joinSymbols, matchMeanings, type Token, type TokenizedText } from '../text/Token';
 import { isKeyword } from '../vocabulary/findConcept';
 
 export interface Codes {
   confirmation?: Mention;
   /** Every code that is labelled like `confirmation`, for legs that were booked separately. */
   legConfirmations: Mention[];
+  /** Every probable confirmation code. */
+  codes: Mention[];
   flightNumbers: Mention[];
 }
 
 const MIN_CONFIRMATION_CONFIDENCE = 0.4;
 const MIN_PREFERRED_CONFIDENCE = 0.45;
-const LOCATOR_CONFIDENCE = 0.5;
+const LABELLED_CODE_CONFIDENCE = 0.5;
+const MIN_LABELLED_CODE_LENGTH = 5;
+const CODE_LABEL_PATTERN =
+  /(?:locator|(?:booking|confirmation|order|itinerary) (?:number|no|codeLabel|reference)|newline newline number) (?:[.:] |tab |newline |copula )*$/;
 const MIN_FLIGHT_NUMBER_CONFIDENCE = 0.3;
 /** An order or ticket number identifies the booking only when it has no code of its own. */
 const ORDER_NUMBER_WEIGHT = 0.55;
 /** Of codes whose confidences differ by less than this, the first is the booking's own. */
 const CONFIDENCE_TOLERANCE = 0.1;
 const BOOKING_LABEL_PATTERN = /booking|confirm|reference|locator|itinerary|order|journey/;
+const continuesName = matchMeanings('word train airline lodging bus ferry restaurant');
 
 export function selectCodes(source: TokenizedText, kind: BookingKind): Codes {
   const { tokens } = source;
@@ -45,17 +52,18 @@ export function selectCodes(source: TokenizedText, kind: BookingKind): Codes {
     ...code,
     confidence: Math.max(
       code.confidence + ORDER_NUMBER_WEIGHT * (orderNumbers[index]?.confidence ?? 0),
-      isLabelledLocator(tokens, code) ? LOCATOR_CONFIDENCE : 0,
+      isLabelledCode(tokens, code) ? LABELLED_CODE_CONFIDENCE : 0,
     ),
   }));
   const confirmations = selectConfirmations(tokens, codes, kind);
   const [confirmation] = confirmations;
   return {
     confirmation,
+    codes: codes.filter(code => code.confidence >= MIN_CONFIRMATION_CONFIDENCE),
     legConfirmations: confirmations.filter(
       code =>
-        kind === 'flight' &&
         confirmation &&
+        BOOKING_LABEL_PATTERN.test(getLabel(tokens, code)) &&
         getLabel(tokens, code) === getLabel(tokens, confirmation),
     ),
     flightNumbers:
@@ -65,7 +73,8 @@ export function selectCodes(source: TokenizedText, kind: BookingKind): Codes {
             scoreCodes('flightNumber').filter(
               code =>
                 code.value !== confirmation?.value &&
-                getSymbol(tokens, code.firstIndex) === 'flightCode',
+                getSymbol(tokens, code.firstIndex) === 'flightCode' &&
+ tokens[code.firstIndex]?.letterCase !== 'capitalized',
             ),
           )
         : [],
@@ -83,6 +92,7 @@ function selectConfirmations(tokens: Token[], codes: Mention[], kind: BookingKin
     code => kind === 'flight' && isRecordLocator(code) && isAirlineCode(tokens, code),
     code => !getLabel(tokens, code).includes('agency'),
     code => BOOKING_LABEL_PATTERN.test(getLabel(tokens, code)),
+    code => !code.value.includes(' ') && isLabelledCode(tokens, code) && !/order|itinerary/.test(getLabel(tokens, code)),
     code => !code.value.includes(' ') && code.confidence > ORDER_NUMBER_WEIGHT,
   ];
   const preferredCodes = preferences.reduce(
@@ -96,11 +106,12 @@ function selectConfirmations(tokens: Token[], codes: Mention[], kind: BookingKin
   return preferredCodes.filter(code => code.confidence > bestConfidence - CONFIDENCE_TOLERANCE);
 }
 
-function isLabelledLocator(tokens: Token[], code: Mention): boolean {
+/** A value with a digit directly after words such as "Booking number", or after a leading "#". */
+function isLabelledCode(tokens: Token[], { value, firstIndex }: Mention): boolean {
   return (
-    isRecordLocator(code) &&
-    /\d/.test(code.value) &&
-    readContentSymbols(tokens, code.firstIndex - 1, -1)[0] === 'locator'
+    /\d/.test(value) &&
+    value.length >= MIN_LABELLED_CODE_LENGTH &&
+    CODE_LABEL_PATTERN.test(joinSymbols(tokens, firstIndex - 6, firstIndex - 1))
   );
 }
 
@@ -123,7 +134,8 @@ function getLabel(tokens: Token[], { firstIndex }: Mention): string {
 
 /** Adds the low-confidence codes whose designator is that of the other flights. */
 function selectFlightNumbers(tokens: Token[], codes: Mention[]): Mention[] {
-  const isProbable = (code: Mention): boolean => code.confidence >= MIN_FLIGHT_NUMBER_CONFIDENCE;
+  const isProbable = (code: Mention): boolean => 
+    code.confidence >= MIN_FLIGHT_NUMBER_CONFIDENCE || readLabel(tokens, code.firstIndex)[0]?.symbol === 'flight';
   const getDesignator = (code: Mention): string => code.value.slice(0, 2);
   const designators = codes.filter(isProbable).map(getDesignator);
   return codes.filter(
@@ -140,10 +152,15 @@ function isRecordLocator({ value }: Mention): boolean {
   return /^(?!\d+$)[A-Z\d]{5,7}$/.test(value);
 }
 
-/** A word in the middle of a sentence, or three digit groups with a trunk prefix, are no code. */
+/**
+ * A word is no code if it is not in capitals, stands in a sentence or begins a name. Nor are three
+ * digit groups with a trunk prefix.
+ */
 function isProseOrPhoneNumber(tokens: Token[], index: number): boolean {
+  const { symbol, text, letterCase = 'upper' } = tokens[index] as Token;
   const isProse =
-    getSymbol(tokens, index) === 'word' &&
-    ['and', 'prose', 'article'].includes(getSymbol(tokens, index - 1));
-  return isProse || /^0\d+ \d+ \d+$/.test(tokens[index]?.text ?? '');
+    letterCase !== 'upper' ||
+    ['and', 'prose', 'article'].includes(getSymbol(tokens, index - 1)) ||
+    (!UNPRONOUNCEABLE_PATTERN.test(text) && continuesName(tokens[index + 1]));
+  return (symbol === 'word' && isProse) || /^0\d+ \d+ \d+$/.test(text);
 }

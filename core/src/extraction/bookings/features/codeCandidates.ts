@@ -23,13 +23,11 @@ export const UNPRONOUNCEABLE_PATTERN =
 const LONG_CODE_PATTERN = /[^aeiouy]{6}|^[^aeiousy][^aeiouyhlrnw]|(.)\1\1/;
 const MAX_WORDLIKE_CODE_LENGTH = 8;
 const NEARBY_TOKEN_COUNT = 16;
-const MAX_CANDIDATE_COUNT = 600;
 
 /** Tokens that could be a confirmation or a flight number. A code may consist of letters only. */
 export function listCodeCandidates({ tokens }: TokenizedText, kind: BookingKind): Candidate[] {
   const isFlight = kind === 'flight';
   return findTokenSpans(tokens, (token, index) => isCodeCandidate(tokens, token, index))
-    .slice(0, MAX_CANDIDATE_COUNT)
     .map(span => {
       const token = tokens[span.firstIndex] as Token;
       const form = token.symbol === 'word' ? 'letters' : 'alphanumeric';
@@ -60,7 +58,7 @@ export function listCodeCandidates({ tokens }: TokenizedText, kind: BookingKind)
 
 function isCodeCandidate(
   tokens: Token[],
-  { symbol, text, columnSymbols = [] }: Token,
+  { symbol, text, header = [] }: Token,
   index: number,
 ): boolean {
   return (
@@ -69,7 +67,7 @@ function isCodeCandidate(
     (symbol === 'word' &&
       /^[a-z]{5,12}$/.test(text) &&
       (text.length <= MAX_WORDLIKE_CODE_LENGTH || LONG_CODE_PATTERN.test(text)) &&
-      [...readContentSymbols(tokens, index - 1, -1), ...columnSymbols].some(label =>
+      [...readContentSymbols(tokens, index - 1, -1), ...header.map(label => label.symbol)].some(label =>
         CODE_LABEL_SYMBOLS.has(label),
       ))
   );

@@ -1,5 +1,5 @@
 import { splitAfter, type Token } from '../text/Token';
-import { AIRLINE_DESIGNATORS } from '../vocabulary/airlineDesignators';
+import { AIRLINE_DESIGNATORS } from '../vocabulary/airlines';
 import { isKeyword } from '../vocabulary/findConcept';
 
 const VALUE_SYMBOLS = new Set([

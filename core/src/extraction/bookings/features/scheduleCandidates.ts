@@ -7,7 +7,7 @@ import {
   listContextFeatures,
   type Candidate,
 } from './contextFeatures';
-import { createIssueDateTest, mapTimeFeatures } from './timeFeatures';
+import { createIssueDateTest, mapTimeFeatures, parseMinuteOfDay } from './timeFeatures';
 
 export type ScheduleSymbol = 'date' | 'time';
 /** The latest role other than `other` among the earlier candidates. */
@@ -43,7 +43,8 @@ const KEYWORD_SYMBOLS = new Set([
   'support',
 ]);
 const MAX_KEYWORD_DISTANCE = 50;
-const MAX_CANDIDATE_COUNT = 400;
+/** Twice what the largest accepted number of legs needs. */
+const MAX_CANDIDATE_COUNT = 1600;
 
 /** Times are decoded first, and their roles in `timeRoles` (by token index) describe the dates. */
 export function listScheduleCandidates(
@@ -201,8 +202,4 @@ function listNeighborFeatures(
     );
   }
   return features;
-}
-
-function parseMinuteOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 }

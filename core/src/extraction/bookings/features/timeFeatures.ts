@@ -1,4 +1,4 @@
-import { getSymbol, type Token, type TokenizedText } from '../text/Token';
+import { getLineTokens, getSymbol, type Token, type TokenizedText } from '../text/Token';
 import { getBucket, readLineSymbols } from './contextFeatures';
 
 /** The concepts that can head a column of times. */
@@ -29,6 +29,7 @@ const ANCHOR_SYMBOLS = ['date', 'flightCode', 'airportCode'];
 const MAX_ANCHOR_DISTANCE = 40;
 const MAX_LABEL_DISTANCE = 4;
 const MAX_HEADER_GAP = 14;
+const MAX_REPORTING_MINUTE_COUNT = 180;
 
 /** Describes each time, by token index, in relation to the whole text. */
 export function mapTimeFeatures(source: TokenizedText): Map<number, string[]> {
@@ -119,13 +120,35 @@ function mapHeaderKeywords(tokens: Token[]): Map<number, string> {
   return keywordsByIndex;
 }
 
-/** The role that a label on the same line gives a journey's time, as in "Departs: 5 May 10:00". */
+/**
+ * The role that a label gives a journey's time: the word before it, as in "Departs: 5 May 10:00",
+ * the word that begins a line with one time, or its column's header.
+ */
 export function findLabelledRole(tokens: Token[], timeIndex: number): string | undefined {
   const [label = '', qualifier = ''] = readLineSymbols(tokens, timeIndex - 1, -1).filter(
     symbol => !LABEL_FILLER_SYMBOLS.has(symbol),
   );
-  if (COLUMN_KEYWORDS.has(qualifier) || ADVICE_SYMBOLS.has(qualifier)) {
-    return undefined;
+  if (COLUMN_KEYWORDS.has(label)) {
+    const isQualified = COLUMN_KEYWORDS.has(qualifier) || ADVICE_SYMBOLS.has(qualifier);
+    return isQualified ? undefined : LABEL_ROLES.get(label);
   }
-  return LABEL_ROLES.get(label);
+  const line = getLineTokens(tokens, timeIndex);
+  const hasLineLabel =
+    LABEL_ROLES.has(line[0]?.symbol ?? '') &&
+    /^(?::|tab)$/.test(line[1]?.symbol ?? '') &&
+    line.filter(({ symbol }) => symbol === 'time').length === 1;
+  const [keyword, ...others] = ((hasLineLabel ? line : tokens[timeIndex]?.header) ?? [])
+    .map(({ symbol }) => symbol)
+    .filter(symbol => COLUMN_KEYWORDS.has(symbol));
+  return others.every(other => other === keyword) ? LABEL_ROLES.get(keyword ?? '') : undefined;
+}
+
+export function parseMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** True when `time` could be the time to check in for `departureTime`. */
+export function isShortlyBefore(time?: string, departureTime?: string): boolean {
+  const minuteCount = time && departureTime ? parseMinuteOfDay(departureTime) - parseMinuteOfDay(time) : 0;
+  return minuteCount > 0 && minuteCount <= MAX_REPORTING_MINUTE_COUNT;
 }

@@ -5,7 +5,7 @@ export interface LinearModel {
   weights: Map<string, number[]>;
 }
 
-export const MODEL_TASKS = ['kind', 'date', 'time', 'code', 'name', 'address', 'phone'] as const;
+export const MODEL_TASKS = ['kind', 'date', 'time', 'code', 'phone'] as const;
 
 export type ModelTask = (typeof MODEL_TASKS)[number];
 

@@ -5,7 +5,6 @@ import {
   type ScheduleCandidate,
   type ScheduleState,
 } from '../features/scheduleCandidates';
-import { findLabelledRole } from '../features/timeFeatures';
 import type { Span, Token } from '../text/Token';
 import {
   addFeatureWeights,
@@ -23,15 +22,18 @@ export interface ScheduleMention extends Mention {
   probabilities: Record<string, number>;
 }
 
+/** Linked backwards. */
 interface RolePath {
   logProbability: number;
-  mentions: ScheduleMention[];
+  mention?: ScheduleMention;
+  previous?: RolePath;
 }
 
-// Costs are negative natural logarithms.
-const UNPAIRED_END_COST = 3;
-const CONTRADICTED_LABEL_COST = 3;
-const SKIPPED_TIME_COST = 0.4;
+/** The cost of a role after a state, as a negative natural logarithm. */
+export type RoleCost = (state: ScheduleState, role: string) => number;
+
+/** Generated examples make the model too sure of layouts that it has not seen. */
+const MIN_ROLE_PROBABILITY = 0.015;
 
 /** Gives each candidate its probability of having `role`. */
 export function scoreCandidates(
@@ -60,16 +62,15 @@ export function findBestMention<Item extends FieldValue>(
 
 /**
  * Viterbi decoding: the most probable sequence of `start`, `end` and `other` for the candidates.
- * With `isPaired`, as for a journey's times, an `end` that follows no `start` is penalized, and
- * so is a role that contradicts the time's label.
+ * `createRoleCost` adds what rules know about the token at an index.
  */
 export function decodeScheduleRoles(
   model: LinearModel,
   candidates: ScheduleCandidate[],
   tokens: Token[],
-  isPaired: boolean,
+  createRoleCost?: (tokens: Token[], index: number) => RoleCost,
 ): ScheduleMention[] {
-  let paths = new Map<ScheduleState, RolePath>([['none', { logProbability: 0, mentions: [] }]]);
+  let paths = new Map<ScheduleState, RolePath>([['none', { logProbability: 0 }]]);
   for (const candidate of candidates) {
     const { firstIndex, lastIndex } = candidate;
     const value = tokens[firstIndex]?.value ?? '';
@@ -78,7 +79,7 @@ export function decodeScheduleRoles(
       candidate.features,
       model.labels.map(() => 0),
     );
-    const labelledRole = findLabelledRole(tokens, firstIndex);
+    const getRoleCost = createRoleCost?.(tokens, firstIndex);
     const nextPaths = new Map<ScheduleState, RolePath>();
     for (const [state, path] of paths) {
       const distribution = calculateSoftmax(
@@ -91,26 +92,19 @@ export function decodeScheduleRoles(
         const nextState = role === 'start' || role === 'end' ? role : state;
         const logProbability =
           path.logProbability +
-          Math.log(confidence) -
-          (isPaired ? getPairingCost(state, role, labelledRole) : 0);
+          Math.log(confidence + MIN_ROLE_PROBABILITY) - (getRoleCost?.(state, role) ?? 0);
         if (logProbability > (nextPaths.get(nextState)?.logProbability ?? -Infinity)) {
           const mention = { firstIndex, lastIndex, value, confidence, role, probabilities };
-          nextPaths.set(nextState, { logProbability, mentions: [...path.mentions, mention] });
+          nextPaths.set(nextState, { logProbability, mention, previous: path });
         }
       }
     }
     paths = nextPaths;
   }
-  return (
-    [...paths.values()].sort((left, right) => right.logProbability - left.logProbability)[0]
-      ?.mentions ?? []
-  );
-}
-
-function getPairingCost(state: ScheduleState, role: string, labelledRole = role): number {
-  return (
-    (role === 'other' ? SKIPPED_TIME_COST : 0) +
-    (role === 'end' && state !== 'start' ? UNPAIRED_END_COST : 0) +
-    (role === labelledRole ? 0 : CONTRADICTED_LABEL_COST)
-  );
+  const mentions: ScheduleMention[] = [];
+  let [path] = [...paths.values()].sort((left, right) => right.logProbability - left.logProbability);
+  for (; path?.mention; path = path.previous) {
+    mentions.push(path.mention);
+  }
+  return mentions.reverse();
 }

@@ -2,11 +2,13 @@ import type { BookingKind } from '../Booking';
 import { readContentSymbols } from '../features/contextFeatures';
 import { hasAirlineDesignator, listKindFeatures } from '../features/kindFeatures';
 import { findLabelledRole } from '../features/timeFeatures';
-import type { Token } from '../text/Token';
+import { matchMeanings, type Token } from '../text/Token';
 import { getModel } from './getModel';
 import { predictProbabilities } from './LinearModel';
 
 const STAY_SYMBOLS = new Set(['lodging', 'property', 'room', 'night', 'stay', 'checkOut']);
+const isDiningWord = matchMeanings('restaurant table meal party');
+const isRentalWord = matchMeanings('car rental pickUp');
 
 /** The most probable kind among those that the text does not rule out. */
 export function classifyText(tokens: Token[]): BookingKind | 'none' {
@@ -23,7 +25,8 @@ export function classifyText(tokens: Token[]): BookingKind | 'none' {
   const excludedLabels = [
     !hasFlightEvidence(tokens) && 'flight',
     !hasStayEvidence(tokens) && 'hotel',
-    hasLabelledTime('start') && hasLabelledTime('end') && 'restaurant',
+    (!tokens.some(isDiningWord) || (hasLabelledTime('start') && hasLabelledTime('end'))) && 'restaurant',
+    !tokens.some(isRentalWord) && 'car',
     hasLabelledDate('checkIn') && hasLabelledDate('checkOut') && 'none',
   ];
   const probabilities = predictProbabilities(model, listKindFeatures(tokens)).map(

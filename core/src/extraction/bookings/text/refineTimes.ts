@@ -1,12 +1,27 @@
-import { getSymbol, type Token } from './Token';
+import { readLabel } from './readLabel';
+import { getSymbol, matchMeanings, type Token } from './Token';
 
 const RANGE_SYMBOLS = new Set(['-', 'to', 'until', 'and']);
+const isSeatLabel = matchMeanings('seat seatLabel');
 
 /** Corrects the time tokens whose meaning depends on other times. */
 export function refineTimes(tokens: Token[]): void {
   shareMeridiems(tokens);
   markRestatedTimes(tokens);
   markDurations(tokens);
+  markLabelledValues(tokens);
+}
+
+/** "Seat 14H" and "Duration 02:45" are no times of day. */
+function markLabelledValues(tokens: Token[]): void {
+  tokens.forEach((token, index) => {
+    const [label] = token.symbol === 'time' ? readLabel(tokens, index) : [];
+    if (token.shape === 'hour' && isSeatLabel(label)) {
+      token.symbol = 'digits';
+    } else if (label?.symbol === 'duration' && label.lineIndex === token.lineIndex) {
+      token.symbol = 'timeSpan';
+    }
+  });
 }
 
 /** In "7:00 - 9:00pm", both times are in the evening. */

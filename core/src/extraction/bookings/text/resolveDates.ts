@@ -1,5 +1,5 @@
 import { buildCalendarDate, countDaysBetween } from '../../../foundation/time/calendarDates';
-import type { PrintedDate } from './findPrintedDates';
+import type { PrintedDate } from '../../printed/createDateReader';
 
 export interface ResolvedDates {
   /** One per printed date; undefined for a day that the calendar lacks. */

@@ -1,5 +1,5 @@
+import { foldText } from '../../printed/foldText';
 import { findConcept } from '../vocabulary/findConcept';
-import { foldText } from './normalizeBookingText';
 
 const MAX_HEADING_LENGTH = 40;
 
@@ -8,7 +8,7 @@ export function separateDirectionColumns(text: string): string {
   const lines: string[] = [];
   let returnLines: string[] = [];
   for (const line of text.split('\n')) {
-    const cells = line.split('\t');
+    const cells = line.split('\t').filter(Boolean);
     if (returnLines.length > 0 ? cells.length % 2 === 0 : isDirectionHeader(cells)) {
       lines.push(cells.slice(0, cells.length / 2).join('\t'));
       returnLines.push(cells.slice(cells.length / 2).join('\t'));

@@ -19,7 +19,7 @@ const KIND_CONCEPTS: Record<BookingKind, string[]> = {
 /** The words of a label, or of a key such as `departureGate2`. */
 export function splitLabelWords(text: string): string[] {
   const spacedText = text.slice(0, MAX_TEXT_LENGTH).replace(/([a-z])(?=[A-Z\d])/g, '$1 ');
-  return splitSearchWords(spacedText).flatMap(splitCompound);
+  return splitSearchWords(spacedText).flatMap(word => splitCompound(word));
 }
 
 /** The language-independent meanings of the words, and of pairs such as "check in". */

@@ -1,5 +1,5 @@
 import type { AirportDirectory } from '../../../airports/AirportDirectory';
-import { AIRLINE_DESIGNATORS } from '../../bookings/vocabulary/airlineDesignators';
+import { AIRLINE_DESIGNATORS } from '../../bookings/vocabulary/airlines';
 
 const FLIGHT_NUMBER_PATTERN = /^([A-Z]{2,3}|[A-Z]\d|\d[A-Z])?[ -]*0*(\d{1,4}[A-Z]?)$/;
 
