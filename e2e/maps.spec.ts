@@ -135,16 +135,16 @@ test('place search fills in a stop’s position, country and time zone, and a st
 
   await device.goOffline();
   await pressButton(page, 'Add stop');
-  await fillField(page, 'Place', 'Yogyakarta');
+  await fillField(page, 'Place', 'Wonosari');
   await expect(getVisibleText(page, 'Place search is unavailable offline')).toBeVisible();
   await pickDate(page, 'Leave', getDateAfter(7));
   await pickOption(page, 'Country', 'Indonesia');
   await pressButton(page, 'Save');
-  await expect(page.getByRole('button', { name: /^2 Yogyakarta/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^2 Wonosari/ })).toBeVisible();
 
   await device.goOnline();
-  await expect(page.getByRole('group', { name: 'Forecast for Yogyakarta' })).toBeVisible();
-  await pressButton(page, /^2 Yogyakarta/);
+  await expect(page.getByRole('group', { name: 'Forecast for Wonosari' })).toBeVisible();
+  await pressButton(page, /^2 Wonosari/);
   await expect(page.getByRole('button', { name: /^Time zone: Jakarta/ })).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { createTripFixture } from '../dev/testing/storeFixtures';
-import { fillField, getVisibleText, openTab, pickDate, pressButton } from './support/actions';
+import { fillField, getVisibleText, openTab, pickDateRange, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function seedTripWithDinner(store) {
@@ -30,7 +30,7 @@ test('new trip dates and a deleted stop show the affected card and keep it searc
   const { page } = await openDevice({ seedStorage: seedTripWithDinner });
   await pressButton(page, 'Trip options');
   await pressButton(page, 'Edit trip');
-  await pickDate(page, 'End date', '2027-06-06');
+  await pickDateRange(page, 'Dates', '2027-06-01', '2027-06-06');
   await pressButton(page, 'Save');
   await expect(page.getByRole('dialog')).toContainText('Farewell dinner');
   await pressButton(page, 'Change trip dates only');

@@ -6,6 +6,7 @@ import {
   getVisibleText,
   openTab,
   pickDate,
+  pickDateRange,
   pressButton,
 } from './support/actions';
 import { COMPUTER_VIEWPORT, expect, test } from './support/fixtures';
@@ -37,8 +38,12 @@ test('stops are validated, reordered by drag and keyboard, and open offline from
 
   await page.getByRole('button', { name: 'Reorder Porto' }).focus();
   await page.keyboard.press('ArrowDown');
+  await pressButton(page, 'Reorder and change dates');
   await expectStopOrder(page, ['Lisbon', 'Porto', 'Seville']);
+  await expect(page.getByRole('button', { name: /^2 Porto.*4.*6.*2 nights/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Reorder Porto' }).focus();
   await page.keyboard.press('ArrowDown');
+  await pressButton(page, 'Reorder and change dates');
   await expectStopOrder(page, ['Lisbon', 'Seville', 'Porto']);
 
   const targetBox = await page.getByRole('button', { name: 'Reorder Lisbon' }).boundingBox();
@@ -46,6 +51,7 @@ test('stops are validated, reordered by drag and keyboard, and open offline from
   await page.mouse.down();
   await page.mouse.move(targetBox.x + 20, targetBox.y + 10, { steps: 20 });
   await page.mouse.up();
+  await pressButton(page, 'Reorder and change dates');
   await expectStopOrder(page, ['Porto', 'Lisbon', 'Seville']);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
@@ -64,7 +70,7 @@ test('a draft survives a killed browser, and the Back button asks before droppin
   const device = await openDevice();
   await pressButton(device.page, 'Create trip');
   await fillField(device.page, 'Trip name', 'Half-typed');
-  await pickDate(device.page, 'Start date', '2027-06-01');
+  await pickDateRange(device.page, 'Dates', '2027-06-01', '2027-06-10');
   const page = await device.restartBrowser();
   await pressButton(page, 'Create trip');
   await expect(page.getByRole('textbox', { name: 'Trip name' })).toHaveValue('Half-typed');

@@ -9,6 +9,7 @@ import {
 } from '@stopfolio/backend/src/geo/gazetteer/read-geonames-rows';
 import type { CityTable } from '@stopfolio/core/cities/CityDirectory';
 import { calculateDistanceKm } from '@stopfolio/core/foundation/coordinates';
+import { findUniqueTimeZone } from '@stopfolio/core/foundation/regions/regions';
 import { normalizeSearchText } from '@stopfolio/core/foundation/text/normalizeSearchText';
 import { findAirports } from 'airport-data-js';
 import { writeFileSync } from 'node:fs';
@@ -27,6 +28,7 @@ const SIZE_THRESHOLDS = [
   [20_000, 17],
   [5_000, 28],
 ] as const;
+const MIN_PROMINENCE_FOR_RESORT_ALIAS = 4.4;
 const MIN_PROMINENCE_FOR_LATIN_NAMES = 6.2;
 const MIN_PROMINENCE_FOR_WORLD_SCRIPTS = 7.6;
 const MAX_ALTERNATE_NAME_LENGTH = 15;
@@ -74,12 +76,18 @@ async function createAirportFinder(): Promise<(entry: GazetteerEntry) => string[
       });
 }
 
+/** The names under which `RESORT_TOWNS`, which is model-written, lists the entry. */
+function listResortNames(entry: GazetteerEntry): string[] {
+  const names = (RESORT_TOWNS as Record<string, string>)[entry.place.countryCode ?? ''];
+  const keys = entry.prominence >= MIN_PROMINENCE_FOR_RESORT_ALIAS ? listKeys(entry) : [normalizeSearchText(entry.place.name)];
+  return names?.split(', ').filter(name => keys.includes(normalizeSearchText(name))) ?? [];
+}
+
 function isWellKnown(row: GeoNamesRow, entry: GazetteerEntry, hasAirport: boolean): boolean {
-  const resortNames = (RESORT_TOWNS as Record<string, string>)[row.countryCode]?.split(', ') ?? [];
   return (
     row.featureCode === 'PPLC' ||
     hasAirport ||
-    resortNames.some(name => normalizeSearchText(name) === normalizeSearchText(row.name)) ||
+    listResortNames(entry).length > 0 ||
     SIZE_THRESHOLDS.some(
       ([population, nameCount]) =>
         row.population >= population && entry.alternateNames.length >= nameCount,
@@ -135,11 +143,12 @@ async function writeCityTable(): Promise<void> {
     const regionFields = REGION_COUNTRY_CODES.includes(countryCode ?? '')
       ? [region, entry.regionCode?.replace(/\d/g, '')]
       : [];
-    const area = [countryCode, timeZone, kind, ...regionFields].join('|');
+    // GeoNames puts northern Vietnam in Bangkok's zone, where the airports have the country's own.
+    const area = [countryCode, findUniqueTimeZone(countryCode) ?? timeZone, kind, ...regionFields].join('|');
     if (!areas.includes(area)) {
       areas.push(area);
     }
-    const mainKeys = [name, ...entry.synonyms].map(normalizeSearchText);
+    const mainKeys = [name, ...entry.synonyms, ...listResortNames(entry)].map(normalizeSearchText);
     for (const key of new Set([
       ...mainKeys,
       ...selectAlternateNames(entry).map(normalizeSearchText),

@@ -1,9 +1,8 @@
-import { createCardForm, resolveSchedule } from '@stopfolio/core/cards/cardForm';
-import type { RecordInput, Stop, Trip } from '@stopfolio/core/records/recordTypes';
+import type { RecordInput, Trip } from '@stopfolio/core/records/recordTypes';
 import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
 import type { Transaction } from '@stopfolio/core/storage/Transaction';
 import { addCalendarDays } from '@stopfolio/core/foundation/time/calendarDates';
-import { joinDateAndTime } from '@stopfolio/core/foundation/time/localDateTimes';
+import { getDatePart, joinDateAndTime } from '@stopfolio/core/foundation/time/localDateTimes';
 import sample from './sampleTrip.json';
 
 /** `start` and `end` are a trip day number, optionally followed by a time: `2 15:00`. */
@@ -27,7 +26,7 @@ export function writeSampleTrip(store: RecordStore, startDate: string): Promise<
       createdAt: new Date(transaction.timeMs).toISOString(),
     });
     const tripId = trip.id;
-    const stops = sample.stops.map((stop, order) =>
+    sample.stops.forEach((stop, order) =>
       transaction.createRecord('stop', {
         ...stop,
         tripId,
@@ -36,7 +35,7 @@ export function writeSampleTrip(store: RecordStore, startDate: string): Promise<
         depart: getDate(stop.depart),
       }),
     );
-    writeCards(transaction, tripId, stops, getDate);
+    writeCards(transaction, tripId, getDate);
     writeExpenses(transaction, tripId, getDate);
     sample.packingItems.forEach((item, order) =>
       transaction.createRecord('packingItem', { ...item, tripId, order }),
@@ -48,7 +47,6 @@ export function writeSampleTrip(store: RecordStore, startDate: string): Promise<
 function writeCards(
   transaction: Transaction,
   tripId: string,
-  stops: Stop[],
   getDate: (dayNumber: number) => string,
 ): void {
   const parseSampleTime = (text = ''): string | null => {
@@ -57,8 +55,7 @@ function writeCards(
   };
   for (const { start, end, ...fields } of sample.cards as SampleCard[]) {
     const card = { ...fields, startAt: parseSampleTime(start), endAt: parseSampleTime(end) };
-    const schedule = resolveSchedule(createCardForm(card, stops), stops);
-    transaction.createRecord('card', { ...card, ...schedule, tripId });
+    transaction.createRecord('card', { ...card, tripId, dayDate: getDatePart(card.startAt) });
   }
 }
 

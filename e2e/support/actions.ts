@@ -36,7 +36,16 @@ async function openPicker(page: Page, label: string) {
 }
 
 export async function pickDate(page: Page, label: string, date: string) {
+  await pickCalendarDate(await openPicker(page, label), date);
+}
+
+export async function pickDateRange(page: Page, label: string, startDate: string, endDate: string) {
   const sheet = await openPicker(page, label);
+  await pickCalendarDate(sheet, startDate);
+  await pickCalendarDate(sheet, endDate);
+}
+
+async function pickCalendarDate(sheet: Locator, date: string) {
   await sheet.getByTestId('calendar-title').click();
   const yearOffset =
     Number(date.slice(0, 4)) - Number(await sheet.getByTestId('calendar-title').innerText());
@@ -84,8 +93,7 @@ export async function openTab(page: Page, name: string) {
 export async function createTrip(page: Page, name: string, startDate: string, endDate: string) {
   await pressButton(page, 'Create trip');
   await fillField(page, 'Trip name', name);
-  await pickDate(page, 'Start date', startDate);
-  await pickDate(page, 'End date', endDate);
+  await pickDateRange(page, 'Dates', startDate, endDate);
   await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
 }

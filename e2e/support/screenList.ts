@@ -19,7 +19,7 @@ export function listScreens({ tripId, hotelId, flightId, passportId, scanId }): 
   return [
     { name: 'TripList', path: '/' },
     { name: 'TripEditor', path: `/edit-trip/${tripId}` },
-    { name: 'TripEditor date', path: '/edit-trip', enterState: openDialog(/^Start date/) },
+    { name: 'TripEditor date', path: '/edit-trip', enterState: openDialog(/^Dates/) },
     { name: 'TripEditor currency', path: '/edit-trip', enterState: openDialog(/^Home currency/) },
     ...['cards', 'timeline', 'route', 'budget', 'packing', 'documents', 'gallery', 'tools'].map(
       tab => ({ name: `TripDetail ${tab}`, path: `${tripPath}/${tab}` }),

@@ -32,7 +32,7 @@ export class AirportDirectory {
   private readonly airportsByWord = new Map<string, Airport[]>();
 
   constructor({ rows, timeZones }: AirportTable) {
-    for (const row of rows) {
+    for (const [rowIndex, row] of rows.entries()) {
       const [code = '', name = '', city = '', countryCode = '', zoneIndex, keywords = ''] =
         row.split('|');
       const timeZone = timeZones[Number(zoneIndex)] ?? 'UTC';
@@ -75,7 +75,8 @@ export class AirportDirectory {
 
   /**
    * The one airport that `text` names. Capitals are read as a code; other text must be unambiguous,
-   * because "Goa" is not GOA (Genoa) and "Tokyo" has two airports.
+   * because "Goa" is not GOA (Genoa) and "Tokyo" has two airports. Only a large airport is known by
+   * a part of its name: "Heathrow" is one, while "Kyoto" is not Kyoto Downtown Heliport.
    */
   findByText(text: string): Airport | undefined {
     const codeMatch = this.findByCode(text);
@@ -84,7 +85,15 @@ export class AirportDirectory {
     }
     const { cityMatches, wordMatches } = this.matchText(text);
     const matches = new Set([...(codeMatch ? [codeMatch] : []), ...cityMatches, ...wordMatches]);
-    return matches.size === 1 ? [...matches][0] : undefined;
+    const [airport] = matches;
+    if (!airport || matches.size > 1) {
+      return undefined;
+    }
+    const words = splitSearchWords(text);
+    const isNamedInFull = [airport.code, airport.city, airport.name].some(name =>
+      splitSearchWords(name).every(word => words.includes(word)),
+    );
+    return this.isMajor(airport) || isNamedInFull || cityMatches.length > 0 ? airport : undefined;
   }
 
   private matchText(text: string): Record<`${'city' | 'word' | 'prefix'}Matches`, Airport[]> {

@@ -1,22 +1,31 @@
+import type { PlaceSource } from '../cities/PlaceDirectory';
+import { DERIVED_CARD_FIELDS } from '../records/cardDeclaration';
 import { isTextKind, type TextKind } from '../records/fields/Field';
 import type { FieldName } from '../records/fields/fieldTables';
 import { listFields } from '../records/fields/listFields';
 import type { Stop } from '../records/recordTypes';
-import { addCalendarDays } from '../foundation/time/calendarDates';
+import { addCalendarDays, countDaysBetween } from '../foundation/time/calendarDates';
 import { getDatePart, getTimePart, joinDateAndTime } from '../foundation/time/localDateTimes';
-import { findStopOnDate } from '../trips/stopOrder';
-import { getDurationMinutes, hasRoute, type CardData, type CardTimes } from './cardTimes';
+import { getPinAfterEdit } from './cardPin';
+import { hasTwoPlaces, type CardData } from './cardTimes';
+import {
+  findFirstEndAt,
+  hasProvisionalEnd,
+  readChoices,
+  type CardChoices,
+} from './schedule/cardChoices';
+import { deriveSchedules, type CardSchedule } from './schedule/deriveSchedules';
 
-/** The `stopId` of a form whose stop follows its date. */
+/** The `stopId` of a form whose stop is derived. */
 export const AUTOMATIC_STOP_ID = 'automatic';
 
 /**
  * The editor's values. Dates and times are separate text, so no time zone is involved in combining
- * them. A null zone follows the stop, and a null `endDate` follows `endTime`.
+ * them. A null zone is derived, and a null `endDate` follows `endTime`.
  */
 export interface CardForm extends Omit<
   CardData,
-  'tripId' | 'dayDate' | 'startAt' | 'endAt' | 'lat' | 'lon'
+  'tripId' | 'dayDate' | 'startAt' | 'endAt' | 'provisionalEndAt' | 'chosenFields' | 'lat' | 'lon' | 'isPinChosen'
 > {
   startDate: string | null;
   startTime: string | null;
@@ -24,9 +33,19 @@ export interface CardForm extends Omit<
   endTime: string | null;
 }
 
-export interface CardSchedule extends CardTimes {
-  stopId: string | null;
+/** What a form's schedule depends on besides the form and the stops. */
+export interface FormContext {
+  places: PlaceSource;
+  /** The trip's other cards, as stored. */
+  otherCards?: CardData[];
+  /** The card that is being edited or duplicated. */
+  source?: CardData;
 }
+
+export type StoredSchedule = CardChoices &
+  Pick<CardData, 'dayDate' | 'startAt' | 'endAt' | 'provisionalEndAt'>;
+
+const NO_PLACES: PlaceSource = { listCandidates: () => [] };
 
 const EMPTY_TEXTS = Object.fromEntries(
   listFields('card')
@@ -53,97 +72,74 @@ const EMPTY_FORM: CardForm = {
   cancelled: false,
 };
 
-/** A stop or zone that equals the derived one stays automatic, so it follows a change of date. */
+/** The form of a stored card: its choices, with everything else left automatic. */
 export function createCardForm(card: Partial<CardData>, stops: Stop[]): CardForm {
   const startAt = card.startAt ?? card.dayDate ?? null;
   const endAt = card.endAt ?? null;
+  const { chosenFields, stopId, ...zones } = readChoices(card, stops);
   const form: CardForm = {
     ...EMPTY_FORM,
     ...Object.fromEntries(
       Object.entries(card).filter(([field, value]) => field in EMPTY_FORM && value !== undefined),
     ),
+    ...zones,
+    stopId: chosenFields.includes('stopId') ? stopId : AUTOMATIC_STOP_ID,
     startDate: getDatePart(startAt),
     startTime: getTimePart(startAt),
     endDate: getDatePart(endAt),
     endTime: getTimePart(endAt),
   };
-  if (form.stopId === resolveSchedule({ ...form, stopId: AUTOMATIC_STOP_ID }, stops).stopId) {
-    form.stopId = AUTOMATIC_STOP_ID;
-  }
-  const derived = resolveSchedule({ ...form, startTimeZone: null, endTimeZone: null }, stops);
-  if (!form.originCode && form.startTimeZone === derived.startTimeZone) {
-    form.startTimeZone = null;
-  }
-  if (!form.destinationCode && form.endTimeZone === derived.endTimeZone) {
-    form.endTimeZone = null;
-  }
-  if (endAt === resolveSchedule({ ...form, endDate: null }, stops).endAt) {
-    form.endDate = null;
-  }
-  return form;
+  // Within one place, no zone can change the date that follows from the two times.
+  const followsFromTimes =
+    !hasTwoPlaces(form) && endAt === readFormSchedule({ ...form, endDate: null }).endAt;
+  return hasProvisionalEnd(card) || followsFromTimes ? { ...form, endDate: null } : form;
 }
 
-/** Fills in what the form leaves automatic: the stop, both zones and the end date. */
-export function resolveSchedule(form: CardForm, stops: Stop[]): CardSchedule {
+/** A picked end date moves with the start, except a stay's or a rental's while it is still ahead. */
+export function changeStartDate(form: CardForm, startDate: string): Partial<CardForm> {
+  const isPeriod = form.type === 'hotel' || form.transportMode === 'car';
+  if (!form.startDate || !form.endDate || (isPeriod && startDate < form.endDate)) {
+    return { startDate };
+  }
+  const dayCount = countDaysBetween(form.startDate, startDate);
+  return { startDate, endDate: addCalendarDays(form.endDate, dayCount) };
+}
+
+/** The form's schedule as readers of the saved card will see it. */
+export function resolveSchedule(
+  form: CardForm,
+  stops: Stop[],
+  { places, otherCards = [], source }: FormContext = { places: NO_PLACES },
+): CardSchedule {
+  const card = { ...form, ...readFormSchedule(form), ...getPinAfterEdit(source, form.address) };
+  return deriveSchedules([card, ...otherCards], stops, places)[0] as CardSchedule;
+}
+
+/** The form's dates, times and choices, without anything that can be derived. */
+export function readFormSchedule(form: CardForm, places = NO_PLACES): StoredSchedule {
   const { startDate, endDate, endTime } = form;
-  if (endDate || !endTime || !startDate || form.type === 'hotel') {
-    return buildSchedule(form, stops);
-  }
-  // The end is the first occurrence of its time after the start: −1 day across the date line.
-  const schedules = [-1, 0, 1, 2].map(dayOffset =>
-    buildSchedule({ ...form, endDate: addCalendarDays(startDate, dayOffset) }, stops),
-  );
-  return (
-    schedules.find(schedule => (getDurationMinutes({ ...schedule, type: 'other' }) ?? -1) >= 0) ??
-    buildSchedule({ ...form, endDate: startDate }, stops)
-  );
-}
-
-function buildSchedule(form: CardForm, stops: Stop[]): CardSchedule {
-  const { type, startDate, endDate } = form;
-  const stop =
-    form.stopId === AUTOMATIC_STOP_ID
-      ? (findStop(stops, startDate) ?? findStop(stops, endDate))
-      : stops.find(({ id }) => id === form.stopId);
-  const [startStop, endStop] = hasRoute(form) ? findRouteStops(form, stops, stop) : [stop];
-  const startTimeZone = form.startTimeZone ?? startStop?.data.timeZone ?? null;
-  return {
-    type,
-    stopId: stop?.id ?? null,
+  const getChosenZone = (timeZone: string | null, code: string): string | null =>
+    code && places.listCandidates('code', code)[0]?.timeZone === timeZone ? null : timeZone;
+  const choices = {
+    stopId: form.stopId === AUTOMATIC_STOP_ID ? null : form.stopId,
+    startTimeZone: getChosenZone(form.startTimeZone, form.originCode),
+    endTimeZone: getChosenZone(form.endTimeZone, form.destinationCode),
+  };
+  const start = {
     dayDate: startDate ?? endDate,
     startAt: joinDateAndTime(startDate, form.startTime),
-    endAt: joinDateAndTime(endDate, form.endTime),
-    startTimeZone,
-    endTimeZone: hasRoute(form)
-      ? (form.endTimeZone ?? endStop?.data.timeZone ?? null)
-      : startTimeZone,
   };
-}
-
-/**
- * A route runs from the stop of the previous night to that of the following night. Where there is
- * none, ground transport is at the card's stop, while a flight connects to somewhere unknown.
- */
-function findRouteStops(form: CardForm, stops: Stop[], cardStop?: Stop): (Stop | undefined)[] {
-  const endDate = form.endDate ?? form.startDate;
-  const routeStops = [
-    findStop(
-      stops.filter(({ data }) => data.arrive !== form.startDate),
-      form.startDate,
+  const provisionalEndAt =
+    startDate && endTime && !endDate && form.type !== 'hotel'
+      ? findFirstEndAt({ ...start, endAt: joinDateAndTime(startDate, endTime) })
+      : null;
+  return {
+    ...choices,
+    ...start,
+    provisionalEndAt,
+    endAt: provisionalEndAt ?? joinDateAndTime(endDate, endTime),
+    chosenFields: DERIVED_CARD_FIELDS.filter(field =>
+      field === 'stopId' ? form.stopId !== AUTOMATIC_STOP_ID : choices[field],
     ),
-    findStop(
-      stops.filter(({ data }) => data.depart !== endDate),
-      endDate,
-    ),
-  ];
-  if (form.type === 'flight') {
-    return routeStops;
-  }
-  // An airport transfer on a travel day stays within the one stop that it is assigned to.
-  const isLocal = form.transportMode === 'taxi' || form.stopId !== AUTOMATIC_STOP_ID;
-  return routeStops.map(stop => (isLocal ? (cardStop ?? stop) : (stop ?? cardStop)));
-}
-
-function findStop(stops: Stop[], date: string | null): Stop | undefined {
-  return date ? findStopOnDate(stops, date) : undefined;
+  };
 }

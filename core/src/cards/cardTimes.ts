@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { RecordData } from '../records/recordTypes';
 import { countDaysBetween } from '../foundation/time/calendarDates';
-import { getDatePart, getInstantMs } from '../foundation/time/localDateTimes';
+import { getDatePart, getInstantMs, getTimePart } from '../foundation/time/localDateTimes';
 
 export type CardData = RecordData<'card'>;
 export type CardEndpoint = 'start' | 'end';
@@ -10,9 +10,23 @@ export type CardTimes = Pick<
   'type' | 'dayDate' | 'startAt' | 'startTimeZone' | 'endAt' | 'endTimeZone'
 >;
 
+/** The places that give a resolved card its zones, as in "Hanoi time". */
+export interface ZoneNames {
+  startZoneName?: string | null;
+  endZoneName?: string | null;
+}
+
 /** Flights and transport have an origin, a destination and a zone at each end. */
 export function hasRoute({ type }: Pick<CardData, 'type'>): boolean {
   return type === 'flight' || type === 'transport';
+}
+
+/** A card of another type keeps the two places that it had as a flight or transport. */
+export function hasTwoPlaces(
+  card: Pick<CardData, 'type' | 'origin' | 'originCode' | 'destination' | 'destinationCode'>,
+): boolean {
+  const { origin, originCode, destination, destinationCode } = card;
+  return hasRoute(card) || Boolean(origin || originCode || destination || destinationCode);
 }
 
 /** The traveller is on board from start to end, which is not true of a rental car. */
@@ -41,18 +55,22 @@ export function isContinuous(card: CardData): boolean {
   return isJourney(card) || getDayOffset(card) === 0;
 }
 
-/**
- * Elapsed minutes, or null when a time is missing. A flight needs both zones; on the ground, an end
- * without a zone shares that of the other end.
- */
+/** Elapsed minutes, or null when a time is missing or a route has an end with an unknown zone. */
 export function getDurationMinutes(card: CardTimes): number | null {
   const { startTimeZone, endTimeZone } = card;
-  if (card.type === 'flight' && !(startTimeZone && endTimeZone)) {
+  if (hasRoute(card) && !(startTimeZone && endTimeZone)) {
     return null;
   }
   const startMs = getInstantMs(card.startAt, startTimeZone ?? endTimeZone ?? 'UTC');
   const endMs = getInstantMs(card.endAt, endTimeZone ?? startTimeZone ?? 'UTC');
   return startMs === null || endMs === null ? null : (endMs - startMs) / millisecondsInMinute;
+}
+
+/** The ends whose zone the user has to choose before a route with both times has a duration. */
+export function listEndsWithoutZone(card: CardTimes): CardEndpoint[] {
+  return hasRoute(card) && getTimePart(card.startAt) && getTimePart(card.endAt)
+    ? (['start', 'end'] as const).filter(endpoint => !card[`${endpoint}TimeZone`])
+    : [];
 }
 
 /** True when `card` is a stay that includes the night after `date`. No check-out means one night. */

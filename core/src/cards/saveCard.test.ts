@@ -1,9 +1,11 @@
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { DEVICE_TIME_ZONES } from '../../../dev/testing/cardFixtures';
 import { createStoreFixture, createTripFixture } from '../../../dev/testing/storeFixtures';
+import { loadResolvedCard } from '../timeline/loadItinerary';
+import { needsGeocoding, setCardPin } from '../maps/cardLocations';
 import { createCardForm } from './cardForm';
 import { getDayOffset, getDurationMinutes } from './cardTimes';
-import { moveCard, saveCards } from './saveCard';
+import { moveCard, revertCardMove, saveCards } from './saveCard';
 
 const LISBON = {
   name: 'Lisbon',
@@ -28,11 +30,15 @@ async function createFixture(tripFields = {}, deviceTimeZone = 'UTC') {
   );
   const addCard = async (fields, resolution?) => {
     const form = { ...createCardForm({ type: 'other', title: 'Card' }, stops), ...fields };
-    return (await saveCards(store, trip.id, [{ form }], resolution))[0];
+    const [{ id }] = await saveCards(store, trip.id, [{ form }], resolution);
+    return loadResolvedCard(store, id);
   };
-  const editCard = async (card, fields = {}) => {
-    const form = { ...createCardForm(card.data, stops), ...fields };
-    return (await saveCards(store, trip.id, [{ form, base: card }]))[0];
+  const editCard = async ({ id }, fields = {}, beforeSave = async () => {}) => {
+    const base = await store.getRecord('card', id);
+    const form = { ...createCardForm(base.data, stops), ...fields };
+    await beforeSave();
+    await saveCards(store, trip.id, [{ form, base }]);
+    return loadResolvedCard(store, id);
   };
   return { store, trip, stops, addCard, editCard };
 }
@@ -190,10 +196,9 @@ test('a day outside the trip extends it or stays unscheduled, as chosen', async 
 test('coordinates found during an edit survive it, and a new address resets them', async () => {
   const { store, addCard, editCard } = await createFixture();
   const card = await addCard({ address: 'Rua Augusta 1' });
-  await store.runTransaction(transaction =>
+  const renamedCard = await editCard(card, { title: 'Renamed' }, () => store.runTransaction(transaction =>
     transaction.fillEmptyFields('card', card.id, { lat: 38.7, lon: -9.1 }),
-  );
-  const renamedCard = await editCard(card, { title: 'Renamed' });
+  ));
   expect(renamedCard.data).toMatchObject({ lat: 38.7, lon: -9.1 });
   expect((await editCard(renamedCard, { address: 'Rua do Ouro 2' })).data).toMatchObject({
     lat: null,
@@ -203,7 +208,8 @@ test('coordinates found during an edit survive it, and a new address resets them
 
 test('a duplicate is an equal card with its own id', async () => {
   const { store, trip, stops, addCard } = await createFixture();
-  const card = await addCard({ startDate: '2027-06-02', confirmation: 'AB12' });
+  const { id } = await addCard({ startDate: '2027-06-02', confirmation: 'AB12' });
+  const card = await store.getRecord('card', id);
   const [copy] = await saveCards(store, trip.id, [
     { form: createCardForm(card.data, stops), sourceCardId: card.id },
   ]);
@@ -212,13 +218,36 @@ test('a duplicate is an equal card with its own id', async () => {
 });
 
 test('a moved card keeps its time and loses its old stop and day', async () => {
-  const { store, trip, addCard } = await createFixture();
-  const card = await addCard({ startDate: '2027-06-02', startTime: '19:00' });
+  const { store, trip, stops, addCard } = await createFixture();
+  const card = await addCard({ startDate: '2027-06-02', startTime: '19:00', stopId: stops[1].id });
   const targetTrip = await createTripFixture(store, {
     startDate: '2027-08-01',
     endDate: '2027-08-05',
   });
-  const { data } = await moveCard(store, card, targetTrip.id);
-  expect(data).toEqual({ ...card.data, tripId: targetTrip.id, dayDate: null, stopId: null });
+  await moveCard(store, card, targetTrip.id);
+  expect((await loadResolvedCard(store, card.id)).data).toMatchObject({ startAt: '2027-06-02T19:00', tripId: targetTrip.id, dayDate: null, stopId: null });
   expect(await store.listRecords('card', trip.id)).toEqual([]);
+  await revertCardMove(store, card);
+  expect((await loadResolvedCard(store, card.id)).data).toEqual(card.data);
+});
+
+test('a placed pin outlasts any edit of the address, and a removed one is not looked up again', async () => {
+  const { store, addCard, editCard } = await createFixture();
+  const card = await addCard({ address: 'Rua Augusta 1' });
+  await setCardPin(store, card.id, { lat: 38.7, lon: -9.1 });
+  for (const address of ['Rua Augusta 1, 2nd floor', 'R. Augusta 1']) {
+    expect((await editCard(card, { address })).data).toMatchObject({ lat: 38.7, lon: -9.1 });
+  }
+  await setCardPin(store, card.id, null);
+  expect(needsGeocoding(await editCard(card, { title: 'Renamed' }))).toBe(false);
+  expect(needsGeocoding(await editCard(card, { address: 'Rua do Ouro 2' }))).toBe(true);
+});
+
+test('a pin of unknown origin outlasts an addition to the address', async () => {
+  const { store, addCard, editCard } = await createFixture();
+  const card = await addCard({ address: 'Rua Augusta 1' });
+  await store.runTransaction(transaction =>
+    transaction.updateRecord('card', card.id, { lat: 38.7, lon: -9.1 }),
+  );
+  expect((await editCard(card, { address: 'Rua Augusta 1, 2nd floor' })).data.lat).toBe(38.7);
 });

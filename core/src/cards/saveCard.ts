@@ -1,25 +1,30 @@
+import { loadPlaceDirectory } from '../cities/PlaceDirectory';
 import { LIMITS } from '../foundation/limits';
 import type { Card, Stop, Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import type { EditBase, Transaction } from '../storage/Transaction';
 import { getDatePart } from '../foundation/time/localDateTimes';
-import { findStopOnDate } from '../trips/stopOrder';
-import { countDaysBetween, isDateWithin, type DateRange } from '../foundation/time/calendarDates';
+import { findDayInTrip } from '../trips/findDayInTrip';
+import { countDaysBetween, type DateRange } from '../foundation/time/calendarDates';
 import {
   assertNoIssues,
   findMissingFields,
   ValidationError,
   type ValidationIssue,
 } from '../foundation/validation/ValidationError';
-import { resolveSchedule, type CardForm, type CardSchedule } from './cardForm';
+import { createCardForm, readFormSchedule, resolveSchedule, type CardForm, type FormContext, type StoredSchedule } from './cardForm';
+import { getPinAfterEdit } from './cardPin';
 import {
   getDayOffset,
   getDurationMinutes,
   getStartDate,
   isJourney,
-  type CardTimes,
 } from './cardTimes';
 import { readBaseData } from '../records/merge/editBase';
+import type { CardSchedule } from './schedule/deriveSchedules';
+
+/** The most that the clocks at the two ends of a journey on the ground can differ. */
+const MAX_GROUND_OFFSET_MINUTES = 180;
 
 /** The answer to the issue `cardOutsideTrip`. */
 export type OutsideTripResolution = 'extendTrip' | 'leaveUnscheduled';
@@ -36,27 +41,29 @@ export interface CardInput {
  * Validates and writes all of `inputs` or none. Without `resolution`, a card that lies wholly
  * outside the trip is rejected with the issue code `cardOutsideTrip`.
  */
-export function saveCards(
+export async function saveCards(
   store: RecordStore,
   tripId: string,
   inputs: CardInput[],
   resolution?: OutsideTripResolution,
 ): Promise<Card[]> {
+  const places = await loadPlaceDirectory();
   return store.runTransaction(async transaction => {
-    const [trip, stops] = await Promise.all([
+    const [trip, stops, tripCards] = await Promise.all([
       getTrip(store, tripId),
       store.listRecords('stop', tripId),
+      store.listRecords('card', tripId),
     ]);
     let range: DateRange = trip.data;
     const cards: Card[] = [];
     for (const { form, base, sourceCardId = base?.id } of inputs) {
-      const source =
-        readBaseData('card', base) ??
-        (sourceCardId ? (await store.getRecord('card', sourceCardId))?.data : undefined);
-      const schedule = resolveSchedule(form, stops);
+      const source = readBaseData('card', base) ?? (sourceCardId ? (await store.getRecord('card', sourceCardId))?.data : undefined);
+      const otherCards = tripCards.filter(({ id }) => id !== base?.id).map(({ data }) => data);
+      const context = { places, otherCards, source };
+      const schedule = resolveSchedule(form, stops, context);
       const isOutsideTrip = schedule.dayDate !== null && !findDayInTrip(schedule, range);
       const keepsDate = base && source && getStartDate(source) === form.startDate;
-      assertNoIssues(findCardIssues(form, stops));
+      assertNoIssues(findCardIssues(form, stops, context));
       if (isOutsideTrip && resolution === 'extendTrip') {
         range = await extendTrip(transaction, tripId, range, schedule);
       } else if (isOutsideTrip && !resolution && !keepsDate) {
@@ -64,42 +71,66 @@ export function saveCards(
       }
 
       const { startDate, startTime, endDate, endTime, ...fields } = form;
-      const { lat = null, lon = null } = source?.address === form.address.trim() ? source : {};
-      const dayDate = findDayInTrip(schedule, range);
-      const data = { ...fields, ...schedule, tripId, dayDate, lat, lon };
+      const data = {
+        ...fields,
+        ...selectStoredSchedule(form, stops, context, schedule),
+        ...getPinAfterEdit(source, form.address),
+        tripId,
+      };
       cards.push(await transaction.saveRecord('card', data, base));
     }
     return cards;
   });
 }
 
-export function findCardIssues(form: CardForm, stops: Stop[]): ValidationIssue[] {
+export function findCardIssues(
+  form: CardForm,
+  stops: Stop[],
+  context?: FormContext,
+): ValidationIssue[] {
   return [
     ...findMissingFields(form, ['title']),
-    ...findTimeIssues(form, resolveSchedule(form, stops)),
+    ...findTimeIssues(form, resolveSchedule(form, stops, context)),
   ];
 }
 
-/** Keeps the card's dates and zones. Its day and stop are derived again in the target trip. */
+/** Keeps the card's dates and chosen zones. The rest is derived in the target trip. */
 export function moveCard(store: RecordStore, card: Card, tripId: string): Promise<Card> {
-  return store.runTransaction(async transaction => {
-    const dayDate = findDayInTrip(card.data, (await getTrip(store, tripId)).data);
-    const stops = await store.listRecords('stop', tripId);
-    return transaction.updateRecord('card', card.id, {
-      tripId,
-      dayDate,
-      startAt: card.data.startAt ?? card.data.dayDate,
-      stopId: (dayDate && findStopOnDate(stops, dayDate)?.id) ?? null,
-    });
-  });
+  const chosenFields = card.data.chosenFields.filter(field => field !== 'stopId');
+  return store.runTransaction(transaction =>
+    transaction.updateRecord('card', card.id, { tripId, stopId: null, chosenFields }),
+  );
 }
 
-/** Undoes `moveCard`, given the card as it was before. */
+/** Undoes `moveCard`, given the resolved card as it was before. */
 export function revertCardMove(store: RecordStore, card: Card): Promise<Card> {
-  const { tripId, dayDate, stopId } = card.data;
+  const { tripId, chosenFields } = card.data;
+  const stopId = chosenFields.includes('stopId') ? card.data.stopId : null;
   return store.runTransaction(transaction =>
-    transaction.updateRecord('card', card.id, { tripId, dayDate, stopId }),
+    transaction.updateRecord('card', card.id, { tripId, stopId, chosenFields }),
   );
+}
+
+/** An untouched schedule stays as stored, so that saving cannot override another device's edit. */
+function selectStoredSchedule(
+  form: CardForm,
+  stops: Stop[],
+  { places, source }: FormContext,
+  { endAt }: CardSchedule,
+): StoredSchedule {
+  const schedule = readFormSchedule(form, places);
+  const isUntouched =
+    source &&
+    (['type', 'transportMode', 'originCode', 'destinationCode'] as const).every(
+      field => form[field] === source[field],
+    ) &&
+    JSON.stringify(schedule) ===
+      JSON.stringify(readFormSchedule(createCardForm(source, stops), places));
+  if (isUntouched) {
+    const fields = Object.keys(schedule) as (keyof StoredSchedule)[];
+    return Object.fromEntries(fields.map(field => [field, source[field]])) as StoredSchedule;
+  }
+  return { ...schedule, endAt, provisionalEndAt: schedule.provisionalEndAt && endAt };
 }
 
 async function getTrip(store: RecordStore, tripId: string): Promise<Trip> {
@@ -108,19 +139,6 @@ async function getTrip(store: RecordStore, tripId: string): Promise<Trip> {
     throw new Error(`no trip has id (${tripId})`);
   }
   return trip;
-}
-
-/** The start date if it is in the trip, else the nearest trip day that the card reaches. */
-function findDayInTrip(card: CardTimes, range: DateRange): string | null {
-  const startDate = getStartDate(card);
-  if (!startDate || isDateWithin(startDate, range.startDate, range.endDate)) {
-    return startDate;
-  }
-  const endDate = getDatePart(card.endAt) ?? startDate;
-  if (startDate < range.startDate) {
-    return endDate >= range.startDate ? range.startDate : null;
-  }
-  return endDate <= range.endDate ? range.endDate : null;
 }
 
 async function extendTrip(
@@ -162,11 +180,7 @@ function findTimeIssues(form: CardForm, schedule: CardSchedule): ValidationIssue
       code: 'cardTimeWithoutDate',
       message: `${endpoint}Time (${form[`${endpoint}Time`]}) requires ${endpoint}Date`,
     }));
-  const durationMinutes = getDurationMinutes(schedule);
-  const minDayOffset = form.type === 'flight' ? -1 : 0;
-  const isReversed =
-    durationMinutes === null ? (getDayOffset(schedule) ?? 0) < minDayOffset : durationMinutes < 0;
-  if (isReversed) {
+  if (isReversed(schedule)) {
     issues.push({
       field: 'endDate',
       code: isJourney(form) ? 'cardArrivesBeforeDeparture' : 'cardEndsBeforeStart',
@@ -174,4 +188,18 @@ function findTimeIssues(form: CardForm, schedule: CardSchedule): ValidationIssue
     });
   }
   return issues;
+}
+
+/** With a zone unknown, only an end that no difference of clocks can explain is before its start. */
+function isReversed(schedule: CardSchedule): boolean {
+  const durationMinutes = getDurationMinutes(schedule);
+  if (durationMinutes !== null) {
+    return durationMinutes < 0;
+  }
+  const dayOffset = getDayOffset(schedule) ?? 0;
+  if (schedule.type === 'flight') {
+    return dayOffset < -1;
+  }
+  const printedMinutes = getDurationMinutes({ ...schedule, type: 'other' }) ?? 0;
+  return dayOffset < 0 || printedMinutes < -MAX_GROUND_OFFSET_MINUTES;
 }

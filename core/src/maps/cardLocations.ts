@@ -2,6 +2,7 @@ import type { ApiClient } from '../api/ApiClient';
 import type { Card } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import { findCoordinates, type Coordinates } from '../foundation/coordinates';
+import { loadResolvedCard } from '../timeline/loadItinerary';
 import { isServiceAbsent } from './isServiceAbsent';
 import { locateAddress } from './searchPlaces';
 
@@ -19,7 +20,7 @@ export interface GeocodeFailure {
 }
 
 export function needsGeocoding({ data }: Card): boolean {
-  return data.address !== '' && findCoordinates(data) === null;
+  return data.address !== '' && findCoordinates(data) === null && !data.isPinChosen;
 }
 
 /** Ignores a failure that belongs to an earlier address of the card. */
@@ -52,7 +53,8 @@ export async function geocodeCard(
   apiClient: ApiClient,
   card: Card,
 ): Promise<void> {
-  const { address, stopId } = card.data;
+  const { address } = card.data;
+  const stopId = (await loadResolvedCard(store, card.id))?.data.stopId;
   const stop = stopId ? await store.getRecord('stop', stopId) : null;
   let coordinates: Coordinates | null;
   try {
@@ -69,8 +71,9 @@ export async function geocodeCard(
     return recordGeocodeFailures(store, [card], 'notFound');
   }
   await store.runTransaction(async transaction => {
-    // The user may have changed the address during the request.
-    if ((await store.getRecord('card', card.id))?.data.address === address) {
+    // The user may have changed the address or the pin during the request.
+    const storedCard = await store.getRecord('card', card.id);
+    if (storedCard?.data.address === address && needsGeocoding(storedCard)) {
       await transaction.fillEmptyFields('card', card.id, coordinates);
       transaction.setLocalValue(GEOCODE_FAILURE_KEY_PREFIX + card.id, null);
     }
@@ -94,16 +97,17 @@ export function recordGeocodeFailures(
   });
 }
 
-/** Stores the position that the user chose. The address is unchanged. */
+/** Stores the position that the user chose, or with null removes the pin. The address is unchanged. */
 export async function setCardPin(
   store: RecordStore,
   cardId: string,
-  { lat, lon }: Coordinates,
+  position: Coordinates | null,
 ): Promise<void> {
   await store.runTransaction(transaction =>
     transaction.updateRecord('card', cardId, {
-      lat: Number(lat.toFixed(PIN_DIGIT_COUNT)),
-      lon: Number(lon.toFixed(PIN_DIGIT_COUNT)),
+      isPinChosen: true,
+      lat: position && Number(position.lat.toFixed(PIN_DIGIT_COUNT)),
+      lon: position && Number(position.lon.toFixed(PIN_DIGIT_COUNT)),
     }),
   );
 }

@@ -4,6 +4,7 @@ import { FLIGHT_STATUS_KEY_PREFIX, getFlightStatusKey } from '../flights/flightS
 import type { AnyRecord } from '../records/recordTypes';
 import { findRecords } from '../storage/recordQueries';
 import type { RecordStore } from '../storage/RecordStore';
+import { getPlaceCacheKey, PLACE_CACHE_KEY_PREFIX } from '../timeline/placeCache';
 import { FORECAST_KEY_PREFIX, getForecastKey } from '../weather/forecastCache';
 import { GEOCODE_FAILURE_KEY_PREFIX } from './cardLocations';
 import { findCoordinates } from '../foundation/coordinates';
@@ -20,6 +21,7 @@ const VALUE_KEY_PREFIXES = [
   UNMATCHED_STOP_KEY_PREFIX,
   FORECAST_KEY_PREFIX,
   FLIGHT_STATUS_KEY_PREFIX,
+  PLACE_CACHE_KEY_PREFIX,
 ];
 
 /**
@@ -60,7 +62,7 @@ export async function pruneLookupCaches(
 
 function listCacheKeys(record: AnyRecord): (string | null)[] {
   if (record.type !== 'stop' && record.type !== 'card') {
-    return [getRouteSnapshotKey(record.id)];
+    return [getRouteSnapshotKey(record.id), getPlaceCacheKey(record.id)];
   }
   const coordinates = findCoordinates(record.data);
   if (record.type === 'stop') {

@@ -1,7 +1,30 @@
 import type { ApiClient, ApiRequest } from '../api/ApiClient';
 import { LIMITS } from '../foundation/limits';
-import { roundCoordinates, type Coordinates } from '../foundation/coordinates';
+import { calculateDistanceKm, roundCoordinates, type Coordinates } from '../foundation/coordinates';
 import { placeListSchema, type Place } from './place';
+
+/** The bundled suggestions that keep their positions when the server's results arrive. */
+const LEADING_SUGGESTION_COUNT = 2;
+const SAME_PLACE_KM = 2;
+
+/** The suggestions of the bundled city table and those of the server, each place once. */
+export function mergeSuggestions(bundledPlaces: Place[], serverPlaces: Place[]): Place[] {
+  const places = [
+    ...bundledPlaces.slice(0, LEADING_SUGGESTION_COUNT),
+    ...serverPlaces,
+    ...bundledPlaces,
+  ];
+  return places.filter(
+    (place, index) =>
+      index ===
+      places.findIndex(
+        other =>
+          other.name === place.name &&
+          other.kind === place.kind &&
+          calculateDistanceKm(other, place) <= SAME_PLACE_KM,
+      ),
+  );
+}
 
 /** Cities, islands, airports and landmarks, best first. */
 export function searchPlaces(apiClient: ApiClient, text: string): Promise<Place[]> {

@@ -26,7 +26,10 @@ export const CARD_TYPES = [
   'other',
 ] as const;
 export const TRANSPORT_MODES = ['train', 'bus', 'ferry', 'car', 'taxi'] as const;
+/** Stored only when the user chooses them; otherwise derived on read. */
+export const DERIVED_CARD_FIELDS = ['stopId', 'startTimeZone', 'endTimeZone'] as const;
 
+export type DerivedCardField = (typeof DERIVED_CARD_FIELDS)[number];
 export type CardType = (typeof CARD_TYPES)[number];
 export type TransportMode = (typeof TRANSPORT_MODES)[number];
 
@@ -49,11 +52,17 @@ export const cardDeclaration = declareRecord(
     /** Null until the address is geocoded or the user places the pin. */
     lat: allowNull(latitudeSchema),
     lon: allowNull(longitudeSchema),
+    /** The user placed the pin or, with no coordinates, removed it. */
+    isPinChosen: z.boolean().default(false),
 
     startAt: allowNull(localDateTimeSchema),
     startTimeZone: allowNull(timeZoneSchema),
     endAt: allowNull(localDateTimeSchema),
     endTimeZone: allowNull(timeZoneSchema),
+    /** Those of `DERIVED_CARD_FIELDS` that the user chose. A listed null `stopId` means no stop. */
+    chosenFields: z.array(z.string()).default([]),
+    /** Equals `endAt` while the user has given only its time, so that its date follows the zones. */
+    provisionalEndAt: allowNull(localDateTimeSchema),
 
     transportMode: allowNull(z.enum(TRANSPORT_MODES)).catch(null),
     flightNumber: shortTextSchema,
@@ -81,8 +90,8 @@ export const cardDeclaration = declareRecord(
     audience: 'allRecipients',
     references: { tripId: 'trip', stopId: 'stop' },
     mergeGroups: {
-      schedule: ['tripId', 'stopId', 'dayDate', 'startAt', 'startTimeZone', 'endAt', 'endTimeZone'],
-      location: ['address', 'lat', 'lon'],
+      schedule: ['tripId', 'stopId', 'dayDate', 'startAt', 'startTimeZone', 'endAt', 'endTimeZone', 'chosenFields', 'provisionalEndAt'],
+      location: ['address', 'lat', 'lon', 'isPinChosen'],
       origin: ['origin', 'originCode'],
       destination: ['destination', 'destinationCode'],
       price: ['price', 'priceCurrency'],

@@ -8,13 +8,11 @@ import { CARD_TYPES } from '../records/cardDeclaration';
 import { getDayOffset, getDurationMinutes } from '../cards/cardTimes';
 import { addCalendarDays, listCalendarDates } from '../foundation/time/calendarDates';
 import { buildTimeline, isFreeDay } from './buildTimeline';
+import { resolveItinerary } from './loadItinerary';
 
 function buildTripTimeline(startDate, endDate, cardFields, stops = []) {
-  return buildTimeline({
-    range: { startDate, endDate },
-    stops,
-    cards: cardFields.map(createCardFixture),
-  });
+  const records = { range: { startDate, endDate }, stops, cards: cardFields.map(createCardFixture) };
+  return buildTimeline(resolveItinerary(records, { listCandidates: () => [] }));
 }
 
 function summarizeRows({ rows }) {

@@ -46,7 +46,10 @@ export function buildTimeline(itinerary: Itinerary): Timeline {
   events.forEach(event => days[getDayIndex(event.date)]?.events.push(event));
   sortStops(stops).forEach(stop => days[getDayIndex(stop.data.arrive)]?.arrivingStops.push(stop));
 
-  for (const card of cards.filter(({ data }) => data.type === 'hotel' || isJourney(data))) {
+  const lastingCards = cards.filter(
+    ({ data }) => !data.cancelled && (data.type === 'hotel' || isJourney(data)),
+  );
+  for (const card of lastingCards) {
     const startIndex = getDayIndex(getStartDate(card.data) ?? range.startDate);
     const endIndex = startIndex + (getDayOffset(card.data) ?? 0);
     for (const day of days.slice(Math.max(0, startIndex + 1), Math.max(0, endIndex))) {

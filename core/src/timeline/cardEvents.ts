@@ -1,9 +1,10 @@
 import { getStartDate, isJourney, type CardEndpoint } from '../cards/cardTimes';
 import type { Card, Stop } from '../records/recordTypes';
 import { getDatePart, getInstantMs } from '../foundation/time/localDateTimes';
-import { findStopOnDate } from '../trips/stopOrder';
+import { findStopOnDate, sortStops } from '../trips/stopOrder';
 import { isDateWithin, type DateRange } from '../foundation/time/calendarDates';
 
+/** The result of `loadItinerary`. */
 export interface Itinerary {
   range: DateRange;
   stops: Stop[];
@@ -28,11 +29,11 @@ export function listCardEvents(itinerary: Itinerary): CardEvent[] {
   const { range, cards } = itinerary;
   const isInTrip = (date: string | null): date is string =>
     date !== null && isDateWithin(date, range.startDate, range.endDate);
-  const inferTimeZone = createTimeZoneResolver(itinerary);
+  const assumeTimeZone = createZoneFallback(itinerary);
 
   const createEvent = (card: Card, endpoint: CardEndpoint, date: string): CardEvent => {
     const localDateTime = card.data[`${endpoint}At`] ?? date;
-    const timeZone = card.data[`${endpoint}TimeZone`] ?? inferTimeZone(card, localDateTime);
+    const timeZone = card.data[`${endpoint}TimeZone`] ?? assumeTimeZone(card, date);
     const timeMs = getInstantMs(localDateTime, timeZone ?? 'UTC');
     return { card, endpoint, date, localDateTime, timeZone, timeMs };
   };
@@ -64,21 +65,26 @@ export function compareCards(left: Card, right: Card): number {
   );
 }
 
-/** For an end without a zone: that of its stop, else of where the journeys put the traveller. */
-function createTimeZoneResolver({
+/** An end whose zone is unknown still needs a position among the others: it takes the nearest zone. */
+function createZoneFallback({
   stops,
   cards,
-}: Itinerary): (card: Card, localDateTime: string) => string | null {
-  const journeys = cards
-    .filter(({ data }) => isJourney(data) && data.startAt)
-    .sort(compareCards)
-    .map(({ data }) => data);
-  return (card, localDateTime) =>
-    stops.find(stop => stop.id === card.data.stopId)?.data.timeZone ??
-    findStopOnDate(stops, localDateTime.slice(0, 10))?.data.timeZone ??
+}: Itinerary): (card: Card, date: string) => string | null {
+  let zonedCards: Card[] | undefined;
+  const findPrecedingZone = (card: Card): string | null => {
+    zonedCards ??= cards
+      .filter(({ data }) => !data.cancelled && (data.startTimeZone || data.endTimeZone))
+      .sort(compareCards);
+    const previous = zonedCards.filter(other => compareCards(other, card) < 0).at(-1)?.data;
+    const { startTimeZone = null, endTimeZone = null } = previous ?? zonedCards[0]?.data ?? {};
+    return previous?.endTimeZone ?? startTimeZone ?? endTimeZone;
+  };
+  return (card, date) =>
     card.data.startTimeZone ??
-    journeys.filter(({ endAt }) => endAt && endAt <= localDateTime).at(-1)?.endTimeZone ??
-    journeys[0]?.startTimeZone ??
+    card.data.endTimeZone ??
+    findStopOnDate(stops, date)?.data.timeZone ??
+    findPrecedingZone(card) ??
+    sortStops(stops).find(({ data }) => data.timeZone)?.data.timeZone ??
     null;
 }
 

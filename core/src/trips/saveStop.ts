@@ -6,7 +6,8 @@ import {
   findMissingFields,
   type ValidationIssue,
 } from '../foundation/validation/ValidationError';
-import { sortStops } from './stopOrder';
+import { compareStopDates, sortStops } from './stopOrder';
+import { clearOutdatedGuesses } from './storedGuesses';
 import { isDateWithin, type DateRange } from '../foundation/time/calendarDates';
 import { readBaseData } from '../records/merge/editBase';
 
@@ -36,13 +37,6 @@ export function createStopInput(trip: Trip, stops: Stop[], stop: Stop | null): S
   };
 }
 
-/** Coordinates survive an edit that extends or shortens the name, but not a different name. */
-export function renameStop(input: StopInput, name: string): Partial<StopInput> {
-  const isSameLocation =
-    name.trim().length > 1 && (name.includes(input.name) || input.name.includes(name));
-  return isSameLocation ? { name } : { name, lat: null, lon: null };
-}
-
 export function findStopDateIssues(
   { arrive, depart }: Pick<StopInput, 'arrive' | 'depart'>,
   { startDate, endDate }: DateRange,
@@ -64,43 +58,37 @@ export function findStopDateIssues(
   return issues;
 }
 
-/** A new stop takes its position in the route from its dates. */
+/** Throws `ValidationError`, or returns the dates. */
+export function validateStopInput(
+  input: StopInput,
+  range: DateRange,
+): Record<'arrive' | 'depart', string> {
+  assertNoIssues([
+    ...findMissingFields(input, ['name', 'arrive', 'depart']),
+    ...findStopDateIssues(input, range),
+  ]);
+  return { arrive: input.arrive ?? '', depart: input.depart ?? '' };
+}
+
+/** A stop takes its position in the route from its dates. */
 export async function saveStop(
   store: RecordStore,
   trip: Trip,
   input: StopInput,
   base: EditBase | null,
 ): Promise<Stop> {
-  assertNoIssues([
-    ...findMissingFields(input, ['name', 'arrive', 'depart']),
-    ...findStopDateIssues(input, trip.data),
-  ]);
-  const dates = { arrive: input.arrive ?? '', depart: input.depart ?? '' };
+  const dates = validateStopInput(input, trip.data);
   return store.runTransaction(async transaction => {
     const stops = sortStops(await store.listRecords('stop', trip.id));
-    const laterIndex = stops.findIndex(
-      ({ data }) => data.arrive + data.depart > dates.arrive + dates.depart,
-    );
+    const laterIndex = stops.findIndex(({ data }) => compareStopDates(data, dates) > 0);
     const order =
       readBaseData('stop', base)?.order ??
       stops.find(stop => stop.id === base?.id)?.data.order ??
       getOrderAtIndex(stops, laterIndex < 0 ? stops.length : laterIndex);
-    return transaction.saveRecord('stop', { ...input, ...dates, tripId: trip.id, order }, base);
-  });
-}
-
-/** Moves a stop to `targetIndex` of the route. Dates do not change. */
-export function moveStop(store: RecordStore, stop: Stop, targetIndex: number): Promise<void> {
-  return store.runTransaction(async transaction => {
-    const stops = sortStops(await store.listRecords('stop', stop.data.tripId)).filter(
-      ({ id }) => id !== stop.id,
-    );
-    stops.splice(Math.max(0, targetIndex), 0, stop);
-    for (const [order, { id, data }] of stops.entries()) {
-      if (id === stop.id || data.order !== order) {
-        await transaction.updateRecord('stop', id, { order });
-      }
-    }
+    const data = { ...input, ...dates, tripId: trip.id, order };
+    const stop = await transaction.saveRecord('stop', data, base);
+    await clearOutdatedGuesses(store, transaction, stops, [stop]);
+    return stop;
   });
 }
 

@@ -11,6 +11,11 @@ import {
   type DateRange,
 } from '../foundation/time/calendarDates';
 import { restoreTrip } from '../trash/deleteRecord';
+import { getDatePart } from '../foundation/time/localDateTimes';
+import { findDayInTrip } from './findDayInTrip';
+import { sortStops } from './stopOrder';
+
+const CARD_DATE_FIELDS = ['dayDate', 'startAt', 'endAt', 'provisionalEndAt', 'cancelBy'] as const;
 
 export interface TripInput {
   name: string;
@@ -47,12 +52,21 @@ export function validateTripInput(input: TripInput): DateRange {
   return { startDate, endDate };
 }
 
-/** The stops and cards that lie inside the trip's stored dates and would lie outside `range`. */
-export async function listRecordsLeavingRange(
+/** What new dates do to the records that have a day inside the trip's stored dates. */
+export interface DateChangeEffects {
+  /** Stops that will begin or end outside the trip. */
+  stops: Stop[];
+  /** Cards that will have no day in the trip. */
+  unscheduledCards: Card[];
+  /** Cards that will begin or end outside the trip, and stay on the days that they reach. */
+  partlyOutsideCards: Card[];
+}
+
+export async function listDateChangeEffects(
   store: RecordStore,
   trip: Trip,
   range: DateRange,
-): Promise<(Stop | Card)[]> {
+): Promise<DateChangeEffects> {
   const becomesOutOfRange = (date: string | null): boolean =>
     date !== null &&
     isDateWithin(date, trip.data.startDate, trip.data.endDate) &&
@@ -61,10 +75,16 @@ export async function listRecordsLeavingRange(
     store.listRecords('stop', trip.id),
     store.listRecords('card', trip.id),
   ]);
-  return [
-    ...stops.filter(({ data }) => becomesOutOfRange(data.arrive) || becomesOutOfRange(data.depart)),
-    ...cards.filter(({ data }) => becomesOutOfRange(data.dayDate)),
-  ];
+  const affectedCards = cards.filter(({ data }) =>
+    [data.startAt ?? data.dayDate, data.endAt, findDayInTrip(data, trip.data)]
+      .map(getDatePart)
+      .some(becomesOutOfRange),
+  );
+  return {
+    stops: sortStops(stops).filter(({ data }) => [data.arrive, data.depart].some(becomesOutOfRange)),
+    unscheduledCards: affectedCards.filter(({ data }) => !findDayInTrip(data, range)),
+    partlyOutsideCards: affectedCards.filter(({ data }) => findDayInTrip(data, range)),
+  };
 }
 
 /** Stops and cards keep their dates unless `shiftDayCount` moves them all. */
@@ -105,13 +125,11 @@ async function shiftPlans(
     });
   }
   for (const { id, data } of await store.listRecords('card', tripId)) {
-    const { dayDate, startAt, endAt } = data;
-    if (dayDate || startAt || endAt) {
-      await transaction.updateRecord('card', id, {
-        dayDate: dayDate && shiftDate(dayDate),
-        startAt: startAt && shiftDate(startAt),
-        endAt: endAt && shiftDate(endAt),
-      });
+    const entries = CARD_DATE_FIELDS.flatMap(field =>
+      data[field] ? [[field, shiftDate(data[field])]] : [],
+    );
+    if (entries.length > 0) {
+      await transaction.updateRecord('card', id, Object.fromEntries(entries));
     }
   }
 }

@@ -2,10 +2,11 @@ import { FakeClock } from '@stopfolio/dev/fakes/FakeClock';
 import { createStoreFixture, createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
 import { searchRecords } from '../search/searchRecords';
 import { getToday } from '../foundation/time/calendarDates';
-import { createStopInput, moveStop, saveStop } from './saveStop';
-import { listRecordsLeavingRange, saveTrip } from './saveTrip';
+import { moveStop } from './moveStop';
+import { createStopInput, saveStop } from './saveStop';
+import { listDateChangeEffects, saveTrip } from './saveTrip';
 import { getTripProgress, sortTrips } from '../records/tripProgress';
-import { sortStops } from './stopOrder';
+import { findReorderedRoute, listOverlappingStops, sortStops } from './stopOrder';
 
 async function createFixture(tripFields = {}) {
   const { store } = await createStoreFixture();
@@ -53,7 +54,37 @@ test('a new stop is inserted by date, and can be moved', async () => {
   await addStop('Second', '2027-06-03', '2027-06-07');
   expect(await listStopNames()).toEqual(['First', 'Second', 'Third']);
   await moveStop(store, firstStop, 2);
-  expect(await listStopNames()).toEqual(['Second', 'Third', 'First']);
+  expect(
+    sortStops(await store.listRecords('stop')).map(({ data }) => [data.name, data.arrive, data.depart]),
+  ).toEqual([
+    ['Second', '2027-06-01', '2027-06-05'],
+    ['Third', '2027-06-05', '2027-06-08'],
+    ['First', '2027-06-08', '2027-06-10'],
+  ]);
+});
+
+test('new dates reorder the route, and only a shared night is an overlap', async () => {
+  const { store, trip, addStop, listStopNames } = await createFixture();
+  const stops = [
+    await addStop('First', '2027-06-01', '2027-06-03'),
+    await addStop('Second', '2027-06-03', '2027-06-07'),
+  ];
+  const dates = { arrive: '2027-06-06', depart: '2027-06-09' };
+  expect(findReorderedRoute(stops, stops[0].id, dates)).toHaveLength(2);
+  expect(findReorderedRoute(stops, stops[1].id, dates)).toBeNull();
+  expect(listOverlappingStops(dates, stops)).toEqual([stops[1]]);
+  expect(listOverlappingStops({ ...dates, arrive: '2027-06-07' }, stops)).toEqual([]);
+  expect(listOverlappingStops({ ...dates, depart: '2027-06-06' }, stops)).toEqual([]);
+  await saveStop(store, trip, { ...createStopInput(trip, stops, stops[0]), ...dates }, stops[0]);
+  expect(await listStopNames()).toEqual(['Second', 'First']);
+});
+
+test('a stay that still reaches into the trip is not announced as unscheduled', async () => {
+  const { store, trip, addCard } = await createFixture();
+  const stay = await addCard({ type: 'hotel', title: 'Inn', startAt: '2027-06-01', endAt: '2027-06-05' });
+  expect(
+    await listDateChangeEffects(store, trip, { startDate: '2027-06-03', endDate: '2027-06-10' }),
+  ).toEqual({ stops: [], unscheduledCards: [], partlyOutsideCards: [stay] });
 });
 
 test('shortening a trip lists the affected card first, and keeps it searchable', async () => {
@@ -61,8 +92,8 @@ test('shortening a trip lists the affected card first, and keeps it searchable',
   const dinner = await addCard({ title: 'Dinner', dayDate: '2027-06-09' });
   await addCard({ title: 'Museum', dayDate: '2027-06-02' });
   expect(
-    await listRecordsLeavingRange(store, trip, { startDate: '2027-06-01', endDate: '2027-06-06' }),
-  ).toEqual([dinner]);
+    await listDateChangeEffects(store, trip, { startDate: '2027-06-01', endDate: '2027-06-06' }),
+  ).toEqual({ stops: [], unscheduledCards: [dinner], partlyOutsideCards: [] });
   await editTrip({ endDate: '2027-06-06' });
   expect(await searchRecords(store, ['dinner'], { groupLimit: 5 })).toMatchObject([
     { records: [dinner] },

@@ -3,6 +3,7 @@ import type { Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import { getInstantMs } from '../foundation/time/localDateTimes';
 import { listCardEvents, type CardEvent } from '../timeline/cardEvents';
+import { loadItinerary } from '../timeline/loadItinerary';
 import { sortTrips } from '../records/tripProgress';
 
 /** More than one, so that widgets and notifications move on while the app stays closed. */
@@ -30,13 +31,12 @@ export async function readUpcomingTrips(
 }
 
 async function readUpcomingTrip(store: RecordStore, trip: Trip): Promise<UpcomingTrip> {
-  const [stops, cards, packingItems] = await Promise.all([
-    store.listRecords('stop', trip.id),
-    store.listRecords('card', trip.id),
+  const [itinerary, packingItems] = await Promise.all([
+    loadItinerary(store, trip),
     store.listRecords('packingItem', trip.id),
   ]);
   const deviceTimeZone = store.clock.getTimeZone();
-  const events = listCardEvents({ range: trip.data, stops, cards })
+  const events = listCardEvents(itinerary)
     .filter(event => event.card.data.type !== 'contact')
     .map(event =>
       event.timeZone

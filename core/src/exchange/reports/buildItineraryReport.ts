@@ -8,7 +8,7 @@ import {
   type TimelineRow,
 } from '../../timeline/buildTimeline';
 import type { CardEvent } from '../../timeline/cardEvents';
-import { sortStops } from '../../trips/stopOrder';
+import { loadItinerary } from '../../timeline/loadItinerary';
 import { buildCardEntry } from './buildCardEntry';
 import type { Report, ReportEntry, ReportSection } from './Report';
 import type { ReportContext, ReportLabels } from './ReportContext';
@@ -20,15 +20,14 @@ type EntryBuilder = (card: Card, event?: CardEvent) => ReportEntry;
 /** Describes a trip: its route, its days in timeline order, then its unscheduled cards. */
 export async function buildItineraryReport(
   context: ReportContext,
-  { id, data: trip }: Trip,
+  tripRecord: Trip,
   { hasMap }: { hasMap: boolean },
 ): Promise<Report> {
   const { store, labels, formatters, today } = context;
-  const [cards, stops] = await Promise.all([
-    store.listRecords('card', id),
-    store.listRecords('stop', id).then(sortStops),
-  ]);
-  const { days, rows, unscheduledCards } = buildTimeline({ range: trip, stops, cards });
+  const itinerary = await loadItinerary(store, tripRecord);
+  const { data: trip } = tripRecord;
+  const { stops } = itinerary;
+  const { days, rows, unscheduledCards } = buildTimeline(itinerary);
   const buildEntry = createEntryBuilder(context);
   const sections = rows.map(row => buildDaySection(context, row, buildEntry));
   if (stops.length > 0) {

@@ -15,15 +15,20 @@ export function joinDateAndTime(date: string | null, time: string | null): strin
   return date && time ? `${date}T${time}` : date;
 }
 
+/** `localDateTime` read as UTC, for the difference between two readings of one clock. */
+export function getWallClockMs(localDateTime: string): number {
+  return Date.parse(`${localDateTime}:00Z`);
+}
+
 /**
  * The instant at which the clocks of `timeZone` show `localDateTime`; null without a time or with
  * an unknown zone. A repeated time is its first occurrence and a skipped time moves forward.
  */
 export function getInstantMs(localDateTime: string | null, timeZone: string): number | null {
-  if (!getTimePart(localDateTime)) {
+  if (!localDateTime || !getTimePart(localDateTime)) {
     return null;
   }
-  const wallClockMs = Date.parse(`${localDateTime}:00Z`);
+  const wallClockMs = getWallClockMs(localDateTime);
   const getOffsetMs = (timeMs: number): number =>
     tzOffset(timeZone, new Date(timeMs)) * millisecondsInMinute;
   const earlierOffsetMs = getOffsetMs(wallClockMs - millisecondsInDay);

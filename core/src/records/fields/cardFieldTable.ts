@@ -36,6 +36,8 @@ export const CARD_FIELD_TABLE = {
   destinationCode: { kind: 'code' },
   endAt: { kind: 'dateTime' },
   endTimeZone: { kind: 'timeZone' },
+  chosenFields: { kind: 'internal' },
+  provisionalEndAt: { kind: 'internal' },
 
   terminal: { kind: 'code', section: 'boarding', cardTypes: ROUTE_TYPES },
   gate: { kind: 'code', section: 'boarding', cardTypes: ROUTE_TYPES },
@@ -51,6 +53,7 @@ export const CARD_FIELD_TABLE = {
   address: { kind: 'name', section: 'address', cardTypes: PLACE_TYPES, isCopyable: true },
   lat: { kind: 'internal' },
   lon: { kind: 'internal' },
+  isPinChosen: { kind: 'internal' },
   localName: { kind: 'name', section: 'localScript' },
   localAddress: { kind: 'name', section: 'localScript', isCopyable: true },
   phone: { kind: 'phone', section: 'contact', cardTypes: PLACE_TYPES, isCopyable: true },

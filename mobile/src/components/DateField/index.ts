@@ -1,1 +1,2 @@
 export * from './DateField';
+export * from './DateRangeField';

@@ -19,9 +19,11 @@ const OPTIONS = TIME_ZONES.map(zone => ({
 export interface TimeZoneFieldProps extends PickedValueProps {
   /** This country's zones are listed first. */
   countryCode?: string | null;
+  /** Names the value in place of the zone's own city. */
+  placeName?: string | null;
 }
 
-export function TimeZoneField({ countryCode, ...fieldProps }: TimeZoneFieldProps): ReactNode {
+export function TimeZoneField({ countryCode, placeName, ...fieldProps }: TimeZoneFieldProps): ReactNode {
   const options = useMemo(
     () =>
       [...OPTIONS].sort(
@@ -33,7 +35,7 @@ export function TimeZoneField({ countryCode, ...fieldProps }: TimeZoneFieldProps
   return (
     <SelectField
       options={options}
-      valueText={fieldProps.value && getTimeZoneCity(fieldProps.value)}
+      valueText={fieldProps.value && (placeName ?? getTimeZoneCity(fieldProps.value))}
       {...fieldProps}
     />
   );

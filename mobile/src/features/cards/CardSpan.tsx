@@ -5,8 +5,10 @@ import {
   getLocalEndpoint,
   hasRoute,
   isJourney,
+  listEndsWithoutZone,
   type CardData,
   type CardEndpoint,
+  type ZoneNames,
 } from '@stopfolio/core/cards/cardTimes';
 import { getTimeZoneCity } from '@stopfolio/core/foundation/regions/regions';
 import { getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
@@ -28,7 +30,7 @@ import { useCardFormatters } from './useCardFormatters';
 import { useIsCompact } from './useIsCompact';
 
 export interface CardSpanProps {
-  card: CardData;
+  card: CardData & ZoneNames;
   /** Larger type, with the time zones of a route. */
   isDetailed?: boolean;
 }
@@ -113,6 +115,7 @@ function RouteEndpoint({ card, endpoint, align, isDetailed }: EndpointProps): Re
   const code = card[`${LOCATION_FIELDS[endpoint]}Code`];
   const localDateTime = getLocalEndpoint(card, endpoint);
   const time = getTimePart(localDateTime);
+  const isZoneMissing = isDetailed && listEndsWithoutZone(card).includes(endpoint);
   const timeZone =
     isDetailed && card.startTimeZone !== card.endTimeZone && card[`${endpoint}TimeZone`];
   return (
@@ -125,7 +128,8 @@ function RouteEndpoint({ card, endpoint, align, isDetailed }: EndpointProps): Re
         ['label', !code && name],
         ['caption', localDateTime && formatDate(localDateTime, 'weekday')],
         ['badge', endpoint === 'end' && isJourney(card) && formatDayOffset(card), 'warningText'],
-        ['help', timeZone && t('zoneTime', { city: getTimeZoneCity(timeZone) })],
+        ['help', timeZone && t('zoneTime', { city: card[`${endpoint}ZoneName`] ?? getTimeZoneCity(timeZone) })],
+['help', isZoneMissing && t('zoneUnknown'), 'warningText'],
       ]}
     />
   );

@@ -1,5 +1,5 @@
 import { MIN_PLACE_QUERY_LENGTH, type Place } from '@stopfolio/core/maps/place';
-import { searchPlaces } from '@stopfolio/core/maps/searchPlaces';
+import { mergeSuggestions, searchPlaces } from '@stopfolio/core/maps/searchPlaces';
 import { findCountry } from '@stopfolio/core/foundation/regions/regions';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
@@ -14,6 +14,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import type { IconGlyph } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { usePlaceDirectory } from '../../hooks/usePlaceDirectory';
 import { useServices } from '../../services/useServices';
 import { useLookupBlocker } from './useLookupBlocker';
 
@@ -51,7 +52,7 @@ function SuggestionList({ query, onSelect, fallbackHint }: PlaceSuggestionsProps
     return () => clearTimeout(timer);
   }, [query]);
   const {
-    data: places,
+    data: serverPlaces = [],
     isError,
     isFetching,
   } = useQuery({
@@ -62,7 +63,13 @@ function SuggestionList({ query, onSelect, fallbackHint }: PlaceSuggestionsProps
     placeholderData: keepPreviousData,
   });
 
-  if (blocker || !places?.length) {
+  const cities = usePlaceDirectory()?.cities.searchCities(query, MAX_SUGGESTION_COUNT);
+  if (!cities) {
+ return null;
+ }
+  const places = mergeSuggestions(cities, blocker ? [] : serverPlaces);
+
+  if (places.length === 0) {
     const state =
       blocker ?? (isFetching || settledQuery !== query ? null : isError ? 'failed' : 'empty');
     return (

@@ -25,7 +25,8 @@ export function UnlocatedAddress({ card }: { card: Card }): ReactNode {
   if (!failures) {
     return null;
   }
-  const reason = findGeocodeFailure(failures, card)?.reason ?? blocker;
+  const isRemoved = card.data.isPinChosen;
+  const reason = !isRemoved && (findGeocodeFailure(failures, card)?.reason ?? blocker);
   return (
     <ListRow
       {...(reason
@@ -35,7 +36,7 @@ export function UnlocatedAddress({ card }: { card: Card }): ReactNode {
             title: t('card.notFound'),
             description: t(`card.reasons.${reason}`),
           }
-        : { icon: MapPin, tone: 'neutral', title: t('card.locating') })}
+        : { icon: MapPin, tone: 'neutral', title: t(isRemoved ? 'card.noPin' : 'card.locating') })}
       onPress={() => navigation.navigate('PinEditor', { cardId: card.id })}
     />
   );

@@ -1,5 +1,6 @@
 import type { Stop, Trip } from '@stopfolio/core/records/recordTypes';
-import { moveStop } from '@stopfolio/core/trips/saveStop';
+import { listRedatedStops, moveStop, planStopMove } from '@stopfolio/core/trips/moveStop';
+import { listOverlappingStops } from '@stopfolio/core/trips/stopOrder';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
@@ -8,6 +9,7 @@ import { opacities, spacing } from '../../theme/tokens';
 import { findDropIndex } from './findDropIndex';
 import { ReorderHandle } from './ReorderHandle';
 import { StopPanel } from './StopPanel';
+import { useRouteQuestion } from './useRouteQuestion';
 
 export interface StopListProps {
   trip: Trip;
@@ -19,10 +21,14 @@ export function StopList({ trip, stops }: StopListProps): ReactNode {
   const heightsById = useRef(new Map<string, number>()).current;
   const [drag, setDrag] = useState<{ sourceIndex: number; offset: number } | null>(null);
   const listRowHeights = (): number[] => stops.map(stop => heightsById.get(stop.id) ?? 0);
-  const moveToIndex = useAction(
-    (stop: Stop, targetIndex: number) =>
-      stops.indexOf(stop) !== targetIndex && moveStop(store, stop, targetIndex),
-  );
+  const { questionSheet, confirmRoute } = useRouteQuestion();
+  const moveToIndex = useAction(async (stop: Stop, targetIndex: number) => {
+    const redatedStops = listRedatedStops(planStopMove(stops, stop.id, targetIndex), stops);
+    const isConfirmed = redatedStops.length === 0 || (await confirmRoute('newDates', redatedStops));
+    if (isConfirmed && stops.indexOf(stop) !== targetIndex) {
+      await moveStop(store, stop, targetIndex);
+    }
+  });
 
   /** The dragged row follows the pointer, and the rows that it has passed make room. */
   function getRowOffset(index: number): number {
@@ -51,6 +57,7 @@ export function StopList({ trip, stops }: StopListProps): ReactNode {
             trip={trip}
             stop={stop}
             stopNumber={index + 1}
+ overlappingStops={listOverlappingStops(stop.data, stops).filter(other => other !== stop)}
             handle={
               stops.length > 1 && (
                 <ReorderHandle
@@ -70,6 +77,7 @@ export function StopList({ trip, stops }: StopListProps): ReactNode {
           />
         </View>
       ))}
+      {questionSheet}
     </View>
   );
 }

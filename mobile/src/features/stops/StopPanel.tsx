@@ -20,10 +20,11 @@ export interface StopPanelProps {
   trip: Trip;
   stop: Stop;
   stopNumber: number;
+  overlappingStops: Stop[];
   handle: ReactNode;
 }
 
-export function StopPanel({ trip, stop, stopNumber, handle }: StopPanelProps): ReactNode {
+export function StopPanel({ trip, stop, stopNumber, overlappingStops, handle }: StopPanelProps): ReactNode {
   const { t } = useTranslation('trips');
   const { colors } = useTheme();
   const navigation = useAppNavigation();
@@ -55,6 +56,7 @@ export function StopPanel({ trip, stop, stopNumber, handle }: StopPanelProps): R
           </AppText>
         )}
         <ConflictBadge recordId={stop.id} />
+{overlappingStops.length > 0 && <AppText variant="help" color="warningText">{t('stops.overlap', { names: overlappingStops.map(({ data }) => data.name).join(', ') })}</AppText>}
       </ListRow>
       <StopForecast stop={stop} />
     </Panel>

@@ -1,11 +1,15 @@
 import type { Trip } from '@stopfolio/core/records/recordTypes';
-import { listRecordsLeavingRange } from '@stopfolio/core/trips/saveTrip';
+import { listDateChangeEffects } from '@stopfolio/core/trips/saveTrip';
 import { countDaysBetween, type DateRange } from '@stopfolio/core/foundation/time/calendarDates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/Column';
 import { useQuestion } from '../../components/Question';
 import { useServices } from '../../services/useServices';
-import { AffectedRecordList } from './AffectedRecordList';
+import { AffectedRecordList } from '../records/AffectedRecordList';
+
+const EFFECT_KINDS = ['unscheduledCards', 'partlyOutsideCards', 'stops'] as const;
 
 interface DateChangeQuestion {
   questionSheet: ReactNode;
@@ -19,12 +23,13 @@ export function useDateChangeQuestion(): DateChangeQuestion {
   const { questionSheet, askQuestion } = useQuestion();
 
   async function askForShiftDayCount(trip: Trip, range: DateRange): Promise<number | null> {
-    const affectedRecords = await listRecordsLeavingRange(store, trip, range);
+    const effects = await listDateChangeEffects(store, trip, range);
+    const effectKinds = EFFECT_KINDS.filter(kind => effects[kind].length > 0);
     const shiftDayCount = countDaysBetween(trip.data.startDate, range.startDate);
     const isWholeTripMoved =
       shiftDayCount !== 0 && shiftDayCount === countDaysBetween(trip.data.endDate, range.endDate);
     if (
-      affectedRecords.length === 0 &&
+      effectKinds.length === 0 &&
       !(isWholeTripMoved && (await store.listRecords('card', trip.id)).length > 0)
     ) {
       return 0;
@@ -38,8 +43,9 @@ export function useDateChangeQuestion(): DateChangeQuestion {
     } as const;
     const answer = await askQuestion({
       title: t('dateChange.title'),
-      message: t('dateChange.message', { count: affectedRecords.length }),
-      details: <AffectedRecordList records={affectedRecords} />,
+      message: t('dateChange.message'),
+      details: effectKinds.map(kind => (
+<Column key={kind} gap="xs"><AppText variant="label">{t(`dateChange.${kind}`)}</AppText><AffectedRecordList records={effects[kind]} /></Column>)),
       choices: [
         { value: 'keep', label: t('dateChange.keep') },
         ...(shiftDayCount === 0 ? [] : [shiftChoice]),

@@ -48,6 +48,7 @@ export const cards = {
   route: '{{origin}} → {{destination}}',
   until: 'until {{time}}',
 
+  zoneUnknown: 'Time zone not set',
   zoneTime: '{{city}} time',
   attachmentCount_one: '{{count}} file',
   attachmentCount_other: '{{count}} files',
@@ -76,9 +77,14 @@ export const cards = {
       other: 'Tour, ticket or pass',
     },
     airportPlaceholder: 'Airport code, name or city',
+    automaticStop: 'Automatic',
     noStop: 'No stop',
     added: 'Card added',
     open: 'Open',
+    unknownZone: {
+      start: 'Which time zone does it leave from? Choose it to see how long it takes.',
+      end: 'Which time zone does it arrive in? Choose it to see how long it takes.',
+    },
     timeZoneHelp: 'Enter times as printed on the ticket.',
     addLocalScript: 'Add local script for the driver',
     outsideTrip: {

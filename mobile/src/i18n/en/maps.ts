@@ -26,6 +26,7 @@ export const maps = {
     absent: 'Street maps are unavailable on this server.',
     off: 'Street maps are off on this device.',
     movePin: 'Move pin',
+    noPin: 'No pin – set on map',
     locating: 'Finding it on the map…',
     notFound: 'Location not found – set on map',
     reasons: {
@@ -42,7 +43,12 @@ export const maps = {
     searchHint: 'You can still move the map, or enter coordinates such as 35.0116, 135.7681.',
     help: 'Move the map until the pin is in the right place.',
     outlineHelp: 'No streets to show right now. For an exact pin, enter its coordinates.',
+    untouchedHelp: 'Move the map, search for the place, or paste a link from a map app.',
+    noPosition: 'No pin yet',
+    linkWithoutPosition:
+      'This link holds no position. Open it, then copy the full address from your browser, or the coordinates.',
     save: 'Save pin',
+    remove: 'Remove pin',
   },
   route: {
     title: 'Route map',

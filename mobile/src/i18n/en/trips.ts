@@ -26,16 +26,16 @@ export const trips = {
   editor: {
     newTitle: 'New trip',
     editTitle: 'Edit trip',
+    dates: 'Dates',
     namePlaceholder: 'Spring in Japan',
     homeCurrencyHelp: 'The budget’s totals are shown in this currency.',
   },
   dateChange: {
     title: 'Change the trip’s dates?',
-    message_zero: 'Your stops and cards stay on their dates unless you move them too.',
-    message_one:
-      'This falls outside the new dates. It will be kept, and cards appear under “Unscheduled”.',
-    message_other:
-      'These {{count}} fall outside the new dates. They will be kept, and cards appear under “Unscheduled”.',
+    message: 'Your stops and cards stay on their dates unless you move them too.',
+    unscheduledCards: 'Outside the new dates, and kept under “Unscheduled”',
+    partlyOutsideCards: 'Partly outside the new dates, and still shown on the remaining days',
+    stops: 'Kept on the route, and marked as outside the trip’s dates',
     keep: 'Change trip dates only',
     shiftLater_one: 'Move everything {{count}} day later',
     shiftLater_other: 'Move everything {{count}} days later',
@@ -55,13 +55,24 @@ export const trips = {
     nights_one: '{{count}} night',
     nights_other: '{{count}} nights',
     outsideTrip: 'Outside the trip’s dates',
+    overlap: 'Overlaps with {{names}}',
+    newDates: {
+      title: 'Change the stops’ dates?',
+      message: 'Each stop keeps its number of nights. Cards stay on their dates.',
+      confirm: 'Reorder and change dates',
+    },
+    newOrder: {
+      title: 'Change the order of your stops?',
+      message: 'With these dates, this is your route. Cards stay on their dates.',
+      confirm: 'Save and reorder',
+    },
     reorder: 'Reorder {{name}}',
     moveUp: 'Move earlier',
     moveDown: 'Move later',
     delete: 'Delete stop',
     deleteTitle: 'Delete {{name}}?',
-    deleteMessage_one: 'This card stays in your trip, without a stop.',
-    deleteMessage_other: 'These {{count}} cards stay in your trip, without a stop.',
+    deleteMessage_one: 'This card stays in your trip.',
+    deleteMessage_other: 'These {{count}} cards stay in your trip.',
   },
   errors: {
     endBeforeStart: 'The trip can’t end before it starts.',

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { Screen } from '../../components/Screen';
-import { useRecord } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useIsCompact } from '../../features/cards/useIsCompact';
+import { useResolvedCard } from '../../features/cards/useItinerary';
 import { CardMenu } from '../../features/cards/view/CardMenu';
 import { CardView } from '../../features/cards/view/CardView';
 
@@ -16,7 +16,7 @@ export function CardDetailScreen({ cardId }: CardDetailScreenProps): ReactNode {
   const { t } = useTranslation(['cards', 'common']);
   const isCompact = useIsCompact();
   const navigation = useAppNavigation();
-  const card = useRecord('card', cardId);
+  const card = useResolvedCard(cardId);
   if (!card) {
     return <RecordPlaceholder isMissing={card === null} />;
   }

@@ -1,5 +1,5 @@
 import { CARD_TYPES } from '@stopfolio/core/records/cardDeclaration';
-import { createCardForm, resolveSchedule } from '@stopfolio/core/cards/cardForm';
+import { createCardForm, readFormSchedule } from '@stopfolio/core/cards/cardForm';
 import type { CardData } from '@stopfolio/core/cards/cardTimes';
 import { calendarDateSchema } from '@stopfolio/core/records/fieldSchemas';
 import type { Card, Stop, Trip } from '@stopfolio/core/records/recordTypes';
@@ -9,12 +9,14 @@ import { EditorScreen } from '../../components/EditorScreen';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { showSnackbar } from '../../hooks/useSnackbarStore';
 import { useEditorForm } from '../../hooks/useEditorForm';
+import { usePlaceDirectory } from '../../hooks/usePlaceDirectory';
 import { useOpenedRecord } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { FlightStatusPanel } from '../../features/flights/FlightStatusPanel';
 import { AttachmentsField } from '../../features/capture/AttachmentsField';
 import { useStops } from '../../features/stops/useStops';
 import { CardFields } from '../../features/cards/editor/CardFields';
+import { TripCardsProvider } from '../../features/cards/editor/TripCardsProvider';
 import { useSubmitCards } from '../../features/cards/editor/useSubmitCards';
 import type { RootRouteParams } from '../../routes/RootRouteParams';
 
@@ -31,7 +33,8 @@ export function CardEditorScreen({
   const stops = useStops(tripId);
   const templateId = cardId ?? sourceCardId;
   const template = useOpenedRecord('card', templateId);
-  if (!trip || !stops || (templateId && !template)) {
+  const places = usePlaceDirectory();
+  if (!trip || !stops || !places || (templateId && !template)) {
     return (
       <RecordPlaceholder isMissing={trip === null || (Boolean(templateId) && template === null)} />
     );
@@ -88,6 +91,7 @@ function CardEditor({ trip, stops, card, sourceCardId, initialData }: CardEditor
       title={t(card ? 'editor.editTitle' : 'editor.newTitle')}
       subtitle={trip.data.name}
       form={form}>
+<TripCardsProvider tripId={trip.id} editedCard={card}>
       <CardFields
         range={trip.data}
         stops={stops}
@@ -95,12 +99,13 @@ function CardEditor({ trip, stops, card, sourceCardId, initialData }: CardEditor
         onChange={form.setValues}
         getError={field => form.bindField(field).error}
       />
+</TripCardsProvider>
       <AttachmentsField
         value={form.values.attachments}
         onChange={attachments => form.setValues({ attachments })}
       />
       {form.values.type === 'flight' && (
-        <FlightStatusPanel flight={{ ...form.values, ...resolveSchedule(form.values, stops) }} />
+        <FlightStatusPanel flight={{ ...form.values, ...readFormSchedule(form.values) }} />
       )}
       {questionSheet}
     </EditorScreen>

@@ -1,3 +1,4 @@
+import { loadResolvedCard } from '@stopfolio/core/timeline/loadItinerary';
 import { FakeClock } from '@stopfolio/dev/fakes/FakeClock';
 import { DEVICE_TIME_ZONES } from '@stopfolio/dev/testing/cardFixtures';
 import { renderApp } from '@stopfolio/dev/testing/renderApp';
@@ -94,14 +95,14 @@ test('a typed airport code and a picked suggestion fill in the zones', async () 
   await pressControl('Add card');
   await pressControl('Flight', 'radio');
   fireEvent.changeText(screen.getByLabelText('Title'), 'Flight home');
-  await waitFor(() => expect(screen.getByLabelText('From')).toHaveProp('readOnly', false));
-  fireEvent.changeText(screen.getByLabelText('From'), 'tokyo');
+  fireEvent.changeText(await screen.findByLabelText('From'), 'tokyo');
   await pressControl(/Haneda/);
   fireEvent.changeText(screen.getByLabelText('To'), 'lax');
   fireEvent(screen.getByLabelText('To'), 'blur');
   await pressControl('Save');
   await screen.findByTestId('card-panel');
-  expect((await store.listRecords('card'))[0].data).toMatchObject({
+  const [{ id }] = await store.listRecords('card');
+  expect((await loadResolvedCard(store, id)).data).toMatchObject({
     origin: 'Tokyo',
     originCode: 'HND',
     startTimeZone: 'Asia/Tokyo',

@@ -1,7 +1,8 @@
 import { setCardPin } from '@stopfolio/core/maps/cardLocations';
-import type { Coordinates } from '@stopfolio/core/foundation/coordinates';
+import { findCoordinates, type Coordinates } from '@stopfolio/core/foundation/coordinates';
 import { getPinCamera } from '@stopfolio/core/maps/getPinCamera';
 import { parseCoordinates } from '@stopfolio/core/maps/parseCoordinates';
+import { containsLink, parseMapLink } from '@stopfolio/core/maps/parseMapLink';
 import { MIN_PLACE_QUERY_LENGTH, type Place } from '@stopfolio/core/maps/place';
 import { listRoutePoints } from '@stopfolio/core/maps/routePoints';
 import { CITY_ZOOM, STREET_ZOOM } from '@stopfolio/core/maps/viewport';
@@ -12,6 +13,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { NavigationGuard } from '../../components/NavigationGuard';
+import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
@@ -19,10 +21,11 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardQuestion } from '../../components/Question';
-import { useRecord, useRecords } from '../../hooks/useStoreQuery';
+import { useRecords } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme/tokens';
+import { useResolvedCard } from '../../features/cards/useItinerary';
 import { CenterPin } from '../../features/maps/CenterPin';
 import { LiveMap } from '../../features/maps/LiveMap';
 import { MapFrame } from '../../features/maps/MapFrame';
@@ -37,7 +40,7 @@ export interface PinEditorScreenProps {
 }
 
 export function PinEditorScreen({ cardId }: PinEditorScreenProps): ReactNode {
-  const card = useRecord('card', cardId);
+  const card = useResolvedCard(cardId);
   const stops = useRecords('stop', card?.data.tripId ?? null);
   return card && stops ? (
     <PinEditor card={card} stops={stops} />
@@ -60,20 +63,26 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
     discardChanges: () => setCamera(initialCamera),
   });
   const [query, setQuery] = useState('');
+  const [isLocated, setIsLocated] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
-  const isSearching = query.trim().length >= MIN_PLACE_QUERY_LENGTH && !parseCoordinates(query);
+  const hasPin = findCoordinates(card.data) !== null;
+  // The centre of an untouched map is not a position that the user chose.
+  const position = isMoved || isLocated || hasPin ? camera.center : null;
+  const isLink = containsLink(query);
+  const isSearching = query.trim().length >= MIN_PLACE_QUERY_LENGTH && !isLink && !parseCoordinates(query);
 
-  const savePin = useAction(async () => {
+  const savePin = useAction(async (newPosition: Coordinates | null) => {
     setIsSaving(true);
-    await setCardPin(store, card.id, camera.center).finally(() => setIsSaving(false));
+    await setCardPin(store, card.id, newPosition).finally(() => setIsSaving(false));
     isSavedRef.current = true;
     navigation.goBack();
   });
 
   function changeQuery(text: string): void {
     setQuery(text);
-    const center = parseCoordinates(text);
+    const center = parseCoordinates(text) ?? parseMapLink(text);
     if (center) {
+      setIsLocated(true);
       setCamera({ center, zoom: STREET_ZOOM });
     }
   }
@@ -81,6 +90,7 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
   function showPlace({ lat, lon, kind }: Place): void {
     Keyboard.dismiss();
     setQuery('');
+    setIsLocated(true);
     setCamera({ center: { lat, lon }, zoom: kind === 'address' ? STREET_ZOOM : CITY_ZOOM });
   }
 
@@ -91,13 +101,15 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
       footer={
         <>
           <AppText variant="caption" align="center">
-            {formatCoordinates(camera.center)}
+            {position ? formatCoordinates(position) : t('pin.noPosition')}
           </AppText>
-          <PillButton label={t('pin.save')} isBusy={isSaving} onPress={savePin} />
+          <PillButton label={t('pin.save')} isBusy={isSaving} onPress={() => (position ? savePin(position) : navigation.goBack())} />
+{hasPin && <PillButton variant="text" label={t('pin.remove')} onPress={() => savePin(null)} />}
         </>
       }>
       <Column fills style={styles.content}>
         <SearchField label={t('pin.search')} value={query} onChange={changeQuery} />
+        {isLink && !parseMapLink(query) && <Notice tone="warning" message={t('pin.linkWithoutPosition')} />}
         <SystemMapQuestion />
         <Column fills gap="sm">
           <MapFrame>
@@ -115,7 +127,7 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
             )}
           </MapFrame>
           <AppText variant="help" align="center">
-            {t(streetMap === null ? 'pin.outlineHelp' : 'pin.help')}
+            {t(!position ? 'pin.untouchedHelp' : streetMap === null ? 'pin.outlineHelp' : 'pin.help')}
           </AppText>
           {isSearching && (
             <View style={styles.suggestions}>

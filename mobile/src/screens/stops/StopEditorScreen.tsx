@@ -1,6 +1,9 @@
 import type { Stop, Trip } from '@stopfolio/core/records/recordTypes';
-import { findUniqueTimeZone } from '@stopfolio/core/foundation/regions/regions';
-import { createStopInput, renameStop, saveStop } from '@stopfolio/core/trips/saveStop';
+import type { PlaceDirectory } from '@stopfolio/core/cities/PlaceDirectory';
+import type { PlaceDetails } from '@stopfolio/core/cities/selectPlace';
+import { createStopInput, saveStop, validateStopInput } from '@stopfolio/core/trips/saveStop';
+import { findReorderedRoute, listOverlappingStops } from '@stopfolio/core/trips/stopOrder';
+import { changeStopCountry, renameStopPlace } from '@stopfolio/core/trips/stopPlaces';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +11,7 @@ import { CountryField } from '../../components/CountryField';
 import { DateField } from '../../components/DateField';
 import { EditorScreen } from '../../components/EditorScreen';
 import { FieldRow } from '../../components/FieldRow';
+import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
@@ -22,7 +26,10 @@ import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { PlaceSuggestions } from '../../features/maps/PlaceSuggestions';
 import { ConflictNotice } from '../../features/trash/ConflictNotice';
-import { AffectedRecordList } from '../../features/trips/AffectedRecordList';
+import { usePlaceDirectory } from '../../hooks/usePlaceDirectory';
+import { useItinerary } from '../../features/cards/useItinerary';
+import { AffectedRecordList } from '../../features/records/AffectedRecordList';
+import { useRouteQuestion } from '../../features/stops/useRouteQuestion';
 
 export interface StopEditorScreenProps {
   tripId: string;
@@ -33,35 +40,51 @@ export function StopEditorScreen({ tripId, stopId }: StopEditorScreenProps): Rea
   const trip = useOpenedRecord('trip', tripId);
   const stop = useOpenedRecord('stop', stopId);
   const stops = useRecords('stop', tripId);
-  if (!trip || !stops || (stopId && !stop)) {
+  const places = usePlaceDirectory();
+  if (!trip || !stops || !places || (stopId && !stop)) {
     return <RecordPlaceholder isMissing={trip === null || (Boolean(stopId) && stop === null)} />;
   }
-  return <StopForm trip={trip} stops={stops} stop={stop ?? null} />;
+  return <StopForm trip={trip} stops={stops} stop={stop ?? null} places={places} />;
 }
 
-function StopForm({
-  trip,
-  stops,
-  stop,
-}: {
+interface StopFormProps {
   trip: Trip;
   stops: Stop[];
   stop: Stop | null;
-}): ReactNode {
+  places: PlaceDirectory;
+}
+
+function StopForm({ trip, stops, stop, places }: StopFormProps): ReactNode {
   const { t } = useTranslation(['trips', 'fields']);
   const navigation = useAppNavigation();
   const { store } = useServices();
   const { formatDateRange } = useFormatters();
+  const { questionSheet, confirmRoute } = useRouteQuestion();
   const form = useEditorForm({
     draftKey: `stop:${stop?.id ?? trip.id}`,
     initialValues: createStopInput(trip, stops, stop),
     base: stop,
     errorNamespace: 'trips',
-    save: (values, base) => saveStop(store, trip, values, base),
+    async save(values, base) {
+      const dates = validateStopInput(values, trip.data);
+      const route = stop && findReorderedRoute(stops, stop.id, dates);
+      const isConfirmed = !route || (await confirmRoute('newOrder', route));
+      return isConfirmed ? saveStop(store, trip, values, base) : null;
+    },
     onSaved: () => navigation.goBack(),
   });
   const { values } = form;
-  const [isNameEdited, setIsNameEdited] = useState(false);
+  const otherStops = stops.filter(({ id }) => id !== stop?.id);
+  const { arrive, depart } = values;
+  const overlappingStops = arrive && depart ? listOverlappingStops({ arrive, depart }, otherStops) : [];
+  // Each keystroke is compared with the place as it was before the typing began.
+  const [placeBeforeTyping, setPlaceBeforeTyping] = useState<PlaceDetails | null>(null);
+
+  function setPlace(details: Partial<PlaceDetails>): void {
+    setPlaceBeforeTyping(null);
+    form.setValues(details);
+  }
+
   return (
     <EditorScreen
       title={t(stop ? 'stops.editTitle' : 'stops.newTitle')}
@@ -77,17 +100,15 @@ function StopForm({
           autoFocus={!stop}
           {...form.bindField('name')}
           onChange={name => {
-            setIsNameEdited(true);
-            form.setValues(renameStop(values, name));
+            const place = placeBeforeTyping ?? values;
+            setPlaceBeforeTyping(place);
+            form.setValues(renameStopPlace(place, name, otherStops, places));
           }}
         />
-        {(isNameEdited || values.lat === null) && (
+        {(placeBeforeTyping || values.lat === null) && (
           <PlaceSuggestions
             query={values.name}
-            onSelect={({ name, lat, lon, timeZone, countryCode }) => {
-              setIsNameEdited(false);
-              form.setValues({ name, lat, lon, timeZone, countryCode });
-            }}
+            onSelect={({ name, lat, lon, timeZone, countryCode }) => setPlace({ name, lat, lon, timeZone, countryCode })}
           />
         )}
         <FieldRow>
@@ -102,6 +123,7 @@ function StopForm({
             {...form.bindField('depart')}
           />
         </FieldRow>
+{overlappingStops.length > 0 && <Notice tone="warning" message={t('stops.overlap', { names: overlappingStops.map(({ data }) => data.name).join(', ') })} />}
       </Panel>
       <Panel>
         <CountryField
@@ -109,25 +131,22 @@ function StopForm({
           {...form.bindField('countryCode')}
           onChange={countryCode =>
             countryCode !== values.countryCode &&
-            form.setValues({
-              countryCode,
-              timeZone: findUniqueTimeZone(countryCode),
-              lat: null,
-              lon: null,
-            })
+            setPlace(changeStopCountry(values, countryCode, otherStops, places))
           }
-          onClear={() => form.setValues({ countryCode: null })}
+          onClear={() => setPlace({ countryCode: null })}
         />
         <TimeZoneField
           label={t('fields:stop.timeZone')}
           help={t('stops.timeZoneHelp')}
           countryCode={values.countryCode}
           {...form.bindField('timeZone')}
-          onClear={() => form.setValues({ timeZone: null })}
+          onChange={timeZone => setPlace({ timeZone })}
+          onClear={() => setPlace({ timeZone: null })}
         />
       </Panel>
       {stop && (
         <DeleteStopButton
+ trip={trip}
           stop={stop}
           onDeleted={() => {
             form.discardChanges();
@@ -135,13 +154,20 @@ function StopForm({
           }}
         />
       )}
+      {questionSheet}
     </EditorScreen>
   );
 }
 
-function DeleteStopButton({ stop, onDeleted }: { stop: Stop; onDeleted: () => void }): ReactNode {
+interface DeleteStopButtonProps {
+ trip: Trip;
+ stop: Stop;
+ onDeleted: () => void;
+}
+
+function DeleteStopButton({ trip, stop, onDeleted }: DeleteStopButtonProps): ReactNode {
   const { t } = useTranslation('trips');
-  const cards = useRecords('card', stop.data.tripId)?.filter(card => card.data.stopId === stop.id);
+  const cards = useItinerary(trip)?.cards.filter(card => card.data.stopId === stop.id);
   const { questionSheet, askQuestion } = useQuestion();
   const deleteWithUndo = useDeleteWithUndo();
   if (!cards) {

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadingState } from '../../components/LoadingState';
 import { VirtualList } from '../../components/VirtualList';
-import { useToday } from '../../hooks/useCurrentTime';
 import { sizes } from '../../theme/tokens';
+import { useTripToday } from '../../features/cards/useTripToday';
 import { useItinerary } from '../../features/cards/useItinerary';
 import {
   buildTimelineItems,
@@ -28,8 +28,8 @@ export interface TimelineTabProps {
 
 export function TimelineTab({ trip }: TimelineTabProps): ReactNode {
   const { t } = useTranslation('timeline');
-  const today = useToday();
   const itinerary = useItinerary(trip);
+  const today = useTripToday(itinerary);
   const timeline = useMemo(() => itinerary && buildTimeline(itinerary), [itinerary]);
   const [expandedKey, setExpandedKey] = useState<string | null>(null);
   const items = useMemo(

@@ -3,9 +3,8 @@ import { saveTrip, validateTripInput, type TripInput } from '@stopfolio/core/tri
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CurrencyField } from '../../components/CurrencyField';
-import { DateField } from '../../components/DateField';
+import { DateRangeField } from '../../components/DateField';
 import { EditorScreen } from '../../components/EditorScreen';
-import { FieldRow } from '../../components/FieldRow';
 import { Panel } from '../../components/Panel';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { TextField } from '../../components/TextField';
@@ -63,9 +62,7 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
     },
   });
   const { values } = form;
-  const pickedRange = values.startDate
-    ? { startDate: values.startDate, endDate: values.endDate ?? values.startDate }
-    : null;
+  const range = values.startDate && values.endDate ? { startDate: values.startDate, endDate: values.endDate } : null;
   return (
     <EditorScreen title={t(trip ? 'editor.editTitle' : 'editor.newTitle')} form={form}>
       {trip && <ConflictNotice recordId={trip.id} />}
@@ -76,18 +73,7 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
           autoFocus={!trip}
           {...form.bindField('name')}
         />
-        <FieldRow>
-          <DateField
-            label={t('fields:trip.startDate')}
-            highlightedRange={pickedRange}
-            {...form.bindField('startDate')}
-          />
-          <DateField
-            label={t('fields:trip.endDate')}
-            highlightedRange={pickedRange}
-            {...form.bindField('endDate')}
-          />
-        </FieldRow>
+<DateRangeField label={t('editor.dates')} value={range} error={form.bindField('startDate').error ?? form.bindField('endDate').error} onChange={form.setValues} />
         <CurrencyField
           label={t('fields:trip.homeCurrency')}
           help={t('editor.homeCurrencyHelp')}

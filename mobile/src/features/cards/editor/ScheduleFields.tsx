@@ -1,51 +1,61 @@
 import { isFieldVisible, LOCATION_FIELDS } from '@stopfolio/core/cards/cardFields';
-import { resolveSchedule, type CardSchedule } from '@stopfolio/core/cards/cardForm';
-import { getDurationMinutes, hasRoute, type CardEndpoint } from '@stopfolio/core/cards/cardTimes';
+import { AUTOMATIC_STOP_ID, changeStartDate, resolveSchedule } from '@stopfolio/core/cards/cardForm';
+import type { CardSchedule } from '@stopfolio/core/cards/schedule/deriveSchedules';
+import type { PlaceDirectory } from '@stopfolio/core/cities/PlaceDirectory';
+import { getDurationMinutes, hasRoute, hasTwoPlaces, listEndsWithoutZone, type CardEndpoint } from '@stopfolio/core/cards/cardTimes';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import { getDatePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import type { DateRange } from '@stopfolio/core/foundation/time/calendarDates';
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/DateField';
 import { FieldRow } from '../../../components/FieldRow';
+import { LoadingState } from '../../../components/LoadingState';
 import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
 import { SelectField } from '../../../components/SelectField';
 import { TimeField } from '../../../components/TimeField';
 import { TimeZoneField } from '../../../components/TimeZoneField';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { usePlaceDirectory } from '../../../hooks/usePlaceDirectory';
 import { useCardFormatters } from '../useCardFormatters';
 import type { CardFormProps } from './CardFormProps';
 import { LocationField } from './LocationField';
+import { TripCardsContext } from './TripCardsProvider';
 
 export interface ScheduleFieldsProps extends CardFormProps {
   range: DateRange;
   stops: Stop[];
 }
 
-/** Where and when. A value that the form leaves automatic is shown as it will be saved. */
+/** Where and when. A value that the form leaves automatic is shown as it is derived. */
 export function ScheduleFields({ range, stops, ...formProps }: ScheduleFieldsProps): ReactNode {
   const { t } = useTranslation(['cards', 'fields']);
   const { formatDateRange } = useFormatters();
-  const schedule = resolveSchedule(formProps.values, stops);
-  const endpointProps = { ...formProps, range, schedule };
+  const places = usePlaceDirectory();
+  const tripCards = useContext(TripCardsContext);
+  if (!places) {
+    return <LoadingState />;
+  }
+  const schedule = resolveSchedule(formProps.values, stops, { ...tripCards, places });
+  const endpointProps = { ...formProps, range, schedule, places };
   const stopField = stops.length > 0 && (
     <SelectField
       label={t('fields:card.stopId')}
       placeholder={t('editor.noStop')}
-      options={stops.map(({ id, data }) => ({
+      options={[...(formProps.values.stopId === AUTOMATIC_STOP_ID ? [] : [{ value: AUTOMATIC_STOP_ID, label: t('editor.automaticStop') }]), ...stops.map(({ id, data }) => ({
         value: id,
         label: data.name,
         caption: formatDateRange(data.arrive, data.depart, 'short'),
-      }))}
+      }))]}
       value={schedule.stopId}
       onChange={stopId => formProps.onChange({ stopId })}
       onClear={() => formProps.onChange({ stopId: null })}
     />
   );
 
-  if (hasRoute(schedule)) {
+  if (hasTwoPlaces(formProps.values)) {
     return (
       <>
         <Panel>
@@ -79,6 +89,7 @@ interface EndpointProps extends CardFormProps {
   endpoint: CardEndpoint;
   range: DateRange;
   schedule: CardSchedule;
+  places: PlaceDirectory;
 }
 
 function EndpointFields({ endpoint, range, schedule, ...formProps }: EndpointProps): ReactNode {
@@ -112,7 +123,7 @@ function EndpointFields({ endpoint, range, schedule, ...formProps }: EndpointPro
               }
               value={getDatePart(schedule[`${endpoint}At`])}
               error={getError(dateField)}
-              onChange={date => onChange({ [dateField]: date })}
+              onChange={date => onChange(endpoint === 'start' ? changeStartDate(values, date) : { endDate: date })}
               onClear={() => onChange({ [dateField]: null, [timeField]: null })}
             />
           )}
@@ -140,11 +151,12 @@ function EndpointTimeZoneField({ endpoint, schedule, values, onChange }: Endpoin
   return (
     <TimeZoneField
       label={
-        hasRoute(values)
+        hasTwoPlaces(values)
           ? t('fields:card.endpointTimeZone', { endpoint: getEndpointLabel(values, endpoint) })
           : t('fields:card.timeZone')
       }
       value={schedule[field]}
+      placeName={values[field] ? null : schedule[`${endpoint}ZoneName`]}
       onChange={timeZone => onChange({ [field]: timeZone })}
       onClear={values[field] ? () => onChange({ [field]: null }) : undefined}
     />
@@ -156,6 +168,10 @@ function DurationNotice({ schedule }: { schedule: CardSchedule }): ReactNode {
   const { t } = useTranslation('cards');
   const { formatDuration, formatDayOffset } = useCardFormatters();
   const durationMinutes = getDurationMinutes(schedule) ?? 0;
+  const [endWithoutZone] = listEndsWithoutZone(schedule);
+  if (endWithoutZone) {
+    return <Notice tone="warning" message={t(`editor.unknownZone.${endWithoutZone}`)} />;
+  }
   return durationMinutes > 0 ? (
     <Notice
       tone="accent"

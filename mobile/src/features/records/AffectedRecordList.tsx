@@ -1,3 +1,4 @@
+import { getStartDate } from '@stopfolio/core/cards/cardTimes';
 import type { Card, Stop } from '@stopfolio/core/records/recordTypes';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -12,6 +13,10 @@ export interface AffectedRecordListProps {
 
 export function AffectedRecordList({ records }: AffectedRecordListProps): ReactNode {
   const { formatDate, formatDateRange } = useFormatters();
+  const formatCardDate = (card: Card['data']): string | null => {
+    const date = getStartDate(card);
+    return date && formatDate(date);
+  };
   return (
     <View>
       {records.map(({ id, type, data }) =>
@@ -27,7 +32,7 @@ export function AffectedRecordList({ records }: AffectedRecordListProps): ReactN
             key={id}
             icon={Ticket}
             title={data.title}
-            caption={data.dayDate && formatDate(data.dayDate)}
+            caption={formatCardDate(data)}
           />
         ),
       )}
