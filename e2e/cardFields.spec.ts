@@ -6,6 +6,8 @@ import { expect, test } from './support/fixtures';
 
 const FIELD_NAMES = listPlainFields('card').map(({ name }) => name);
 
+const getLabel = name => labels.card[`${name}_transport`] ?? labels.card[name];
+
 const createValues = prefix =>
   Object.fromEntries(FIELD_NAMES.map(name => [name, `${prefix} ${name}`]));
 
@@ -28,7 +30,7 @@ test('every plain card field is edited, shown, compared and exported', async ({ 
   });
   await pressButton(page, 'Edit');
   for (const name of FIELD_NAMES) {
-    await fillField(page, labels.card[name], `edited ${name}`);
+    await fillField(page, getLabel(name), `edited ${name}`);
   }
   await pressButton(page, 'Save');
   await expect(page.getByRole('button', { name: 'Save', exact: true })).toBeHidden();
@@ -39,7 +41,7 @@ test('every plain card field is edited, shown, compared and exported', async ({ 
   await pressButton(page, 'Compare versions');
   for (const name of FIELD_NAMES) {
     await expect(page.getByRole('dialog')).toContainText(
-      `${labels.card[name]}edited ${name}other ${name}`,
+      `${getLabel(name)}edited ${name}other ${name}`,
     );
   }
 

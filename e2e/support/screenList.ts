@@ -42,6 +42,7 @@ export function listScreens({ tripId, hotelId, flightId, passportId, scanId }): 
       path: `/cards/${hotelId}`,
       enterState: openDialog('Show to driver'),
     },
+    { name: 'Ticket', path: `/cards/${flightId}/ticket` },
     { name: 'CardEditor', path: `${tripPath}/edit-card/${flightId}` },
     { name: 'PinEditor', path: `/cards/${hotelId}/pin` },
     { name: 'SmartPaste', path: `${tripPath}/paste` },

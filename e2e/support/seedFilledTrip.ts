@@ -9,7 +9,7 @@ import { writeSampleTrip } from '../../dev/samples/writeSampleTrip';
 /** An instant on day 5 of the trip that `seedFilledTrip` writes. */
 export const FILLED_TRIP_NOW = '2027-04-05T03:00:00Z';
 
-async function storeJpeg(mediaFiles, bytes) {
+export async function storeJpeg(mediaFiles, bytes) {
   const { width, height } = await sharp(bytes).metadata();
   const mediaId = randomUUID();
   await mediaFiles.writeFile(mediaId, bytes);

@@ -16,5 +16,10 @@ const FORM_FIELDS: Record<keyof CardForm, CardField> = {
 
 /** A filled field of another type stays visible, so a change of type neither hides nor drops it. */
 export function isFieldVisible(form: CardForm, field: keyof CardForm): boolean {
-  return (FORM_FIELDS[field].cardTypes?.includes(form.type) ?? true) || Boolean(form[field]);
+  const value = form[field];
+  const isFilled = Array.isArray(value) ? value.length > 0 : Boolean(value);
+  const isPerTraveler = field === 'seat' && form.travelers.length > 0;
+  return (
+    isFilled || (!isPerTraveler && (FORM_FIELDS[field].cardTypes?.includes(form.type) ?? true))
+  );
 }

@@ -4,7 +4,11 @@ import type {
 } from '../foundation/adapters/NotificationScheduler';
 
 /** Together they stay under Android's limit of 50 pending notifications; iOS allows 64. */
-const MAX_PENDING_COUNTS: Record<NotificationGroup, number> = { documentExpiry: 36, countdown: 12 };
+const MAX_PENDING_COUNTS: Record<NotificationGroup, number> = {
+  documentExpiry: 20,
+  cancellation: 16,
+  countdown: 12,
+};
 
 export const NOTIFICATION_GROUPS = Object.keys(MAX_PENDING_COUNTS) as NotificationGroup[];
 

@@ -65,6 +65,7 @@ export const cardDeclaration = declareRecord(
     provisionalEndAt: allowNull(localDateTimeSchema),
 
     transportMode: allowNull(z.enum(TRANSPORT_MODES)).catch(null),
+    /** Also the number of a train, bus or ferry. */
     flightNumber: shortTextSchema,
     origin: shortTextSchema,
     /** IATA code. */
@@ -112,6 +113,8 @@ export const cardDeclaration = declareRecord(
       card.phone,
       card.email,
       ...card.travelers.map(traveler => traveler.name),
+      card.link,
+      card.price ?? '',
       card.notes,
     ],
     listMediaIds: card => listAttachmentMediaIds(card.attachments),

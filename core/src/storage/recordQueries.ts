@@ -9,23 +9,28 @@ export interface RecordFilter {
   /** A trip belongs to itself. Null selects the records of no trip. */
   tripId?: string | null;
   deleted?: boolean;
+  /** A nullable text field that must have a value. It spares parsing the other records. */
+  filledField?: string;
 }
 
 /** The matching records that this release can read, in no defined order. */
 export function findRecords(
   store: RecordStore,
-  { types, id, tripId, deleted }: RecordFilter,
+  { types, id, tripId, deleted, filledField }: RecordFilter,
 ): Promise<AnyRecord[]> {
   const conditions = [
     types && `type IN (${types.map(() => '?').join(', ')})`,
     id !== undefined && 'id = ?',
     tripId !== undefined && (tripId === null ? 'trip_id IS NULL' : 'trip_id = ?'),
     deleted !== undefined && `deleted = ${Number(deleted)}`,
+    filledField && 'instr(data, ?) > 0',
   ];
   return queryRecords(
     store.database,
     conditions.filter(Boolean).join(' AND ') || '1',
-    [...(types ?? []), id, tripId].filter(parameter => typeof parameter === 'string'),
+    [...(types ?? []), id, tripId, filledField && `"${filledField}":"`].filter(
+      parameter => typeof parameter === 'string',
+    ),
   );
 }
 

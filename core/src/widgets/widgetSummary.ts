@@ -1,5 +1,5 @@
+import type { DueEvent } from '../agenda/listDueEvents';
 import type { WidgetCard, WidgetSummary } from '../foundation/adapters/WidgetPublisher';
-import { getInstantMs } from '../foundation/time/localDateTimes';
 import type { CardEvent } from '../timeline/cardEvents';
 import { getLockScreenTitle } from './lockScreenTitle';
 import type { UpcomingTrip } from './upcomingTrips';
@@ -10,7 +10,6 @@ const MAX_CARD_COUNT = 12;
 
 export interface SummaryOptions {
   nowMs: number;
-  deviceTimeZone: string;
   isLocked: boolean;
   formatDateRange: (startDate: string, endDate: string) => string;
   formatCaption: (event: CardEvent) => string;
@@ -37,21 +36,14 @@ export function buildWidgetSummary(
   };
 }
 
-function listNextCards(
-  events: CardEvent[],
-  { nowMs, deviceTimeZone, formatCaption }: SummaryOptions,
-): WidgetCard[] {
-  const getDueMs = (event: CardEvent): number =>
-    event.timeMs ?? getInstantMs(`${event.date}T23:59`, event.timeZone ?? deviceTimeZone) ?? 0;
+function listNextCards(events: DueEvent[], { nowMs, formatCaption }: SummaryOptions): WidgetCard[] {
   return events
-    .map(event => ({ event, dueMs: getDueMs(event) }))
     .filter(({ dueMs }) => dueMs > nowMs)
-    .sort((left, right) => left.dueMs - right.dueMs)
     .slice(0, MAX_CARD_COUNT)
-    .map(({ event, dueMs }) => ({
+    .map(event => ({
       title: getLockScreenTitle(event.card),
       caption: formatCaption(event),
-      dueMs,
+      dueMs: event.dueMs,
       path: `/cards/${event.card.id}`,
     }));
 }

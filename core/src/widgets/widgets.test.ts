@@ -72,6 +72,20 @@ test('the summary holds dates, packing progress and the cards that are still ahe
   });
 });
 
+test('a cancelled flight reaches no widget, Live Activity or notification', async () => {
+  const countEntries = async cancelled => {
+    const flight = { type: 'flight', title: 'Home', startAt: '2027-06-02T14:00', cancelled };
+    const state = await readPublishedState({ now: '2027-06-02T09:00Z', cards: [flight] });
+    return [
+      state.summary.trips[0].cards.length,
+      Number(state.departure !== null),
+      state.notifications.length,
+    ];
+  };
+  expect(await countEntries(false)).toEqual([1, 1, 1]);
+  expect(await countEntries(true)).toEqual([0, 0, 0]);
+});
+
 test('the summary omits past trips and is limited to three trips of twelve cards', async () => {
   const { summary } = await readPublishedState({
     cards: Array(40).fill(FLIGHT),

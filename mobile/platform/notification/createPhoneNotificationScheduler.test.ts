@@ -54,14 +54,14 @@ function createNotification(id, hourCount, fields = {}) {
   };
 }
 
-test('schedules the nearest 36 reminders as inexact alarms on Android', async () => {
+test('schedules the nearest 20 reminders as inexact alarms on Android', async () => {
   const { scheduler, nativeModule } = await startPhone('android');
   const notifications = Array.from({ length: 60 }, (_, index) =>
     createNotification(`${60 - index}`, 60 - index),
   );
   await scheduler.replaceNotifications('documentExpiry', notifications);
   const { calls } = nativeModule.createTriggerNotification.mock;
-  expect(calls).toHaveLength(36);
+  expect(calls).toHaveLength(20);
   expect(calls[0]).toMatchObject([
     {
       id: 'documentExpiry:1',

@@ -27,6 +27,7 @@ const HAS_ASKED_KEY = 'hasAsked';
 const MIN_TRIGGER_DELAY_MS = 5000;
 const CHANNEL_OPTIONS = {
   documentExpiry: { importance: AndroidImportance.HIGH, sound: 'default' },
+  cancellation: { importance: AndroidImportance.HIGH, sound: 'default' },
   // It often starts at night.
   countdown: { importance: AndroidImportance.DEFAULT, vibration: false },
 };
@@ -136,7 +137,7 @@ function convertNotification(
     title: encodeText(title),
     body: encodeText(body),
     data: { path },
-    ios: group === 'documentExpiry' ? { sound: 'default' } : {},
+    ios: group === 'countdown' ? {} : { sound: 'default' },
     android: {
       channelId: group,
       smallIcon: 'ic_notification',

@@ -27,6 +27,10 @@ export const ROOT_ROUTES: RouteTable<RootRouteParams> = {
     'cards/:cardId',
     async () => (await import('../screens/cards/CardDetailScreen')).CardDetailScreen,
   ),
+  Ticket: defineRoute(
+    'cards/:cardId/ticket',
+    async () => (await import('../screens/cards/TicketScreen')).TicketScreen,
+  ),
   CardEditor: defineRoute(
     'trips/:tripId/edit-card/:cardId?',
     async () => (await import('../screens/cards/CardEditorScreen')).CardEditorScreen,

@@ -11,6 +11,7 @@ export type RootRouteParams = {
   Search: undefined;
 
   CardDetail: { cardId: string };
+  Ticket: { cardId: string };
   /** Edits `cardId`, duplicates `sourceCardId`, or starts a card of `type` on `date`. */
   CardEditor: {
     tripId: string;

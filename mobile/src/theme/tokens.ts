@@ -17,6 +17,9 @@ export const sizes = {
   multilineInput: 112,
   cover: 148,
   minFieldWidth: 132,
+  minBarcodeHeight: 200,
+  /** A taller symbol does not fit a gate scanner's window. */
+  maxBarcodeHeight: 380,
   sidebar: 216,
   sheetWidth: 480,
   contentWidth: 760,

@@ -17,7 +17,7 @@ type ItineraryTextKey =
   | 'arriveAt'
   | 'stayingAt'
   | 'inTransit'
-  | 'shortenedNotes';
+  | 'cancelledTitle';
 
 type ExpenseTextKey =
   | 'expenseTitle'
@@ -60,6 +60,7 @@ export interface ReportFormatters {
   formatDate(date: string, style?: 'short' | 'full'): string;
   formatDateRange(startDate: string, endDate: string, style?: 'short'): string;
   formatTime(time: string): string;
+  formatDateTime(localDateTime: string): string;
   formatMoney: MoneyFormatter;
   formatPeriod(card: CardData): string;
   describeEvent(event: CardEvent): string;

@@ -1,33 +1,38 @@
 import { LOCATION_FIELDS } from '../../cards/cardFields';
-import { getLocalEndpoint, hasRoute, type CardData } from '../../cards/cardTimes';
+import { hasRoute, isContinuous, type CardData } from '../../cards/cardTimes';
 import { joinCaptionParts } from '../../foundation/text/joinCaptionParts';
 import { getTimePart } from '../../foundation/time/localDateTimes';
 import { listFilledFields } from '../../records/fields/listFields';
 import type { CardEvent } from '../../timeline/cardEvents';
+import { listEventTimes } from '../../timeline/listEventTimes';
 import type { ReportDetail, ReportEntry } from './Report';
 import type { ReportContext, ReportFormatters } from './ReportContext';
-import { shortenNotes } from './shortenNotes';
+
+type EntryContext = Pick<ReportContext, 'labels' | 'formatters'>;
 
 /** Describes a card at one of its events, or with no `event`, as a whole. */
 export function buildCardEntry(
-  { labels, formatters }: Pick<ReportContext, 'labels' | 'formatters'>,
+  context: EntryContext,
   card: CardData,
   event?: CardEvent,
 ): ReportEntry {
-  const time = getTimePart(event ? getLocalEndpoint(card, event.endpoint) : null);
-  const { text, isShortened } = shortenNotes(card.notes);
+  const { labels, formatters } = context;
+  const times = event ? listEventTimes(event) : [];
+  const loneEndTime = event && times.length === 0 && isContinuous(card) && getTimePart(card.endAt);
   const createDetail = (fieldName: string, value: string): ReportDetail => ({
     label: labels.getCardFieldLabel(card, fieldName),
     value,
   });
   return {
-    lead: time ? formatters.formatTime(time) : '',
-    title: card.title,
+    lead: times.map(formatters.formatTime).join('–'),
+    title: card.cancelled ? labels.getText('cancelledTitle', { title: card.title }) : card.title,
     caption: joinCaptionParts(
       card.type === 'transport' && card.transportMode
         ? labels.getTransportModeLabel(card.transportMode)
         : labels.getCardTypeLabel(card.type),
       event ? formatters.describeEvent(event) : formatters.formatPeriod(card),
+      loneEndTime &&
+        `${formatters.getEndpointLabel(card, 'end')} ${formatters.formatTime(loneEndTime)}`,
     ),
     code: card.confirmation ? createDetail('confirmation', card.confirmation) : undefined,
     details: [
@@ -35,8 +40,27 @@ export function buildCardEntry(
       ...listFilledFields('card', card)
         .filter(({ name }) => name !== 'confirmation' && name !== 'notes')
         .map(({ name, value }) => createDetail(name, value)),
+      ...Object.entries(formatBookingFields(context, card)).flatMap(([name, value]) =>
+        value ? [createDetail(name, value)] : [],
+      ),
     ],
-    notes: isShortened ? labels.getText('shortenedNotes', { text }) : text,
+    notes: card.notes.replace(/\r\n?/g, '\n').trim(),
+  };
+}
+
+function formatBookingFields(
+  { formatters }: EntryContext,
+  card: CardData,
+): Partial<Record<keyof CardData, string | null>> {
+  const { travelers, price, priceCurrency, link, cancelBy, cancelled } = card;
+  return {
+    travelers: travelers
+      .map(({ name, seat }) => (name && seat ? `${name} (${seat})` : name || seat))
+      .filter(Boolean)
+      .join(', '),
+    price: price && priceCurrency ? formatters.formatMoney(price, priceCurrency) : price,
+    cancelBy: cancelBy && !cancelled ? formatters.formatDateTime(cancelBy) : null,
+    link,
   };
 }
 

@@ -22,6 +22,7 @@ const labels = {
 const formatters = {
   formatDate: String,
   formatTime: String,
+  formatDateTime: String,
   formatDateRange: (startDate, endDate) => `${startDate}/${endDate}`,
   formatMoney: (amount, currency) => `${Number(amount)} ${currency}`,
   formatPeriod: () => '',
@@ -78,8 +79,35 @@ describe('a card entry', () => {
     });
   });
 
-  test('marks shortened notes', () => {
-    expect(buildEntry({ notes: 'word '.repeat(1000) }).notes).toMatch(/^shortenedNotes word/);
+  test('has long notes whole', () => {
+    const notes = `${'Paragraph\n\n'.repeat(9000)}End`;
+    expect(buildEntry({ notes }).notes).toBe(notes);
+  });
+
+  test('has the travelers, the price, the deadline and the link', () => {
+    const { details } = buildEntry({
+      travelers: [
+        { name: 'Ana', seat: '14A' },
+        { name: 'Rui', seat: '' },
+      ],
+      price: '90.50',
+      priceCurrency: 'EUR',
+      cancelBy: '2027-05-30T18:00',
+      link: 'https://example.com/1',
+    });
+    expect(details.map(({ value }) => value)).toEqual([
+      'Ana (14A), Rui',
+      '90.5 EUR',
+      '2027-05-30T18:00',
+      'https://example.com/1',
+    ]);
+  });
+
+  test('marks a cancelled booking and keeps its reference', () => {
+    expect(buildEntry({ cancelled: true, confirmation: 'Q7XK2P' })).toMatchObject({
+      title: 'cancelledTitle Card',
+      code: { value: 'Q7XK2P' },
+    });
   });
 });
 
@@ -110,6 +138,17 @@ describe('an itinerary', () => {
       entries: [{ title: 'Ana' }],
     });
   });
+
+  test.each([
+    ['2027-06-02T09:30', { lead: '09:30–12:55' }],
+    ['2027-06-02', { lead: '', caption: 'flight · start · end 12:55' }],
+  ])(
+    'has the arrival time of a same-day journey that starts %s',
+    async (startAt, expectedEntry) => {
+      const flight = { type: 'flight', title: 'KIX → DAD', startAt, endAt: '2027-06-02T12:55' };
+      expect(listEntries(await buildItinerary([['card', flight]]))).toMatchObject([expectedEntry]);
+    },
+  );
 
   test('has a map only on request', async () => {
     expect((await buildItinerary([lisbon])).sections[0].routeSvg).toBeUndefined();

@@ -1,7 +1,6 @@
 import { buildFileName } from '../outgoingFiles';
 import { renderReportHtml } from './renderReportHtml';
 import { renderReportText } from './renderReportText';
-import { shortenNotes } from './shortenNotes';
 
 function createReport(text) {
   const detail = { label: text, value: text };
@@ -58,12 +57,4 @@ test.each([
   ['𠮷'.repeat(120), `${'𠮷'.repeat(60)}.pdf`],
 ])('names the file of %j', (title, expectedName) => {
   expect(buildFileName(title, 'pdf')).toBe(expectedName);
-});
-
-test('shortens only long notes', () => {
-  expect(shortenNotes('Door 12\r\n\r\nFloor 3')).toEqual({
-    text: 'Door 12\nFloor 3',
-    isShortened: false,
-  });
-  expect(shortenNotes('🙂'.repeat(1501))).toEqual({ text: '🙂'.repeat(1500), isShortened: true });
 });

@@ -3,6 +3,9 @@ import { CAPTION_SEPARATOR } from '../../foundation/text/joinCaptionParts';
 import type { Report, ReportEntry, ReportFigure, ReportSection, ReportTable } from './Report';
 import { REPORT_STYLES } from './reportStyles';
 
+/** An entry with longer notes may continue on the next page. */
+const MAX_UNBROKEN_NOTES_LENGTH = 600;
+
 /** A self-contained page for printing. Its policy forbids scripts and requests. */
 export function renderReportHtml(
   { title, subtitle, sections, footer }: Report,
@@ -53,7 +56,7 @@ function renderEntry({ lead, title, caption, code, details, notes }: ReportEntry
     ({ label, value }) => `<div>${renderText('dt', label)} ${renderText('dd', value)}</div>`,
   );
   return [
-    `<article><p class="lead">${isolateText(lead)}</p><div class="content"><div class="summary">`,
+    `<article class="${notes.length > MAX_UNBROKEN_NOTES_LENGTH ? 'long' : ''}"><p class="lead">${isolateText(lead)}</p><div class="content"><div class="summary">`,
     `<div>${renderText('h3', title)}${renderText('p', caption, 'secondary')}</div>`,
     code
       ? `<div class="code">${renderText('p', code.label, 'secondary')}${renderText('strong', code.value)}</div>`

@@ -16,7 +16,8 @@ footer, .secondary, dt, th { color: #59635e }
 .starts-page { break-before: page }
 .route svg { display: block; width: 100%; height: auto; margin-bottom: 6pt; border: 0.5pt solid #d5dcd8; border-radius: 10pt }
 article { display: flex; gap: 10pt; padding: 6pt 0; border-top: 0.5pt solid #d5dcd8; break-inside: avoid }
-.lead { flex: none; width: 52pt; font-weight: 700; font-variant-numeric: tabular-nums }
+article.long { break-inside: auto }
+.lead { flex: none; width: 68pt; font-weight: 700; font-variant-numeric: tabular-nums }
 .content { flex: 1; min-width: 0 }
 .summary { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 3pt 10pt }
 .summary > :first-child { flex: 1 1 180pt }

@@ -1,6 +1,6 @@
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
-export type NotificationGroup = 'documentExpiry' | 'countdown';
+export type NotificationGroup = 'documentExpiry' | 'cancellation' | 'countdown';
 
 /** Visible on a locked screen: never put a document number, confirmation or medical detail in it. */
 export interface LocalNotification {

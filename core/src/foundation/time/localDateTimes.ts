@@ -20,6 +20,12 @@ export function getWallClockMs(localDateTime: string): number {
   return Date.parse(`${localDateTime}:00Z`);
 }
 
+/** Like `getInstantMs`, but a date without a time lasts until its last minute. */
+export function getDueMs(localDateTime: string, timeZone: string): number {
+  const dueAt = getTimePart(localDateTime) ? localDateTime : `${localDateTime}T23:59`;
+  return getInstantMs(dueAt, timeZone) ?? getWallClockMs(dueAt);
+}
+
 /**
  * The instant at which the clocks of `timeZone` show `localDateTime`; null without a time or with
  * an unknown zone. A repeated time is its first occurrence and a skipped time moves forward.

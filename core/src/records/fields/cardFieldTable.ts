@@ -25,7 +25,7 @@ export const CARD_FIELD_TABLE = {
   type: { kind: 'choice' },
   title: { kind: 'text' },
   transportMode: { kind: 'choice' },
-  flightNumber: { kind: 'code', section: 'service', cardTypes: ['flight'] },
+  flightNumber: { kind: 'code', section: 'service', cardTypes: ROUTE_TYPES },
   confirmation: { kind: 'code', section: 'booking', cardTypes: BOOKING_TYPES, isCopyable: true },
 
   origin: { kind: 'name', cardTypes: ROUTE_TYPES },

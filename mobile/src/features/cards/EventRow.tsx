@@ -2,13 +2,13 @@ import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
 import type { ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
-import { ListRow, type ListRowProps } from '../../components/ListRow';
+import type { ListRowProps } from '../../components/ListRow';
 import { Row } from '../../components/Row';
-import { getCardIcon } from '../records/cardIcons';
+import { RecordRow } from '../records/RecordRow';
 import { useCardFormatters } from './useCardFormatters';
 import { useIsCompact } from './useIsCompact';
 
-export interface EventRowProps extends Pick<ListRowProps, 'tone' | 'onPress' | 'children'> {
+export interface EventRowProps extends Pick<ListRowProps, 'onPress' | 'children'> {
   event: CardEvent;
 }
 
@@ -21,10 +21,9 @@ export function EventRow({ event, children, ...rowProps }: EventRowProps): React
     </AppText>
   ));
   return (
-    <ListRow
+    <RecordRow
       {...rowProps}
-      icon={getCardIcon(event.card.data)}
-      title={event.card.data.title}
+      record={event.card}
       caption={describeEvent(event)}
       trailing={
         !isCompact && (
@@ -39,6 +38,6 @@ export function EventRow({ event, children, ...rowProps }: EventRowProps): React
         </Row>
       )}
       {children}
-    </ListRow>
+    </RecordRow>
   );
 }

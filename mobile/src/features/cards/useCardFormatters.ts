@@ -11,6 +11,7 @@ import {
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { getDatePart, getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import type { CardEvent } from '@stopfolio/core/timeline/cardEvents';
+import { listEventTimes } from '@stopfolio/core/timeline/listEventTimes';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -95,22 +96,16 @@ export function useCardFormatters(): CardFormatters {
       : null;
   }
 
-  function listEventTimes({ card: { data }, endpoint, localDateTime }: CardEvent): string[] {
-    const hasEndTime = endpoint === 'start' && isContinuous(data) && getTimePart(localDateTime);
-    return [localDateTime, hasEndTime ? data.endAt : null]
-      .map(getTimePart)
-      .filter(time => time !== null)
-      .map(formatTime);
-  }
-
   function describeEvent({ card: { data }, endpoint, date, localDateTime }: CardEvent): string {
     const origin = data.originCode || data.origin;
     const destination = data.destinationCode || data.destination;
+    const route =
+      origin && destination ? t('route', { origin, destination }) : origin || destination;
     const isLabelled = endpoint === 'end' || ['stay', 'rental'].includes(getEndpointKind(data));
     return joinCaptionParts(
       isLabelled && getEndpointLabel(data, endpoint),
       getDatePart(localDateTime) !== date && formatDate(localDateTime, 'weekday'),
-      origin && destination ? t('route', { origin, destination }) : origin || destination,
+      route === data.title ? data.flightNumber : route,
       endpoint === 'start' && (isJourney(data) ? formatDayOffset(data) : describeEnd(data)),
     );
   }
@@ -121,7 +116,7 @@ export function useCardFormatters(): CardFormatters {
     formatDayOffset,
     formatDateTime,
     formatPeriod,
-    listEventTimes,
+    listEventTimes: event => listEventTimes(event).map(formatTime),
     describeEvent,
   };
 }

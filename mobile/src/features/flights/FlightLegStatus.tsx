@@ -10,7 +10,7 @@ import { StatusBadge } from '../../components/StatusBadge';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Tone } from '../../theme/palettes';
 
-const STATUS_TONES: Record<FlightLeg['status'], Tone> = {
+export const STATUS_TONES: Record<FlightLeg['status'], Tone> = {
   scheduled: 'accent',
   delayed: 'warning',
   boarding: 'filled',

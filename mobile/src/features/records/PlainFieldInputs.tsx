@@ -23,6 +23,7 @@ export interface PlainFieldInputProps<Type extends RecordType> extends TextBindi
   field: NamedField<Type>;
   /** The form's values, where the label depends on them. */
   data?: object;
+  autoFocus?: boolean;
 }
 
 export function PlainFieldInput<Type extends RecordType>({

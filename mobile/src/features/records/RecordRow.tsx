@@ -14,7 +14,8 @@ import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { i18n } from '../../i18n/i18n';
-import { getCardIcon } from './cardIcons';
+import { CancelledBadge } from './CancelledBadge';
+import { getCardIcon, getCardTone } from './cardIcons';
 import type { IconGlyph } from '../../components/Icon';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 
@@ -42,6 +43,15 @@ export function getRecordTitle({ type, data }: AnyRecord): string {
 
 /** A row for a record of any type. */
 export function RecordRow({ record, ...rowProps }: RecordRowProps): ReactNode {
-  const icon = record.type === 'card' ? getCardIcon(record.data) : ICONS[record.type];
-  return <ListRow icon={icon} title={getRecordTitle(record)} {...rowProps} />;
+  const title = getRecordTitle(record);
+  if (record.type !== 'card') {
+    return <ListRow icon={ICONS[record.type]} title={title} {...rowProps} />;
+  }
+  const { data } = record;
+  return (
+    <ListRow icon={getCardIcon(data)} tone={getCardTone(data)} title={title} {...rowProps}>
+      <CancelledBadge card={data} />
+      {rowProps.children}
+    </ListRow>
+  );
 }

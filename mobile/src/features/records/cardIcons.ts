@@ -11,6 +11,7 @@ import TrainFront from 'lucide-react-native/icons/train-front';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { IconGlyph } from '../../components/Icon';
+import type { Tone } from '../../theme/palettes';
 
 export const CARD_TYPE_ICONS: Record<CardType, IconGlyph> = {
   hotel: BedDouble,
@@ -33,4 +34,8 @@ export function getCardIcon({ type, transportMode }: CardData): IconGlyph {
   return type === 'transport' && transportMode
     ? TRANSPORT_MODE_ICONS[transportMode]
     : CARD_TYPE_ICONS[type];
+}
+
+export function getCardTone({ type, cancelled }: CardData): Tone {
+  return cancelled ? 'neutral' : type;
 }

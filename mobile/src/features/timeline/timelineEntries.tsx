@@ -15,7 +15,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -27,6 +26,7 @@ import { sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { AddCardButton } from '../cards/AddCardButton';
 import { getCardIcon } from '../records/cardIcons';
+import { RecordRow } from '../records/RecordRow';
 import { EventRow } from '../cards/EventRow';
 import { useCardFormatters } from '../cards/useCardFormatters';
 import { TimelineEntry } from './TimelineEntry';
@@ -89,7 +89,6 @@ export function DayEntry({ tripId, day, isToday }: DayEntryProps): ReactNode {
             <EventRow
               key={getEventKey(event)}
               event={event}
-              tone={isToday ? 'accent' : 'neutral'}
               onPress={() => navigation.navigate('CardDetail', { cardId: event.card.id })}
             />
           ))}
@@ -157,10 +156,8 @@ export function UnscheduledEntry({ card, isFirst }: { card: Card; isFirst: boole
 function CardLinkRow({ card, caption }: { card: Card; caption: string }): ReactNode {
   const navigation = useAppNavigation();
   return (
-    <ListRow
-      tone="neutral"
-      icon={getCardIcon(card.data)}
-      title={card.data.title}
+    <RecordRow
+      record={card}
       caption={caption}
       onPress={() => navigation.navigate('CardDetail', { cardId: card.id })}
     />

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
+import { FittedText } from '../../components/FittedText';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { StatusBadge } from '../../components/StatusBadge';
@@ -52,9 +53,9 @@ export function TripPanel({ trip, phase }: TripPanelProps): ReactNode {
         </View>
       }>
       <Column gap="xs">
-        <AppText variant="heading" numberOfLines={2}>
+        <FittedText variant="heading" numberOfLines={2}>
           {name}
-        </AppText>
+        </FittedText>
         <AppText variant="caption">{formatDateRange(startDate, endDate)}</AppText>
         {stops?.length ? (
           <AppText color="textSecondary" numberOfLines={2}>

@@ -9,7 +9,6 @@ export interface TripListRow {
   cells: (Trip | null)[];
 }
 
-/** A current trip has a row to itself, which it shares with its next cards. */
 export function buildTripListRows(
   trips: Trip[],
   today: string,
@@ -22,12 +21,11 @@ export function buildTripListRows(
     if (lastRow?.phase === phase && lastRow.cells.includes(null)) {
       lastRow.cells[lastRow.cells.indexOf(null)] = trip;
     } else {
-      const paddingCount = phase === 'current' ? 0 : columnCount - 1;
       rows.push({
         key: trip.id,
         phase,
         startsPhase: lastRow?.phase !== phase,
-        cells: [trip, ...Array<null>(paddingCount).fill(null)],
+        cells: [trip, ...Array<null>(columnCount - 1).fill(null)],
       });
     }
   }

@@ -108,11 +108,7 @@ export const budget = {
     share: 'Share: {{name}}',
   },
   errors: {
-    amountInvalid: 'Enter a number, such as 12.50 or 12,50.',
     amountZero: 'Enter an amount above zero.',
-    amountTooPrecise: 'That’s more decimals than {{currency}} has.',
-    amountTooLarge: 'That’s too large. The limit is 12 digits.',
-    amountCurrencyMismatch: 'That amount isn’t in {{currency}}. Check the currency.',
     rateInvalid: 'Enter a rate above zero, such as 1.08 or 25400.',
     splitEmpty: 'Choose at least one person.',
     payerMissing: 'Choose who paid.',

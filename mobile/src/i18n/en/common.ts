@@ -123,6 +123,10 @@ export const common = {
     invalid: 'This doesn’t look right.',
     tooManyBookings: 'That text has more than {{limit, number}} bookings or legs. Add it in parts.',
     tooLong: 'That’s too long. The limit is {{limit, number}} characters.',
+    amountInvalid: 'Enter a number, such as 12.50 or 12,50.',
+    amountTooPrecise: 'That’s more decimals than {{currency}} has.',
+    amountTooLarge: 'That’s too large. The limit is 12 digits.',
+    amountCurrencyMismatch: 'That amount isn’t in {{currency}}. Check the currency.',
     storageFull:
       'This device is out of space, so nothing was saved. Free some space and try again.',
     unexpected: 'That didn’t work, and nothing was changed. Please try again.',

@@ -68,15 +68,20 @@ export const documents = {
     permission: 'Permission',
     status: { granted: 'Allowed', denied: 'Blocked', undetermined: 'Off' },
     description: {
-      granted: 'You’re reminded before a document expires.',
+      granted: 'You’re reminded before a document expires or free cancellation ends.',
       denied:
-        'Notifications are blocked, so expiry dates show only as badges. Allow them in your device or browser settings.',
-      undetermined: 'Turn on notifications to be reminded before a document expires.',
+        'Notifications are blocked, so expiry dates and deadlines show only as badges. Allow them in your device or browser settings.',
+      undetermined:
+        'Turn on notifications to be reminded before a document expires or free cancellation ends.',
     },
     browserNote: 'On a computer, reminders appear while Stopfolio is open.',
     turnOn: 'Turn on notifications',
     openSettings: 'Open Settings',
     documents: 'Documents and reminders',
-    channels: { documentExpiry: 'Document expiry', countdown: 'Trip countdown' },
+    channels: {
+      documentExpiry: 'Document expiry',
+      cancellation: 'Free cancellation',
+      countdown: 'Trip countdown',
+    },
   },
 };

@@ -70,7 +70,7 @@ export const sharing = {
     arriveAt: 'Arrive in {{name}}',
     stayingAt: 'Staying at {{name}}',
     inTransit: 'In transit: {{name}}',
-    shortenedNotes: '{{text}}… (the rest is in the app)',
+    cancelledTitle: 'Canceled: {{title}}',
     expenseTitle: '{{name}}: expenses',
     expenses: 'Expenses',
     number: 'No.',

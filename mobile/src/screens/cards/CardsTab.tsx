@@ -10,7 +10,7 @@ import { createLazyComponent } from '../../components/LazyComponent';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { CardList } from '../../features/cards/list/CardList';
 import { useItinerary } from '../../features/cards/useItinerary';
-import { useNowAndNext } from '../../features/cards/useNowAndNext';
+import { useAgenda } from '../../features/cards/agenda/useAgenda';
 
 const CardPane = createLazyComponent(
   async () => (await import('../../features/cards/view/CardPane')).CardPane,
@@ -40,10 +40,10 @@ export function CardsTab({ trip }: CardsTabProps): ReactNode {
 
 function SplitView({ trip, itinerary }: CardsTabProps & { itinerary: Itinerary }): ReactNode {
   const [selectedCardId, setSelectedCardId] = useState<string>();
-  const { current, next } = useNowAndNext(itinerary) ?? {};
+  const agenda = useAgenda(itinerary);
   const card =
     itinerary.cards.find(({ id }) => id === selectedCardId) ??
-    (current ?? next)?.card ??
+    (agenda?.journey ?? agenda?.rows[0])?.event.card ??
     groupCardsByType(itinerary.cards)[0]?.cards[0];
   if (card && card.id !== selectedCardId) {
     // Keeps the default selection from changing with the time of day.

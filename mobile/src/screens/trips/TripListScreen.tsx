@@ -5,6 +5,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { canHaveAgenda } from '@stopfolio/core/agenda/buildAgenda';
+import { sortTrips } from '@stopfolio/core/records/tripProgress';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,7 +24,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useRecords } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { spacing } from '../../theme/tokens';
-import { NowAndNext } from '../../features/cards/NowAndNext';
+import { NowAndNext } from '../../features/cards/agenda/NowAndNext';
 import { SyncPausedBanner } from '../../features/account/SyncPausedBanner';
 import { WaitingFilesBanner } from '../../features/media/WaitingFilesBanner';
 import { ImportTripButton } from '../../features/sharing/ImportTripButton';
@@ -96,7 +98,22 @@ function TripGrid({ trips, today }: { trips: Trip[]; today: string }): ReactNode
       data={rows}
       keyExtractor={row => row.key}
       getItemType={row => row.phase}
-      ListHeaderComponent={<ReturnedTripNotices />}
+      ListHeaderComponent={
+        <>
+          <ReturnedTripNotices />
+          {sortTrips(
+            trips.filter(trip => canHaveAgenda(trip.data, today)),
+            today,
+          ).map(trip => (
+            <NowAndNext
+              key={trip.id}
+              trip={trip}
+              layout={isWide ? 'sideBySide' : 'stacked'}
+              style={styles.agenda}
+            />
+          ))}
+        </>
+      }
       ListFooterComponent={<ImportTripButton />}
       ListFooterComponentStyle={styles.footer}
       renderItem={({ item: { phase, startsPhase, cells } }) => (
@@ -108,11 +125,6 @@ function TripGrid({ trips, today }: { trips: Trip[]; today: string }): ReactNode
                 {trip && <TripPanel trip={trip} phase={phase} />}
               </Column>
             ))}
-            {phase === 'current' && cells[0] && (
-              <Column fills={isWide}>
-                <NowAndNext trip={cells[0]} />
-              </Column>
-            )}
           </Line>
         </Column>
       )}
@@ -122,5 +134,6 @@ function TripGrid({ trips, today }: { trips: Trip[]; today: string }): ReactNode
 
 const styles = StyleSheet.create({
   row: { paddingBottom: spacing.xs },
+  agenda: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
 });

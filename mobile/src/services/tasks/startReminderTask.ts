@@ -1,13 +1,16 @@
 import { getReminderTimeMs, planReminders } from '@stopfolio/core/documents/planReminders';
 import type { NotificationPermission } from '@stopfolio/core/foundation/adapters/NotificationScheduler';
 import type { TaskScope } from '@stopfolio/core/foundation/async/TaskScope';
+import { getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
+import { planCancellationReminders } from '@stopfolio/core/notifications/planCancellationReminders';
 import { QueryObserver } from '@tanstack/react-query';
 import { i18n } from '../../i18n/i18n';
 import { subscribeToActivation } from '../appState';
 import type { AppServices } from '../createServices';
 import { createNotificationPermissionQuery } from '../sharedQueries';
+import { watchStore } from './watchStore';
 
-/** Schedules the expiry reminders after each document change and each reading of the permission. */
+/** Schedules the expiry and cancellation reminders after each change and each reading of the permission. */
 export async function startReminderTask(scope: TaskScope, services: AppServices): Promise<void> {
   const { store, queryClient } = services;
   const permissionQuery = createNotificationPermissionQuery(services);
@@ -18,7 +21,10 @@ export async function startReminderTask(scope: TaskScope, services: AppServices)
   scope.watchValues(
     [listener => observer.subscribe(listener)],
     () => [observer.getCurrentResult().data, observer.getCurrentResult().dataUpdatedAt],
-    updateSchedule,
+    ([permission], permissionScope) => {
+      watchCancellationDeadlines(permissionScope, services, permission);
+      return updateSchedule();
+    },
   );
   scope.subscribeTo(subscribeToActivation, () => observer.refetch());
   scope.addCleanup(
@@ -43,5 +49,32 @@ async function scheduleReminders(
       triggerAtMs: getReminderTimeMs(reminder, adapters.clock.getTimeZone()),
       path: `/documents/${reminder.documentId}`,
     })),
+  );
+}
+
+function watchCancellationDeadlines(
+  scope: TaskScope,
+  { store, formatters, adapters }: AppServices,
+  permission: NotificationPermission | undefined,
+): void {
+  const watcher = watchStore(scope, store, {
+    recordTypes: ['trip', 'stop', 'card'],
+    read: async () => (permission === 'granted' ? planCancellationReminders(store) : []),
+  });
+  scope.subscribeTo(watcher.subscribeToResults, () =>
+    adapters.notificationScheduler.replaceNotifications(
+      'cancellation',
+      (watcher.getResult() ?? []).map(({ cardId, title, cancelBy, triggerAtMs }) => ({
+        id: cardId,
+        title: i18n.t('cards:cancellation.reminderTitle'),
+        body: i18n.t(`cards:cancellation.${getTimePart(cancelBy) ? 'timedReminder' : 'reminder'}`, {
+          title,
+          date: formatters.formatDate(cancelBy, 'weekday'),
+          time: formatters.formatDate(cancelBy, 'time'),
+        }),
+        triggerAtMs,
+        path: `/cards/${cardId}`,
+      })),
+    ),
   );
 }

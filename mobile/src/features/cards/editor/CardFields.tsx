@@ -1,5 +1,7 @@
 import { CARD_TYPES, TRANSPORT_MODES } from '@stopfolio/core/records/cardDeclaration';
 import { isFieldVisible } from '@stopfolio/core/cards/cardFields';
+import { isJourney } from '@stopfolio/core/cards/cardTimes';
+import { getDefaultTitle, resolveTitle } from '@stopfolio/core/cards/defaultTitle';
 import type { FieldSection } from '@stopfolio/core/records/fields/fieldTables';
 import { listPlainFields } from '@stopfolio/core/records/fields/listFields';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
@@ -14,8 +16,10 @@ import { PillButton } from '../../../components/PillButton';
 import { TextField } from '../../../components/TextField';
 import { CARD_TYPE_ICONS, TRANSPORT_MODE_ICONS } from '../../records/cardIcons';
 import { PlainFieldInput } from '../../records/PlainFieldInputs';
+import { BookingTermFields } from './BookingTermFields';
 import type { CardFormProps } from './CardFormProps';
 import { ScheduleFields } from './ScheduleFields';
+import { TravelerFields } from './TravelerFields';
 
 export interface CardFieldsProps extends CardFormProps {
   range: DateRange;
@@ -23,9 +27,22 @@ export interface CardFieldsProps extends CardFormProps {
 }
 
 /** The panels of a card's form, without its attachments. */
-export function CardFields({ range, stops, ...formProps }: CardFieldsProps): ReactNode {
+export function CardFields({
+  range,
+  stops,
+  values,
+  getError,
+  onChange: applyPatch,
+}: CardFieldsProps): ReactNode {
   const { t } = useTranslation(['cards', 'fields']);
-  const { values, onChange, getError } = formProps;
+  const onChange: CardFormProps['onChange'] = patch => {
+    const title = resolveTitle({ ...values, ...patch }, values);
+    const followsRoute =
+      !('title' in patch) && values.title.trim() && title !== values.title.trim();
+    applyPatch(followsRoute ? { ...patch, title } : patch);
+  };
+  const formProps = { values, onChange, getError };
+  const [isTypePicked, setIsTypePicked] = useState(false);
   const [isLocalScriptOpen, setIsLocalScriptOpen] = useState(false);
   if (
     !isLocalScriptOpen &&
@@ -38,7 +55,10 @@ export function CardFields({ range, stops, ...formProps }: CardFieldsProps): Rea
       .filter(({ name }) => isFieldVisible(values, name))
       .map(field => (
         <PlainFieldInput
-          key={field.name}
+          key={`${values.type}/${field.name}`}
+          autoFocus={
+            isTypePicked && values.type === 'flight' && section === 'service' && !values[field.name]
+          }
           type="card"
           field={field}
           data={values}
@@ -50,6 +70,7 @@ export function CardFields({ range, stops, ...formProps }: CardFieldsProps): Rea
   const bookingFields = [...renderSection('service'), ...renderSection('booking')];
   const boardingFields = renderSection('boarding');
   const contactFields = [...renderSection('contact'), ...renderSection('address')];
+  const travelerFields = isFieldVisible(values, 'travelers') && <TravelerFields {...formProps} />;
 
   const contactPanel = (contactFields.length > 0 || isLocalScriptOpen) && (
     <Panel>
@@ -78,11 +99,19 @@ export function CardFields({ range, stops, ...formProps }: CardFieldsProps): Rea
             icon: CARD_TYPE_ICONS[value],
           }))}
           value={values.type}
-          onChange={type => onChange({ type })}
+          onChange={type => {
+            setIsTypePicked(true);
+            onChange({ type });
+          }}
         />
         <TextField
           label={t('fields:card.title')}
-          placeholder={t(`editor.titlePlaceholders.${values.type}`)}
+          placeholder={
+            getDefaultTitle(values) ||
+            t(
+              `editor.titlePlaceholders.${values.type === 'flight' || isJourney(values) ? 'journey' : values.type}`,
+            )
+          }
           value={values.title}
           error={getError('title')}
           onChange={title => onChange({ title })}
@@ -106,9 +135,14 @@ export function CardFields({ range, stops, ...formProps }: CardFieldsProps): Rea
       {boardingFields.length > 0 && (
         <Panel>
           <FieldRow>{boardingFields}</FieldRow>
+          {travelerFields}
         </Panel>
       )}
       {values.type !== 'contact' && contactPanel}
+      <Panel>
+        {boardingFields.length === 0 && travelerFields}
+        <BookingTermFields stops={stops} {...formProps} />
+      </Panel>
       <Panel>{renderSection('notes')}</Panel>
     </>
   );

@@ -21,7 +21,7 @@ import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
 import { useAppNavigation } from '../../../routes/useAppNavigation';
 import { spacing } from '../../../theme/tokens';
 import { useProAccess } from '../../pro/useProAccess';
-import { NowAndNext } from '../NowAndNext';
+import { NowAndNext } from '../agenda/NowAndNext';
 import { buildCardListItems } from './buildCardListItems';
 import { CardPanel } from './CardPanel';
 import { GroupHeading } from './GroupHeading';
@@ -110,7 +110,7 @@ export function CardList({
         getItemType={item => (item.kind === 'card' ? item.card.data.type : item.kind)}
         ListHeaderComponent={
           <Column>
-            <NowAndNext trip={trip} onOpenCard={onOpenCard} />
+            <NowAndNext trip={trip} layout="rows" onOpenCard={onOpenCard} />
             {types.length > 1 && (
               <TypeFilter types={types} value={typeFilter} onChange={setPickedType} />
             )}

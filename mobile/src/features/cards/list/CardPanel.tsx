@@ -1,21 +1,21 @@
-import type { CardData } from '@stopfolio/core/cards/cardTimes';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
+import type { Card } from '@stopfolio/core/records/recordTypes';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { ListRow } from '../../../components/ListRow';
 import { Panel } from '../../../components/Panel';
 import { StatusBadge } from '../../../components/StatusBadge';
 import { sizes, spacing } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
-import { getCardIcon } from '../../records/cardIcons';
+import { RecordRow } from '../../records/RecordRow';
 import { CardSpan, hasSpan } from '../CardSpan';
 import { ConfirmationTag } from '../ConfirmationTag';
 import { EventRow } from '../EventRow';
 import { useCardFormatters } from '../useCardFormatters';
 import type { CardItem } from './buildCardListItems';
+import { DeadlineBadge } from './DeadlineBadge';
 import { ConflictBadge } from '../../trash/ConflictBadge';
 
 export interface CardPanelProps {
@@ -38,10 +38,8 @@ export const CardPanel = memo(function CardPanel({
       testID="card-panel"
       onPress={() => onOpenCard(id)}
       style={[styles.panel, { borderColor: isSelected ? colors.accent : colors.panel }]}>
-      {item.kind === 'card' && <CardSummary id={id} card={data} />}
-      {item.kind === 'transit' && (
-        <ListRow icon={getCardIcon(data)} title={data.title} caption={t('inTransit')} />
-      )}
+      {item.kind === 'card' && <CardSummary record={item.card} />}
+      {item.kind === 'transit' && <RecordRow record={item.card} caption={t('inTransit')} />}
       {item.kind === 'event' && (
         <EventRow event={item.event}>
           <ConfirmationTag confirmation={data.confirmation} />
@@ -52,17 +50,17 @@ export const CardPanel = memo(function CardPanel({
   );
 });
 
-function CardSummary({ id, card }: { id: string; card: CardData }): ReactNode {
+function CardSummary({ record }: { record: Card }): ReactNode {
+  const card = record.data;
   const { t } = useTranslation('cards');
   const { formatPeriod } = useCardFormatters();
   const attachmentCount = card.attachments.length;
   return (
     <>
-      <ListRow
-        icon={getCardIcon(card)}
-        title={card.title}
+      <RecordRow
+        record={record}
         caption={joinCaptionParts(
-          card.flightNumber,
+          card.flightNumber !== card.title && card.flightNumber,
           card.type === 'contact' && (card.phone || card.email),
           !hasSpan(card) && formatPeriod(card),
         )}
@@ -80,8 +78,9 @@ function CardSummary({ id, card }: { id: string; card: CardData }): ReactNode {
           </AppText>
         ) : null}
         <ConfirmationTag confirmation={card.confirmation} />
-        <ConflictBadge recordId={id} />
-      </ListRow>
+        {card.cancelBy ? <DeadlineBadge card={card} /> : null}
+        <ConflictBadge recordId={record.id} />
+      </RecordRow>
       {hasSpan(card) && (
         <View style={styles.span}>
           <CardSpan card={card} />

@@ -18,10 +18,15 @@ export interface GroupHeadingProps {
 export function GroupHeading({ tripId, item, today }: GroupHeadingProps): ReactNode {
   const { t } = useTranslation('cards');
   const { formatDate } = useFormatters();
+  const isToday = item.kind === 'dayHeading' && item.day.date === today;
   const renderHeading = (title: string, caption?: string, addButton?: ReactNode): ReactNode => (
     <Row style={styles.heading}>
       <Row fills wraps align="baseline">
-        <AppText variant="section" role="heading" aria-level={2}>
+        <AppText
+          variant="section"
+          role="heading"
+          aria-level={2}
+          color={isToday ? 'accentText' : undefined}>
           {title}
         </AppText>
         <AppText variant="caption">{caption}</AppText>

@@ -10,34 +10,37 @@ import { getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import { getTripProgress } from '@stopfolio/core/records/tripProgress';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
+import { FittedText } from '../../../components/FittedText';
 import { IconTile } from '../../../components/IconTile';
-import { Panel } from '../../../components/Panel';
 import { Row } from '../../../components/Row';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useRecord } from '../../../hooks/useStoreQuery';
-import { radius, sizes, spacing } from '../../../theme/tokens';
-import { useTheme } from '../../../theme/useTheme';
-import { getCardIcon } from '../../records/cardIcons';
+import { sizes } from '../../../theme/tokens';
+import { CancelledBadge } from '../../records/CancelledBadge';
+import { getCardIcon, getCardTone } from '../../records/cardIcons';
 import { PlainFieldValue } from '../../records/PlainFieldValue';
 import { CardSpan, hasSpan } from '../CardSpan';
+import { BoardingCells } from '../ticket/BoardingCells';
+import { TicketPanel } from '../ticket/TicketPanel';
 import { useCardFormatters } from '../useCardFormatters';
 import { LabeledValue } from '../../../components/LabeledValue';
 
-/** A longer confirmation number uses smaller type, so that it fits a phone's width. */
-const MAX_LARGE_CODE_LENGTH = 15;
+/** A confirmation number is set large only where the window has this much for each character. */
+const LARGE_CODE_WIDTH_PER_CHARACTER = 28;
 
 export interface CardTicketProps {
+  /** It need not be saved. */
   card: CardData;
 }
 
 /** What is asked for at a counter: the title, the times, the seat and the confirmation number. */
 export function CardTicket({ card }: CardTicketProps): ReactNode {
   const { t } = useTranslation(['cards', 'fields']);
-  const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const maxLargeCodeLength = Math.min(width, sizes.sheetWidth) / LARGE_CODE_WIDTH_PER_CHARACTER;
   const trip = useRecord('trip', card.tripId);
   const stop = useRecord('stop', card.stopId);
   const startDate = getStartDate(card);
@@ -48,22 +51,33 @@ export function CardTicket({ card }: CardTicketProps): ReactNode {
     progress?.phase === 'current' && t('dayNumber', { dayNumber: progress.dayNumber }),
     stop?.data.name,
   );
-  const boardingFields = listFilledFields('card', card, 'boarding');
-  const bookingFields = listFilledFields('card', card, 'booking');
+  const bookingValues = listFilledFields('card', card, 'booking').map(field => {
+    const isLarge = field.kind === 'code' && field.value.length * fontScale <= maxLargeCodeLength;
+    return (
+      <PlainFieldValue
+        key={field.name}
+        type="card"
+        data={card}
+        field={field}
+        variant={isLarge ? 'keyCode' : undefined}
+      />
+    );
+  });
 
   return (
-    <Panel style={styles.ticket}>
+    <TicketPanel stub={bookingValues.length > 0 && bookingValues}>
       <Row gap="md">
-        <IconTile icon={getCardIcon(card)} />
+        <IconTile icon={getCardIcon(card)} tone={getCardTone(card)} />
         <Column fills gap="xxs">
-          <AppText variant="heading" role="heading" aria-level={2} selectable>
+          <FittedText variant="heading" role="heading" aria-level={2} selectable>
             {card.title}
-          </AppText>
+          </FittedText>
           {caption ? (
             <AppText variant="caption" numberOfLines={2}>
               {caption}
             </AppText>
           ) : null}
+          <CancelledBadge card={card} />
         </Column>
       </Row>
       {hasSpan(card) ? <CardSpan card={card} isDetailed /> : <CardPeriod card={card} />}
@@ -73,30 +87,9 @@ export function CardTicket({ card }: CardTicketProps): ReactNode {
           <LabeledValue label={t('fields:card.destination')} value={card.destination} />
         </>
       )}
-      {boardingFields.length > 0 && (
-        <Row wraps align="stretch">
-          {boardingFields.map(field => (
-            <View key={field.name} style={[styles.cell, { backgroundColor: colors.panelInset }]}>
-              <PlainFieldValue type="card" data={card} field={field} variant="heading" />
-            </View>
-          ))}
-        </Row>
-      )}
-      {bookingFields.length > 0 && <TicketDivider />}
-      {bookingFields.map(field => {
-        const isLarge =
-          field.kind === 'code' && field.value.length * fontScale <= MAX_LARGE_CODE_LENGTH;
-        return (
-          <PlainFieldValue
-            key={field.name}
-            type="card"
-            data={card}
-            field={field}
-            variant={isLarge ? 'keyCode' : undefined}
-          />
-        );
-      })}
-    </Panel>
+      <BoardingCells card={card} />
+      <TravelerList card={card} />
+    </TicketPanel>
   );
 }
 
@@ -118,28 +111,11 @@ function CardPeriod({ card }: CardTicketProps): ReactNode {
   return period ? <AppText variant="section">{period}</AppText> : null;
 }
 
-function TicketDivider(): ReactNode {
-  const { colors } = useTheme();
-  const notchStyle = [styles.notch, { backgroundColor: colors.background }];
-  return (
-    <Row style={styles.divider}>
-      <View style={notchStyle} />
-      <View style={[styles.dashes, { borderColor: colors.border }]} />
-      <View style={notchStyle} />
-    </Row>
-  );
+/** Each name, with its seat where there are several. */
+function TravelerList({ card: { travelers } }: CardTicketProps): ReactNode {
+  const { t } = useTranslation('cards');
+  const lines = travelers
+    .filter(({ name }) => name)
+    .map(({ name, seat }) => joinCaptionParts(name, travelers.length > 1 && seat));
+  return <LabeledValue label={t('travelers', { count: lines.length })} value={lines.join('\n')} />;
 }
-
-const styles = StyleSheet.create({
-  ticket: { gap: spacing.lg, overflow: 'hidden' },
-  cell: {
-    flexGrow: 1,
-    flexShrink: 1,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.thumbnail,
-  },
-  divider: { marginHorizontal: -(spacing.lg + spacing.md), marginVertical: -spacing.sm },
-  notch: { width: spacing.xl, height: spacing.xl, borderRadius: radius.pill },
-  dashes: { flex: 1, borderWidth: sizes.hairline, borderStyle: 'dashed' },
-});

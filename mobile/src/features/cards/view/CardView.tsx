@@ -1,4 +1,5 @@
 import { buildDirectionsUrl, buildPhoneUrl, hasLocation } from '@stopfolio/core/cards/contactUrls';
+import { applyFlightStatus } from '@stopfolio/core/flights/lastFlightStatus';
 import { listFilledFields } from '@stopfolio/core/records/fields/listFields';
 import type { Card } from '@stopfolio/core/records/recordTypes';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
@@ -9,22 +10,26 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import type { SheetAction } from '../../../components/ActionSheet';
 import { AppText } from '../../../components/AppText';
+import { Column } from '../../../components/Column';
 import { Icon } from '../../../components/Icon';
+import { LinkedText } from '../../../components/LinkedText';
+import { Notice } from '../../../components/Notice';
 import { Panel } from '../../../components/Panel';
 import { Row } from '../../../components/Row';
 import { ScrollContent } from '../../../components/ScrollContent';
+import { getFieldLabel } from '../../../i18n/getFieldLabel';
 import { sizes, spacing } from '../../../theme/tokens';
 import { FlightStatusPanel } from '../../flights/FlightStatusPanel';
+import { useFlightStatusFinder } from '../../flights/useFlightStatusFinder';
 import { CardMap } from '../../maps/CardMap';
 import { AttachmentList } from '../../media/AttachmentList';
 import { PlainFieldValue } from '../../records/PlainFieldValue';
 import { ConflictNotice } from '../../trash/ConflictNotice';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { ShowTicketButton } from '../ticket/ShowTicketButton';
+import { BookingTerms } from './BookingTerms';
 import { CardTicket } from './CardTicket';
 import { DriverView } from './DriverView';
-
-/** Longer notes, such as a pasted email, go below the attachments and the address. */
-const MAX_LEADING_NOTES_LENGTH = 300;
 
 export interface CardViewProps {
   card: Card;
@@ -32,24 +37,22 @@ export interface CardViewProps {
 
 /** Everything on a card, read-only. */
 export function CardView({ card }: CardViewProps): ReactNode {
+  const { t } = useTranslation('cards');
   const { data } = card;
+  const status = useFlightStatusFinder()(data);
   const detailFields = listFilledFields('card', data, 'address', 'localScript', 'contact');
   const noteFields = listFilledFields('card', data, 'notes');
-  const hasLongNotes = data.notes.length > MAX_LEADING_NOTES_LENGTH;
-  const notesPanel = noteFields.length > 0 && (
-    <Panel>
-      {noteFields.map(field => (
-        <PlainFieldValue key={field.name} type="card" data={data} field={field} variant="body" />
-      ))}
-    </Panel>
-  );
   return (
     <ScrollContent>
       <ConflictNotice recordId={card.id} />
-      <CardTicket card={data} />
+      {data.cancelled ? (
+        <Notice message={t('cancellation.notice')} />
+      ) : (
+        <ShowTicketButton card={card} />
+      )}
+      <CardTicket card={applyFlightStatus(card, status)} />
       <CardActions card={card} />
-      {data.type === 'flight' && <FlightStatusPanel flight={data} />}
-      {!hasLongNotes && notesPanel}
+      {data.type === 'flight' && !data.cancelled && <FlightStatusPanel flight={data} />}
       <AttachmentList attachments={data.attachments} />
       {(detailFields.length > 0 || hasLocation(data)) && (
         <Panel>
@@ -59,7 +62,17 @@ export function CardView({ card }: CardViewProps): ReactNode {
           <CardMap card={card} />
         </Panel>
       )}
-      {hasLongNotes && notesPanel}
+      <BookingTerms card={data} />
+      {noteFields.length > 0 && (
+        <Panel>
+          {noteFields.map(({ name, value }) => (
+            <Column key={name} gap="xxs">
+              <AppText variant="help">{getFieldLabel('card', name, data)}</AppText>
+              <LinkedText text={value} />
+            </Column>
+          ))}
+        </Panel>
+      )}
     </ScrollContent>
   );
 }

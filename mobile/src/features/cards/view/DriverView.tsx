@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { FittedText } from '../../../components/FittedText';
 import { FullScreenModal } from '../../../components/FullScreenModal';
 import { Panel } from '../../../components/Panel';
 import { Screen } from '../../../components/Screen';
@@ -32,9 +33,9 @@ export function DriverView({ card, onClose }: DriverViewProps): ReactNode {
         <ScrollContent tabIndex={0}>
           <Panel style={styles.panel}>
             <DriverRequest card={card.data} />
-            <AppText variant="display">{localName || title}</AppText>
+            <FittedText variant="display">{localName || title}</FittedText>
             {localAddress || address ? (
-              <AppText variant="keyFigure">{localAddress || address}</AppText>
+              <FittedText variant="keyFigure">{localAddress || address}</FittedText>
             ) : null}
             {phone ? (
               <AppText variant="keyFigure" color="accentText">
