@@ -8,19 +8,21 @@ import { findDayInTrip } from '../trips/findDayInTrip';
 import { countDaysBetween, type DateRange } from '../foundation/time/calendarDates';
 import {
   assertNoIssues,
-  findMissingFields,
   ValidationError,
   type ValidationIssue,
 } from '../foundation/validation/ValidationError';
-import { createCardForm, readFormSchedule, resolveSchedule, type CardForm, type FormContext, type StoredSchedule } from './cardForm';
-import { getPinAfterEdit } from './cardPin';
+import { findBookingIssues, normalizeBooking } from './bookingForm';
 import {
-  getDayOffset,
-  getDurationMinutes,
-  getStartDate,
-  isJourney,
-} from './cardTimes';
+  createCardForm,
+  readFormSchedule,
+  resolveSchedule,
+  type CardForm,
+  type FormContext,
+  type StoredSchedule,
+} from './cardForm';
 import { readBaseData } from '../records/merge/editBase';
+import { getPinAfterEdit } from './cardPin';
+import { getDayOffset, getDurationMinutes, getStartDate, isJourney } from './cardTimes';
 import type { CardSchedule } from './schedule/deriveSchedules';
 
 /** The most that the clocks at the two ends of a journey on the ground can differ. */
@@ -73,6 +75,7 @@ export async function saveCards(
       const { startDate, startTime, endDate, endTime, ...fields } = form;
       const data = {
         ...fields,
+        ...normalizeBooking(form, source),
         ...selectStoredSchedule(form, stops, context, schedule),
         ...getPinAfterEdit(source, form.address),
         tripId,
@@ -89,7 +92,7 @@ export function findCardIssues(
   context?: FormContext,
 ): ValidationIssue[] {
   return [
-    ...findMissingFields(form, ['title']),
+    ...findBookingIssues(form),
     ...findTimeIssues(form, resolveSchedule(form, stops, context)),
   ];
 }

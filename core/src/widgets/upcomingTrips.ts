@@ -1,8 +1,7 @@
+import { listDueEvents, type DueEvent } from '../agenda/listDueEvents';
 import { getPackingProgress, type PackingProgress } from '../packing/packingList';
 import type { Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
-import { getInstantMs } from '../foundation/time/localDateTimes';
-import { listCardEvents, type CardEvent } from '../timeline/cardEvents';
 import { loadItinerary } from '../timeline/loadItinerary';
 import { sortTrips } from '../records/tripProgress';
 
@@ -12,8 +11,7 @@ const MAX_TRIP_COUNT = 3;
 export interface UpcomingTrip {
   trip: Trip;
   packing: PackingProgress;
-  /** Without contacts. An event with no known zone is read in the device's. */
-  events: CardEvent[];
+  events: DueEvent[];
 }
 
 /** The trips that have not ended, soonest first. */
@@ -35,13 +33,6 @@ async function readUpcomingTrip(store: RecordStore, trip: Trip): Promise<Upcomin
     loadItinerary(store, trip),
     store.listRecords('packingItem', trip.id),
   ]);
-  const deviceTimeZone = store.clock.getTimeZone();
-  const events = listCardEvents(itinerary)
-    .filter(event => event.card.data.type !== 'contact')
-    .map(event =>
-      event.timeZone
-        ? event
-        : { ...event, timeMs: getInstantMs(event.localDateTime, deviceTimeZone) },
-    );
+  const events = listDueEvents(itinerary, store.clock.getTimeZone());
   return { trip, events, packing: getPackingProgress(packingItems) };
 }

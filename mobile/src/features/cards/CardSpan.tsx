@@ -18,6 +18,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
+import { FittedText } from '../../components/FittedText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -58,7 +59,7 @@ export function CardSpan({ card, isDetailed }: CardSpanProps): ReactNode {
     <Column gap="xxs" style={!hasLargeText && styles.middle}>
       <Row gap="xs">
         <View style={lineStyle} />
-        <Icon glyph={isStay ? Moon : getCardIcon(card)} size="iconSmall" />
+        <Icon glyph={isStay ? Moon : getCardIcon(card)} color="textSecondary" size="iconSmall" />
         <View style={lineStyle} />
       </Row>
       {length && length > 0 ? (
@@ -128,8 +129,12 @@ function RouteEndpoint({ card, endpoint, align, isDetailed }: EndpointProps): Re
         ['label', !code && name],
         ['caption', localDateTime && formatDate(localDateTime, 'weekday')],
         ['badge', endpoint === 'end' && isJourney(card) && formatDayOffset(card), 'warningText'],
-        ['help', timeZone && t('zoneTime', { city: card[`${endpoint}ZoneName`] ?? getTimeZoneCity(timeZone) })],
-['help', isZoneMissing && t('zoneUnknown'), 'warningText'],
+        [
+          'help',
+          timeZone &&
+            t('zoneTime', { city: card[`${endpoint}ZoneName`] ?? getTimeZoneCity(timeZone) }),
+        ],
+        ['help', isZoneMissing && t('zoneUnknown'), 'warningText'],
       ]}
     />
   );
@@ -144,21 +149,25 @@ interface TextStackProps {
 function TextStack({ align, lines }: TextStackProps): ReactNode {
   return (
     <Column fills gap="xxs">
-      {lines.map(([variant, text, color], index) =>
-        text ? (
-          <AppText
+      {lines.map(([variant, text, color], index) => {
+        const LineText = NAME_VARIANTS.includes(variant) ? FittedText : AppText;
+        return text ? (
+          <LineText
             key={index}
             variant={variant}
             color={color}
             align={align}
             maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}>
             {text}
-          </AppText>
-        ) : null,
-      )}
+          </LineText>
+        ) : null;
+      })}
     </Column>
   );
 }
+
+/** The lines that can hold a place's name, whose words can be long. */
+const NAME_VARIANTS: TextVariant[] = ['help', 'label'];
 
 /** An airport code is already large, and must not wrap. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {

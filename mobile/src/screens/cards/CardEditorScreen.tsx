@@ -49,7 +49,7 @@ export function CardEditorScreen({
       stops={stops}
       card={(cardId && template) || null}
       sourceCardId={sourceCardId}
-      initialData={initialData}
+      initialData={cardId ? initialData : { ...initialData, cancelled: false }}
     />
   );
 }
@@ -91,20 +91,20 @@ function CardEditor({ trip, stops, card, sourceCardId, initialData }: CardEditor
       title={t(card ? 'editor.editTitle' : 'editor.newTitle')}
       subtitle={trip.data.name}
       form={form}>
-<TripCardsProvider tripId={trip.id} editedCard={card}>
-      <CardFields
-        range={trip.data}
-        stops={stops}
-        values={form.values}
-        onChange={form.setValues}
-        getError={field => form.bindField(field).error}
-      />
-</TripCardsProvider>
+      <TripCardsProvider tripId={trip.id} editedCard={card}>
+        <CardFields
+          range={trip.data}
+          stops={stops}
+          values={form.values}
+          onChange={form.setValues}
+          getError={field => form.bindField(field).error}
+        />
+      </TripCardsProvider>
       <AttachmentsField
         value={form.values.attachments}
         onChange={attachments => form.setValues({ attachments })}
       />
-      {form.values.type === 'flight' && (
+      {form.values.type === 'flight' && !form.values.cancelled && (
         <FlightStatusPanel flight={{ ...form.values, ...readFormSchedule(form.values) }} />
       )}
       {questionSheet}
