@@ -3,7 +3,7 @@ import { defineConfig, type Plugin } from 'vite';
 import { CONTENT_SECURITY_POLICY } from '../core/src/api/webSecurityHeaders.ts';
 import { createOfflineAppPlugins } from './vite/offlineApp.mts';
 import { createReactNativeWebPlugins } from './vite/reactNativeWeb.mts';
-import { recognitionModelsPlugin } from './vite/recognitionModels.mts';
+import { createRecognitionModelsPlugin } from './vite/recognitionModels.mts';
 
 /** Repeats the server's policy in the page, so that it holds behind a proxy that drops headers. */
 const contentSecurityPolicyPlugin: Plugin = {
@@ -20,7 +20,7 @@ export default defineConfig({
   plugins: [
     createReactNativeWebPlugins(),
     react(),
-    recognitionModelsPlugin,
+    createRecognitionModelsPlugin(),
     contentSecurityPolicyPlugin,
     createOfflineAppPlugins(),
   ],

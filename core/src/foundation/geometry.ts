@@ -8,6 +8,9 @@ export interface Size {
   height: number;
 }
 
+/** `x` and `y` are the top left corner. */
+export interface Rectangle extends Point, Size {}
+
 /**
  * The corners of a page, clockwise from the one that becomes its top left, as fractions of the
  * image's width and height. The order therefore also holds the page's rotation.
@@ -27,6 +30,19 @@ export function clampFraction(value: number): number {
 
 export function getDistance(start: Point, end: Point): number {
   return Math.hypot(end.x - start.x, end.y - start.y);
+}
+
+/** Turns `point` clockwise about the origin by `angle` radians, with y pointing down. */
+export function rotatePoint({ x, y }: Point, angle: number): Point {
+  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}
+
+/** `points` must not be empty. */
+export function getBounds(points: readonly Point[]): Rectangle {
+  const [xValues, yValues] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [x, y] = [Math.min(...xValues), Math.min(...yValues)];
+  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
 /** `index` wraps around. */

@@ -1,9 +1,9 @@
 import { defineConfig } from 'vite';
 
-import { recognitionModelsPlugin } from '../../../frontend/vite/recognitionModels.mts';
+import { createRecognitionModelsPlugin } from '../../../frontend/vite/recognitionModels.mts';
 
 export default defineConfig({
-  plugins: [recognitionModelsPlugin],
+  plugins: [createRecognitionModelsPlugin()],
   logLevel: 'error',
   build: { reportCompressedSize: false },
   preview: { host: '127.0.0.1', port: 0 },

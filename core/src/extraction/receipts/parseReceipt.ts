@@ -13,17 +13,20 @@ import {
 import { readFigures } from './readFigures';
 import type { TextBox } from '../../foundation/adapters/TextRecognizer';
 import { detectRefund } from './total/detectRefund';
-import { findTax, findTip } from './total/findCharges';
+import { findTip } from './total/findCharges';
 
 /** Reads an expense from the text boxes of any engine. `total` is null when there is no receipt. */
 export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedReceipt {
-  const { rows, amounts, total, currency, date } = readFigures(boxes, context);
+  const { rows, amounts, total, tax, itemization, currency, date } = readFigures(boxes, context);
   const refund = total && detectRefund(rows, total);
-  const formatValue = (value: number): string =>
-    serializeThousandths(refund?.value ? -value : value, currency?.value ?? '');
+  const formatUnsigned = (value: number): string =>
+    serializeThousandths(value, currency?.value ?? '');
+  const formatValue = (value: number): string => formatUnsigned(refund?.value ? -value : value);
   const formatFinding = (finding: Finding<number> | null): Finding<string> | null =>
     finding && { ...finding, value: formatValue(finding.value) };
-  const merchant = findMerchant(rows, amounts);
+  const { items = [], discount = 0, isReconciled = false } = itemization ?? {};
+  const firstItem = isReconciled ? items[0] : undefined;
+  const merchant = findMerchant(rows, amounts, firstItem?.firstRowIndex ?? Infinity);
   const findings = {
     total: formatFinding(
       total && { ...total, isCertain: total.isCertain && Boolean(refund?.isCertain) },
@@ -31,7 +34,7 @@ export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedR
     currency,
     date,
     merchant,
-    tax: formatFinding(total && findTax(amounts, total)),
+    tax: formatFinding(tax),
     tip: formatFinding(total && findTip(amounts, total)),
   };
   return {
@@ -42,6 +45,13 @@ export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedR
     tax: findings.tax?.value ?? null,
     tip: findings.tip?.value ?? null,
     category: findCategory(merchant?.value ?? '', joinRows(rows)),
+    items: items.map(({ name, quantity, value }) => ({
+      name,
+      quantity,
+      amount: formatUnsigned(value),
+    })),
+    discount: discount > 0 ? formatUnsigned(discount) : null,
+    areItemsReconciled: isReconciled,
     // Many receipts have no tax or tip, so their absence is not a doubt.
     uncertainFields: RECEIPT_FIELDS.filter(
       field => !(findings[field]?.isCertain ?? (field === 'tax' || field === 'tip')),

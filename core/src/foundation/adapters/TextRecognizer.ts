@@ -1,5 +1,5 @@
 import type { FileStore } from './FileStore';
-import type { Quadrilateral } from '../geometry';
+import type { Quadrilateral, Size } from '../geometry';
 
 /** Top left, top right, bottom right and bottom left as the text is read, in image pixels. */
 export type TextCorners = Quadrilateral;
@@ -23,11 +23,20 @@ export interface RecognitionRequest {
   onProgress(fraction: number): void;
 }
 
+export interface StoredImage extends Size {
+  fileId: string;
+}
+
 export interface TextRecognizer {
-  /** Stores what a later scan needs offline. Absent where the models are part of the app. */
-  cacheModels?(): Promise<void>;
+  /** Stores what a scan in these countries needs offline. Absent where the app has the models. */
+  cacheModels?(countryCodes: string[]): Promise<void>;
   /** Loads the engine ahead of a likely scan. */
   preloadEngine?(): Promise<void>;
+  /**
+   * Starts on a picture while it is being stored. `recognizeText` then takes over the work.
+   * `storedImage` resolves to null if the picture is not stored after all.
+   */
+  beginRecognition?(bytes: Uint8Array, storedImage: Promise<StoredImage | null>): void;
   /** An engine that can be interrupted rejects soon after `request.signal` aborts. */
   recognizeText(request: RecognitionRequest): Promise<TextBox[]>;
 }

@@ -1,76 +1,87 @@
-import {
-  getDistance,
-  mapCorners,
-  rotateCorners,
-  type Point,
-} from '@stopfolio/core/foundation/geometry';
+import type { RgbaImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
 import type { TextCorners } from '@stopfolio/core/foundation/adapters/TextRecognizer';
+import {
+  getBounds,
+  mapCorners,
+  type Rectangle,
+} from '@stopfolio/core/foundation/geometry';
 import * as ort from 'onnxruntime-web/wasm';
-import { DetectionService, Image, type OrtInferenceSession, type OrtModule } from 'paddleocr';
-import { createWhiteCanvas } from './lineImages';
+import { findTextLines } from './findTextLines';
+import { getLineAspect, getMedianHeight } from './lineMeasures';
+import { readBitmapPixels } from './readBitmapPixels';
 
 /** Detection time grows with this area. Bounding the area, not a side, keeps long receipts legible. */
 const DETECTION_PIXEL_COUNT = 500_000;
-const MAX_UPSCALE = 1.5;
+const MAX_UPSCALE = 2;
 const SIDE_MULTIPLE = 32;
-const DETECTION_OPTIONS = {
-  maxSideLength: 4000,
-  boxScoreThreshold: 0.5,
-  unclipRatio: 1.7,
-  minimumAreaThreshold: 10,
-};
+/** The model's input normalization, by channel. */
+const CHANNEL_STATISTICS = [
+  { mean: 0.485, deviation: 0.229 },
+  { mean: 0.456, deviation: 0.224 },
+  { mean: 0.406, deviation: 0.225 },
+];
+/** In detection pixels. Lower lines merge with their neighbors, and short ones are missed. */
+const MIN_RELIABLE_LINE_HEIGHT = 16;
+const MIN_ZOOM_FACTOR = 1.3;
+/** In line heights. It holds the lines that the first pass missed. */
+const ZOOM_MARGIN = 3;
+const MIN_LINE_ASPECT = 2;
 
 export class LineDetector {
-  private readonly service: DetectionService;
+  constructor(private readonly session: ort.InferenceSession) {}
 
-  constructor(session: ort.InferenceSession) {
-    this.service = new DetectionService(
-      ort as unknown as OrtModule,
-      session as unknown as OrtInferenceSession,
-      DETECTION_OPTIONS,
-    );
-  }
-
-  /** Corners follow the lines' common axis. The text along it can still be upside down. */
+  /** Searches the whole picture, and once more around the text if that is small in it. */
   async detectLines(bitmap: ImageBitmap): Promise<TextCorners[]> {
-    const scale = Math.min(
-      MAX_UPSCALE,
-      Math.sqrt(DETECTION_PIXEL_COUNT / (bitmap.width * bitmap.height)),
-    );
+    const picture = { x: 0, y: 0, width: bitmap.width, height: bitmap.height };
+    const lines = await this.detectInRegion(bitmap, picture);
+    const zoomRegion = findZoomRegion(lines, picture);
+    return zoomRegion ? this.detectInRegion(bitmap, zoomRegion) : lines;
+  }
+
+  private async detectInRegion(bitmap: ImageBitmap, region: Rectangle): Promise<TextCorners[]> {
     const scaleSide = (side: number): number =>
-      Math.max(1, Math.round((side * scale) / SIDE_MULTIPLE)) * SIDE_MULTIPLE;
-    const [width, height] = [scaleSide(bitmap.width), scaleSide(bitmap.height)];
-    const context = createWhiteCanvas(width, height);
-    context.drawImage(bitmap, 0, 0, width, height);
-    const pixels = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
-    const boxes = await this.service.run(new Image(width, height, 4, pixels));
-    const restorePoint = ({ x, y }: Point): Point => ({
-      x: Math.round((x * bitmap.width) / width),
-      y: Math.round((y * bitmap.height) / height),
-    });
-    const lines = boxes.flatMap(box => (box.points ? [mapCorners(box.points, restorePoint)] : []));
-    return alignWithCommonAxis(lines);
+      Math.max(1, Math.round((side * getScale(region)) / SIDE_MULTIPLE)) * SIDE_MULTIPLE;
+    const size = { width: scaleSide(region.width), height: scaleSide(region.height) };
+    const input = createInputTensor(readBitmapPixels(bitmap, region, size));
+    const [output] = Object.values(await this.session.run({ x: input }));
+    return findTextLines(output?.data as Float32Array, size).map(corners =>
+      mapCorners(corners, ({ x, y }) => ({
+        x: region.x + (x * region.width) / size.width,
+        y: region.y + (y * region.height) / size.height,
+      })),
+    );
   }
 }
 
-function getEdge(start: Point, end: Point): { angle: number; length: number } {
-  return { angle: Math.atan2(end.y - start.y, end.x - start.x), length: getDistance(start, end) };
+function getScale({ width, height }: Rectangle): number {
+  return Math.min(MAX_UPSCALE, Math.sqrt(DETECTION_PIXEL_COUNT / (width * height)));
 }
 
-function alignWithCommonAxis(lines: TextCorners[]): TextCorners[] {
-  // Doubling the angles makes opposite directions agree and perpendicular ones cancel.
-  const edges = lines.flatMap(([first, second, third]) => [
-    getEdge(first, second),
-    getEdge(second, third),
+function findZoomRegion(lines: TextCorners[], picture: Rectangle): Rectangle | null {
+  const longLines = lines.filter(line => getLineAspect(line) >= MIN_LINE_ASPECT);
+  const lineHeight = getMedianHeight(longLines);
+  if (lineHeight * getScale(picture) >= MIN_RELIABLE_LINE_HEIGHT) {
+    return null;
+  }
+  const { x, y, width, height } = getBounds(longLines.flat());
+  const margin = ZOOM_MARGIN * lineHeight;
+  const region = getBounds([
+    { x: Math.max(0, x - margin), y: Math.max(0, y - margin) },
+    {
+      x: Math.min(picture.width, x + width + margin),
+      y: Math.min(picture.height, y + height + margin),
+    },
   ]);
-  const sumComponent = (projectAngle: (angle: number) => number): number =>
-    edges.reduce((sum, edge) => sum + edge.length * projectAngle(2 * edge.angle), 0);
-  const axisAngle = Math.atan2(sumComponent(Math.sin), sumComponent(Math.cos)) / 2;
-  const getAlignment = ([start, end]: TextCorners): number =>
-    Math.cos(getEdge(start, end).angle - axisAngle);
-  return lines.map(corners =>
-    corners
-      .map((_, index) => rotateCorners(corners, index))
-      .reduce((best, rotated) => (getAlignment(rotated) > getAlignment(best) ? rotated : best)),
-  );
+  return getScale(region) >= MIN_ZOOM_FACTOR * getScale(picture) ? region : null;
+}
+
+function createInputTensor({ width, height, data }: RgbaImage): ort.Tensor {
+  const pixelCount = width * height;
+  const values = new Float32Array(CHANNEL_STATISTICS.length * pixelCount);
+  CHANNEL_STATISTICS.forEach(({ mean, deviation }, channel) => {
+    for (let index = 0; index < pixelCount; index++) {
+      values[channel * pixelCount + index] = (data[index * 4 + channel]! / 255 - mean) / deviation;
+    }
+  });
+  return new ort.Tensor('float32', values, [1, CHANNEL_STATISTICS.length, height, width]);
 }

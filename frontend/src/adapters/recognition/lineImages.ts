@@ -1,53 +1,69 @@
-import { getDistance } from '@stopfolio/core/foundation/geometry';
+import type { RgbaImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
 import type { TextCorners } from '@stopfolio/core/foundation/adapters/TextRecognizer';
+import { getDistance, type Size } from '@stopfolio/core/foundation/geometry';
 
-/** The recognition model's fixed input height. */
-export const LINE_HEIGHT = 48;
-const MIN_LINE_WIDTH = 24;
-const MAX_LINE_WIDTH = 1600;
+/** One byte per pixel, row by row. */
+export interface GreyImage extends Size {
+  data: Uint8Array;
+}
 
-/** One straightened text line: `LINE_HEIGHT` rows of grey values. */
-export type LineImage = Uint8Array;
+const MAX_SAMPLES_PER_AXIS = 4;
 
-export function createWhiteCanvas(
-  width: number,
-  height: number,
-): OffscreenCanvasRenderingContext2D {
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  if (!context) {
-    throw new Error(`No 2D context for a canvas of ${width} x ${height} pixels`);
+/** The pixels are in shared memory where there is any, so that no worker receives a copy. */
+export function convertToGrey({ width, height, data: rgba }: RgbaImage): GreyImage {
+  const data = new Uint8Array(new (globalThis.SharedArrayBuffer ?? ArrayBuffer)(width * height));
+  for (let index = 0, offset = 0; index < data.length; index++, offset += 4) {
+    data[index] = (rgba[offset]! + 2 * rgba[offset + 1]! + rgba[offset + 2]!) >> 2;
   }
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
-  return context;
+  return { width, height, data };
 }
 
-/** `widthScale` below 1 condenses the line, which shortens recognition in proportion. */
-export function cropLine(bitmap: ImageBitmap, corners: TextCorners, widthScale: number): LineImage {
-  const [topLeft, topRight, , bottomLeft] = corners;
-  const sourceWidth = getDistance(topLeft, topRight) || 1;
-  const sourceHeight = getDistance(topLeft, bottomLeft) || 1;
-  const scaledWidth = Math.ceil(((sourceWidth / sourceHeight) * LINE_HEIGHT * widthScale) / 8) * 8;
-  const width = Math.min(MAX_LINE_WIDTH, Math.max(MIN_LINE_WIDTH, scaledWidth));
-  const context = createWhiteCanvas(width, LINE_HEIGHT);
-  context.scale(width / sourceWidth, LINE_HEIGHT / sourceHeight);
-  context.rotate(-Math.atan2(topRight.y - topLeft.y, topRight.x - topLeft.x));
-  context.drawImage(bitmap, -topLeft.x, -topLeft.y);
-  return stretchContrast(context.getImageData(0, 0, width, LINE_HEIGHT).data);
+/** The line at `corners`, straightened, scaled to `size` and at full contrast. */
+export function cropLine(image: GreyImage, corners: TextCorners, size: Size): GreyImage {
+  const [origin, topRight, , bottomLeft] = corners;
+  const { width, height } = size;
+  // Averaging several samples keeps thin strokes when a line shrinks.
+  const countSamples = (scale: number): number => Math.min(MAX_SAMPLES_PER_AXIS, Math.ceil(scale));
+  const columnCount = width * countSamples(getDistance(origin, topRight) / width);
+  const rowCount = height * countSamples(getDistance(origin, bottomLeft) / height);
+  const sums = new Float32Array(width * height);
+  for (let row = 0.5; row < rowCount; row++) {
+    const down = row / rowCount;
+    const startX = origin.x + (bottomLeft.x - origin.x) * down;
+    const startY = origin.y + (bottomLeft.y - origin.y) * down;
+    const rowOffset = Math.floor(down * height) * width;
+    for (let column = 0.5; column < columnCount; column++) {
+      const along = column / columnCount;
+      sums[rowOffset + Math.floor(along * width)]! += samplePixel(
+        image,
+        startX + (topRight.x - origin.x) * along,
+        startY + (topRight.y - origin.y) * along,
+      );
+    }
+  }
+  return { width, height, data: stretchContrast(sums) };
 }
 
-/** Converts to grey and spreads the values over the full range, which restores faded print. */
-function stretchContrast(rgbaPixels: Uint8ClampedArray): LineImage {
-  const pixels = new Uint8Array(rgbaPixels.length / 4);
-  let [darkest, lightest] = [255, 0];
-  for (let index = 0; index < pixels.length; index++) {
-    const offset = index * 4;
-    const grey = (rgbaPixels[offset]! + 2 * rgbaPixels[offset + 1]! + rgbaPixels[offset + 2]!) >> 2;
-    pixels[index] = grey;
-    darkest = Math.min(darkest, grey);
-    lightest = Math.max(lightest, grey);
+/** Bilinear. A point outside the image takes the nearest edge's value. */
+function samplePixel({ width, height, data }: GreyImage, pointX: number, pointY: number): number {
+  const x = Math.min(width - 1, Math.max(0, pointX - 0.5));
+  const y = Math.min(height - 1, Math.max(0, pointY - 0.5));
+  const [column, row] = [x | 0, y | 0];
+  const top = row * width + column;
+  const bottom = row < height - 1 ? top + width : top;
+  const step = column < width - 1 ? 1 : 0;
+  const upper = data[top]! + (data[top + step]! - data[top]!) * (x - column);
+  const lower = data[bottom]! + (data[bottom + step]! - data[bottom]!) * (x - column);
+  return upper + (lower - upper) * (y - row);
+}
+
+/** Spreads the values over the full range, which restores faded print. */
+function stretchContrast(values: Float32Array): Uint8Array {
+  let [darkest, lightest] = [Infinity, 0];
+  for (const value of values) {
+    darkest = Math.min(darkest, value);
+    lightest = Math.max(lightest, value);
   }
   const gain = 255 / Math.max(1, lightest - darkest);
-  return pixels.map(grey => (grey - darkest) * gain);
+  return new Uint8Array(values.map(value => (value - darkest) * gain));
 }

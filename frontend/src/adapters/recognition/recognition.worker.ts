@@ -1,8 +1,10 @@
-import { expose, proxy } from 'comlink';
+import { expose, proxy, wrap } from 'comlink';
 import runtimeScriptUrl from 'onnxruntime-web/ort-wasm-simd-threaded.mjs?url';
 import * as ort from 'onnxruntime-web/wasm';
 import { LineDetector } from './LineDetector';
 import { LineReader } from './LineReader';
+import { PageRecognizer } from './PageRecognizer';
+import { ReaderWorker } from './ReaderWorker';
 
 export interface SessionOptions {
   model: ArrayBuffer;
@@ -27,10 +29,16 @@ function createSession({
 
 /** The thread count is fixed per worker, so each worker takes one of the two roles. */
 const workerApi = {
-  createDetector: async (options: SessionOptions) =>
-    proxy(new LineDetector(await createSession(options))),
+  /** Resolves to a function that takes the readers' ports, so that all the models load at once. */
+  async loadDetector(options: SessionOptions) {
+    const detector = new LineDetector(await createSession(options));
+    return proxy((readerPorts: MessagePort[]) => {
+      const readers = readerPorts.map(port => wrap<ReaderWorker>(port));
+      return proxy(new PageRecognizer(detector, readers));
+    });
+  },
   createReader: async (options: SessionOptions, dictionary: string) =>
-    proxy(new LineReader(await createSession(options), dictionary)),
+    proxy(new ReaderWorker(new LineReader(await createSession(options), dictionary))),
 };
 
 export type RecognitionWorkerApi = typeof workerApi;

@@ -1,12 +1,16 @@
-import { wrap, type Remote } from 'comlink';
+import { createEndpoint, proxy, transfer, wrap, type Remote } from 'comlink';
 import dictionary from 'virtual:recognition/dictionary?raw';
-import { cacheEngineAssets, readEngineAsset } from './engineAssets';
-import { readLines, type ReadingControls } from './readLines';
+import { cacheEngineAssets, findEngineAsset, readEngineAsset } from './engineAssets';
+import type { RecognizedPage } from './PageRecognizer';
+import type { LineBox, ReadingControls } from './readInParallel';
 import type { RecognitionWorkerApi } from './recognition.worker';
-import type { TextBox } from '@stopfolio/core/foundation/adapters/TextRecognizer';
+import { readScriptLines } from './scripts/readScriptLines';
+import type { Language, ScriptModel } from './scripts/scriptModels';
 
 export interface Engine {
-  recognizeImage(bytes: Uint8Array, controls: ReadingControls): Promise<TextBox[]>;
+  recognizePage(bytes: Uint8Array, controls: ReadingControls): Promise<RecognizedPage>;
+  /** Resolves to the page's own boxes when the script's language data is not cached. */
+  readScript(page: RecognizedPage, model: ScriptModel, controls: ReadingControls): Promise<LineBox[]>;
   stopEngine(): void;
 }
 
@@ -14,17 +18,22 @@ export interface Engine {
 const MAX_PARALLELISM = 4;
 
 /**
- * Starts PP-OCR. Detection is one large inference, so it gets threads. Lines are many small ones,
- * which threads barely speed up, so they are spread over single-threaded workers.
+ * Detection is one large inference, so it gets threads. Lines are many small ones, which threads
+ * barely speed up, so they are spread over single-threaded workers.
  */
+function getParallelism(): { detectorThreadCount: number; readerCount: number } {
+  const coreCount = Math.min(MAX_PARALLELISM, navigator.hardwareConcurrency);
+  return { detectorThreadCount: coreCount, readerCount: coreCount };
+}
+
 export async function startEngine(): Promise<Engine> {
-  await cacheEngineAssets();
+  await cacheEngineAssets([]);
   const [runtime, detectionModel, readingModel] = await Promise.all([
     readEngineAsset('runtime'),
     readEngineAsset('detectionModel'),
     readEngineAsset('readingModel'),
   ]);
-  const parallelism = Math.min(MAX_PARALLELISM, navigator.hardwareConcurrency);
+  const { detectorThreadCount, readerCount } = getParallelism();
   const workers: Worker[] = [];
   const startWorker = (): Remote<RecognitionWorkerApi> => {
     const worker = new Worker(new URL('./recognition.worker.ts', import.meta.url), {
@@ -34,38 +43,64 @@ export async function startEngine(): Promise<Engine> {
     return wrap(worker);
   };
   const stopEngine = (): void => workers.forEach(worker => worker.terminate());
+  const pageWorker = startWorker();
+  const readerWorkers = Array.from({ length: readerCount }, startWorker);
+
+  /** A call to a worker whose script failed would never settle. */
+  function watchWorkers<Result>(task: Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      for (const worker of workers) {
+        worker.onerror = event => reject(new Error(`Recognition worker failed: ${event.message}`));
+      }
+      task.then(resolve, reject);
+    });
+  }
+
   const readerOptions = { model: readingModel, runtime, threadCount: 1 };
   const sessions = Promise.all([
-    startWorker().createDetector({ model: detectionModel, runtime, threadCount: parallelism }),
-    Promise.all(
-      Array.from({ length: parallelism }, () =>
-        startWorker().createReader(readerOptions, dictionary),
-      ),
-    ),
-  ]);
-  // Calls to a worker whose script failed would never settle.
-  const workerFailure = new Promise<never>((_, reject) => {
-    for (const worker of workers) {
-      worker.onerror = event => reject(new Error(`Recognition worker failed: ${event.message}`));
-    }
+    Promise.all(readerWorkers.map(worker => worker.createReader(readerOptions, dictionary))),
+    pageWorker.loadDetector({ model: detectionModel, runtime, threadCount: detectorThreadCount }),
+  ]).then(async ([readers, createRecognizer]) => {
+    const ports = await Promise.all(readers.map(reader => reader[createEndpoint]()));
+    return { readers, recognizer: await createRecognizer(transfer(ports, ports)) };
   });
-  const [detector, readers] = await Promise.race([sessions, workerFailure]).catch(error => {
+  const { readers, recognizer } = await watchWorkers(sessions).catch(error => {
     stopEngine();
     throw error;
   });
+  let loadedLanguage: Language | null = null;
 
-  async function recognizeImage(bytes: Uint8Array, controls: ReadingControls): Promise<TextBox[]> {
-    const bitmap = await createImageBitmap(new Blob([bytes as Uint8Array<ArrayBuffer>]));
-    const [lines] = await Promise.all([
-      detector.detectLines(bitmap),
-      ...readers.map(reader => reader.setImage(bitmap)),
-    ]).finally(() => bitmap.close());
-    return readLines(readers, lines, controls);
+  async function readScript(
+    { image, boxes }: RecognizedPage,
+    model: ScriptModel,
+    { signal }: ReadingControls,
+  ): Promise<LineBox[]> {
+    if (model.language !== loadedLanguage) {
+      const scriptRuntime = await findEngineAsset('scriptRuntime');
+      const languageData = await findEngineAsset(model.language);
+      if (!scriptRuntime || !languageData) {
+        return boxes;
+      }
+      await Promise.all(readers.map(reader => reader.loadLanguage(scriptRuntime, languageData)));
+      loadedLanguage = model.language;
+    }
+    await Promise.all(readers.map(reader => reader.setImage(image)));
+    return readScriptLines(readers, boxes, model, signal);
   }
 
   return {
-    recognizeImage: (bytes, controls) =>
-      Promise.race([recognizeImage(bytes, controls), workerFailure]),
+    recognizePage: (bytes, controls) =>
+      watchWorkers(
+        recognizer.recognizePage(
+          new Blob([bytes as Uint8Array<ArrayBuffer>]),
+          proxy((fraction: number) =>
+            controls.signal.aborted
+              ? void recognizer.abortRecognition()
+              : controls.onProgress(fraction),
+          ),
+        ),
+      ),
+    readScript: (page, model, controls) => watchWorkers(readScript(page, model, controls)),
     stopEngine,
   };
 }

@@ -32,6 +32,8 @@ const SCORES = {
 };
 const MAX_MARK_COUNT = 4;
 const MIN_CERTAIN_MARGIN = 2;
+/** With less on the receipt, such as one word of its language, the currency is only a guess. */
+const MIN_CERTAIN_PRINTED_SCORE = 1;
 
 /** `totals` are the places where the total is printed, once it is known. */
 export function findReceiptCurrency(
@@ -39,13 +41,23 @@ export function findReceiptCurrency(
   totals: Amount[] = [],
 ): Finding<string> | null {
   const scores = scorePlaces(countries, date);
+  const printedScores = scorePlaces(
+    countries
+      .map(country => ({ ...country, score: country.printedScore }))
+      .sort((first, second) => second.score - first.score),
+    date,
+  );
+  function addPrintedScore(currency: string, score: number): void {
+    scores.set(currency, (scores.get(currency) ?? 0) + score);
+    printedScores.set(currency, (printedScores.get(currency) ?? 0) + score);
+  }
   // A sign such as Kč is often misread, but a label in one country's own language survives.
-  const labelCountries = rankCountries(totals[0]?.row.text ?? '', null);
+  const labelCountries = rankCountries(totals[0]?.row.text ?? '', []);
   for (const currency of scorePlaces(
     labelCountries.length === 1 ? labelCountries : [],
     date,
   ).keys()) {
-    scores.set(currency, (scores.get(currency) ?? 0) + SCORES.labelLanguage);
+    addPrintedScore(currency, SCORES.labelLanguage);
   }
   const labeledTotals = totals.filter((amount, index) => index === 0 || amount.role !== 'item');
   const totalMarks = listMarks(labeledTotals).filter(mark => mark.isDistinct);
@@ -63,20 +75,24 @@ export function findReceiptCurrency(
       SCORES.weakMark * countMarks(numberMarks.filter(mark => !mark.isDistinct)) +
       SCORES.heading * Math.min(1, countMarks(headingMarks)) +
       SCORES.likeliest * Number(marks.some(mark => mark.currencies[0] === currency));
-    scores.set(currency, (scores.get(currency) ?? 0) + markScore);
+    addPrintedScore(currency, markScore);
   }
   const hasFraction = totals.some(({ value }) => value % UNIT !== 0);
-  const [best, runnerUp] = [...scores]
+  const [best, ...rivals] = [...scores]
     .filter(([currency]) => !hasFraction || getMinorDigitCount(currency) > 0)
     .sort(([, first], [, second]) => second - first);
   if (!best) {
     return null;
   }
   const [value, score] = best;
+  const printedScore = printedScores.get(value) ?? 0;
+  const isRuledOut = ([rival, rivalScore]: [string, number]): boolean =>
+    score - rivalScore >= MIN_CERTAIN_MARGIN ||
+    printedScore - (printedScores.get(rival) ?? 0) >= MIN_CERTAIN_MARGIN;
   const source = marks.find(mark => mark.isDistinct && mark.currencies.includes(value));
   return {
     value,
-    isCertain: score - (runnerUp?.[1] ?? 0) >= MIN_CERTAIN_MARGIN,
+    isCertain: printedScore >= MIN_CERTAIN_PRINTED_SCORE && rivals.every(isRuledOut),
     corners: source && getSpanCorners(source.row, source),
   };
 }

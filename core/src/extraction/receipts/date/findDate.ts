@@ -8,9 +8,12 @@ import type { Finding, ReceiptContext } from '../ParsedReceipt';
 import { DATE_LABELS } from '../vocabulary/dateTerms';
 import { listTerms, TermMatcher } from '../vocabulary/TermMatcher';
 import { listDateReadings } from './listDateReadings';
+import { repairDateDigits } from './repairDateDigits';
 
 const LABEL_MATCHER = new TermMatcher(listTerms([DATE_LABELS]));
 const TIME_PATTERN = /\d ?[:時时h] ?[0-5]\d/;
+/** The period of an offer. */
+const RANGE_PATTERN = /[~〜] ?\d+ ?[年月/.]|[\d)] ?- ?(20\d\d ?年|\d+ ?月\d)/;
 const WEIGHTS = {
   purchaseLabel: 1.5,
   otherLabel: -3,
@@ -19,6 +22,8 @@ const WEIGHTS = {
   duringTrip: 2.5,
   future: -5,
   perYearOfAge: -0.04,
+  /** Coupons follow the sale. */
+  perRowAbove: -0.002,
 };
 const MAX_READING_COUNT = 200;
 const MAX_AGE_YEARS = 30;
@@ -44,7 +49,7 @@ export function findDate(
     );
   const readings = rows
     .flatMap(row =>
-      listDateReadings(row.text, countryCode ?? '').map(reading => ({ ...reading, row })),
+      listDateReadings(repairDateDigits(row.text), countryCode ?? '').map(reading => ({ ...reading, row })),
     )
     .filter(
       ({ date }) => getAgeYears(date) < MAX_AGE_YEARS && getAgeYears(date) > -MAX_FUTURE_YEARS,
@@ -57,11 +62,12 @@ export function findDate(
       const score =
         reading.formScore +
         WEIGHTS.purchaseLabel * Number(labels.includes('purchase')) +
-        WEIGHTS.otherLabel * Number(labels.includes('other')) +
+        WEIGHTS.otherLabel * Number(labels.includes('other') || RANGE_PATTERN.test(row.text)) +
         WEIGHTS.besideTime * Number(TIME_PATTERN.test(row.text)) +
         WEIGHTS.repeated *
           Number(readings.some(other => other.date === date && other.row !== row)) +
         (isDuringTrip(date) ? WEIGHTS.duringTrip : WEIGHTS.future * Number(isFuture(date))) +
+        WEIGHTS.perRowAbove * row.index +
         WEIGHTS.perYearOfAge * Math.abs(getAgeYears(date));
       return { ...reading, score };
     })

@@ -1,5 +1,6 @@
-import type { Point } from '../../../foundation/geometry';
+import { rotatePoint, type Point } from '../../../foundation/geometry';
 import type { TextBox } from '../../../foundation/adapters/TextRecognizer';
+import { getTextAngle } from './getTextAngle';
 
 /** A text box in the receipt's own axes: `x` runs along the lines and `y` down the paper. */
 export interface PlacedBox {
@@ -47,16 +48,9 @@ export function buildRows(boxes: TextBox[], columnOffset: number): PlacedBox[][]
 }
 
 function removeRotation(boxes: TextBox[]): PlacedBox[] {
-  const sumTopEdges = (axis: keyof Point): number =>
-    boxes.reduce((sum, { corners }) => sum + corners[1][axis] - corners[0][axis], 0);
-  const angle = Math.atan2(sumTopEdges('y'), sumTopEdges('x'));
-  const rotateMidpoint = (first: Point, second: Point): Point => {
-    const [x, y] = [(first.x + second.x) / 2, (first.y + second.y) / 2];
-    return {
-      x: x * Math.cos(angle) + y * Math.sin(angle),
-      y: y * Math.cos(angle) - x * Math.sin(angle),
-    };
-  };
+  const angle = getTextAngle(boxes);
+  const rotateMidpoint = (first: Point, second: Point): Point =>
+    rotatePoint({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 }, -angle);
   return boxes.map(box => {
     const [topLeft, topRight, bottomRight, bottomLeft] = box.corners;
     const start = rotateMidpoint(topLeft, bottomLeft);

@@ -8,6 +8,7 @@ import {
 } from '../vocabulary/headerTerms';
 import { splitWords } from '../vocabulary/splitWords';
 import { listTerms, TermMatcher } from '../vocabulary/TermMatcher';
+import { findChain } from './findChain';
 
 /** A row, or a pair of rows, read as a possible name. */
 export interface NameLine {
@@ -18,6 +19,7 @@ export interface NameLine {
   lastRow: ReceiptRow;
   concepts: HeaderConcept[];
   followsGreeting: boolean;
+  isChain: boolean;
   /** Relative to the receipt's median row. */
   height: number;
   confidence: number;
@@ -32,6 +34,8 @@ const MIN_LOGO_HEIGHT = 1.2;
 const MIN_LEGIBLE_CONFIDENCE = 0.8;
 /** A registration or branch number after the name, with whatever follows it. */
 const TRAILING_NUMBER_PATTERN = /\s*([({<[][^()]{0,12}\d{4,}|#\s?\d|\s\S{0,4}\d{5,}).*$/;
+/** A phone number, an address or an owner on the name's row. */
+const TRAILING_DETAIL_PATTERN = /(\p{L}{2}.)(?: ?\/ .*| (?:tel|phone|ph)\b.*\d.*|, [^,]{4,} \d{1,4}[a-z]?)$/iu;
 const DECORATION_PATTERN = /^[^\p{L}\p{N}(&]+|[^\p{L}\p{M}\p{N}.)&]+$/gu;
 /** A postal code before a town, or a house number after a street. */
 const ADDRESS_PATTERN =
@@ -66,7 +70,16 @@ export function listNameLines(rows: ReceiptRow[], headerRowCount: number): NameL
       return line;
     }
     const concepts = [...line.concepts, ...next.concepts];
-    return { ...line, name: `${line.name} ${next.name}`, lastRow: next.row, concepts };
+    const name = `${line.name} ${next.name}`;
+    const chain = findChain(name);
+    const isWholeChain = chain?.start === 0 && chain.end === name.length;
+    return {
+      ...line,
+      name: isWholeChain && !chain.isExact ? chain.name : name,
+      isChain: line.isChain || isWholeChain,
+      lastRow: next.row,
+      concepts,
+    };
   });
 }
 
@@ -115,11 +128,17 @@ function createNameLine(row: ReceiptRow, medianHeight: number): NameLine {
     .replace(/\s+/g, ' ')
     .replace(/ ?['’`] ?(?=s\b)/gi, "'")
     .replace(DECORATION_PATTERN, '');
-  const name = text
+  const printedName = text
     .replace(GREETING_PATTERN, '')
     .replace(TRAILING_NUMBER_PATTERN, '')
+    .replace(TRAILING_DETAIL_PATTERN, '$1')
+    .replace(/["“”„«»]/g, '')
     .slice(0, MAX_NAME_LENGTH)
     .replace(DECORATION_PATTERN, '');
+  const chain = findChain(printedName);
+  // A name that only resembles a chain's, and has further words, is that of another shop.
+  const isChain = chain !== undefined && (chain.isExact || chain.end === printedName.length);
+  const name = isChain && !chain.isExact ? chain.name : printedName;
   return {
     name,
     letters: splitWords(name).join(''),
@@ -130,9 +149,15 @@ function createNameLine(row: ReceiptRow, medianHeight: number): NameLine {
       ...(ADDRESS_PATTERN.test(text) ? (['address'] as const) : []),
     ],
     followsGreeting: GREETING_PATTERN.test(text),
+    isChain,
     height: getRowHeight(row) / medianHeight,
-    confidence,
+    // A logo's lettering has a low confidence even when it is read correctly.
+    confidence: isChain && chain.isExact ? 1 : confidence,
   };
+}
+
+export function isBoilerplate(text: string): boolean {
+  return TOLERANT_MATCHER.listMatches(text).includes('boilerplate');
 }
 
 function listConcepts(text: string): HeaderConcept[] {
@@ -156,6 +181,7 @@ function isContinuedBy(line: NameLine, next: NameLine): boolean {
   return (
     isNamePart(line) &&
     isNamePart(next) &&
+    !next.isChain &&
     !next.letters.includes(line.letters) &&
     (line.name.endsWith('&') ||
       CONTINUATION_PATTERN.test(next.name) ||

@@ -2,6 +2,8 @@ import { haveSameStem, type HostName } from './listHostNames';
 import { CONTINUATION_PATTERN, countLetters, isGenericName, type NameLine } from './listNameLines';
 
 const WEIGHTS = {
+  chain: 3.5,
+  branch: -2,
   legalForm: 3,
   trade: 1.5,
   greeting: 2,
@@ -30,6 +32,7 @@ const MIN_LOGO_CONFIDENCE = 0.8;
 const MIN_SHOP_NAME_CONFIDENCE = 0.9;
 /** Three words in lower case, or five in mixed case: a slogan or a note. */
 const SENTENCE_PATTERN = /^[a-z]+( [a-z]+){2,}$|^(?=.*[a-z]{3})(\S{2,} ){4}/;
+const BRANCH_PATTERN = /[店점]$|分公司|门市|門市|สาขา|\b(branch|filiale|sucursal|cabang)\b/i;
 /** A Malaysian shop is known by its registered name. Elsewhere, the name above it is the shop's. */
 const TRADING_FORM_PATTERN = /sdn|bhd|berhad|s\/b|plt/i;
 
@@ -65,12 +68,16 @@ function isLogo({ row, name }: NameLine): boolean {
   return row.index === 0 && /^(\d-?)?[A-Z][A-Z&' .-]{3,}$/.test(name);
 }
 
-function scoreWording({ name, concepts, followsGreeting }: NameLine): number {
+function scoreWording({ name, concepts, followsGreeting, isChain }: NameLine): number {
   const hasLegalForm = concepts.includes('legalForm') && countLetters(name) > 6;
   // A number can begin a name, but several suggest a reference or an address.
   const digitCount = name.replace(/^\d{1,4}(?=[ -]?\p{L}{3})/u, '').replace(/\D/g, '').length;
   return (
-    (hasLegalForm ? WEIGHTS.legalForm : WEIGHTS.trade * Number(concepts.includes('trade'))) +
+    Math.max(
+      WEIGHTS.chain * Number(isChain),
+      WEIGHTS.legalForm * Number(hasLegalForm),
+      WEIGHTS.trade * Number(concepts.includes('trade')),
+    ) +
     WEIGHTS.greeting * Number(followsGreeting) +
     WEIGHTS.address *
       Number(concepts.includes('address')) *
@@ -107,6 +114,7 @@ function scorePosition(line: NameLine, earlierLines: NameLine[], nextLine?: Name
     WEIGHTS.perEarlierName * Math.min(MAX_EARLIER_NAME_COUNT, earlierNames.length) +
     WEIGHTS.belowCompany *
       Number(earlierNames.some(({ concepts }) => concepts.includes('legalForm'))) +
+    WEIGHTS.branch * Number(earlierNames.length > 0 && !spellsOutLogo && BRANCH_PATTERN.test(line.name)) +
     WEIGHTS.operator * Number(isOperator && !spellsOutLogo) +
     WEIGHTS.spellsOutLogo * Number(spellsOutLogo) +
     WEIGHTS.aboveAddress * Number(nextLine !== undefined && isAddress(nextLine))

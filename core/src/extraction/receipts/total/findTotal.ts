@@ -114,7 +114,7 @@ function isProvisional({ value, occurrences }: TotalCandidate, amounts: Amount[]
   );
 }
 
-function differsByOneDigit(first: number, second: number): boolean {
+export function differsByOneDigit(first: number, second: number): boolean {
   return getEditDistance(String(first), String(second)) === 1;
 }
 

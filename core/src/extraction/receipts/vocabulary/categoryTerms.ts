@@ -13,7 +13,7 @@ export const BUSINESS_TERMS: TermTable<ExpenseCategory> = {
     편의점, بقالة`,
   lodging: `hotel, hostel, hostal, motel, inn, resort, guesthouse, albergo, pousada, pension!, camping, ryokan, otel, khách sạn,
     ξενοδοχείο, гостиница, отель, 酒店, 宾馆, 旅館, 民宿, ホテル, 호텔, โรงแรม, فندق, מלון, होटल`,
-  transport: `taxi, taksi, cab, parking, parkhaus, parcheggio, parkiralište, aparcamiento, railway, rail, bahn, metro!, transit, bus,
+  transport: `taxi, taksi, cab, parking, parkhaus, parcheggio, aparcamiento, railway, rail, bahn, metro!, transit, bus,
     ferry, airlines, airways, car rental, petrol, tankstelle, gasolinera, такси, 出租, 加油站, 停车, 駐車, 鉄道, 地铁, タクシー, 택시,
     주유소, แท็กซี่`,
   activities: `museum, museo, musée, museu, muzeum, gallery, cinema, kino, theatre, theater, teatro, zoo, aquarium, tours!, castle!,

@@ -51,7 +51,7 @@ export const COUNTRY_TERMS: TermTable<string> = {
   HU: 'budapest, összesen, nyugta, áfa, kft, adószám',
   RO: 'bucurești, cluj, bon fiscal, numerar!, românia, mulțumim',
   'HR RS BA ME': 'pdv, ukupno, račun, gotovina, iznos',
-  HR: 'zagreb, dubrovnik, rijeka, zadar, oib, jir, zki',
+  HR: 'zagreb, dubrovnik, zadar, oib, jir, zki',
   SI: 'ljubljana, ddv, skupaj',
   RS: 'beograd, београд, pib',
   BG: 'софия, ддс, еик',
@@ -67,7 +67,7 @@ export const COUNTRY_TERMS: TermTable<string> = {
   ZA: 'cape town, johannesburg, durban',
   IN: 'gstin!, cgst, sgst, fssai, mumbai, delhi, bengaluru, bangalore, chennai, kolkata, hyderabad, pune, pvt, nagar',
   'MY ID': 'jalan, terima kasih, tunai, jumlah',
-  MY: 'sdn bhd, selangor, kuala lumpur, johor, penang, melaka, sarawak, sabah, malaysia, taman!, jln, bandar, petaling, gst summary',
+  MY: 'sdn bhd, selangor, kuala lumpur, johor, penang, melaka, sarawak, sabah, malaysia, taman!, jln, bandar, petaling',
   ID: 'jakarta, bali, bandung, surabaya, npwp, ppn, pajak, kembali, kembalian, kasir, indonesia',
   'ID MY': 'nasi, ayam, goreng, teh, bayar',
   SG: 'singapore, pte, uen',
@@ -78,9 +78,11 @@ export const COUNTRY_TERMS: TermTable<string> = {
   'CN TW HK': '找零, 谢谢, 欢迎, 有限公司, 收银',
   CN: '北京, 上海, 广州, 深圳, 成都, 杭州, 支付宝, 微信, 实收, 应收, 收款, 小票, 单号, beijing, shanghai',
   TW: '台北, 台中, 台南, 台灣, 高雄, 新北, 統一發票, 發票證明, 隨機, 統編, 民國, 賣方, taipei',
-  HK: '香港, 九龍, 八達通, 找續, 尖沙咀, hong kong, kowloon, octopus!, hk, wan chai, tsim sha tsui, causeway bay',
+  HK: '香港, 九龍, 八達通, 找續, 尖沙咀, hong kong, kowloon, octopus!, hk',
   MO: '澳門, macau',
   KR: 'seoul, busan',
+  'ES IT PT MX AR CL CO': 'iva',
+  'AU NZ SG MY IN CA': 'gst',
 };
 
 /** Scripts, postal codes and phone formats. */
@@ -88,6 +90,12 @@ export const COUNTRY_PATTERNS: [string, RegExp][] = [
   ['JP', /[\u3041-\u30fa]{3}/],
   ['KR', /[\uac00-\ud7af]{2}/],
   ['KR', /\b\d{3}-\d\d-\d{5}\b/],
+  ['GR CY', /[\u0391-\u03c9]{4}/],
+  ['RU UA BG RS BY KZ KG MK MN TJ', /[\u0410-\u044f]{4}/],
+  ['IL', /[\u05d0-\u05ea]{3}/],
+  ['AE SA EG MA JO QA OM KW BH TN DZ LB IQ', /[\u0621-\u064a]{3}/],
+  ['IN NP', /[\u0904-\u094d]{3}/],
+  ['CN TW HK MO JP', /[\u4e00-\u9fff]{3}/],
   ['TH', /[\u0e01-\u0e2e]{2}/],
   ['TH', /tax ?(id|#)\D{0,3}0\d{12}\b/i],
   [

@@ -4,11 +4,10 @@ export type HeaderConcept = 'legalForm' | 'trade' | 'address' | 'boilerplate';
 
 /** Matched exactly: too many names differ from one of these words by a letter. */
 export const NAME_AND_ADDRESS_TERMS: TermTable<HeaderConcept> = {
-  legalForm: `ltd, llc, inc, plc, corp, corporation, pty, pte, pvt, sdn, bhd, berhad, s/b, plt, llp, eurl, sprl, bvba, gmbh, ag,
+  legalForm: `ltd, llc, inc, plc, corp, corporation, pty, pte, pvt, sdn, bhd, berhad, s/b, plt, llp, eurl, sprl, bvba, gmbh, ag, spol,
     kg, ohg, sarl, sas, srl, spa, snc, sl, sa, lda, ltda, bv, nv, ab, aps, oy, oü, uab, sia, sro, doo, kft, sp z oo, şti,
     ооо, tnhh, 有限公司, 株式会社, 주식회사, บริษัท, شركة, בע"מ`,
-  trade: `company, co, store, stores, shop, centre, center, house!, brothers, supplies, marketing, industries, holdings, retail, seafood, deli, tavern, gasthof, cantina, perniagaan,
-    kedai, syarikat, toko, tienda, loja, магазин, 商店, 商行, 本店`,
+  trade: 'co, store, stores, shop, house!, deli, tavern, gasthof, cantina, kedai, toko, tienda, loja, магазин, 商店, 商行, ร้าน',
   address: `street, st, road, rd, avenue, ave, av, blvd, lane, drive!, hwy, highway, floor!, level!, lot, unit, suite!, mall, shopping centre, shopping center, centre commercial, centro comercial, strasse,
     str, platz, gasse, allee!, rue, quai, calle!, avda, avenida, rua, via, viale!, piazza!, corso!, straat, strabe, gatan, vägen,
     ul, ulica!, náměstí, utca, cad, mah, jalan, jln, jl, taman!, bandar, lorong, lebuh, persiaran, seksyen, đường, ул, 地址, 住所, 丁目, 주소, ถนน, شارع`,
@@ -18,10 +17,10 @@ export const NAME_AND_ADDRESS_TERMS: TermTable<HeaderConcept> = {
 export const BOILERPLATE_TERMS: TermTable<HeaderConcept> = {
   legalForm: 'sdn bhd, limited',
   trade: 'enterprise, trading, restaurant, restoran, cash carry, cash and carry',
-  boilerplate: `please, goods sold, returnable, refundable, original, official, here, receipt, invoice, bill, order, table, check, chk, guest, guests, server!, cashier, customer, copy, reprint,
+  boilerplate: `please, original, official, receipt, invoice, bill, order, table, check, chk, guest, guests, server!, cashier, customer, copy, reprint,
     duplicate, tel, fax, phone!, email!, www, http, https!, com, reg, gst, vat, abn, tax, date, time, thank, thanks,
     welcome, dine in, take away, takeout, eat in, cash, total, qty, terminal, open, hours!, survey, feedback, number,
-    posted!, description, price!, quantity, served by, co no, company no, rechnung, quittung, beleg, kassenbon, bon, tisch!, willkommen, danke, telefon, uid, kasse!, ticket,
+    description, price!, quantity, served by, co no, company no, rechnung, quittung, beleg, kassenbon, bon, tisch!, willkommen, danke, telefon, uid, kasse!, ticket,
     facture, bonjour, bienvenue, merci!, siret, ouvert, caisse, votre!, factura, fatura, recibo, nif, cif, mesa, bienvenido, gracias, scontrino,
     documento, vendita, iva, welkom, tafel!, kvitto, välkommen, org nr, paragon, nip, účtenka, doklad, račun!, oib, nyugta, fiş,
     απόδειξη, αφμ, чек, struk!, resit!, hóa đơn, 領収, レシート, 明細, ありがと, 毎度, 電話, 番号, 時刻, 時間, 取引, 发票, 收据, 存根, 小票, 结单, 账单, 欢迎, 收银, 民国, 证明,

@@ -20,6 +20,7 @@ export function splitWords(text: string): string[] {
   const words =
     text
       .replace(/(\p{L})0(?=\p{L})/gu, '$1o')
+      .replace(/([a-z])1(?=[a-z])/g, '$1l')
       .replace(/\p{L}(\.[0o])+\./gu, match => match.replaceAll('0', 'o'))
       .match(/[\p{L}\p{M}]+/gu) ?? [];
   return words

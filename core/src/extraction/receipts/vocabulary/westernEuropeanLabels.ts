@@ -6,7 +6,7 @@ export const WESTERN_EUROPEAN_LABELS: Record<string, TermTable<LabelConcept>> = 
     due: 'grand total, amount due, amt due, total due, balance due, payable, to pay!, nett!, total rounded, rounded total, order total, bill amount, invoice total, total invoice, invoice amount, check total',
     total: 'total, net total, net amt, net amount, tot, ttl, tl amt!',
     subtotal: 'subtotal, sub ttl!, subttl!, subtl!, sub tot!',
-    amount: 'amount, amt, gross!, fare, balance, bal, sale, purchase, due',
+    amount: 'amount, amt, gross!, fare, balance, bal, sale, purchase, due, charge!',
     tax: 'tax, taxes!, vat, gst, hst, pst, qst, sst, cgst, sgst, igst, sales tax',
     included: 'incl, inc, inci, inclusive, including, included, inclu!, with',
     excluded:
@@ -21,7 +21,7 @@ export const WESTERN_EUROPEAN_LABELS: Record<string, TermTable<LabelConcept>> = 
     payment:
       'paid, payment, card, visa, mastercard, master!, maestro, amex, debit!, credit, eftpos, contactless, alipay, unionpay, paypay!, deposit!, prepaid!',
     change:
-      'change!, changed!, chance!, chang!, hange!, ghange!, cange!, chnge!, chng, chanqe!, chage!, change due, cash back!, cash out!',
+      'change, chng, change due, cash back!, cash out!',
     count: 'qty, oty, gty, aty, qtys, quantity, items!, item, count!, pcs, guests, pax',
     conversion: 'exchange rate, equivalent, converted, conversion, dcc, markup',
     unrelated:
