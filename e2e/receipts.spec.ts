@@ -5,9 +5,10 @@ import {
   renderReceiptPhoto,
 } from '../dev/receipts/renderReceipt';
 import { createReceiptTripFixture } from '../dev/testing/receiptFixtures';
+import { createTripFixture } from '../dev/testing/storeFixtures';
 import sharp from 'sharp';
 import { getVisibleText, pressButton } from './support/actions';
-import { pickFiles, transferFiles } from './support/files';
+import { pickFiles, readStoredMedia, transferFiles } from './support/files';
 import { COMPUTER_VIEWPORT, expect, test } from './support/fixtures';
 
 const NOW = '2027-06-05T10:00:00Z';
@@ -30,7 +31,6 @@ test('offline, a tilted photo of a receipt becomes an expense, a debt and a sear
 
   await pressButton(page, 'Scan receipt');
   await pickFiles(page, 'Choose from library', { 'receipt.jpg': photo });
-  await pressButton(page, 'Use scan');
   await expect(getField(page, 'Amount')).toHaveValue('23.40', RECOGNITION_TIMEOUT);
   await expect(getVisibleText(page, '€23.40')).toBeVisible();
   await expect(getField(page, /^Tax/)).toHaveValue('2.69');
@@ -71,8 +71,6 @@ test('a queue survives a reload, and an upside-down receipt keeps its own curren
     'receipt.jpg': await sharp(receipt).rotate(180).toBuffer(),
     'sign.jpg': await renderReceipt(['Mind the gap']),
   });
-  await pressButton(page, 'Use scan');
-  await pressButton(page, 'Use scan');
   await expect(page.getByRole('button', { name: /^(Cancel|Discard) scan$/ })).toHaveCount(2);
   await page.reload();
 
@@ -86,4 +84,65 @@ test('a queue survives a reload, and an upside-down receipt keeps its own curren
     page.getByRole('button', { name: /Pivnice U Mostu.*CZK\s385\.00.*\$\d/ }),
   ).toBeVisible();
   await expect(getVisibleText(page, '1 receipt to review')).toBeVisible();
+});
+
+test('a batch outlasts a restart, and "Save all" keeps each picture cropped and upright', async ({
+  openDevice,
+}) => {
+  const photos = await Promise.all(
+    [450, 550, 650].map(async (price, index) => {
+      const photo = await renderReceiptPhoto(createSampleReceipt([price, 280, 1610]).lines);
+      return [`${index}.jpg`, await sharp(photo).rotate(90).toBuffer()];
+    }),
+  );
+  const device = await openDevice({
+    now: NOW,
+    isPro: true,
+    seedStorage: async store => `/trips/${(await createReceiptTripFixture(store)).id}/scan`,
+  });
+  await pickFiles(device.page, 'Choose from library', Object.fromEntries(photos));
+  await expect(device.page.getByRole('button', { name: /^(Cancel|Discard) scan$/ })).toHaveCount(3);
+  const page = await device.restartBrowser({ path: device.page.url() });
+
+  await expect(getVisibleText(page, /^Saves the 3 receipts/)).toBeVisible(RECOGNITION_TIMEOUT);
+  await pressButton(page, 'Save all');
+  await expect(page.getByTestId('budget-total')).toHaveText('€73.20', RECOGNITION_TIMEOUT);
+  const sizes = await Promise.all((await readStoredMedia(page)).map(bytes => sharp(bytes).metadata()));
+  // The photos lie on their side, 1,200 pixels high. Each picture has a thumbnail.
+  expect(sizes.filter(({ width, height }) => width < height && width < 1000)).toHaveLength(6);
+});
+
+test("a stop's script is cached, so a Korean receipt is read offline, also after a crop", async ({
+  openDevice,
+}) => {
+  const receipt = await renderReceipt([
+    '      바다식당',
+    '2027-06-04 12:30',
+    '김치찌개          18,000',
+    '된장찌개          12,000',
+    '합계금액          30,000',
+  ]);
+  const device = await openDevice({
+    now: NOW,
+    isPro: true,
+    viewport: COMPUTER_VIEWPORT,
+    async seedStorage(store) {
+      const tripId = (await createTripFixture(store)).id;
+      const stop = { name: 'Seoul', countryCode: 'KR', arrive: '2027-06-01', depart: '2027-06-10' };
+      await store.runTransaction(transaction =>
+        transaction.createRecord('stop', { ...stop, tripId, order: 0 }),
+      );
+      return `/trips/${tripId}/scan`;
+    },
+  });
+  await expect.poll(() => countCachedModels(device.page), RECOGNITION_TIMEOUT).toBe(5);
+  const page = await device.restartBrowser({ isOffline: true, path: device.page.url() });
+
+  await pickFiles(page, 'Choose photos', { 'receipt.jpg': receipt });
+  await expect(getField(page, /^Merchant/)).toHaveValue('바다식당', RECOGNITION_TIMEOUT);
+  await pressButton(page, 'Crop and read again');
+  await pressButton(page, 'Rotate');
+  await pressButton(page, 'Use scan');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getField(page, 'Amount')).toHaveValue('30000', RECOGNITION_TIMEOUT);
 });

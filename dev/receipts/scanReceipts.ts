@@ -14,6 +14,7 @@ interface ManifestEntry {
 const USAGE = 'usage: npm run -s scan:receipts -- MANIFEST [--tesseract]';
 const EMPTY_RESULT = {
   ...Object.fromEntries(RECEIPT_FIELDS.map(field => [field, null])),
+  items: [],
   uncertainFields: RECEIPT_FIELDS,
 };
 

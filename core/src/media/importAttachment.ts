@@ -3,6 +3,7 @@ import type { FileStore } from '../foundation/adapters/FileStore';
 import type { DecodedImage, ImageProcessor } from '../foundation/adapters/ImageProcessor';
 import type { IncomingFile } from '../foundation/adapters/IncomingFile';
 import type { PdfInspector } from '../foundation/adapters/PdfInspector';
+import type { TextRecognizer } from '../foundation/adapters/TextRecognizer';
 import { LIMITS } from '../foundation/limits';
 import type { Attachment } from '../records/attachment';
 import { detectFormat, isImageFormat } from './fileFormats';
@@ -21,6 +22,12 @@ export interface MediaDependencies {
   findPdfDefect?: PdfInspector;
 }
 
+export interface ImportOptions {
+  allowsPdf: boolean;
+  /** Receives a valid image's own bytes before it is decoded and stored. */
+  onImageStart?: TextRecognizer['beginRecognition'];
+}
+
 /**
  * Stores a PDF unchanged, or an image re-encoded without its metadata, and releases `file`.
  * Rejects with a `MediaError` when the file is refused.
@@ -28,16 +35,32 @@ export interface MediaDependencies {
 export async function importAttachment(
   dependencies: MediaDependencies,
   file: IncomingFile,
-  { allowsPdf } = { allowsPdf: true },
+  { allowsPdf, onImageStart }: ImportOptions = { allowsPdf: true },
 ): Promise<Attachment> {
-  const { mediaFiles, imageProcessor } = dependencies;
   const bytes = await consumeFile(file);
   if (allowsPdf && detectFormat(bytes) === 'pdf') {
     return storePdf(dependencies, bytes, file.name);
   }
+  validateImageFormat(bytes);
+  const attachment = importImage(dependencies, bytes, file.name);
+  onImageStart?.(
+    bytes,
+    attachment.then(
+      ({ mediaId, width, height }) => (width && height ? { fileId: mediaId, width, height } : null),
+      () => null,
+    ),
+  );
+  return attachment;
+}
+
+async function importImage(
+  { mediaFiles, imageProcessor }: MediaDependencies,
+  bytes: Uint8Array,
+  name: string,
+): Promise<Attachment> {
   const image = await decodeValidImage(imageProcessor, bytes);
   try {
-    return await storeImage(mediaFiles, image, file.name, null);
+    return await storeImage(mediaFiles, image, name, null);
   } finally {
     image.releaseImage();
   }
@@ -61,11 +84,7 @@ export async function consumeFile(file: IncomingFile): Promise<Uint8Array> {
   }
 }
 
-/** The caller releases the result. */
-export async function decodeValidImage(
-  imageProcessor: ImageProcessor,
-  bytes: Uint8Array,
-): Promise<DecodedImage> {
+function validateImageFormat(bytes: Uint8Array): string {
   const format = detectFormat(bytes);
   if (!isImageFormat(format)) {
     throw new MediaError(
@@ -74,6 +93,15 @@ export async function decodeValidImage(
     );
   }
   validateImage(bytes, format);
+  return format;
+}
+
+/** The caller releases the result. */
+export async function decodeValidImage(
+  imageProcessor: ImageProcessor,
+  bytes: Uint8Array,
+): Promise<DecodedImage> {
+  const format = validateImageFormat(bytes);
   const image = await imageProcessor.decodeImage(bytes);
   if (!image) {
     throw new MediaError(

@@ -1,6 +1,6 @@
 import type { IncomingFile } from '../foundation/adapters/IncomingFile';
 import type { Attachment } from '../records/attachment';
-import type { MediaDependencies } from './importAttachment';
+import type { ImportOptions, MediaDependencies } from './importAttachment';
 
 export interface FileFailure {
   file: IncomingFile;
@@ -11,13 +11,13 @@ export interface FileFailure {
 export async function importAttachments(
   dependencies: MediaDependencies,
   files: IncomingFile[],
-  options: { allowsPdf: boolean; onImported: (attachment: Attachment) => unknown },
+  options: ImportOptions & { onImported: (attachment: Attachment, file: IncomingFile) => unknown },
 ): Promise<FileFailure[]> {
   const failures: FileFailure[] = [];
   for (const file of files) {
     try {
       const { importAttachment } = await import('./importAttachment');
-      await options.onImported(await importAttachment(dependencies, file, options));
+      await options.onImported(await importAttachment(dependencies, file, options), file);
     } catch (error) {
       failures.push({ file, error });
     }

@@ -52,6 +52,8 @@ test.each([
 
 test.each([
   ['TH', ['th-TH', 'en-US']],
+  ['VN', ['vi', 'en-US']],
+  ['HK', ['zh-Hant', 'en-US']],
   ['PT', []],
 ])('iOS in %s asks Vision for %j and never calls ML Kit', async (countryCode, expectedTags) => {
   const result = { blocks: [{ lines: [{ text: 'Total', cornerPoints: CORNERS }] }] };

@@ -4,6 +4,7 @@ import type {
   TextBox,
   TextCorners,
 } from '@stopfolio/core/foundation/adapters/TextRecognizer';
+import { getCountryScript, type Script } from '@stopfolio/core/foundation/regions/countryScripts';
 import VisionText, { type VisionFrame, type VisionPoint } from '../specs/NativeVisionText';
 
 interface NativeText {
@@ -14,22 +15,23 @@ interface NativeText {
 
 const { CHINESE, DEVANAGARI, JAPANESE, KOREAN, LATIN } = TextRecognitionScript;
 /** Each of these ML Kit models also reads Latin. */
-const ML_KIT_SCRIPTS: Record<string, TextRecognitionScript> = {
-  'CN HK MO TW': CHINESE,
-  'IN NP': DEVANAGARI,
-  JP: JAPANESE,
-  KR: KOREAN,
+const ML_KIT_SCRIPTS: Partial<Record<Script, TextRecognitionScript>> = {
+  devanagari: DEVANAGARI,
+  japanese: JAPANESE,
+  korean: KOREAN,
+  simplifiedChinese: CHINESE,
+  traditionalChinese: CHINESE,
 };
-/** Elsewhere Vision detects the language. */
-const VISION_LANGUAGES: Record<string, string> = {
-  'AE BH DZ EG IQ JO KW LB LY MA OM QA SA TN': 'ar-SA',
-  'BG BY KG KZ MK MN RS RU': 'ru-RU',
-  'HK MO TW': 'zh-Hant',
-  CN: 'zh-Hans',
-  JP: 'ja-JP',
-  KR: 'ko-KR',
-  TH: 'th-TH',
-  UA: 'uk-UA',
+/** Elsewhere Vision detects the language. It skips the languages that its iOS release lacks. */
+const VISION_LANGUAGES: Partial<Record<Script, string[]>> = {
+  arabic: ['ar-SA'],
+  cyrillic: ['ru-RU', 'uk-UA'],
+  japanese: ['ja-JP'],
+  korean: ['ko-KR'],
+  simplifiedChinese: ['zh-Hans'],
+  thai: ['th-TH'],
+  traditionalChinese: ['zh-Hant'],
+  vietnamese: ['vi'],
 };
 
 /** Apple's Vision on iOS, and ML Kit on Android, where the Vision module does not exist. */
@@ -42,23 +44,17 @@ export async function recognizePhoneText({
   if (!fileUrl) {
     throw new Error(`No image file has fileId (${fileId})`);
   }
-  const language = findByCountry(VISION_LANGUAGES, countryCode);
+  const script = getCountryScript(countryCode);
+  const languages = VISION_LANGUAGES[script];
   const { blocks }: { blocks: { lines: NativeText[] }[] } = VisionText
-    ? await VisionText.recognizeText(fileUrl, language ? [language, 'en-US'] : [])
-    : await MlKit.recognize(fileUrl, findByCountry(ML_KIT_SCRIPTS, countryCode) ?? LATIN);
+    ? await VisionText.recognizeText(fileUrl, languages ? [...languages, 'en-US'] : [])
+    : await MlKit.recognize(fileUrl, ML_KIT_SCRIPTS[script] ?? LATIN);
   return blocks
     .flatMap(block => block.lines)
     .flatMap(line => {
       const corners = getCorners(line);
       return corners ? [{ text: line.text, corners }] : [];
     });
-}
-
-function findByCountry<Value>(
-  table: Record<string, Value>,
-  countryCode: string | null,
-): Value | undefined {
-  return Object.entries(table).find(([codes]) => countryCode && codes.includes(countryCode))?.[1];
 }
 
 function getCorners({ cornerPoints = [], frame }: NativeText): TextCorners | null {

@@ -1,9 +1,11 @@
+import { getCountryScript } from '../../foundation/regions/countryScripts';
 import { isTotalRole } from './amounts/createLabelClassifier';
 import type { Amount } from './amounts/findAmounts';
 import { serializeThousandths } from '../printed/numberFormat';
 import { getSpanCorners, joinRows } from './layout/ReceiptRow';
 import { findCategory } from './merchant/findCategory';
 import { findMerchant } from './merchant/findMerchant';
+import { restoreTraditionalForms } from './merchant/restoreTraditionalForms';
 import {
   RECEIPT_FIELDS,
   type Finding,
@@ -17,7 +19,7 @@ import { findTip } from './total/findCharges';
 
 /** Reads an expense from the text boxes of any engine. `total` is null when there is no receipt. */
 export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedReceipt {
-  const { rows, amounts, total, tax, itemization, currency, date } = readFigures(boxes, context);
+  const { countryCode, rows, amounts, total, tax, itemization, currency, date } = readFigures(boxes, context);
   const refund = total && detectRefund(rows, total);
   const formatUnsigned = (value: number): string =>
     serializeThousandths(value, currency?.value ?? '');
@@ -27,6 +29,7 @@ export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedR
   const { items = [], discount = 0, isReconciled = false } = itemization ?? {};
   const firstItem = isReconciled ? items[0] : undefined;
   const merchant = findMerchant(rows, amounts, firstItem?.firstRowIndex ?? Infinity);
+  const isTraditional = getCountryScript(countryCode) === 'traditionalChinese';
   const findings = {
     total: formatFinding(
       total && { ...total, isCertain: total.isCertain && Boolean(refund?.isCertain) },
@@ -41,7 +44,7 @@ export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedR
     total: findings.total?.value ?? null,
     currency: currency?.value ?? null,
     date: date?.value ?? null,
-    merchant: merchant?.value ?? null,
+    merchant: merchant && (isTraditional ? restoreTraditionalForms(merchant.value) : merchant.value),
     tax: findings.tax?.value ?? null,
     tip: findings.tip?.value ?? null,
     category: findCategory(merchant?.value ?? '', joinRows(rows)),

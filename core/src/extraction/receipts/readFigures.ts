@@ -16,6 +16,8 @@ import { findTax } from './total/findCharges';
 import { findTotal, type Total } from './total/findTotal';
 
 interface Figures {
+  /** Where the receipt was probably printed. */
+  countryCode: string | null;
   rows: ReceiptRow[];
   amounts: Amount[];
   total: Total | null;
@@ -44,7 +46,8 @@ export function readFigures(boxes: TextBox[], context: ReceiptContext): Figures 
   const levelRows = readRows(boxes, 0);
   const text = joinRows(levelRows);
   const countries = rankCountries(text, [context.countryCode, ...(context.otherCountryCodes ?? [])]);
-  const date = findDate(levelRows, countries[0]?.countryCode ?? null, context);
+  const countryCode = countries[0]?.countryCode ?? null;
+  const date = findDate(levelRows, countryCode, context);
   const classifyLabel = createLabelClassifier(text);
   const figures = parseRows(levelRows);
   const isSettled = Boolean(figures.total?.isCertain && figures.total.isVerified);
@@ -73,7 +76,7 @@ export function readFigures(boxes: TextBox[], context: ReceiptContext): Figures 
     const currency = findReceiptCurrency(evidence, total?.occurrences);
     const tax = total && findTax(amounts, total);
     const itemization = total && findItems({ rows, amounts, total, format, tax: tax?.value ?? 0 });
-    return { rows, amounts, total, tax, itemization, currency, date };
+    return { countryCode, rows, amounts, total, tax, itemization, currency, date };
   }
 }
 

@@ -1,4 +1,5 @@
 import type { TextCorners } from '@stopfolio/core/foundation/adapters/TextRecognizer';
+import { FULL_IMAGE_CORNERS, scaleCorners } from '@stopfolio/core/foundation/geometry';
 import { calculateStoredSize } from '@stopfolio/core/media/storedSizes';
 import { createOCREngine } from 'tesseract-wasm';
 import type { LineText } from './decodeCtc';
@@ -16,8 +17,8 @@ export class ReaderWorker {
 
   async decodeImage(file: Blob): Promise<GreyImage> {
     const bitmap = await createImageBitmap(file);
-    const picture = { x: 0, y: 0, width: bitmap.width, height: bitmap.height };
-    const image = convertToGrey(readBitmapPixels(bitmap, picture, calculateStoredSize(picture)));
+    const picture = scaleCorners(FULL_IMAGE_CORNERS, bitmap);
+    const image = convertToGrey(readBitmapPixels(bitmap, picture, calculateStoredSize(bitmap)));
     bitmap.close();
     return image;
   }

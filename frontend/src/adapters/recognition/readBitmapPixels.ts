@@ -1,10 +1,10 @@
 import type { RgbaImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
-import type { Rectangle, Size } from '@stopfolio/core/foundation/geometry';
+import { getDistance, type Quadrilateral, type Size } from '@stopfolio/core/foundation/geometry';
 
-/** `region` of `bitmap`, scaled to `size`, over a white background. */
+/** A rectangle of `bitmap`, which can be tilted, scaled to `size` over a white background. */
 export function readBitmapPixels(
   bitmap: ImageBitmap,
-  region: Rectangle,
+  [origin, topRight, , bottomLeft]: Quadrilateral,
   { width, height }: Size,
 ): RgbaImage {
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
@@ -14,6 +14,8 @@ export function readBitmapPixels(
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'medium';
-  context.drawImage(bitmap, region.x, region.y, region.width, region.height, 0, 0, width, height);
+  context.scale(width / getDistance(origin, topRight), height / getDistance(origin, bottomLeft));
+  context.rotate(-Math.atan2(topRight.y - origin.y, topRight.x - origin.x));
+  context.drawImage(bitmap, -origin.x, -origin.y);
   return { width, height, data: context.getImageData(0, 0, width, height).data };
 }

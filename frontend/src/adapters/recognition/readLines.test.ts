@@ -39,3 +39,19 @@ test('stops reading when the signal aborts', async () => {
 test('a picture without lines has no text', async () => {
   expect(await readLines([{ readLine: jest.fn() }], [], createControls())).toEqual([]);
 });
+
+test('does not condense a line of double height', async () => {
+  const tallLine = LINES[0].map(({ x, y }) => ({ x, y: 400 + 2 * y }));
+  const readLine = jest.fn(async () => LEGIBLE);
+  await readLines([{ readLine }], [...LINES, tallLine], createControls());
+  const getScale = line => readLine.mock.calls.find(([corners]) => corners === line)[1];
+  expect(getScale(LINES.at(-1))).toBeLessThan(0.7);
+  expect(getScale(tallLine)).toBeGreaterThan(1.4);
+});
+
+test('takes further samples when the first are illegible either way up', async () => {
+  const readLine = async ([start, end]) =>
+    start.x > end.x && start.y > 110 ? LEGIBLE : { text: '', confidence: 0 };
+  const boxes = await readLines([{ readLine }], LINES, createControls());
+  expect(boxes.filter(box => box.text)).toHaveLength(6);
+});

@@ -17,6 +17,7 @@ const MIN_UPRIGHT_CONFIDENCE = 0.8;
 const DECISIVE_CHARACTER_COUNT = 8;
 /** Character width, in line heights, below which the model begins to drop doubled characters. */
 const TARGET_CHARACTER_ASPECT = 0.33;
+const MAX_CHARACTER_ASPECT = 0.6;
 const WIDTH_SCALES = { min: 0.55, max: 1.1, minForPrice: 0.8, minForTall: 1, maxForTall: 1.6 };
 const MAX_PRICE_ASPECT = 3.2;
 const MIN_TALL_HEIGHT_RATIO = 1.3;
@@ -125,17 +126,22 @@ function selectLineScale(pageScale: number, aspect: number, heightRatio: number)
   return aspect <= MAX_PRICE_ASPECT ? Math.max(minForPrice, pageScale) : pageScale;
 }
 
-/** Only a doubtful number is worth a second, wider reading. */
+/** Only a doubtful number is worth further readings: a wider one, and of wide type a narrower. */
 async function readWithRetry(
   reader: Reader,
   corners: TextCorners,
   widthScale: number,
 ): Promise<LineText> {
-  const first = await reader.readLine(corners, widthScale);
-  const [, minConfidence = 0] = RETRY_RULES.find(([pattern]) => pattern.test(first.text)) ?? [];
-  if (first.confidence >= minConfidence) {
-    return first;
+  let best = await reader.readLine(corners, widthScale);
+  const characterAspect = (getLineAspect(corners) * widthScale) / countColumns(best.text);
+  const factors = [RETRY_SCALE_FACTOR, ...(characterAspect > MAX_CHARACTER_ASPECT ? [0.5] : [])];
+  for (const factor of factors) {
+    const { text, confidence } = best;
+    const [, minConfidence = 0] = RETRY_RULES.find(([pattern]) => pattern.test(text)) ?? [];
+    if (confidence < minConfidence) {
+      const reading = await reader.readLine(corners, widthScale * factor);
+      best = reading.confidence > confidence ? reading : best;
+    }
   }
-  const second = await reader.readLine(corners, widthScale * RETRY_SCALE_FACTOR);
-  return second.confidence > first.confidence ? second : first;
+  return best;
 }

@@ -58,6 +58,10 @@ export function AttachmentsField({
     }
   }
 
+  function replaceAttachment({ mediaId }: Attachment, replacement: Attachment | null): void {
+    onChange(value.flatMap(item => (item.mediaId === mediaId ? (replacement ?? []) : item)));
+  }
+
   function removeAttachment(attachment: Attachment): void {
     setRemoval({ attachment, index: value.indexOf(attachment) });
     onChange(value.filter(item => item !== attachment));
@@ -72,6 +76,7 @@ export function AttachmentsField({
     subject,
     allowsPdf: true,
     onPage: page => addAttachments([page]),
+    onPageChange: replaceAttachment,
   });
   useIncomingFiles(capture.addFiles, addAttachments);
   const isDocument = subject === 'document';

@@ -1,4 +1,5 @@
 import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Images from 'lucide-react-native/icons/images';
 import { useState, useTransition, type ReactNode } from 'react';
@@ -24,7 +25,7 @@ export interface CameraStepProps extends Omit<CameraFallbackProps, 'status'> {
   subject: CaptureSubject;
   /** The pages stored since the flow began. */
   pageCount: number;
-  onPhoto: (photo: IncomingFile) => Promise<void>;
+  onPhoto: (photo: IncomingFile, staysOpen: boolean) => Promise<void>;
   onClose: () => void;
 }
 
@@ -40,10 +41,12 @@ export function CameraStep({
   const { CameraView } = useServices().adapters.imageCapturer;
   const [state, setState] = useState<CameraState>();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [takesSeveral, setTakesSeveral] = useState(false);
   const [isCapturing, startCapturing] = useTransition();
   const camera = state?.status === 'ready' ? state : undefined;
   const failureStatus = state?.status === 'ready' ? undefined : state?.status;
-  const takePhoto = useAction(async () => camera && onPhoto(await camera.takePhoto()));
+  const takePhoto = useAction(async () => camera && onPhoto(await camera.takePhoto(), takesSeveral));
+  const showsCount = pageCount > 0 || takesSeveral;
 
   const controls = (
     <>
@@ -66,8 +69,12 @@ export function CameraStep({
           </View>
         </Touchable>
         <Column fills align="center">
-          {pageCount > 0 && (
+          {showsCount ? (
             <PillButton variant="outlined" label={t('common:done')} onPress={onClose} />
+          ) : (
+            subject === 'receipt' && (
+              <IconButton icon={CopyPlus} label={t('camera.several')} onPress={() => setTakesSeveral(true)} />
+            )
           )}
         </Column>
       </Row>
@@ -77,7 +84,7 @@ export function CameraStep({
   return (
     <Screen
       title={t(`camera.titles.${subject}`)}
-      subtitle={pageCount > 0 ? t('camera.addedCount', { count: pageCount }) : undefined}
+      subtitle={showsCount ? t('camera.addedCount', { count: pageCount }) : undefined}
       onClose={onClose}
       footer={!failureStatus && controls}>
       {failureStatus && <CameraFallback status={failureStatus} {...fallbackProps} />}

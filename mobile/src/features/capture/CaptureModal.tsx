@@ -3,86 +3,78 @@ import type { Attachment } from '@stopfolio/core/records/attachment';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FullScreenModal } from '../../components/FullScreenModal';
-import { useQuestion } from '../../components/Question';
 import { CameraStep, type CameraStepProps } from './CameraStep';
 import { CropStep } from './CropStep';
 
-export interface CaptureModalProps extends Omit<CameraStepProps, 'pageCount'> {
-  queue: IncomingFile[];
-  onQueueChange: (queue: IncomingFile[]) => void;
-  onPage: (page: Attachment) => unknown;
+/** A page that is stored whole and awaits its crop. */
+export interface PendingPage {
+  page: Attachment;
+  /** The picture at its full resolution. */
+  file: IncomingFile;
+  isFromCamera: boolean;
 }
 
-/** Crops the first image of `queue`, or shows the camera when there is none. */
+export interface CaptureModalProps extends CameraStepProps {
+  queue: PendingPage[];
+  onQueueChange: (queue: PendingPage[]) => void;
+  onPageChange: (page: Attachment, replacement: Attachment | null) => void;
+}
+
+/** Crops the first page of `queue`, or shows the camera when there is none. Closing loses none. */
 export function CaptureModal({
   queue,
   onQueueChange,
-  onPage,
+  onPageChange,
   ...cameraProps
 }: CaptureModalProps): ReactNode {
   const { t } = useTranslation('media');
-  const { questionSheet, askQuestion } = useQuestion();
-  const [pageCount, setPageCount] = useState(0);
-  const [fileIndex, setFileIndex] = useState(0);
-  const [lastPhoto, setLastPhoto] = useState<IncomingFile | null>(null);
-  const { subject, onPhoto, onClose } = cameraProps;
-  const [file, ...remainingFiles] = queue;
-  const isFromCamera = file === lastPhoto;
-  const fileCount = fileIndex + queue.length;
+  const [pageIndex, setPageIndex] = useState(0);
+  const { subject, onClose } = cameraProps;
+  const [current, ...remainingPages] = queue;
+  const pageCount = pageIndex + queue.length;
 
-  function showNextStep(returnsToCamera: boolean): void {
-    if (returnsToCamera || remainingFiles.length > 0) {
-      setFileIndex(fileIndex + 1);
-      onQueueChange(remainingFiles);
+  function finishPage(page: Attachment, replacement: Attachment | null, continues: boolean): void {
+    onPageChange(page, replacement);
+    if (continues) {
+      setPageIndex(pageIndex + 1);
+      onQueueChange(remainingPages);
     } else {
       onClose();
     }
   }
 
-  async function confirmClosing(): Promise<void> {
-    const isConfirmed =
-      !isFromCamera ||
-      (await askQuestion({
-        title: t('crop.discardTitle'),
-        message: t('crop.discardMessage'),
-        choices: [{ value: 'discard', label: t('crop.discard'), variant: 'danger' }],
-      }));
-    if (isConfirmed) {
-      onClose();
-    }
+  function renderCropStep({ page, file, isFromCamera }: PendingPage): ReactNode {
+    const hasNext = remainingPages.length > 0;
+    return (
+      <CropStep
+        key={page.mediaId}
+        file={file}
+        subtitle={
+          isFromCamera || pageCount === 1
+            ? undefined
+            : t('viewer.position', { number: pageIndex + 1, total: pageCount })
+        }
+        onCrop={cropped => finishPage(page, cropped, hasNext)}
+        alternative={
+          isFromCamera || hasNext
+            ? {
+                label: t(isFromCamera ? 'crop.addAnother' : 'crop.useAll'),
+                onCrop: cropped => finishPage(page, cropped, isFromCamera),
+              }
+            : undefined
+        }
+        rejection={{
+          kind: isFromCamera ? 'retake' : 'skip',
+          onPress: () => finishPage(page, null, isFromCamera || hasNext),
+        }}
+        onClose={onClose}
+      />
+    );
   }
 
   return (
-    <FullScreenModal label={t(`camera.titles.${subject}`)} onClose={confirmClosing}>
-      {file ? (
-        <CropStep
-          key={fileIndex}
-          file={file}
-          subtitle={
-            isFromCamera || fileCount === 1
-              ? undefined
-              : t('viewer.position', { number: fileIndex + 1, total: fileCount })
-          }
-          isFromCamera={isFromCamera}
-          onPage={async (page, addsAnother) => {
-            await onPage(page);
-            setPageCount(pageCount + 1);
-            showNextStep(addsAnother);
-          }}
-          onSkip={() => showNextStep(isFromCamera)}
-          onClose={confirmClosing}
-        />
-      ) : (
-        <CameraStep
-          {...cameraProps}
-          pageCount={pageCount}
-          onPhoto={photo => {
-            setLastPhoto(photo);
-            return onPhoto(photo);
-          }}
-        />
-      )}
-      {questionSheet}
+    <FullScreenModal label={t(`camera.titles.${subject}`)} onClose={onClose}>
+      {current ? renderCropStep(current) : <CameraStep {...cameraProps} />}
     </FullScreenModal>
   );
 }

@@ -1,2 +1,2 @@
-/** A photo is stored as taken; a document or a receipt is cropped to its edges. */
+/** A document is cropped to its edges as it is captured. A photo or a receipt is stored as taken. */
 export type CaptureSubject = 'photo' | 'document' | 'receipt';

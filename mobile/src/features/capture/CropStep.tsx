@@ -32,21 +32,25 @@ import { describeFileError } from '../media/fileErrorMessages';
 import { CropEditor } from './CropEditor';
 import { useCropSource } from './useCropSource';
 
+type CropHandler = (page: Attachment) => unknown;
+
 export interface CropStepProps {
   file: IncomingFile;
-  subtitle: string | undefined;
-  isFromCamera: boolean;
-  onPage: (page: Attachment, addsAnother: boolean) => Promise<void>;
-  onSkip: () => void;
+  subtitle?: string;
+  onCrop: CropHandler;
+  /** A second way to go on with the cropped page. */
+  alternative?: { label: string; onCrop: CropHandler };
+  /** Leaves the picture out. */
+  rejection?: { kind: 'retake' | 'skip'; onPress: () => void };
   onClose: () => void;
 }
 
 export function CropStep({
   file,
   subtitle,
-  isFromCamera,
-  onPage,
-  onSkip,
+  onCrop,
+  alternative,
+  rejection,
   onClose,
 }: CropStepProps): ReactNode {
   const { t } = useTranslation('media');
@@ -54,19 +58,16 @@ export function CropStep({
   const { mediaFiles } = useServices().adapters;
   const source = useCropSource(file, error => {
     showSnackbar({ text: describeFileError(file, error) });
-    onSkip();
+    onClose();
   });
   const detectedCorners = source?.detectedCorners ?? null;
   const [editedSelection, setSelection] = useState<CropSelection>();
   const selection = editedSelection ?? createSelection(detectedCorners);
   const [isSaving, startSaving] = useTransition();
   const savePage = useAction(
-    async (addsAnother: boolean) =>
+    async (handleCrop: CropHandler) =>
       source &&
-      onPage(
-        await storeImage(mediaFiles, source.image, file.name, getImageCorners(selection)),
-        addsAnother,
-      ),
+      handleCrop(await storeImage(mediaFiles, source.image, file.name, getImageCorners(selection))),
   );
   const isUncropped = isWholeImage(selection);
   const offersAutoCrop = isUncropped && detectedCorners !== null;
@@ -78,12 +79,12 @@ export function CropStep({
         {t(isUncropped ? 'crop.notFound' : detectedCorners ? 'crop.found' : 'crop.adjust')}
       </AppText>
       <Row gap="sm" align="stretch">
-        <TileButton
+        {rejection && (<TileButton
           {...tileProps}
-          icon={isFromCamera ? Camera : SkipForward}
-          label={t(isFromCamera ? 'crop.retake' : 'crop.skip')}
-          onPress={onSkip}
-        />
+          icon={rejection.kind === 'retake' ? Camera : SkipForward}
+          label={t(`crop.${rejection.kind}`)}
+          onPress={rejection.onPress}
+        />)}
         <TileButton
           {...tileProps}
           icon={RotateCw}
@@ -107,19 +108,19 @@ export function CropStep({
         )}
       </Row>
       <FieldRow>
-        {isFromCamera && (
+        {alternative && (
           <PillButton
             variant="outlined"
-            label={t('crop.addAnother')}
+            label={alternative.label}
             style={{ minHeight: sizes.control }}
             disabled={isSaving}
-            onPress={() => startSaving(() => savePage(true))}
+            onPress={() => startSaving(() => savePage(alternative.onCrop))}
           />
         )}
         <PillButton
           label={t('crop.confirm')}
           isBusy={isSaving}
-          onPress={() => startSaving(() => savePage(false))}
+          onPress={() => startSaving(() => savePage(onCrop))}
         />
       </FieldRow>
     </>

@@ -12,7 +12,6 @@ const PREVIEW_QUALITY = 0.8;
 
 export interface CropSource {
   image: DecodedImage;
-  /** A data URI: the uncropped picture is never written to the app's storage. */
   previewUri: string;
   detectedCorners: Quadrilateral | null;
 }

@@ -1,4 +1,5 @@
 import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
+import type { ImportOptions } from '@stopfolio/core/media/importAttachment';
 import { importAttachments } from '@stopfolio/core/media/importAttachments';
 import type { Attachment } from '@stopfolio/core/records/attachment';
 import { useContext } from 'react';
@@ -14,11 +15,11 @@ export interface AttachmentImport {
    */
   importFiles: (
     files: IncomingFile[],
-    onImported: (attachment: Attachment) => unknown,
+    onImported: (attachment: Attachment, file: IncomingFile) => unknown,
   ) => Promise<void>;
 }
 
-export function useAttachmentImport(options: { allowsPdf: boolean }): AttachmentImport {
+export function useAttachmentImport(options: ImportOptions): AttachmentImport {
   const { adapters } = useServices();
   const { hasPendingInput, trackInput } = usePendingInput();
   const trackEditorInput = useContext(TrackInputContext);

@@ -10,21 +10,24 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { useCaptureFlow } from '../capture/useCaptureFlow';
+import { ImportProgress } from '../media/ImportProgress';
 import { useIncomingFiles } from '../media/useIncomingFiles';
 
 export interface CaptureButtonsProps {
   tripId: string;
   /** Opens the camera on mount, except on a computer, where pictures are usually files. */
   opensCamera: boolean;
+  /** False when the screen has another main action. */
+  isMainAction: boolean;
 }
 
-export function CaptureButtons({ tripId, opensCamera }: CaptureButtonsProps): ReactNode {
+export function CaptureButtons({ tripId, opensCamera, isMainAction }: CaptureButtonsProps): ReactNode {
   const { t } = useTranslation('receipts');
   const navigation = useAppNavigation();
   const { store, adapters } = useServices();
   const isComputer = useIsWide() && Platform.OS === 'web';
   const addedScanIds = useRef<string[]>([]);
-  const { openCamera, openLibrary, addFiles, overlay } = useCaptureFlow({
+  const { openCamera, openLibrary, addFiles, isImporting, overlay } = useCaptureFlow({
     subject: 'receipt',
     onPage: async image => addedScanIds.current.push((await addScan(store, tripId, image)).id),
     onFinish: reviewSingleScan,
@@ -42,7 +45,7 @@ export function CaptureButtons({ tripId, opensCamera }: CaptureButtonsProps): Re
 
   function reviewSingleScan(): void {
     const [scanId, ...otherIds] = addedScanIds.current.splice(0);
-    if (scanId && otherIds.length === 0) {
+    if (scanId && otherIds.length === 0 && navigation.isFocused()) {
       navigation.navigate('ReceiptReview', { tripId, scanId });
     }
   }
@@ -51,13 +54,13 @@ export function CaptureButtons({ tripId, opensCamera }: CaptureButtonsProps): Re
     <>
       <PillButton
         icon={Camera}
-        variant={isComputer ? 'tinted' : 'filled'}
+        variant={isMainAction && !isComputer ? 'filled' : 'tinted'}
         label={t('scanner.takePhoto')}
         onPress={openCamera}
       />
       <PillButton
         icon={Images}
-        variant={isComputer ? 'filled' : 'tinted'}
+        variant={isMainAction && isComputer ? 'filled' : 'tinted'}
         label={t('scanner.chooseImages')}
         onPress={openLibrary}
       />
@@ -66,6 +69,7 @@ export function CaptureButtons({ tripId, opensCamera }: CaptureButtonsProps): Re
           {t('scanner.dropHint')}
         </AppText>
       )}
+      {isImporting && <ImportProgress />}
       {overlay}
     </>
   );

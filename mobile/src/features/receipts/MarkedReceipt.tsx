@@ -1,4 +1,11 @@
-import type { Attachment } from '@stopfolio/core/records/attachment';
+import {
+  getDistance,
+  mapCorners,
+  rotatePoint,
+  type Point,
+  type Quadrilateral,
+  type Size,
+} from '@stopfolio/core/foundation/geometry';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,7 +14,10 @@ import { ImageMark } from './ImageMark';
 import type { ReceiptMark } from './receiptMarks';
 
 export interface MarkedReceiptProps {
-  image: Attachment;
+  mediaId: string;
+  imageSize: Size;
+  /** The rectangle of the picture to show, in its pixels, from the corner that goes top left. */
+  area: Quadrilateral;
   marks: ReceiptMark[];
   onPickAmount?: (amount: string) => void;
   /** A taller picture scrolls, and starts at its total. */
@@ -15,23 +25,33 @@ export interface MarkedReceiptProps {
 }
 
 export function MarkedReceipt({
-  image,
+  mediaId,
+  imageSize,
+  area: [origin, topRight, bottomRight],
   marks,
   onPickAmount,
   maxHeight,
 }: MarkedReceiptProps): ReactNode {
   const { t } = useTranslation('receipts');
   const scrollView = useRef<ScrollView>(null);
-  const [scale, setScale] = useState(0);
-  const imageWidth = image.width ?? 1;
+  const [viewWidth, setViewWidth] = useState(0);
+  const areaWidth = getDistance(origin, topRight);
+  const scale = viewWidth / areaWidth;
+  const angle = Math.atan2(topRight.y - origin.y, topRight.x - origin.x);
+  const convertToArea = ({ x, y }: Point): Point =>
+    rotatePoint({ x: x - origin.x, y: y - origin.y }, -angle);
+  const uprightMarks = marks.map(mark => ({
+    ...mark,
+    corners: mapCorners(mark.corners, convertToArea),
+  }));
+  const imageCenter = convertToArea({ x: imageSize.width / 2, y: imageSize.height / 2 });
 
   function fitContent(contentWidth: number): void {
-    const newScale = contentWidth / imageWidth;
-    const totalY = marks.find(mark => mark.field === 'total')?.corners[0].y;
-    setScale(newScale);
+    const totalY = uprightMarks.find(mark => mark.field === 'total')?.corners[0].y;
+    setViewWidth(contentWidth);
     if (maxHeight && totalY) {
       scrollView.current?.scrollTo({
-        y: Math.max(0, totalY * newScale - maxHeight / 2),
+        y: Math.max(0, (totalY * contentWidth) / areaWidth - maxHeight / 2),
         animated: false,
       });
     }
@@ -47,10 +67,20 @@ export function MarkedReceipt({
       tabIndex={0}
       style={{ maxHeight }}
       onContentSizeChange={fitContent}>
-      <View style={[styles.paper, { aspectRatio: imageWidth / (image.height ?? 1) }]}>
-        <MediaImage mediaId={image.mediaId} style={StyleSheet.absoluteFill} />
+      <View style={[styles.paper, { aspectRatio: areaWidth / getDistance(topRight, bottomRight) }]}>
+        <MediaImage
+          mediaId={mediaId}
+          style={{
+            position: 'absolute',
+            left: (imageCenter.x - imageSize.width / 2) * scale,
+            top: (imageCenter.y - imageSize.height / 2) * scale,
+            width: imageSize.width * scale,
+            height: imageSize.height * scale,
+            transform: [{ rotate: `${-angle}rad` }],
+          }}
+        />
         {scale > 0 &&
-          marks.map((mark, index) => (
+          uprightMarks.map((mark, index) => (
             <ImageMark key={index} mark={mark} scale={scale} onPickAmount={onPickAmount} />
           ))}
       </View>

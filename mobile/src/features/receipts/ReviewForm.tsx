@@ -27,6 +27,7 @@ import { listReceiptMarks, listUncheckedFields } from './receiptMarks';
 import { ReceiptPane } from './ReceiptPane';
 import { ReviewLayout } from './ReviewLayout';
 import { useScanActions } from './useScanActions';
+import { REVIEW_DRAFT_PREFIX } from './useScanBatch';
 
 export interface ReviewFormProps {
   scan: ReceiptScan;
@@ -37,15 +38,15 @@ export interface ReviewFormProps {
 
 export function ReviewForm({ scan, context, onFinished }: ReviewFormProps): ReactNode {
   const { t } = useTranslation('receipts');
-  const { store } = useServices();
+  const { store, adapters } = useServices();
   const formatMoney = useMoneyFormatter();
   const today = useToday();
   const [initialValues] = useState(() => createReceiptDraft(scan.receipt, context, today));
   const form = useEditorForm<ExpenseDraft, Expense>({
-    draftKey: `receipt:${scan.id}`,
+    draftKey: REVIEW_DRAFT_PREFIX + scan.id,
     initialValues,
     errorNamespace: 'budget',
-    save: draft => saveReceiptExpense(store, { scan, draft, context, defaultTitle: t('receipt') }),
+    save: draft => saveReceiptExpense(store, adapters, { scan, draft, context, defaultTitle: t('receipt') }),
     onSaved({ data }) {
       showSnackbar({
         text: t('review.saved', { amount: formatMoney(data.amount, data.currency) }),
@@ -70,7 +71,7 @@ export function ReviewForm({ scan, context, onFinished }: ReviewFormProps): Reac
       <ReviewLayout
         pane={
           <ReceiptPane
-            image={scan.image}
+            scan={scan}
             marks={listReceiptMarks(scan.receipt, form.values.amount, uncheckedFields)}
             onPickAmount={amount => form.setValues({ amount: removeSign(amount) })}
           />

@@ -1,4 +1,5 @@
 import type { ReceiptScan } from '@stopfolio/core/extraction/receipts/scans/receiptScans';
+import type { ReviewReason } from '@stopfolio/core/extraction/receipts/scans/scanBatch';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
@@ -20,9 +21,10 @@ import { useScanPhase } from './useScans';
 
 export interface ScanRowProps {
   scan: ReceiptScan;
+  reviewReason: ReviewReason | null;
 }
 
-export function ScanRow({ scan }: ScanRowProps): ReactNode {
+export function ScanRow({ scan, reviewReason }: ScanRowProps): ReactNode {
   const { t } = useTranslation('receipts');
   const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
@@ -57,9 +59,9 @@ export function ScanRow({ scan }: ScanRowProps): ReactNode {
         navigation.navigate('ReceiptReview', { tripId: scan.tripId, scanId: scan.id })
       }>
       {phase === 'reading' && <ScanProgress />}
-      {receipt?.uncertainFields.includes('total') && (
+      {reviewReason && (
         <Row>
-          <StatusBadge tone="warning" label={t('review.needsCheck')} />
+          <StatusBadge tone="warning" label={t(`batch.reasons.${reviewReason}`)} />
         </Row>
       )}
     </ListRow>

@@ -31,7 +31,7 @@ export function ScanStatusScreen({ scan, phase, onManualEntry }: ScanStatusScree
   return (
     <Screen width="wide" title={t('review.title')}>
       <ScrollContent>
-        <ReviewLayout pane={<ReceiptPane image={scan.image} marks={[]} />}>
+        <ReviewLayout pane={<ReceiptPane scan={scan} marks={[]} />}>
           <Panel>
             <AppText variant="heading" aria-live="polite">
               {t(`status.${phase}`)}

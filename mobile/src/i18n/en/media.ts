@@ -43,6 +43,7 @@ export const media = {
     torchOn: 'Turn light on',
     torchOff: 'Turn light off',
     addedCount: '{{count}} added',
+    several: 'Scan several',
     manualEntry: 'Enter manually',
     openSettings: 'Open Settings',
     denied: {
@@ -68,6 +69,7 @@ export const media = {
     skip: 'Skip',
     confirm: 'Use scan',
     addAnother: 'Add another',
+    useAll: 'Use all',
     corners: {
       topLeft: 'Top left corner',
       topRight: 'Top right corner',
@@ -81,9 +83,6 @@ export const media = {
       ArrowUp: 'Move up',
       ArrowDown: 'Move down',
     },
-    discardTitle: 'Discard this scan?',
-    discardMessage: 'The picture you just took hasn’t been saved.',
-    discard: 'Discard scan',
   },
   incoming: {
     title: 'Where does this go?',

@@ -11,6 +11,19 @@ export const receipts = {
     unlock: 'Unlock receipt scanning',
     queueTitle: 'Not in your budget yet',
   },
+  batch: {
+    saveAll: 'Save all',
+    ready_one: 'Saves the receipt with nothing to check.',
+    ready_other: 'Saves the {{count}} receipts with nothing to check.',
+    payer: 'Paid by {{name}}, shared by everyone.',
+    saved_one: '{{count}} expense added to your budget',
+    saved_other: '{{count}} expenses added to your budget',
+    reasons: {
+      uncertain: 'Needs a check',
+      duplicate: 'May be a duplicate',
+      edited: 'Has unsaved changes',
+    },
+  },
   pending: {
     title_one: '{{count}} receipt to review',
     title_other: '{{count}} receipts to review',
@@ -42,7 +55,7 @@ export const receipts = {
   review: {
     title: 'Review receipt',
     checkField: 'Check this',
-    needsCheck: 'Needs a check',
+    crop: 'Crop and read again',
     pickHint: 'Wrong total? Tap the right amount.',
     useAmount: 'Use {{amount}} as the total',
     imageLabel: 'Picture of the receipt',

@@ -80,7 +80,7 @@ test('a failed save keeps the scan and writes no document', async () => {
 
 test('an uncertain total is highlighted until it is changed', async () => {
   await renderReview(async () =>
-    layOutTextBoxes('Tasca do Largo\n04/06/2027\nSopa    4,50\nPeixe    12,00'),
+    layOutTextBoxes('Tasca do Largo\nRua Nova 3, Lisboa\n04/06/2027\nSopa    4,50\nPeixe    12,00'),
   );
   await screen.findByText('Check this');
   fireEvent.changeText(screen.getByLabelText('Amount'), '16,50');
@@ -164,4 +164,92 @@ test('a double tap on Save does not save the next receipt', async () => {
   await act(() => jest.advanceTimersByTimeAsync(5000));
   jest.useRealTimers();
   expect(await store.listRecords('expense')).toHaveLength(2);
+});
+
+const layOutLisbonReceipt = (total, date = '04/06/2027') =>
+  layOutTextBoxes(`Tasca do Largo\n${date}\nTOTAL    ${total}\nMultibanco    ${total}`);
+
+test('"Save all" saves the receipts with nothing to check, and leaves the others with a reason', async () => {
+  const readings = [
+    layOutLisbonReceipt('23,40'),
+    layOutLisbonReceipt('8,00'),
+    layOutLisbonReceipt('8,00'),
+    layOutLisbonReceipt('5,00', ''),
+    layOutLisbonReceipt('6,00'),
+  ];
+  const images = readings.map(createImage);
+  const { store } = await renderApp({
+    adapters: {
+      clock: new FakeClock('2027-06-05T10:00:00Z'),
+      textRecognizer: {
+        recognizeText: async ({ fileId }) =>
+          readings[images.findIndex(({ mediaId }) => mediaId === fileId)],
+      },
+    },
+    async seedStorage(seedStore) {
+      const trip = await createReceiptTripFixture(seedStore);
+      for (const image of images) {
+        await addScan(seedStore, trip.id, image);
+      }
+      await seedStore.setLocalValue(`draft:receipt:${images[4].mediaId}`, { values: {} });
+      return `/trips/${trip.id}/scan`;
+    },
+  });
+  for (const reason of ['May be a duplicate', 'Needs a check', 'Has unsaved changes']) {
+    await screen.findByText(reason);
+  }
+  await screen.findByText(/Saves the 2 receipts with nothing to check. Paid by/);
+  await pressButton('Save all');
+  await screen.findByText('2 expenses added to your budget');
+  const expenses = await store.listRecords('expense');
+  expect(expenses.map(({ data }) => data.amount).sort()).toEqual(['23.40', '8.00']);
+  expect(await listScans(store)).toHaveLength(3);
+});
+
+test('a receipt that release 1.0.0 left awaiting review opens and saves', async () => {
+  const image = createImage();
+  const { corners } = RECEIPT_BOXES[0];
+  const { store } = await renderApp({
+    async seedStorage(seedStore) {
+      const trip = await createReceiptTripFixture(seedStore);
+      await seedStore.setLocalValue(`receiptScan:${image.mediaId}`, {
+        id: image.mediaId,
+        tripId: trip.id,
+        image,
+        addedAtMs: 1,
+        status: 'recognized',
+        attemptCount: 1,
+        receipt: {
+          total: '23.40',
+          currency: 'EUR',
+          date: '2027-06-04',
+          merchant: 'Tasca do Largo',
+          tax: null,
+          tip: null,
+          category: 'food',
+          uncertainFields: [],
+          sources: { total: corners },
+          amounts: [{ value: '23.40', corners }],
+          text: 'TOTAL 23,40',
+        },
+      });
+      return `/trips/${trip.id}/scan/${image.mediaId}`;
+    },
+  });
+  expect(await listScans(store)).toMatchObject([{ receipt: { items: [] } }]);
+  await pressButton('Save');
+  await screen.findByText('€23.40 added to your budget');
+  expect(await store.listRecords('document')).toMatchObject([{ data: { pages: [image] } }]);
+});
+
+test('the scripts of the stops are cached, but not with "Stay offline"', async () => {
+  const cacheModels = jest.fn(async () => {});
+  const { settings } = await renderApp({
+    adapters: { textRecognizer: { cacheModels } },
+    seedStorage: async store => void (await createReceiptTripFixture(store)),
+  });
+  await act(() => settings.updateSettings({ staysOffline: true }));
+  await waitFor(() => expect(cacheModels.mock.calls).toEqual([[[]]]), { timeout: 30_000 });
+  await act(() => settings.updateSettings({ staysOffline: false }));
+  await waitFor(() => expect(cacheModels).toHaveBeenCalledWith(['CZ', 'PT']), { timeout: 30_000 });
 });

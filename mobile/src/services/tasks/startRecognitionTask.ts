@@ -6,6 +6,7 @@ import {
 } from '@stopfolio/core/extraction/receipts/scans/receiptScans';
 import { recognizeScan } from '@stopfolio/core/extraction/receipts/scans/recognizeScan';
 import type { TaskScope } from '@stopfolio/core/foundation/async/TaskScope';
+import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
 import { createErrorMessages } from '../../i18n/createErrorMessages';
 import type { AppServices } from '../createServices';
 import { scanProgressStore } from '../scanProgressStore';
@@ -39,21 +40,36 @@ export function startRecognitionTask(
   );
 }
 
-function cacheModelsWhenOnline(scope: TaskScope, { adapters }: AppServices): void {
+/** Which scripts are fetched tells the server where a trip goes, so "Stay offline" stops that. */
+function cacheModelsWhenOnline(scope: TaskScope, { store, settings, adapters }: AppServices): void {
   const {
     connectivity,
     textRecognizer: { cacheModels },
   } = adapters;
+  if (!cacheModels) {
+    return;
+  }
+  const countries = watchStore(scope, store, { recordTypes: ['stop'], read: listStopCountries });
+  const getCountryCodes = (): string[] =>
+    settings.getState().staysOffline ? [] : (countries.getResult() ?? []);
   scope.watchValues(
-    [connectivity.subscribeToChanges],
-    () => [connectivity.isOnline()],
+    [connectivity.subscribeToChanges, settings.subscribe, countries.subscribeToResults],
+    () => [connectivity.isOnline(), getCountryCodes().join()],
     ([isOnline], childScope) => {
-      if (isOnline && cacheModels) {
-        const timer = setTimeout(() => cacheModels().catch(() => undefined), MODEL_CACHE_DELAY_MS);
+      if (isOnline) {
+        const timer = setTimeout(
+          () => cacheModels(getCountryCodes()).catch(() => undefined),
+          MODEL_CACHE_DELAY_MS,
+        );
         childScope.addCleanup(() => clearTimeout(timer));
       }
     },
   );
+}
+
+async function listStopCountries(store: RecordStore): Promise<string[]> {
+  const stops = await store.listRecords('stop');
+  return [...new Set(stops.flatMap(({ data }) => data.countryCode ?? []))].sort();
 }
 
 /** Canceling or discarding the scan stops `scanScope`, which aborts the recognition. */

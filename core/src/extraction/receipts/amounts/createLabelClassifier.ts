@@ -62,6 +62,16 @@ const ROLE_RULES: [LabelConcept[], AmountRole][] = [
   [['amount'], 'amount'],
 ];
 
+const NATIVE_LABEL_MATCHER = new TermMatcher(
+  LANGUAGES.flatMap(({ unambiguousTerms }) => unambiguousTerms),
+);
+
+/** How many known labels `text` has in letters other than ASCII. A wrong script's reading has few. */
+export function countNativeLabels(text: string): number {
+  const nativeWords = text.split(/\s/).filter(word => /[^!-~]/.test(word));
+  return NATIVE_LABEL_MATCHER.listMatches(nativeWords.join(' ')).length;
+}
+
 /**
  * Short and misread terms count only in English and in the languages that `receiptText` uses.
  * Otherwise a chocolate bar would be German cash.

@@ -6,5 +6,7 @@ export interface NumberToken extends PrintedNumber {
 }
 
 export function findNumberTokens(row: ReceiptRow): NumberToken[] {
-  return findPrintedNumbers(row.text).map(printedNumber => ({ ...printedNumber, row }));
+  const endsReference = ({ text, start }: PrintedNumber): boolean =>
+    /^\d+$/.test(text) && /\d-$/.test(row.text.slice(0, start));
+  return findPrintedNumbers(row.text).filter(printedNumber => !endsReference(printedNumber)).map(printedNumber => ({ ...printedNumber, row }));
 }

@@ -1,4 +1,4 @@
-import { isPriceFormatted, type NumberFormat } from '../../printed/numberFormat';
+import { isPriceFormatted, UNIT, type NumberFormat } from '../../printed/numberFormat';
 import { findNumberTokens } from '../amounts/findNumberTokens';
 import type { ReceiptRow } from '../layout/ReceiptRow';
 import { countLetters, isBoilerplate } from '../merchant/listNameLines';
@@ -18,10 +18,11 @@ export interface DescribedItem extends Item {
 }
 
 const MAX_NAME_LENGTH = 80;
-const LEADING_COUNT_PATTERN = /^\(?([1-9]\d?)(?:[.,]00)?\)?(?:\s*[x×*]\s+|[x×](?=\p{L})|\s+(?!\d*[.,]\d)|(?=\p{L}{4}))/iu;
+const LEADING_COUNT_PATTERN = /^\(?([1-9]\d?)(?:[.,]00)?\)?(?:\s*[x×*]\s+|[x×](?=\p{L})|\s+(?!\d*[.,]\d)|(?=\p{L}{4}|\p{Lu}\p{Ll}{2} |\[))/iu;
 /** Product codes, rates, and everything from a multiplication or a weight's price onward. */
 const NOISE_PATTERN =
-  /\d{5,}|\d+([.,]\d+)? ?%|\(?\d+([.,]\d+)? ?(\p{L}{1,3}\.? ){0,2}[x×*@]\s*(\p{L}{1,3} ?|\p{Sc})?$|(\s+[x×]?\d{1,2}[x×]?)?[\s@=]*(\p{Sc}|\b(Rp|RM|Rs)\.?)?\s*$/giu;
+  /\d{5,}|\d+[点個份개]\S?|\d+([.,]\d+)? ?%|\(?\d+([.,]\d+)? ?(\p{L}{1,3}\.? ){0,2}[x×*@]\s*(\p{L}{1,3} ?|\p{Sc})?$|(\s+[x×]?\d{1,2}[x×]?)?[\s@=]*(\p{Sc}|\b(Rp|RM|Rs)\.?)?\s*$/giu;
+const CODE_PATTERN = /^[A-Z]{0,4}\d+[A-Z]{0,3}$/;
 const EDGE_PATTERN = /^[^\p{L}\p{N}([]+|[^\p{L}\p{M}\p{N})\]]+$/gu;
 /** Says how an item is served, on the row that has its price. */
 const SERVING_PATTERN = /^(dine|eat) ?in|^take ?(away|out)|^to go/i;
@@ -34,7 +35,7 @@ export function describeItems(
 ): DescribedItem[] {
   const itemRows = new Set(items.map(({ row }) => row));
   const hasName = (row: ReceiptRow): boolean =>
-    countLetters(readName(row, format)) >= 3 && !SERVING_PATTERN.test(row.text);
+    countLetters(readName(row, format).replace(CODE_PATTERN, '')) >= 3 && !SERVING_PATTERN.test(row.text);
   const findNameRow = ({ row }: Item, offset: number): ReceiptRow | undefined => {
     const neighbor = rows[row.index + offset];
     const isName =
@@ -60,11 +61,14 @@ export function describeItems(
       candidate => candidate && candidate.quantity * candidate.unitPrice === item.value,
     );
     const leadingCount = Number(LEADING_COUNT_PATTERN.exec(nameRow.text)?.[1]);
-    const columnCount = Number(/\t[x×]?([1-9]\d?)[x×]?\t[^\t]*$/.exec(item.row.text)?.[1]);
+    const columnCount = Number(/\t[x×]?([1-9]\d?)[x×]?\s[^\t]*$/.exec(item.row.text)?.[1]);
+    // A number that does not divide the amount is a tax code or a line number.
+    const priceStep = UNIT / 10 ** format.fractionDigitCount;
+    const count = [leadingCount, columnCount].find(value => item.value % (value * priceStep) === 0);
     return {
       ...item,
       name: readName(nameRow, format),
-      quantity: multiplication?.quantity ?? (leadingCount || columnCount || 1),
+      quantity: multiplication?.quantity ?? count ?? 1,
       firstRowIndex: Math.min(item.row.index, nameRow.index),
     };
   });
@@ -75,14 +79,17 @@ function readName(row: ReceiptRow, format: NumberFormat): string {
   const firstPrice = findNumberTokens(row).find(
     token =>
       isPriceFormatted(token, format) &&
+      (/\D/.test(token.text) || token.currencyMark || /(^|\t)$/.test(row.text.slice(0, token.start)) || token.end === row.text.length) &&
       !/\p{L}{4}|[\u3040-\ud7af]{2}/u.test(row.text.slice(token.end)) &&
       !/^ ?([mc]?l|k?g|oz)\b.*\t/i.test(row.text.slice(token.end).replace(/[x×*@].*/i, '')),
   );
   const name = row.text
     .slice(0, firstPrice?.start)
-    .replace(LEADING_COUNT_PATTERN, '')
     .replace(NOISE_PATTERN, '')
+    .replace(LEADING_COUNT_PATTERN, '')
+    .replace(/\t[\p{L}\d]?\s*$/u, '')
     .replace(/\s+/g, ' ')
+    .replace(/(\p{Ll}) s\b/gu, "$1's")
     .slice(0, MAX_NAME_LENGTH)
     .replace(EDGE_PATTERN, '');
   return /\p{L}/u.test(name) ? name : '';

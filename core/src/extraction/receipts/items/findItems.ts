@@ -3,7 +3,7 @@ import type { Amount } from '../amounts/findAmounts';
 import { getSpanConfidence, type ReceiptRow } from '../layout/ReceiptRow';
 import { listPriceColumn } from '../total/arithmeticChecks';
 import { differsByOneDigit, type Total } from '../total/findTotal';
-import { describeItems, type DescribedItem } from './describeItems';
+import { describeItems, type DescribedItem, type Item } from './describeItems';
 import { getSignedValue, listItemLines, type ItemLine, type LineReading } from './listItemLines';
 import { reconcileLines } from './reconcileLines';
 
@@ -37,27 +37,58 @@ export function findItems({ rows, amounts, total, format, tax }: ItemEvidence): 
   const endIndexes = lines.flatMap(({ isSum }, index) => (isSum ? [index] : []));
   const listSums = (endIndex: number): number[] =>
     listExpectedSums(lines.slice(endIndex), total.value, tax);
-  const itemizeReadings = (readings: LineReading[], isReconciled: boolean): Itemization => {
-    const items = lines.flatMap(({ amount: { row } }, index) =>
+  const listItems = (readings: LineReading[]): Item[] =>
+    lines.flatMap(({ amount: { row } }, index) =>
       readings[index]?.kind === 'item' ? [{ row, value: readings[index].value }] : [],
     );
-    const discount = sumDiscounts(readings, lines.slice(readings.length), total.value);
-    return { items: describeItems(items, rows, format), discount, isReconciled };
-  };
-  const lastIndex = Math.max(0, lines.length - 1);
-  for (const endIndex of [...endIndexes.slice(0, MAX_SUM_COUNT), lastIndex]) {
+  const createItemization = (
+    readings: LineReading[],
+    isReconciled: boolean,
+    items = listItems(readings),
+  ): Itemization => ({
+    items: describeItems(items, rows, format),
+    discount: sumDiscounts(readings, lines.slice(readings.length), total.value),
+    isReconciled,
+  });
+  let likeliestEndIndex: number | undefined;
+  for (const endIndex of [...endIndexes.slice(0, MAX_SUM_COUNT), Math.max(0, lines.length - 1)]) {
     const itemLines = lines.slice(0, endIndex);
     const readings = reconcileLines(itemLines, listSums(endIndex));
     const repairedReadings = readings ?? repairMisreadItem(itemLines, listSums(endIndex));
     if (repairedReadings) {
-      return itemizeReadings(repairedReadings, readings !== null);
+      return createItemization(repairedReadings, readings !== null);
     }
-    const { role, value = 0 } = lines[endIndex]?.amount ?? {};
-    if (value === total.value || (role !== 'item' && value >= MIN_SUBTOTAL_SHARE * total.value)) {
-      return itemizeReadings(listLikeliestReadings(itemLines), false);
+    if (listItems(listLikeliestReadings(itemLines)).length > 0) {
+      const { role, value = 0 } = lines[endIndex]?.amount ?? {};
+      const isFinalSum = value >= MIN_SUBTOTAL_SHARE * total.value;
+      likeliestEndIndex ??= isFinalSum ? endIndex : undefined;
+      if (isFinalSum && role !== 'item') {
+        break;
+      }
     }
   }
-  return itemizeReadings(listLikeliestReadings(lines.slice(0, lastIndex)), false);
+  const endIndex = likeliestEndIndex ?? Math.max(0, lines.length - 1);
+  const readings = listLikeliestReadings(lines.slice(0, endIndex));
+  const items = addIllegibleItem(
+    listItems(readings),
+    rows.slice(0, lines[endIndex]?.amount.row.index),
+    getDifference(readings, listSums(endIndex)),
+  );
+  return createItemization(readings, false, items);
+}
+
+function getDifference(readings: LineReading[], [expectedSum = 0]: number[]): number {
+  return readings.reduce((rest, reading) => rest - getSignedValue(reading), expectedSum);
+}
+
+/** Gives what is missing from the sum to the one row among the items that has no legible price. */
+function addIllegibleItem(items: Item[], rows: ReceiptRow[], difference: number): Item[] {
+  const [row, ...otherRows] = rows
+    .slice(items[0]?.row.index ?? rows.length)
+    .filter(other => /\p{L}{3}/u.test(other.text) && !items.some(item => item.row === other));
+  return row && otherRows.length === 0 && difference > 0 && !/\d[.,]\d\d/.test(row.text)
+    ? [...items, { row, value: difference }].sort((upper, lower) => upper.row.index - lower.row.index)
+    : items;
 }
 
 function listLikeliestReadings(lines: ItemLine[]): LineReading[] {
@@ -85,9 +116,9 @@ function listExpectedSums(summary: ItemLine[], totalValue: number, tax: number):
 }
 
 /** Corrects the least legible item, if one wrong digit in it explains the whole difference. */
-function repairMisreadItem(lines: ItemLine[], [expectedSum = 0]: number[]): LineReading[] | null {
+function repairMisreadItem(lines: ItemLine[], expectedSums: number[]): LineReading[] | null {
   const readings = listLikeliestReadings(lines);
-  const difference = readings.reduce((rest, reading) => rest - getSignedValue(reading), expectedSum);
+  const difference = getDifference(readings, expectedSums);
   const getConfidence = ({ amount }: ItemLine): number => getSpanConfidence(amount.row, amount);
   const [suspect, ...otherSuspects] = lines
     .filter(

@@ -21,8 +21,18 @@ export interface ItemLine {
   isSum: boolean;
 }
 
+interface LinePosition {
+  precedesItem: boolean;
+  repeatsSum: boolean;
+  /** Of the rows above. */
+  itemCount: number;
+}
+
 const SUM_ROLES: AmountRole[] = ['due', 'total', 'subtotal'];
 const CHARGE_ROLES: AmountRole[] = ['tax', 'taxTotal', 'tip', 'service'];
+const PAYMENT_ROLES: AmountRole[] = [...SUM_ROLES, 'amount', 'cash', 'payment'];
+/** More words are an item's name that happens to contain a term. */
+const MAX_LABEL_WORD_COUNT = 2;
 const COSTS = { likely: 0.3, possible: 0.6, unlikely: 1, rare: 1.5 };
 /** `2 x 0.49`, `@1.50` or `3.90/kg`: the price of one, on a row without the line's amount. */
 const UNIT_PRICE_PREFIX = /(\d[\p{L}. ]{0,6}[x×*]|[@单単])[\s\p{Sc}]*(\p{L}{1,3} ?)?$/iu;
@@ -40,11 +50,13 @@ export function listItemLines(amounts: Amount[], total: Total, format: NumberFor
     const next = column[index + 1];
     const isSum =
       isPrice &&
-      itemCount > 0 &&
-      (SUM_ROLES.includes(role) || value === total.value || (itemCount > 1 && value === runningSum));
+      ((SUM_ROLES.includes(role) && column.slice(0, index).some(earlier => earlier.isPrice)) ||
+        (itemCount > 0 && value === total.value) ||
+        (itemCount > 1 && value === runningSum));
     const [likeliest, ...others] = listReadings(amount, total, {
       precedesItem: next?.role === 'item' && next.isPrice && next.value < total.value,
       repeatsSum: value === runningSum,
+      itemCount,
     });
     runningSum += getSignedValue(likeliest);
     itemCount += Number(likeliest.kind === 'item');
@@ -61,20 +73,23 @@ export function getSignedValue({ kind, value }: LineReading): number {
 function listReadings(
   amount: Amount,
   total: Total,
-  { precedesItem, repeatsSum }: Record<'precedesItem' | 'repeatsSum', boolean>,
+  { precedesItem, repeatsSum, itemCount }: LinePosition,
 ): ItemLine['readings'] {
   const { role, row, value, isNegative } = amount;
   const [textBefore, textAfter] = [row.text.slice(0, amount.start), row.text.slice(amount.end)];
+  const hasLongLabel = (textBefore.match(/\p{L}{2,}/gu)?.length ?? 0) > MAX_LABEL_WORD_COUNT;
   const createReading = (kind: LineReading['kind'], cost = 0): LineReading => ({
     kind,
     value: kind === 'none' ? 0 : value,
     cost,
   });
-  if (value === 0) {
+  if (value === 0 || (value === total.value && PAYMENT_ROLES.includes(role) && !hasLongLabel)) {
     return [createReading('none')];
   }
   if (SUM_ROLES.includes(role) || !amount.isPrice) {
-    return [createReading('none'), createReading('item', COSTS.rare)];
+    // The first price can take its label from the column's heading.
+    const cost = amount.isPrice && !/\p{L}{3}/u.test(row.text) ? COSTS.likely : COSTS.rare;
+    return [createReading('none'), createReading('item', cost)];
   }
   const isUnitPrice = UNIT_PRICE_PREFIX.test(textBefore) || UNIT_PRICE_SUFFIX.test(textAfter);
   if (isUnitPrice || !isInPriceColumn(amount, total)) {
@@ -88,7 +103,7 @@ function listReadings(
       createReading('item', isNegative ? COSTS.rare : COSTS.likely),
     ];
   }
-  if (CHARGE_ROLES.includes(role) && (!precedesItem || role !== 'service')) {
+  if (CHARGE_ROLES.includes(role) && !(precedesItem && (role === 'service' || hasLongLabel || itemCount === 0))) {
     return [createReading('none'), createReading('charge')];
   }
   // An item's name can contain a term, as in `6 pcs` or `Birthday card`.
@@ -105,6 +120,9 @@ function listReadings(
 
 /** Where prices have no fraction, a table number or a postal code has the same digits. */
 function isInPriceColumn(amount: Amount, { value, occurrences: [source] }: Total): boolean {
+  if (/^[^\t]*[a-z]{4}/i.test(amount.row.text.slice(amount.end).replace(/euro?s?|baht/i, ''))) {
+    return false;
+  }
   if (/[.,]/.test(amount.text) || amount.currencyMark?.isDistinct) {
     return amount.value <= 2 * value;
   }

@@ -9,6 +9,8 @@ interface Choice {
 
 /** Beyond this, a sum that matches does so by chance. */
 const MAX_COST = 2.5;
+/** The same, for any but the first of the expected sums. */
+const MAX_SECONDARY_COST = 0.5;
 const MAX_CHOICE_COUNT = 300;
 
 /** The likeliest readings of `lines`, one each, that add up to one of `expectedSums`. */
@@ -31,7 +33,10 @@ export function reconcileLines(lines: ItemLine[], expectedSums: number[]): LineR
         .slice(0, MAX_CHOICE_COUNT),
     );
   }
-  const [, best] = [...choicesBySum].find(([sum]) => sum > 0 && expectedSums.includes(sum)) ?? [];
+  const isExpected = ([sum, choice]: [number, Choice | null]): boolean =>
+    sum === expectedSums[0] ||
+    (expectedSums.includes(sum) && (choice?.cost ?? 0) < MAX_SECONDARY_COST);
+  const [, best] = [...choicesBySum].find(isExpected) ?? [];
   const readings: LineReading[] = [];
   for (let choice = best; choice; choice = choice.previous) {
     readings.unshift(choice.reading);

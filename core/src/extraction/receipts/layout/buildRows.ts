@@ -1,6 +1,6 @@
 import { rotatePoint, type Point } from '../../../foundation/geometry';
 import type { TextBox } from '../../../foundation/adapters/TextRecognizer';
-import { getTextAngle } from './getTextAngle';
+import { getTextAngle } from './textGeometry';
 
 /** A text box in the receipt's own axes: `x` runs along the lines and `y` down the paper. */
 export interface PlacedBox {
@@ -30,7 +30,7 @@ const getMiddleX = (box: PlacedBox): number => (box.left + box.right) / 2;
  * `columnOffset` is how far a box is expected below its left neighbor, in line heights.
  */
 export function buildRows(boxes: TextBox[], columnOffset: number): PlacedBox[][] {
-  const placedBoxes = removeRotation(boxes).sort((upper, lower) => upper.middleY - lower.middleY);
+  const placedBoxes = placeBoxes(boxes).sort((upper, lower) => upper.middleY - lower.middleY);
   const rowsByBox = new Map(placedBoxes.map(box => [box, [box]]));
   for (const { first, second } of listRowLinks(placedBoxes, columnOffset)) {
     const firstRow = rowsByBox.get(first) ?? [];
@@ -47,7 +47,8 @@ export function buildRows(boxes: TextBox[], columnOffset: number): PlacedBox[][]
     .sort((upper, lower) => getMeanY(upper) - getMeanY(lower));
 }
 
-function removeRotation(boxes: TextBox[]): PlacedBox[] {
+/** Removes the boxes' common rotation. */
+export function placeBoxes(boxes: TextBox[]): PlacedBox[] {
   const angle = getTextAngle(boxes);
   const rotateMidpoint = (first: Point, second: Point): Point =>
     rotatePoint({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 }, -angle);

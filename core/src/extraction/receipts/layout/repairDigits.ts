@@ -19,13 +19,14 @@ export function repairDigits(text: string): string {
       .replace(/(\d,\d{3}) (\d\d)$/, '$1.$2')
       .replace(/(^| )(\d+)€(\d\d)$/, '$1$2,$3€')
       .replace(/(^|[^\d.,])(\d+)[,:]-{1,2}$/, '$1$2,00')
-      .replace(/(\d)[用丹]$/, '$1円')
+      .replace(/(\d)[用丹田]$/, '$1円')
       .replace(/(\d\/)[(|!](?=\d)/g, '$1'),
   );
 }
 
 function repairLetters(text: string): string {
   return text
+    .replace(/(ota|nc|xc)[1\]!|](?![\d.,]?\d)/g, '$1l')
     .replace(/[OD](?=[.,] ?(?:\d[\dO]|O\d)(?![\d/-]))/g, (letter, offset: number) =>
       /(^|\d|\P{L}\p{L}{0,2}|^\p{L}{2})$/u.test(text.slice(0, offset)) &&
       !/N$/i.test(text.slice(0, offset))

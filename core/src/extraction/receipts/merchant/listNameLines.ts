@@ -30,12 +30,14 @@ const EXACT_MATCHER = new TermMatcher(
 );
 const TOLERANT_MATCHER = new TermMatcher(listTerms([BOILERPLATE_TERMS], { allowsEdits: true }));
 const MAX_NAME_LENGTH = 80;
+const MAX_BRANCH_LENGTH = 18;
 const MIN_LOGO_HEIGHT = 1.2;
 const MIN_LEGIBLE_CONFIDENCE = 0.8;
+const MIN_FOOTER_CONFIDENCE = 0.9;
 /** A registration or branch number after the name, with whatever follows it. */
 const TRAILING_NUMBER_PATTERN = /\s*([({<[][^()]{0,12}\d{4,}|#\s?\d|\s\S{0,4}\d{5,}).*$/;
 /** A phone number, an address or an owner on the name's row. */
-const TRAILING_DETAIL_PATTERN = /(\p{L}{2}.)(?: ?\/ .*| (?:tel|phone|ph)\b.*\d.*|, [^,]{4,} \d{1,4}[a-z]?)$/iu;
+const TRAILING_DETAIL_PATTERN = /(\p{L}.{2})(?: ?\/ .*| (?:tel|phone|ph)\b.*\d.*|, [^,]{4,} \d{1,4}[a-z]?)$/iu;
 const DECORATION_PATTERN = /^[^\p{L}\p{N}(&]+|[^\p{L}\p{M}\p{N}.)&]+$/gu;
 /** A postal code before a town, or a house number after a street. */
 const ADDRESS_PATTERN =
@@ -105,6 +107,7 @@ export function findMarkedName(rows: ReceiptRow[]): NameLine | undefined {
     .find(
       line =>
         isNamePart(line) &&
+        line.confidence >= MIN_FOOTER_CONFIDENCE &&
         line.letters.length > 3 &&
         !isGenericName(line.name) &&
         !/^(us|our)\b/i.test(line.name),
@@ -118,14 +121,20 @@ function endsWithLegalForm(text: string): boolean {
 }
 
 function createNameLine(row: ReceiptRow, medianHeight: number): NameLine {
-  const confidence = Math.max(...row.cells.map(cell => cell.box.confidence ?? 1));
+  const confidence = Math.max(...row.cells.map(({ box }) =>
+      // A line's confidence is that of its least certain digit, which can be a misread letter.
+      Math.max(box.confidence ?? 1, /\p{L}[01]\p{L}/u.test(box.text) ? MIN_LEGIBLE_CONFIDENCE : 0),
+  ));
   // A logo beside the name is read as a spurious character or two.
   const text = row.cells
-    .filter(({ box }) => box.text.length > 2 || (box.confidence ?? 1) >= MIN_LEGIBLE_CONFIDENCE)
+    .filter(({ box }) => box.text.length > 3 || (box.confidence ?? 1) >= MIN_LEGIBLE_CONFIDENCE)
     .map(cell => cell.box.text.normalize('NFKC'))
     .join(' ')
     .replace(/\p{C}/gu, '')
     .replace(/\s+/g, ' ')
+    .replace(/([a-z])1(?=[a-z])/g, '$1l')
+    .replace(/([A-Z])0(?=[A-Z]{2})/g, '$1O')
+    .replace(/([A-Z])1(?=[A-Z]{2})/g, '$1I')
     .replace(/ ?['’`] ?(?=s\b)/gi, "'")
     .replace(DECORATION_PATTERN, '');
   const printedName = text
@@ -138,14 +147,16 @@ function createNameLine(row: ReceiptRow, medianHeight: number): NameLine {
   const chain = findChain(printedName);
   // A name that only resembles a chain's, and has further words, is that of another shop.
   const isChain = chain !== undefined && (chain.isExact || chain.end === printedName.length);
-  const name = isChain && !chain.isExact ? chain.name : printedName;
+  const isMostlyBranch =
+    isChain && printedName.length > chain.name.length + MAX_BRANCH_LENGTH && !endsWithLegalForm(printedName);
+  const name = isChain && (!chain.isExact || isMostlyBranch) ? chain.name : printedName;
   return {
     name,
     letters: splitWords(name).join(''),
     row,
     lastRow: row,
     concepts: [
-      ...listConcepts(name),
+      ...listConcepts(printedName),
       ...(ADDRESS_PATTERN.test(text) ? (['address'] as const) : []),
     ],
     followsGreeting: GREETING_PATTERN.test(text),

@@ -64,6 +64,11 @@ export function rankNameLines(
     .sort((first, second) => second.score - first.score);
 }
 
+/** About four letters' worth: an ideograph counts as two. */
+function getStem(letters: string): string {
+  return letters.slice(0, countLetters(letters.slice(0, 2)) > 2 ? 2 : 4);
+}
+
 function isLogo({ row, name }: NameLine): boolean {
   return row.index === 0 && /^(\d-?)?[A-Z][A-Z&' .-]{3,}$/.test(name);
 }
@@ -105,7 +110,8 @@ function scorePosition(line: NameLine, earlierLines: NameLine[], nextLine?: Name
   const isOperator =
     line.concepts.includes('legalForm') &&
     !TRADING_FORM_PATTERN.test(line.name) &&
-    earlierNames.length <= MAX_EARLIER_NAME_COUNT &&
+    (earlierNames.length <= MAX_EARLIER_NAME_COUNT ||
+      earlierNames.some(({ letters }) => getStem(letters) === getStem(line.letters))) &&
     earlierNames.some(({ confidence }) => confidence >= MIN_SHOP_NAME_CONFIDENCE);
   const spellsOutLogo = earlierNames.some(
     ({ letters }) => letters.length > 3 && line.letters.includes(letters),

@@ -8,6 +8,7 @@ import {
 import { parseExpenseDraft } from '../../../budget/parseExpenseDraft';
 import { saveExpense } from '../../../budget/saveExpense';
 import { LIMITS } from '../../../foundation/limits';
+import type { MediaDependencies } from '../../../media/importAttachment';
 import type { Expense } from '../../../records/recordTypes';
 import type { RecordStore } from '../../../storage/RecordStore';
 import type { ParsedReceipt } from '../ParsedReceipt';
@@ -58,10 +59,15 @@ export function findDuplicateExpense(
 }
 
 /** Atomically replaces the scan with an expense and its receipt document. */
-export function saveReceiptExpense(
+export async function saveReceiptExpense(
   store: RecordStore,
+  media: MediaDependencies,
   { scan, draft, context, defaultTitle }: ReviewedScan,
 ): Promise<Expense> {
+  // The expense is saved with the whole picture if the crop fails, as on a nearly full disk.
+  const page = await import('./cropReceipt')
+    .then(({ cropReceipt }) => cropReceipt(media, scan))
+    .catch(() => scan.image);
   return store.runTransaction(async transaction => {
     const receiptDocId = createUuid();
     const expense = await saveExpense(transaction, { ...draft, receiptDocId }, context);
@@ -71,7 +77,7 @@ export function saveReceiptExpense(
         tripId: scan.tripId,
         kind: 'receipt',
         title: expense.data.merchant || defaultTitle,
-        pages: [scan.image],
+        pages: [page],
         recognizedText: scan.receipt?.text.slice(0, LIMITS.longTextLength),
       },
       receiptDocId,

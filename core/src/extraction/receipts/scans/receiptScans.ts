@@ -1,6 +1,7 @@
 import type { Attachment } from '../../../records/attachment';
 import type { RecordStore } from '../../../storage/RecordStore';
 import type { ParsedReceipt } from '../ParsedReceipt';
+import type { PrintLayout } from './printLayout';
 
 export const SCAN_KEY_PREFIX = 'receiptScan:';
 
@@ -8,7 +9,11 @@ export const SCAN_KEY_PREFIX = 'receiptScan:';
 export interface ReceiptScan {
   id: string;
   tripId: string;
+  /** The picture that is read. */
   image: Attachment;
+  /** The picture as it was taken, when `image` is the user's crop of it. */
+  originalImage?: Attachment;
+  layout?: PrintLayout | null;
   addedAtMs: number;
   status: 'queued' | 'canceled' | 'failed' | 'recognized';
   /** Recognitions begun since it was queued. More than one means that the app was killed. */
@@ -23,7 +28,13 @@ export function getScanKey(scanId: string): string {
 /** Every trip's scans, oldest first. */
 export async function listScans(store: RecordStore): Promise<ReceiptScan[]> {
   const scans = await store.listLocalValues<ReceiptScan>(SCAN_KEY_PREFIX);
-  return [...scans.values()].sort((first, second) => first.addedAtMs - second.addedAtMs);
+  return [...scans.values()].map(completeScan).sort((first, second) => first.addedAtMs - second.addedAtMs);
+}
+
+/** Release 1.0.0 read no items. */
+function completeScan({ receipt, ...scan }: ReceiptScan): ReceiptScan {
+  const noItems: Partial<ParsedReceipt> = { items: [], discount: null, areItemsReconciled: false };
+  return { ...scan, receipt: receipt && { ...noItems, ...receipt } };
 }
 
 /** `image` must already be in the file store. */
@@ -74,4 +85,20 @@ export function cancelScan(store: RecordStore, scan: ReceiptScan): Promise<void>
 
 export function retryScan(store: RecordStore, scan: ReceiptScan): Promise<void> {
   return updateScan(store, scan, { status: 'queued', attemptCount: 0 });
+}
+
+/** Queues the user's crop of the scan's original picture. */
+export function replaceScanImage(
+  store: RecordStore,
+  scan: ReceiptScan,
+  image: Attachment,
+): Promise<void> {
+  return updateScan(store, scan, {
+    image,
+    originalImage: scan.originalImage ?? scan.image,
+    layout: null,
+    receipt: null,
+    status: 'queued',
+    attemptCount: 0,
+  });
 }

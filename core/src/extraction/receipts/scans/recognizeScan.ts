@@ -1,12 +1,12 @@
 import type { Stop } from '../../../records/recordTypes';
 import type { RecordStore } from '../../../storage/RecordStore';
 import { getToday } from '../../../foundation/time/calendarDates';
-import { findCurrentOrNextStop, findStopOnDate, sortStops } from '../../../trips/stopOrder';
-import type { ParsedReceipt } from '../ParsedReceipt';
+import { findCurrentOrNextStop, sortStops } from '../../../trips/stopOrder';
 import type {
   RecognitionRequest,
   TextRecognizer,
 } from '../../../foundation/adapters/TextRecognizer';
+import type { ReceiptReading } from './readReceipt';
 import { updateScan, type ReceiptScan } from './receiptScans';
 
 export interface ScanJob extends Pick<RecognitionRequest, 'files' | 'signal' | 'onProgress'> {
@@ -21,32 +21,34 @@ const MAX_ATTEMPT_COUNT = 3;
 export async function recognizeScan(scan: ReceiptScan, job: ScanJob): Promise<void> {
   const attemptCount = scan.attemptCount + 1;
   await updateScan(job.store, scan, { attemptCount });
-  const receipt =
-    attemptCount > MAX_ATTEMPT_COUNT ? null : await readReceipt(scan, job).catch(() => null);
+  const reading =
+    attemptCount > MAX_ATTEMPT_COUNT ? null : await readScan(scan, job).catch(() => null);
   if (!job.signal.aborted) {
-    await updateScan(job.store, scan, { status: receipt ? 'recognized' : 'failed', receipt });
+    const patch = reading ?? { receipt: null };
+    await updateScan(job.store, scan, { ...patch, status: reading ? 'recognized' : 'failed' });
   }
 }
 
-async function readReceipt(
+async function readScan(
   scan: ReceiptScan,
   { store, textRecognizer, ...request }: ScanJob,
-): Promise<ParsedReceipt> {
-  const trip = await store.getRecord('trip', scan.tripId);
-  const stops = await store.listRecords('stop', scan.tripId);
-  const today = getToday(store.clock);
-  const countryCode = findNearestStop(stops, today)?.data.countryCode ?? null;
-  const [boxes, { parseReceipt }] = await Promise.all([
-    textRecognizer.recognizeText({ ...request, fileId: scan.image.mediaId, countryCode }),
-    import('../parseReceipt'),
+): Promise<ReceiptReading> {
+  const [trip, stops, { readReceipt }] = await Promise.all([
+    store.getRecord('trip', scan.tripId),
+    store.listRecords('stop', scan.tripId),
+    import('./readReceipt'),
   ]);
-  const context = { countryCode, tripDates: trip?.data ?? null, today };
-  const receipt = parseReceipt(boxes, context);
-  // A receipt scanned days later belongs to the stop of its own date.
-  const datedCountryCode = receipt.date && findStopOnDate(stops, receipt.date)?.data.countryCode;
-  return datedCountryCode && datedCountryCode !== countryCode
-    ? parseReceipt(boxes, { ...context, countryCode: datedCountryCode })
-    : receipt;
+  const today = getToday(store.clock);
+  return readReceipt(
+    countryCode =>
+      textRecognizer.recognizeText({ ...request, fileId: scan.image.mediaId, countryCode }),
+    {
+      countryCode: findNearestStop(stops, today)?.data.countryCode ?? null,
+      stops: sortStops(stops).map(({ data }) => data),
+      tripDates: trip?.data ?? null,
+      today,
+    },
+  );
 }
 
 function findNearestStop(stops: Stop[], today: string): Stop | undefined {

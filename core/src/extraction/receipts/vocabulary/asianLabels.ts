@@ -57,7 +57,7 @@ export const ASIAN_LABELS: Record<string, TermTable<LabelConcept>> = {
     tax: 'ภาษี',
     included: 'รวมภาษี',
     excluded: 'ก่อนภาษี',
-    tip: 'ทิป',
+    tip: 'ทิป!',
     service: 'ค่าบริการ',
     discount: 'ส่วนลด',
     rounding: 'ปัดเศษ',

@@ -6,7 +6,7 @@ export type HeaderConcept = 'legalForm' | 'trade' | 'address' | 'boilerplate';
 export const NAME_AND_ADDRESS_TERMS: TermTable<HeaderConcept> = {
   legalForm: `ltd, llc, inc, plc, corp, corporation, pty, pte, pvt, sdn, bhd, berhad, s/b, plt, llp, eurl, sprl, bvba, gmbh, ag, spol,
     kg, ohg, sarl, sas, srl, spa, snc, sl, sa, lda, ltda, bv, nv, ab, aps, oy, oü, uab, sia, sro, doo, kft, sp z oo, şti,
-    ооо, tnhh, 有限公司, 株式会社, 주식회사, บริษัท, شركة, בע"מ`,
+    αε, επε!, ικε, σια, ооо, тов, еоод, tnhh, 有限公司, 株式会社, 주식회사, บริษัท, شركة, בע"מ`,
   trade: 'co, store, stores, shop, house!, deli, tavern, gasthof, cantina, kedai, toko, tienda, loja, магазин, 商店, 商行, ร้าน',
   address: `street, st, road, rd, avenue, ave, av, blvd, lane, drive!, hwy, highway, floor!, level!, lot, unit, suite!, mall, shopping centre, shopping center, centre commercial, centro comercial, strasse,
     str, platz, gasse, allee!, rue, quai, calle!, avda, avenida, rua, via, viale!, piazza!, corso!, straat, strabe, gatan, vägen,
@@ -19,12 +19,12 @@ export const BOILERPLATE_TERMS: TermTable<HeaderConcept> = {
   trade: 'enterprise, trading, restaurant, restoran, cash carry, cash and carry',
   boilerplate: `please, original, official, receipt, invoice, bill, order, table, check, chk, guest, guests, server!, cashier, customer, copy, reprint,
     duplicate, tel, fax, phone!, email!, www, http, https!, com, reg, gst, vat, abn, tax, date, time, thank, thanks,
-    welcome, dine in, take away, takeout, eat in, cash, total, qty, terminal, open, hours!, survey, feedback, number,
+    welcome, dine in, take away, takeout, eat in, for here, to go, cash, total, qty, terminal, open, hours!, survey, feedback, number,
     description, price!, quantity, served by, co no, company no, rechnung, quittung, beleg, kassenbon, bon, tisch!, willkommen, danke, telefon, uid, kasse!, ticket,
     facture, bonjour, bienvenue, merci!, siret, ouvert, caisse, votre!, factura, fatura, recibo, nif, cif, mesa, bienvenido, gracias, scontrino,
     documento, vendita, iva, welkom, tafel!, kvitto, välkommen, org nr, paragon, nip, účtenka, doklad, račun!, oib, nyugta, fiş,
-    απόδειξη, αφμ, чек, struk!, resit!, hóa đơn, 領収, レシート, 明細, ありがと, 毎度, 電話, 番号, 時刻, 時間, 取引, 发票, 收据, 存根, 小票, 结单, 账单, 欢迎, 收银, 民国, 证明,
-    영수증, 사업자, ใบเสร็จ, ใบกำกับ, فاتورة, חשבונית, קבלה`,
+    απόδειξη, αφμ, τηλ, чек, struk!, resit!, hóa đơn, 領収, レシート, 明細, ありがと, 毎度, 電話, 番号, 時刻, 時間, 取引, 金額, 支払, 利用, 发票, 收据, 存根, 小票, 结单, 账单, 欢迎, 收银, 民国, 证明,
+    영수증, 사업자, 대표, 전화, 주문, 전표, ใบเสร็จ, ใบกำกับ, อย่างย่อ, รายการ, فاتورة, חשבונית, קבלה`,
 };
 
 export const REFUND_TERMS: TermTable<'refund'> = {

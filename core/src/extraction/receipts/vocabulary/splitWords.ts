@@ -14,6 +14,10 @@ const HOMOGLYPH_PAIRS = [
   '帳账 賬账 機机 區区 樓楼 貨货 餘余 積积 門门 續续 贖赎 減减 後后 國国 華华 當当 麵面 麺面',
 ].flatMap(line => line.split(' '));
 const HOMOGLYPHS = new Map(HOMOGLYPH_PAIRS.map(pair => [pair.charAt(0), pair.charAt(1)]));
+/** Hangul vowels differ by one short stroke, as do the final m and ng. Thai marks are as small. */
+const HANGUL_UPRIGHT_VOWEL_PATTERN = /[\u1161-\u1168]/g;
+const HANGUL_LEVEL_VOWEL_PATTERN = /[\u1169\u116d\u116e\u1172]/g;
+const THAI_MARK_PATTERN = /[\u0e31\u0e34-\u0e3a\u0e47-\u0e4e]/g;
 
 /** The words of `text` with case, accents and look-alike letters folded. */
 export function splitWords(text: string): string[] {
@@ -26,6 +30,10 @@ export function splitWords(text: string): string[] {
   return words
     .map(word =>
       normalizeSearchText(word)
+        .replace(HANGUL_UPRIGHT_VOWEL_PATTERN, '\u1175')
+        .replace(HANGUL_LEVEL_VOWEL_PATTERN, '\u1173')
+        .replaceAll('\u11b7', '\u11bc')
+        .replace(THAI_MARK_PATTERN, '')
         .normalize('NFC')
         .replace(/[^a-z]/g, letter => HOMOGLYPHS.get(letter) ?? letter),
     )

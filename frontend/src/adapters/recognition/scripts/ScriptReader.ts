@@ -1,3 +1,4 @@
+/// <reference types="./tesseractWasm.d.ts" />
 import type { TextCorners } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import type { OCREngine } from 'tesseract-wasm';
 import { getMean, type LineText } from '../decodeCtc';

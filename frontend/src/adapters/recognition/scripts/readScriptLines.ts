@@ -1,5 +1,5 @@
 import { rotatePoint } from '@stopfolio/core/foundation/geometry';
-import { getTextAngle } from '@stopfolio/core/extraction/receipts/layout/getTextAngle';
+import { getTextAngle } from '@stopfolio/core/extraction/receipts/layout/textGeometry';
 import type { LineText } from '../decodeCtc';
 import { countColumns, getLineAspect } from '../lineMeasures';
 import type { ReaderWorker } from '../ReaderWorker';
@@ -15,6 +15,8 @@ const MIN_COMPLETE_CONFIDENCE = 0.88;
 /** In line heights. A wider box holds letters that were dropped. */
 const MAX_COLUMN_WIDTH = 0.6;
 const MIN_CONFIDENT_READING = 0.65;
+/** Tesseract's word lists do not vouch for capitals. */
+const MIN_CONFIDENT_CAPITALS = 0.45;
 /** Tesseract finds its own script in any print, but rarely with confidence. */
 const MIN_CONFIDENT_LINE_SHARE = 0.15;
 
@@ -31,11 +33,12 @@ export async function readScriptLines(
     .filter(box => mayBeGarbled(box, model))
     .sort((upper, lower) => getTop(upper) - getTop(lower))
     .slice(0, MAX_LINE_COUNT);
+  const minConfidence = model.homoglyphs ? MIN_CONFIDENT_CAPITALS : MIN_CONFIDENT_READING;
   let confidentCount = 0;
   const rereadBoxes = await readInParallel(readers, garbledBoxes, signal, async (reader, box) => {
     const native = await readAtBestWidth(reader, box, model);
     confidentCount += Number(
-      native.confidence >= MIN_CONFIDENT_READING && model.letterPattern.test(native.text),
+      native.confidence >= minConfidence && model.letterPattern.test(native.text),
     );
     return { ...box, ...combineReadings(box, native, model) };
   });
@@ -45,13 +48,14 @@ export async function readScriptLines(
 }
 
 function mayBeGarbled({ text, confidence, corners }: LineBox, model: ScriptModel): boolean {
-  if (getLineAspect(corners) > 1 + MAX_COLUMN_WIDTH * countColumns(text)) {
-    return confidence < MIN_COMPLETE_CONFIDENCE || !/^[ -~]{6,}$/.test(text) || isAlphabet(model);
+  const isConfident = confidence >= MIN_COMPLETE_CONFIDENCE;
+  const hasGaps = getLineAspect(corners) > 1 + MAX_COLUMN_WIDTH * countColumns(text);
+  const isNumber = /\d/.test(text) && !/\p{L}{2}/u.test(text);
+  if (isNumber) {
+    return hasGaps && !(isConfident && /^\p{Sc}/u.test(text));
   }
-  if (/\d/.test(text) && !/\p{L}{2}/u.test(text)) {
-    return false;
-  }
-  return confidence < MIN_COMPLETE_CONFIDENCE || /[^ -~]/.test(text) || isAlphabet(model);
+  const isLatinText = isConfident && /^[ -~]+$/.test(text) && (!hasGaps || /[a-z]{4}/i.test(text));
+  return !isLatinText || isAlphabet(model);
 }
 
 /** PP-OCR misreads these scripts confidently, as Latin. */
