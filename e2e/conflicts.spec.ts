@@ -43,7 +43,11 @@ test('two devices merge their edits by field, and a deleted trip returns whole',
     async seedStorage(store) {
       tripId = (await createTripFixture(store)).id;
       await store.runTransaction(transaction =>
-        transaction.createRecord('card', { tripId, type: 'hotel', title: 'Inn', notes: '–' }, cardId),
+        transaction.createRecord(
+          'card',
+          { tripId, type: 'hotel', title: 'Inn', notes: '–' },
+          cardId,
+        ),
       );
     },
   });
@@ -53,7 +57,10 @@ test('two devices merge their edits by field, and a deleted trip returns whole',
   await Promise.all([computer.goOffline(), phone.goOffline()]);
 
   const editorPath = `/trips/${tripId}/edit-card/${cardId}`;
-  await saveFields(computer.page, editorPath, { Title: 'Harbor Inn', 'Confirmation number': 'HH-22' });
+  await saveFields(computer.page, editorPath, {
+    Title: 'Harbor Inn',
+    'Confirmation number': 'HH-22',
+  });
   await saveFields(page, editorPath, { Title: 'Seaside Inn', Notes: 'Late arrival' });
   await reconnect(computer, phone);
   await expectText(page, '1 item has two versions');
@@ -98,7 +105,12 @@ test('an expense’s editor compares by name, opens a file and saves the chosen 
   const { page } = await openDevice({
     async seedStorage(store, mediaFiles) {
       const { id: tripId } = await createTripFixture(store);
-      const bill = { mediaId: randomUUID(), mimeType: 'application/pdf', name: 'scan.pdf', byteCount: pdf.length };
+      const bill = {
+        mediaId: randomUUID(),
+        mimeType: 'application/pdf',
+        name: 'scan.pdf',
+        byteCount: pdf.length,
+      };
       await mediaFiles.writeFile(bill.mediaId, pdf);
       await store.runTransaction(async transaction => {
         const splitAmong = ['Ana', 'Ben', 'Cleo'].map(

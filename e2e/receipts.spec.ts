@@ -107,7 +107,9 @@ test('a batch outlasts a restart, and "Save all" keeps each picture cropped and 
   await expect(getVisibleText(page, /^Saves the 3 receipts/)).toBeVisible(RECOGNITION_TIMEOUT);
   await pressButton(page, 'Save all');
   await expect(page.getByTestId('budget-total')).toHaveText('€73.20', RECOGNITION_TIMEOUT);
-  const sizes = await Promise.all((await readStoredMedia(page)).map(bytes => sharp(bytes).metadata()));
+  const sizes = await Promise.all(
+    (await readStoredMedia(page)).map(bytes => sharp(bytes).metadata()),
+  );
   // The photos lie on their side, 1,200 pixels high. Each picture has a thumbnail.
   expect(sizes.filter(({ width, height }) => width < height && width < 1000)).toHaveLength(6);
 });

@@ -51,7 +51,8 @@ async function parseEntry(
     return { ...summary, barcode: barcode ? formatPayload(barcode.payload) : null };
   });
   return {
-    cards: summaries, problems: problems.flatMap(({ error }) => error.issues.map(({ code }) => code)),
+    cards: summaries,
+    problems: problems.flatMap(({ error }) => error.issues.map(({ code }) => code)),
     error: problems.map(({ error }) => error.message).join('; ') || undefined,
   };
 }

@@ -79,7 +79,10 @@ async function createAirportFinder(): Promise<(entry: GazetteerEntry) => string[
 /** The names under which `RESORT_TOWNS`, which is model-written, lists the entry. */
 function listResortNames(entry: GazetteerEntry): string[] {
   const names = (RESORT_TOWNS as Record<string, string>)[entry.place.countryCode ?? ''];
-  const keys = entry.prominence >= MIN_PROMINENCE_FOR_RESORT_ALIAS ? listKeys(entry) : [normalizeSearchText(entry.place.name)];
+  const keys =
+    entry.prominence >= MIN_PROMINENCE_FOR_RESORT_ALIAS
+      ? listKeys(entry)
+      : [normalizeSearchText(entry.place.name)];
   return names?.split(', ').filter(name => keys.includes(normalizeSearchText(name))) ?? [];
 }
 
@@ -144,7 +147,12 @@ async function writeCityTable(): Promise<void> {
       ? [region, entry.regionCode?.replace(/\d/g, '')]
       : [];
     // GeoNames puts northern Vietnam in Bangkok's zone, where the airports have the country's own.
-    const area = [countryCode, findUniqueTimeZone(countryCode) ?? timeZone, kind, ...regionFields].join('|');
+    const area = [
+      countryCode,
+      findUniqueTimeZone(countryCode) ?? timeZone,
+      kind,
+      ...regionFields,
+    ].join('|');
     if (!areas.includes(area)) {
       areas.push(area);
     }

@@ -14,7 +14,9 @@ const RATES = {
 export class FakeRateProvider implements RateProvider {
   async getRateTable(): Promise<RateTable> {
     const fetchedAt = new Date().toISOString();
-    const dates = Object.fromEntries(Object.keys(RATES).map(code => [code, fetchedAt.slice(0, 10)]));
+    const dates = Object.fromEntries(
+      Object.keys(RATES).map(code => [code, fetchedAt.slice(0, 10)]),
+    );
     return { base: 'EUR', rates: RATES, dates, fetchedAt };
   }
 }

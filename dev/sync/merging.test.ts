@@ -152,7 +152,10 @@ describe.each(['phone', 'tablet'])('when the %s reconnects first', firstDeviceNa
     await renameTrip(tablet, 'Renamed');
     await syncBoth();
     for (const device of [phone, tablet]) {
-      expect([await readData(device, card), await readData(device, item)]).toEqual([card.data, item.data]);
+      expect([await readData(device, card), await readData(device, item)]).toEqual([
+        card.data,
+        item.data,
+      ]);
       expect(await listTrash(device.store)).toMatchObject([{ id: earlierCard.id }]);
       expect(await listConflicts(device.store)).toEqual([]);
     }
@@ -168,7 +171,10 @@ describe.each(['phone', 'tablet'])('when the %s reconnects first', firstDeviceNa
     await deleteRecord(phone.store, card);
     await editCard(tablet, card.id, { notes: 'Late arrival' });
     await syncBoth();
-    expect(await readData(tablet, card)).toMatchObject({ confirmation: 'NEW', notes: 'Late arrival' });
+    expect(await readData(tablet, card)).toMatchObject({
+      confirmation: 'NEW',
+      notes: 'Late arrival',
+    });
     expect(await tablet.store.listRecords('conflict')).toEqual([]);
   });
 

@@ -31,7 +31,10 @@ export async function createPlanFixture(deviceTimeZone = 'UTC'): Promise<PlanFix
   const trip = await createTripFixture(store);
   const places = await loadPlaceDirectory();
 
-  async function saveCard(id: string | null, fields: Partial<CardForm>): Promise<string | undefined> {
+  async function saveCard(
+    id: string | null,
+    fields: Partial<CardForm>,
+  ): Promise<string | undefined> {
     const base = id ? await store.getRecord('card', id) : null;
     const stops = await store.listRecords('stop');
     const form = { ...createCardForm(base?.data ?? { title: 'Card' }, stops), ...fields };
@@ -58,7 +61,12 @@ export async function createPlanFixture(deviceTimeZone = 'UTC'): Promise<PlanFix
     storeCard: fields =>
       store.runTransaction(
         transaction =>
-          transaction.createRecord('card', { type: 'other', title: 'Card', ...fields, tripId: trip.id }).id,
+          transaction.createRecord('card', {
+            type: 'other',
+            title: 'Card',
+            ...fields,
+            tripId: trip.id,
+          }).id,
       ),
     readItinerary: () => loadItinerary(store, trip),
     async readCard(id) {

@@ -32,7 +32,15 @@ export function createOfflineAppPlugins(): Plugin[] {
       sourcemap: false,
       globPatterns: ['**/*'],
       // Text recognition is large, so it is cached after the first start instead of delaying it.
-      globIgnores: ['**/*.map', '**/*.onnx', '**/ort-*.wasm', '**/*.traineddata', '**/tesseract-*', 'manifest.webmanifest', 'icon-*.png'],
+      globIgnores: [
+        '**/*.map',
+        '**/*.onnx',
+        '**/ort-*.wasm',
+        '**/*.traineddata',
+        '**/tesseract-*',
+        'manifest.webmanifest',
+        'icon-*.png',
+      ],
       maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
       navigateFallbackDenylist: [API_PATH_PATTERN],
     },

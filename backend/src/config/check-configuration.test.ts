@@ -8,7 +8,9 @@ let database;
 
 async function getLines(environment) {
   const results = await checkConfiguration(environment);
-  return Object.fromEntries(results.map(({ subject, status, detail }) => [subject, `${status} ${detail}`]));
+  return Object.fromEntries(
+    results.map(({ subject, status, detail }) => [subject, `${status} ${detail}`]),
+  );
 }
 
 beforeAll(async () => {

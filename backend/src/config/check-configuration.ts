@@ -3,7 +3,10 @@ import { findRateDate } from '@stopfolio/core/rates/rateTable';
 import { existsSync } from 'node:fs';
 import { runWithConnection } from '../database/connect-database';
 import { INDEX_PATH } from '../geo/gazetteer/index-format';
-import { createConfiguredProviders, VARIABLE_PREFIXES } from '../lookups/create-configured-providers';
+import {
+  createConfiguredProviders,
+  VARIABLE_PREFIXES,
+} from '../lookups/create-configured-providers';
 import type { LookupProviders } from '../lookups/lookup-providers';
 import { openDirectoryMediaStorage } from '../media/directory-media.storage';
 import { WEB_DIRECTORY } from './create-server-config';
@@ -76,7 +79,9 @@ async function checkSettings(environment: Environment): Promise<string> {
   ].filter(Boolean);
   return [
     settings.INVITATION_CODE ? 'registration needs the invitation code' : 'anyone can register',
-    settings.PRO_FOR_ALL_ACCOUNTS ? 'every account has Pro' : `Pro comes from ${proSources.join(', ')}`,
+    settings.PRO_FOR_ALL_ACCOUNTS
+      ? 'every account has Pro'
+      : `Pro comes from ${proSources.join(', ')}`,
   ].join('; ');
 }
 
@@ -89,7 +94,9 @@ function checkDatabase(environment: Environment): Promise<string> {
           AND has_schema_privilege('public', 'CREATE') AS "canMigrate"`);
     const { name, version, canMigrate } = rows[0];
     if (!canMigrate) {
-      throw new Error(`its user cannot create tables in database (${name}): make that user the owner`);
+      throw new Error(
+        `its user cannot create tables in database (${name}): make that user the owner`,
+      );
     }
     return `${name} on PostgreSQL ${version}`;
   });
@@ -97,7 +104,9 @@ function checkDatabase(environment: Environment): Promise<string> {
 
 async function checkMediaDirectory(environment: Environment): Promise<string> {
   const { MEDIA_DIRECTORY } = parseEnvironment(mediaEnvironmentSchema, environment);
-  const byteCount = await (await openDirectoryMediaStorage(MEDIA_DIRECTORY)).getAvailableByteCount();
+  const byteCount = await (
+    await openDirectoryMediaStorage(MEDIA_DIRECTORY)
+  ).getAvailableByteCount();
   if (byteCount < LIMITS.mediaByteCount) {
     throw new Error(`the disk of MEDIA_DIRECTORY (${MEDIA_DIRECTORY}) has no room for uploads`);
   }

@@ -16,9 +16,7 @@ import {
 export class FlightStatusClient implements FlightStatusProvider {
   private readonly client: ProviderClient<FlightStatus>;
 
-  constructor(
-    private readonly options: ProviderOptions,
-  ) {
+  constructor(private readonly options: ProviderOptions) {
     this.client = new ProviderClient({
       ...options,
       name: 'flights',
@@ -28,8 +26,6 @@ export class FlightStatusClient implements FlightStatusProvider {
   }
 
   getFlightStatus({ number, date }: FlightQuery): Promise<FlightStatus> {
-    return this.client.getResult(
-      buildProviderUrl(this.options.url, '', { number, date }),
-    );
+    return this.client.getResult(buildProviderUrl(this.options.url, '', { number, date }));
   }
 }

@@ -45,7 +45,10 @@ export function createConfiguredProviders(env: Environment): LookupProviders {
   };
 }
 
-function readProviderOptions(env: Environment, name: keyof LookupProviders): ProviderOptions | null {
+function readProviderOptions(
+  env: Environment,
+  name: keyof LookupProviders,
+): ProviderOptions | null {
   const prefix = VARIABLE_PREFIXES[name];
   const url = env[`${prefix}_URL`]?.trim();
   if (!url) {

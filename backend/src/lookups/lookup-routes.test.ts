@@ -62,11 +62,14 @@ describe('with providers', () => {
   test.each([
     ['Zermatt', 'lat=46.01998&lon=7.74863', { lat: 46.02, lon: 7.75 }, 1610],
     ['the Matterhorn', 'lat=45.97639&lon=7.65861', { lat: 45.98, lon: 7.66 }, undefined],
-  ])('the weather provider gets %s to 0.01°, and the elevation of a town', async (_name, query, ...expectedArguments) => {
-    const getForecast = jest.spyOn(providers.weather, 'getForecast');
-    await supertest(server.origin).get(`/weather?${query}`).expect(200);
-    expect(getForecast).toHaveBeenLastCalledWith(...expectedArguments);
-  });
+  ])(
+    'the weather provider gets %s to 0.01°, and the elevation of a town',
+    async (_name, query, ...expectedArguments) => {
+      const getForecast = jest.spyOn(providers.weather, 'getForecast');
+      await supertest(server.origin).get(`/weather?${query}`).expect(200);
+      expect(getForecast).toHaveBeenLastCalledWith(...expectedArguments);
+    },
+  );
 
   test.each([
     ['/geo/search', /^q:/],

@@ -85,7 +85,11 @@ export class ProviderClient<Result extends object> {
     const signal = AbortSignal.timeout(timeoutMs);
     try {
       return await axios.get<Buffer>(url, {
-        headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }), 'User-Agent': USER_AGENT },
+        headers: {
+          ...headers,
+          ...(token && { Authorization: `Bearer ${token}` }),
+          'User-Agent': USER_AGENT,
+        },
         responseType: 'arraybuffer',
         maxContentLength: MAX_RESPONSE_BYTE_COUNT,
         maxRedirects: 0,

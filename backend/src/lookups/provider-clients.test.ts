@@ -12,7 +12,11 @@ const CLIENTS = {
   geocoder: {
     sendRequest: geocoder => geocoder.searchPlaces('Gion'),
     body: { type: 'FeatureCollection', features: [] },
-    expectedRequest: { path: '/photon/api', query: { q: 'Gion', limit: '5' }, authorization: 'Bearer secret' },
+    expectedRequest: {
+      path: '/photon/api',
+      query: { q: 'Gion', limit: '5' },
+      authorization: 'Bearer secret',
+    },
     expectedResult: [],
   },
   weather: {
@@ -62,7 +66,11 @@ const CLIENTS = {
       createRateRow('GBP', 0),
       createRateRow('ARS', 900, '2026-01-01'),
     ],
-    expectedRequest: { path: '/v2/rates', query: { base: 'EUR' }, authorization: `Basic ${btoa('ana:secret')}` },
+    expectedRequest: {
+      path: '/v2/rates',
+      query: { base: 'EUR' },
+      authorization: `Basic ${btoa('ana:secret')}`,
+    },
     expectedResult: {
       base: 'EUR',
       rates: { EUR: 1, USD: 1.1, VND: 27500 },

@@ -55,10 +55,15 @@ function parseRateTable(body: Buffer): RateTable | undefined {
     return undefined;
   }
   const latestDate = rows.reduce((latest, { date }) => (date > latest ? date : latest), '');
-  const currentRows = rows.filter(({ date }) => countDaysBetween(date, latestDate) <= MAX_ROW_LAG_DAY_COUNT);
+  const currentRows = rows.filter(
+    ({ date }) => countDaysBetween(date, latestDate) <= MAX_ROW_LAG_DAY_COUNT,
+  );
   return {
     base: BASE_CURRENCY,
-    rates: { [BASE_CURRENCY]: 1, ...Object.fromEntries(currentRows.map(row => [row.quote, row.rate])) },
+    rates: {
+      [BASE_CURRENCY]: 1,
+      ...Object.fromEntries(currentRows.map(row => [row.quote, row.rate])),
+    },
     dates: Object.fromEntries(currentRows.map(row => [row.quote, row.date])),
     fetchedAt: new Date().toISOString(),
   };

@@ -78,7 +78,11 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
     test('a merge wins the tie with the version that it extends', async () => {
       const edit = createEditFixture(base, { versionId: 'ffffffff-0000-4000-8000-000000000000' });
       const stamps = { opaque: ['to the server'] };
-      const merge = createEditFixture(edit, { versionId: deriveVersionId([edit.versionId]), stamps }, 0);
+      const merge = createEditFixture(
+        edit,
+        { versionId: deriveVersionId([edit.versionId]), stamps },
+        0,
+      );
       await account.pushRecords([edit]);
       expect((await account.pushRecords([merge])).records).toMatchObject([merge]);
     });
@@ -86,8 +90,14 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
     test.each([0, 31])('a merge does not restore a record deleted %i days ago', async dayCount => {
       await account.pushRecords([createEditFixture(base, { deleted: true })]);
       server.clock.timeMs += dayCount * DAY_MS;
-      const merge = createEditFixture(base, { versionId: deriveVersionId([base.versionId]), stamps: {} }, 2000);
-      const { body } = await account.agent.post('/auth/refresh').send({ refreshToken: account.refreshToken });
+      const merge = createEditFixture(
+        base,
+        { versionId: deriveVersionId([base.versionId]), stamps: {} },
+        2000,
+      );
+      const { body } = await account.agent
+        .post('/auth/refresh')
+        .send({ refreshToken: account.refreshToken });
       account.agent.auth(body.accessToken, { type: 'bearer' });
       const { records } = await account.pushRecords([merge]);
       expect(records.filter(({ deleted }) => !deleted)).toMatchObject([

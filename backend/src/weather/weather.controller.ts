@@ -10,10 +10,15 @@ import { ForecastDto, WeatherQueryDto } from './dto/weather.dto';
 @Controller('weather')
 @LookupRoute(120)
 export class WeatherController {
-  constructor(private readonly providers: LookupProviders, private readonly geoService: GeoService) {}
+  constructor(
+    private readonly providers: LookupProviders,
+    private readonly geoService: GeoService,
+  ) {}
 
   @Get()
-  @ApiOperation({ summary: 'Current weather and the daily forecast at a position rounded to 0.01°' })
+  @ApiOperation({
+    summary: 'Current weather and the daily forecast at a position rounded to 0.01°',
+  })
   @ApiOkResponse({ type: ForecastDto })
   async getForecast(@Query() query: WeatherQueryDto): Promise<Forecast> {
     const provider = requireProvider(this.providers, 'weather');

@@ -27,7 +27,10 @@ const MIN_QUERY_LENGTH = 2;
 const MAJOR_AIRPORT_COUNT = 767;
 
 export class AirportDirectory {
-  private readonly entriesByCode = new Map<string, { airport: Airport; keywords: string; rank: number }>();
+  private readonly entriesByCode = new Map<
+    string,
+    { airport: Airport; keywords: string; rank: number }
+  >();
   private searchEntries: SearchEntry[] | undefined;
   private readonly airportsByWord = new Map<string, Airport[]>();
 

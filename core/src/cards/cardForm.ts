@@ -25,7 +25,15 @@ export const AUTOMATIC_STOP_ID = 'automatic';
  */
 export interface CardForm extends Omit<
   CardData,
-  'tripId' | 'dayDate' | 'startAt' | 'endAt' | 'provisionalEndAt' | 'chosenFields' | 'lat' | 'lon' | 'isPinChosen'
+  | 'tripId'
+  | 'dayDate'
+  | 'startAt'
+  | 'endAt'
+  | 'provisionalEndAt'
+  | 'chosenFields'
+  | 'lat'
+  | 'lon'
+  | 'isPinChosen'
 > {
   startDate: string | null;
   startTime: string | null;

@@ -196,9 +196,11 @@ test('a day outside the trip extends it or stays unscheduled, as chosen', async 
 test('coordinates found during an edit survive it, and a new address resets them', async () => {
   const { store, addCard, editCard } = await createFixture();
   const card = await addCard({ address: 'Rua Augusta 1' });
-  const renamedCard = await editCard(card, { title: 'Renamed' }, () => store.runTransaction(transaction =>
-    transaction.fillEmptyFields('card', card.id, { lat: 38.7, lon: -9.1 }),
-  ));
+  const renamedCard = await editCard(card, { title: 'Renamed' }, () =>
+    store.runTransaction(transaction =>
+      transaction.fillEmptyFields('card', card.id, { lat: 38.7, lon: -9.1 }),
+    ),
+  );
   expect(renamedCard.data).toMatchObject({ lat: 38.7, lon: -9.1 });
   expect((await editCard(renamedCard, { address: 'Rua do Ouro 2' })).data).toMatchObject({
     lat: null,
@@ -225,7 +227,12 @@ test('a moved card keeps its time and loses its old stop and day', async () => {
     endDate: '2027-08-05',
   });
   await moveCard(store, card, targetTrip.id);
-  expect((await loadResolvedCard(store, card.id)).data).toMatchObject({ startAt: '2027-06-02T19:00', tripId: targetTrip.id, dayDate: null, stopId: null });
+  expect((await loadResolvedCard(store, card.id)).data).toMatchObject({
+    startAt: '2027-06-02T19:00',
+    tripId: targetTrip.id,
+    dayDate: null,
+    stopId: null,
+  });
   expect(await store.listRecords('card', trip.id)).toEqual([]);
   await revertCardMove(store, card);
   expect((await loadResolvedCard(store, card.id)).data).toEqual(card.data);

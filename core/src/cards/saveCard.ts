@@ -59,7 +59,9 @@ export async function saveCards(
     let range: DateRange = trip.data;
     const cards: Card[] = [];
     for (const { form, base, sourceCardId = base?.id } of inputs) {
-      const source = readBaseData('card', base) ?? (sourceCardId ? (await store.getRecord('card', sourceCardId))?.data : undefined);
+      const source =
+        readBaseData('card', base) ??
+        (sourceCardId ? (await store.getRecord('card', sourceCardId))?.data : undefined);
       const otherCards = tripCards.filter(({ id }) => id !== base?.id).map(({ data }) => data);
       const context = { places, otherCards, source };
       const schedule = resolveSchedule(form, stops, context);

@@ -22,12 +22,13 @@ test.each([
   expect(parseMapLink(text)).toEqual({ lat: 35.01, lon: 135.77 });
 });
 
-test.each(['https://maps.app.goo.gl/Ab12', 'geo:0,0?q=Inn', 'https://maps.google.com/?q=95.1,200.2%'])(
-  '%j is a link without a position',
-  text => {
-    expect([containsLink(text), parseMapLink(text)]).toEqual([true, null]);
-  },
-);
+test.each([
+  'https://maps.app.goo.gl/Ab12',
+  'geo:0,0?q=Inn',
+  'https://maps.google.com/?q=95.1,200.2%',
+])('%j is a link without a position', text => {
+  expect([containsLink(text), parseMapLink(text)]).toEqual([true, null]);
+});
 
 test.each(['St. Moritz', '12/3 Sukhumvit Rd.', '35.01, 135.77'])('%j is no link', text => {
   expect(containsLink(text)).toBe(false);

@@ -48,7 +48,10 @@ export function findRate(
 }
 
 /** The date of the oldest rate among `currencies`, or without one the table's latest date. */
-export function findRateDate({ dates = {} }: RateTable, currencies: string[] = []): string | undefined {
+export function findRateDate(
+  { dates = {} }: RateTable,
+  currencies: string[] = [],
+): string | undefined {
   const [oldestDate] = currencies.flatMap(currency => dates[currency] ?? []).sort();
   return oldestDate ?? Object.values(dates).sort().at(-1);
 }

@@ -91,7 +91,17 @@ export const cardDeclaration = declareRecord(
     audience: 'allRecipients',
     references: { tripId: 'trip', stopId: 'stop' },
     mergeGroups: {
-      schedule: ['tripId', 'stopId', 'dayDate', 'startAt', 'startTimeZone', 'endAt', 'endTimeZone', 'chosenFields', 'provisionalEndAt'],
+      schedule: [
+        'tripId',
+        'stopId',
+        'dayDate',
+        'startAt',
+        'startTimeZone',
+        'endAt',
+        'endTimeZone',
+        'chosenFields',
+        'provisionalEndAt',
+      ],
       location: ['address', 'lat', 'lon', 'isPinChosen'],
       origin: ['origin', 'originCode'],
       destination: ['destination', 'destinationCode'],

@@ -4,7 +4,12 @@ import type { VersionContent } from '../records/merge/mergeVersions';
 import { parseRecordData } from '../records/recordData';
 import type { Conflict, RecordEnvelope, RecordKey } from '../records/recordTypes';
 import { getStamps } from '../records/stamps';
-import { buildPurgeStatements, buildStoreStatements, queryEnvelope, queryRecords } from './recordRows';
+import {
+  buildPurgeStatements,
+  buildStoreStatements,
+  queryEnvelope,
+  queryRecords,
+} from './recordRows';
 
 const MAX_ANCESTOR_COUNT = 50;
 

@@ -41,7 +41,12 @@ beforeEach(async () => {
 });
 
 test('a card’s draft saves only what the user changed, also after a stop was added', async () => {
-  const laterChanges = { attachments: [PDF], address: 'Rua B', lat: 3, startAt: '2027-06-02T18:00' };
+  const laterChanges = {
+    attachments: [PDF],
+    address: 'Rua B',
+    lat: 3,
+    startAt: '2027-06-02T18:00',
+  };
   await updateCard(laterChanges);
   await store.runTransaction(transaction =>
     transaction.createRecord('stop', {

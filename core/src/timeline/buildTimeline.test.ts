@@ -11,7 +11,11 @@ import { buildTimeline, isFreeDay } from './buildTimeline';
 import { resolveItinerary } from './loadItinerary';
 
 function buildTripTimeline(startDate, endDate, cardFields, stops = []) {
-  const records = { range: { startDate, endDate }, stops, cards: cardFields.map(createCardFixture) };
+  const records = {
+    range: { startDate, endDate },
+    stops,
+    cards: cardFields.map(createCardFixture),
+  };
   return buildTimeline(resolveItinerary(records, { listCandidates: () => [] }));
 }
 

@@ -16,7 +16,10 @@ export function planStopMove(stops: Stop[], stopId: string, targetIndex: number)
   }
   const route = [...oldRoute];
   route.splice(targetIndex, 0, ...route.splice(sourceIndex, 1));
-  const [firstIndex, lastIndex] = [Math.min(sourceIndex, targetIndex), Math.max(sourceIndex, targetIndex)];
+  const [firstIndex, lastIndex] = [
+    Math.min(sourceIndex, targetIndex),
+    Math.max(sourceIndex, targetIndex),
+  ];
   let previousDepart: string | undefined;
   return route.map((stop, index) => {
     let { arrive, depart } = stop.data;

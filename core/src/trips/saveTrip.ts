@@ -81,7 +81,9 @@ export async function listDateChangeEffects(
       .some(becomesOutOfRange),
   );
   return {
-    stops: sortStops(stops).filter(({ data }) => [data.arrive, data.depart].some(becomesOutOfRange)),
+    stops: sortStops(stops).filter(({ data }) =>
+      [data.arrive, data.depart].some(becomesOutOfRange),
+    ),
     unscheduledCards: affectedCards.filter(({ data }) => !findDayInTrip(data, range)),
     partlyOutsideCards: affectedCards.filter(({ data }) => findDayInTrip(data, range)),
   };

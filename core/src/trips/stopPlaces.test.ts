@@ -2,7 +2,13 @@ import { loadPlaceDirectory } from '../cities/PlaceDirectory';
 import { changeStopCountry, renameStopPlace } from './stopPlaces';
 
 const EMPTY = { name: '', countryCode: null, timeZone: null, lat: null, lon: null };
-const LISBON = { name: 'Lisbon', countryCode: 'PT', timeZone: 'Europe/Lisbon', lat: 38.7, lon: -9.1 };
+const LISBON = {
+  name: 'Lisbon',
+  countryCode: 'PT',
+  timeZone: 'Europe/Lisbon',
+  lat: 38.7,
+  lon: -9.1,
+};
 
 test.each([
   ['New York', 'US', 'America/New_York'],

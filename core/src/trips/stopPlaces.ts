@@ -69,7 +69,9 @@ export function renameStopPlace(
     oldWords.length === 0 ||
     oldWords.join('') === newWords.join('') ||
     (isVariant && ownDetails.lat === null) ||
-    places.listCandidates('name', name).some(place => estimateDistanceKm(stop, place) <= SAME_PLACE_KM);
+    places
+      .listCandidates('name', name)
+      .some(place => estimateDistanceKm(stop, place) <= SAME_PLACE_KM);
   return isSamePlace ? completeStopPlace({ ...stop, name }, otherStops, places) : ownDetails;
 }
 

@@ -26,7 +26,9 @@ export async function clearOutdatedGuesses(
   changedStops: Stop[],
 ): Promise<void> {
   const newStops = [...new Map([...stops, ...changedStops].map(stop => [stop.id, stop])).values()];
-  for (const { id, data } of stops[0] ? await store.listRecords('card', stops[0].data.tripId) : []) {
+  for (const { id, data } of stops[0]
+    ? await store.listRecords('card', stops[0].data.tripId)
+    : []) {
     const guessedFields = listGuessedFields(data, stops);
     if (guessedFields.some(field => !listGuessedFields(data, newStops).includes(field))) {
       await transaction.updateRecord('card', id, {

@@ -55,7 +55,11 @@ test('a new stop is inserted by date, and can be moved', async () => {
   expect(await listStopNames()).toEqual(['First', 'Second', 'Third']);
   await moveStop(store, firstStop, 2);
   expect(
-    sortStops(await store.listRecords('stop')).map(({ data }) => [data.name, data.arrive, data.depart]),
+    sortStops(await store.listRecords('stop')).map(({ data }) => [
+      data.name,
+      data.arrive,
+      data.depart,
+    ]),
   ).toEqual([
     ['Second', '2027-06-01', '2027-06-05'],
     ['Third', '2027-06-05', '2027-06-08'],
@@ -81,7 +85,12 @@ test('new dates reorder the route, and only a shared night is an overlap', async
 
 test('a stay that still reaches into the trip is not announced as unscheduled', async () => {
   const { store, trip, addCard } = await createFixture();
-  const stay = await addCard({ type: 'hotel', title: 'Inn', startAt: '2027-06-01', endAt: '2027-06-05' });
+  const stay = await addCard({
+    type: 'hotel',
+    title: 'Inn',
+    startAt: '2027-06-01',
+    endAt: '2027-06-05',
+  });
   expect(
     await listDateChangeEffects(store, trip, { startDate: '2027-06-03', endDate: '2027-06-10' }),
   ).toEqual({ stops: [], unscheduledCards: [], partlyOutsideCards: [stay] });

@@ -4,14 +4,7 @@ export interface Annotation {
   end: number;
 }
 
-const ROLES = [
-  'start',
-  'end',
-  'confirmation',
-  'orderNumber',
-  'flightNumber',
-  'phone',
-] as const;
+const ROLES = ['start', 'end', 'confirmation', 'orderNumber', 'flightNumber', 'phone'] as const;
 // Private-use characters mark the values, because they pass through normalization unchanged.
 const FIRST_MARKER_CODE = 0xe001;
 const END_MARKER = '\ue000';

@@ -26,7 +26,9 @@ export function createConcertTicket(seatNumber: number): TicketFixture {
       ['Date:', '18 June 2027, 20:00'],
       ['Order number:', '55018342'],
       ['Row', 'Seat'],
-      ['F', String(seatNumber)], ['Please keep this page flat and dry, so that it can be scanned at the entrance.'], ['Latecomers are let in during a suitable break.'],
+      ['F', String(seatNumber)],
+      ['Please keep this page flat and dry, so that it can be scanned at the entrance.'],
+      ['Latecomers are let in during a suitable break.'],
     ],
     barcode: { format: 'qr', text: `T-55018342-${seatNumber}` },
   };

@@ -46,16 +46,11 @@ export function listTrainingRows(
     const start = source.tokens[candidate.firstIndex]?.start ?? 0;
     const end = source.tokens[candidate.lastIndex]?.end ?? 0;
     const annotation = example.annotations.find(
-      item =>
-        roles.includes(item.role) &&
-        item.start < end && start < item.end,
+      item => roles.includes(item.role) && item.start < end && start < item.end,
     );
     return annotation?.role ?? 'other';
   };
-  const labelCandidates = (
-    candidates: Candidate[],
-    roles: string[],
-  ): TrainingRow[] =>
+  const labelCandidates = (candidates: Candidate[], roles: string[]): TrainingRow[] =>
     candidates.map(candidate => ({
       features: candidate.features,
       label: findLabel(candidate, roles),

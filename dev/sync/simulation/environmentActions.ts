@@ -15,7 +15,11 @@ export const ENVIRONMENT_ACTIONS: Action[] = [
   { weight: 30, perform: syncUnreliably },
   { weight: 3, perform: setClock },
   { weight: 2, perform: outlastTombstones, isEnabled: ({ profile }) => profile.hasDeletes },
-  { weight: 4, perform: backUpOrRestoreServer, isEnabled: ({ profile }) => profile.hasServerRestores },
+  {
+    weight: 4,
+    perform: backUpOrRestoreServer,
+    isEnabled: ({ profile }) => profile.hasServerRestores,
+  },
 ];
 
 async function syncUnreliably(simulation: Simulation, user: SimulatedUser): Promise<void> {

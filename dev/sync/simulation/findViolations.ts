@@ -37,7 +37,9 @@ async function checkConvergence(
     }
     const sql = 'SELECT media_id AS id FROM media_references';
     const references = await device.database.queryRows<{ id: string }>(sql);
-    fileMissing.push(...references.map(({ id }) => id).filter(id => !device.fileStore.files.has(id)));
+    fileMissing.push(
+      ...references.map(({ id }) => id).filter(id => !device.fileStore.files.has(id)),
+    );
   }
   return { notConverged, outboxNotEmpty, fileMissing: account.syncsMedia && fileMissing };
 }
@@ -70,7 +72,8 @@ async function checkEdits(
     duplicateItem: liveTokens.filter((token, index) => liveTokens.indexOf(token) !== index),
     disjointEditNotApplied: profile.isDisjoint && unappliedTokens,
     redundantConflict: profile.isDisjoint && conflicts.map(({ loser }) => loser.id),
-    latestDidNotWin: !profile.hasDeletes && unappliedTokens.filter(token => !lostToLaterEdit(token)),
+    latestDidNotWin:
+      !profile.hasDeletes && unappliedTokens.filter(token => !lostToLaterEdit(token)),
     removedItemReturned:
       !profile.hasDeletes &&
       liveEdits
@@ -92,7 +95,9 @@ function checkRecords({ ledger, profile }: Simulation, records: RecordEnvelope[]
     tripReturnedIncomplete:
       trip &&
       listIds(
-        records.filter(({ stamps, updatedAt }) => stamps?.deletedWithTrip && updatedAt <= trip.updatedAt),
+        records.filter(
+          ({ stamps, updatedAt }) => stamps?.deletedWithTrip && updatedAt <= trip.updatedAt,
+        ),
       ),
   };
 }

@@ -34,7 +34,10 @@ export const USER_ACTIONS: Action[] = [
   },
 ];
 
-export async function createCard({ ledger, tripId }: Simulation, user: SimulatedUser): Promise<void> {
+export async function createCard(
+  { ledger, tripId }: Simulation,
+  user: SimulatedUser,
+): Promise<void> {
   const title = ledger.createToken(user.index);
   const { id, updatedAt } = await addCard(user.device, { tripId, title });
   ledger.edits.set(title, { recordId: id, target: 'title', updatedAt });
@@ -75,7 +78,10 @@ async function saveChange(
   base: OpenedRecord,
 ): Promise<void> {
   const { ledger, profile } = simulation;
-  if (profile.isDisjoint && (user.draftBase?.id === base.id || lacksOwnEdit(simulation, user, base))) {
+  if (
+    profile.isDisjoint &&
+    (user.draftBase?.id === base.id || lacksOwnEdit(simulation, user, base))
+  ) {
     return;
   }
   const type = base.type as EditableType;
@@ -118,7 +124,9 @@ export async function toggleDeleted(simulation: Simulation, user: SimulatedUser)
     await restoreRecord(store, record);
   } else if (record && record.type !== 'emergencyInfo') {
     const records =
-      record.type === 'trip' ? await findRecords(store, { tripId: record.id, deleted: false }) : [record];
+      record.type === 'trip'
+        ? await findRecords(store, { tripId: record.id, deleted: false })
+        : [record];
     records.forEach(deletedRecord => simulation.ledger.recordDeletion(deletedRecord));
     await deleteRecord(store, record);
   }

@@ -80,7 +80,11 @@ export class ModelGraph {
       .filter(([name]) => usedNames.has(name))
       .map(([name, tensor]) => {
         const values = this.findConstant(name)?.values;
-        return { ...tensor, name, rawData: values ? new Uint8Array(values.buffer) : tensor.rawData };
+        return {
+          ...tensor,
+          name,
+          rawData: values ? new Uint8Array(values.buffer) : tensor.rawData,
+        };
       });
     return ModelProto.encode({
       ...this.model,

@@ -19,8 +19,16 @@ const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durati
 /** Runs the last injected script in a page that has `handleRequest`, or lacks it. */
 async function runScript(handleRequest) {
   const bridge = { postMessage: data => getProps().onMessage({ nativeEvent: { data } }) };
-  const handler = handleRequest && (request => bridge.postMessage(JSON.stringify({ type: 'result', result: handleRequest(request) })));
-  new Function('window', 'handleRequest', 'ReactNativeWebView', mockInjectJavaScript.mock.lastCall[0])({ handleRequest: handler }, handler, bridge);
+  const handler =
+    handleRequest &&
+    (request =>
+      bridge.postMessage(JSON.stringify({ type: 'result', result: handleRequest(request) })));
+  new Function(
+    'window',
+    'handleRequest',
+    'ReactNativeWebView',
+    mockInjectJavaScript.mock.lastCall[0],
+  )({ handleRequest: handler }, handler, bridge);
   await advanceTime(0);
 }
 
@@ -35,11 +43,17 @@ beforeEach(() => {
 });
 
 test('runs requests in turn in one page, which cannot navigate, and closes it when idle', async () => {
-  const results = Promise.all([phoneDocumentDecoder.decodePdf(Uint8Array.of(255)), phoneDocumentDecoder.decodeBarcodes(Uint8Array.of(0))]);
+  const results = Promise.all([
+    phoneDocumentDecoder.decodePdf(Uint8Array.of(255)),
+    phoneDocumentDecoder.decodeBarcodes(Uint8Array.of(0)),
+  ]);
   await loadPage();
   await runScript(request => request);
   await runScript(request => request);
-  expect(await results).toEqual([{ method: 'decodePdf', base64: '/w==' }, { method: 'decodeBarcodes', base64: 'AA==' }]);
+  expect(await results).toEqual([
+    { method: 'decodePdf', base64: '/w==' },
+    { method: 'decodeBarcodes', base64: 'AA==' },
+  ]);
   expect(getProps().onShouldStartLoadWithRequest({ url: 'https://example.com' })).toBe(false);
   expect(screen.toJSON()).not.toBeNull();
   await advanceTime(10_000);

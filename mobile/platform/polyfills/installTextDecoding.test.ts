@@ -7,10 +7,18 @@ test('reads a Japanese mail and its pass with React Native’s Blob and no TextD
   globalThis.Blob = NativeBlob;
   expect(() => new Blob([Uint8Array.of(1)])).toThrow('not supported');
   expect(globalThis.TextDecoder).toBeUndefined();
-  const mail = buildMail({ charset: 'iso-2022-jp', text: '\x1b$BEl5~\x1b(B', attachments: [{ name: 'a.pkpass', bytes: buildSamplePass() }] });
+  const mail = buildMail({
+    charset: 'iso-2022-jp',
+    text: '\x1b$BEl5~\x1b(B',
+    attachments: [{ name: 'a.pkpass', bytes: buildSamplePass() }],
+  });
   const loadTextDecoding = () => import('./installTextDecoding');
 
-  const results = await Promise.all([mail, buildMail({ charset: 'shift_jis', text: Buffer.from('938c8b9e', 'hex') })].map(bytes => readTestFiles([bytes], { allowsSmartPaste: false }, { loadTextDecoding })));
+  const results = await Promise.all(
+    [mail, buildMail({ charset: 'shift_jis', text: Buffer.from('938c8b9e', 'hex') })].map(bytes =>
+      readTestFiles([bytes], { allowsSmartPaste: false }, { loadTextDecoding }),
+    ),
+  );
 
   expect(results).toMatchObject([
     { problems: [], cards: [{ form: { flightNumber: 'TP574' } }] },

@@ -1,7 +1,10 @@
 import { rebaseDraft } from './editorDraft';
 
 const opened = { base: { id: 'a', versionId: '1' }, openedValues: { title: 'Inn', files: [] } };
-const latest = { base: { id: 'a', versionId: '2' }, openedValues: { title: 'Inn', files: ['pdf'] } };
+const latest = {
+  base: { id: 'a', versionId: '2' },
+  openedValues: { title: 'Inn', files: ['pdf'] },
+};
 
 test('a draft shows what changed in its record meanwhile', () => {
   expect(rebaseDraft({ ...opened, values: { title: 'Typed', files: [] } }, latest)).toEqual({

@@ -35,7 +35,9 @@ export class Gazetteer {
     indexByteCount: number,
   ) {
     const footerStart = indexByteCount - FOOTER_LENGTH;
-    this.directory = JSON.parse(readText(Number(readText(footerStart, indexByteCount)), footerStart));
+    this.directory = JSON.parse(
+      readText(Number(readText(footerStart, indexByteCount)), footerStart),
+    );
     this.nameIndex = new NameIndex(this.directory.blocks, readText);
   }
 
@@ -46,7 +48,10 @@ export class Gazetteer {
     const ranking = new Ranking();
     this.nameIndex.visitExactMatches(getAirportKey(name.replace(/airport$/, '')), (offset, score) =>
       // "GOA" is Genoa's airport, but "Goa" is in India.
-      ranking.addEntry(offset, /\p{Lu}{3}/u.test(query) ? Infinity : score - LOWERCASE_CODE_PENALTY),
+      ranking.addEntry(
+        offset,
+        /\p{Lu}{3}/u.test(query) ? Infinity : score - LOWERCASE_CODE_PENALTY,
+      ),
     );
     this.nameIndex.visitPrefixMatches(name, (offset, score, isExact) =>
       ranking.addEntry(offset, isExact ? score : score - PREFIX_PENALTY),
@@ -81,8 +86,13 @@ export class Gazetteer {
   /** Whether the normalized `qualifier` begins the entry's region, its country, or both in order. */
   private matchesQualifier({ place, regionCode }: IndexedEntry, qualifier: string): boolean {
     const countryNames = this.directory.countryNames[place.countryCode ?? ''] ?? [''];
-    return ['', normalizeSearchText(place.region), regionCode?.toLowerCase() ?? '', place.kind].some(
-      prefix => countryNames.some(countryName => (prefix + countryName).startsWith(qualifier)),
+    return [
+      '',
+      normalizeSearchText(place.region),
+      regionCode?.toLowerCase() ?? '',
+      place.kind,
+    ].some(prefix =>
+      countryNames.some(countryName => (prefix + countryName).startsWith(qualifier)),
     );
   }
 
@@ -98,8 +108,14 @@ class Ranking {
 
   readonly addEntry = (entryOffset: number, score: number): void => {
     const minScore = this.rows[MAX_PLACE_COUNT - 1]?.score ?? -Infinity;
-    if (score > minScore && !this.rows.some(row => row.entryOffset === entryOffset && row.score >= score)) {
-      this.rows = [...this.rows.filter(row => row.entryOffset !== entryOffset), { entryOffset, score }]
+    if (
+      score > minScore &&
+      !this.rows.some(row => row.entryOffset === entryOffset && row.score >= score)
+    ) {
+      this.rows = [
+        ...this.rows.filter(row => row.entryOffset !== entryOffset),
+        { entryOffset, score },
+      ]
         .sort((left, right) => right.score - left.score)
         .slice(0, MAX_PLACE_COUNT);
     }

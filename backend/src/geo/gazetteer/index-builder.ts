@@ -45,7 +45,10 @@ export class IndexBuilder {
 
   finishIndex(): Buffer {
     const rows = this.nameRows.sort();
-    const directory: IndexDirectory = { blocks: [], countryNames: Object.fromEntries(COUNTRY_NAMES) };
+    const directory: IndexDirectory = {
+      blocks: [],
+      countryNames: Object.fromEntries(COUNTRY_NAMES),
+    };
     for (let index = 0; index < rows.length; index += BLOCK_ROW_COUNT) {
       const range = this.appendText(rows.slice(index, index + BLOCK_ROW_COUNT).join(''));
       directory.blocks.push({ firstRow: rows[index] as string, ...range });

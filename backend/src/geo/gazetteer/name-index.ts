@@ -45,7 +45,7 @@ export class NameIndex {
   private visitRows(name: string, terminator: string, visitMatch: NameVisitor): void {
     const rows = this.readRows(name + terminator);
     const pattern = `\n${name}${terminator}`;
-    for (let rowStart = rows.indexOf(pattern); rowStart >= 0; ) {
+    for (let rowStart = rows.indexOf(pattern); rowStart >= 0;) {
       const nameEnd = rows.indexOf('\t', rowStart);
       const offsetEnd = rows.indexOf('\t', nameEnd + 1);
       const rowEnd = rows.indexOf('\n', offsetEnd);

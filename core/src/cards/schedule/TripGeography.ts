@@ -101,7 +101,9 @@ export class TripGeography {
       }
       const [name, qualifier] = splitPlaceParts(text);
       const namedStop =
-        name && !qualifier && this.findStopByName([name], [...this.listStopsOn(date), ...this.stops]);
+        name &&
+        !qualifier &&
+        this.findStopByName([name], [...this.listStopsOn(date), ...this.stops]);
       if (namedStop && namedStop.timeZone) {
         return namedStop;
       }
@@ -119,7 +121,8 @@ export class TripGeography {
       }
       const candidates = this.listCandidates('name', text);
       const place =
-        selectPlace(candidates, context) ?? selectPlace(candidates, this.createContext(date, reach));
+        selectPlace(candidates, context) ??
+        selectPlace(candidates, this.createContext(date, reach));
       return place && this.attachStop(place, date);
     };
     return { start: locateEnd(start, end), end: locateEnd(end, start) };

@@ -130,7 +130,11 @@ const listLegs = count =>
 test('reads every leg up to the limit', () => {
   const cards = readCards(listLegs(LIMITS.textBookingCount));
   expect(cards).toHaveLength(100);
-  expect(cards[99]).toMatchObject({ flightNumber: 'LH199', originCode: 'JFK', startDate: '2027-09-08' });
+  expect(cards[99]).toMatchObject({
+    flightNumber: 'LH199',
+    originCode: 'JFK',
+    startDate: '2027-09-08',
+  });
 });
 
 test.each([101, 1900])('refuses %i legs, and states the limit', count => {

@@ -69,7 +69,9 @@ function extractSections(source: TokenizedText, context: ExtractionContext): Boo
   const preamble = sections.find(({ kind }) => !kind)?.tokens ?? [];
   const { confirmation } = selectCodes({ ...source, tokens: preamble }, 'hotel');
   const bookings = sections
-    .flatMap(({ kind, tokens }) => (kind ? splitReservations(collectEvidence({ ...source, tokens }, kind)) : []))
+    .flatMap(({ kind, tokens }) =>
+      kind ? splitReservations(collectEvidence({ ...source, tokens }, kind)) : [],
+    )
     .flatMap(evidence => assembleBookings(evidence, context));
   bookings.forEach(({ fields }) => (fields.confirmation ??= confirmation));
   return bookings;

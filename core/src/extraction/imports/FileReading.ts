@@ -160,10 +160,13 @@ export class FileReading {
   ): Promise<Findings> {
     const results: (Findings & { original: OriginalFile })[] = [];
     for (const file of sortAttachmentsFirst(enclosedFiles)) {
- // A broken logo is not worth a message.
- const reading = file.isInline ? new FileReading() : this;
+      // A broken logo is not worth a message.
+      const reading = file.isInline ? new FileReading() : this;
       if (++this.partCount > LIMITS.importPartCount || depth >= MAX_DEPTH) {
-        reading.reportError(original, new ImportError('tooManyParts',
+        reading.reportError(
+          original,
+          new ImportError(
+            'tooManyParts',
             `partCount (${this.partCount}) or depth (${depth}) exceeds its limit`,
           ),
         );

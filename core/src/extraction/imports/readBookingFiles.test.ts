@@ -94,9 +94,13 @@ test.each(TEXT_FILE_SAMPLES)(
     const property = fc.asyncProperty(
       createMutationArbitrary(await buildBytes(name.startsWith('hotel') ? 0 : 1)),
       async bytes => {
-        expect(['emptyFile', 'damagedBookingFile', 'unsupportedBookingFile', 'markupTooLarge', 'fileTooLarge']).toEqual(
-          expect.arrayContaining(await expectClearOutcome(bytes)),
-        );
+        expect([
+          'emptyFile',
+          'damagedBookingFile',
+          'unsupportedBookingFile',
+          'markupTooLarge',
+          'fileTooLarge',
+        ]).toEqual(expect.arrayContaining(await expectClearOutcome(bytes)));
       },
     );
     await fc.assert(property, { seed: SEED, numRuns: 100 });

@@ -19,7 +19,10 @@ import { findTip } from './total/findCharges';
 
 /** Reads an expense from the text boxes of any engine. `total` is null when there is no receipt. */
 export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedReceipt {
-  const { countryCode, rows, amounts, total, tax, itemization, currency, date } = readFigures(boxes, context);
+  const { countryCode, rows, amounts, total, tax, itemization, currency, date } = readFigures(
+    boxes,
+    context,
+  );
   const refund = total && detectRefund(rows, total);
   const formatUnsigned = (value: number): string =>
     serializeThousandths(value, currency?.value ?? '');
@@ -44,7 +47,8 @@ export function parseReceipt(boxes: TextBox[], context: ReceiptContext): ParsedR
     total: findings.total?.value ?? null,
     currency: currency?.value ?? null,
     date: date?.value ?? null,
-    merchant: merchant && (isTraditional ? restoreTraditionalForms(merchant.value) : merchant.value),
+    merchant:
+      merchant && (isTraditional ? restoreTraditionalForms(merchant.value) : merchant.value),
     tax: findings.tax?.value ?? null,
     tip: findings.tip?.value ?? null,
     category: findCategory(merchant?.value ?? '', joinRows(rows)),

@@ -45,7 +45,10 @@ const RULE_PATTERN = /^\S{0,3}[#=]{6,}\D*$/;
 export function readFigures(boxes: TextBox[], context: ReceiptContext): Figures {
   const levelRows = readRows(boxes, 0);
   const text = joinRows(levelRows);
-  const countries = rankCountries(text, [context.countryCode, ...(context.otherCountryCodes ?? [])]);
+  const countries = rankCountries(text, [
+    context.countryCode,
+    ...(context.otherCountryCodes ?? []),
+  ]);
   const countryCode = countries[0]?.countryCode ?? null;
   const date = findDate(levelRows, countryCode, context);
   const classifyLabel = createLabelClassifier(text);
@@ -58,7 +61,8 @@ export function readFigures(boxes: TextBox[], context: ReceiptContext): Figures 
     .filter(rows => joinRows(rows) !== text)
     .map(parseRows)
     .reduce((best, other) => {
-      const isBetter = (!isSettled && isBetterTotal(other.total, best.total)) || pairsMoreItems(other, best);
+      const isBetter =
+        (!isSettled && isBetterTotal(other.total, best.total)) || pairsMoreItems(other, best);
       return isBetter ? other : best;
     }, figures);
 
@@ -106,7 +110,10 @@ function countUnpairedItems({ itemization }: Figures): number {
 function readRows(boxes: TextBox[], columnOffset: number): ReceiptRow[] {
   const usableBoxes = boxes
     .filter(
-      ({ text, corners }) => text.trim() && !RULE_PATTERN.test(text) && corners.every(({ x, y }) => Number.isFinite(x + y)),
+      ({ text, corners }) =>
+        text.trim() &&
+        !RULE_PATTERN.test(text) &&
+        corners.every(({ x, y }) => Number.isFinite(x + y)),
     )
     .slice(0, MAX_BOX_COUNT)
     .map(box => ({ ...box, text: box.text.slice(0, MAX_BOX_TEXT_LENGTH) }));

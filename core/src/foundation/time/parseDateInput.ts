@@ -25,7 +25,10 @@ export function parseDateInput(
   text: string,
   { earliestDate, isMonthFirst }: DateInputContext,
 ): string | undefined {
-  const cleanText = text.normalize('NFKC').replace(/\p{Cf}/gu, '').toLowerCase();
+  const cleanText = text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .toLowerCase();
   const numbers = (cleanText.match(/\d+/g) ?? []).map(Number);
   const [word, ...otherWords] = (cleanText.match(/\p{L}+/gu) ?? []).filter(
     token => !IGNORED_WORD_PATTERN.test(token),

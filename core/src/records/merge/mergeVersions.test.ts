@@ -20,7 +20,9 @@ const createVersion = data =>
 const editVersion = (version, timeMs, patch) =>
   stampEdit(version, { ...version.data, ...patch }, formatStamp(timeMs, randomUUID()));
 const createContacts = labels => [...labels].map(label => ({ label, phone: '' }));
-const contactsArbitrary = fc.array(fc.constantFrom(...'abcde'), { maxLength: 6 }).map(createContacts);
+const contactsArbitrary = fc
+  .array(fc.constantFrom(...'abcde'), { maxLength: 6 })
+  .map(createContacts);
 
 test('an edit of a list, even one with equal items, merges into its base unchanged', () => {
   fc.assert(
@@ -54,16 +56,20 @@ test('a long history keeps its oldest stamp, so the original value is not report
   expect(listLostUnits(base, version)).toEqual([]);
 });
 
-test.each(['#vaccination', 'doctors/1'])('an edit of the newer unit %s is not taken as seen', key => {
-  const base = createVersion({});
-  const units = { [key]: [formatStamp(2000, randomUUID())] };
-  const newer = { ...base, stamps: { ...base.stamps, units } };
-  expect(hasUndeclaredEdit(newer, mergeVersions(base, newer))).toBe(true);
-});
+test.each(['#vaccination', 'doctors/1'])(
+  'an edit of the newer unit %s is not taken as seen',
+  key => {
+    const base = createVersion({});
+    const units = { [key]: [formatStamp(2000, randomUUID())] };
+    const newer = { ...base, stamps: { ...base.stamps, units } };
+    expect(hasUndeclaredEdit(newer, mergeVersions(base, newer))).toBe(true);
+  },
+);
 
-test.each([[], { base: 'zzzzzzzzzz-00000000', units: {} }, { units: { title: [] } }].map(value => [value]))(
-  'the invalid stamps %j are dropped',
-  stamps => expect(optionalStampsSchema.parse(stamps)).toBeUndefined(),
+test.each(
+  [[], { base: 'zzzzzzzzzz-00000000', units: {} }, { units: { title: [] } }].map(value => [value]),
+)('the invalid stamps %j are dropped', stamps =>
+  expect(optionalStampsSchema.parse(stamps)).toBeUndefined(),
 );
 
 test.each(RECORD_TYPES)('no field of %s is in two groups or lists', type => {

@@ -18,7 +18,9 @@ async function storeNewerCard(store) {
     transportMode: 'hovercraft',
     title: 'Crossing',
     attachments: [{ mediaId: randomUUID(), mimeType: 'video/mp4', name: 'Deck', byteCount: 1 }],
-    travelers: [{ id: randomUUID(), name: 'Ana', barcode: { format: 'maxiCode', payload: 'QQ==' } }],
+    travelers: [
+      { id: randomUUID(), name: 'Ana', barcode: { format: 'maxiCode', payload: 'QQ==' } },
+    ],
   };
   const card = { ...trip, type: 'card', id: randomUUID(), data };
   await storeRecord(store, card);

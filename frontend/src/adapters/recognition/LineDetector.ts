@@ -2,7 +2,15 @@ import { removeStrayText } from '@stopfolio/core/extraction/receipts/layout/remo
 import { encloseText, getTextTilt } from '@stopfolio/core/extraction/receipts/layout/textGeometry';
 import type { RgbaImage } from '@stopfolio/core/foundation/adapters/ImageProcessor';
 import type { TextCorners } from '@stopfolio/core/foundation/adapters/TextRecognizer';
-import { containsPoint, FULL_IMAGE_CORNERS, getArea, getDistance, mapCorners, scaleCorners, type Quadrilateral } from '@stopfolio/core/foundation/geometry';
+import {
+  containsPoint,
+  FULL_IMAGE_CORNERS,
+  getArea,
+  getDistance,
+  mapCorners,
+  scaleCorners,
+  type Quadrilateral,
+} from '@stopfolio/core/foundation/geometry';
 import * as ort from 'onnxruntime-web/wasm';
 import { findTextLines } from './findTextLines';
 import { getLineAspect, getMedianHeight } from './lineMeasures';

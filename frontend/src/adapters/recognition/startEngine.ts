@@ -10,7 +10,11 @@ import type { Language, ScriptModel } from './scripts/scriptModels';
 export interface Engine {
   recognizePage(bytes: Uint8Array, controls: ReadingControls): Promise<RecognizedPage>;
   /** Resolves to the page's own boxes when the script's language data is not cached. */
-  readScript(page: RecognizedPage, model: ScriptModel, controls: ReadingControls): Promise<LineBox[]>;
+  readScript(
+    page: RecognizedPage,
+    model: ScriptModel,
+    controls: ReadingControls,
+  ): Promise<LineBox[]>;
   stopEngine(): void;
 }
 

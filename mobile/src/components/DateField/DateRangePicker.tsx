@@ -45,7 +45,10 @@ export function DateRangePicker({ value, onPick }: DateRangePickerProps): ReactN
     if (activeEnd === 'endDate' && startDate && startDate <= date) {
       onPick({ startDate, endDate: date });
     } else {
-      setPickedDates({ startDate: date, endDate: endDate && endDate >= date ? endDate : undefined });
+      setPickedDates({
+        startDate: date,
+        endDate: endDate && endDate >= date ? endDate : undefined,
+      });
       setTexts({});
       setIsSubmitted(false);
       setActiveEnd('endDate');

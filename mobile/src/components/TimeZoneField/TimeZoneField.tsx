@@ -23,7 +23,11 @@ export interface TimeZoneFieldProps extends PickedValueProps {
   placeName?: string | null;
 }
 
-export function TimeZoneField({ countryCode, placeName, ...fieldProps }: TimeZoneFieldProps): ReactNode {
+export function TimeZoneField({
+  countryCode,
+  placeName,
+  ...fieldProps
+}: TimeZoneFieldProps): ReactNode {
   const options = useMemo(
     () =>
       [...OPTIONS].sort(

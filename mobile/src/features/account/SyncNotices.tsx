@@ -16,7 +16,10 @@ export function SyncNotices(): ReactNode {
         <Notice
           tone="warning"
           message={t('trash:conflicts.waiting', { count: conflictCount })}
-          action={{ label: t('trash:conflicts.review'), onPress: () => navigation.navigate('Trash') }}
+          action={{
+            label: t('trash:conflicts.review'),
+            onPress: () => navigation.navigate('Trash'),
+          }}
         />
       )}
       {rejectedCount > 0 && (

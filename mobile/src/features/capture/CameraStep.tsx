@@ -45,7 +45,9 @@ export function CameraStep({
   const [isCapturing, startCapturing] = useTransition();
   const camera = state?.status === 'ready' ? state : undefined;
   const failureStatus = state?.status === 'ready' ? undefined : state?.status;
-  const takePhoto = useAction(async () => camera && onPhoto(await camera.takePhoto(), takesSeveral));
+  const takePhoto = useAction(
+    async () => camera && onPhoto(await camera.takePhoto(), takesSeveral),
+  );
   const showsCount = pageCount > 0 || takesSeveral;
 
   const controls = (
@@ -73,7 +75,11 @@ export function CameraStep({
             <PillButton variant="outlined" label={t('common:done')} onPress={onClose} />
           ) : (
             subject === 'receipt' && (
-              <IconButton icon={CopyPlus} label={t('camera.several')} onPress={() => setTakesSeveral(true)} />
+              <IconButton
+                icon={CopyPlus}
+                label={t('camera.several')}
+                onPress={() => setTakesSeveral(true)}
+              />
             )
           )}
         </Column>

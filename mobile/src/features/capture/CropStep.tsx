@@ -79,12 +79,14 @@ export function CropStep({
         {t(isUncropped ? 'crop.notFound' : detectedCorners ? 'crop.found' : 'crop.adjust')}
       </AppText>
       <Row gap="sm" align="stretch">
-        {rejection && (<TileButton
-          {...tileProps}
-          icon={rejection.kind === 'retake' ? Camera : SkipForward}
-          label={t(`crop.${rejection.kind}`)}
-          onPress={rejection.onPress}
-        />)}
+        {rejection && (
+          <TileButton
+            {...tileProps}
+            icon={rejection.kind === 'retake' ? Camera : SkipForward}
+            label={t(`crop.${rejection.kind}`)}
+            onPress={rejection.onPress}
+          />
+        )}
         <TileButton
           {...tileProps}
           icon={RotateCw}

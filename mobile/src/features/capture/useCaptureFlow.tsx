@@ -75,9 +75,10 @@ export function useCaptureFlow({
   /** Resolves to the pictures among `files`, which stay unreleased for their crop. */
   async function importPages(files: IncomingFile[], isFromCamera: boolean): Promise<PendingPage[]> {
     const pendingPages: PendingPage[] = [];
-    const retainedFiles = files.map(
-      (file): IncomingFile => ({ ...file, releaseFile: async () => {} }),
-    );
+    const retainedFiles = files.map((file): IncomingFile => ({
+      ...file,
+      releaseFile: async () => {},
+    }));
     await importFiles(retainedFiles, async (page, retainedFile) => {
       await addPage(page);
       const file = files[retainedFiles.indexOf(retainedFile)];

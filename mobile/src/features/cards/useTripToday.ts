@@ -10,7 +10,8 @@ export function useTripToday(itinerary: Itinerary | undefined): string {
   const nowMs = useCurrentTimeMs();
   const deviceToday = useToday();
   return useMemo(
-    () => (itinerary ? getTripDateTime(itinerary, nowMs, clock.getTimeZone()).slice(0, 10) : deviceToday),
+    () =>
+      itinerary ? getTripDateTime(itinerary, nowMs, clock.getTimeZone()).slice(0, 10) : deviceToday,
     [itinerary, nowMs, clock, deviceToday],
   );
 }

@@ -65,8 +65,8 @@ function SuggestionList({ query, onSelect, fallbackHint }: PlaceSuggestionsProps
 
   const cities = usePlaceDirectory()?.cities.searchCities(query, MAX_SUGGESTION_COUNT);
   if (!cities) {
- return null;
- }
+    return null;
+  }
   const places = mergeSuggestions(cities, blocker ? [] : serverPlaces);
 
   if (places.length === 0) {

@@ -1,4 +1,8 @@
-import { isImageAttachment, UNKNOWN_MIME_TYPE, type Attachment } from '@stopfolio/core/records/attachment';
+import {
+  isImageAttachment,
+  UNKNOWN_MIME_TYPE,
+  type Attachment,
+} from '@stopfolio/core/records/attachment';
 import FileText from 'lucide-react-native/icons/file-text';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';

@@ -21,7 +21,11 @@ export interface CaptureButtonsProps {
   isMainAction: boolean;
 }
 
-export function CaptureButtons({ tripId, opensCamera, isMainAction }: CaptureButtonsProps): ReactNode {
+export function CaptureButtons({
+  tripId,
+  opensCamera,
+  isMainAction,
+}: CaptureButtonsProps): ReactNode {
   const { t } = useTranslation('receipts');
   const navigation = useAppNavigation();
   const { store, adapters } = useServices();

@@ -46,7 +46,8 @@ export function ReviewForm({ scan, context, onFinished }: ReviewFormProps): Reac
     draftKey: REVIEW_DRAFT_PREFIX + scan.id,
     initialValues,
     errorNamespace: 'budget',
-    save: draft => saveReceiptExpense(store, adapters, { scan, draft, context, defaultTitle: t('receipt') }),
+    save: draft =>
+      saveReceiptExpense(store, adapters, { scan, draft, context, defaultTitle: t('receipt') }),
     onSaved({ data }) {
       showSnackbar({
         text: t('review.saved', { amount: formatMoney(data.amount, data.currency) }),

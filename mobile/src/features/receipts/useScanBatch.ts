@@ -57,7 +57,12 @@ export function useScanBatch(trip: Trip, scans: ReceiptScan[]): ScanBatch {
     setSavingEntries(entries);
     try {
       for (const { scan, draft } of readyEntries) {
-        await saveReceiptExpense(store, adapters, { scan, draft, context, defaultTitle: t('receipt') });
+        await saveReceiptExpense(store, adapters, {
+          scan,
+          draft,
+          context,
+          defaultTitle: t('receipt'),
+        });
       }
     } finally {
       setSavingEntries(null);

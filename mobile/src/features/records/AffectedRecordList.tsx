@@ -28,12 +28,7 @@ export function AffectedRecordList({ records }: AffectedRecordListProps): ReactN
             caption={formatDateRange(data.arrive, data.depart)}
           />
         ) : (
-          <ListRow
-            key={id}
-            icon={Ticket}
-            title={data.title}
-            caption={formatCardDate(data)}
-          />
+          <ListRow key={id} icon={Ticket} title={data.title} caption={formatCardDate(data)} />
         ),
       )}
     </View>

@@ -57,7 +57,9 @@ export function StopList({ trip, stops }: StopListProps): ReactNode {
             trip={trip}
             stop={stop}
             stopNumber={index + 1}
- overlappingStops={listOverlappingStops(stop.data, stops).filter(other => other !== stop)}
+            overlappingStops={listOverlappingStops(stop.data, stops).filter(
+              other => other !== stop,
+            )}
             handle={
               stops.length > 1 && (
                 <ReorderHandle

@@ -24,7 +24,13 @@ export interface StopPanelProps {
   handle: ReactNode;
 }
 
-export function StopPanel({ trip, stop, stopNumber, overlappingStops, handle }: StopPanelProps): ReactNode {
+export function StopPanel({
+  trip,
+  stop,
+  stopNumber,
+  overlappingStops,
+  handle,
+}: StopPanelProps): ReactNode {
   const { t } = useTranslation('trips');
   const { colors } = useTheme();
   const navigation = useAppNavigation();
@@ -56,7 +62,13 @@ export function StopPanel({ trip, stop, stopNumber, overlappingStops, handle }: 
           </AppText>
         )}
         <ConflictBadge recordId={stop.id} />
-{overlappingStops.length > 0 && <AppText variant="help" color="warningText">{t('stops.overlap', { names: overlappingStops.map(({ data }) => data.name).join(', ') })}</AppText>}
+        {overlappingStops.length > 0 && (
+          <AppText variant="help" color="warningText">
+            {t('stops.overlap', {
+              names: overlappingStops.map(({ data }) => data.name).join(', '),
+            })}
+          </AppText>
+        )}
       </ListRow>
       <StopForecast stop={stop} />
     </Panel>

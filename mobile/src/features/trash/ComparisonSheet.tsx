@@ -30,7 +30,9 @@ export function ComparisonSheet({ details, onClose }: ComparisonSheetProps): Rea
   const offerUndo = (text: string, undoResolution: UndoResolution | null): void =>
     showSnackbar({
       text,
-      action: undoResolution ? { label: tCommon('undo'), onPress: () => runUndo(undoResolution) } : undefined,
+      action: undoResolution
+        ? { label: tCommon('undo'), onPress: () => runUndo(undoResolution) }
+        : undefined,
     });
   const keepCurrent = useAction(async () => {
     onClose();

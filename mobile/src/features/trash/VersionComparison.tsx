@@ -73,7 +73,9 @@ function LostValueRow({ details, value, onRestore }: LostValueRowProps): ReactNo
   }
   const attachments = differences
     .filter(({ field }) => findField(type, field)?.kind.startsWith('attachment'))
-    .flatMap(({ winnerValue = [], loserValue }) => [loserValue, winnerValue].flat() as Attachment[]);
+    .flatMap(
+      ({ winnerValue = [], loserValue }) => [loserValue, winnerValue].flat() as Attachment[],
+    );
   return (
     <Column gap="xs" style={[styles.value, { borderColor: colors.border }]}>
       {rows.map(({ label, ...columns }) => (

@@ -45,7 +45,11 @@ export function useDateChangeQuestion(): DateChangeQuestion {
       title: t('dateChange.title'),
       message: t('dateChange.message'),
       details: effectKinds.map(kind => (
-<Column key={kind} gap="xs"><AppText variant="label">{t(`dateChange.${kind}`)}</AppText><AffectedRecordList records={effects[kind]} /></Column>)),
+        <Column key={kind} gap="xs">
+          <AppText variant="label">{t(`dateChange.${kind}`)}</AppText>
+          <AffectedRecordList records={effects[kind]} />
+        </Column>
+      )),
       choices: [
         { value: 'keep', label: t('dateChange.keep') },
         ...(shiftDayCount === 0 ? [] : [shiftChoice]),

@@ -11,7 +11,13 @@ export const media = {
     removed: 'File removed',
     closedEarly: 'The form closed before every file was added. Edit it to add the rest.',
   },
-  attachment: { photo: 'Photo {{number}}', pdf: 'PDF', file: 'File', open: 'Open {{name}}', needsUpdate: 'Update Stopfolio to open this file.' },
+  attachment: {
+    photo: 'Photo {{number}}',
+    pdf: 'PDF',
+    file: 'File',
+    open: 'Open {{name}}',
+    needsUpdate: 'Update Stopfolio to open this file.',
+  },
   cover: {
     help: 'Without a photo, the cover shows your route.',
     choose: 'Choose photo',

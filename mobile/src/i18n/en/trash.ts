@@ -19,7 +19,8 @@ export const trash = {
     notice: 'This was changed in two places. The other version was kept too.',
     tripNotice: 'This trip’s details were changed in two places. The other version was kept too.',
     compare: 'Compare versions',
-    message: 'Only these details differ. What you don’t keep stays in Recently deleted for 30 days.',
+    message:
+      'Only these details differ. What you don’t keep stays in Recently deleted for 30 days.',
     deletedMessage: 'It was deleted on one device and edited on another.',
     current: 'Current',
     other: 'Other version',

@@ -69,7 +69,8 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
   // The centre of an untouched map is not a position that the user chose.
   const position = isMoved || isLocated || hasPin ? camera.center : null;
   const isLink = containsLink(query);
-  const isSearching = query.trim().length >= MIN_PLACE_QUERY_LENGTH && !isLink && !parseCoordinates(query);
+  const isSearching =
+    query.trim().length >= MIN_PLACE_QUERY_LENGTH && !isLink && !parseCoordinates(query);
 
   const savePin = useAction(async (newPosition: Coordinates | null) => {
     setIsSaving(true);
@@ -103,13 +104,21 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
           <AppText variant="caption" align="center">
             {position ? formatCoordinates(position) : t('pin.noPosition')}
           </AppText>
-          <PillButton label={t('pin.save')} isBusy={isSaving} onPress={() => (position ? savePin(position) : navigation.goBack())} />
-{hasPin && <PillButton variant="text" label={t('pin.remove')} onPress={() => savePin(null)} />}
+          <PillButton
+            label={t('pin.save')}
+            isBusy={isSaving}
+            onPress={() => (position ? savePin(position) : navigation.goBack())}
+          />
+          {hasPin && (
+            <PillButton variant="text" label={t('pin.remove')} onPress={() => savePin(null)} />
+          )}
         </>
       }>
       <Column fills style={styles.content}>
         <SearchField label={t('pin.search')} value={query} onChange={changeQuery} />
-        {isLink && !parseMapLink(query) && <Notice tone="warning" message={t('pin.linkWithoutPosition')} />}
+        {isLink && !parseMapLink(query) && (
+          <Notice tone="warning" message={t('pin.linkWithoutPosition')} />
+        )}
         <SystemMapQuestion />
         <Column fills gap="sm">
           <MapFrame>
@@ -127,7 +136,9 @@ function PinEditor({ card, stops }: { card: Card; stops: Stop[] }): ReactNode {
             )}
           </MapFrame>
           <AppText variant="help" align="center">
-            {t(!position ? 'pin.untouchedHelp' : streetMap === null ? 'pin.outlineHelp' : 'pin.help')}
+            {t(
+              !position ? 'pin.untouchedHelp' : streetMap === null ? 'pin.outlineHelp' : 'pin.help',
+            )}
           </AppText>
           {isSearching && (
             <View style={styles.suggestions}>

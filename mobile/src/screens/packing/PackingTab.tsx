@@ -76,7 +76,12 @@ export function PackingTab({ trip }: TripTabProps): ReactNode {
         </Section>
       ))}
       <CopyListButton tripId={trip.id} />
-      {editedItem && <PackingItemSheet item={items.find(({ id }) => id === editedItem.id) ?? editedItem} onClose={() => setEditedItem(null)} />}
+      {editedItem && (
+        <PackingItemSheet
+          item={items.find(({ id }) => id === editedItem.id) ?? editedItem}
+          onClose={() => setEditedItem(null)}
+        />
+      )}
     </ScrollContent>
   );
 }

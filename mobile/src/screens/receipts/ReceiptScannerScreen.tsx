@@ -62,7 +62,11 @@ function Scanner({ trip, scans }: { trip: Trip; scans: ReceiptScan[] }): ReactNo
             </Column>
           )}
           {hasAccess ? (
-            <CaptureButtons tripId={trip.id} opensCamera={scans.length === 0} isMainAction={batch.readyCount === 0} />
+            <CaptureButtons
+              tripId={trip.id}
+              opensCamera={scans.length === 0}
+              isMainAction={batch.readyCount === 0}
+            />
           ) : (
             <PillButton
               label={t('scanner.unlock')}

@@ -76,7 +76,8 @@ function StopForm({ trip, stops, stop, places }: StopFormProps): ReactNode {
   const { values } = form;
   const otherStops = stops.filter(({ id }) => id !== stop?.id);
   const { arrive, depart } = values;
-  const overlappingStops = arrive && depart ? listOverlappingStops({ arrive, depart }, otherStops) : [];
+  const overlappingStops =
+    arrive && depart ? listOverlappingStops({ arrive, depart }, otherStops) : [];
   // Each keystroke is compared with the place as it was before the typing began.
   const [placeBeforeTyping, setPlaceBeforeTyping] = useState<PlaceDetails | null>(null);
 
@@ -108,7 +109,9 @@ function StopForm({ trip, stops, stop, places }: StopFormProps): ReactNode {
         {(placeBeforeTyping || values.lat === null) && (
           <PlaceSuggestions
             query={values.name}
-            onSelect={({ name, lat, lon, timeZone, countryCode }) => setPlace({ name, lat, lon, timeZone, countryCode })}
+            onSelect={({ name, lat, lon, timeZone, countryCode }) =>
+              setPlace({ name, lat, lon, timeZone, countryCode })
+            }
           />
         )}
         <FieldRow>
@@ -123,7 +126,14 @@ function StopForm({ trip, stops, stop, places }: StopFormProps): ReactNode {
             {...form.bindField('depart')}
           />
         </FieldRow>
-{overlappingStops.length > 0 && <Notice tone="warning" message={t('stops.overlap', { names: overlappingStops.map(({ data }) => data.name).join(', ') })} />}
+        {overlappingStops.length > 0 && (
+          <Notice
+            tone="warning"
+            message={t('stops.overlap', {
+              names: overlappingStops.map(({ data }) => data.name).join(', '),
+            })}
+          />
+        )}
       </Panel>
       <Panel>
         <CountryField
@@ -146,7 +156,7 @@ function StopForm({ trip, stops, stop, places }: StopFormProps): ReactNode {
       </Panel>
       {stop && (
         <DeleteStopButton
- trip={trip}
+          trip={trip}
           stop={stop}
           onDeleted={() => {
             form.discardChanges();
@@ -160,9 +170,9 @@ function StopForm({ trip, stops, stop, places }: StopFormProps): ReactNode {
 }
 
 interface DeleteStopButtonProps {
- trip: Trip;
- stop: Stop;
- onDeleted: () => void;
+  trip: Trip;
+  stop: Stop;
+  onDeleted: () => void;
 }
 
 function DeleteStopButton({ trip, stop, onDeleted }: DeleteStopButtonProps): ReactNode {

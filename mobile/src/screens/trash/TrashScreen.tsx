@@ -73,7 +73,11 @@ export function TrashScreen(): ReactNode {
             conflicts.length + discardedConflicts.length === 0 ? null : (
               <Column gap="md">
                 <ConflictList title={t('conflicts.title')} tone="warning" conflicts={conflicts} />
-                <ConflictList title={t('conflicts.discardedTitle')} tone="neutral" conflicts={discardedConflicts} />
+                <ConflictList
+                  title={t('conflicts.discardedTitle')}
+                  tone="neutral"
+                  conflicts={discardedConflicts}
+                />
               </Column>
             )
           }

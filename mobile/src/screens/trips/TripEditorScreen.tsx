@@ -62,7 +62,10 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
     },
   });
   const { values } = form;
-  const range = values.startDate && values.endDate ? { startDate: values.startDate, endDate: values.endDate } : null;
+  const range =
+    values.startDate && values.endDate
+      ? { startDate: values.startDate, endDate: values.endDate }
+      : null;
   return (
     <EditorScreen title={t(trip ? 'editor.editTitle' : 'editor.newTitle')} form={form}>
       {trip && <ConflictNotice recordId={trip.id} />}
@@ -73,7 +76,12 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
           autoFocus={!trip}
           {...form.bindField('name')}
         />
-<DateRangeField label={t('editor.dates')} value={range} error={form.bindField('startDate').error ?? form.bindField('endDate').error} onChange={form.setValues} />
+        <DateRangeField
+          label={t('editor.dates')}
+          value={range}
+          error={form.bindField('startDate').error ?? form.bindField('endDate').error}
+          onChange={form.setValues}
+        />
         <CurrencyField
           label={t('fields:trip.homeCurrency')}
           help={t('editor.homeCurrencyHelp')}

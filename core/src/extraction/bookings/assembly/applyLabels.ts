@@ -12,7 +12,11 @@ const isLabelFiller = matchMeanings('dateLabel timeLabel and on possessive');
 const isTimeLink = matchMeanings('( , - at from after ab until before by tab newline');
 
 /** A date directly after "Check-in" or "Return", and the time with it, have that role whatever the model says. */
-export function applyLabels(mentions: ScheduleMention[], tokens: Token[], family: BookingFamily): ScheduleMention[] {
+export function applyLabels(
+  mentions: ScheduleMention[],
+  tokens: Token[],
+  family: BookingFamily,
+): ScheduleMention[] {
   const roles = LABEL_ROLES[family];
   return mentions.map(mention => {
     const role = roles && findRole(tokens, mention.firstIndex, roles);
@@ -24,12 +28,18 @@ export function applyLabels(mentions: ScheduleMention[], tokens: Token[], family
   });
 }
 
-function findRole(tokens: Token[], index: number, roles: Record<string, string>): string | undefined {
+function findRole(
+  tokens: Token[],
+  index: number,
+  roles: Record<string, string>,
+): string | undefined {
   if (getSymbol(tokens, index) === 'time') {
     // Of a range, the model picks the end that counts.
     const isInRange = [2, 3].some(offset => getSymbol(tokens, index + offset) === 'time');
     const offset = [1, 2, 3, 4].find(distance => !isTimeLink(tokens[index - distance])) ?? 0;
-    return !isInRange && getSymbol(tokens, index - offset) === 'date' && !tokens[index - offset]?.header
+    return !isInRange &&
+      getSymbol(tokens, index - offset) === 'date' &&
+      !tokens[index - offset]?.header
       ? findRole(tokens, index - offset, roles)
       : undefined;
   }
@@ -40,6 +50,7 @@ function findRole(tokens: Token[], index: number, roles: Record<string, string>)
     .map(({ symbol }) => (symbol === 'date' ? symbol : roles[symbol]))
     .filter(Boolean);
   // After "Check-in, Check-out" in a row, the first date belongs to the first label.
-  const isStacked = !tokens[index]?.header && ![undefined, 'date', nearbyRoles[0]].includes(nearbyRoles[1]);
+  const isStacked =
+    !tokens[index]?.header && ![undefined, 'date', nearbyRoles[0]].includes(nearbyRoles[1]);
   return label && others.length === 0 && !isStacked ? roles[label.symbol] : undefined;
 }

@@ -3,7 +3,13 @@ import type { BookingFields, FieldValue } from '../Booking';
 import type { ExtractionContext } from '../ExtractionContext';
 import type { Mention } from '../model/assignRoles';
 import { findRoutes } from '../places/findRoutes';
-import { findTokenSpans, getSpanText, isOverlapping, type Span, type TokenizedText } from '../text/Token';
+import {
+  findTokenSpans,
+  getSpanText,
+  isOverlapping,
+  type Span,
+  type TokenizedText,
+} from '../text/Token';
 import { alignToLegs } from './alignToLegs';
 import { selectDate } from './assembleReservation';
 import { assertBookingCount } from './assertBookingCount';
@@ -19,7 +25,10 @@ const MAX_DAY_OFFSET_DISTANCE = 8;
 
 /** Builds one set of fields per leg, in reading order. */
 export function assembleJourney(evidence: Evidence, context: ExtractionContext): BookingFields[] {
-  const legs = removeSpuriousLegs(mergeRepeatedLegs(assemblePrintedLegs(evidence, context)), context.referenceDate);
+  const legs = removeSpuriousLegs(
+    mergeRepeatedLegs(assemblePrintedLegs(evidence, context)),
+    context.referenceDate,
+  );
   const [flightNumbers, confirmations] = [evidence.flightNumbers, evidence.legConfirmations]
     .map(removeRepeatedValues)
     .map(codes => (codes.length === legs.length ? codes : undefined));
@@ -34,11 +43,20 @@ function assemblePrintedLegs(evidence: Evidence, context: ExtractionContext): Bo
   const startDates = listStartDates(evidence);
   const legs = findLegs(evidence, startDates);
   assertBookingCount(Math.ceil(legs.length / MAX_PRINTS_PER_LEG));
-  const legDates = alignToLegs(startDates.filter((date, index) => !legs.some(leg => isOvernightArrival(date, startDates[index - 1], leg))), legs);
+  const legDates = alignToLegs(
+    startDates.filter(
+      (date, index) => !legs.some(leg => isOvernightArrival(date, startDates[index - 1], leg)),
+    ),
+    legs,
+  );
   const flightNumbers = alignFlightNumbers(evidence.flightNumbers, legs);
-  const trainNumbers = alignToLegs(evidence.kind === 'train' ? findTrainNumbers(evidence.source) : [], legs);
+  const trainNumbers = alignToLegs(
+    evidence.kind === 'train' ? findTrainNumbers(evidence.source) : [],
+    legs,
+  );
   const ownCodes = alignToLegs(evidence.legConfirmations, legs);
-  const confirmations = new Set(ownCodes.flatMap(code => code?.value ?? [])).size > 1 ? ownCodes : [];
+  const confirmations =
+    new Set(ownCodes.flatMap(code => code?.value ?? [])).size > 1 ? ownCodes : [];
   const routes = findRoutes(evidence.source, evidence.kind, legs, context);
   const getLegStartIndex = (index: number): number =>
     Math.min(legs[index]?.firstIndex ?? Infinity, legDates[index]?.firstIndex ?? Infinity);

@@ -1,5 +1,10 @@
 import { addCalendarDays } from '../../../foundation/time/calendarDates';
-import { BOOKING_FAMILIES, type BookingFamily, type BookingFields, type FieldValue } from '../Booking';
+import {
+  BOOKING_FAMILIES,
+  type BookingFamily,
+  type BookingFields,
+  type FieldValue,
+} from '../Booking';
 import { findBestMention, type Mention, type ScheduleMention } from '../model/assignRoles';
 import { getSymbol, type Token } from '../text/Token';
 import { MIN_FIELD_CONFIDENCE, type Evidence } from './collectEvidence';
@@ -32,10 +37,21 @@ export function selectDate(dates: ScheduleMention[], role: 'start' | 'end'): Men
 }
 
 /** The schedule and codes of a booking that is one card: a stay, a rental, a table or an event. */
-export function assembleReservation({ source, kind, confirmation, phone, dates, times }: Evidence): BookingFields {
+export function assembleReservation({
+  source,
+  kind,
+  confirmation,
+  phone,
+  dates,
+  times,
+}: Evidence): BookingFields {
   const family = BOOKING_FAMILIES[kind];
   const startDate =
-    (family !== 'visit' && selectDate(dates.filter(date => beginsPeriod(date, dates)), 'start')) ||
+    (family !== 'visit' &&
+      selectDate(
+        dates.filter(date => beginsPeriod(date, dates)),
+        'start',
+      )) ||
     selectDate(dates, 'start');
   const startTime = selectByRole(times, 'start');
   const endTime = selectByRole(
@@ -51,7 +67,8 @@ export function assembleReservation({ source, kind, confirmation, phone, dates, 
         date.firstIndex !== startDate.firstIndex),
   );
   const fields = { confirmation, phone, startDate, startTime, endTime };
-  const dayCount = family === 'stay' ? findNightCount(source.tokens) : countVisitDays(family, fields);
+  const dayCount =
+    family === 'stay' ? findNightCount(source.tokens) : countVisitDays(family, fields);
   const impliedEndDate: FieldValue | undefined =
     startDate && dayCount !== undefined
       ? { value: addCalendarDays(startDate.value, dayCount), confidence: startDate.confidence }
@@ -66,7 +83,10 @@ export function assembleReservation({ source, kind, confirmation, phone, dates, 
   };
 }
 
-function beginsPeriod({ value, probabilities }: ScheduleMention, dates: ScheduleMention[]): boolean {
+function beginsPeriod(
+  { value, probabilities }: ScheduleMention,
+  dates: ScheduleMention[],
+): boolean {
   return (
     (probabilities.start ?? 0) >= MIN_FIELD_CONFIDENCE &&
     dates.some(date => date.value > value && (date.probabilities.end ?? 0) >= MIN_FIELD_CONFIDENCE)

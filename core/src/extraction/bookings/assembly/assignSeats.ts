@@ -18,7 +18,11 @@ export function assignSeats(tokens: Token[], seats: Mention[], legs: BookingFiel
 function findLegIndexes(tokens: Token[], seats: Mention[], legs: BookingFields[]): number[] {
   const legIndexesByValue = new Map(
     legs
-      .flatMap((leg, index) => [leg.flightNumber, leg.startTime].map(field => [field?.value.toLowerCase(), index] as const))
+      .flatMap((leg, index) =>
+        [leg.flightNumber, leg.startTime].map(
+          field => [field?.value.toLowerCase(), index] as const,
+        ),
+      )
       .reverse(),
   );
   let latest = { legIndex: -1, isInTable: false };
@@ -30,10 +34,15 @@ function findLegIndexes(tokens: Token[], seats: Mention[], legs: BookingFields[]
     return latest;
   });
   const legIndexes = seats.map(({ firstIndex }) => {
-    const flights = [...(tokens[firstIndex]?.header ?? []), ...getLineTokens(tokens, firstIndex)].filter(
-      token => token.symbol === 'flightCode' && legIndexesByValue.has(token.value),
+    const flights = [
+      ...(tokens[firstIndex]?.header ?? []),
+      ...getLineTokens(tokens, firstIndex),
+    ].filter(token => token.symbol === 'flightCode' && legIndexesByValue.has(token.value));
+    return (
+      (flights.length === 1
+        ? legIndexesByValue.get(flights[0]?.value)
+        : states[firstIndex]?.legIndex) ?? -1
     );
-    return (flights.length === 1 ? legIndexesByValue.get(flights[0]?.value) : states[firstIndex]?.legIndex) ?? -1;
   });
   const [firstLegIndex = 0] = legIndexes;
   const isOutsideLegs =

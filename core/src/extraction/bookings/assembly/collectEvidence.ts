@@ -34,12 +34,16 @@ export function collectEvidence(source: TokenizedText, kind: BookingKind): Evide
     symbol: ScheduleSymbol,
     timeRoles?: Map<number, string>,
   ): ScheduleMention[] =>
-    applyLabels(decodeScheduleRoles(
-      getModel(symbol),
-      listScheduleCandidates(source, symbol, family, timeRoles),
+    applyLabels(
+      decodeScheduleRoles(
+        getModel(symbol),
+        listScheduleCandidates(source, symbol, family, timeRoles),
+        tokens,
+        family === 'journey' && symbol === 'time' ? createLegTimeCost : undefined,
+      ),
       tokens,
-      family === 'journey' && symbol === 'time' ? createLegTimeCost : undefined,
-    ), tokens, family);
+      family,
+    );
   const times = decodeRoles('time');
   return {
     source,

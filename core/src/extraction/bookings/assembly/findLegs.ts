@@ -44,13 +44,20 @@ function isUnlabelledArrival(tokens: Token[], leg: Leg, time: Mention): boolean 
     return false;
   }
   const [startDate, endDate] = [leg, time].map(({ firstIndex }) =>
-    tokens.slice(Math.max(0, leg.firstIndex - MAX_LEG_LENGTH), firstIndex).filter(({ symbol }) => symbol === 'date').at(-1),
+    tokens
+      .slice(Math.max(0, leg.firstIndex - MAX_LEG_LENGTH), firstIndex)
+      .filter(({ symbol }) => symbol === 'date')
+      .at(-1),
   );
   const isBesidePlace = ({ firstIndex }: Span): boolean =>
-    /^(?:tab |newline |- )?(?:word|airportCode) /.test(joinSymbols(tokens, firstIndex + 1, firstIndex + 2));
+    /^(?:tab |newline |- )?(?:word|airportCode) /.test(
+      joinSymbols(tokens, firstIndex + 1, firstIndex + 2),
+    );
   return (
     [leg, time].every(isBesidePlace) &&
-    !between.some(token => announcesLeg(token) && (token.symbol !== 'depart' || token.letterCase !== 'lower')) &&
+    !between.some(
+      token => announcesLeg(token) && (token.symbol !== 'depart' || token.letterCase !== 'lower'),
+    ) &&
     (!startDate || !endDate || [0, 1].includes(countDaysBetween(startDate.value, endDate.value)))
   );
 }
@@ -89,9 +96,16 @@ function fillMissingRoles(times: ScheduleMention[]): ScheduleMention[] {
 /** In a summary of two departures that were printed before, the second is no arrival. */
 function isRepeatedDeparture(times: ScheduleMention[], index: number): boolean {
   const [firstIndex = -1, secondIndex = -1] = [index - 1, index].map(repeatIndex =>
-    times.findIndex((time, earlierIndex) => earlierIndex < index - 1 && time.role === 'start' && time.value === times[repeatIndex]?.value),
+    times.findIndex(
+      (time, earlierIndex) =>
+        earlierIndex < index - 1 &&
+        time.role === 'start' &&
+        time.value === times[repeatIndex]?.value,
+    ),
   );
-  return firstIndex >= 0 && secondIndex >= 0 && times[firstIndex + 1]?.value !== times[index]?.value;
+  return (
+    firstIndex >= 0 && secondIndex >= 0 && times[firstIndex + 1]?.value !== times[index]?.value
+  );
 }
 
 /** In a text that prints arrivals, the middle one of three departures in a row is an arrival. */

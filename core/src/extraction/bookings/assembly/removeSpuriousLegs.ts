@@ -9,12 +9,16 @@ export function removeSpuriousLegs(legs: BookingFields[], referenceDate: string)
     isRestatedTime(leg, other) ||
     (!leg.flightNumber &&
       countDetails(other) > countDetails(leg) &&
-      (isTimestamp(leg, other, referenceDate) || isImprobable(leg, other) || isReportingTime(leg, other)));
+      (isTimestamp(leg, other, referenceDate) ||
+        isImprobable(leg, other) ||
+        isReportingTime(leg, other)));
   return legs.filter(leg => !legs.some(other => isSpurious(leg, other)));
 }
 
 function countDetails({ flightNumber, endTime, origin }: BookingFields): number {
-  return [flightNumber, endTime, (origin?.confidence ?? 0) >= MIN_CERTAIN_CONFIDENCE].filter(Boolean).length;
+  return [flightNumber, endTime, (origin?.confidence ?? 0) >= MIN_CERTAIN_CONFIDENCE].filter(
+    Boolean,
+  ).length;
 }
 
 /** `leg` only repeats the departure or the arrival of `other`. */
@@ -55,5 +59,8 @@ function isImprobable(leg: BookingFields, other: BookingFields): boolean {
 
 /** `leg` has no date of its own, and is shortly before the departure of `other`. */
 function isReportingTime(leg: BookingFields, other: BookingFields): boolean {
-  return (leg.startDate?.confidence ?? 0) < MIN_CERTAIN_CONFIDENCE && isShortlyBefore(leg.startTime?.value, other.startTime?.value);
+  return (
+    (leg.startDate?.confidence ?? 0) < MIN_CERTAIN_CONFIDENCE &&
+    isShortlyBefore(leg.startTime?.value, other.startTime?.value)
+  );
 }

@@ -9,7 +9,13 @@ import { hasAirlineDesignator } from '../features/kindFeatures';
 import { scoreCandidates, type Mention } from '../model/assignRoles';
 import { getModel } from '../model/getModel';
 import { readLabel } from '../text/readLabel';
-import { getSymbol, joinSymbols, matchMeanings, type Token, type TokenizedText } from '../text/Token';
+import {
+  getSymbol,
+  joinSymbols,
+  matchMeanings,
+  type Token,
+  type TokenizedText,
+} from '../text/Token';
 import { isKeyword } from '../vocabulary/findConcept';
 
 export interface Codes {
@@ -74,7 +80,7 @@ export function selectCodes(source: TokenizedText, kind: BookingKind): Codes {
               code =>
                 code.value !== confirmation?.value &&
                 getSymbol(tokens, code.firstIndex) === 'flightCode' &&
- tokens[code.firstIndex]?.letterCase !== 'capitalized',
+                tokens[code.firstIndex]?.letterCase !== 'capitalized',
             ),
           )
         : [],
@@ -92,7 +98,10 @@ function selectConfirmations(tokens: Token[], codes: Mention[], kind: BookingKin
     code => kind === 'flight' && isRecordLocator(code) && isAirlineCode(tokens, code),
     code => !getLabel(tokens, code).includes('agency'),
     code => BOOKING_LABEL_PATTERN.test(getLabel(tokens, code)),
-    code => !code.value.includes(' ') && isLabelledCode(tokens, code) && !/order|itinerary/.test(getLabel(tokens, code)),
+    code =>
+      !code.value.includes(' ') &&
+      isLabelledCode(tokens, code) &&
+      !/order|itinerary/.test(getLabel(tokens, code)),
     code => !code.value.includes(' ') && code.confidence > ORDER_NUMBER_WEIGHT,
   ];
   const preferredCodes = preferences.reduce(
@@ -134,8 +143,9 @@ function getLabel(tokens: Token[], { firstIndex }: Mention): string {
 
 /** Adds the low-confidence codes whose designator is that of the other flights. */
 function selectFlightNumbers(tokens: Token[], codes: Mention[]): Mention[] {
-  const isProbable = (code: Mention): boolean => 
-    code.confidence >= MIN_FLIGHT_NUMBER_CONFIDENCE || readLabel(tokens, code.firstIndex)[0]?.symbol === 'flight';
+  const isProbable = (code: Mention): boolean =>
+    code.confidence >= MIN_FLIGHT_NUMBER_CONFIDENCE ||
+    readLabel(tokens, code.firstIndex)[0]?.symbol === 'flight';
   const getDesignator = (code: Mention): string => code.value.slice(0, 2);
   const designators = codes.filter(isProbable).map(getDesignator);
   return codes.filter(

@@ -64,7 +64,10 @@ function splitAtHeadings(tokens: Token[]): [Section, ...Section[]] {
     if (kind && kind !== latest.kind) {
       // A day's heading belongs to the booking below it.
       const above = lines[index - 1] ?? [];
-      const isDayHeading = above.length === 2 && isDate(above[0]) && !lines[index - 2]?.every(token => !isValue(token));
+      const isDayHeading =
+        above.length === 2 &&
+        isDate(above[0]) &&
+        !lines[index - 2]?.every(token => !isValue(token));
       const isNeeded = isDayHeading || (index === 1 && isDate(above[0]));
       sections.push({ kind, tokens: isNeeded && !line.some(isDate) ? [...above] : [] });
     }

@@ -14,9 +14,10 @@ export function findBoardingPoints(
   range: Span,
 ): BookingFields {
   const departureIndexes = [leg.firstIndex, route?.origin.firstIndex ?? leg.firstIndex];
-  const arrivalIndexes = [leg.lastIndex > leg.firstIndex && leg.lastIndex, route?.destination.firstIndex].filter(
-    index => typeof index === 'number',
-  );
+  const arrivalIndexes = [
+    leg.lastIndex > leg.firstIndex && leg.lastIndex,
+    route?.destination.firstIndex,
+  ].filter(index => typeof index === 'number');
   const getDistance = (index: number, anchors: number[]): number =>
     Math.min(...anchors.map(anchor => (anchor < index ? index - anchor : Infinity)));
   const findValue = (symbol: string): FieldValue | undefined => {
@@ -49,8 +50,11 @@ function isValueOf(tokens: Token[], index: number, symbol: string): boolean {
     return false;
   }
   // East Asian languages put the word after the number.
-  const isLabelAfter = getSymbol(tokens, index + 1) === symbol && /^\W/.test(tokens[index + 1]?.text ?? '');
+  const isLabelAfter =
+    getSymbol(tokens, index + 1) === symbol && /^\W/.test(tokens[index + 1]?.text ?? '');
   const [label] = readLabel(tokens, index);
-  const isLabelBefore = label?.symbol === symbol && (label.lineIndex === tokens[index]?.lineIndex || !/\w/.test(tokens[index + 1]?.text ?? ''));
+  const isLabelBefore =
+    label?.symbol === symbol &&
+    (label.lineIndex === tokens[index]?.lineIndex || !/\w/.test(tokens[index + 1]?.text ?? ''));
   return isLabelAfter || isLabelBefore || (symbol === 'terminal' && /^t\d[a-z]?$/.test(text));
 }

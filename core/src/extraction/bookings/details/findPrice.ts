@@ -1,7 +1,11 @@
 import { findMarkMeaning } from '../../../foundation/money/currencySymbols';
 import { findCountry } from '../../../foundation/regions/regions';
 import { findPrintedNumbers, type PrintedNumber } from '../../printed/findPrintedNumbers';
-import { detectNumberFormat, readTokenValue, serializeThousandths } from '../../printed/numberFormat';
+import {
+  detectNumberFormat,
+  readTokenValue,
+  serializeThousandths,
+} from '../../printed/numberFormat';
 import type { BookingFields, FieldValue } from '../Booking';
 import { getRuleConfidence, sumWeights } from '../model/sumWeights';
 import { matchMeanings, type Token, type TokenizedText } from '../text/Token';
@@ -14,7 +18,15 @@ interface Amount {
   score: number;
 }
 
-const WEIGHTS = { total: 4, price: 2.5, marked: 0.5, surcharge: -2.6, perUnit: -2.8, unrelated: -5, sentence: -1.6 };
+const WEIGHTS = {
+  total: 4,
+  price: 2.5,
+  marked: 0.5,
+  surcharge: -2.6,
+  perUnit: -2.8,
+  unrelated: -5,
+  sentence: -1.6,
+};
 const MIN_CERTAIN_SCORE = 3;
 const MAX_LABEL_TOKEN_COUNT = 20;
 const MAX_LABEL_LINE_COUNT = 2;
@@ -25,7 +37,9 @@ const isNumeric = matchMeanings('money digits code flightCode time');
 const isPriceWord = matchMeanings('total price surcharge');
 const isUnrelated = matchMeanings('cancellation promotion duration baggage account superseded');
 const isSentenceWord = matchMeanings('prose conditional copula');
-const isCountedNoun = matchMeanings('night party room ticket person dateLabel shipping baggage account');
+const isCountedNoun = matchMeanings(
+  'night party room ticket person dateLabel shipping baggage account',
+);
 
 /** The booking's total. `countryCode` decides between the currencies that share a sign. */
 export function findPrice(source: TokenizedText, countryCode: string | undefined): BookingFields {
@@ -40,10 +54,17 @@ export function findPrice(source: TokenizedText, countryCode: string | undefined
   }
   // Of several totals, the largest includes the others.
   const value = Math.max(first.value, ...alternatives.map(amount => amount.value));
-  const priceCurrency = selectCurrency(source.tokens, first.currencies, isChinese(source.text) ? (countryCode ?? 'CN') : countryCode);
+  const priceCurrency = selectCurrency(
+    source.tokens,
+    first.currencies,
+    isChinese(source.text) ? (countryCode ?? 'CN') : countryCode,
+  );
   const confidence = getRuleConfidence(bestScore >= MIN_CERTAIN_SCORE && alternatives.length === 0);
   return priceCurrency
-    ? { price: { value: serializeThousandths(value, priceCurrency.value), confidence }, priceCurrency }
+    ? {
+        price: { value: serializeThousandths(value, priceCurrency.value), confidence },
+        priceCurrency,
+      }
     : {};
 }
 
@@ -61,7 +82,9 @@ function listAmounts({ text, tokens }: TokenizedText): Amount[] {
       labelStartIndex = index + 1;
       return;
     }
-    const isPossible = token.symbol === 'money' || (isNumeric(token) && index - priceWordIndex < 2 * MAX_LABEL_TOKEN_COUNT);
+    const isPossible =
+      token.symbol === 'money' ||
+      (isNumeric(token) && index - priceWordIndex < 2 * MAX_LABEL_TOKEN_COUNT);
     const number = isPossible && readNumberAt(text, token);
     if (!number) {
       return;
@@ -79,7 +102,8 @@ function listAmounts({ text, tokens }: TokenizedText): Amount[] {
 
 /** The number that overlaps `token`, with offsets into `text`. */
 function readNumberAt(text: string, { start, end }: Token): PrintedNumber | undefined {
-  const prefix = /(?:\s|^)[^\n]*$/.exec(text.slice(Math.max(0, start - MARK_LENGTH), start))?.[0] ?? '';
+  const prefix =
+    /(?:\s|^)[^\n]*$/.exec(text.slice(Math.max(0, start - MARK_LENGTH), start))?.[0] ?? '';
   const offset = start - prefix.length;
   const [rest = ''] = text.slice(start, end + AMOUNT_LENGTH).split('\n');
   return findPrintedNumbers((prefix + rest).replace(/(?<=\d)'(?=\d{3})/g, ' '))
@@ -96,19 +120,30 @@ function readPriceLabel(tokens: Token[], startIndex: number, index: number): Tok
     return header;
   }
   const isNear = lineIndex - labelLineIndex <= MAX_LABEL_LINE_COUNT;
-  return words.filter(word => word.lineIndex === lineIndex || (isNear && word.lineIndex === labelLineIndex));
+  return words.filter(
+    word => word.lineIndex === lineIndex || (isNear && word.lineIndex === labelLineIndex),
+  );
 }
 
 function readAmount(number: PrintedNumber, label: Token[], following: Token[]): Amount | undefined {
   const { currencyMark, text, isNegative } = number;
   const hasTag = (tag: string, words = label): boolean => words.some(word => word.tag === tag);
-  const isMarked = Boolean(currencyMark && (currencyMark.isDistinct || (currencyMark.end - currencyMark.start > 1 && label.some(isPriceWord))));
+  const isMarked = Boolean(
+    currencyMark &&
+    (currencyMark.isDistinct ||
+      (currencyMark.end - currencyMark.start > 1 && label.some(isPriceWord))),
+  );
   const currencies = (isMarked && currencyMark?.currencies) || [];
   const value = readTokenValue(text, detectNumberFormat([number], currencies[0] ?? null));
   if (!value || (!isMarked && (!/[.,]\d{2,3}$/.test(text) || isCountedNoun(following[0])))) {
     return undefined;
   }
-  const ownWords = label.slice(0, label.findIndex(word => word.tag === 'including' || word.symbol === '(' || word.symbol === 'with') >>> 0);
+  const ownWords = label.slice(
+    0,
+    label.findIndex(
+      word => word.tag === 'including' || word.symbol === '(' || word.symbol === 'with',
+    ) >>> 0,
+  );
   const isIncluded = !ownWords.some(isPriceWord) && hasTag('surcharge');
   const score = sumWeights(WEIGHTS, {
     total: hasTag('total'),
@@ -117,24 +152,42 @@ function readAmount(number: PrintedNumber, label: Token[], following: Token[]): 
     surcharge: isIncluded || hasTag('surcharge', ownWords),
     perUnit: [...label, ...following.slice(0, 2)].some(
       (word, index, words) =>
-        (word.tag === 'perUnit' || word.symbol === '/') && /^(?:night|party|person|room|dateLabel|ticket)$/.test(words[index + 1]?.symbol ?? ''),
+        (word.tag === 'perUnit' || word.symbol === '/') &&
+        /^(?:night|party|person|room|dateLabel|ticket)$/.test(words[index + 1]?.symbol ?? ''),
     ),
-    unrelated: isNegative || label.some(word => isUnrelated(word) && (!hasTag('total') || word.symbol !== 'baggage')),
+    unrelated:
+      isNegative ||
+      label.some(word => isUnrelated(word) && (!hasTag('total') || word.symbol !== 'baggage')),
     sentence: label.filter(isSentenceWord).length > 2,
   });
   return { value, currencies, score };
 }
 
 /** A shared sign such as "$" is the currency whose code the text prints, or else the country's. */
-function selectCurrency(tokens: Token[], currencies: string[], countryCode: string | undefined): FieldValue | undefined {
+function selectCurrency(
+  tokens: Token[],
+  currencies: string[],
+  countryCode: string | undefined,
+): FieldValue | undefined {
   const isPossible = (code: string | undefined): boolean =>
     code !== undefined && (currencies.length === 0 || currencies.includes(code));
   const printedCurrency = tokens
-    .filter(({ symbol, text, letterCase }) => symbol === 'money' || (symbol === 'word' && text.length === 3 && letterCase === 'upper'))
+    .filter(
+      ({ symbol, text, letterCase }) =>
+        symbol === 'money' || (symbol === 'word' && text.length === 3 && letterCase === 'upper'),
+    )
     .flatMap(({ text }) => findMarkMeaning(text.replace(/[\d., ]/g, '').toUpperCase()) ?? [])
-    .find(mark => mark.isDistinct && (currencies.length === 0 || mark.currencies.length === 1) && isPossible(mark.currencies[0]))?.currencies[0];
+    .find(
+      mark =>
+        mark.isDistinct &&
+        (currencies.length === 0 || mark.currencies.length === 1) &&
+        isPossible(mark.currencies[0]),
+    )?.currencies[0];
   const countryCurrency = findCountry(countryCode)?.currency;
   const value = [printedCurrency, countryCurrency, currencies[0]].find(isPossible);
-  const isCertain = currencies.length > 0 && (value === printedCurrency || (value === currencies[0] && (value === countryCurrency || currencies.length < 4)));
+  const isCertain =
+    currencies.length > 0 &&
+    (value === printedCurrency ||
+      (value === currencies[0] && (value === countryCurrency || currencies.length < 4)));
   return value ? { value, confidence: getRuleConfidence(isCertain) } : undefined;
 }

@@ -2,7 +2,14 @@ import type { BookingKind } from '../Booking';
 import type { Mention } from '../model/assignRoles';
 import { getRuleConfidence } from '../model/sumWeights';
 import { readLabel } from '../text/readLabel';
-import { getSymbol, isCellBreak, joinSymbols, matchMeanings, type Token, type TokenizedText } from '../text/Token';
+import {
+  getSymbol,
+  isCellBreak,
+  joinSymbols,
+  matchMeanings,
+  type Token,
+  type TokenizedText,
+} from '../text/Token';
 
 const FLIGHT_SEAT_PATTERN = /^0?\d{1,2}[a-l]$/;
 const SEAT_PATTERN = /^[a-z]?\d{1,3}[a-z]?$/;
@@ -26,7 +33,10 @@ export function findSeats(source: TokenizedText, kind: BookingKind): Mention[] {
     if (!value || !(kind === 'flight' ? FLIGHT_SEAT_PATTERN : SEAT_PATTERN).test(value)) {
       return;
     }
-    const isAfterCoach = /^\w{1,3}$/.test(tokens[index - 2]?.text ?? '') && getSymbol(tokens, index - 1) === '/' && !isSeatLabel(tokens[index - 2]);
+    const isAfterCoach =
+      /^\w{1,3}$/.test(tokens[index - 2]?.text ?? '') &&
+      getSymbol(tokens, index - 1) === '/' &&
+      !isSeatLabel(tokens[index - 2]);
     const label = readLabel(tokens, isAfterCoach ? index - 2 : index);
     const previous = seats.at(-1);
     const isListed =
@@ -34,10 +44,22 @@ export function findSeats(source: TokenizedText, kind: BookingKind): Mention[] {
       index - previous.lastIndex <= 2 &&
       /^(?:, |and |- )?$/.test(joinSymbols(tokens, previous.lastIndex + 1, index - 1)) &&
       !/^(?:word|\.)$/.test(getSymbol(tokens, index + 1));
-    const isLabelled = (token.header && isCellBreak(getSymbol(tokens, index - 1)) ? label : label.slice(0, 1)).some(isSeatLabel) || isListed || hasAsianLabel(tokens, index);
-    const isNearLabel = kind === 'flight' && index - labelIndex <= MAX_LABEL_DISTANCE && token.symbol !== 'time' && !isOtherLabel(label[0]);
+    const isLabelled =
+      (token.header && isCellBreak(getSymbol(tokens, index - 1)) ? label : label.slice(0, 1)).some(
+        isSeatLabel,
+      ) ||
+      isListed ||
+      hasAsianLabel(tokens, index);
+    const isNearLabel =
+      kind === 'flight' &&
+      index - labelIndex <= MAX_LABEL_DISTANCE &&
+      token.symbol !== 'time' &&
+      !isOtherLabel(label[0]);
     if ((isLabelled && (kind === 'flight' || !isCount(tokens, index, label))) || isNearLabel) {
-      const coach = kind === 'flight' ? undefined : findCoach(source, isListed ? previous.firstIndex : index, isAfterCoach);
+      const coach =
+        kind === 'flight'
+          ? undefined
+          : findCoach(source, isListed ? previous.firstIndex : index, isAfterCoach);
       seats.push({
         firstIndex: index,
         lastIndex: index,
@@ -57,7 +79,8 @@ function readSeatValue(tokens: Token[], index: number): string | undefined {
   }
   const letterIndex = index + (/^[番-]$/.test(tokens[index + 1]?.text ?? '') ? 2 : 1);
   const letter = tokens[letterIndex];
-  const hasLetter = /^\d+$/.test(text) && /^[a-k]$/.test(letter?.text ?? '') && letter?.letterCase !== 'lower';
+  const hasLetter =
+    /^\d+$/.test(text) && /^[a-k]$/.test(letter?.text ?? '') && letter?.letterCase !== 'lower';
   return text.replace('-', '') + (hasLetter ? letter?.text : '');
 }
 
@@ -81,7 +104,11 @@ function isCount(tokens: Token[], index: number, [label]: Token[]): boolean {
   );
 }
 
-function findCoach({ text, tokens }: TokenizedText, seatIndex: number, isAfterCoach: boolean): string | undefined {
+function findCoach(
+  { text, tokens }: TokenizedText,
+  seatIndex: number,
+  isAfterCoach: boolean,
+): string | undefined {
   const getText = (token?: Token): string => text.slice(token?.start, token?.end);
   if (isAfterCoach) {
     return getText(tokens[seatIndex - 2]);

@@ -1,5 +1,11 @@
 import type { BookingStatus } from '../Booking';
-import { findEnclosingSpan, getSpanTokens, joinSymbols, matchMeanings, type Token } from '../text/Token';
+import {
+  findEnclosingSpan,
+  getSpanTokens,
+  joinSymbols,
+  matchMeanings,
+  type Token,
+} from '../text/Token';
 
 /** A notice says so at its start; later mentions are terms and conditions. */
 const MAX_NOTICE_TOKEN_COUNT = 400;
@@ -19,7 +25,8 @@ export function findStatus(allTokens: Token[]): BookingStatus {
     tokens.some((token, index) => token.tag === tag && isStatement(tokens, index));
   const hasReplacement = tokens.some(
     (token, index) =>
-      token.tag === 'revised' && /^(?:flight|itinerary|depart|train) /.test(joinSymbols(tokens, index + 1, index + 1)),
+      token.tag === 'revised' &&
+      /^(?:flight|itinerary|depart|train) /.test(joinSymbols(tokens, index + 1, index + 1)),
   );
   if (hasReplacement) {
     return 'changed';
@@ -35,11 +42,17 @@ function isStatement(tokens: Token[], index: number): boolean {
   const span = findEnclosingSpan(tokens, index, symbol => /^(?:newline|tab|\.)$/.test(symbol));
   // A line that begins in lower case continues the sentence above it.
   const isWrapped = tokens[span.firstIndex]?.letterCase === 'lower';
-  const clause = getSpanTokens(tokens, { ...span, firstIndex: span.firstIndex - (isWrapped ? 10 : 0) });
+  const clause = getSpanTokens(tokens, {
+    ...span,
+    firstIndex: span.firstIndex - (isWrapped ? 10 : 0),
+  });
   if (clause.some(isHypothetical)) {
     return false;
   }
-  const isCommand = token.tag === 'changed' && /^changes?$/.test(token.text) && !clause.some(({ symbol }) => symbol === 'copula');
+  const isCommand =
+    token.tag === 'changed' &&
+    /^changes?$/.test(token.text) &&
+    !clause.some(({ symbol }) => symbol === 'copula');
   const isStamp = token.tag === 'cancelled' && clause.length <= MAX_STAMP_TOKEN_COUNT;
   return isStamp || (!isCommand && clause.some(isSubject));
 }
@@ -49,9 +62,14 @@ function hasCancellationHeading(tokens: Token[]): boolean {
   // The verb of a button, as in "Cancel your booking", is shorter than the noun of a heading.
   const symbols = tokens
     .filter(token => token.lineIndex - firstLineIndex < MAX_HEADING_LINE_COUNT)
-    .map(({ symbol, text }) => (symbol === 'cancellation' && /^(?:cancel|.*(?:ar|er|en|ez|la))$/.test(text) ? 'verb ' : `${symbol} `));
-  const hasNumber = /cancellation (?:number|codeLabel|reference|no) (?:[.:] |tab |newline |copula )*(?:code|flightCode)/.test(
-    joinSymbols(tokens, 0, tokens.length),
-  );
+    .map(({ symbol, text }) =>
+      symbol === 'cancellation' && /^(?:cancel|.*(?:ar|er|en|ez|la))$/.test(text)
+        ? 'verb '
+        : `${symbol} `,
+    );
+  const hasNumber =
+    /cancellation (?:number|codeLabel|reference|no) (?:[.:] |tab |newline |copula )*(?:code|flightCode)/.test(
+      joinSymbols(tokens, 0, tokens.length),
+    );
   return hasNumber || CANCELLATION_HEADING_PATTERN.test(symbols.join(''));
 }

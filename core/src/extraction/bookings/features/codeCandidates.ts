@@ -27,8 +27,8 @@ const NEARBY_TOKEN_COUNT = 16;
 /** Tokens that could be a confirmation or a flight number. A code may consist of letters only. */
 export function listCodeCandidates({ tokens }: TokenizedText, kind: BookingKind): Candidate[] {
   const isFlight = kind === 'flight';
-  return findTokenSpans(tokens, (token, index) => isCodeCandidate(tokens, token, index))
-    .map(span => {
+  return findTokenSpans(tokens, (token, index) => isCodeCandidate(tokens, token, index)).map(
+    span => {
       const token = tokens[span.firstIndex] as Token;
       const form = token.symbol === 'word' ? 'letters' : 'alphanumeric';
       const shape = `${token.symbol}.${token.shape}`;
@@ -53,7 +53,8 @@ export function listCodeCandidates({ tokens }: TokenizedText, kind: BookingKind)
         `unpronounceable:${form}+${UNPRONOUNCEABLE_PATTERN.test(token.text)}`,
       ];
       return { ...span, features: [...new Set(features)] };
-    });
+    },
+  );
 }
 
 function isCodeCandidate(
@@ -67,8 +68,8 @@ function isCodeCandidate(
     (symbol === 'word' &&
       /^[a-z]{5,12}$/.test(text) &&
       (text.length <= MAX_WORDLIKE_CODE_LENGTH || LONG_CODE_PATTERN.test(text)) &&
-      [...readContentSymbols(tokens, index - 1, -1), ...header.map(label => label.symbol)].some(label =>
-        CODE_LABEL_SYMBOLS.has(label),
+      [...readContentSymbols(tokens, index - 1, -1), ...header.map(label => label.symbol)].some(
+        label => CODE_LABEL_SYMBOLS.has(label),
       ))
   );
 }

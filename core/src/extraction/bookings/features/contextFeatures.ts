@@ -87,7 +87,8 @@ export function listContextFeatures(tokens: Token[], { firstIndex, lastIndex }: 
     ...symbolsAfter.slice(0, 8).map(symbol => `after:${symbol}`),
   ];
   // Twice, because a column's header must outweigh the labels that happen to precede the cell.
-  for (const { symbol } of tokens[firstIndex]?.header?.filter(label => isKeyword(label.symbol)) ?? []) {
+  for (const { symbol } of tokens[firstIndex]?.header?.filter(label => isKeyword(label.symbol)) ??
+    []) {
     features.push(`column:${symbol}`, `column:${symbol}+${getSymbol(tokens, firstIndex)}`);
   }
   if (symbolsBefore.length < MAX_WINDOW_LENGTH) {

@@ -149,6 +149,7 @@ export function parseMinuteOfDay(time: string): number {
 
 /** True when `time` could be the time to check in for `departureTime`. */
 export function isShortlyBefore(time?: string, departureTime?: string): boolean {
-  const minuteCount = time && departureTime ? parseMinuteOfDay(departureTime) - parseMinuteOfDay(time) : 0;
+  const minuteCount =
+    time && departureTime ? parseMinuteOfDay(departureTime) - parseMinuteOfDay(time) : 0;
   return minuteCount > 0 && minuteCount <= MAX_REPORTING_MINUTE_COUNT;
 }

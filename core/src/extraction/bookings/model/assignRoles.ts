@@ -92,7 +92,8 @@ export function decodeScheduleRoles(
         const nextState = role === 'start' || role === 'end' ? role : state;
         const logProbability =
           path.logProbability +
-          Math.log(confidence + MIN_ROLE_PROBABILITY) - (getRoleCost?.(state, role) ?? 0);
+          Math.log(confidence + MIN_ROLE_PROBABILITY) -
+          (getRoleCost?.(state, role) ?? 0);
         if (logProbability > (nextPaths.get(nextState)?.logProbability ?? -Infinity)) {
           const mention = { firstIndex, lastIndex, value, confidence, role, probabilities };
           nextPaths.set(nextState, { logProbability, mention, previous: path });
@@ -102,7 +103,9 @@ export function decodeScheduleRoles(
     paths = nextPaths;
   }
   const mentions: ScheduleMention[] = [];
-  let [path] = [...paths.values()].sort((left, right) => right.logProbability - left.logProbability);
+  let [path] = [...paths.values()].sort(
+    (left, right) => right.logProbability - left.logProbability,
+  );
   for (; path?.mention; path = path.previous) {
     mentions.push(path.mention);
   }

@@ -25,7 +25,8 @@ export function classifyText(tokens: Token[]): BookingKind | 'none' {
   const excludedLabels = [
     !hasFlightEvidence(tokens) && 'flight',
     !hasStayEvidence(tokens) && 'hotel',
-    (!tokens.some(isDiningWord) || (hasLabelledTime('start') && hasLabelledTime('end'))) && 'restaurant',
+    (!tokens.some(isDiningWord) || (hasLabelledTime('start') && hasLabelledTime('end'))) &&
+      'restaurant',
     !tokens.some(isRentalWord) && 'car',
     hasLabelledDate('checkIn') && hasLabelledDate('checkOut') && 'none',
   ];

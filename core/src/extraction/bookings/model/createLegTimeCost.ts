@@ -28,7 +28,8 @@ export function createLegTimeCost(tokens: Token[], index: number): RoleCost {
   const labelIndex = getSymbol(tokens, index - 1) === 'date' ? index - 1 : index;
   const label = readLabel(tokens, labelIndex).find(token => !isLabelFiller(token));
   const line = getLineTokens(tokens, index);
-  const hasOtherLabel = isOtherTimeLabel(label) && (line.includes(label as Token) || Boolean(tokens[index]?.header));
+  const hasOtherLabel =
+    isOtherTimeLabel(label) && (line.includes(label as Token) || Boolean(tokens[index]?.header));
   const isInTimetable =
     !isOtherTimeLabel(label) &&
     tokens[index]?.shape !== 'hour' &&
@@ -38,7 +39,9 @@ export function createLegTimeCost(tokens: Token[], index: number): RoleCost {
       .slice(Math.max(0, index - NEARBY_TOKEN_COUNT), index + NEARBY_TOKEN_COUNT)
       .some(token => token.place ?? isTimetableWord(token));
   // The first line of a screenshot is the phone's clock.
-  const isClock = index === 0 && !line.some(token => token.symbol === 'date' || token.place || isTimetableWord(token));
+  const isClock =
+    index === 0 &&
+    !line.some(token => token.symbol === 'date' || token.place || isTimetableWord(token));
   return (state, role) =>
     sumWeights(COSTS, {
       skipped: role === 'other',

@@ -45,7 +45,8 @@ const MAX_OPTION_COUNT = 10;
 /** In tokens, from a leg's times. */
 const MAX_ENDPOINT_DISTANCE = 90;
 
-const CONNECTOR_PATTERN = /^(?:\) |\. |airport |\( terminal \w+ \) )*(?:tab |newline )?(arrow|to|-|a|al|for|until|\/) (?:tab |newline |\( )?$/;
+const CONNECTOR_PATTERN =
+  /^(?:\) |\. |airport |\( terminal \w+ \) )*(?:tab |newline )?(arrow|to|-|a|al|for|until|\/) (?:tab |newline |\( )?$/;
 const isOriginLabel = matchMeanings('from origin depart ab');
 const isDestinationLabel = matchMeanings('to destination arrive');
 
@@ -53,8 +54,14 @@ const isDestinationLabel = matchMeanings('to destination arrive');
 export function getRouteRange(legs: Span[], index: number): Span {
   const { firstIndex, lastIndex } = legs[index] as Span;
   return {
-    firstIndex: Math.max((legs[index - 1]?.lastIndex ?? -1) + 1, firstIndex - MAX_ENDPOINT_DISTANCE),
-    lastIndex: Math.min((legs[index + 1]?.firstIndex ?? Infinity) - 1, lastIndex + MAX_ENDPOINT_DISTANCE),
+    firstIndex: Math.max(
+      (legs[index - 1]?.lastIndex ?? -1) + 1,
+      firstIndex - MAX_ENDPOINT_DISTANCE,
+    ),
+    lastIndex: Math.min(
+      (legs[index + 1]?.firstIndex ?? Infinity) - 1,
+      lastIndex + MAX_ENDPOINT_DISTANCE,
+    ),
   };
 }
 
@@ -127,7 +134,9 @@ function listOptions(tokens: Token[], leg: Span, endpoints: Endpoint[]): RouteOp
     nearbyEndpoints
       .filter(
         ({ firstIndex, key, side }) =>
-          key !== origin.key && (firstIndex > origin.lastIndex || (side > 0 && origin.side < 0 && Math.abs(firstIndex - origin.firstIndex) < 8)),
+          key !== origin.key &&
+          (firstIndex > origin.lastIndex ||
+            (side > 0 && origin.side < 0 && Math.abs(firstIndex - origin.firstIndex) < 8)),
       )
       .map(destination => scoreOption(tokens, leg, origin, destination)),
   );
@@ -138,7 +147,9 @@ function listOptions(tokens: Token[], leg: Span, endpoints: Endpoint[]): RouteOp
 function readSide(tokens: Token[], { firstIndex }: Endpoint): number {
   const label = readLabel(tokens, firstIndex).slice(0, 2);
   const isColonLabel = tokens[firstIndex - 1]?.symbol === ':' || tokens[firstIndex]?.header;
-  const word = isColonLabel ? (tokens[firstIndex]?.header?.[0] ?? tokens[firstIndex - 2])?.symbol : '';
+  const word = isColonLabel
+    ? (tokens[firstIndex]?.header?.[0] ?? tokens[firstIndex - 2])?.symbol
+    : '';
   return (
     Number(label.some(isDestinationLabel) || word === 'a' || word === 'for') -
     Number(label.some(isOriginLabel) || word === 'de')
@@ -174,7 +185,8 @@ function scoreOption(
 ): RouteOption {
   const getZone = ({ firstIndex }: Span): number =>
     Number(firstIndex > leg.firstIndex) + Number(firstIndex > leg.lastIndex);
-  const isInterleaved = leg.firstIndex < leg.lastIndex && getZone(destination) - getZone(origin) === 1;
+  const isInterleaved =
+    leg.firstIndex < leg.lastIndex && getZone(destination) - getZone(origin) === 1;
   const [start, end] = [
     { endpoint: origin, timeIndex: leg.firstIndex },
     { endpoint: destination, timeIndex: leg.lastIndex },
@@ -188,16 +200,23 @@ function scoreOption(
       ...measureDistance(tokens, endpoint, target),
     };
   }) as [Position, Position];
-  const gap = joinSymbols(tokens, origin.lastIndex + 1, Math.min(destination.firstIndex - 1, origin.lastIndex + 9));
+  const gap = joinSymbols(
+    tokens,
+    origin.lastIndex + 1,
+    Math.min(destination.firstIndex - 1, origin.lastIndex + 9),
+  );
   const connector = CONNECTOR_PATTERN.exec(gap)?.[1];
-  const isParallel = isInterleaved && start.lineOffset === end.lineOffset && Math.abs(start.lineOffset) < 5;
+  const isParallel =
+    isInterleaved && start.lineOffset === end.lineOffset && Math.abs(start.lineOffset) < 5;
   const labels = [-origin.side, connector ? 0 : destination.side];
   const score = sumWeights(ROUTE_WEIGHTS, {
     perMatchingLabel: labels.filter(label => label > 0).length / (connector === '-' ? 4 : 1),
     perOppositeLabel: labels.filter(label => label < 0).length,
     connected: connector !== undefined && connector !== '/',
     arrow: connector === 'arrow',
-    sideBySide: !isInterleaved && (connector === '/' || (!connector && end.token.cellIndex - start.token.cellIndex === 1)),
+    sideBySide:
+      !isInterleaved &&
+      (connector === '/' || (!connector && end.token.cellIndex - start.token.cellIndex === 1)),
     parallel: isParallel && (start.cellOffset === end.cellOffset ? 1 : 0.7),
     onTimeLines: isParallel && start.lineOffset === 0,
     lineDistance: start.lineDistance + end.lineDistance,

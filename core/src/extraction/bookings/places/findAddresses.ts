@@ -2,13 +2,7 @@ import { COUNTRIES } from '../../../foundation/regions/regions';
 import { foldText } from '../../printed/foldText';
 import { sumWeights } from '../model/sumWeights';
 import { readLabel } from '../text/readLabel';
-import {
-  getSpanTokens,
-  getSymbol,
-  matchMeanings,
-  type Span,
-  type Token,
-} from '../text/Token';
+import { getSpanTokens, getSymbol, matchMeanings, type Span, type Token } from '../text/Token';
 import { endsSentence, isLinkWord, isNameWord } from './listPhrases';
 
 export interface Address extends Span {
@@ -16,16 +10,26 @@ export interface Address extends Span {
   score: number;
 }
 
-const WEIGHTS = { street: 1, houseNumber: 0.5, locality: 1, label: 1.5, tripStop: 1, otherOwner: -4 };
+const WEIGHTS = {
+  street: 1,
+  houseNumber: 0.5,
+  locality: 1,
+  label: 1.5,
+  tripStop: 1,
+  otherOwner: -4,
+};
 const MAX_TOKEN_COUNT = 40;
 const MAX_EXTRA_LINE_COUNT = 4;
 const OWNER_TOKEN_COUNT = 12;
-const ASIAN_ADDRESS_PATTERN = /[都道府県市区區町村郡].{0,20}\d|[路街道巷].{0,6}\d+ ?[号號]|[로길] ?\d/;
+const ASIAN_ADDRESS_PATTERN =
+  /[都道府県市区區町村郡].{0,20}\d|[路街道巷].{0,6}\d+ ?[号號]|[로길] ?\d/;
 /** Elsewhere these are a train, a title and a seat. */
 const STREET_ABBREVIATIONS = ['ave', 'dr', 'pl', 'plaza', 'platz'];
 const COUNTRY_NAMES = new Set(COUNTRIES.map(({ name }) => foldText(name)));
 
-const isBoundary = matchMeanings('newline tab : ? arrow address phone phoneNumber email date time timeSpan money');
+const isBoundary = matchMeanings(
+  'newline tab : ? arrow address phone phoneNumber email date time timeSpan money',
+);
 const isNumber = matchMeanings('digits code flightCode');
 const isBusiness = matchMeanings('lodging restaurant venue');
 const isOtherOwner = matchMeanings('invoice company seller support honorific shipping');
@@ -51,8 +55,17 @@ function readSegment(tokens: Token[], firstIndex: number): Span {
   while (
     index - firstIndex < MAX_TOKEN_COUNT &&
     !isBoundary(tokens[index]) &&
-    !(isSentenceWord(tokens[index]) && (tokens[index]?.letterCase === 'lower' || (tokens[index]?.text.length ?? 0) > 3 || getSymbol(tokens, index) === 'at')) &&
-    !(endsSentence(tokens, index) && getSymbol(tokens, index - 1) !== 'street' && !/digits|,/.test(getSymbol(tokens, index + 1)))
+    !(
+      isSentenceWord(tokens[index]) &&
+      (tokens[index]?.letterCase === 'lower' ||
+        (tokens[index]?.text.length ?? 0) > 3 ||
+        getSymbol(tokens, index) === 'at')
+    ) &&
+    !(
+      endsSentence(tokens, index) &&
+      getSymbol(tokens, index - 1) !== 'street' &&
+      !/digits|,/.test(getSymbol(tokens, index + 1))
+    )
   ) {
     index++;
   }
@@ -64,7 +77,8 @@ function countKeywords(tokens: Token[]): number {
     token =>
       !token.place &&
       token.text.length > 3 &&
-      (/^(?:night|room)$/.test(token.symbol) || !(isNameWord(token) || isLinkWord(token) || isNumber(token))),
+      (/^(?:night|room)$/.test(token.symbol) ||
+        !(isNameWord(token) || isLinkWord(token) || isNumber(token))),
   ).length;
 }
 
@@ -79,16 +93,28 @@ function readAddress(allTokens: Token[], segment: Span): Address | undefined {
   const firstLine = allTokens.slice(firstIndex, segment.lastIndex + 1);
   const houseNumber = firstLine.some(isNumber);
   const street =
-    firstLine.some(({ symbol, letterCase, text }) => symbol === 'street' ? houseNumber || letterCase !== 'lower' : houseNumber && STREET_ABBREVIATIONS.includes(text)) ||
-    ASIAN_ADDRESS_PATTERN.test(firstLine.map(({ text }) => text).join(''));
-  if (!(street || (houseNumber && !firstLine.some(isBusiness)) || hasLabel) || countKeywords(firstLine) > Number(street || hasLabel) * (1 + firstLine.length / 10)) {
+    firstLine.some(({ symbol, letterCase, text }) =>
+      symbol === 'street'
+        ? houseNumber || letterCase !== 'lower'
+        : houseNumber && STREET_ABBREVIATIONS.includes(text),
+    ) || ASIAN_ADDRESS_PATTERN.test(firstLine.map(({ text }) => text).join(''));
+  if (
+    !(street || (houseNumber && !firstLine.some(isBusiness)) || hasLabel) ||
+    countKeywords(firstLine) > Number(street || hasLabel) * (1 + firstLine.length / 10)
+  ) {
     return undefined;
   }
   const span = { firstIndex, lastIndex: findLastIndex(allTokens, segment.lastIndex) };
   const tokens = getSpanTokens(allTokens, span);
-  const rest = tokens.slice(street ? 2 : tokens.findIndex(({ symbol }) => /newline|tab|,/.test(symbol)) >>> 0);
-  const locality = rest.some(token => token.place) || (rest.some(isPostcode) && rest.some(isNameWord));
-  if ([street, houseNumber, locality, hasLabel].filter(Boolean).length < 2 || !firstLine.some(isNameWord)) {
+  const rest = tokens.slice(
+    street ? 2 : tokens.findIndex(({ symbol }) => /newline|tab|,/.test(symbol)) >>> 0,
+  );
+  const locality =
+    rest.some(token => token.place) || (rest.some(isPostcode) && rest.some(isNameWord));
+  if (
+    [street, houseNumber, locality, hasLabel].filter(Boolean).length < 2 ||
+    !firstLine.some(isNameWord)
+  ) {
     return undefined;
   }
   const score = sumWeights(WEIGHTS, {
@@ -106,7 +132,13 @@ function readAddress(allTokens: Token[], segment: Span): Address | undefined {
 function countNameTokens(tokens: Token[], hasLabel: boolean): number {
   const streetIndex = tokens.findIndex(token => token.symbol === 'street' || isNumber(token));
   const head = tokens.slice(0, Math.max(0, streetIndex));
-  const length = head.map(({ symbol }, index) => symbol === ',' || (symbol === '-' && head[index - 1]?.end !== head[index]?.start)).lastIndexOf(true) + 1;
+  const length =
+    head
+      .map(
+        ({ symbol }, index) =>
+          symbol === ',' || (symbol === '-' && head[index - 1]?.end !== head[index]?.start),
+      )
+      .lastIndexOf(true) + 1;
   return hasLabel && !head.some(isBusiness) ? 0 : length;
 }
 
@@ -128,7 +160,9 @@ function findLastIndex(tokens: Token[], streetEndIndex: number): number {
     }
     const text = line.map(token => token.text).join(' ');
     const isCountry = COUNTRY_NAMES.has(text.replace(/^the /, ''));
-    const isLocality = line.some(token => token.place ?? (isPostcode(token) || token.symbol === 'street'));
+    const isLocality = line.some(
+      token => token.place ?? (isPostcode(token) || token.symbol === 'street'),
+    );
     if (isCountry || isLocality || ASIAN_ADDRESS_PATTERN.test(text)) {
       lastIndex = segment.lastIndex;
     } else if (lineEndIndex > lastIndex || line.length > 3) {
@@ -143,7 +177,8 @@ function findLastIndex(tokens: Token[], streetEndIndex: number): number {
 function hasOtherOwner(tokens: Token[], { firstIndex, lastIndex }: Span): boolean {
   const before = tokens.slice(Math.max(0, firstIndex - OWNER_TOKEN_COUNT), firstIndex).reverse();
   const lineIndex = tokens[firstIndex]?.lineIndex ?? 0;
-  const isVenueWord = (token?: Token): boolean => isBusiness(token) || /property|pickUp/.test(token?.symbol ?? '');
+  const isVenueWord = (token?: Token): boolean =>
+    isBusiness(token) || /property|pickUp/.test(token?.symbol ?? '');
   const owner = before.find(
     (token, index) =>
       lineIndex - token.lineIndex <= 2 &&
@@ -151,6 +186,8 @@ function hasOtherOwner(tokens: Token[], { firstIndex, lastIndex }: Span): boolea
         (isOtherOwner(token) && (lineIndex - token.lineIndex <= 1 || token.symbol === 'invoice')) ||
         (/^(?:name|person)$/.test(token.symbol) && !isVenueWord(before[index + 1]))),
   );
-  const isInFooter = tokens.slice(lastIndex, lastIndex + 4).some(({ text }) => text === 'copyright');
+  const isInFooter = tokens
+    .slice(lastIndex, lastIndex + 4)
+    .some(({ text }) => text === 'copyright');
   return isInFooter || (owner !== undefined && !isVenueWord(owner));
 }

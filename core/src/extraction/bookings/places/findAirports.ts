@@ -16,7 +16,15 @@ interface AirportMention extends Span {
   qualifiers: string[];
 }
 
-const WEIGHTS = { code: 1.2, enclosed: 1.3, city: 1, nameWord: 0.3, major: 1.3, tripStop: 0.7, airportWord: 0.7 };
+const WEIGHTS = {
+  code: 1.2,
+  enclosed: 1.3,
+  city: 1,
+  nameWord: 0.3,
+  major: 1.3,
+  tripStop: 0.7,
+  airportWord: 0.7,
+};
 const MIN_SCORE = 1;
 /** Words that many airports share say nothing about one. */
 const MAX_AIRPORTS_PER_WORD = 25;
@@ -30,15 +38,23 @@ export function findAirports(tokens: Token[], context: ExtractionContext): Endpo
   const mentions = listMentions(tokens, context).filter(
     ({ firstIndex, lastIndex, hasCode }) =>
       hasCode ||
-      (!/^air(?!p|b)/.test(tokens[lastIndex + 1]?.text ?? '') && tokens[firstIndex - 1]?.tag !== 'honorific'),
+      (!/^air(?!p|b)/.test(tokens[lastIndex + 1]?.text ?? '') &&
+        tokens[firstIndex - 1]?.tag !== 'honorific'),
   );
   const identifiedAirports = new Set(
     mentions
-      .filter(({ airports, hasCode, hasCity, nameWordCount }) => airports.length === 1 && (hasCode || (hasCity && nameWordCount > 0)))
+      .filter(
+        ({ airports, hasCode, hasCity, nameWordCount }) =>
+          airports.length === 1 && (hasCode || (hasCity && nameWordCount > 0)),
+      )
       .map(({ airports }) => airports[0]),
   );
   // Of two cities with one name, the one on the continent of the other places is meant.
-  const continents = new Set(mentions.filter(({ airports }) => airports.length === 1).flatMap(({ airports }) => airports.map(getContinent)));
+  const continents = new Set(
+    mentions
+      .filter(({ airports }) => airports.length === 1)
+      .flatMap(({ airports }) => airports.map(getContinent)),
+  );
   const getRank = (airport: Airport): number =>
     context.airports.isMajor(airport) ? 1 + Number(continents.has(getContinent(airport))) : 0;
   return mentions.flatMap((mention, index) => {
@@ -52,13 +68,14 @@ export function findAirports(tokens: Token[], context: ExtractionContext): Endpo
       [
         neighbors.filter(neighbor => mention.airports.includes(neighbor)).slice(0, 1),
         mention.airports.filter(candidate => identifiedAirports.has(candidate)),
-        [...mention.airports].sort((left, right) => (left.city === right.city ? getRank(right) - getRank(left) : 0)),
+        [...mention.airports].sort((left, right) =>
+          left.city === right.city ? getRank(right) - getRank(left) : 0,
+        ),
       ].find(airports => airports.length > 0) ?? [];
     if (!airport) {
       return [];
     }
-    const isAmbiguous =
-      alternative?.city === airport.city && context.airports.isMajor(alternative);
+    const isAmbiguous = alternative?.city === airport.city && context.airports.isMajor(alternative);
     const score = sumWeights(WEIGHTS, {
       code: hasCode,
       enclosed: hasCode && getSymbol(tokens, lastIndex + 1) === ')',
@@ -70,7 +87,17 @@ export function findAirports(tokens: Token[], context: ExtractionContext): Endpo
     });
     return score < MIN_SCORE
       ? []
-      : [{ firstIndex, lastIndex, name: airport.city, key: airport.code, score, airport, isAmbiguous }];
+      : [
+          {
+            firstIndex,
+            lastIndex,
+            name: airport.city,
+            key: airport.code,
+            score,
+            airport,
+            isAmbiguous,
+          },
+        ];
   });
 }
 
@@ -90,7 +117,13 @@ function listMentions(tokens: Token[], context: ExtractionContext): AirportMenti
     if (next && !(open && joinMentions(open, next))) {
       const isStrayWord = open && !next.hasCode && !next.hasCity;
       // In "Chicago (ORD)", the code overrules a name that fits another airport.
-      if (open && next.hasCode && !open.hasCode && getSymbol(tokens, index - 1) === '(' && index - open.lastIndex === 2) {
+      if (
+        open &&
+        next.hasCode &&
+        !open.hasCode &&
+        getSymbol(tokens, index - 1) === '(' &&
+        index - open.lastIndex === 2
+      ) {
         mentions.pop();
       }
       open = isStrayWord ? open : next;
@@ -136,7 +169,8 @@ function readMention(
   { airports, cities }: ExtractionContext,
 ): AirportMention | undefined {
   const token = tokens[index] as Token;
-  const place = token.symbol === 'airportCode' && token.place?.tokenCount === 1 ? undefined : token.place;
+  const place =
+    token.symbol === 'airportCode' && token.place?.tokenCount === 1 ? undefined : token.place;
   const hasCode = token.symbol === 'airportCode' && !place;
   const isName = isNameWord(token) && token.letterCase !== 'lower' && token.text.length > 2;
   if (!place && !hasCode && !isName) {

@@ -22,15 +22,24 @@ export function findBranches(source: TokenizedText): BookingFields {
   const stations = findStations(source, { firstIndex: 0, lastIndex: tokens.length });
   const scoreStation = (station: Endpoint, isHeading: (token: Token) => boolean): number => {
     const token = tokens[station.firstIndex] as Token;
-    const heading = (token.header?.some(isSectionWord) ? token.header : headings[station.firstIndex])?.find(isHeading);
+    const heading = (
+      token.header?.some(isSectionWord) ? token.header : headings[station.firstIndex]
+    )?.find(isHeading);
     const isLabelled = readLabel(tokens, station.firstIndex).some(isLocationLabel);
-    const isInAddress = /digits|code|,/.test(tokens[station.firstIndex - 1]?.symbol ?? '') && !/date|time/.test(tokens[station.firstIndex - 2]?.symbol ?? '');
+    const isInAddress =
+      /digits|code|,/.test(tokens[station.firstIndex - 1]?.symbol ?? '') &&
+      !/date|time/.test(tokens[station.firstIndex - 2]?.symbol ?? '');
     const sectionScore = heading
-      ? SECTION_SCORE + LINE_SCORE * (token.lineIndex - heading.lineIndex) + LABEL_SCORE * Number(isLabelled)
+      ? SECTION_SCORE +
+        LINE_SCORE * (token.lineIndex - heading.lineIndex) +
+        LABEL_SCORE * Number(isLabelled)
       : 0;
     return station.score + Math.max(0, sectionScore) + ADDRESS_SCORE * Number(isInAddress);
   };
-  const selectBranch = (isHeading: (token: Token) => boolean, minScore: number): FieldValue | undefined => {
+  const selectBranch = (
+    isHeading: (token: Token) => boolean,
+    minScore: number,
+  ): FieldValue | undefined => {
     const [best] = sortByScore(
       stations.map(station => ({ ...station, score: scoreStation(station, isHeading) })),
     );

@@ -25,24 +25,38 @@ export function findRoutes(
     if (!airports) {
       return stations;
     }
-    const airportCells = new Set(airports.map(({ firstIndex }) => source.tokens[firstIndex]?.cellIndex));
+    const airportCells = new Set(
+      airports.map(({ firstIndex }) => source.tokens[firstIndex]?.cellIndex),
+    );
     const unknownAirports = stations
       .filter(station => !airports.some(airport => isOverlapping(airport, station)))
       .map(station => ({
         ...station,
-        score: Math.min(station.score, 1) + UNKNOWN_AIRPORT_SCORE * (airportCells.has(source.tokens[station.firstIndex]?.cellIndex) ? 2 : 1),
+        score:
+          Math.min(station.score, 1) +
+          UNKNOWN_AIRPORT_SCORE *
+            (airportCells.has(source.tokens[station.firstIndex]?.cellIndex) ? 2 : 1),
       }));
     return [...airports, ...unknownAirports];
   });
   return legs.map((leg, index) => ({
-    ...createRouteFields(routes[index] ?? (legs.length === 2 ? reverseRoute(routes[1 - index]) : undefined), kind),
+    ...createRouteFields(
+      routes[index] ?? (legs.length === 2 ? reverseRoute(routes[1 - index]) : undefined),
+      kind,
+    ),
     ...findBoardingPoints(source.tokens, kind, leg, routes[index], getRouteRange(legs, index)),
   }));
 }
 
 /** A return ticket may print its route only once. */
 function reverseRoute(route: Route | undefined): Route | undefined {
-  return route && { origin: route.destination, destination: route.origin, confidence: getRuleConfidence(false) };
+  return (
+    route && {
+      origin: route.destination,
+      destination: route.origin,
+      confidence: getRuleConfidence(false),
+    }
+  );
 }
 
 function createRouteFields(route: Route | undefined, kind: BookingKind): BookingFields {

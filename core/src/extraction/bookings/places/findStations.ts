@@ -71,13 +71,22 @@ function scorePhrase(allTokens: Token[], phrase: Phrase): number {
   // "Bus" is part of "Bus Station" and of "Estación de Autobuses".
   const isFacility = (token: Token, index: number): boolean =>
     isModeWord(token) &&
-    [-2, -1, 1].some(offset => isFacilityWord(tokens[index + offset]) || (token.symbol === 'terminal' && isModeWord(tokens[index + offset])));
+    [-2, -1, 1].some(
+      offset =>
+        isFacilityWord(tokens[index + offset]) ||
+        (token.symbol === 'terminal' && isModeWord(tokens[index + offset])),
+    );
   const isForeign = (token: Token, index: number): boolean =>
     !token.place &&
     (token.tag === 'seller' ||
       token.tag === 'amenity' ||
       (isRouteWord(token) && isLinkWord(token) && !isHyphen(tokens, index - 1)) ||
-      !(isPlaceWord(token) || isLinkWord(token) || /^(?:plaza|est)$/.test(token.text) || isFacility(token, index)));
+      !(
+        isPlaceWord(token) ||
+        isLinkWord(token) ||
+        /^(?:plaza|est)$/.test(token.text) ||
+        isFacility(token, index)
+      ));
   const evidence: Record<keyof typeof WEIGHTS, number | boolean> = {
     knownCity: tokens.some(token => token.place),
     tripStop: tokens.some(token => token.place?.isStop),
@@ -87,14 +96,17 @@ function scorePhrase(allTokens: Token[], phrase: Phrase): number {
     cut: phrase.cutCount,
     splitWord: isHyphen(allTokens, firstIndex - 1) || isHyphen(allTokens, lastIndex + 1),
     perKeyword: countTokens(isForeign),
-    perLowerCaseWord: countTokens(
-      ({ symbol, letterCase, text }) => symbol === 'word' && letterCase === 'lower' && text.length > 3,
-    ) * (phrase.isWholeCell && tokens[0]?.place ? 0 : 1),
+    perLowerCaseWord:
+      countTokens(
+        ({ symbol, letterCase, text }) =>
+          symbol === 'word' && letterCase === 'lower' && text.length > 3,
+      ) * (phrase.isWholeCell && tokens[0]?.place ? 0 : 1),
     perNumber: countTokens(token => /^\d+$/.test(token.text)),
     perExtraComma: Math.max(0, countTokens(token => token.symbol === ',') - 1),
-    numberFollows:
-      /digits|code/.test(getSymbol(allTokens, lastIndex + 1)) && !tokens.at(-1)?.place,
-    beginsLabel: !tokens.some(token => token.place) && LABEL_END_PATTERN.test(joinSymbols(allTokens, lastIndex + 1, lastIndex + 3)),
+    numberFollows: /digits|code/.test(getSymbol(allTokens, lastIndex + 1)) && !tokens.at(-1)?.place,
+    beginsLabel:
+      !tokens.some(token => token.place) &&
+      LABEL_END_PATTERN.test(joinSymbols(allTokens, lastIndex + 1, lastIndex + 3)),
     otherLabel: isOtherLabel(readOwnLabel(allTokens, firstIndex)),
   };
   return sumWeights(WEIGHTS, evidence);
@@ -104,6 +116,7 @@ function scorePhrase(allTokens: Token[], phrase: Phrase): number {
 function readOwnLabel(tokens: Token[], index: number): Token | undefined {
   const [label, qualifier] = readLabel(tokens, index);
   const hasColon = [1, 2].some(offset => getSymbol(tokens, index - offset) === ':');
-  const isHeading = !hasColon && label?.lineIndex !== tokens[index]?.lineIndex && !tokens[index]?.header;
+  const isHeading =
+    !hasColon && label?.lineIndex !== tokens[index]?.lineIndex && !tokens[index]?.header;
   return isHeading || (qualifier && !hasColon) ? undefined : label;
 }

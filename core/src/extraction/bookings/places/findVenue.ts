@@ -20,7 +20,11 @@ const LOCAL_PART_PATTERN = new RegExp(
 );
 
 /** The name and the address of a hotel, a restaurant or an event, and a rental branch's address. */
-export function findVenue(source: TokenizedText, kind: BookingKind, travelerNames: string[]): BookingFields {
+export function findVenue(
+  source: TokenizedText,
+  kind: BookingKind,
+  travelerNames: string[],
+): BookingFields {
   const addresses = findAddresses(source.tokens);
   const travelerWords = new Set(foldText(travelerNames.join(' ')).split(/[ /,-]+/));
   const titles = kind === 'car' ? [] : rankTitles(source.tokens, kind, addresses, travelerWords);
@@ -30,7 +34,11 @@ export function findVenue(source: TokenizedText, kind: BookingKind, travelerName
   return { title, localName, address, localAddress };
 }
 
-function readTitle(source: TokenizedText, { occurrences, score }: Title, titles: Title[]): FieldValue {
+function readTitle(
+  source: TokenizedText,
+  { occurrences, score }: Title,
+  titles: Title[],
+): FieldValue {
   const name = getSpanText(source, occurrences[0]);
   const alternative = titles.find(
     other => !other.occurrences.some(phrase => occurrences.some(own => isOverlapping(own, phrase))),
@@ -41,7 +49,9 @@ function readTitle(source: TokenizedText, { occurrences, score }: Title, titles:
     .find(
       phrase =>
         phrase.isWholeCell &&
-        occurrences.some(own => phrase.firstIndex - own.lastIndex === 2 || own.firstIndex - phrase.lastIndex === 2) &&
+        occurrences.some(
+          own => phrase.firstIndex - own.lastIndex === 2 || own.firstIndex - phrase.lastIndex === 2,
+        ) &&
         source.tokens[phrase.firstIndex - 1]?.symbol !== ':' &&
         LOCAL_LETTER_PATTERN.test(phrase.key) !== LOCAL_LETTER_PATTERN.test(name),
     );
@@ -53,12 +63,17 @@ function readTitle(source: TokenizedText, { occurrences, score }: Title, titles:
   };
 }
 
-function selectAddress(source: TokenizedText, addresses: Address[], title: Title | undefined): FieldValue | undefined {
+function selectAddress(
+  source: TokenizedText,
+  addresses: Address[],
+  title: Title | undefined,
+): FieldValue | undefined {
   const getLineIndex = (index: number): number => source.tokens[index]?.lineIndex ?? 0;
   const isBelowTitle = ({ firstIndex }: Address): boolean =>
     (title?.occurrences ?? []).some(
       ({ lastIndex }) =>
-        lastIndex < firstIndex && getLineIndex(firstIndex) - getLineIndex(lastIndex) <= MAX_TITLE_LINE_DISTANCE,
+        lastIndex < firstIndex &&
+        getLineIndex(firstIndex) - getLineIndex(lastIndex) <= MAX_TITLE_LINE_DISTANCE,
     );
   const [best, ...others] = sortByScore(
     addresses.map(address => ({
@@ -71,11 +86,14 @@ function selectAddress(source: TokenizedText, addresses: Address[], title: Title
   }
   const isLocal = LOCAL_LETTER_PATTERN.test(best.text);
   const translation = others.find(({ text }) => LOCAL_LETTER_PATTERN.test(text) !== isLocal);
-  const alternative = others.find(other => other !== translation && other.text.slice(0, 10) !== best.text.slice(0, 10));
+  const alternative = others.find(
+    other => other !== translation && other.text.slice(0, 10) !== best.text.slice(0, 10),
+  );
   return {
     value: translation ? `${best.text}\n${translation.text}` : best.text,
     confidence: getRuleConfidence(
-      best.score >= MIN_CERTAIN_ADDRESS_SCORE && best.score - (alternative?.score ?? 0) >= MIN_CERTAIN_MARGIN,
+      best.score >= MIN_CERTAIN_ADDRESS_SCORE &&
+        best.score - (alternative?.score ?? 0) >= MIN_CERTAIN_MARGIN,
     ),
   };
 }
@@ -88,8 +106,12 @@ function splitScripts(field: FieldValue | undefined): FieldValue[] {
   const [localPart = ''] = LOCAL_PART_PATTERN.exec(field.value) ?? [];
   const latinPart = field.value.replace(localPart, '');
   const isBilingual = localPart && /[a-z]{3}[^]*[ ,][a-z]{3}|[a-z]{6}/i.test(latinPart);
-  return (isBilingual ? [latinPart, localPart.replace(/^[([]|[)\]]$/g, '')] : [field.value]).map(text => ({
-    confidence: field.confidence,
-    value: text.replace(/(?: ?[,\n\t])+ ?(?<=[\n\t] ?)/g, ', ').replace(/^[ ,./-]+|[ ,(/-]+$/g, ''),
-  }));
+  return (isBilingual ? [latinPart, localPart.replace(/^[([]|[)\]]$/g, '')] : [field.value]).map(
+    text => ({
+      confidence: field.confidence,
+      value: text
+        .replace(/(?: ?[,\n\t])+ ?(?<=[\n\t] ?)/g, ', ')
+        .replace(/^[ ,./-]+|[ ,(/-]+$/g, ''),
+    }),
+  );
 }

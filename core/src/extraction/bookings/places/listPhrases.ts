@@ -53,7 +53,9 @@ export function listPhrases(tokens: Token[], range: Span): Phrase[] {
 
 /** Words and marks that can be inside a name but do not end it. "Paris Est" has no verb. */
 export function isLinkWord(token: Token | undefined): boolean {
-  return isFunctionWord(token) && !(token?.text === 'est' && (token.letterCase ?? 'lower') !== 'lower');
+  return (
+    isFunctionWord(token) && !(token?.text === 'est' && (token.letterCase ?? 'lower') !== 'lower')
+  );
 }
 
 /** A hyphen joins words; a dash has spaces around it. */
@@ -96,10 +98,17 @@ const isInnerLink = matchMeanings('article de of and by on - . / , ( ) digits');
 
 function isCut(tokens: Token[], edgeIndex: number, step: 1 | -1): boolean {
   let index = edgeIndex + step;
-  while (Math.abs(index - edgeIndex) < 4 && isInnerLink(tokens[index]) && !endsSentence(tokens, index)) {
+  while (
+    Math.abs(index - edgeIndex) < 4 &&
+    isInnerLink(tokens[index]) &&
+    !endsSentence(tokens, index)
+  ) {
     index += step;
   }
   const [neighbor, next] = [tokens[edgeIndex + step], tokens[index]];
-  const dropsArticle = step < 0 && isLeadingWord(neighbor) && neighbor?.letterCase === 'capitalized';
-  return dropsArticle || ((isNameWord(next) || Boolean(next?.place)) && next?.letterCase !== 'lower');
+  const dropsArticle =
+    step < 0 && isLeadingWord(neighbor) && neighbor?.letterCase === 'capitalized';
+  return (
+    dropsArticle || ((isNameWord(next) || Boolean(next?.place)) && next?.letterCase !== 'lower')
+  );
 }

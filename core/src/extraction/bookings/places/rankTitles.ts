@@ -52,8 +52,10 @@ const MAX_TOKEN_COUNT = 1500;
 const INTRODUCTION_PATTERN =
   /(?:(?:booking|booked|stay|table|room|ticket|confirmation|confirmed|order|party|meal|night)(?: (?:copula|confirmed|number|no|\.|code|flightCode|digits|for|heading|prose)){0,4} (?:at|in|en|no|a|al|with|for|to|of|de)|(?:thanks|prose|copula) (?:\w+ ){0,3}welcome|welcome (?:prose )?(?:to|at|in|a|al|en|no)) (?:article |restaurant |newline )?$/;
 const PREPOSITION_PATTERN = /(?:^| )(?:at|in|en|no|al) (?:article )?$/;
-const SPEAKING_PATTERN = /^(?:(?:copula |prose ){0,2}(?:welcome|confirmed|booked)|: (?:possessive|table|booking|greeting)) /;
-const HEADING_BEFORE_PATTERN = /(?:booking|confirmation|confirmed|itinerary|ticket|stay|booked \w+)(?: heading)? (?:\. )?(?:-|:|newline|tab) $/;
+const SPEAKING_PATTERN =
+  /^(?:(?:copula |prose ){0,2}(?:welcome|confirmed|booked)|: (?:possessive|table|booking|greeting)) /;
+const HEADING_BEFORE_PATTERN =
+  /(?:booking|confirmation|confirmed|itinerary|ticket|stay|booked \w+)(?: heading)? (?:\. )?(?:-|:|newline|tab) $/;
 const HEADING_AFTER_PATTERN = /^(?:- |: |newline |tab )?(?:possessive )?(?:booking|confirmation) /;
 
 const BUSINESS_TESTS: Partial<Record<BookingKind, (token?: Token) => boolean>> = {
@@ -62,10 +64,14 @@ const BUSINESS_TESTS: Partial<Record<BookingKind, (token?: Token) => boolean>> =
   event: matchMeanings('event'),
 };
 const isProperNoun = matchMeanings('word airportCode street station port venue seat');
-const isSentenceWord = matchMeanings('prose copula possessive greeting heading for to from until before after');
+const isSentenceWord = matchMeanings(
+  'prose copula possessive greeting heading for to from until before after',
+);
 const isRoomWord = matchMeanings('room breakfast night');
 const isSeparator = matchMeanings(', at in / (');
-const isOtherLabel = matchMeanings('person greeting honorific room payment operator meal breakfast');
+const isOtherLabel = matchMeanings(
+  'person greeting honorific room payment operator meal breakfast',
+);
 
 /** The names that could be the booking's title, best first. */
 export function rankTitles(
@@ -91,12 +97,15 @@ export function rankTitles(
   }
   return sortByScore(
     [...occurrencesByKey.values()].map(occurrences => {
-      const contexts = occurrences.map(phrase => readContext(tokens, phrase, kind, addressesByIndex));
+      const contexts = occurrences.map(phrase =>
+        readContext(tokens, phrase, kind, addressesByIndex),
+      );
       const context = contexts.reduce((union, next) => {
         (Object.keys(next) as (keyof typeof next)[]).forEach(name => (union[name] ||= next[name]));
         return union;
       });
-      const score = sumWeights(CONTEXT_WEIGHTS, context) + scoreName(occurrences, kind, travelerWords);
+      const score =
+        sumWeights(CONTEXT_WEIGHTS, context) + scoreName(occurrences, kind, travelerWords);
       return { occurrences, score };
     }),
   );
@@ -109,8 +118,13 @@ function isBusinessWord(token: Token, kind: BookingKind): boolean {
 function isPossibleName({ tokens, isWholeCell }: Phrase): boolean {
   const isCapitalized = (token: Token): boolean => token.letterCase !== 'lower';
   return (
-    tokens.some(token => isProperNoun(token) && token.text.length > 1 && (isWholeCell || isCapitalized(token))) ||
-    (tokens.length > 1 && tokens.every(token => token.letterCase === 'capitalized') && tokens[0]?.symbol === 'article')
+    tokens.some(
+      token =>
+        isProperNoun(token) && token.text.length > 1 && (isWholeCell || isCapitalized(token)),
+    ) ||
+    (tokens.length > 1 &&
+      tokens.every(token => token.letterCase === 'capitalized') &&
+      tokens[0]?.symbol === 'article')
   );
 }
 
@@ -124,10 +138,18 @@ function readContext(
   const before = joinSymbols(tokens, firstIndex - 8, firstIndex - 1);
   const after = joinSymbols(tokens, lastIndex + 1, lastIndex + 5);
   const beginsCell = /(?:newline|tab|:) $/.test(before);
-  const label = beginsCell ? readLabel(tokens, firstIndex).filter(({ symbol }) => !/^(?:name|possessive|at|booked)$/.test(symbol)) : [];
+  const label = beginsCell
+    ? readLabel(tokens, firstIndex).filter(
+        ({ symbol }) => !/^(?:name|possessive|at|booked)$/.test(symbol),
+      )
+    : [];
   const isVenueLabel = (token: Token): boolean =>
     isBusinessWord(token, kind) || (kind === 'restaurant' && token.symbol === 'venue');
-  const nextIndex = lastIndex + 1 + (/^(?:, |- |newline |tab |address |: )+/.exec(after)?.[0].split(' ').length ?? 1) - 1;
+  const nextIndex =
+    lastIndex +
+    1 +
+    (/^(?:, |- |newline |tab |address |: )+/.exec(after)?.[0].split(' ').length ?? 1) -
+    1;
   const address = addressesByIndex.get(nextIndex);
   const isAboveAddress = address?.firstIndex === nextIndex && address.score > 0;
   const nextLine = findLineSpan(tokens, lastIndex + 2);
@@ -139,37 +161,61 @@ function readContext(
     aboveAddress: isAboveAddress && kind !== 'event',
     eventAboveAddress: isAboveAddress && kind === 'event',
     aboveDate:
-      isWholeCell && /^(?:dateLabel |checkIn |table |for |digits |party |: |tab |, |on )*(?:date|party|checkIn|table|(?:word )?(?:ticket|night|room)) /.test(joinSymbols(tokens, nextLine.firstIndex, nextLine.lastIndex)),
-    besideHeading: HEADING_BEFORE_PATTERN.test(before) || (beginsCell && HEADING_AFTER_PATTERN.test(after)),
+      isWholeCell &&
+      /^(?:dateLabel |checkIn |table |for |digits |party |: |tab |, |on )*(?:date|party|checkIn|table|(?:word )?(?:ticket|night|room)) /.test(
+        joinSymbols(tokens, nextLine.firstIndex, nextLine.lastIndex),
+      ),
+    besideHeading:
+      HEADING_BEFORE_PATTERN.test(before) || (beginsCell && HEADING_AFTER_PATTERN.test(after)),
     signature: isWholeCell && /greeting (?:, )?newline /.test(before),
     wholeCell: isWholeCell,
     firstLines: beginsCell && (phrase.tokens[0]?.lineIndex ?? 0) - (tokens[0]?.lineIndex ?? 0) < 3,
     uncut: phrase.cutCount === 0,
-    otherLabel: (kind === 'event' && /^(?:venue|address)$/.test(label[0]?.symbol ?? '')) || (label.length <= 2 && isOtherLabel(label[0]) && !before.endsWith('newline ')) || /(?:greeting|person by|thanks ,) (?:\. )?$/.test(before),
+    otherLabel:
+      (kind === 'event' && /^(?:venue|address)$/.test(label[0]?.symbol ?? '')) ||
+      (label.length <= 2 && isOtherLabel(label[0]) && !before.endsWith('newline ')) ||
+      /(?:greeting|person by|thanks ,) (?:\. )?$/.test(before),
   };
 }
 
-function scoreName(occurrences: Title['occurrences'], kind: BookingKind, travelerWords: Set<string>): number {
+function scoreName(
+  occurrences: Title['occurrences'],
+  kind: BookingKind,
+  travelerWords: Set<string>,
+): number {
   const [{ tokens }] = occurrences;
   const countTokens = (predicate: (token: Token, index: number) => unknown): number =>
     tokens.filter(predicate).length;
   const words = tokens.filter(token => !isLinkWord(token));
-  const hasBusinessWord = tokens.some(token => isBusinessWord(token, kind) && token.symbol !== 'stay');
+  const hasBusinessWord = tokens.some(
+    token => isBusinessWord(token, kind) && token.symbol !== 'stay',
+  );
   const isListing = occurrences.some(phrase => phrase.isWholeCell) && !tokens.some(isSentenceWord);
   return sumWeights(NAME_WEIGHTS, {
     bias: true,
     businessWord: hasBusinessWord,
     perRepeat: Math.min(2, occurrences.filter(({ cutCount }) => cutCount === 0).length - 1),
     perWord: Math.min(5, words.length),
-    perKeyword: words.filter(token => !token.place && !isNameWord(token) && !/^\d+$/.test(token.text)).length,
+    perKeyword: words.filter(
+      token => !token.place && !isNameWord(token) && !/^\d+$/.test(token.text),
+    ).length,
     perSentenceWord: countTokens(token => isSentenceWord(token) && !token.place),
-    perLowerCaseWord: words.filter(token => token.letterCase === 'lower').length * (isListing ? LISTING_FACTOR : 1),
-    perSeparator: countTokens((token, index) => isSeparator(token) || (token.symbol === '-' && !isHyphen(tokens, index))),
+    perLowerCaseWord:
+      words.filter(token => token.letterCase === 'lower').length * (isListing ? LISTING_FACTOR : 1),
+    perSeparator: countTokens(
+      (token, index) => isSeparator(token) || (token.symbol === '-' && !isHyphen(tokens, index)),
+    ),
     leadingNumber: /^\d+x?$/.test(tokens[0]?.text ?? ''),
     seller: tokens.some(token => token.tag === 'seller'),
-    amenity: !hasBusinessWord && Math.min(2, countTokens(token => token.tag === 'amenity' || (kind === 'hotel' && isRoomWord(token)))),
+    amenity:
+      !hasBusinessWord &&
+      Math.min(
+        2,
+        countTokens(token => token.tag === 'amenity' || (kind === 'hotel' && isRoomWord(token))),
+      ),
     traveler: words.every(token => travelerWords.has(token.text) || token.symbol === 'greeting'),
     placeOnly: words.every(token => token.place),
-    venueOfEvent: kind === 'event' && !hasBusinessWord && tokens.some(token => token.symbol === 'venue'),
+    venueOfEvent:
+      kind === 'event' && !hasBusinessWord && tokens.some(token => token.symbol === 'venue'),
   });
 }

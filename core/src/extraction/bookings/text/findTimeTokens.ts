@@ -55,7 +55,9 @@ const TIME_PATTERNS = [
 
 export function findTimeTokens(scanner: TextScanner): Token[] {
   return TIME_PATTERNS.flatMap(({ shape, pattern }) =>
-    scanner.consumeMatches(pattern).map(match => createToken(match, 'time', shape, readTime(match))),
+    scanner
+      .consumeMatches(pattern)
+      .map(match => createToken(match, 'time', shape, readTime(match))),
   );
 }
 

@@ -1,4 +1,8 @@
-import { AIRLINE_NAMES, PLACE_LIKE_AIRLINE_NAMES, WORD_LIKE_AIRLINE_NAMES } from '../vocabulary/airlines';
+import {
+  AIRLINE_NAMES,
+  PLACE_LIKE_AIRLINE_NAMES,
+  WORD_LIKE_AIRLINE_NAMES,
+} from '../vocabulary/airlines';
 import { getSymbol, joinSymbols, matchMeanings, type Token } from './Token';
 
 interface AirlineMention {
@@ -10,7 +14,8 @@ const MAX_NAME_TOKEN_COUNT = 3;
 /** Over the symbols between an airline's name and its flight's number. */
 const NAME_GAP_PATTERN =
   /^(?:airline )?(?:tab |(?:(?:newline|tab|,|-) )?flight (?:number |no |\. |: |tab )*|number )?$/;
-const FLIGHT_LABEL_PATTERN = /flight (?:(?:newline |tab )?number |no |\. )*(?:: )?(?:tab |newline )?$/;
+const FLIGHT_LABEL_PATTERN =
+  /flight (?:(?:newline |tab )?number |no |\. )*(?:: )?(?:tab |newline )?$/;
 const NAME_PREFIXES = new Set([...AIRLINE_NAMES.keys()].map(name => name.slice(0, 2)));
 const isFlightWord = matchMeanings('flight depart airline airport travelClass');
 const isCountedNoun = matchMeanings('of de party baggage night account');
@@ -54,7 +59,9 @@ function findAirlineMentions(tokens: Token[]): AirlineMention[] {
       const nextSymbol = getSymbol(tokens, lastIndex + 1);
       const isOtherName =
         PLACE_LIKE_AIRLINE_NAMES.has(name) ||
-        (WORD_LIKE_AIRLINE_NAMES.has(name) && nextSymbol === 'word' && tokens[lastIndex + 1]?.letterCase !== 'lower');
+        (WORD_LIKE_AIRLINE_NAMES.has(name) &&
+          nextSymbol === 'word' &&
+          tokens[lastIndex + 1]?.letterCase !== 'lower');
       if (designator && (nextSymbol === 'airline' || !isOtherName)) {
         mentions.push({ designator, lastIndex });
       }

@@ -41,7 +41,8 @@ export function markAirports(tokens: Token[], airports: AirportDirectory): void 
     const standsOut =
       token.letterCase === 'upper' &&
       airports.isMajor(airport) &&
-      (isRouteToken(tokens[index - 1]) ? tokens[index + 1] : tokens[index - 1])?.letterCase === 'capitalized' &&
+      (isRouteToken(tokens[index - 1]) ? tokens[index + 1] : tokens[index - 1])?.letterCase ===
+        'capitalized' &&
       isRouteToken(tokens[index - 1]) !== isRouteToken(tokens[index + 1]) &&
       [before, after].includes('word');
     const isCode =

@@ -24,8 +24,9 @@ function isLabel(cell: Token[]): boolean {
   // "Airport" is a label, and "Nice Airport" is a value.
   const isNamed = cell.some(({ symbol }) => symbol === 'word');
   return (
-    cell.some(token => (isKeyword(token.symbol) && !(isNamed && isNameNoun(token))) || isOtherLabel(token)) &&
-    !cell.some(token => token.symbol === 'digits' || token.symbol === 'airportCode')
+    cell.some(
+      token => (isKeyword(token.symbol) && !(isNamed && isNameNoun(token))) || isOtherLabel(token),
+    ) && !cell.some(token => token.symbol === 'digits' || token.symbol === 'airportCode')
   );
 }
 

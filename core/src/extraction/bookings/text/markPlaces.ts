@@ -4,7 +4,9 @@ import { matchMeanings, type KnownPlace, type Token } from './Token';
 
 const MAX_NAME_TOKEN_COUNT = 5;
 const MIN_LATIN_NAME_LENGTH = 3;
-const endsName = matchMeanings('newline tab : , ( ) / arrow date time digits code flightCode money');
+const endsName = matchMeanings(
+  'newline tab : , ( ) / arrow date time digits code flightCode money',
+);
 
 /** Sets `place` on the longest runs of words that name a city of the table or a stop of the trip. */
 export function markPlaces(tokens: Token[], { cities, stopNames }: ExtractionContext): void {

@@ -5,7 +5,9 @@ const isSchedule = matchMeanings('date time');
 const isItineraryWord = matchMeanings(
   'flight train bus ferry itinerary journey heading timeLabel dateLabel depart arrive booking checkIn checkOut stay',
 );
-const isLabelFiller = matchMeanings(': . , - ( tab newline of de at on for word copula article possessive');
+const isLabelFiller = matchMeanings(
+  ': . , - ( tab newline of de at on for word copula article possessive',
+);
 const isOld = matchMeanings('superseded cancelled');
 const isFrom = matchMeanings('from de');
 const isTo = matchMeanings('to a al for arrow prose');
@@ -37,13 +39,19 @@ function removeOldColumns(tokens: Token[]): Token[] {
 
 /** `superseded` for a line such as "Previous itinerary", `revised` for "Your new flight". */
 function readHeading(line: Token[]): string | undefined {
-  const head = line.slice(0, line.findIndex(token => token.symbol === ':' || isSchedule(token)) >>> 0);
+  const head = line.slice(
+    0,
+    line.findIndex(token => token.symbol === ':' || isSchedule(token)) >>> 0,
+  );
   const index = head.findIndex(token => isOld(token) || token.tag === 'revised');
   const words = head.filter(token => /[\p{L}\d]/u.test(token.text));
   const isHeading =
     head.length <= MAX_HEADING_TOKEN_COUNT &&
     !head[index]?.place &&
-    (words.length === 1 || (head[index]?.text !== 'was' && !head.slice(0, index).some(({ symbol }) => symbol === 'copula') && (isItineraryWord(head[index + 1]) || isItineraryWord(head[index - 1]))));
+    (words.length === 1 ||
+      (head[index]?.text !== 'was' &&
+        !head.slice(0, index).some(({ symbol }) => symbol === 'copula') &&
+        (isItineraryWord(head[index + 1]) || isItineraryWord(head[index - 1]))));
   return index >= 0 && isHeading ? (isOld(head[index]) ? 'superseded' : 'revised') : undefined;
 }
 
@@ -83,11 +91,22 @@ function removeOldValues(line: Token[]): Token[] {
     const endIndex = following.findIndex(
       (next, offset) =>
         next.tag === 'revised' ||
-        !(isSchedule(next) || (offset < valueIndex ? isLabelFiller(next) || isItineraryWord(next) || next.symbol === 'as' : /^(?:,|-|at|on)$/.test(next.symbol))),
+        !(
+          isSchedule(next) ||
+          (offset < valueIndex
+            ? isLabelFiller(next) || isItineraryWord(next) || next.symbol === 'as'
+            : /^(?:,|-|at|on)$/.test(next.symbol))
+        ),
     );
-    const isReplaced = valueIndex < 2 && isTo(following[endIndex]) && following.slice(endIndex, endIndex + 3).some(isSchedule);
+    const isReplaced =
+      valueIndex < 2 &&
+      isTo(following[endIndex]) &&
+      following.slice(endIndex, endIndex + 3).some(isSchedule);
     if (token.tag === 'superseded' ? token.text !== 'was' || valueIndex < 2 : isReplaced) {
-      following.slice(0, endIndex >>> 0).filter(isSchedule).forEach(value => removed.add(value));
+      following
+        .slice(0, endIndex >>> 0)
+        .filter(isSchedule)
+        .forEach(value => removed.add(value));
       removed.add(token);
     }
   });

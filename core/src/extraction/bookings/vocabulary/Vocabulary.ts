@@ -81,7 +81,7 @@ export class Vocabulary {
   /** Splits at the longest listed words. What lies between them is one word. */
   private splitUnspacedRun(run: string): string[] {
     const parts = [''];
-    for (let offset = 0; offset < run.length; ) {
+    for (let offset = 0; offset < run.length;) {
       const remainingLength = run.length - offset;
       let length = Math.min(remainingLength, MAX_UNSPACED_WORD_LENGTH);
       while (length > 0 && !this.hasEntry(run.slice(offset, offset + length))) {

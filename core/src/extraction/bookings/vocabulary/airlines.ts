@@ -39,5 +39,7 @@ export const PLACE_LIKE_AIRLINE_NAMES = new Set(
 
 /** Names that also begin other names, as in "United Kingdom" and "American Express". */
 export const WORD_LIKE_AIRLINE_NAMES = new Set(
-  'aegean alaska american ana austrian azul copa delta frontier hawaiian indigo norwegian porter spirit swiss turkish united'.split(' '),
+  'aegean alaska american ana austrian azul copa delta frontier hawaiian indigo norwegian porter spirit swiss turkish united'.split(
+    ' ',
+  ),
 );

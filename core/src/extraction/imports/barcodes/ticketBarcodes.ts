@@ -38,7 +38,9 @@ export function isLink(barcode: Barcode): boolean {
   return /^(?:https?:|www\.)/i.test(getBarcodeText(barcode));
 }
 
-function rankBarcode(barcode: Barcode): number { if (isLink(barcode)) { return /\d/.test(getBarcodeText(barcode)) ? 2 : 0;
+function rankBarcode(barcode: Barcode): number {
+  if (isLink(barcode)) {
+    return /\d/.test(getBarcodeText(barcode)) ? 2 : 0;
   }
   return barcode.format === 'code128' ? 1 : 3;
 }

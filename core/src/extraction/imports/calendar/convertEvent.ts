@@ -12,11 +12,7 @@ import {
 } from '../model/FoundBooking';
 import { listConcepts } from '../values/concepts';
 import { LabelledFields, listInlineFields } from '../values/LabelledFields';
-import {
-  findFlightNumber,
-  formatFlightNumber,
-  splitRoute,
-} from '../values/routes';
+import { findFlightNumber, formatFlightNumber, splitRoute } from '../values/routes';
 import { createScheduleFields, type Side, type Timestamp } from '../values/timestamps';
 import { findEventKind, splitSummary } from './findEventKind';
 import type { CalendarEvent } from './parseCalendar';

@@ -43,5 +43,9 @@ function addSenderTitle(booking: FoundBooking, senderName: string | undefined): 
 
 function convertAttachment({ filename, content, related, disposition }: Attachment): EnclosedFile {
   const bytes = new Uint8Array(content as ArrayBuffer);
-  return { name: filename ?? '', bytes, isInline: related && disposition !== 'attachment' && isImageFormat(detectFormat(bytes)) };
+  return {
+    name: filename ?? '',
+    bytes,
+    isInline: related && disposition !== 'attachment' && isImageFormat(detectFormat(bytes)),
+  };
 }

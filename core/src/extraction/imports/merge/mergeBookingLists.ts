@@ -45,8 +45,15 @@ function scoreDuplicate(left: FoundBooking, right: FoundBooking): number {
     (left.status === 'cancelled') !== (right.status === 'cancelled') &&
     hasConflict('confirmation', left, right);
   // An event is also what a booking of no known kind becomes.
- const isOtherFamily = BOOKING_FAMILIES[left.kind] !== BOOKING_FAMILIES[right.kind] && left.kind !== 'event' && right.kind !== 'event';
- if (isOtherFamily || isRebooked || (!isRevision && leftDate && rightDate && leftDate !== rightDate)) {
+  const isOtherFamily =
+    BOOKING_FAMILIES[left.kind] !== BOOKING_FAMILIES[right.kind] &&
+    left.kind !== 'event' &&
+    right.kind !== 'event';
+  if (
+    isOtherFamily ||
+    isRebooked ||
+    (!isRevision && leftDate && rightDate && leftDate !== rightDate)
+  ) {
     return 0;
   }
   const { agreement, conflict } = compareBookings(left, right);
@@ -83,7 +90,11 @@ export function rateReading(bookings: FoundBooking[]): number {
  * Joins two readings of one file, such as its markup and its text. `preferred` decides which
  * bookings exist; `others` complete them, and add only bookings that are whole and clearly different.
  */
-export function mergeReadings(preferred: FoundBooking[], others: FoundBooking[], { allowsAdditions } = { allowsAdditions: true }): FoundBooking[] {
+export function mergeReadings(
+  preferred: FoundBooking[],
+  others: FoundBooking[],
+  { allowsAdditions } = { allowsAdditions: true },
+): FoundBooking[] {
   if (preferred.length === 0) {
     return others;
   }
@@ -206,7 +217,8 @@ function isAdditional(booking: FoundBooking, known: FoundBooking[]): boolean {
   const isRepeated = known.some(
     ({ fields }) =>
       isSameValue('startDate', fields.startDate, startDate) &&
-      (isSameValue('startTime', fields.startTime, startTime) || isSameValue('flightNumber', fields.flightNumber, flightNumber)),
+      (isSameValue('startTime', fields.startTime, startTime) ||
+        isSameValue('flightNumber', fields.flightNumber, flightNumber)),
   );
   return (
     hasIdentity &&

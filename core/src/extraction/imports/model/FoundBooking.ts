@@ -81,7 +81,9 @@ export function createTravelers({
   seat = '',
   barcode = null,
 }: Partial<FoundTraveler>): FoundTraveler[] {
-  return name || seat || barcode ? [{ name: cleanValue(name), seat: cleanValue(seat), barcode, ticket: null }] : [];
+  return name || seat || barcode
+    ? [{ name: cleanValue(name), seat: cleanValue(seat), barcode, ticket: null }]
+    : [];
 }
 
 export function createStructuredBooking(

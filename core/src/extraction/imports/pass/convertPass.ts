@@ -33,9 +33,11 @@ const TRANSIT_KINDS = new Map<string, BookingKind>([
 /** Semantic tags win over labelled fields, and those over the barcode. A loyalty card gives nothing. */
 export function convertPass(pass: Pass, baseContext: ReaderContext): Section {
   const relevantDate = parseIsoTimestamp(pass.relevantDate)?.date;
-  
-  const legs = pass.barcode ? readBoardingPass(pass.barcode, relevantDate ?? baseContext.referenceDate) : [];
-const context = moveReferenceDate(baseContext, relevantDate ?? legs[0]?.fields.startDate?.value);
+
+  const legs = pass.barcode
+    ? readBoardingPass(pass.barcode, relevantDate ?? baseContext.referenceDate)
+    : [];
+  const context = moveReferenceDate(baseContext, relevantDate ?? legs[0]?.fields.startDate?.value);
   const kind = TRANSIT_KINDS.get(pass.transitType) ?? legs[0]?.kind ?? findPassKind(pass);
   if (!kind) {
     return {};
@@ -242,7 +244,10 @@ function readSchedule(
     tags[eventTag],
     getObject(tags[`${eventTag}Info`]).date,
   );
-  const stated = mergeFields(convertTimestamp(parseIsoTimestamp(taggedText)), convertTimestamp(labelled.findTimestamp(side)));
+  const stated = mergeFields(
+    convertTimestamp(parseIsoTimestamp(taggedText)),
+    convertTimestamp(labelled.findTimestamp(side)),
+  );
   // A pass becomes relevant at its start or somewhat earlier: a flight's at boarding.
   const { startDate, startTime } = convertTimestamp(parseIsoTimestamp(pass.relevantDate));
   const isStartTime = kind !== 'flight' && kind !== 'hotel' && startTime?.value !== '00:00';

@@ -84,7 +84,7 @@ function getName(thing: unknown): string {
 function listReservations(data: unknown, depth: number): JsonObject[] {
   return (depth > MAX_DEPTH ? [] : listObjects(data)).flatMap(node => {
     const { subReservation, ...shared } = node;
- assertBookingCount([subReservation ?? node.reservationFor].flat().length);
+    assertBookingCount([subReservation ?? node.reservationFor].flat().length);
     if (subReservation) {
       return listReservations(
         listObjects(subReservation).map(part => ({ ...shared, ...part })),
@@ -263,7 +263,7 @@ function countTravelers({ reservedTicket, underName }: JsonObject): number {
 function listTravelers(node: JsonObject, kind: BookingKind): FoundTraveler[] {
   const tickets = listObjects(node.reservedTicket);
   const people = [node.underName].flat();
-  
+
   return Array.from({ length: countTravelers(node) }).flatMap((_item, index) => {
     const ticket = {
       ...(index === 0 ? node : {}),

@@ -42,8 +42,12 @@ export class LabelledFields {
       .map(field => {
         const role = chooseFieldRole(field.label, field.key ?? '', kind);
         // Airlines print "0845".
-const isCompactTime = kind === 'flight' && ['start', 'end', 'boarding'].includes(role ?? '');
-const [first, ...others] = listTimestamps(isCompactTime ? field.value.replace(/^([012]\d)([0-5]\d)$/, '$1:$2') : field.value, context);
+        const isCompactTime =
+          kind === 'flight' && ['start', 'end', 'boarding'].includes(role ?? '');
+        const [first, ...others] = listTimestamps(
+          isCompactTime ? field.value.replace(/^([012]\d)([0-5]\d)$/, '$1:$2') : field.value,
+          context,
+        );
         const [labelTimestamp] = listTimestamps(field.label, context);
         const timestamp = first ?? labelTimestamp;
         const timestamps = timestamp

@@ -91,11 +91,20 @@ export function findFieldRole(label: string, kind: BookingKind): FieldRole | und
 }
 
 /** Weighs a pass field's label against the key that the sender's program uses for it. */
-export function chooseFieldRole(label: string, key: string, kind: BookingKind): FieldRole | undefined {
+export function chooseFieldRole(
+  label: string,
+  key: string,
+  kind: BookingKind,
+): FieldRole | undefined {
   const [labelRole, keyRole] = [findFieldRole(label, kind), findFieldRole(key, kind)];
   // A label can be a name, such as "Puerta de Atocha", and "Time" says less than `arrivalTime`.
-  const isName = splitLabelWords(label).some(word => listConcepts(word).size === 0) && /\s/.test(label);
-  const isKeyPreferred = (keyRole === 'start' || keyRole === 'end' || keyRole === 'title') && labelRole !== 'boarding' && isName;
-  const isKeySpecific = labelRole === 'schedule' && ['start', 'end', 'boarding', 'ignored'].includes(keyRole ?? '');
+  const isName =
+    splitLabelWords(label).some(word => listConcepts(word).size === 0) && /\s/.test(label);
+  const isKeyPreferred =
+    (keyRole === 'start' || keyRole === 'end' || keyRole === 'title') &&
+    labelRole !== 'boarding' &&
+    isName;
+  const isKeySpecific =
+    labelRole === 'schedule' && ['start', 'end', 'boarding', 'ignored'].includes(keyRole ?? '');
   return isKeyPreferred || isKeySpecific ? keyRole : (labelRole ?? keyRole);
 }

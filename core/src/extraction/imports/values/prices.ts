@@ -15,8 +15,12 @@ export function createPriceFields(text: string, currencyCode = ''): BookingField
       )[0]?.currencies ?? []);
   const numberText = /\d(?:[\d.,'\s]{0,20}\d)?/.exec(text)?.[0] ?? '';
   // A program writes a decimal point, also in "89.000" and "36.570000001".
-const isPlainDecimal = statedCurrency && /^\d{1,12}\.\d{1,20}$/.test(text);
-const price = currency && (isPlainDecimal ? Number(text).toFixed(getMinorDigitCount(currency)) : parseAmountInput(numberText, currency).amount);
+  const isPlainDecimal = statedCurrency && /^\d{1,12}\.\d{1,20}$/.test(text);
+  const price =
+    currency &&
+    (isPlainDecimal
+      ? Number(text).toFixed(getMinorDigitCount(currency))
+      : parseAmountInput(numberText, currency).amount);
   if (!Number(price)) {
     return {};
   }

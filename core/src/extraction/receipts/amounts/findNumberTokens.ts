@@ -8,5 +8,7 @@ export interface NumberToken extends PrintedNumber {
 export function findNumberTokens(row: ReceiptRow): NumberToken[] {
   const endsReference = ({ text, start }: PrintedNumber): boolean =>
     /^\d+$/.test(text) && /\d-$/.test(row.text.slice(0, start));
-  return findPrintedNumbers(row.text).filter(printedNumber => !endsReference(printedNumber)).map(printedNumber => ({ ...printedNumber, row }));
+  return findPrintedNumbers(row.text)
+    .filter(printedNumber => !endsReference(printedNumber))
+    .map(printedNumber => ({ ...printedNumber, row }));
 }

@@ -13,7 +13,13 @@ const INDICATOR_MATCHER = new TermMatcher(listTerms([COUNTRY_TERMS]));
 const DOMAIN_PATTERN = /(?:ww\.|@|\/\/)[\w.-]{2,60}\.([a-z]{2})(?![\w.])/gi;
 const VAT_NUMBER_PATTERN =
   /\b(BE|CZ|DE|DK|EE|ES|FI|FR|GB|HR|HU|IE|IT|LT|NL|PL|PT|RO|SE) ?\d{8,12}/g;
-const SCORES = { stop: 4.5, otherStop: 4.4, exclusiveIndicator: 2, sharedIndicator: 1, likeliestCountry: 0.1 };
+const SCORES = {
+  stop: 4.5,
+  otherStop: 4.4,
+  exclusiveIndicator: 2,
+  sharedIndicator: 1,
+  likeliestCountry: 0.1,
+};
 
 /**
  * Where the receipt was printed, the likeliest country first. Three indicators outweigh a stop, and
@@ -28,7 +34,9 @@ export function rankCountries(text: string, stopCountryCodes: (string | null)[])
     ...COUNTRY_PATTERNS.filter(([, pattern]) => pattern.test(text)).map(([codes]) => codes),
     ...new Set(printedCodes),
   ];
-  const scores = new Map(stopCountryCodes.flatMap(code => (code ? [[code, 0] as [string, number]] : [])));
+  const scores = new Map(
+    stopCountryCodes.flatMap(code => (code ? [[code, 0] as [string, number]] : [])),
+  );
   for (const countryCodes of indicators.map(indicator => indicator.split(' '))) {
     const indicatorScore =
       countryCodes.length === 1 ? SCORES.exclusiveIndicator : SCORES.sharedIndicator;

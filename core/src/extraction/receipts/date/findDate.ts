@@ -49,7 +49,10 @@ export function findDate(
     );
   const readings = rows
     .flatMap(row =>
-      listDateReadings(repairDateDigits(row.text), countryCode ?? '').map(reading => ({ ...reading, row })),
+      listDateReadings(repairDateDigits(row.text), countryCode ?? '').map(reading => ({
+        ...reading,
+        row,
+      })),
     )
     .filter(
       ({ date }) => getAgeYears(date) < MAX_AGE_YEARS && getAgeYears(date) > -MAX_FUTURE_YEARS,

@@ -18,7 +18,8 @@ export interface DescribedItem extends Item {
 }
 
 const MAX_NAME_LENGTH = 80;
-const LEADING_COUNT_PATTERN = /^\(?([1-9]\d?)(?:[.,]00)?\)?(?:\s*[x×*]\s+|[x×](?=\p{L})|\s+(?!\d*[.,]\d)|(?=\p{L}{4}|\p{Lu}\p{Ll}{2} |\[))/iu;
+const LEADING_COUNT_PATTERN =
+  /^\(?([1-9]\d?)(?:[.,]00)?\)?(?:\s*[x×*]\s+|[x×](?=\p{L})|\s+(?!\d*[.,]\d)|(?=\p{L}{4}|\p{Lu}\p{Ll}{2} |\[))/iu;
 /** Product codes, rates, and everything from a multiplication or a weight's price onward. */
 const NOISE_PATTERN =
   /\d{5,}|\d+[点個份개]\S?|\d+([.,]\d+)? ?%|\(?\d+([.,]\d+)? ?(\p{L}{1,3}\.? ){0,2}[x×*@]\s*(\p{L}{1,3} ?|\p{Sc})?$|(\s+[x×]?\d{1,2}[x×]?)?[\s@=]*(\p{Sc}|\b(Rp|RM|Rs)\.?)?\s*$/giu;
@@ -35,7 +36,8 @@ export function describeItems(
 ): DescribedItem[] {
   const itemRows = new Set(items.map(({ row }) => row));
   const hasName = (row: ReceiptRow): boolean =>
-    countLetters(readName(row, format).replace(CODE_PATTERN, '')) >= 3 && !SERVING_PATTERN.test(row.text);
+    countLetters(readName(row, format).replace(CODE_PATTERN, '')) >= 3 &&
+    !SERVING_PATTERN.test(row.text);
   const findNameRow = ({ row }: Item, offset: number): ReceiptRow | undefined => {
     const neighbor = rows[row.index + offset];
     const isName =
@@ -79,7 +81,10 @@ function readName(row: ReceiptRow, format: NumberFormat): string {
   const firstPrice = findNumberTokens(row).find(
     token =>
       isPriceFormatted(token, format) &&
-      (/\D/.test(token.text) || token.currencyMark || /(^|\t)$/.test(row.text.slice(0, token.start)) || token.end === row.text.length) &&
+      (/\D/.test(token.text) ||
+        token.currencyMark ||
+        /(^|\t)$/.test(row.text.slice(0, token.start)) ||
+        token.end === row.text.length) &&
       !/\p{L}{4}|[\u3040-\ud7af]{2}/u.test(row.text.slice(token.end)) &&
       !/^ ?([mc]?l|k?g|oz)\b.*\t/i.test(row.text.slice(token.end).replace(/[x×*@].*/i, '')),
   );

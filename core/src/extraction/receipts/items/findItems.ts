@@ -87,7 +87,9 @@ function addIllegibleItem(items: Item[], rows: ReceiptRow[], difference: number)
     .slice(items[0]?.row.index ?? rows.length)
     .filter(other => /\p{L}{3}/u.test(other.text) && !items.some(item => item.row === other));
   return row && otherRows.length === 0 && difference > 0 && !/\d[.,]\d\d/.test(row.text)
-    ? [...items, { row, value: difference }].sort((upper, lower) => upper.row.index - lower.row.index)
+    ? [...items, { row, value: difference }].sort(
+        (upper, lower) => upper.row.index - lower.row.index,
+      )
     : items;
 }
 

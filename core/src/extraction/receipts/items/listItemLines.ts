@@ -103,7 +103,10 @@ function listReadings(
       createReading('item', isNegative ? COSTS.rare : COSTS.likely),
     ];
   }
-  if (CHARGE_ROLES.includes(role) && !(precedesItem && (role === 'service' || hasLongLabel || itemCount === 0))) {
+  if (
+    CHARGE_ROLES.includes(role) &&
+    !(precedesItem && (role === 'service' || hasLongLabel || itemCount === 0))
+  ) {
     return [createReading('none'), createReading('charge')];
   }
   // An item's name can contain a term, as in `6 pcs` or `Birthday card`.
@@ -132,11 +135,17 @@ function isInPriceColumn(amount: Amount, { value, occurrences: [source] }: Total
   const lacksGrouping = amount.value >= 1000 * UNIT && /[.,]\d{3}/.test(source.text);
   const isReference = /([:#.\d/-]\s*|\p{L})$/u.test(amount.row.text.slice(0, amount.start));
   const isColumn = amount.isNegative || amount.row.text[amount.start - 1] === '\t';
-  return Boolean(isAligned) && !lacksGrouping && (isColumn || !isReference) && amount.value <= value;
+  return (
+    Boolean(isAligned) && !lacksGrouping && (isColumn || !isReference) && amount.value <= value
+  );
 }
 
 /** What the line's amount may be if its last number is misread, or is not the amount. */
-function listCorrections(amount: Amount, rowAmounts: Amount[], format: NumberFormat): LineReading[] {
+function listCorrections(
+  amount: Amount,
+  rowAmounts: Amount[],
+  format: NumberFormat,
+): LineReading[] {
   const multiplication = findMultiplication(amount.row, format);
   const product = multiplication && multiplication.quantity * multiplication.unitPrice;
   const step = UNIT / 10 ** format.fractionDigitCount;

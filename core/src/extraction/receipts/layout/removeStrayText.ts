@@ -21,11 +21,15 @@ export function removeStrayText(boxes: TextBox[]): TextBox[] {
     placedBoxes.map(box => box[key]).sort((first, second) => first - second)[
       Math.round(share * (boxes.length - 1))
     ] ?? 0;
-  const [left, right] = [getQuantile('left', OUTLIER_SHARE), getQuantile('right', 1 - OUTLIER_SHARE)];
+  const [left, right] = [
+    getQuantile('left', OUTLIER_SHARE),
+    getQuantile('right', 1 - OUTLIER_SHARE),
+  ];
   const lineHeight = getQuantile('height', 0.5);
   const isLevel = ({ slope }: PlacedBox): boolean => Math.abs(slope) <= MAX_ROW_SLOPE;
   const bodyBoxes = placedBoxes.filter(
-    box => Math.abs(box.left + box.right - left - right) / 2 <= (0.5 + SIDE_MARGIN) * (right - left),
+    box =>
+      Math.abs(box.left + box.right - left - right) / 2 <= (0.5 + SIDE_MARGIN) * (right - left),
   );
   const hasNeighbor = (box: PlacedBox, maxDistance: number): boolean =>
     bodyBoxes.some(other => other !== box && Math.abs(other.middleY - box.middleY) <= maxDistance);

@@ -1,5 +1,13 @@
 import type { TextBox } from '../../../foundation/adapters/TextRecognizer';
-import { FULL_IMAGE_CORNERS, getBounds, getDistance, mapCorners, rotatePoint, type Point, type Quadrilateral } from '../../../foundation/geometry';
+import {
+  FULL_IMAGE_CORNERS,
+  getBounds,
+  getDistance,
+  mapCorners,
+  rotatePoint,
+  type Point,
+  type Quadrilateral,
+} from '../../../foundation/geometry';
 
 const QUARTER_TURN = Math.PI / 2;
 /** In radians. Print that is straighter than this counts as straight. */
@@ -22,7 +30,10 @@ export function getTextTilt(boxes: TextBox[]): number {
 export function encloseText(boxes: TextBox[], margin: number): Quadrilateral {
   const tilt = getTextTilt(boxes);
   const angle = getTextAngle(boxes) - (Math.abs(tilt) < MIN_TILT ? tilt : 0);
-  const heightSum = boxes.reduce((sum, { corners }) => sum + getDistance(corners[0], corners[3]), 0);
+  const heightSum = boxes.reduce(
+    (sum, { corners }) => sum + getDistance(corners[0], corners[3]),
+    0,
+  );
   const padding = (margin * heightSum) / boxes.length;
   const bounds = getBounds(
     boxes.flatMap(({ corners }) => corners.map(corner => rotatePoint(corner, -angle))),

@@ -8,7 +8,10 @@ const PURCHASE_MATCHER = new TermMatcher(listTerms([PURCHASE_TERMS]));
 const MERCHANT_WEIGHT = 2;
 
 export function findCategory(merchant: string, text: string): ExpenseCategory {
-  const merchantMatches = [...BUSINESS_MATCHER.listMatches(merchant), findChain(merchant)?.category];
+  const merchantMatches = [
+    ...BUSINESS_MATCHER.listMatches(merchant),
+    findChain(merchant)?.category,
+  ];
   const textMatches = [
     ...BUSINESS_MATCHER.listMatches(text),
     ...PURCHASE_MATCHER.listMatches(text),

@@ -37,7 +37,8 @@ const MIN_FOOTER_CONFIDENCE = 0.9;
 /** A registration or branch number after the name, with whatever follows it. */
 const TRAILING_NUMBER_PATTERN = /\s*([({<[][^()]{0,12}\d{4,}|#\s?\d|\s\S{0,4}\d{5,}).*$/;
 /** A phone number, an address or an owner on the name's row. */
-const TRAILING_DETAIL_PATTERN = /(\p{L}.{2})(?: ?\/ .*| (?:tel|phone|ph)\b.*\d.*|, [^,]{4,} \d{1,4}[a-z]?)$/iu;
+const TRAILING_DETAIL_PATTERN =
+  /(\p{L}.{2})(?: ?\/ .*| (?:tel|phone|ph)\b.*\d.*|, [^,]{4,} \d{1,4}[a-z]?)$/iu;
 const DECORATION_PATTERN = /^[^\p{L}\p{N}(&]+|[^\p{L}\p{M}\p{N}.)&]+$/gu;
 /** A postal code before a town, or a house number after a street. */
 const ADDRESS_PATTERN =
@@ -121,10 +122,12 @@ function endsWithLegalForm(text: string): boolean {
 }
 
 function createNameLine(row: ReceiptRow, medianHeight: number): NameLine {
-  const confidence = Math.max(...row.cells.map(({ box }) =>
+  const confidence = Math.max(
+    ...row.cells.map(({ box }) =>
       // A line's confidence is that of its least certain digit, which can be a misread letter.
       Math.max(box.confidence ?? 1, /\p{L}[01]\p{L}/u.test(box.text) ? MIN_LEGIBLE_CONFIDENCE : 0),
-  ));
+    ),
+  );
   // A logo beside the name is read as a spurious character or two.
   const text = row.cells
     .filter(({ box }) => box.text.length > 3 || (box.confidence ?? 1) >= MIN_LEGIBLE_CONFIDENCE)
@@ -148,7 +151,9 @@ function createNameLine(row: ReceiptRow, medianHeight: number): NameLine {
   // A name that only resembles a chain's, and has further words, is that of another shop.
   const isChain = chain !== undefined && (chain.isExact || chain.end === printedName.length);
   const isMostlyBranch =
-    isChain && printedName.length > chain.name.length + MAX_BRANCH_LENGTH && !endsWithLegalForm(printedName);
+    isChain &&
+    printedName.length > chain.name.length + MAX_BRANCH_LENGTH &&
+    !endsWithLegalForm(printedName);
   const name = isChain && (!chain.isExact || isMostlyBranch) ? chain.name : printedName;
   return {
     name,

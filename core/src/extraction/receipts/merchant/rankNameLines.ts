@@ -120,7 +120,8 @@ function scorePosition(line: NameLine, earlierLines: NameLine[], nextLine?: Name
     WEIGHTS.perEarlierName * Math.min(MAX_EARLIER_NAME_COUNT, earlierNames.length) +
     WEIGHTS.belowCompany *
       Number(earlierNames.some(({ concepts }) => concepts.includes('legalForm'))) +
-    WEIGHTS.branch * Number(earlierNames.length > 0 && !spellsOutLogo && BRANCH_PATTERN.test(line.name)) +
+    WEIGHTS.branch *
+      Number(earlierNames.length > 0 && !spellsOutLogo && BRANCH_PATTERN.test(line.name)) +
     WEIGHTS.operator * Number(isOperator && !spellsOutLogo) +
     WEIGHTS.spellsOutLogo * Number(spellsOutLogo) +
     WEIGHTS.aboveAddress * Number(nextLine !== undefined && isAddress(nextLine))

@@ -44,7 +44,11 @@ function listLineEnds({ corners: [topLeft, topRight, , bottomLeft] }: TextBox): 
 }
 
 /** `corners`, in fractions of `size`, starting at the one that puts the print upright. */
-export function turnUpright(corners: Quadrilateral, size: Size, { area }: PrintLayout): Quadrilateral {
+export function turnUpright(
+  corners: Quadrilateral,
+  size: Size,
+  { area }: PrintLayout,
+): Quadrilateral {
   const getDirection = ([start, end]: Quadrilateral): number =>
     Math.atan2(end.y - start.y, end.x - start.x);
   const getAlignment = (turned: Quadrilateral): number =>

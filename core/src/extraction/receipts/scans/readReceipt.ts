@@ -47,7 +47,10 @@ export async function readReceipt(
     const [firstCode = countryCode, ...otherCountryCodes] = dayCodes;
     return firstCode === countryCode && otherCountryCodes.length === 0
       ? { receipt, layout }
-      : { receipt: parseReceipt(boxes, { ...context, countryCode: firstCode, otherCountryCodes }), layout };
+      : {
+          receipt: parseReceipt(boxes, { ...context, countryCode: firstCode, otherCountryCodes }),
+          layout,
+        };
   }
 
   let best = await readInScript(context.countryCode);
@@ -55,7 +58,9 @@ export async function readReceipt(
   const datedCodes = date ? listCountries(date) : [];
   const countriesByScript = new Map(
     (datedCodes.length > 0 ? datedCodes : listCountries(null))
-      .filter(code => uncertainFields.includes('currency') || findCountry(code)?.currency === currency)
+      .filter(
+        code => uncertainFields.includes('currency') || findCountry(code)?.currency === currency,
+      )
       .map(code => [getCountryScript(code), code]),
   );
   // Every script's reader also reads Latin.

@@ -28,7 +28,9 @@ export function getScanKey(scanId: string): string {
 /** Every trip's scans, oldest first. */
 export async function listScans(store: RecordStore): Promise<ReceiptScan[]> {
   const scans = await store.listLocalValues<ReceiptScan>(SCAN_KEY_PREFIX);
-  return [...scans.values()].map(completeScan).sort((first, second) => first.addedAtMs - second.addedAtMs);
+  return [...scans.values()]
+    .map(completeScan)
+    .sort((first, second) => first.addedAtMs - second.addedAtMs);
 }
 
 /** Release 1.0.0 read no items. */

@@ -16,8 +16,10 @@ export const CHAIN_NAMES: Partial<Record<ExpenseCategory, string>> = {
     Spar!, Rewe, Edeka, Kaufland, Billa!, Migros, Coop!, Carrefour, Auchan, E.Leclerc, Intermarché, Monoprix, Franprix, Albert Heijn,
     Delhaize, Colruyt, Mercadona, Eroski, Pingo Doce, Continente!, Conad, Esselunga, Biedronka, Żabka, Konzum, Rema 1000, Woolworths,
     Coles!, Pick n Pay, Shoprite, FairPrice, Wellcome!, ParknShop, Big C!, セブン-イレブン, ファミリーマート, ローソン, 全聯, 이마트`,
-  health: 'Walgreens, CVS, Boots!, Superdrug, Rossmann, Watsons, Chemist Warehouse, マツモトキヨシ, 올리브영',
+  health:
+    'Walgreens, CVS, Boots!, Superdrug, Rossmann, Watsons, Chemist Warehouse, マツモトキヨシ, 올리브영',
   shopping: `IKEA, H&M!, Zara!, Uniqlo, Primark, Decathlon, Muji, Daiso, Miniso, Sephora, Target!, Best Buy, Home Depot, Macy's,
     Dollar Tree, Marks & Spencer, El Corte Inglés, Fnac, MediaMarkt, Don Quijote, ダイソー, 無印良品, 다이소`,
-  transport: 'Shell!, Esso!, Chevron, Texaco, Caltex, Aral!, Repsol, Orlen, Petronas, Pertamina, Eneos, Hertz, Sixt!, Europcar',
+  transport:
+    'Shell!, Esso!, Chevron, Texaco, Caltex, Aral!, Repsol, Orlen, Petronas, Pertamina, Eneos, Hertz, Sixt!, Europcar',
 };

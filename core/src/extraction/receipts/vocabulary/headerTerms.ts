@@ -7,7 +7,8 @@ export const NAME_AND_ADDRESS_TERMS: TermTable<HeaderConcept> = {
   legalForm: `ltd, llc, inc, plc, corp, corporation, pty, pte, pvt, sdn, bhd, berhad, s/b, plt, llp, eurl, sprl, bvba, gmbh, ag, spol,
     kg, ohg, sarl, sas, srl, spa, snc, sl, sa, lda, ltda, bv, nv, ab, aps, oy, oü, uab, sia, sro, doo, kft, sp z oo, şti,
     αε, επε!, ικε, σια, ооо, тов, еоод, tnhh, 有限公司, 株式会社, 주식회사, บริษัท, شركة, בע"מ`,
-  trade: 'co, store, stores, shop, house!, deli, tavern, gasthof, cantina, kedai, toko, tienda, loja, магазин, 商店, 商行, ร้าน',
+  trade:
+    'co, store, stores, shop, house!, deli, tavern, gasthof, cantina, kedai, toko, tienda, loja, магазин, 商店, 商行, ร้าน',
   address: `street, st, road, rd, avenue, ave, av, blvd, lane, drive!, hwy, highway, floor!, level!, lot, unit, suite!, mall, shopping centre, shopping center, centre commercial, centro comercial, strasse,
     str, platz, gasse, allee!, rue, quai, calle!, avda, avenida, rua, via, viale!, piazza!, corso!, straat, strabe, gatan, vägen,
     ul, ulica!, náměstí, utca, cad, mah, jalan, jln, jl, taman!, bandar, lorong, lebuh, persiaran, seksyen, đường, ул, 地址, 住所, 丁目, 주소, ถนน, شارع`,

@@ -20,8 +20,7 @@ export const WESTERN_EUROPEAN_LABELS: Record<string, TermTable<LabelConcept>> = 
     cash: 'cash, tendered, tender!, tend, catend!, received, accepted',
     payment:
       'paid, payment, card, visa, mastercard, master!, maestro, amex, debit!, credit, eftpos, contactless, alipay, unionpay, paypay!, deposit!, prepaid!',
-    change:
-      'change, chng, change due, cash back!, cash out!',
+    change: 'change, chng, change due, cash back!, cash out!',
     count: 'qty, oty, gty, aty, qtys, quantity, items!, item, count!, pcs, guests, pax',
     conversion: 'exchange rate, equivalent, converted, conversion, dcc, markup',
     unrelated:

@@ -16,7 +16,6 @@ const JAPANESE_SPACE_PATTERN = / (?=[\u3001-\u9fff])|(?<=[\u3001-\u9fff]) /g;
 
 /** Reads single lines with Tesseract. `engine` has the script's language data loaded. */
 export class ScriptReader {
-
   constructor(private readonly engine: OCREngine) {
     engine.setVariable('tessedit_do_invert', '0');
   }
@@ -43,7 +42,8 @@ function addMargin({ width, height, data }: GreyImage): ImageData {
   const image = new ImageData(width + 2 * MARGIN, height + 2 * MARGIN);
   image.data.fill(255);
   data.forEach((value, index) => {
-    const offset = 4 * ((Math.floor(index / width) + MARGIN) * image.width + (index % width) + MARGIN);
+    const offset =
+      4 * ((Math.floor(index / width) + MARGIN) * image.width + (index % width) + MARGIN);
     image.data.fill((255 * value) / paperValue, offset, offset + 3);
   });
   return image;

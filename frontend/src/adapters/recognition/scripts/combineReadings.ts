@@ -23,7 +23,10 @@ export function combineReadings(base: LineText, native: LineText, model: ScriptM
   const countLetters = ({ text }: LineText): number =>
     [...text].filter(character => model.letterPattern.test(character)).length;
   const losesNumber = /\d.?\d.?\d/.test(base.text) && !/\d/.test(native.text);
-  if (countLetters(native) === 0 || (losesNumber && native.confidence < MIN_OVERRIDING_CONFIDENCE)) {
+  if (
+    countLetters(native) === 0 ||
+    (losesNumber && native.confidence < MIN_OVERRIDING_CONFIDENCE)
+  ) {
     return base;
   }
   const isComplete = base.text.length > MIN_HOMOGLYPH_LENGTH_SHARE * native.text.length;
@@ -42,7 +45,10 @@ export function combineReadings(base: LineText, native: LineText, model: ScriptM
   const wordPatterns = model.isLatin ? [] : [isReliable ? WORD_PATTERN : LONG_WORD_PATTERN];
   const text = RIGHT_TO_LEFT_PATTERN.test(native.text)
     ? restoreReversedNumbers(baseNumbers, native.text)
-    : restoreTokens(base.text, native.text, [...wordPatterns, ...(isReliable ? [NUMBER_PATTERN] : [])]);
+    : restoreTokens(base.text, native.text, [
+        ...wordPatterns,
+        ...(isReliable ? [NUMBER_PATTERN] : []),
+      ]);
   // Tesseract's confidence is lower than PP-OCR's for equally good text.
   return baseNumbers.every(number => listNumbers(text).includes(number))
     ? { text, confidence: (1 + native.confidence) / 2 }
@@ -69,7 +75,9 @@ function restoreReversedNumbers(baseNumbers: string[], nativeText: string): stri
 function restoreTokens(baseText: string, nativeText: string, patterns: RegExp[]): string {
   const tokenMask = patterns.reduce(
     (mask, pattern) =>
-      mask.replace(pattern, token => (nativeText.includes(token) ? token : '\0'.repeat(token.length))),
+      mask.replace(pattern, token =>
+        nativeText.includes(token) ? token : '\0'.repeat(token.length),
+      ),
     baseText,
   );
   let offset = 0;

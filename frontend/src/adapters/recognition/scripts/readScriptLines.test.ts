@@ -14,7 +14,13 @@ test.each([
   ['Greek capitals', 'GR', ['EYNONO 9,75', 0.95], ['ΣΥΝΩΛΠ 9,76', 0.3], 'ΣΥΝΩΛΟ 9,75'],
   ['Latin capitals in Greece', 'GR', ['BEEF BURGER', 0.99], ['ΒΕΡΕ ΒΙΚΟΕΝ', 0.7], 'BEEF BURGER'],
   ['Cyrillic capitals', 'BG', ['MAFA3NH', 0.9], ['МАГАЗИН', 0.6], 'МАГАЗИН'],
-  ['Vietnamese accents', 'VN', ['Tong cong 45.000', 0.9], ['Tổng cộng 46.000', 0.9], 'Tổng cộng 45.000'],
+  [
+    'Vietnamese accents',
+    'VN',
+    ['Tong cong 45.000', 0.9],
+    ['Tổng cộng 46.000', 0.9],
+    'Tổng cộng 45.000',
+  ],
   ['a right-to-left line', 'IL', ['12.50 17', 0.9], ['מעמ 17 12.60', 0.8], 'מעמ 17 12.50'],
 ])('combines the readings of %s', (_name, countryCode, base, native, expectedText) => {
   const [first, second] = [base, native].map(([text, confidence]) => ({ text, confidence }));
@@ -32,7 +38,11 @@ const readKorean = readScriptLine =>
 
 test('reads only the garbled lines again', async () => {
   const readScriptLine = jest.fn(async () => ({ text: '합계', confidence: 0.9 }));
-  expect((await readKorean(readScriptLine)).map(box => box.text)).toEqual(['합계', '7,600', 'VISA']);
+  expect((await readKorean(readScriptLine)).map(box => box.text)).toEqual([
+    '합계',
+    '7,600',
+    'VISA',
+  ]);
   expect(readScriptLine).toHaveBeenCalledTimes(1);
 });
 

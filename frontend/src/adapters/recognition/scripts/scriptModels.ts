@@ -44,10 +44,19 @@ const SCRIPT_MODELS: Partial<Record<Script, ScriptModel>> = {
     ),
   },
   hebrew: { language: 'heb', letterPattern: /[\u05d0-\u05ea]/, widthScales: [1] },
-  japanese: { language: 'jpn', letterPattern: /[\u3041-\u30fa\u4e00-\u9fff]/, widthScales: [1, 1.5] },
+  japanese: {
+    language: 'jpn',
+    letterPattern: /[\u3041-\u30fa\u4e00-\u9fff]/,
+    widthScales: [1, 1.5],
+  },
   korean: { language: 'kor', letterPattern: /[\uac00-\ud7af]/, widthScales: [1, 1.25] },
   thai: { language: 'tha', letterPattern: /[\u0e01-\u0e4e]/, widthScales: [1] },
-  vietnamese: { language: 'vie', letterPattern: /[\u00c0-\u01b0\u1ea0-\u1ef9]/, widthScales: [1], isLatin: true },
+  vietnamese: {
+    language: 'vie',
+    letterPattern: /[\u00c0-\u01b0\u1ea0-\u1ef9]/,
+    widthScales: [1],
+    isLatin: true,
+  },
 };
 
 export function findScriptModel(countryCode: string | null): ScriptModel | undefined {

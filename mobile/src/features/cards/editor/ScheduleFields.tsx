@@ -1,8 +1,18 @@
 import { isFieldVisible, LOCATION_FIELDS } from '@stopfolio/core/cards/cardFields';
-import { AUTOMATIC_STOP_ID, changeStartDate, resolveSchedule } from '@stopfolio/core/cards/cardForm';
+import {
+  AUTOMATIC_STOP_ID,
+  changeStartDate,
+  resolveSchedule,
+} from '@stopfolio/core/cards/cardForm';
 import type { CardSchedule } from '@stopfolio/core/cards/schedule/deriveSchedules';
 import type { PlaceDirectory } from '@stopfolio/core/cities/PlaceDirectory';
-import { getDurationMinutes, hasRoute, hasTwoPlaces, listEndsWithoutZone, type CardEndpoint } from '@stopfolio/core/cards/cardTimes';
+import {
+  getDurationMinutes,
+  hasRoute,
+  hasTwoPlaces,
+  listEndsWithoutZone,
+  type CardEndpoint,
+} from '@stopfolio/core/cards/cardTimes';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import { getDatePart } from '@stopfolio/core/foundation/time/localDateTimes';
@@ -44,11 +54,16 @@ export function ScheduleFields({ range, stops, ...formProps }: ScheduleFieldsPro
     <SelectField
       label={t('fields:card.stopId')}
       placeholder={t('editor.noStop')}
-      options={[...(formProps.values.stopId === AUTOMATIC_STOP_ID ? [] : [{ value: AUTOMATIC_STOP_ID, label: t('editor.automaticStop') }]), ...stops.map(({ id, data }) => ({
-        value: id,
-        label: data.name,
-        caption: formatDateRange(data.arrive, data.depart, 'short'),
-      }))]}
+      options={[
+        ...(formProps.values.stopId === AUTOMATIC_STOP_ID
+          ? []
+          : [{ value: AUTOMATIC_STOP_ID, label: t('editor.automaticStop') }]),
+        ...stops.map(({ id, data }) => ({
+          value: id,
+          label: data.name,
+          caption: formatDateRange(data.arrive, data.depart, 'short'),
+        })),
+      ]}
       value={schedule.stopId}
       onChange={stopId => formProps.onChange({ stopId })}
       onClear={() => formProps.onChange({ stopId: null })}
@@ -123,7 +138,9 @@ function EndpointFields({ endpoint, range, schedule, ...formProps }: EndpointPro
               }
               value={getDatePart(schedule[`${endpoint}At`])}
               error={getError(dateField)}
-              onChange={date => onChange(endpoint === 'start' ? changeStartDate(values, date) : { endDate: date })}
+              onChange={date =>
+                onChange(endpoint === 'start' ? changeStartDate(values, date) : { endDate: date })
+              }
               onClear={() => onChange({ [dateField]: null, [timeField]: null })}
             />
           )}
