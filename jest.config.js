@@ -39,6 +39,7 @@ const untranspiledPackages = [
   '@react-navigation',
   '@shopify',
   '@notifee',
+  '@kayahr',
   'lucide-react-native',
   'd3-',
   'internmap',

@@ -74,7 +74,9 @@ function checkAndroidModule(
   const expectedSignatures = listCaptures(java, /abstract void (.+);/g).map(signature =>
     signature.replace(
       /(@Nullable )?(\w+) (\w+)(?=[,)])/g,
-      (_, nullable, type, parameter) => `${parameter}: ${type}${nullable ? '?' : ''}`,
+      // Kotlin capitalizes Java's primitive types.
+      (_, nullable, type, parameter) =>
+        `${parameter}: ${type[0].toUpperCase()}${type.slice(1)}${nullable ? '?' : ''}`,
     ),
   );
   return compareSets(

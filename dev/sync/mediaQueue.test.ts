@@ -108,7 +108,8 @@ test('an offline edit brings back a file that the server has swept', async () =>
   await syncDevices(tablet);
   server.clock.timeMs += 2 * DAY_MS;
   await server.runMaintenance();
-  await editCard(phone, cardId, { title: 'Still needs the ticket' });
+  const [ticket] = (await phone.store.getRecord('card', cardId)).data.attachments;
+  await editCard(phone, cardId, { attachments: [{ ...ticket, name: 'Still needed.pdf' }] });
   await syncDevices(phone, tablet);
   expect(await tablet.fileStore.hasFile(mediaId)).toBe(true);
 });

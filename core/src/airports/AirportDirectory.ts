@@ -35,7 +35,7 @@ export class AirportDirectory {
   private readonly airportsByWord = new Map<string, Airport[]>();
 
   constructor({ rows, timeZones }: AirportTable) {
-    for (const [rowIndex, row] of rows.entries()) {
+    for (const row of rows) {
       const [code = '', name = '', city = '', countryCode = '', zoneIndex, keywords = ''] =
         row.split('|');
       const timeZone = timeZones[Number(zoneIndex)] ?? 'UTC';

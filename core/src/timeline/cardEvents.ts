@@ -1,4 +1,4 @@
-import { getStartDate, isJourney, type CardEndpoint } from '../cards/cardTimes';
+import { getStartDate, type CardEndpoint } from '../cards/cardTimes';
 import type { Card, Stop } from '../records/recordTypes';
 import { getDatePart, getInstantMs } from '../foundation/time/localDateTimes';
 import { findStopOnDate, sortStops } from '../trips/stopOrder';

@@ -25,9 +25,9 @@ test.each([
 ])('a failed task shows in Settings until %s restarts it', async (_name, requestRestart) => {
   const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
   const notificationScheduler = new FakeNotificationScheduler();
-  jest
+  const replaceNotifications = jest
     .spyOn(notificationScheduler, 'replaceNotifications')
-    .mockRejectedValueOnce(new Error('alarm refused'));
+    .mockRejectedValue(new Error('alarm refused'));
   await renderApp({
     adapters: { notificationScheduler, widgetPublisher: null },
     seedStorage: async () => '/settings',
@@ -35,6 +35,7 @@ test.each([
   await screen.findByText(FAILURE_TEXT);
   expect(notificationScheduler.schedules.has('documentExpiry')).toBe(false);
 
+  replaceNotifications.mockRestore();
   requestRestart();
   await waitFor(() => expect(screen.queryAllByText(/will keep trying/)).toHaveLength(0));
   expect(notificationScheduler.schedules.has('documentExpiry')).toBe(true);

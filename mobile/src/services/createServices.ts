@@ -47,7 +47,8 @@ export async function createServices(adapters: PlatformAdapters): Promise<AppSer
     formatters: createFormatters(adapters.device.locale),
     queryClient: createQueryClient(store),
     taskSupervisor: new TaskSupervisor((name, error) =>
-      console.warn(`background task (${name}) failed`, error),
+      // eslint-disable-next-line no-console -- The message is omitted, since it can hold user data.
+      console.warn(`background task (${name}) failed with ${(error as Error | undefined)?.name}`),
     ),
   };
 }

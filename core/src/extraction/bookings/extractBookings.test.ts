@@ -1,3 +1,4 @@
+import { loadItinerary } from '../../timeline/loadItinerary';
 import {
   getSampleText,
   readBookingSamples,
@@ -60,12 +61,12 @@ test('saves a ferry’s date and time, with its day, its stop and the text as no
     }),
   );
   const text = getSampleText('ferry');
-  const cards = await saveCards(
+  await saveCards(
     store,
     trip.id,
     proposeCards(text, { ...context, referenceDate: getReferenceDate(trip.data) }),
   );
-  expect(cards).toMatchObject([
+  expect((await loadItinerary(store, trip)).cards).toMatchObject([
     {
       data: {
         startAt: '2027-08-09T07:45',

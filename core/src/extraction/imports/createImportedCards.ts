@@ -1,5 +1,4 @@
 import type { AirportDirectory } from '../../airports/AirportDirectory';
-import { LIMITS } from '../../foundation/limits';
 import { countDaysBetween } from '../../foundation/time/calendarDates';
 import { getInstantMs } from '../../foundation/time/localDateTimes';
 import type { BookingStatus } from '../bookings/Booking';

@@ -245,7 +245,10 @@ test('a receipt that release 1.0.0 left awaiting review opens and saves', async 
 test('the scripts of the stops are cached, but not with "Stay offline"', async () => {
   const cacheModels = jest.fn(async () => {});
   const { settings } = await renderApp({
-    adapters: { textRecognizer: { cacheModels } },
+    adapters: {
+      textRecognizer: { cacheModels },
+      connectivity: { isOnline: () => true, subscribeToChanges: () => () => {} },
+    },
     seedStorage: async store => void (await createReceiptTripFixture(store)),
   });
   await act(() => settings.updateSettings({ staysOffline: true }));

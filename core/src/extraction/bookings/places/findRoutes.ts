@@ -1,5 +1,5 @@
 import type { BookingFields, BookingKind, FieldValue } from '../Booking';
-import { findBoardingPoints } from '../details/findBoardingPoints';
+import { findBoardingPoints } from './findBoardingPoints';
 import type { ExtractionContext } from '../ExtractionContext';
 import { getRuleConfidence } from '../model/sumWeights';
 import { isOverlapping, type Span, type TokenizedText } from '../text/Token';

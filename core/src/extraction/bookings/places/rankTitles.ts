@@ -67,6 +67,7 @@ const isProperNoun = matchMeanings('word airportCode street station port venue s
 const isSentenceWord = matchMeanings(
   'prose copula possessive greeting heading for to from until before after',
 );
+const isTradeWord = matchMeanings('lodging restaurant');
 const isRoomWord = matchMeanings('room breakfast night');
 const isSeparator = matchMeanings(', at in / (');
 const isOtherLabel = matchMeanings(
@@ -124,7 +125,7 @@ function isPossibleName({ tokens, isWholeCell }: Phrase): boolean {
     ) ||
     (tokens.length > 1 &&
       tokens.every(token => token.letterCase === 'capitalized') &&
-      tokens[0]?.symbol === 'article')
+      (tokens[0]?.symbol === 'article' || tokens.every(isTradeWord)))
   );
 }
 

@@ -38,7 +38,7 @@ const MIN_FOOTER_CONFIDENCE = 0.9;
 const TRAILING_NUMBER_PATTERN = /\s*([({<[][^()]{0,12}\d{4,}|#\s?\d|\s\S{0,4}\d{5,}).*$/;
 /** A phone number, an address or an owner on the name's row. */
 const TRAILING_DETAIL_PATTERN =
-  /(\p{L}.{2})(?: ?\/ .*| (?:tel|phone|ph)\b.*\d.*|, [^,]{4,} \d{1,4}[a-z]?)$/iu;
+  /(\p{L}.{2,3}?)(?: ?\/ .*| (?:tel|phone|ph)\b.*\d.*|, [^,]{4,} \d{1,4}[a-z]?)$/iu;
 const DECORATION_PATTERN = /^[^\p{L}\p{N}(&]+|[^\p{L}\p{M}\p{N}.)&]+$/gu;
 /** A postal code before a town, or a house number after a street. */
 const ADDRESS_PATTERN =

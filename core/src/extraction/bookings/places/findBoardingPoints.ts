@@ -1,5 +1,5 @@
 import type { BookingFields, BookingKind, FieldValue } from '../Booking';
-import type { Route } from '../places/assignRoutes';
+import type { Route } from './assignRoutes';
 import { readLabel } from '../text/readLabel';
 import { getSpanTokens, getSymbol, type Span, type Token } from '../text/Token';
 
