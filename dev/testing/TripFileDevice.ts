@@ -6,10 +6,11 @@ import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
 import {
   createTripFile,
   loadBackupContent,
-  type TripFileContent,
 } from '@stopfolio/core/exchange/trip-file/createTripFile';
+import type { TripFileContent } from '@stopfolio/core/exchange/trip-file/tripFileFormat';
 import {
   importTripFile,
+  type ImportOptions,
   type ImportResult,
 } from '@stopfolio/core/exchange/trip-file/importTripFile';
 import { openTripFile } from '@stopfolio/core/exchange/trip-file/openTripFile';
@@ -20,6 +21,7 @@ import {
 import {
   DEFAULT_SHARE_SELECTION,
   loadShareableRecords,
+  loadSharedDeletions,
   selectSharedRecords,
   type ShareSelection,
 } from '@stopfolio/core/exchange/trip-file/selectSharedRecords';
@@ -29,15 +31,18 @@ import { createStoreFixture } from './storeFixtures';
 
 /** An install without screens, which exports and imports files as bytes. */
 export class TripFileDevice {
-  readonly mediaFiles = new InMemoryFileStore();
+  constructor(
+    readonly store: RecordStore,
+    readonly mediaFiles = new InMemoryFileStore(),
+  ) {}
 
-  constructor(readonly store: RecordStore) {}
-
-  async exportTrip(tripId: string, selection: Partial<ShareSelection> = {}): Promise<Uint8Array> {
+  async exportTrip(tripId: string, choices: Partial<ShareSelection> = {}): Promise<Uint8Array> {
+    const selection = { ...DEFAULT_SHARE_SELECTION, ...choices };
     const records = await loadShareableRecords(this.store, tripId);
     return this.exportContent({
       scope: 'trip',
-      records: selectSharedRecords(records, tripId, { ...DEFAULT_SHARE_SELECTION, ...selection }),
+      records: selectSharedRecords(records, tripId, selection),
+      deletions: await loadSharedDeletions(this.store, tripId, selection),
     });
   }
 
@@ -53,12 +58,9 @@ export class TripFileDevice {
     );
   }
 
-  async importFile(bytes: Uint8Array): Promise<ImportResult> {
-    return importTripFile(
-      this.store,
-      this.mediaFiles,
-      await openTripFile(createMemoryFile('trip', bytes)),
-    );
+  async importFile(bytes: Uint8Array, options?: ImportOptions): Promise<ImportResult> {
+    const tripFile = await openTripFile(createMemoryFile('trip', bytes));
+    return importTripFile(this.store, this.mediaFiles, tripFile, options);
   }
 
   listEnvelopes(): Promise<RecordEnvelope[]> {

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import supertest from 'supertest';
-import { JsonScanner } from './json-scanner';
+import { JsonScanner } from '@stopfolio/core/foundation/JsonScanner';
 
 const EMPTY_OBJECTS_JSON = `{"records":[${'{},'.repeat(1_700_000)}{}]}`;
 

@@ -2,7 +2,7 @@ import { HttpStatus } from '@nestjs/common';
 import type { Request } from 'express';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { ApiException, createStatusException } from '../common/api-exception';
-import { JsonScanner, type ByteRange } from './json-scanner';
+import { JsonScanner, type ByteRange } from '@stopfolio/core/foundation/JsonScanner';
 
 /** Replaces, in a parsed body, each list item that exceeds `maxItemValueCount`. */
 export const OVERSIZED_ITEM = 'oversized item';

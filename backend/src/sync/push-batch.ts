@@ -2,7 +2,7 @@ import { HttpStatus } from '@nestjs/common';
 import { LIMITS } from '@stopfolio/core/foundation/limits';
 import type { RecordKey } from '@stopfolio/core/records/recordTypes';
 import { ApiException } from '../common/api-exception';
-import { countJsonValues } from '../http/json-scanner';
+import { countJsonValues } from '@stopfolio/core/foundation/JsonScanner';
 import { issueTimestamp } from './change-timestamps';
 import {
   createConflictVersion,

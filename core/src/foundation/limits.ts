@@ -18,6 +18,8 @@ export const LIMITS = {
   decodeTimeoutMs: 90_000,
   tripFileByteCount: GIGABYTE,
   tripFileRecordCount: 50_000,
+  tripFileTextByteCount: 100 * MEGABYTE,
+  tripFileValueCount: 4_000_000,
   backupByteCount: 10 * GIGABYTE,
   backupRecordCount: 1_000_000,
   syncRequestRecordCount: 1000,

@@ -15,6 +15,8 @@ const stampsSchema = z.looseObject({
   units: z.record(z.string(), z.array(stampSchema).min(1)),
   /** Marks the tombstones that the deletion of a trip took along. */
   deletedWithTrip: z.boolean().optional(),
+  /** On a tombstone that a trip file caused: the time of the sender's deletion. */
+  deletedAtMs: z.number().optional(),
 });
 
 /** A version with invalid stamps is treated as one without any. */
@@ -72,4 +74,8 @@ export function getNewestStampTimeMs({ base, units }: Stamps): number {
     base,
   );
   return parseInt(newestStamp, TIME_RADIX);
+}
+
+export function getDeletionTimeMs(tombstone: { updatedAt: string; stamps?: Stamps }): number {
+  return tombstone.stamps?.deletedAtMs ?? Date.parse(tombstone.updatedAt);
 }

@@ -17,11 +17,16 @@ export const tripDeclaration = declareRecord(
     /** Media id of the cover image. */
     coverPhotoId: allowNull(idSchema),
     createdAt: allowNull(z.iso.datetime()),
+    /** When it was imported beside the trip that it copies. */
+    copiedAt: allowNull(z.iso.datetime()),
+    /** The keys of the Timeline's checks that the user has dismissed. */
+    dismissedChecks: z.array(z.string()).default([]),
   },
   {
     audience: 'allRecipients',
     references: {},
     mergeGroups: { dates: ['startDate', 'endDate'] },
+    keyedLists: { dismissedChecks: key => key },
     getTitle: trip => trip.name,
     listSearchTexts: trip => [trip.name],
     listMediaIds: trip => (trip.coverPhotoId ? [trip.coverPhotoId] : []),

@@ -10,6 +10,7 @@ import {
 } from '../records/merge/editedVersions';
 import {
   listLostUnits,
+  mergeForeignVersion,
   mergeVersions,
   readStampedData,
   stampEdit,
@@ -27,11 +28,14 @@ import {
   type StoredRecord,
   type RecordKey,
 } from '../records/recordTypes';
-import { getNewestStampTimeMs } from '../records/stamps';
+import { getStamps, setHistories } from '../records/stamps';
 import { WriteBatch } from './WriteBatch';
 
 export type { EditBase };
 export type { StoreChange } from './WriteBatch';
+
+/** A unit with no value. Its stamp lets a restore outlast the deletion in an older trip file. */
+const RESTORATION_UNIT_KEY = '$restored';
 
 /** One atomic write: validates, stamps and merges the edits of records. */
 export class Transaction extends WriteBatch {
@@ -93,8 +97,7 @@ export class Transaction extends WriteBatch {
 
   /**
    * Merges a version from elsewhere, such as a trip file, as the user's edit. A stored value that
-   * it replaces unseen is kept as a conflict. A deleted record returns only for an edit later than
-   * the deletion. Resolves to null when nothing changes.
+   * it replaces unseen is kept as a conflict. Resolves to null when nothing changes.
    */
   async mergeRecord(version: VersionContent): Promise<RecordEnvelope | null> {
     const other = requireStampedData(version);
@@ -103,13 +106,8 @@ export class Transaction extends WriteBatch {
     if (!stored) {
       return this.writeFirstVersion({ id: version.id, ...identity, ...other });
     }
-    const current = requireStampedData(stored);
-    const result = mergeVersions(current, other);
-    const staysDeleted =
-      stored.deleted && getNewestStampTimeMs(other.stamps) <= Date.parse(stored.updatedAt);
-    return result === current || staysDeleted
-      ? null
-      : this.writeMergeResult(stored, result, identity);
+    const result = mergeForeignVersion(stored, other);
+    return result ? this.writeMergeResult(stored, result, identity) : null;
   }
 
   /** A user's direct edit of the stored version, such as a toggle or a reorder. */
@@ -128,7 +126,14 @@ export class Transaction extends WriteBatch {
   /** Tombstones or restores one record. */
   async setDeleted(key: RecordKey, deleted: boolean): Promise<RecordEnvelope> {
     const stored = await this.getEnvelope(key);
-    return this.writeVersion(stored, { ...createVersionIdentity(this.timeMs, [stored]), deleted });
+    const identity = createVersionIdentity(this.timeMs, [stored]);
+    const restoration = !deleted &&
+      key.type !== 'conflict' && {
+        stamps: setHistories(getStamps(stored), [RESTORATION_UNIT_KEY], () => [
+          getEditStamp(identity),
+        ]),
+      };
+    return this.writeVersion(stored, { ...identity, ...restoration, deleted });
   }
 
   /**

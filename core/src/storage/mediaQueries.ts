@@ -32,3 +32,14 @@ async function occursInRecordData(store: RecordStore, mediaId: string): Promise<
   const sql = 'SELECT 1 FROM records WHERE instr(data, ?) > 0 LIMIT 1';
   return (await store.database.queryRows(sql, [mediaId])).length > 0;
 }
+
+/** Whether a live record of the trip, other than the trip itself, has the file. */
+export async function isMediaInTrip(
+  store: RecordStore,
+  tripId: string,
+  mediaId: string,
+): Promise<boolean> {
+  const sql = `SELECT 1 FROM media_references CROSS JOIN records USING (type, id)
+    WHERE media_references.trip_id = ? AND media_id = ? AND type <> 'trip' AND deleted = 0 LIMIT 1`;
+  return (await store.database.queryRows(sql, [tripId, mediaId])).length > 0;
+}

@@ -26,6 +26,10 @@ const MIGRATIONS: string[][] = [
   ],
   [
     'ALTER TABLE records ADD COLUMN stamps TEXT',
+    // What remains of a purged tombstone, so that trip files still carry its deletion.
+    `CREATE TABLE purged_records (
+      trip_id TEXT NOT NULL, id TEXT NOT NULL, type TEXT NOT NULL, updated_at TEXT NOT NULL,
+      PRIMARY KEY (trip_id, id)) WITHOUT ROWID`,
     // A draft named the version that it opened. It now holds that version, to tell its own changes.
     `UPDATE local_values SET value = ifnull((
       SELECT replace(value, '"base":{', '"base":{"updatedAt":"' || updated_at || '","data":' || data || ',')

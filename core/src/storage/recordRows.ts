@@ -114,7 +114,17 @@ export function buildStoreStatements(
 }
 
 export function buildPurgeStatements(key: RecordKey): SqlStatement[] {
-  return ['records', 'media_references', 'outbox'].map(table => buildDeleteStatement(table, key));
+  return [
+    key.type === 'trip'
+      ? { sql: 'DELETE FROM purged_records WHERE trip_id = ?', parameters: [key.id] }
+      : {
+          sql: `INSERT OR REPLACE INTO purged_records SELECT trip_id, id, type, updated_at FROM records
+            WHERE type = ? AND id = ? AND deleted = 1 AND EXISTS (SELECT 1 FROM records AS trip
+              WHERE trip.type = 'trip' AND trip.id = records.trip_id AND trip.deleted = 0)`,
+          parameters: [key.type, key.id],
+        },
+    ...['records', 'media_references', 'outbox'].map(table => buildDeleteStatement(table, key)),
+  ];
 }
 
 function buildDeleteStatement(table: string, { type, id }: RecordKey): SqlStatement {

@@ -26,3 +26,13 @@ export function listOrphanedRecords(store: RecordStore): Promise<AnyRecord[]> {
       SELECT trip_id FROM records EXCEPT SELECT id FROM records WHERE type = 'trip' AND deleted = 0)`,
   );
 }
+
+export interface PurgedRecord extends RecordKey {
+  updatedAt: string;
+}
+
+/** The deletions in a trip that are too old to have a tombstone. */
+export function listPurgedRecords(store: RecordStore, tripId: string): Promise<PurgedRecord[]> {
+  const sql = 'SELECT type, id, updated_at AS updatedAt FROM purged_records WHERE trip_id = ?';
+  return store.database.queryRows(sql, [tripId]);
+}

@@ -6,7 +6,7 @@ import type { RecordStore } from '../storage/RecordStore';
 import { hasJoinedAccount } from '../sync/syncPosition';
 import { getTrashCutoff } from './listTrash';
 
-const UNREFERENCED_FILES_KEY = 'unreferencedFiles';
+export const UNREFERENCED_FILES_KEY = 'unreferencedFiles';
 
 /** Purges old tombstones on a device that has never synced. Once it has, only the server purges. */
 export function purgeGuestTombstones(store: RecordStore): Promise<void> {

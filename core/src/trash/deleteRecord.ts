@@ -79,6 +79,7 @@ export async function restoreTrip(
   const tombstones = (await listTripEnvelopes(store, tripId)).filter(({ deleted }) => deleted);
   const deletedAt = tombstones.find(record => record.type === 'trip')?.updatedAt;
   for (const record of tombstones.filter(({ updatedAt }) => updatedAt === deletedAt)) {
-    await transaction.setDeleted(record, false);
+    const identity = createVersionIdentity(transaction.timeMs, [record]);
+    await transaction.writeVersion(record, { ...identity, deleted: false });
   }
 }

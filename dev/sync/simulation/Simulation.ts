@@ -37,6 +37,8 @@ export interface Simulation {
   account: SimulatedAccount;
   users: SimulatedUser[];
   tripId: string;
+  /** Every file that a user has exported. */
+  tripFiles: Uint8Array[];
   isLegacy: boolean;
   restoreBackup?: () => Promise<void>;
 }

@@ -2,6 +2,7 @@ import { createTripFixture } from '../../testing/storeFixtures';
 import { DAY_MS } from '../startTestServer';
 import { EditLedger } from './EditLedger';
 import { ENVIRONMENT_ACTIONS } from './environmentActions';
+import { FILE_ACTIONS } from './fileActions';
 import { SeededRandom } from './SeededRandom';
 import {
   advanceClocks,
@@ -16,7 +17,7 @@ import { readStoredPosition } from '@stopfolio/core/sync/syncPosition';
 const STEP_COUNT = 80;
 const LEGACY_STEP_COUNT = 25;
 const MAX_SETTLE_ROUND_COUNT = 10;
-const ACTIONS = [...USER_ACTIONS, ...ENVIRONMENT_ACTIONS];
+const ACTIONS = [...USER_ACTIONS, ...FILE_ACTIONS, ...ENVIRONMENT_ACTIONS];
 
 export const PROFILES: Profile[] = [
   { name: 'disjoint', isDisjoint: true },
@@ -37,6 +38,7 @@ export async function runSimulation(account: SimulatedAccount, seed: number): Pr
     random: new SeededRandom(seed),
     ledger: new EditLedger(),
     tripId: (await createTripFixture(users[0]!.device.store)).id,
+    tripFiles: [],
     isLegacy: false,
   };
   await createCard(simulation, users[0]!);

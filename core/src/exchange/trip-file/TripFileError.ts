@@ -6,6 +6,7 @@ export type TripFileErrorCode =
   | 'tripFileTooLarge'
   | 'tripFileEntryTooLarge'
   | 'tripFileImageTooLarge'
+  | 'tooMuchText'
   | 'tooManyRecords';
 
 /** A trip file was refused. Nothing was written. */

@@ -1,14 +1,18 @@
 import { strToU8 } from 'fflate';
 import type { FileStore } from '../../foundation/adapters/FileStore';
 import type { OutgoingFile } from '../../foundation/adapters/FileSharer';
+import { listScans } from '../../extraction/receipts/scans/receiptScans';
+import { JsonScanner } from '../../foundation/JsonScanner';
+import { listBatches } from '../incomingBatches';
 import { buildFileName } from '../outgoingFiles';
 import { detectFormat } from '../../media/fileFormats';
 import type { Settings } from '../../settings/settings';
 import { listEnvelopes } from '../../storage/envelopeQueries';
 import type { RecordStore } from '../../storage/RecordStore';
-import { listRecordMediaIds } from './fileRecords';
+import { listContentMediaIds } from './fileRecords';
 import {
   assertRecordCount,
+  assertTextSize,
   assertUnpackedSize,
   MANIFEST_ENTRY_NAME,
   portableSettingsSchema,
@@ -17,12 +21,9 @@ import {
   TRIP_FILE_VERSION,
   type FileRecord,
   type Manifest,
+  type TripFileContent,
 } from './tripFileFormat';
 import { ZipWriter } from './zip/ZipWriter';
-
-export interface TripFileContent extends Pick<Manifest, 'scope' | 'settings'> {
-  records: FileRecord[];
-}
 
 export interface TripFileOptions {
   title: string;
@@ -44,14 +45,20 @@ export async function loadBackupContent(
     scope: 'backup',
     settings: portableSettingsSchema.parse(settings),
     records: await listEnvelopes(store),
+    scans: (await listScans(store)).map(({ tripId, image, originalImage }) => ({
+      tripId,
+      image: originalImage ?? image,
+    })),
+    waitingFiles: (await listBatches(store)).flatMap(({ attachments }) => attachments),
   };
 }
 
 /** Media is read one file at a time. A file that the device lacks is left out. */
 export function createTripFile(
-  { scope, settings, records }: TripFileContent,
+  content: TripFileContent,
   { title, timeMs, mediaFiles, onProgress }: TripFileOptions,
 ): OutgoingFile {
+  const { scope, records, ...manifestFields } = content;
   assertRecordCount(scope, records.length);
   const manifest: Manifest = {
     format: 'stopfolio',
@@ -59,7 +66,7 @@ export function createTripFile(
     scope,
     exportedAt: new Date(timeMs).toISOString(),
     recordCount: records.length,
-    settings,
+    ...manifestFields,
   };
   return {
     name: buildFileName(title, TRIP_FILE_EXTENSION),
@@ -67,18 +74,24 @@ export function createTripFile(
     async writeContent(appendBytes) {
       const writer = new ZipWriter(appendBytes);
       let unpackedByteCount = 0;
-      const addEntry: ZipWriter['addEntry'] = (name, content, encoding) => {
-        unpackedByteCount += content.length;
+      const addEntry: ZipWriter['addEntry'] = (name, bytes, encoding) => {
+        unpackedByteCount += bytes.length;
         assertUnpackedSize(scope, unpackedByteCount);
-        return writer.addEntry(name, content, encoding);
+        return writer.addEntry(name, bytes, encoding);
       };
 
       await addEntry(MANIFEST_ENTRY_NAME, strToU8(JSON.stringify(manifest, null, 2)), 'deflated');
       let entryNumber = 1;
+      const scanner = new JsonScanner();
       for (const lines of serializeRecords(records)) {
-        await addEntry(`records/${entryNumber++}.jsonl`, strToU8(lines), 'deflated');
+        const bytes = strToU8(lines);
+        if (scope === 'trip') {
+          scanner.scanChunk(bytes);
+          assertTextSize(scanner);
+        }
+        await addEntry(`records/${entryNumber++}.jsonl`, bytes, 'deflated');
       }
-      const mediaIds = [...new Set(records.flatMap(listRecordMediaIds))];
+      const mediaIds = listContentMediaIds(content);
       for (const [index, mediaId] of mediaIds.entries()) {
         const bytes = await mediaFiles.readFile(mediaId);
         if (bytes) {

@@ -1,6 +1,7 @@
+import { listAttachmentMediaIds } from '../../records/attachment';
 import type { RecordData, RecordType } from '../../records/recordTypes';
 import { listMediaIds, parseRecordData } from '../../records/recordData';
-import type { FileRecord } from './tripFileFormat';
+import type { FileRecord, TripFileContent } from './tripFileFormat';
 
 export interface ContentSummary {
   /** Of live records. */
@@ -10,8 +11,17 @@ export interface ContentSummary {
   attachmentByteCount: number;
 }
 
-export function listRecordMediaIds({ type, data }: FileRecord): string[] {
-  return listMediaIds(type, parseRecordData(type, data));
+export function listContentMediaIds({
+  records,
+  scans = [],
+  waitingFiles = [],
+}: TripFileContent): string[] {
+  return [
+    ...new Set([
+      ...records.flatMap(({ type, data }) => listMediaIds(type, parseRecordData(type, data))),
+      ...listAttachmentMediaIds([...scans.map(({ image }) => image), ...waitingFiles]),
+    ]),
+  ];
 }
 
 /** The data of the live records of `type` that this release can read. */
@@ -26,7 +36,9 @@ export function selectRecordData<Type extends RecordType>(
 }
 
 /** The attachments in any field of `record`. */
-export function listAttachments(record: FileRecord): { mediaId: string; byteCount: number }[] {
+export function listAttachments(
+  record: FileRecord,
+): { mediaId: string; byteCount: number; name?: unknown }[] {
   return Object.values(record.data)
     .flat()
     .filter(

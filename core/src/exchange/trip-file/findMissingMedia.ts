@@ -8,6 +8,7 @@ export interface MissingMedia {
   /** The record that the file is attached to. */
   recordType: RecordType;
   recordTitle: string;
+  fileName: string;
 }
 
 /** The photos, scans and PDFs of live `records` whose id is not in `availableIds`. */
@@ -19,9 +20,9 @@ export function findMissingMedia(records: FileRecord[], availableIds: string[]):
     (left, right) => Number(left.type === 'trip') - Number(right.type === 'trip'),
   );
   for (const record of sortedRecords.filter(({ deleted }) => !deleted)) {
-    for (const mediaId of [
-      ...listAttachments(record).map(attachment => attachment.mediaId),
-      record.data.coverPhotoId,
+    for (const { mediaId, name } of [
+      ...listAttachments(record),
+      { mediaId: record.data.coverPhotoId, name: '' },
     ]) {
       const data =
         typeof mediaId === 'string' &&
@@ -34,6 +35,7 @@ export function findMissingMedia(records: FileRecord[], availableIds: string[]):
           mediaId,
           recordType,
           recordTitle: getDeclaration(recordType).getTitle(data),
+          fileName: typeof name === 'string' ? name : '',
         });
       }
     }

@@ -5,7 +5,7 @@ import { LIMITS } from '../../foundation/limits';
 import { detectFormat, isImageFormat } from '../../media/fileFormats';
 import { MediaError } from '../../media/MediaError';
 import { validateImage, validatePdf } from '../../media/validateMedia';
-import { listRecordMediaIds } from './fileRecords';
+import { listContentMediaIds } from './fileRecords';
 import type { OpenedTripFile } from './openTripFile';
 import { TripFileError } from './TripFileError';
 import { readZipEntry } from './zip/readZip';
@@ -15,36 +15,43 @@ export interface MediaImport {
   writtenIds: string[];
   /** New ids of the files whose id the device uses for other content. */
   replacedIds: Map<string, string>;
-  /** Entries that are neither a whole image nor a whole PDF. */
-  skippedCount: number;
+  /** Entries that are damaged, or are neither a whole image nor a whole PDF. */
+  skippedIds: string[];
 }
 
 /** Stores the files that the records name, one at a time. It never overwrites a file. */
 export async function importMedia(
-  { file, records, mediaEntries }: OpenedTripFile,
+  { file, manifest, records, mediaEntries }: OpenedTripFile,
   mediaFiles: FileStore,
   mediaImport: MediaImport,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
-  const referencedIds = new Set(records.flatMap(listRecordMediaIds));
+  const referencedIds = new Set(listContentMediaIds({ ...manifest, records }));
   const entries = [...mediaEntries].filter(([mediaId]) => referencedIds.has(mediaId));
   for (const [index, [mediaId, entry]] of entries.entries()) {
     const storedBytes = await mediaFiles.readFile(mediaId);
     if (storedBytes?.length !== entry.size || CRC32.buf(storedBytes) >>> 0 !== entry.checksum) {
-      const bytes = await readZipEntry(file, entry);
-      if (isValidMedia(bytes)) {
+      const bytes = await readZipEntry(file, entry).catch(ignoreDamage);
+      if (bytes && isValidMedia(bytes)) {
         const fileId = storedBytes ? createUuid() : mediaId;
         mediaImport.writtenIds.push(fileId);
         await mediaFiles.writeFile(fileId, bytes);
         if (storedBytes) {
           mediaImport.replacedIds.set(mediaId, fileId);
         }
-      } else {
-        mediaImport.skippedCount++;
+      } else if (!storedBytes) {
+        mediaImport.skippedIds.push(mediaId);
       }
     }
     onProgress?.((index + 1) / entries.length);
   }
+}
+
+function ignoreDamage(error: unknown): null {
+  if (error instanceof TripFileError) {
+    return null;
+  }
+  throw error;
 }
 
 function isValidMedia(bytes: Uint8Array): boolean {

@@ -1,10 +1,12 @@
 import { strFromU8 } from 'fflate';
 import type * as z from 'zod';
 import type { IncomingFile } from '../../foundation/adapters/IncomingFile';
+import { JsonScanner } from '../../foundation/JsonScanner';
 import { LIMITS } from '../../foundation/limits';
 import { assertReadable, TripFileError } from './TripFileError';
 import {
   assertRecordCount,
+  assertTextSize,
   assertUnpackedSize,
   fileRecordSchema,
   MANIFEST_ENTRY_NAME,
@@ -40,6 +42,20 @@ export async function openTripFile(file: IncomingFile): Promise<OpenedTripFile> 
     entries.reduce((sum, entry) => sum + entry.size, 0),
   );
 
+  const recordEntries = entries.filter(({ name }) => RECORD_ENTRY_PATTERN.test(name));
+  const packedByteCount =
+    manifest.scope === 'backup'
+      ? Math.min(
+          file.byteCount,
+          recordEntries.reduce((sum, entry) => sum + entry.compressedSize, 0),
+        )
+      : 0;
+  assertTextSize(
+    { byteCount: recordEntries.reduce((sum, entry) => sum + entry.size, 0) },
+    packedByteCount,
+  );
+  const readEntryText = createTextReader(file, packedByteCount);
+
   const records: FileRecord[] = [];
   const mediaEntries = new Map<string, ZipEntry>();
   for (const entry of entries) {
@@ -48,7 +64,7 @@ export async function openTripFile(file: IncomingFile): Promise<OpenedTripFile> 
       assertEntrySize(entry);
       mediaEntries.set(mediaId, entry);
     } else if (RECORD_ENTRY_PATTERN.test(entry.name)) {
-      for (const [line] of (await readEntryText(file, entry)).matchAll(/\S[^\n]*/g)) {
+      for (const [line] of (await readEntryText(entry)).matchAll(/\S[^\n]*/g)) {
         assertReadable(
           line.length <= LIMITS.recordByteCount,
           `record length (${line.length}) exceeds the limit (${LIMITS.recordByteCount})`,
@@ -72,7 +88,7 @@ export async function openTripFile(file: IncomingFile): Promise<OpenedTripFile> 
 async function readManifest(file: IncomingFile, entries: ZipEntry[]): Promise<Manifest> {
   const entry = entries.find(({ name }) => name.split(/[/\\]/).at(-1) === MANIFEST_ENTRY_NAME);
   assertReadable(entry, `entry (${MANIFEST_ENTRY_NAME}) is missing`);
-  const text = (await readEntryText(file, entry)).trim();
+  const text = (await createTextReader(file)(entry)).trim();
   const { version } = parseJson(versionSchema, text);
   if (version > TRIP_FILE_VERSION) {
     throw new TripFileError(
@@ -83,10 +99,19 @@ async function readManifest(file: IncomingFile, entries: ZipEntry[]): Promise<Ma
   return parseJson(manifestSchema, text);
 }
 
-async function readEntryText(file: IncomingFile, entry: ZipEntry): Promise<string> {
-  assertEntrySize(entry);
-  const bytes = await readZipEntry(file, entry);
-  return convertParseError(() => strFromU8(bytes));
+/** The reader counts the values of all its entries before they are parsed. */
+function createTextReader(
+  file: IncomingFile,
+  packedByteCount?: number,
+): (entry: ZipEntry) => Promise<string> {
+  const scanner = new JsonScanner();
+  return async entry => {
+    assertEntrySize(entry);
+    const bytes = await readZipEntry(file, entry);
+    scanner.scanChunk(bytes);
+    assertTextSize(scanner, packedByteCount);
+    return convertParseError(() => strFromU8(bytes));
+  };
 }
 
 function assertEntrySize({ name, size }: ZipEntry): void {

@@ -1,8 +1,7 @@
 import { getOwningTripId } from '../../records/recordData';
 import { getVersionIdsByRecordId } from '../../storage/envelopeQueries';
 import type { RecordStore } from '../../storage/RecordStore';
-import type { OpenedTripFile } from './openTripFile';
-import type { FileRecord } from './tripFileFormat';
+import type { FileRecord, TripFileContent } from './tripFileFormat';
 
 export interface ImportPlan {
   /** Records that keep their ids. */
@@ -18,7 +17,7 @@ export interface ImportPlan {
 /** Decides per trip, so that an import never changes or adds to a trip that is on the device. */
 export async function planImport(
   store: RecordStore,
-  { manifest, records }: OpenedTripFile,
+  { scope, records }: TripFileContent,
 ): Promise<ImportPlan> {
   const storedVersionIds = await getVersionIdsByRecordId(store);
   const getGroupId = (record: FileRecord): string => getOwningTripId(record) ?? record.id;
@@ -31,10 +30,7 @@ export async function planImport(
     }
     // A copy consists of live records, so tombstones and sync conflicts are no reason for one.
     const isCopyable = !record.deleted && record.type !== 'conflict';
-    if (
-      manifest.scope === 'trip' ||
-      (isCopyable && storedVersionIds.get(record.id) !== record.versionId)
-    ) {
+    if (scope === 'trip' || (isCopyable && storedVersionIds.get(record.id) !== record.versionId)) {
       changedGroupIds.add(groupId);
     }
   }

@@ -5,6 +5,7 @@ import { selectRecordData, summarizeContent, type ContentSummary } from './fileR
 import { findMissingMedia, type MissingMedia } from './findMissingMedia';
 import type { OpenedTripFile } from './openTripFile';
 import { planImport } from './planImport';
+import { planUpdate, type UpdatePlan } from './planUpdate';
 
 export interface PreviewedTrip extends RecordData<'trip'> {
   id: string;
@@ -17,6 +18,8 @@ export interface ImportPreview {
   summary: ContentSummary;
   missingMedia: MissingMedia[];
   mergesEmergencyInfo: boolean;
+  /** Null unless the device has a copy of a trip file's trip. */
+  update: UpdatePlan | null;
 }
 
 export async function previewImport(
@@ -25,7 +28,8 @@ export async function previewImport(
   tripFile: OpenedTripFile,
 ): Promise<ImportPreview> {
   const { records, mediaEntries } = tripFile;
-  const plan = await planImport(store, tripFile);
+  const content = { ...tripFile.manifest, records };
+  const plan = await planImport(store, content);
   const stopNames = new Map<string, string[]>();
   for (const stop of selectRecordData(records, 'stop').sort(
     (left, right) => left.order - right.order,
@@ -48,5 +52,6 @@ export async function previewImport(
       ...(await mediaFiles.listFileIds()),
     ]),
     mergesEmergencyInfo: plan.emergencyInfoToMerge !== undefined,
+    update: await planUpdate(store, content),
   };
 }

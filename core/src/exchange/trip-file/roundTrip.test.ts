@@ -6,6 +6,9 @@ import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { readdirSync, readFileSync } from 'node:fs';
 import { EMERGENCY_INFO_ID } from '../../records/emergencyInfoDeclaration';
 import { getDeclaration } from '../../records/recordTypes';
+import { addScan, listScans } from '../../extraction/receipts/scans/receiptScans';
+import { isMediaInTrip } from '../../storage/mediaQueries';
+import { appendToBatch, listBatches } from '../incomingBatches';
 import { settingsSchema } from '../../settings/settings';
 import { deleteRecord } from '../../trash/deleteRecord';
 import { selectRestorableSettings } from './selectRestorableSettings';
@@ -30,7 +33,9 @@ async function describeTrip(device, tripId) {
     records.map(({ id, type, data }) => [id, `${type} ${data.name ?? data.title}`]),
   );
   return records
-    .map(({ type, data }) => JSON.stringify([type, data], (_, value) => names.get(value) ?? value))
+    .map(({ type, data }) =>
+      JSON.stringify([type, { ...data, copiedAt: null }], (_, value) => names.get(value) ?? value),
+    )
     .sort();
 }
 
@@ -93,6 +98,32 @@ describe('a trip file', () => {
     );
     expect(text).toContain('K7QX2M');
     expect(text).not.toMatch(new RegExp(`Mleczny|"Ben"|Rain jacket|${stop.id}`));
+  });
+
+  test('leaves out a receipt without an expense when the budget is left out', async () => {
+    await sender.store.runTransaction(async transaction => {
+      for (const expense of await sender.store.listRecords('expense')) {
+        await transaction.setDeleted(expense, true);
+      }
+    });
+    await recipient.importFile(await sender.exportTrip(trip.id, { includesBudget: false }));
+    expect(await recipient.store.listRecords('document')).toEqual([]);
+  });
+
+  test('has no cover once that photo has left its card', async () => {
+    const hotel = (await sender.store.listRecords('card')).find(
+      ({ data }) => data.type === 'hotel',
+    );
+    const { mediaId } = hotel.data.attachments[0];
+    expect(await isMediaInTrip(sender.store, trip.id, mediaId)).toBe(true);
+    await sender.store.runTransaction(async transaction => {
+      await transaction.updateRecord('trip', trip.id, { coverPhotoId: mediaId });
+      await transaction.updateRecord('card', hotel.id, { attachments: [] });
+    });
+    expect(await isMediaInTrip(sender.store, trip.id, mediaId)).toBe(false);
+    await recipient.importFile(await sender.exportTrip(trip.id));
+    expect((await recipient.store.getRecord('trip', trip.id)).data.coverPhotoId).toBeNull();
+    expect(await recipient.mediaFiles.hasFile(mediaId)).toBe(false);
   });
 
   test('gets new ids on a collision, with every reference intact and the original untouched', async () => {
@@ -234,6 +265,22 @@ describe('a backup', () => {
     );
     await recipient.importFile(await sender.exportBackup());
     expect(await recipient.listEnvelopes()).toEqual(await sender.listEnvelopes());
+    expect(recipient.mediaFiles.files).toEqual(sender.mediaFiles.files);
+  });
+
+  test('restores receipts that await review and files without a destination, once', async () => {
+    const [{ data }] = await sender.store.listRecords('photo');
+    const [image, file] = [trip.id, trip.versionId].map(mediaId => ({ ...data.image, mediaId }));
+    for (const { mediaId } of [image, file]) {
+      await sender.mediaFiles.writeFile(mediaId, sender.mediaFiles.files.get(data.image.mediaId));
+    }
+    await addScan(sender.store, trip.id, image);
+    await appendToBatch(sender.store, 'batch', [file]);
+    const bytes = await sender.exportBackup();
+    await recipient.importFile(bytes);
+    await recipient.importFile(bytes);
+    expect(await listScans(recipient.store)).toMatchObject([{ tripId: trip.id, image }]);
+    expect(await listBatches(recipient.store)).toMatchObject([{ attachments: [file] }]);
     expect(recipient.mediaFiles.files).toEqual(sender.mediaFiles.files);
   });
 

@@ -1,14 +1,19 @@
 import type { DocumentKind } from '../../records/documentDeclaration';
 import {
   getDeclaration,
+  isRecordType,
   RECORD_TYPES,
   type AnyRecord,
+  type RecordType,
   type TravelDocument,
 } from '../../records/recordTypes';
 import { findRecords } from '../../storage/recordQueries';
 import { getOwningTripId, parseRecordData } from '../../records/recordData';
 import type { RecordStore } from '../../storage/RecordStore';
-import type { FileRecord } from './tripFileFormat';
+import { getDeletionTimeMs } from '../../records/stamps';
+import { listPurgedRecords } from '../../storage/trashQueries';
+import { listAttachments } from './fileRecords';
+import { getDeletionKey, type FileRecord } from './tripFileFormat';
 
 export interface ShareSelection {
   includesPacking: boolean;
@@ -52,14 +57,19 @@ export function listSelectableDocuments(records: AnyRecord[]): TravelDocument[] 
     .sort((left, right) => left.data.title.localeCompare(right.data.title));
 }
 
-/** Passports, visas, insurance and the documents of all trips are shared only by choice. */
+/**
+ * Passports, visas, insurance and the documents of all trips are shared only by choice. So is a
+ * receipt when the budget is left out.
+ */
 export function isDocumentSelected(
   { id, data }: TravelDocument,
   selection: ShareSelection,
 ): boolean {
   return (
     selection.documentChoices[id] ??
-    (data.tripId !== null && !PRIVATE_DOCUMENT_KINDS.includes(data.kind))
+    (data.tripId !== null &&
+      !PRIVATE_DOCUMENT_KINDS.includes(data.kind) &&
+      (data.kind !== 'receipt' || selection.includesBudget))
   );
 }
 
@@ -72,10 +82,45 @@ export function selectSharedRecords(
   const selectableIds = new Set(listSelectableDocuments(records).map(({ id }) => id));
   const sharedRecords = records.filter(record => isRecordShared(record, selection, selectableIds));
   const sharedIds = new Set(sharedRecords.map(({ id }) => id));
+  const mediaIds = new Set<unknown>(
+    sharedRecords.flatMap(listAttachments).map(file => file.mediaId),
+  );
   return sharedRecords.map(record => {
     const data = removeDanglingReferences(record, sharedIds);
-    return { ...record, ancestors: [], data: getOwningTripId(record) ? data : { ...data, tripId } };
+    return {
+      ...record,
+      ancestors: [],
+      data: {
+        ...data,
+        ...(!getOwningTripId(record) && { tripId }),
+        ...(record.type === 'trip' && !mediaIds.has(data.coverPhotoId) && { coverPhotoId: null }),
+      },
+    };
   });
+}
+
+/** The manifest's `deletions`: those in the parts that `selection` includes. */
+export async function loadSharedDeletions(
+  store: RecordStore,
+  tripId: string,
+  selection: ShareSelection,
+): Promise<Record<string, string>> {
+  const tombstones = await findRecords(store, { tripId, deleted: true });
+  const selectableIds = new Set(tombstones.map(({ id }) => id));
+  const deletions = [
+    ...(await listPurgedRecords(store, tripId)).filter(
+      ({ type }) => isRecordType(type) && isAudienceIncluded(type, selection),
+    ),
+    ...tombstones.filter(
+      record => !record.stamps?.deletedWithTrip && isRecordShared(record, selection, selectableIds),
+    ),
+  ];
+  return Object.fromEntries(
+    deletions.map(record => [
+      getDeletionKey(record.id),
+      new Date(getDeletionTimeMs(record)).toISOString(),
+    ]),
+  );
 }
 
 function isRecordShared(
@@ -83,21 +128,27 @@ function isRecordShared(
   selection: ShareSelection,
   selectableIds: Set<string>,
 ): boolean {
-  switch (getDeclaration(record.type).audience) {
+  if (getDeclaration(record.type).audience !== 'selectedRecipients') {
+    return isAudienceIncluded(record.type, selection);
+  }
+  // `selection` has choices for documents only. An expense's receipt is selected with the budget.
+  return (
+    record.type === 'document' &&
+    (selectableIds.has(record.id)
+      ? isDocumentSelected(record, selection)
+      : selection.includesBudget)
+  );
+}
+
+function isAudienceIncluded(type: RecordType, selection: ShareSelection): boolean {
+  switch (getDeclaration(type).audience) {
     case 'allRecipients':
+    case 'selectedRecipients':
       return true;
     case 'packingRecipients':
       return selection.includesPacking;
     case 'budgetRecipients':
       return selection.includesBudget;
-    case 'selectedRecipients':
-      // `selection` has choices for documents only. An expense's receipt is selected with the budget.
-      return (
-        record.type === 'document' &&
-        (selectableIds.has(record.id)
-          ? isDocumentSelected(record, selection)
-          : selection.includesBudget)
-      );
     case 'ownerOnly':
       return false;
   }

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../../foundation/limits';
+import { attachmentSchema } from '../../records/attachment';
+import { deriveVersionId } from '../../records/derivedVersions';
 import { idSchema } from '../../records/fieldSchemas';
 import { settingsSchema } from '../../settings/settings';
 import { TripFileError } from './TripFileError';
@@ -33,6 +35,12 @@ export const manifestSchema = versionSchema.extend({
   exportedAt: z.iso.datetime(),
   recordCount: z.int().nonnegative(),
   settings: portableSettingsSchema.optional().catch(undefined),
+  /** The time of each deletion in a shared trip, by `getDeletionKey`. */
+  deletions: z.record(z.string(), z.iso.datetime()).optional(),
+  /** A backup's receipts that await review. */
+  scans: z.array(z.object({ tripId: idSchema, image: attachmentSchema })).optional(),
+  /** A backup's files that have no destination yet. */
+  waitingFiles: z.array(attachmentSchema).optional(),
 });
 
 export const fileRecordSchema = z.object({
@@ -51,6 +59,18 @@ export type Manifest = z.output<typeof manifestSchema>;
 export type TripFileScope = Manifest['scope'];
 export type PortableSettings = z.output<typeof portableSettingsSchema>;
 export type FileRecord = z.output<typeof fileRecordSchema>;
+
+export interface TripFileContent extends Pick<
+  Manifest,
+  'scope' | 'settings' | 'deletions' | 'scans' | 'waitingFiles'
+> {
+  records: FileRecord[];
+}
+
+/** A hash, so that only those who have the record learn anything from its deletion. */
+export function getDeletionKey(recordId: string): string {
+  return deriveVersionId([recordId]);
+}
 
 const SCOPE_LIMITS = {
   trip: { byteCount: LIMITS.tripFileByteCount, recordCount: LIMITS.tripFileRecordCount },
@@ -75,6 +95,34 @@ export function assertRecordCount(scope: TripFileScope, recordCount: number): vo
       'tooManyRecords',
       `recordCount (${recordCount}) exceeds the limit (${limit})`,
       { limit },
+    );
+  }
+}
+
+/** Records compress by less than this, because each has random ids. */
+const MAX_PER_PACKED_BYTE = { byteCount: 60, valueCount: 4 };
+
+/**
+ * Bounds the memory that the parsed records take. A backup must hold whatever a device can, so its
+ * limits grow with `packedByteCount`.
+ */
+export function assertTextSize(
+  { byteCount, valueCount = 0 }: { byteCount: number; valueCount?: number },
+  packedByteCount = 0,
+): void {
+  const limit = Math.max(
+    LIMITS.tripFileTextByteCount,
+    packedByteCount * MAX_PER_PACKED_BYTE.byteCount,
+  );
+  const valueLimit = Math.max(
+    LIMITS.tripFileValueCount,
+    packedByteCount * MAX_PER_PACKED_BYTE.valueCount,
+  );
+  if (byteCount > limit || valueCount > valueLimit) {
+    throw new TripFileError(
+      'tooMuchText',
+      `byteCount (${byteCount}) or valueCount (${valueCount}) exceeds its limit (${limit}, ${valueLimit})`,
+      { limit: Math.round(limit / 1024 ** 2) },
     );
   }
 }

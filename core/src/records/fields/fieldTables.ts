@@ -10,6 +10,8 @@ export const FIELD_TABLES = {
     homeCurrency: { kind: 'currency' },
     coverPhotoId: { kind: 'reference' },
     createdAt: { kind: 'internal' },
+    copiedAt: { kind: 'internal' },
+    dismissedChecks: { kind: 'internal' },
   },
   stop: {
     tripId: { kind: 'internal' },

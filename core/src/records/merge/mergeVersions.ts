@@ -1,5 +1,14 @@
 import type { RecordEnvelope, RecordType } from '../recordTypes';
-import { getHistory, getStamp, getStamps, setHistories, ZERO_STAMP, type Stamps } from '../stamps';
+import {
+  getDeletionTimeMs,
+  getHistory,
+  getNewestStampTimeMs,
+  getStamp,
+  getStamps,
+  setHistories,
+  ZERO_STAMP,
+  type Stamps,
+} from '../stamps';
 import { copyUnits, isOrderUnit, isUndeclaredUnit, listChangedUnits, splitUnits } from './units';
 import { fillDefaults } from './unknownValues';
 
@@ -56,6 +65,21 @@ export function mergeVersions(current: StampedData, other: StampedData): Stamped
     data: copyUnits(type, current.data, other.data, keys),
     stamps: setHistories(current.stamps, keys, key => getHistory(other.stamps, key)),
   };
+}
+
+/**
+ * The result of merging a version from outside sync, or undefined when `stored` stays as it is. A
+ * deleted record returns only for an edit later than the deletion.
+ */
+export function mergeForeignVersion(
+  stored: RecordEnvelope,
+  other: StampedData,
+): StampedData | undefined {
+  const current = readStampedData(stored);
+  const result = current && mergeVersions(current, other);
+  const staysDeleted =
+    stored.deleted && getNewestStampTimeMs(other.stamps) <= getDeletionTimeMs(stored);
+  return result === current || staysDeleted ? undefined : result;
 }
 
 /**

@@ -14,6 +14,7 @@ import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../services/useServices';
+import { UpdatePreview } from './UpdatePreview';
 import { useContentParts } from './useContentParts';
 
 const MAX_TRIP_COUNT = 20;
@@ -32,7 +33,8 @@ export function ImportPreviewContent({
   const { t } = useTranslation(['sharing', 'common']);
   const { clock } = useServices().adapters;
   const { formatDate, formatDateRange } = useFormatters();
-  const { trips, summary, missingMedia } = preview;
+  const { trips, summary, missingMedia, update } = preview;
+  const updateOutcome = update && (update.isTripDeleted ? 'deleted' : 'unchanged');
   const parts = useContentParts(summary);
   const missingTitles = [
     ...new Set(
@@ -56,7 +58,7 @@ export function ImportPreviewContent({
         <Panel key={trip.id}>
           <Column gap="xs" align="flex-start">
             <StatusBadge
-              label={t(`import.outcomes.${trip.outcome}`)}
+              label={t(`import.outcomes.${updateOutcome ?? trip.outcome}`)}
               tone={trip.outcome === 'added' ? 'accent' : 'neutral'}
             />
             <AppText variant="heading">{trip.name}</AppText>
@@ -74,6 +76,7 @@ export function ImportPreviewContent({
           {t('import.moreTrips', { count: trips.length - MAX_TRIP_COUNT })}
         </AppText>
       )}
+      {update && <UpdatePreview updates={update.updates} />}
       <Section title={t('import.contents')} note={t('import.exportedOn', { date: exportDate })}>
         <Panel isList>
           {Object.entries(parts).map(([name, part]) => part && <ListRow key={name} {...part} />)}

@@ -5,7 +5,7 @@ import { useProgressAction, type ProgressAction } from './useProgressAction';
 
 /** Confirms a download or a copy. A share sheet is its own confirmation. */
 export function useExportAction(
-  runExport: (onProgress: (fraction: number) => void) => Promise<ShareOutcome>,
+  runExport: (onProgress: (fraction: number) => void) => Promise<ShareOutcome | null>,
 ): ProgressAction {
   const { t } = useTranslation('sharing');
   return useProgressAction(async onProgress => {

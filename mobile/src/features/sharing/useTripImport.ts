@@ -1,4 +1,7 @@
-import { importTripFile } from '@stopfolio/core/exchange/trip-file/importTripFile';
+import {
+  importTripFile,
+  type ImportOptions,
+} from '@stopfolio/core/exchange/trip-file/importTripFile';
 import { openTripFile, type OpenedTripFile } from '@stopfolio/core/exchange/trip-file/openTripFile';
 import {
   previewImport,
@@ -15,13 +18,15 @@ import { useServices } from '../../services/useServices';
 import { setImportFile, useImportFileStore } from './importFileStore';
 import { useProgressAction, type ProgressAction } from './useProgressAction';
 
+const MAX_NAMED_FILE_COUNT = 3;
+
 export type ImportState =
   | { status: 'empty' | 'reading' }
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; tripFile: OpenedTripFile; preview: ImportPreview };
 
 /** Reads the current import file, and imports it on `startAction`. Leaving releases the file. */
-export function useTripImport(): ProgressAction & { state: ImportState } {
+export function useTripImport(): ProgressAction<[options: ImportOptions]> & { state: ImportState } {
   const { t } = useTranslation('sharing');
   const { store, settings, adapters } = useServices();
   const navigation = useAppNavigation();
@@ -48,18 +53,23 @@ export function useTripImport(): ProgressAction & { state: ImportState } {
     };
   }, [file, store, adapters.mediaFiles]);
 
-  async function importFile(
-    tripFile: OpenedTripFile,
-    onProgress: (fraction: number) => void,
-  ): Promise<void> {
+  async function importFile(tripFile: OpenedTripFile, options: ImportOptions): Promise<void> {
     const { scope, settings: restoredSettings } = tripFile.manifest;
     const {
       tripIds: [tripId],
-      skippedMediaCount,
-    } = await importTripFile(store, adapters.mediaFiles, tripFile, onProgress);
-    const successText = t(scope === 'trip' ? 'import.imported' : 'import.restored');
+      damagedMedia,
+    } = await importTripFile(store, adapters.mediaFiles, tripFile, options);
+    const tripText = t(options.updatesCopy ? 'update.done' : 'import.imported');
+    const successText = scope === 'trip' ? tripText : t('import.restored');
+    const names = damagedMedia
+      .slice(0, MAX_NAMED_FILE_COUNT)
+      .map(({ fileName, recordTitle }) => fileName || recordTitle)
+      .join(', ');
     showSnackbar({
-      text: skippedMediaCount > 0 ? t('import.skipped', { count: skippedMediaCount }) : successText,
+      text:
+        damagedMedia.length > 0
+          ? t('import.skipped', { count: damagedMedia.length, names })
+          : successText,
     });
     if (scope === 'backup' && restoredSettings) {
       await updateSettings(selectRestorableSettings(restoredSettings, settings.getState()));
@@ -73,9 +83,9 @@ export function useTripImport(): ProgressAction & { state: ImportState } {
     }
   }
 
-  const action = useProgressAction(async onProgress => {
+  const action = useProgressAction(async (onProgress, options: ImportOptions) => {
     if (state.status === 'ready') {
-      await importFile(state.tripFile, onProgress).catch(error => {
+      await importFile(state.tripFile, { ...options, onProgress }).catch(error => {
         // After any other failure, such as a full disk, the same file can be tried again.
         if (!(error instanceof TripFileError)) {
           throw error;

@@ -3,6 +3,7 @@ import type { Trip } from '@stopfolio/core/records/recordTypes';
 import type { TripPhase } from '@stopfolio/core/records/tripProgress';
 import { findCurrentOrNextStop } from '@stopfolio/core/trips/stopOrder';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
@@ -21,6 +22,7 @@ import { RouteCover } from '../maps/RouteCover';
 import { MediaImage } from '../media/MediaImage';
 import { useStops } from '../stops/useStops';
 import { CurrentWeatherBadge } from '../weather/CurrentWeatherBadge';
+import { useCoverPhotoId } from './useCoverPhotoId';
 import { useTripProgressText } from './useTripProgressText';
 import { ConflictBadge } from '../trash/ConflictBadge';
 
@@ -30,13 +32,15 @@ export interface TripPanelProps {
 }
 
 export function TripPanel({ trip, phase }: TripPanelProps): ReactNode {
+  const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const { formatDateRange } = useFormatters();
   const stops = useStops(trip.id);
   const progressText = useTripProgressText(trip);
   const nextStop = findCurrentOrNextStop(stops ?? [], useToday());
-  const { name, startDate, endDate, coverPhotoId } = trip.data;
+  const coverPhotoId = useCoverPhotoId(trip);
+  const { name, startDate, endDate } = trip.data;
   return (
     <Panel
       onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
@@ -65,6 +69,7 @@ export function TripPanel({ trip, phase }: TripPanelProps): ReactNode {
         <Row wraps gap="xs">
           {phase !== 'past' && nextStop && <CurrentWeatherBadge stop={nextStop} />}
           {phase !== 'past' && <PassportWarningBadge trip={trip} />}
+          {trip.data.copiedAt ? <StatusBadge label={t('import.copyLabel')} tone="neutral" /> : null}
           <ConflictBadge recordId={trip.id} />
           <OfflineReadiness tripId={trip.id} />
         </Row>

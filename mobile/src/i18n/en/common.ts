@@ -22,6 +22,12 @@ export const common = {
   undo: 'Undo',
   deletedMessage: '{{kind}} deleted',
   cannotOpenLink: 'No app on this device can open that.',
+  fieldChanges: {
+    added: '{{label}}: {{newValue}}',
+    replaced: '{{label}}: {{newValue}} (was {{oldValue}})',
+    removed: '{{label}}: removed',
+    changed: '{{label}}: changed',
+  },
   fieldValues: {
     file: 'File',
     yes: 'Yes',

@@ -27,7 +27,7 @@ export const sharing = {
   },
   file: {
     title: 'Trip file',
-    note: 'Whoever opens it in Stopfolio gets their own copy, with confirmation numbers and notes.',
+    note: 'Whoever opens it in Stopfolio gets their own copy, with confirmation numbers and notes. Send a newer file, either way, to update it.',
     send: 'Share trip file',
     download: 'Download trip file',
     progress: 'Preparing the file',
@@ -97,6 +97,21 @@ export const sharing = {
     description:
       'One file with every trip, document and photo, and your Emergency Card. It isn’t encrypted, so keep it somewhere safe.',
     fileTitle: 'Stopfolio backup {{date}}',
+    incompleteTitle: 'Some files are missing',
+    incomplete_one:
+      '{{count}} file isn’t on this device and couldn’t be fetched. The backup would be without it.',
+    incomplete_other:
+      '{{count, number}} files aren’t on this device and couldn’t be fetched. The backup would be without them.',
+    exportAnyway: 'Export anyway',
+  },
+  update: {
+    action: 'Update my copy',
+    separate: 'Import as a separate trip',
+    note: 'Updating keeps your own edits and expenses. What it replaces or deletes can be restored.',
+    nothingNew: 'Your copy already has everything in this file.',
+    kinds: { changed: 'Changed', added: 'New', deleted: 'Deleted' },
+    showMore: 'Show more ({{count, number}})',
+    done: 'Trip updated',
   },
   import: {
     title: 'Import',
@@ -113,7 +128,13 @@ export const sharing = {
     importTrip: 'Import trip',
     restore: 'Restore everything',
     progress: 'Importing',
-    outcomes: { added: 'New trip', copied: 'Already here: adds a copy', unchanged: 'Already here' },
+    outcomes: {
+      added: 'New trip',
+      copied: 'Already here: adds a copy',
+      unchanged: 'Already here',
+      deleted: 'In Recently deleted',
+    },
+    copyLabel: 'Separate copy',
     moreTrips_one: 'and {{count, number}} more trip',
     moreTrips_other: 'and {{count, number}} more trips',
     mergesEmergency: 'Your Emergency Card stays as it is. The backup only fills its empty fields.',
@@ -123,8 +144,8 @@ export const sharing = {
       '{{count}} photos or files are missing, from {{titles}}. Everything else will be imported.',
     imported: 'Trip imported',
     restored: 'Your data is restored',
-    skipped_one: 'Imported without {{count}} damaged photo or file',
-    skipped_other: 'Imported without {{count}} damaged photos or files',
+    skipped_one: 'Imported without {{count}} damaged photo or file: {{names}}',
+    skipped_other: 'Imported without {{count}} damaged photos or files, including {{names}}',
     failures: {
       unreadable: "Can't read this trip file",
       newer: 'Update Stopfolio to open this file',
@@ -138,6 +159,7 @@ export const sharing = {
     tripFileTooLarge: 'The limit is {{limit}} GB of photos, files and text.',
     tripFileEntryTooLarge: 'The limit is {{limit}} MB for each photo or file in it.',
     tripFileImageTooLarge: 'The limit is {{limit}} megapixels for each photo in it.',
+    tooMuchText: 'It holds more text and details than fit. The limit is {{limit}} MB of text.',
     tooManyRecords: 'The limit is {{limit, number}} cards, expenses and other items.',
   },
 };

@@ -31,6 +31,10 @@ export function ImportTripScreen(): ReactNode {
     pickTripFile ? { label, onPress: chooseFile } : undefined;
 
   if (state.status === 'ready') {
+    const updatesCopy = state.preview.update !== null;
+    const importLabel = t(
+      state.tripFile.manifest.scope === 'trip' ? 'import.importTrip' : 'import.restore',
+    );
     return (
       <Screen
         title={t('import.title')}
@@ -39,12 +43,18 @@ export function ImportTripScreen(): ReactNode {
           <>
             {progress !== null && <ProgressBar label={t('import.progress')} fraction={progress} />}
             <PillButton
-              label={t(
-                state.tripFile.manifest.scope === 'trip' ? 'import.importTrip' : 'import.restore',
-              )}
+              label={updatesCopy ? t('update.action') : importLabel}
               isBusy={progress !== null}
-              onPress={startAction}
+              onPress={() => startAction({ updatesCopy })}
             />
+            {updatesCopy && (
+              <PillButton
+                variant="outlined"
+                label={t('update.separate')}
+                disabled={progress !== null}
+                onPress={() => startAction({})}
+              />
+            )}
           </>
         }>
         <ImportPreviewContent

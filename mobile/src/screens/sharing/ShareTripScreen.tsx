@@ -3,6 +3,7 @@ import { createTripFile } from '@stopfolio/core/exchange/trip-file/createTripFil
 import {
   DEFAULT_SHARE_SELECTION,
   loadShareableRecords,
+  loadSharedDeletions,
   selectSharedRecords,
 } from '@stopfolio/core/exchange/trip-file/selectSharedRecords';
 import Download from 'lucide-react-native/icons/download';
@@ -41,16 +42,21 @@ export function ShareTripScreen({ tripId }: ShareTripScreenProps): ReactNode {
 
 function ShareOptions({ trip, records }: { trip: Trip; records: AnyRecord[] }): ReactNode {
   const { t } = useTranslation('sharing');
-  const { clock, fileSharer, mediaFiles } = useServices().adapters;
+  const { store, adapters } = useServices();
+  const { clock, fileSharer, mediaFiles } = adapters;
   const [selection, setSelection] = useState(DEFAULT_SHARE_SELECTION);
   const sharedRecords = useMemo(
     () => selectSharedRecords(records, trip.id, selection),
     [records, trip.id, selection],
   );
-  const { progress, startAction } = useExportAction(onProgress =>
+  const { progress, startAction } = useExportAction(async onProgress =>
     fileSharer.shareFile(
       createTripFile(
-        { scope: 'trip', records: sharedRecords },
+        {
+          scope: 'trip',
+          records: sharedRecords,
+          deletions: await loadSharedDeletions(store, trip.id, selection),
+        },
         { title: trip.data.name, timeMs: clock.getTimeMs(), mediaFiles, onProgress },
       ),
     ),

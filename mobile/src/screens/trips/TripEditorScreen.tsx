@@ -12,6 +12,7 @@ import { useEditorForm } from '../../hooks/useEditorForm';
 import { useOpenedRecord } from '../../hooks/useStoreQuery';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
+import { useCoverPhotoId } from '../../features/trips/useCoverPhotoId';
 import { CoverPhotoField } from '../../features/media/CoverPhotoField';
 import { useHomeCurrency } from '../../features/settings/useHomeCurrency';
 import { ConflictNotice } from '../../features/trash/ConflictNotice';
@@ -34,6 +35,7 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
   const { t } = useTranslation(['trips', 'fields']);
   const navigation = useAppNavigation();
   const { store, adapters } = useServices();
+  const storedCoverId = useCoverPhotoId(trip);
   const defaultCurrency = useHomeCurrency();
   const { questionSheet, askForShiftDayCount } = useDateChangeQuestion();
   const {
@@ -89,7 +91,7 @@ function TripForm({ trip }: { trip: Trip | null }): ReactNode {
         />
       </Panel>
       <CoverPhotoField
-        mediaId={values.coverPhotoId}
+        mediaId={values.coverPhotoId === coverPhotoId ? storedCoverId : values.coverPhotoId}
         onChange={image =>
           form.setValues({ coverPhotoId: image?.mediaId ?? null, importedCover: image })
         }

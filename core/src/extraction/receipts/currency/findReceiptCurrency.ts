@@ -86,9 +86,9 @@ export function findReceiptCurrency(
   }
   const [value, score] = best;
   const printedScore = printedScores.get(value) ?? 0;
-  const isRuledOut = ([rival, rivalScore]: [string, number]): boolean =>
+  const isRuledOut = ([alternative, rivalScore]: [string, number]): boolean =>
     score - rivalScore >= MIN_CERTAIN_MARGIN ||
-    printedScore - (printedScores.get(rival) ?? 0) >= MIN_CERTAIN_MARGIN;
+    printedScore - (printedScores.get(alternative) ?? 0) >= MIN_CERTAIN_MARGIN;
   const source = marks.find(mark => mark.isDistinct && mark.currencies.includes(value));
   return {
     value,

@@ -39,21 +39,25 @@ function completeScan({ receipt, ...scan }: ReceiptScan): ReceiptScan {
   return { ...scan, receipt: receipt && { ...noItems, ...receipt } };
 }
 
+export function createScan(tripId: string, image: Attachment, addedAtMs: number): ReceiptScan {
+  return {
+    id: image.mediaId,
+    tripId,
+    image,
+    addedAtMs,
+    status: 'queued',
+    attemptCount: 0,
+    receipt: null,
+  };
+}
+
 /** `image` must already be in the file store. */
 export async function addScan(
   store: RecordStore,
   tripId: string,
   image: Attachment,
 ): Promise<ReceiptScan> {
-  const scan: ReceiptScan = {
-    id: image.mediaId,
-    tripId,
-    image,
-    addedAtMs: store.clock.getTimeMs(),
-    status: 'queued',
-    attemptCount: 0,
-    receipt: null,
-  };
+  const scan = createScan(tripId, image, store.clock.getTimeMs());
   await storeScan(store, scan);
   return scan;
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { Readable } from 'node:stream';
-import { JsonScanner } from './json-scanner';
+import { JsonScanner } from '@stopfolio/core/foundation/JsonScanner';
 import { OVERSIZED_ITEM, readJsonBody } from './request-body';
 
 const valueArbitrary = fc.jsonValue({ stringUnit: fc.constantFrom(...'"\\,[]{}aé東🧳') });

@@ -1,3 +1,5 @@
+import { strToU8 } from 'fflate';
+
 const [QUOTE, BACKSLASH, COMMA, OPEN_BRACKET, CLOSE_BRACKET, OPEN_BRACE, CLOSE_BRACE] = [
   0x22, 0x5c, 0x2c, 0x5b, 0x5d, 0x7b, 0x7d,
 ];
@@ -63,6 +65,6 @@ export class JsonScanner {
 
 export function countJsonValues(texts: string[]): number {
   const scanner = new JsonScanner();
-  texts.forEach(text => scanner.scanChunk(Buffer.from(text)));
+  texts.forEach(text => scanner.scanChunk(strToU8(text)));
   return scanner.valueCount;
 }
