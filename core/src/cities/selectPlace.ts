@@ -48,8 +48,8 @@ export function selectPlace(
   if (!best || best.score < MIN_SCORES[context.reach]) {
     return null;
   }
-  const rival = others.find(({ place }) => place.timeZone !== best.place.timeZone);
-  return rival && best.score - rival.score < MIN_MARGIN ? null : best.place;
+  const alternative = others.find(({ place }) => place.timeZone !== best.place.timeZone);
+  return alternative && best.score - alternative.score < MIN_MARGIN ? null : best.place;
 }
 
 /** Best first, by the text's support and the context together. */

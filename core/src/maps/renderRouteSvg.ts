@@ -35,9 +35,11 @@ export function renderRouteSvg(stops: Stop[], size: Size): string | null {
 }
 
 function renderMarker(marker: RouteMarker): string {
+  const { x, y, width } = marker;
+  const radius = ROUTE_METRICS.markerRadius;
   return [
-    `<circle cx="${marker.x.toFixed(1)}" cy="${marker.y.toFixed(1)}" r="${ROUTE_METRICS.markerRadius}" fill="${PRINT_COLORS.route}" stroke="${PRINT_COLORS.land}" stroke-width="${ROUTE_METRICS.haloWidth}"/>`,
-    renderText(marker, String(marker.stopNumber), PRINT_COLORS.land),
+    `<rect x="${(x - width / 2).toFixed(1)}" y="${(y - radius).toFixed(1)}" width="${width.toFixed(1)}" height="${2 * radius}" rx="${radius}" fill="${PRINT_COLORS.route}" stroke="${PRINT_COLORS.land}" stroke-width="${ROUTE_METRICS.haloWidth}"/>`,
+    renderText(marker, marker.text, PRINT_COLORS.land),
     marker.label ? renderText(marker.label, marker.label.text, PRINT_COLORS.text) : '',
   ].join('');
 }

@@ -85,11 +85,19 @@ test('a fitted viewport contains every stop of any route, and lists only valid t
   );
 });
 
-test('a round trip draws the return leg and keeps the first marker', () => {
+test('a round trip draws the return leg and combines its two markers', () => {
   const route = createRoute(TOKYO, LOS_ANGELES, TOKYO);
   const { linePath, markers } = drawRoute(route, fitRouteViewport(route, SIZE));
   expect(linePath.split('L')).toHaveLength(3);
-  expect(markers.map(marker => marker.stopNumber)).toEqual([1, 2]);
+  expect(markers.map(marker => marker.text)).toEqual(['1·3', '2']);
+});
+
+test('two nearby stops share a marker that names both', () => {
+  const route = createRoute(LOS_ANGELES, TOKYO, { name: 'Nikko', lat: 36.7, lon: 139.6 });
+  expect(drawRoute(route, fitRouteViewport(route, SIZE)).markers).toMatchObject([
+    { text: '1' },
+    { text: '2·3', label: { text: 'Tokyo, Nikko' } },
+  ]);
 });
 
 test('markers keep the numbers of the stop list when a stop has no coordinates', () => {

@@ -20,11 +20,14 @@ export const ROUTE_METRICS = {
 
 const ROUTE_PADDING_RATIO = 0.2;
 const LABEL_GAP = 4;
+const MAX_LISTED_STOP_COUNT = 3;
 const NARROW_CHARACTER_RATIO = 0.62;
 const FIRST_WIDE_CHARACTER = '\u2e80';
 
 export interface RouteMarker extends Point {
-  stopNumber: number;
+  /** The number of each stop that it stands for. */
+  text: string;
+  width: number;
   /** Centred on its position; null when there is no room for it. */
   label: (Point & { text: string }) | null;
 }
@@ -37,9 +40,10 @@ export interface RouteDrawing {
 
 /** A rectangle by its centre. */
 type Box = Point & Size;
+type MarkerBox = Box & { text: string; points: [RoutePoint & Point, ...(RoutePoint & Point)[]] };
 
-export function fitRouteViewport(route: RoutePoint[], size: Size): Viewport {
-  return fitViewport(route, size, Math.min(size.width, size.height) * ROUTE_PADDING_RATIO);
+export function fitRouteViewport(route: RoutePoint[], size: Size, maxZoom?: number): Viewport {
+  return fitViewport(route, size, Math.min(size.width, size.height) * ROUTE_PADDING_RATIO, maxZoom);
 }
 
 export function projectRoute(route: RoutePoint[], viewport: Viewport): (RoutePoint & Point)[] {
@@ -55,29 +59,24 @@ export function projectRoute(route: RoutePoint[], viewport: Viewport): (RoutePoi
   });
 }
 
-/** A marker that would cover an earlier one, as on a return to the first stop, is omitted. */
+/** Stops whose markers would overlap, as on a return to the first stop, share one marker. */
 export function drawRoute(route: RoutePoint[], viewport: Viewport): RouteDrawing {
-  const diameter = 2 * ROUTE_METRICS.markerRadius;
-  const boxes = projectRoute(route, viewport).map(point => ({
-    ...point,
-    width: diameter,
-    height: diameter,
-  }));
-  const visibleBoxes: typeof boxes = [];
-  for (const box of boxes) {
-    if (
-      visibleBoxes.every(
-        other => Math.hypot(other.x - box.x, other.y - box.y) > ROUTE_METRICS.markerRadius,
-      )
-    ) {
-      visibleBoxes.push(box);
+  const points = projectRoute(route, viewport);
+  const markerBoxes: MarkerBox[] = [];
+  for (const point of points) {
+    const box = createMarkerBox([point]);
+    const overlappedBox = markerBoxes.find(other => areOverlapping(other, box));
+    if (overlappedBox) {
+      Object.assign(overlappedBox, createMarkerBox([...overlappedBox.points, point]));
+    } else {
+      markerBoxes.push(box);
     }
   }
-  const occupiedBoxes: Box[] = [...visibleBoxes];
-  const markers = visibleBoxes.map(box => {
-    const text = truncateLabel(box.name);
-    const boxIndex = boxes.indexOf(box);
-    const neighbors = [boxes[boxIndex - 1], boxes[boxIndex + 1]].filter(
+  const occupiedBoxes: Box[] = [...markerBoxes];
+  const markers = markerBoxes.map(box => {
+    const text = truncateLabel([...new Set(box.points.map(({ name }) => name))].join(', '));
+    const pointIndex = points.indexOf(box.points[0]);
+    const neighbors = [points[pointIndex - 1], points[pointIndex + 1]].filter(
       neighbor => neighbor !== undefined,
     );
     const labelBox = listLabelBoxes(box, text, neighbors).find(
@@ -91,11 +90,26 @@ export function drawRoute(route: RoutePoint[], viewport: Viewport): RouteDrawing
     return {
       x: box.x,
       y: box.y,
-      stopNumber: box.stopNumber,
+      text: box.text,
+      width: box.width,
       label: labelBox ? { x: labelBox.x, y: labelBox.y, text } : null,
     };
   });
-  return { linePath: formatPathData(boxes), markers };
+  return { linePath: formatPathData(points), markers };
+}
+
+function createMarkerBox(points: MarkerBox['points']): MarkerBox {
+  const [{ x, y, stopNumber }] = points;
+  const text =
+    points.length > MAX_LISTED_STOP_COUNT
+      ? `${stopNumber} +${points.length - 1}`
+      : points.map(point => point.stopNumber).join('·');
+  const height = 2 * ROUTE_METRICS.markerRadius;
+  const width = Math.max(
+    height,
+    (text.length + 1) * ROUTE_METRICS.fontSize * NARROW_CHARACTER_RATIO,
+  );
+  return { x, y, width, height, text, points };
 }
 
 /** The four sides of a marker, those that point away from the lines to `neighbors` first. */

@@ -13,7 +13,7 @@ export const CITY_ZOOM = 13;
 export const WORLD_CAMERA: MapCamera = { center: { lat: 32, lon: 15 }, zoom: 1.5 };
 
 const MAX_LATITUDE = 85.0511;
-const SINGLE_POINT_ZOOM = 6;
+const SINGLE_POINT_ZOOM_OFFSET = -4;
 const MAX_FIT_ZOOM = 10;
 
 export interface MapCamera {
@@ -78,6 +78,7 @@ export function fitViewport(
   points: Coordinates[],
   { width, height }: Size,
   padding: number,
+  maxZoom = MAX_FIT_ZOOM,
 ): Viewport {
   const { west, south, east, north } = getRouteBounds(points);
   const min = projectCoordinates({ lat: north, lon: west });
@@ -89,8 +90,8 @@ export function fitViewport(
   return {
     center: unprojectPoint({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 }),
     zoom: Number.isFinite(worldSize)
-      ? Math.min(MAX_FIT_ZOOM, Math.log2(worldSize / TILE_SIZE))
-      : SINGLE_POINT_ZOOM,
+      ? Math.min(maxZoom, Math.log2(worldSize / TILE_SIZE))
+      : maxZoom + SINGLE_POINT_ZOOM_OFFSET,
     width,
     height,
   };

@@ -5,7 +5,6 @@ import {
   getPackingProgress,
   groupPackingItems,
   setItemPacked,
-  splitItemNames,
 } from './packingList';
 
 test.each([
@@ -18,12 +17,6 @@ test.each([
     data: { packed: index < packedCount },
   }));
   expect(getPackingProgress(items).percent).toBe(expectedPercent);
-});
-
-test('splits a pasted list', () => {
-  expect(
-    splitItemNames('- [ ] Socks\r\n• 1,5 l bottle; Adapter (EU, UK), Hat\n\n2. 3 shirts'),
-  ).toEqual(['Socks', '1,5 l bottle', 'Adapter (EU, UK)', 'Hat', '3 shirts']);
 });
 
 test('copying a list adds only missing items, unpacked', async () => {

@@ -7,6 +7,7 @@ import type { EditBase } from '../records/merge/editBase';
 export interface PackingEntry {
   name: string;
   category: string;
+  packed?: boolean;
 }
 
 export interface PackingProgress {
@@ -50,25 +51,12 @@ export function groupPackingItems(items: PackingItem[]): PackingGroup[] {
   return [...groups.values()];
 }
 
-/** Splits a typed or pasted list at line ends, semicolons and commas outside numbers and brackets. */
-export function splitItemNames(text: string): string[] {
-  return text
-    .split(/[\r\n;、，]|,(?!\d)(?![^()\n]{0,80}\))/)
-    .map(name =>
-      name
-        .replace(/^\s*(([-*•–☐]|\[ ?\]|\d+[.)](?=\s))\s*)+/, '')
-        .replace(/\s+/g, ' ')
-        .trim(),
-    )
-    .filter(Boolean);
-}
-
-/** Adds the entries that the trip lacks, unpacked, and resolves to their count. */
+/** Adds the entries that the trip lacks, and resolves to them. */
 export function addPackingItems(
   store: RecordStore,
   tripId: string,
   entries: PackingEntry[],
-): Promise<number> {
+): Promise<PackingItem[]> {
   return store.runTransaction(async transaction => {
     const items = await store.listRecords('packingItem', tripId);
     const usedKeys = new Set(items.map(item => getEntryKey(item.data)));
@@ -76,15 +64,9 @@ export function addPackingItems(
     const newEntries = entries.filter(
       entry => !usedKeys.has(getEntryKey(entry)) && usedKeys.add(getEntryKey(entry)),
     );
-    newEntries.forEach(({ name, category }, index) =>
-      transaction.createRecord('packingItem', {
-        tripId,
-        name,
-        category,
-        order: firstOrder + index,
-      }),
+    return newEntries.map((entry, index) =>
+      transaction.createRecord('packingItem', { ...entry, tripId, order: firstOrder + index }),
     );
-    return newEntries.length;
   });
 }
 
@@ -94,11 +76,10 @@ export async function copyPackingList(
   targetTripId: string,
 ): Promise<number> {
   const groups = groupPackingItems(await store.listRecords('packingItem', sourceTripId));
-  return addPackingItems(
-    store,
-    targetTripId,
-    groups.flatMap(group => group.items.map(item => item.data)),
+  const entries = groups.flatMap(({ items }) =>
+    items.map(({ data: { name, category } }) => ({ name, category })),
   );
+  return (await addPackingItems(store, targetTripId, entries)).length;
 }
 
 export async function editPackingItem(

@@ -185,11 +185,12 @@ describe('for any itinerary', () => {
     });
   });
 
-  test('timed events ascend within a day', () => {
+  test('timed events other than check-outs ascend within a day', () => {
     assertProperty(({ days }) => {
       for (const { date, events } of days) {
         const times = events
           .filter(event => event.timeMs !== null && event.localDateTime >= date)
+          .filter(event => event.endpoint === 'start' || event.card.data.type !== 'hotel')
           .map(event => event.timeMs);
         expect(times).toEqual([...times].sort((left, right) => left - right));
       }

@@ -1,4 +1,4 @@
-import { getStartDate, type CardEndpoint } from '../cards/cardTimes';
+import { getStartDate, isJourney, type CardEndpoint } from '../cards/cardTimes';
 import type { Card, Stop } from '../records/recordTypes';
 import { getDatePart, getInstantMs } from '../foundation/time/localDateTimes';
 import { findStopOnDate, sortStops } from '../trips/stopOrder';
@@ -38,17 +38,16 @@ export function listCardEvents(itinerary: Itinerary): CardEvent[] {
     return { card, endpoint, date, localDateTime, timeZone, timeMs };
   };
 
-  return cards
-    .flatMap(card => {
-      const startDate = [getStartDate(card.data), card.data.dayDate].find(isInTrip);
-      const endDate = getDatePart(card.data.endAt);
-      const hasEndEvent = isInTrip(endDate) && endDate !== getStartDate(card.data);
-      return [
-        ...(startDate ? [createEvent(card, 'start', startDate)] : []),
-        ...(hasEndEvent ? [createEvent(card, 'end', endDate)] : []),
-      ];
-    })
-    .sort(compareEvents);
+  const events = cards.flatMap(card => {
+    const startDate = [getStartDate(card.data), card.data.dayDate].find(isInTrip);
+    const endDate = getDatePart(card.data.endAt);
+    const hasEndEvent = isInTrip(endDate) && endDate !== getStartDate(card.data);
+    return [
+      ...(startDate ? [createEvent(card, 'start', startDate)] : []),
+      ...(hasEndEvent ? [createEvent(card, 'end', endDate)] : []),
+    ];
+  });
+  return sortEvents(events);
 }
 
 export function getEventKey({ card, endpoint }: CardEvent): string {
@@ -86,6 +85,24 @@ function createZoneFallback({
     findPrecedingZone(card) ??
     sortStops(stops).find(({ data }) => data.timeZone)?.data.timeZone ??
     null;
+}
+
+/** A check-out time is a deadline, so an earlier journey moves the check-out ahead of itself. */
+function sortEvents(events: CardEvent[]): CardEvent[] {
+  const departureTimesMs = new Map<string, number>();
+  for (const { card, endpoint, date, timeMs } of events) {
+    if (endpoint === 'start' && timeMs !== null && isJourney(card.data) && !card.data.cancelled) {
+      departureTimesMs.set(date, Math.min(timeMs, departureTimesMs.get(date) ?? timeMs));
+    }
+  }
+  const getSortedEvent = (event: CardEvent): CardEvent =>
+    event.endpoint === 'end' && event.card.data.type === 'hotel' && event.timeMs !== null
+      ? {
+          ...event,
+          timeMs: Math.min(event.timeMs, (departureTimesMs.get(event.date) ?? Infinity) - 1),
+        }
+      : event;
+  return events.sort((left, right) => compareEvents(getSortedEvent(left), getSortedEvent(right)));
 }
 
 function compareEvents(left: CardEvent, right: CardEvent): number {

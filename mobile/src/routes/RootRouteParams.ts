@@ -19,6 +19,7 @@ export type RootRouteParams = {
     sourceCardId?: string;
     type?: string;
     date?: string;
+    endDate?: string;
   };
 
   ExpenseEditor: { tripId: string; expenseId?: string };

@@ -65,14 +65,14 @@ function paintRoute(
   context.textAlign = 'center';
   context.lineWidth = 2 * haloWidth;
   context.strokeStyle = STREET_MAP_COLORS.panel;
-  for (const { x, y, stopNumber, label } of markers) {
+  for (const { x, y, text, width, label } of markers) {
     context.beginPath();
-    context.arc(x, y, markerRadius, 0, 2 * Math.PI);
+    context.roundRect(x - width / 2, y - markerRadius, width, 2 * markerRadius, markerRadius);
     context.stroke();
     context.fillStyle = STREET_MAP_COLORS.accentFill;
     context.fill();
     context.fillStyle = STREET_MAP_COLORS.textOnAccent;
-    context.fillText(String(stopNumber), x, y + baselineOffset);
+    context.fillText(text, x, y + baselineOffset);
     if (label) {
       context.fillStyle = STREET_MAP_COLORS.textPrimary;
       context.strokeText(label.text, label.x, label.y + baselineOffset);

@@ -6,11 +6,20 @@ import { LiveMap } from './LiveMap';
 
 export interface FittedRouteMapProps extends Pick<MapViewProps, 'route' | 'size'> {
   isInteractive?: boolean;
+  maxZoom?: number;
 }
 
 /** Shows the whole route until the user moves the map. */
-export function FittedRouteMap({ route, size, isInteractive }: FittedRouteMapProps): ReactNode {
-  const fittedCamera = useMemo(() => fitRouteViewport(route, size), [route, size]);
+export function FittedRouteMap({
+  route,
+  size,
+  isInteractive,
+  maxZoom,
+}: FittedRouteMapProps): ReactNode {
+  const fittedCamera = useMemo(
+    () => fitRouteViewport(route, size, maxZoom),
+    [route, size, maxZoom],
+  );
   const [movedCamera, setMovedCamera] = useState<MapCamera | null>(null);
   return (
     <LiveMap

@@ -57,7 +57,7 @@ export function RouteMapPanel({ trip, route, snapshot }: RouteMapPanelProps): Re
 
   const isSnapshotCurrent = snapshot !== null && showsRoute(snapshot, route);
   // A map saved with Pro stays readable after Pro has lapsed.
-  const showsSnapshot = !hasAccess || (isSnapshotCurrent && !streetMap);
+  const showsSnapshot = !hasAccess || (snapshot !== null && !streetMap);
   const savedText =
     snapshot &&
     t(isSnapshotCurrent ? 'route.saved' : 'route.outdated', { age: formatAge(snapshot.savedAtMs) });
@@ -102,6 +102,9 @@ export function RouteMapPanel({ trip, route, snapshot }: RouteMapPanelProps): Re
         <RouteMapModal
           tripName={trip.data.name}
           route={route}
+          savedMap={
+            snapshot && savedText && showsSnapshot ? { snapshot, caption: savedText } : null
+          }
           onClose={() => setIsExpanded(false)}
         />
       )}

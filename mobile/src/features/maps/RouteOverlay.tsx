@@ -4,7 +4,7 @@ import type { Viewport } from '@stopfolio/core/maps/viewport';
 import type { Point } from '@stopfolio/core/foundation/geometry';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Path, Text, type TextProps } from 'react-native-svg';
+import Svg, { G, Path, Rect, Text, type TextProps } from 'react-native-svg';
 import type { Palette } from '../../theme/palettes';
 import { fonts } from '../../theme/tokens';
 
@@ -29,18 +29,20 @@ export function RouteOverlay({ route, viewport, colors }: RouteOverlayProps): Re
           strokeWidth={lineWidth}
           strokeLinejoin="round"
         />
-        {markers.map(({ x, y, stopNumber, label }) => (
-          <G key={stopNumber}>
-            <Circle
-              cx={x}
-              cy={y}
-              r={markerRadius}
+        {markers.map(({ x, y, text, width, label }) => (
+          <G key={text}>
+            <Rect
+              x={x - width / 2}
+              y={y - markerRadius}
+              width={width}
+              height={2 * markerRadius}
+              rx={markerRadius}
               fill={colors.accentFill}
               stroke={colors.panel}
               strokeWidth={haloWidth}
             />
             <CenteredText center={{ x, y }} fill={colors.textOnAccent}>
-              {stopNumber}
+              {text}
             </CenteredText>
             {label && (
               <>

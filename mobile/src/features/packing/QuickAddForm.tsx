@@ -1,4 +1,5 @@
-import { addPackingItems, splitItemNames } from '@stopfolio/core/packing/packingList';
+import { addPackingItems } from '@stopfolio/core/packing/packingList';
+import { parsePackingList } from '@stopfolio/core/packing/parsePackingList';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { showSnackbar } from '../../hooks/useSnackbarStore';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../services/useServices';
 import { sizes } from '../../theme/tokens';
+import { useAdditionUndo } from '../trash/useAdditionUndo';
 
 export interface QuickAddFormProps {
   tripId: string;
@@ -22,6 +24,7 @@ export interface QuickAddFormProps {
 export function QuickAddForm({ tripId, usedCategories }: QuickAddFormProps): ReactNode {
   const { t } = useTranslation(['packing', 'common', 'fields']);
   const { store } = useServices();
+  const offerUndo = useAdditionUndo();
   const [text, setText] = useState('');
   const [category, setCategory] = useState<string>(t('suggestedCategories.essentials'));
   const [isCategoryNew, setIsCategoryNew] = useState(false);
@@ -33,12 +36,15 @@ export function QuickAddForm({ tripId, usedCategories }: QuickAddFormProps): Rea
   ];
 
   const addItems = useAction(async (submittedText: string = text) => {
-    const entries = splitItemNames(submittedText).map(name => ({ name, category }));
+    const entries = parsePackingList(submittedText, { category, knownCategories: categories });
     // Cleared before the write, so that the next item can be typed meanwhile.
     setText('');
     try {
-      if (entries.length > 0 && (await addPackingItems(store, tripId, entries)) === 0) {
+      const items = await addPackingItems(store, tripId, entries);
+      if (entries.length > 0 && items.length === 0) {
         showSnackbar({ text: t('alreadyListed') });
+      } else if (entries.length > 1) {
+        offerUndo(t('copy.done', { count: items.length }), items);
       }
     } catch (error) {
       setText(submittedText);

@@ -1,19 +1,43 @@
+import { isIdea } from '@stopfolio/core/cards/ideas';
 import type { Card, Stop } from '@stopfolio/core/records/recordTypes';
 import { isDateWithin } from '@stopfolio/core/foundation/time/calendarDates';
 import type { FreeDaysRow, Timeline, TimelineDay } from '@stopfolio/core/timeline/buildTimeline';
+import type { PlanCheck } from '@stopfolio/core/timeline/checks/PlanCheck';
 
 export type TimelineItem = { key: string } & (
-  | { kind: 'stop'; stop: Stop }
-  | { kind: 'day'; day: TimelineDay }
-  | (FreeDaysRow & { isExpanded: boolean })
+  | { kind: 'stop'; stop: Stop; ideas: Card[] }
+  | { kind: 'day'; day: TimelineDay; checks: PlanCheck[] }
+  | (FreeDaysRow & { isExpanded: boolean; checks: PlanCheck[] })
   | { kind: 'unscheduled'; card: Card; isFirst: boolean }
 );
 
 /** The rows of the virtualized list. The free run with `expandedKey` lists its days. */
 export function buildTimelineItems(
   { rows, unscheduledCards }: Timeline,
+  checks: PlanCheck[],
   expandedKey: string | null,
 ): TimelineItem[] {
+  const ideas = unscheduledCards.filter(({ data }) => isIdea(data));
+  const listChecks = (day: TimelineDay): PlanCheck[] =>
+    checks.filter(({ date }) => date === day.date);
+  const createDayItem = (day: TimelineDay): TimelineItem => ({
+    kind: 'day',
+    key: day.date,
+    day,
+    checks: listChecks(day),
+  });
+  const listStopItems = (day: TimelineDay): TimelineItem[] =>
+    day.arrivingStops.map(stop => ({
+      kind: 'stop',
+      key: stop.id,
+      stop,
+      ideas: ideas.filter(({ data }) => data.stopId === stop.id),
+    }));
+  const listDayItems = (day: TimelineDay): TimelineItem[] => [
+    ...listStopItems(day),
+    createDayItem(day),
+  ];
+
   const scheduledItems = rows.flatMap((row): TimelineItem[] => {
     if (row.kind === 'day') {
       return listDayItems(row.day);
@@ -24,19 +48,24 @@ export function buildTimelineItems(
     const isExpanded = key === expandedKey;
     return [
       ...listStopItems(firstDay),
-      { ...row, key, isExpanded },
+      { ...row, key, isExpanded, checks: row.days.flatMap(listChecks) },
       ...(isExpanded
         ? [createDayItem(firstDay), ...laterDays.flatMap(listDayItems)]
         : laterDays.flatMap(listStopItems)),
     ];
   });
+  const listedIdeas = new Set(
+    scheduledItems.flatMap(item => (item.kind === 'stop' ? item.ideas : [])),
+  );
   return scheduledItems.concat(
-    unscheduledCards.map((card, index) => ({
-      kind: 'unscheduled',
-      key: card.id,
-      card,
-      isFirst: index === 0,
-    })),
+    unscheduledCards
+      .filter(card => !listedIdeas.has(card))
+      .map((card, index) => ({
+        kind: 'unscheduled',
+        key: card.id,
+        card,
+        isFirst: index === 0,
+      })),
   );
 }
 
@@ -49,16 +78,4 @@ export function findScrollIndex(items: TimelineItem[], date: string): number | u
   );
   const index = items[rowIndex - 1]?.kind === 'stop' ? rowIndex - 1 : rowIndex;
   return index > 0 ? index : undefined;
-}
-
-function listDayItems(day: TimelineDay): TimelineItem[] {
-  return [...listStopItems(day), createDayItem(day)];
-}
-
-function createDayItem(day: TimelineDay): TimelineItem {
-  return { kind: 'day', key: day.date, day };
-}
-
-function listStopItems(day: TimelineDay): TimelineItem[] {
-  return day.arrivingStops.map(stop => ({ kind: 'stop', key: stop.id, stop }));
 }

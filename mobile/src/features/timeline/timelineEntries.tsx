@@ -1,5 +1,4 @@
-import type { Card, Stop } from '@stopfolio/core/records/recordTypes';
-import { findCountry } from '@stopfolio/core/foundation/regions/regions';
+import type { Card } from '@stopfolio/core/records/recordTypes';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import {
   isFreeDay,
@@ -7,6 +6,8 @@ import {
   type TimelineDay,
 } from '@stopfolio/core/timeline/buildTimeline';
 import { getEventKey } from '@stopfolio/core/timeline/cardEvents';
+import type { PlanCheck } from '@stopfolio/core/timeline/checks/PlanCheck';
+import MapIcon from 'lucide-react-native/icons/map';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Panel } from '../../components/Panel';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -29,32 +31,19 @@ import { getCardIcon } from '../records/cardIcons';
 import { RecordRow } from '../records/RecordRow';
 import { EventRow } from '../cards/EventRow';
 import { useCardFormatters } from '../cards/useCardFormatters';
+import { PlanCheckRow } from './PlanCheckRow';
 import { TimelineEntry } from './TimelineEntry';
-
-export function StopEntry({ stop: { data } }: { stop: Stop }): ReactNode {
-  const { formatDateRange } = useFormatters();
-  return (
-    <TimelineEntry marker="stop">
-      <AppText variant="heading" role="heading" aria-level={2}>
-        {data.name}
-      </AppText>
-      <AppText variant="caption">
-        {joinCaptionParts(
-          findCountry(data.countryCode)?.name,
-          formatDateRange(data.arrive, data.depart, 'short'),
-        )}
-      </AppText>
-    </TimelineEntry>
-  );
-}
 
 export interface DayEntryProps {
   tripId: string;
   day: TimelineDay;
+  checks: PlanCheck[];
   isToday: boolean;
+  /** Absent when there is no room for the day's map. */
+  map?: { isSelected: boolean; onSelect: () => void };
 }
 
-export function DayEntry({ tripId, day, isToday }: DayEntryProps): ReactNode {
+export function DayEntry({ tripId, day, checks, isToday, map }: DayEntryProps): ReactNode {
   const { t } = useTranslation(['cards', 'timeline']);
   const navigation = useAppNavigation();
   const { colors } = useTheme();
@@ -76,6 +65,14 @@ export function DayEntry({ tripId, day, isToday }: DayEntryProps): ReactNode {
             {joinCaptionParts(formatDate(day.date, 'weekday'), isFree && t('timeline:freeDay'))}
           </AppText>
         </Row>
+        {map && (
+          <IconButton
+            icon={MapIcon}
+            tone={map.isSelected ? 'accent' : undefined}
+            label={t('timeline:map.show', { date: formatDate(day.date, 'weekday') })}
+            onPress={map.onSelect}
+          />
+        )}
         <AddCardButton tripId={tripId} date={day.date} />
       </Row>
       {!isFree && (
@@ -95,18 +92,28 @@ export function DayEntry({ tripId, day, isToday }: DayEntryProps): ReactNode {
         </Panel>
       )}
       <StayLinks stays={day.ongoingStays} />
+      {checks.map(check => (
+        <PlanCheckRow key={check.key} tripId={tripId} check={check} />
+      ))}
     </TimelineEntry>
   );
 }
 
 export interface FreeDaysEntryProps {
-  row: FreeDaysRow;
+  tripId: string;
+  row: FreeDaysRow & { checks: PlanCheck[] };
   today: string;
   isExpanded: boolean;
   onToggle: () => void;
 }
 
-export function FreeDaysEntry({ row, today, isExpanded, onToggle }: FreeDaysEntryProps): ReactNode {
+export function FreeDaysEntry({
+  tripId,
+  row,
+  today,
+  isExpanded,
+  onToggle,
+}: FreeDaysEntryProps): ReactNode {
   const { t } = useTranslation(['timeline', 'cards']);
   const { formatDateRange } = useFormatters();
   const { firstDay, lastDay } = row;
@@ -133,6 +140,8 @@ export function FreeDaysEntry({ row, today, isExpanded, onToggle }: FreeDaysEntr
         </Row>
       )}
       {!isExpanded && <StayLinks stays={firstDay.ongoingStays} />}
+      {!isExpanded &&
+        row.checks.map(check => <PlanCheckRow key={check.key} tripId={tripId} check={check} />)}
     </TimelineEntry>
   );
 }

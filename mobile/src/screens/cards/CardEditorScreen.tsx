@@ -28,6 +28,7 @@ export function CardEditorScreen({
   sourceCardId,
   type,
   date,
+  endDate,
 }: CardEditorScreenProps): ReactNode {
   const trip = useOpenedRecord('trip', tripId);
   const stops = useStops(tripId);
@@ -42,6 +43,7 @@ export function CardEditorScreen({
   const initialData = template?.data ?? {
     type: CARD_TYPES.find(cardType => cardType === type),
     dayDate: calendarDateSchema.safeParse(date).data,
+    endAt: calendarDateSchema.safeParse(endDate).data,
   };
   return (
     <CardEditor

@@ -16,13 +16,13 @@ import { Row } from '../../../components/Row';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { SegmentedSwitch } from '../../../components/SegmentedSwitch';
 import { VirtualList } from '../../../components/VirtualList';
-import { useToday } from '../../../hooks/useCurrentTime';
 import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
 import { useAppNavigation } from '../../../routes/useAppNavigation';
 import { spacing } from '../../../theme/tokens';
 import { useProAccess } from '../../pro/useProAccess';
 import { NowAndNext } from '../agenda/NowAndNext';
-import { buildCardListItems } from './buildCardListItems';
+import { useTripToday } from '../useTripToday';
+import { buildCardListItems, findTodayIndex } from './buildCardListItems';
 import { CardPanel } from './CardPanel';
 import { GroupHeading } from './GroupHeading';
 import { TypeFilter } from './TypeFilter';
@@ -44,7 +44,7 @@ export function CardList({
 }: CardListProps): ReactNode {
   const { t } = useTranslation('cards');
   const navigation = useAppNavigation();
-  const today = useToday();
+  const today = useTripToday(itinerary);
   const { cardGrouping } = useSettings();
   const updateSettings = useUpdateSettings();
   const { runWithAccess } = useProAccess('smartPaste');
@@ -106,6 +106,7 @@ export function CardList({
       <VirtualList
         key={cardGrouping}
         data={items}
+        initialScrollIndex={startsToday ? findTodayIndex(items, today) : undefined}
         keyExtractor={item => item.key}
         getItemType={item => (item.kind === 'card' ? item.card.data.type : item.kind)}
         ListHeaderComponent={

@@ -54,6 +54,12 @@ export function buildCardListItems(
       ];
 }
 
+/** The heading of today, or of the next day with cards. Undefined for the top of the list. */
+export function findTodayIndex(items: CardListItem[], today: string): number | undefined {
+  const index = items.findIndex(item => item.kind === 'dayHeading' && item.day.date >= today);
+  return index > 0 ? index : undefined;
+}
+
 function createCardItem(card: Card): CardListItem {
   return { kind: 'card', key: card.id, card };
 }
