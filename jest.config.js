@@ -12,6 +12,8 @@ const swcTransform = {
 };
 const esmOnlyCorePackages = [
   'image-dimensions',
+  'mrz',
+  'iso-3166',
   'htmlparser2',
   'dom(handler|utils|elementtype|-serializer)',
   'entities',

@@ -1,3 +1,4 @@
+import { createFakeProof } from '@stopfolio/dev/fakes/fakePurchaseProofs';
 import { readFile } from 'node:fs/promises';
 import { createAccountFixture } from '../dev/sync/apiFixtures';
 import { createTripFixture } from '../dev/testing/storeFixtures';
@@ -141,7 +142,9 @@ test("the computer Paywall previews every feature and restores the phone's purch
   await expect(getVisibleText(page, /^Buy Pro in Stopfolio on your phone/)).toBeVisible();
 
   const account = await createAccountFixture(serverOrigin);
-  const report = { pro: true, expiresAt: '2099-01-01T12:00:00.000Z', checkedAt: NOW };
+  const report = {
+    proofs: [createFakeProof({ purchaseId: account.email, expiresAt: '2099-01-01T12:00:00.000Z' })],
+  };
   await account.agent.put('/account/entitlement').send(report).expect(204);
   await pressButton(page, 'Restore purchase');
   await page.getByText('I have an account').click();

@@ -167,7 +167,7 @@ test('during a trip, confirmation numbers are on the first screen, and a wide wi
   });
   const page = await device.restartBrowser({ isOffline: true });
   await expect(page.getByRole('region', { name: 'Now and next' })).toContainText(
-    /Next.*Shinkansen.*Platform 17.*2048-7731.*Tonight.*Machiya Inn.*4471 902 118/,
+    /Next.*Shinkansen.*Platform17.*2048-7731.*Tonight.*Machiya Inn.*4471 902 118/,
   );
 
   await pressButton(page, /Japan, Korea and Vietnam/);

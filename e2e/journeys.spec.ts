@@ -71,7 +71,7 @@ test('Japan and Vietnam: planned on a computer in Los Angeles, used offline on a
     times: { 'Departure time': '23:50', 'Arrival time': '04:40' },
   });
   await expect(getVisibleText(computer.page, '+2 days')).toBeVisible();
-  await pressButton(computer.page, 'Paste');
+  await pressButton(computer.page, 'Add booking');
   await fillField(computer.page, 'Booking confirmation', HOTEL_MAIL);
   await pressButton(computer.page, 'Extract');
   await pressButton(computer.page, 'Save card');

@@ -36,11 +36,11 @@ function listCoveredControls(page) {
 
 test('a double tap on Extract saves no card', async ({ openDevice }) => {
   const { page } = await openDevice({ isPro: true, seedStorage: seedTrip });
-  await pressButton(page, 'Paste');
+  await pressButton(page, 'Add booking');
   const text = getSampleText('English form with address and phone');
   await fillField(page, 'Booking confirmation', text);
   await doubleTapButton(page, 'Extract', getButton(page, 'Save card'));
-  await expect(page).toHaveURL(/paste/);
+  await expect(page).toHaveURL(/add-booking/);
   await getButton(page, 'Save card').click();
   await expect(getVisibleText(page, '4 nights')).toBeVisible();
 });

@@ -8,14 +8,13 @@ import { createReceiptTripFixture } from '../dev/testing/receiptFixtures';
 import { createTripFixture } from '../dev/testing/storeFixtures';
 import sharp from 'sharp';
 import { getVisibleText, pressButton } from './support/actions';
+import { countCachedModels } from './support/countCachedModels';
 import { pickFiles, readStoredMedia, transferFiles } from './support/files';
 import { COMPUTER_VIEWPORT, expect, test } from './support/fixtures';
 
 const NOW = '2027-06-05T10:00:00Z';
 const RECOGNITION_TIMEOUT = { timeout: 120_000 };
 const getField = (page, name) => page.getByRole('textbox', { name, exact: true });
-const countCachedModels = page =>
-  page.evaluate(async () => (await (await caches.open('recognition')).keys()).length);
 
 test('offline, a tilted photo of a receipt becomes an expense, a debt and a searchable document', async ({
   openDevice,

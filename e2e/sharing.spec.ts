@@ -88,7 +88,7 @@ test('a truncated file and a newer file are refused, and the next file still ope
 }) => {
   const bytes = readFileSync(`${__dirname}/../dev/fixtures/trip-files/trip-1.0.0.stopfolio`);
   const newerBytes = Buffer.from(
-    zipSync({ 'manifest.json': strToU8('{"format":"stopfolio","version":2}') }),
+    zipSync({ 'manifest.json': strToU8('{"format":"stopfolio","version":99}') }),
   );
   const { page } = await openDevice({ now, seedStorage: async () => '/import' });
   await pickFiles(page, 'Choose file', { 'a.stopfolio': bytes.subarray(0, 2000) });

@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { getVisibleText, pressButton } from './support/actions';
+import { decodeScreenshot } from './support/decodeScreenshot';
 import { expect, test } from './support/fixtures';
 import { listBrokenWords } from './support/listBrokenWords';
 import { seedTravelDay, TRAVEL_DAY_NOW, TRAVELERS } from './support/seedTravelDay';
@@ -26,9 +25,6 @@ const getAgenda = page => page.getByRole('region', { name: 'Now and next' });
 test('the next journey leads the first screen, and one tap shows each barcode byte for byte', async ({
   openDevice,
 }) => {
-  prepareZXingModule({
-    overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) },
-  });
   const { page } = await launchOffline(openDevice, {
     travelers: TRAVELERS,
     colorScheme: 'dark',
@@ -55,7 +51,7 @@ test('the next journey leads the first screen, and one tap shows each barcode by
   for (const { name, seat, barcode } of TRAVELERS) {
     await expect(page.getByRole('main')).toContainText(new RegExp(`${name}.*Seat${seat}Q7XK2P`));
     await expect(page.getByRole('img', { name: 'Ticket barcode' })).toBeInViewport({ ratio: 1 });
-    const results = await readBarcodes(await page.screenshot());
+    const results = await decodeScreenshot(page);
     expect(
       results.map(({ bytes }) => Buffer.from(bytes).toString('base64')),
       barcode.format,

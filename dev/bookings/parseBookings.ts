@@ -1,10 +1,10 @@
 import type { ImportAdapters } from '@stopfolio/core/extraction/imports/model/BookingReader';
 import { readBookingFiles } from '@stopfolio/core/extraction/imports/readBookingFiles';
+import { wrapBytes } from '@stopfolio/core/media/wrapBytes';
 import { isUtf8 } from 'node:buffer';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { basename, join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
-import { createMemoryFile } from '../fakes/createMemoryFile';
 import { readJsonLines } from '../receipts/readJsonLines';
 import { createChromiumAdapters } from './createChromiumAdapters';
 import { summarizeCards } from './summarizeCards';
@@ -27,7 +27,7 @@ async function parseEntry(
   textDirectory?: string,
 ): Promise<object> {
   const { cards, filesWithoutBookings, problems } = await readBookingFiles(
-    [createMemoryFile(basename(file), readFileSync(file))],
+    [wrapBytes(basename(file), readFileSync(file))],
     {
       adapters,
       referenceDate,

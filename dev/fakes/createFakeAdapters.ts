@@ -48,7 +48,7 @@ export async function createFakeAdapters(
     documentDecoder: { decodePdf: async () => ({ pages: [] }), decodeBarcodes: async () => [] },
     PdfViewer: () => null,
     subscribeToIncomingFiles: () => () => {},
-    pickTripFile: null,
+    pickFiles: null,
     fileSharer,
     // A PDF is recorded as the HTML that it would be printed from.
     pdfWriter: {

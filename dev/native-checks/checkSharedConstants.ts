@@ -14,12 +14,18 @@ const SHARED_CONSTANTS: Record<string, [Occurrence, ...Occurrence[]]> = {
     [/\.gradle$/, /applicationId "(.+)"/g],
     [/\.gradle$/, /namespace "(.+)"/g],
     [/shortcuts\.xml$/, /targetPackage="(.+?)"/g],
-    [/\.pbxproj$/, /PRODUCT_BUNDLE_IDENTIFIER = (.+?)(?:\.widgets)?;/g],
+    [/\.pbxproj$/, /PRODUCT_BUNDLE_IDENTIFIER = (.+?)(?:\.widgets|\.share)?;/g],
   ],
   'App Group id': [
     [/\.swift$/, /appGroupId = "(.+)"/g],
     [/Stopfolio\.entitlements$/, /<string>(group\..+)</g],
     [/StopfolioWidgets\.entitlements$/, /<string>(group\..+)</g],
+    [/StopfolioShare\.entitlements$/, /<string>(group\..+)</g],
+  ],
+  'share URL scheme': [
+    [/observeOpenedFiles\.ts$/, /SHARE_SCHEME = '(\w+)'/g],
+    [/\.swift$/, /shareScheme = "(\w+)"/g],
+    [/\.kt$/, /SHARE_SCHEME = "(\w+)"/g],
   ],
   'URL scheme': [
     [/linking\.ts$/, /'(\w+):\/\/'/g],

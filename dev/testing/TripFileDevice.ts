@@ -1,4 +1,4 @@
-import { createMemoryFile } from '../fakes/createMemoryFile';
+import { wrapBytes } from '@stopfolio/core/media/wrapBytes';
 import type { RecordEnvelope } from '@stopfolio/core/records/recordTypes';
 import { settingsSchema } from '@stopfolio/core/settings/settings';
 import { queryEnvelopes } from '@stopfolio/core/storage/recordRows';
@@ -51,15 +51,11 @@ export class TripFileDevice {
   }
 
   async previewFile(bytes: Uint8Array): Promise<ImportPreview> {
-    return previewImport(
-      this.store,
-      this.mediaFiles,
-      await openTripFile(createMemoryFile('trip', bytes)),
-    );
+    return previewImport(this.store, this.mediaFiles, await openTripFile(wrapBytes('trip', bytes)));
   }
 
   async importFile(bytes: Uint8Array, options?: ImportOptions): Promise<ImportResult> {
-    const tripFile = await openTripFile(createMemoryFile('trip', bytes));
+    const tripFile = await openTripFile(wrapBytes('trip', bytes));
     return importTripFile(this.store, this.mediaFiles, tripFile, options);
   }
 

@@ -45,7 +45,7 @@ export function listScreens({ tripId, hotelId, flightId, passportId, scanId }): 
     { name: 'Ticket', path: `/cards/${flightId}/ticket` },
     { name: 'CardEditor', path: `${tripPath}/edit-card/${flightId}` },
     { name: 'PinEditor', path: `/cards/${hotelId}/pin` },
-    { name: 'SmartPaste', path: `${tripPath}/paste` },
+    { name: 'AddBooking', path: '/add-booking' },
     { name: 'ExpenseEditor', path: `${tripPath}/edit-expense` },
     { name: 'ReceiptScanner', path: `${tripPath}/scan` },
     { name: 'ReceiptReview', path: `${tripPath}/scan/${scanId}` },

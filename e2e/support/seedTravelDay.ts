@@ -72,7 +72,7 @@ export async function seedTravelDay(store, mediaFiles, travelers = TRAVELERS.sli
     },
     restaurant: {
       type: 'restaurant',
-      title: 'Donaudampfschifffahrtsrestaurant',
+      title: 'Dampfschiffrestaurant',
       address: 'Schwarzenbergplatz 12',
       confirmation: 'RESERVATION4471',
       startAt: '2027-06-05T20:00',

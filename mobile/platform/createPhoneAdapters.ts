@@ -51,7 +51,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     PdfViewer: LazyPdfViewer,
 
     subscribeToIncomingFiles: observeOpenedFiles(),
-    pickTripFile: null,
+    pickFiles: null,
     fileSharer: phoneFileSharer,
     pdfWriter: phonePdfWriter,
     HtmlPreview: PhoneHtmlPreview,

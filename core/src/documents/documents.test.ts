@@ -4,10 +4,10 @@ import { createStoreFixture, createTripFixture } from '@stopfolio/dev/testing/st
 import { getLocalDateTime } from '../foundation/time/calendarDates';
 import { getInstantMs } from '../foundation/time/localDateTimes';
 import { deleteRecord } from '../trash/deleteRecord';
-import { getDocumentExpiry, listPassportWarnings } from './documentExpiry';
+import { getDocumentExpiry, listDocumentWarnings } from './documentExpiry';
 import { groupDocuments, listDocuments } from './listDocuments';
 import { getReminderTimeMs, planReminders } from './planReminders';
-import { createDocumentInput, saveDocument } from './saveDocument';
+import { createDocumentInput, saveDocument, setDocumentReplaced } from './saveDocument';
 
 test.each([
   ['2027-04-19', 'valid'],
@@ -25,10 +25,12 @@ test.each([
   ['passport', '2028-02-29', '2027-05-01', []],
   ['passport', '2027-10-01', '2027-09-01', []],
   ['visa', '2027-10-01', '2027-05-01', []],
+  ['visa', '2027-04-20', '2027-03-01', ['beforeTripEnd']],
+  ['insurance', '2027-08-30', '2027-05-01', ['beforeTripEnd']],
 ])(
   'a %s valid until %s, seen on %s for a trip that ends on 31 August, warns of %j',
   (kind, expiresOn, today, reasons) => {
-    const warnings = listPassportWarnings(
+    const warnings = listDocumentWarnings(
       { data: { endDate: '2027-08-31' } },
       [{ data: { kind, expiresOn } }],
       today,
@@ -36,6 +38,19 @@ test.each([
     expect(warnings.map(({ reason }) => reason)).toEqual(reasons);
   },
 );
+
+test('a replaced passport has no warning and no reminder', async () => {
+  const { store } = await createStoreFixture();
+  const trip = await createTripFixture(store);
+  const { id } = await seedDocument(store, { kind: 'passport', expiresOn: '2027-08-01' });
+  await seedDocument(store, { kind: 'passport', expiresOn: '2037-01-01' });
+  const readWarnings = async () =>
+    listDocumentWarnings(trip, await listDocuments(store, trip.id), '2027-05-01');
+  expect(await readWarnings()).toMatchObject([{ document: { id }, hasSuccessor: true }]);
+  await setDocumentReplaced(store, id, true);
+  expect(await readWarnings()).toEqual([]);
+  expect(await planReminders(store)).toMatchObject([{ expiresOn: '2037-01-01' }]);
+});
 
 test('a trip lists its own documents and those for all trips, with no card', async () => {
   const { store } = await createStoreFixture();

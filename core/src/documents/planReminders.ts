@@ -28,7 +28,7 @@ export function planReminders(store: RecordStore): Promise<DocumentReminder[]> {
 
     const reminders = (await store.listRecords('document')).flatMap(({ id, data }) => {
       const { kind, expiresOn, reminderDaysBefore } = data;
-      if (!expiresOn || expiresOn < today) {
+      if (!expiresOn || expiresOn < today || data.replaced) {
         return [];
       }
       const storedReminder = storedReminders.find(

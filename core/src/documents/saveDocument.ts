@@ -1,31 +1,32 @@
-import type { Attachment } from '../records/attachment';
-import type { TravelDocument } from '../records/recordTypes';
+import type { RecordData, TravelDocument } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import type { EditBase } from '../storage/Transaction';
 import { assertNoIssues, findMissingFields } from '../foundation/validation/ValidationError';
 import { DEFAULT_REMINDER_DAY_COUNT, type DocumentKind } from '../records/documentDeclaration';
 
-export interface DocumentInput {
-  tripId: string | null;
+export interface DocumentInput extends Omit<RecordData<'document'>, 'kind' | 'recognizedText'> {
   kind: DocumentKind | null;
-  title: string;
-  pages: Attachment[];
-  number: string;
-  expiresOn: string | null;
-  reminderDaysBefore: number;
 }
 
+const EMPTY_INPUT: DocumentInput = {
+  tripId: null,
+  kind: null,
+  title: '',
+  pages: [],
+  holder: '',
+  number: '',
+  nationality: null,
+  birthDate: null,
+  expiresOn: null,
+  replaced: false,
+  reminderDaysBefore: DEFAULT_REMINDER_DAY_COUNT,
+};
+
 export function createDocumentInput(data: Partial<DocumentInput>): DocumentInput {
-  const {
-    tripId = null,
-    kind = null,
-    title = '',
-    pages = [],
-    number = '',
-    expiresOn = null,
-    reminderDaysBefore = DEFAULT_REMINDER_DAY_COUNT,
-  } = data;
-  return { tripId, kind, title, pages, number, expiresOn, reminderDaysBefore };
+  const entries = Object.entries(data).filter(
+    ([field, value]) => field in EMPTY_INPUT && value !== undefined,
+  );
+  return { ...EMPTY_INPUT, ...Object.fromEntries(entries) };
 }
 
 /** A passport outlives the trip from which it is added. */
@@ -42,5 +43,15 @@ export async function saveDocument(
   assertNoIssues(findMissingFields(input, ['kind', 'title']));
   return store.runTransaction(transaction =>
     transaction.saveRecord('document', { ...input, kind: input.kind! }, base),
+  );
+}
+
+export function setDocumentReplaced(
+  store: RecordStore,
+  documentId: string,
+  replaced: boolean,
+): Promise<TravelDocument> {
+  return store.runTransaction(transaction =>
+    transaction.updateRecord('document', documentId, { replaced }),
   );
 }

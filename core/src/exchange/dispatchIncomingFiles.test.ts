@@ -1,7 +1,8 @@
-import { createMemoryFile } from '@stopfolio/dev/fakes/createMemoryFile';
+import { TEXT_FILE_SAMPLES } from '@stopfolio/dev/bookings/files/textFileSamples';
 import { createFakeImageProcessor } from '@stopfolio/dev/fakes/fakeMedia';
 import { InMemoryFileStore } from '@stopfolio/dev/fakes/InMemoryFileStore';
 import { createBlankImage } from '@stopfolio/dev/media/mediaFixtures';
+import { wrapBytes } from '../media/wrapBytes';
 import { dispatchIncomingFiles } from './dispatchIncomingFiles';
 
 const IMPORT_CALLS = [
@@ -39,11 +40,21 @@ test.each([
         ),
     },
     [
-      createMemoryFile('empty.jpg', new Uint8Array()),
-      createMemoryFile('Japan.stopfolio', new Uint8Array(4)),
-      createMemoryFile('ticket.jpg', await createBlankImage(30, 40).jpeg().toBuffer()),
+      wrapBytes('empty.jpg', new Uint8Array()),
+      wrapBytes('Japan.stopfolio', new Uint8Array(4)),
+      wrapBytes('ticket.jpg', await createBlankImage(30, 40).jpeg().toBuffer()),
     ],
     source,
   );
   expect(calls).toEqual(expectedCalls);
 });
+
+test.each(TEXT_FILE_SAMPLES)(
+  '$name opens as a booking, whatever its name',
+  async ({ buildBytes }) => {
+    const files = [wrapBytes('attachment', new Uint8Array(await buildBytes(1)))];
+    const openBookingFiles = jest.fn();
+    await dispatchIncomingFiles({}, { openBookingFiles }, files, 'system');
+    expect(openBookingFiles.mock.calls).toEqual([[files]]);
+  },
+);

@@ -1,5 +1,4 @@
 import type { IncomingFile, IncomingFileSource } from '../foundation/adapters/IncomingFile';
-import { isTripFile } from '../media/fileFormats';
 import type { MediaDependencies } from '../media/importAttachment';
 import { importAttachments, type FileFailure } from '../media/importAttachments';
 import type { Attachment } from '../records/attachment';
@@ -7,6 +6,7 @@ import type { Attachment } from '../records/attachment';
 /** A handler that is given files takes over the duty to release them. */
 export interface IncomingFileHandlers {
   openTripFile(file: IncomingFile): void;
+  openBookingFiles(files: IncomingFile[]): void;
   /** The focused screen, if it takes dropped and pasted files. */
   getActiveReceiver(): { onFiles: (files: IncomingFile[]) => unknown } | undefined;
   requestDestination(attachments: Attachment[]): Promise<void>;
@@ -20,15 +20,17 @@ export async function dispatchIncomingFiles(
   files: IncomingFile[],
   source: IncomingFileSource,
 ): Promise<void> {
-  const mediaFiles: IncomingFile[] = [];
-  for (const file of files) {
-    if (await isTripFile(file)) {
-      handlers.openTripFile(file);
-    } else {
-      mediaFiles.push(file);
-    }
-  }
+  const { classifyFile } = await import('./classifyFile');
+  const classes = await Promise.all(files.map(classifyFile));
+  files
+    .filter((_, index) => classes[index] === 'trip')
+    .forEach(file => handlers.openTripFile(file));
+  const mediaFiles = files.filter((_, index) => classes[index] !== 'trip');
   const receiver = source === 'page' && mediaFiles.length > 0 && handlers.getActiveReceiver();
+  // Pictures and PDFs that arrive with a booking file belong to it.
+  if (classes.includes('booking') || (classes.includes('text') && !receiver)) {
+    return handlers.openBookingFiles(mediaFiles);
+  }
   if (receiver) {
     await receiver.onFiles(mediaFiles);
     return;

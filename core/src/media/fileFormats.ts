@@ -1,4 +1,3 @@
-import type { IncomingFile } from '../foundation/adapters/IncomingFile';
 import { findLastText, hasTextAt } from './asciiBytes';
 
 export type ImageFormat = 'jpeg' | 'png' | 'webp' | 'gif' | 'avif' | 'heif';
@@ -27,15 +26,6 @@ export function detectFormat(bytes: Uint8Array): FileFormat {
   return findLastText(bytes.subarray(0, HEADER_BYTE_COUNT), '%PDF-') >= 0 ? 'pdf' : 'unknown';
 }
 
-export async function detectFileFormat(file: IncomingFile): Promise<FileFormat> {
-  return detectFormat(await file.readBytes(0, HEADER_BYTE_COUNT));
-}
-
 export function isImageFormat(format: FileFormat): format is ImageFormat {
   return format !== 'pdf' && format !== 'zip' && format !== 'unknown';
-}
-
-/** True for a damaged trip file too, so that Import reports it. */
-export async function isTripFile(file: IncomingFile): Promise<boolean> {
-  return /\.stopfolio$/i.test(file.name) || (await detectFileFormat(file)) === 'zip';
 }

@@ -2,10 +2,10 @@ import { createFakeImageProcessor } from '../../../dev/fakes/fakeMedia';
 import { InMemoryFileStore } from '@stopfolio/dev/fakes/InMemoryFileStore';
 import { createBlankImage, createPdf, createTaggedPhoto } from '@stopfolio/dev/media/mediaFixtures';
 import fc from 'fast-check';
-import { createMemoryFile } from '../../../dev/fakes/createMemoryFile';
 import { importAttachment } from './importAttachment';
 import { MediaError } from './MediaError';
 import { calculateStoredSize } from './storedSizes';
+import { wrapBytes } from './wrapBytes';
 
 const createTicket = () => createPdf([{ text: 'Ticket' }]);
 const createImage = format => createBlankImage(40, 30).toFormat(format).toBuffer();
@@ -13,7 +13,7 @@ const createImage = format => createBlankImage(40, 30).toFormat(format).toBuffer
 function prepareImport(bytes, options) {
   const mediaFiles = new InMemoryFileStore();
   const imageProcessor = createFakeImageProcessor();
-  const file = { ...createMemoryFile('file', Uint8Array.from(bytes)), releaseFile: jest.fn() };
+  const file = { ...wrapBytes('file', Uint8Array.from(bytes)), releaseFile: jest.fn() };
   const decodeImage = jest.spyOn(imageProcessor, 'decodeImage');
   return {
     file,

@@ -53,7 +53,7 @@ export async function importAttachment(
   return attachment;
 }
 
-async function importImage(
+export async function importImage(
   { mediaFiles, imageProcessor }: MediaDependencies,
   bytes: Uint8Array,
   name: string,
@@ -131,7 +131,7 @@ export async function storeImage(
   return { ...storedFile, ...size, mimeType: 'image/jpeg', thumbnailId: thumbnail.mediaId };
 }
 
-async function storePdf(
+export async function storePdf(
   { mediaFiles, findPdfDefect }: MediaDependencies,
   bytes: Uint8Array,
   name: string,
@@ -151,7 +151,7 @@ async function storePdf(
   };
 }
 
-async function storeFile(
+export async function storeFile(
   mediaFiles: FileStore,
   bytes: Uint8Array,
   name: string,

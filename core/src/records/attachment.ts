@@ -4,10 +4,26 @@ import { allowNull, idSchema, shortTextSchema } from './fieldSchemas';
 /** Stands for a type that only a newer release can open. */
 export const UNKNOWN_MIME_TYPE = 'application/octet-stream';
 
+/** Booking files, which are shown as the text that their reader extracts. */
+export const ORIGINAL_MIME_TYPES = {
+  text: 'text/plain',
+  mail: 'message/rfc822',
+  calendar: 'text/calendar',
+  pass: 'application/vnd.apple.pkpass',
+} as const;
+
+export type OriginalFormat = keyof typeof ORIGINAL_MIME_TYPES;
+
 export const attachmentSchema = z.looseObject({
   mediaId: idSchema,
   mimeType: z
-    .enum(['image/jpeg', 'image/png', 'application/pdf', UNKNOWN_MIME_TYPE])
+    .enum([
+      'image/jpeg',
+      'image/png',
+      'application/pdf',
+      ...Object.values(ORIGINAL_MIME_TYPES),
+      UNKNOWN_MIME_TYPE,
+    ])
     .catch(UNKNOWN_MIME_TYPE),
   name: shortTextSchema,
   byteCount: z.int().nonnegative(),
@@ -33,4 +49,13 @@ export function listAttachmentMediaIds(attachments: Attachment[]): string[] {
 
 export function isImageAttachment(attachment: Attachment): boolean {
   return attachment.mimeType.startsWith('image/');
+}
+
+export function findOriginalFormat({
+  mimeType,
+}: {
+  mimeType?: unknown;
+}): OriginalFormat | undefined {
+  const formats = Object.keys(ORIGINAL_MIME_TYPES) as OriginalFormat[];
+  return formats.find(format => ORIGINAL_MIME_TYPES[format] === mimeType);
 }

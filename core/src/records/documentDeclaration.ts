@@ -36,6 +36,7 @@ export const documentDeclaration = declareRecord(
     nationality: allowNull(countryCodeSchema),
     birthDate: allowNull(calendarDateSchema),
     expiresOn: allowNull(calendarDateSchema),
+    replaced: z.boolean().default(false),
     reminderDaysBefore: z.int().min(0).max(3660).default(DEFAULT_REMINDER_DAY_COUNT),
     recognizedText: longTextSchema,
   },

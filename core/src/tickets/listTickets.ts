@@ -1,5 +1,5 @@
 import type { CardData } from '../cards/cardTimes';
-import { isImageAttachment, type Attachment } from '../records/attachment';
+import { findOriginalFormat, isImageAttachment, type Attachment } from '../records/attachment';
 import type { Barcode, CardTraveler } from '../records/cardTraveler';
 
 /** One page of "Show ticket". It has a barcode, an attachment or both. */
@@ -36,6 +36,7 @@ export function listTickets(card: CardData): Ticket[] {
   }
   const otherTickets = attachments
     .filter(attachment => !tickets.some(ticket => ticket.attachment === attachment))
+    .filter(attachment => !findOriginalFormat(attachment))
     .filter(attachment => !(isPlaceBooking(card) && isImageAttachment(attachment)))
     .map(attachment => ({ id: attachment.mediaId, travelers: [], barcode: null, attachment }));
   return [...tickets, ...otherTickets];

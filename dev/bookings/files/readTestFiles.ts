@@ -7,8 +7,8 @@ import {
   type BookingImport,
 } from '@stopfolio/core/extraction/imports/readBookingFiles';
 import type { DecodedPage } from '@stopfolio/core/foundation/adapters/DocumentDecoder';
+import { wrapBytes } from '@stopfolio/core/media/wrapBytes';
 import { TextDecoder } from 'node:util';
-import { createMemoryFile } from '../../fakes/createMemoryFile';
 import { createFakeImageProcessor } from '../../fakes/fakeMedia';
 import { InMemoryFileStore } from '../../fakes/InMemoryFileStore';
 import { FILE_REFERENCE_DATE } from './textFileSamples';
@@ -51,7 +51,7 @@ export function readTestFiles(
   adapters: Partial<ImportAdapters> = {},
 ): Promise<BookingImport> {
   const files = contents.map((content, index) =>
-    createMemoryFile(`file${index + 1}`, new Uint8Array(Buffer.from(content))),
+    wrapBytes(`file${index + 1}`, new Uint8Array(Buffer.from(content))),
   );
   return readBookingFiles(files, {
     referenceDate: FILE_REFERENCE_DATE,

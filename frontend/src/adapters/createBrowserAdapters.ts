@@ -19,7 +19,7 @@ import {
   browserImageProcessor,
   findPdfDefect,
   LazyPdfViewer,
-  pickTripFile,
+  pickFiles,
 } from './media/browserMedia';
 import { observeIncomingFiles } from './media/observeIncomingFiles';
 import { createBrowserNotificationScheduler } from './notification/createBrowserNotificationScheduler';
@@ -53,7 +53,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     PdfViewer: LazyPdfViewer,
 
     subscribeToIncomingFiles: observeIncomingFiles(),
-    pickTripFile,
+    pickFiles,
     fileSharer: browserFileSharer,
     pdfWriter: browserPdfWriter,
     HtmlPreview: BrowserHtmlPreview,

@@ -1,8 +1,8 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import '@shopify/react-native-skia/jestSetup';
-import { createMemoryFile } from '../../../dev/fakes/createMemoryFile';
 import { detectPageCorners } from '@stopfolio/core/media/edges/detectPageCorners';
 import { importAttachment, storeImage } from '@stopfolio/core/media/importAttachment';
+import { wrapBytes } from '@stopfolio/core/media/wrapBytes';
 import { InMemoryFileStore } from '@stopfolio/dev/fakes/InMemoryFileStore';
 import {
   createBlankImage,
@@ -27,7 +27,7 @@ test('a GPS-tagged photo is stored upright and without metadata', async () => {
   const mediaFiles = new InMemoryFileStore();
   await importAttachment(
     { mediaFiles, imageProcessor },
-    createMemoryFile('view.jpg', await createTaggedPhoto()),
+    wrapBytes('view.jpg', await createTaggedPhoto()),
   );
   const expectedPhoto = { width: 200, height: 300, metadataKinds: [], isTopLeftRed: true };
   expect(await Promise.all([...mediaFiles.files.values()].map(describePhoto))).toEqual([

@@ -162,6 +162,33 @@ describe('the system’s file open', () => {
     expect(mockFiles.size).toBe(0);
   });
 
+  test('a share on Android brings its text or files, but no file of this app', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const uris = ['content://mail/1', 'content://mail/2?a=b&c', 'file:///app/stopfolio.db'];
+    uris.forEach(uri => mockFiles.set(uri.replace('file://', ''), uri));
+    const listener = createListener();
+    observeOpenedFiles()(listener);
+    await openUrl(`share:?${uris.map(uri => `uri=${encodeURIComponent(uri)}`).join('&')}`);
+    await openUrl(`share:?text=${encodeURIComponent('B&B + 1')}`);
+    platform.restore();
+    expect(
+      await Promise.all(
+        listener.onFiles.mock.calls.map(([files]) => Promise.all(files.map(consumeText))),
+      ),
+    ).toEqual([uris.slice(0, 2), ['B&B + 1']]);
+    expect(listener.onError).toHaveBeenCalledTimes(1);
+  });
+
+  test('a share on iOS empties the App Group’s Inbox', async () => {
+    const path = '/Shared/AppGroup/1F/Inbox/2A/a pass.pkpass';
+    mockFiles.set(path, 'PK');
+    const listener = createListener();
+    observeOpenedFiles()(listener);
+    await openUrl(`share:?uri=${encodeURIComponent(encodeURI(`file://${path}`))}`);
+    expect(listener.onFiles.mock.calls).toMatchObject([[[{ name: 'a pass.pkpass' }], 'system']]);
+    expect(mockFiles.has(path)).toBe(false);
+  });
+
   test('at warm start on Android, copies the content, ignores deep links and reports a failure', async () => {
     mockFiles.set('content://mail/attachments/17', 'PK');
     const listener = createListener();

@@ -62,10 +62,10 @@ export interface PlatformAdapters {
   /** Also reports the file that started the app. Returns the function that unsubscribes. */
   subscribeToIncomingFiles(listener: IncomingFileListener): () => void;
   /**
-   * Resolves to null when the user cancels. Null on phones, where a trip file arrives only by the
+   * Resolves to no files when the user cancels. Null on phones, where files arrive only by the
    * system's file open.
    */
-  pickTripFile: (() => Promise<IncomingFile | null>) | null;
+  pickFiles: ((options: { allowsMultiple: boolean }) => Promise<IncomingFile[]>) | null;
   fileSharer: FileSharer;
   pdfWriter: PdfWriter;
   /** Shows a print document. It runs no script and follows no link. */

@@ -38,6 +38,8 @@ export interface EditorFormState {
 
 export interface EditorForm<Values> extends EditorFormState {
   values: Values;
+  /** Unlike `values`, current after an `await`. */
+  getValues: () => Values;
   setValues: (patch: Partial<Values>) => void;
   /** Props for a field component. */
   bindField: <Name extends keyof Values & string>(
@@ -158,6 +160,7 @@ export function useEditorForm<Values extends object, Result>({
   const { values } = draft;
   return {
     values,
+    getValues: () => edit.draft.values,
     setValues,
     isDirty: hasChanges(draft),
     isSaving,

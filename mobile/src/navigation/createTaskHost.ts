@@ -2,6 +2,7 @@ import { appendToBatch } from '@stopfolio/core/exchange/incomingBatches';
 import type { Attachment } from '@stopfolio/core/records/attachment';
 import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
 import { v4 as createUuid } from 'uuid';
+import { queueBookingFiles } from '../features/bookings/bookingFileStore';
 import { getSnapshotSize } from '../features/maps/getSnapshotSize';
 import { MAP_ASPECT_RATIOS } from '../features/maps/mapTokens';
 import { showFileFailures } from '../features/media/fileErrorMessages';
@@ -23,6 +24,12 @@ export function createTaskHost(
       openTripFile(file) {
         setImportFile(file);
         navigation.navigate('ImportTrip');
+      },
+      openBookingFiles(files) {
+        const { tripId } = (navigation.getState()?.routes.at(-1)?.params ??
+          {}) as RootRouteParams['AddBooking'];
+        queueBookingFiles(files);
+        navigation.navigate('AddBooking', tripId ? { tripId } : {}, { pop: true, merge: true });
       },
       getActiveReceiver,
       requestDestination: attachments => requestDestination(store, navigation, attachments),

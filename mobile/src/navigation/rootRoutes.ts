@@ -93,9 +93,9 @@ export const ROOT_ROUTES: RouteTable<RootRouteParams> = {
     'import',
     async () => (await import('../screens/sharing/ImportTripScreen')).ImportTripScreen,
   ),
-  SmartPaste: defineRoute(
-    'trips/:tripId/paste',
-    async () => (await import('../screens/bookings/SmartPasteScreen')).SmartPasteScreen,
+  AddBooking: defineRoute(
+    'add-booking',
+    async () => (await import('../screens/bookings/AddBookingScreen')).AddBookingScreen,
   ),
 
   Settings: defineRoute(

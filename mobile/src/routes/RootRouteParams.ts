@@ -40,7 +40,7 @@ export type RootRouteParams = {
 
   ShareTrip: { tripId: string };
   ImportTrip: undefined;
-  SmartPaste: { tripId: string };
+  AddBooking: { tripId?: string };
 
   Settings: undefined;
   Privacy: undefined;

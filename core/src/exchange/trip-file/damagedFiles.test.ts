@@ -4,7 +4,7 @@ import { writeCompleteTrip } from '../../../../dev/testing/writeCompleteTrip';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { LIMITS } from '../../foundation/limits';
-import { createMemoryFile } from '../../../../dev/fakes/createMemoryFile';
+import { wrapBytes } from '../../media/wrapBytes';
 import { TripFileError } from './TripFileError';
 import { listZipEntries, readZipEntry } from './zip/readZip';
 import { ZipWriter } from './zip/ZipWriter';
@@ -129,7 +129,7 @@ test.each([
     'unreadableTripFile',
     () => declareSize(validBytes, 'records/1.jsonl', 100),
   ],
-  ['a newer version', 'newerTripFile', () => editManifest({ version: 2, scope: 'galaxy' })],
+  ['a newer version', 'newerTripFile', () => editManifest({ version: 99, scope: 'galaxy' })],
   [
     'a record type of a newer release',
     'newerTripFile',
@@ -265,7 +265,7 @@ test('writes and reads ZIP64 past 65,535 entries', async () => {
   }
   await writer.finishArchive();
   const bytes = new Uint8Array(Buffer.concat(chunks));
-  const file = createMemoryFile('archive', bytes);
+  const file = wrapBytes('archive', bytes);
   const lastEntry = (await listZipEntries(file))[65_999];
   expect(await readZipEntry(file, lastEntry)).toEqual(Uint8Array.of(65_999));
   expect(unzipSync(bytes, { filter: ({ name }) => name === '65999' })).toEqual({

@@ -38,7 +38,7 @@ export function selectRecordData<Type extends RecordType>(
 /** The attachments in any field of `record`. */
 export function listAttachments(
   record: FileRecord,
-): { mediaId: string; byteCount: number; name?: unknown }[] {
+): { mediaId: string; byteCount: number; name?: unknown; mimeType?: unknown }[] {
   return Object.values(record.data)
     .flat()
     .filter(

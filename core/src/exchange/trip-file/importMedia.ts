@@ -5,7 +5,8 @@ import { LIMITS } from '../../foundation/limits';
 import { detectFormat, isImageFormat } from '../../media/fileFormats';
 import { MediaError } from '../../media/MediaError';
 import { validateImage, validatePdf } from '../../media/validateMedia';
-import { listContentMediaIds } from './fileRecords';
+import { findOriginalFormat } from '../../records/attachment';
+import { listAttachments, listContentMediaIds } from './fileRecords';
 import type { OpenedTripFile } from './openTripFile';
 import { TripFileError } from './TripFileError';
 import { readZipEntry } from './zip/readZip';
@@ -27,12 +28,18 @@ export async function importMedia(
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
   const referencedIds = new Set(listContentMediaIds({ ...manifest, records }));
+  const originalIds = new Set(
+    records
+      .flatMap(listAttachments)
+      .filter(findOriginalFormat)
+      .map(({ mediaId }) => mediaId),
+  );
   const entries = [...mediaEntries].filter(([mediaId]) => referencedIds.has(mediaId));
   for (const [index, [mediaId, entry]] of entries.entries()) {
     const storedBytes = await mediaFiles.readFile(mediaId);
     if (storedBytes?.length !== entry.size || CRC32.buf(storedBytes) >>> 0 !== entry.checksum) {
       const bytes = await readZipEntry(file, entry).catch(ignoreDamage);
-      if (bytes && isValidMedia(bytes)) {
+      if (bytes && isValidMedia(bytes, originalIds.has(mediaId))) {
         const fileId = storedBytes ? createUuid() : mediaId;
         mediaImport.writtenIds.push(fileId);
         await mediaFiles.writeFile(fileId, bytes);
@@ -54,8 +61,11 @@ function ignoreDamage(error: unknown): null {
   throw error;
 }
 
-function isValidMedia(bytes: Uint8Array): boolean {
+function isValidMedia(bytes: Uint8Array, isBookingFile: boolean): boolean {
   const format = detectFormat(bytes);
+  if (isBookingFile && !isImageFormat(format)) {
+    return true;
+  }
   try {
     if (isImageFormat(format)) {
       validateImage(bytes, format);

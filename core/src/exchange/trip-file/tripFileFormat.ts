@@ -9,7 +9,7 @@ import { optionalStampsSchema } from '../../records/stamps';
 
 // docs/trip-file.md describes the format.
 
-export const TRIP_FILE_VERSION = 1;
+export const TRIP_FILE_VERSION = 2;
 export const TRIP_FILE_EXTENSION = 'stopfolio';
 export const TRIP_FILE_MIME_TYPE = 'application/vnd.stopfolio+zip';
 export const MANIFEST_ENTRY_NAME = 'manifest.json';

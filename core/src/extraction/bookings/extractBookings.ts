@@ -77,7 +77,7 @@ function extractSections(source: TokenizedText, context: ExtractionContext): Boo
   return bookings;
 }
 
-function assertTextLength(text: string): void {
+export function assertTextLength(text: string): void {
   const limit = LIMITS.longTextLength;
   if (text.length > limit) {
     throw new ValidationError([

@@ -11,8 +11,6 @@ import {
   type BookingKind,
   type FieldValue,
 } from './Booking';
-import { extractBookings } from './extractBookings';
-import type { ExtractionContext } from './ExtractionContext';
 
 export interface CardProposal {
   form: CardForm;
@@ -33,13 +31,6 @@ const CARD_KINDS: Record<BookingKind, Pick<CardForm, 'type' | 'transportMode'>> 
   restaurant: { type: 'restaurant', transportMode: null },
   event: { type: 'other', transportMode: null },
 };
-
-/** One form per booking in `text`, with `text` as its notes. Saving derives its day and stop. */
-export function proposeCards(text: string, context: ExtractionContext): CardProposal[] {
-  return extractBookings(text, context).map(booking =>
-    editProposal(proposeCard(booking, context.airports), { notes: text }),
-  );
-}
 
 export function proposeCard(booking: Booking, airports: AirportDirectory): CardProposal {
   return {

@@ -4,7 +4,7 @@ import type { BookingFormat } from './model/FoundBooking';
 import { openPassArchive } from './pass/passArchive';
 import { findUtf16Encoding } from './values/findUtf16Encoding';
 
-const SAMPLE_BYTE_COUNT = 16_384;
+export const SAMPLE_BYTE_COUNT = 16_384;
 /** Control characters that no text has. Escape is used by ISO-2022-JP. */
 // eslint-disable-next-line no-control-regex
 const BINARY_PATTERN = /[\0-\x08\x10-\x19]/;

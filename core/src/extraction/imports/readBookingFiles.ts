@@ -5,7 +5,7 @@ import { consumeFile } from '../../media/importAttachment';
 import type { Barcode } from '../../records/cardTraveler';
 import { loadExtractionContext } from '../bookings/ExtractionContext';
 import { createImportedCards, type ImportedCard } from './createImportedCards';
-import { FileReading, type ImportProblem } from './FileReading';
+import { FileReading, type BaseContext, type ImportProblem } from './FileReading';
 import { mergeDuplicateLists } from './merge/mergeBookingLists';
 import type { ImportOptions } from './model/BookingReader';
 import type { FoundBooking, OriginalFile } from './model/FoundBooking';
@@ -37,12 +37,7 @@ export async function readBookingFiles(
       `files.length (${files.length}) exceeds the limit (${LIMITS.importFileCount})`,
     );
   }
-  const [extractionContext, cities] = await Promise.all([
-    loadExtractionContext(options.referenceDate, options.stopNames),
-    loadCityDirectory(),
-    options.adapters.loadTextDecoding?.(),
-  ]);
-  const context = { ...options, ...extractionContext, cities };
+  const context = await loadReaderContext(options);
   const result: Omit<BookingImport, 'cards'> = {
     filesWithoutBookings: [],
     problems: [],
@@ -70,4 +65,13 @@ export async function readBookingFiles(
     ...result,
     cards: createImportedCards(mergeDuplicateLists(bookingLists), context.airports),
   };
+}
+
+export async function loadReaderContext(options: ImportOptions): Promise<BaseContext> {
+  const [extractionContext, cities] = await Promise.all([
+    loadExtractionContext(options.referenceDate, options.stopNames),
+    loadCityDirectory(),
+    options.adapters.loadTextDecoding?.(),
+  ]);
+  return { ...options, ...extractionContext, cities };
 }

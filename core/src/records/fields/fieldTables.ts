@@ -35,6 +35,7 @@ export const FIELD_TABLES = {
     nationality: { kind: 'country' },
     birthDate: { kind: 'date' },
     expiresOn: { kind: 'date' },
+    replaced: { kind: 'boolean' },
     reminderDaysBefore: { kind: 'integer' },
     recognizedText: { kind: 'text' },
   },

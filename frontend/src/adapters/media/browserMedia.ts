@@ -27,6 +27,10 @@ export const LazyPdfViewer = createLazyComponent(
 );
 
 /** Any name is accepted, because mail and chat apps rename attachments. */
-export async function pickTripFile(): Promise<IncomingFile | null> {
-  return (await pickBrowserFiles({ accept: '', multiple: false }))[0] ?? null;
+export function pickFiles({
+  allowsMultiple,
+}: {
+  allowsMultiple: boolean;
+}): Promise<IncomingFile[]> {
+  return pickBrowserFiles({ accept: '', multiple: allowsMultiple });
 }

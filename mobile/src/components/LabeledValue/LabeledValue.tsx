@@ -1,6 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../theme/palettes';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
@@ -14,6 +15,7 @@ export interface LabeledValueProps {
   /** Nothing is rendered when it is empty. */
   value: string;
   variant?: TextVariant;
+  color?: ColorName;
   /** Adds a button with this label, which copies `value`. */
   copyLabel?: string;
   /** Makes the value a link. */
@@ -24,6 +26,7 @@ export function LabeledValue({
   label,
   value,
   variant = 'input',
+  color,
   copyLabel,
   url,
 }: LabeledValueProps): ReactNode {
@@ -35,7 +38,10 @@ export function LabeledValue({
   const texts = (
     <>
       <AppText variant="help">{label}</AppText>
-      <AppText variant={variant} color={url ? 'accentText' : undefined} selectable={!url}>
+      <AppText
+        variant={variant}
+        color={color ?? (url ? 'accentText' : undefined)}
+        selectable={!url}>
         {value}
       </AppText>
     </>

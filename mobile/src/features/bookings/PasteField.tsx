@@ -52,5 +52,5 @@ export function PasteField(fieldProps: Omit<FieldProps<string>, 'label'>): React
 }
 
 const styles = StyleSheet.create({
-  input: { height: sizes.multilineInput * 2.5 },
+  input: { height: sizes.multilineInput * 1.75 },
 });

@@ -1,87 +1,118 @@
-import { editProposal } from '@stopfolio/core/extraction/bookings/proposeCards';
-import { findCardIssues } from '@stopfolio/core/cards/saveCard';
-import type { Stop, Trip } from '@stopfolio/core/records/recordTypes';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { BookingProposal } from '@stopfolio/core/extraction/review/BookingProposal';
+import { planTrip } from '@stopfolio/core/extraction/review/planTrip';
+import { getStopKey } from '@stopfolio/core/extraction/review/proposeStops';
+import { sortTrips } from '@stopfolio/core/records/tripProgress';
+import { sortStops } from '@stopfolio/core/trips/stopOrder';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipField } from '../../components/ChipField';
-import { Notice } from '../../components/Notice';
+import { LoadingState } from '../../components/LoadingState';
 import { Panel } from '../../components/Panel';
-import { PillButton } from '../../components/PillButton';
-import { useErrorMessages } from '../../hooks/useErrorMessages';
-import { CardFields } from '../cards/editor/CardFields';
-import { UncertainFieldsNotice } from './UncertainFieldsNotice';
-import type { SmartPasteValues } from './useSmartPasteForm';
+import { SelectField } from '../../components/SelectField';
+import { SwitchRow } from '../../components/SwitchRow';
+import { TextField } from '../../components/TextField';
+import { useToday } from '../../hooks/useCurrentTime';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePlaceDirectory } from '../../hooks/usePlaceDirectory';
+import { useRecords } from '../../hooks/useStoreQuery';
+import { ProposalTicket } from './ProposalTicket';
+import type { BookingForm } from './useBookingForm';
+
+const NEW_TRIP = 'new';
 
 export interface ProposalReviewProps {
-  trip: Trip;
-  stops: Stop[];
-  values: SmartPasteValues;
-  showsErrors: boolean;
-  onChange: (patch: Partial<SmartPasteValues>) => void;
+  tripId: string | null;
+  proposals: BookingProposal[];
+  bookingForm: BookingForm;
 }
 
-export function ProposalReview({
-  trip,
-  stops,
-  values,
-  showsErrors,
-  onChange,
-}: ProposalReviewProps): ReactNode {
-  const { t } = useTranslation('bookings');
-  const { describeIssue } = useErrorMessages('cards');
-  const { proposals, selectedIndex, isRecognized } = values;
-  const selected = proposals[selectedIndex];
-  if (!selected) {
-    return null;
+/** The proposals of one trip as tickets, then that trip and the stops that it lacks. */
+export function ProposalReview({ tripId, proposals, bookingForm }: ProposalReviewProps): ReactNode {
+  const { t } = useTranslation(['bookings', 'fields']);
+  const { formatDateRange } = useFormatters();
+  const today = useToday();
+  const trips = useRecords('trip');
+  const stops = useRecords('stop', tripId);
+  const places = usePlaceDirectory();
+  if (!trips || !stops || !places) {
+    return <LoadingState />;
   }
-  const issues = showsErrors ? findCardIssues(selected.form, stops) : [];
+  const { form, editedId, setEditedId } = bookingForm;
+  const { tripName, skippedStopKeys } = form.values;
+  const trip = trips.find(({ id }) => id === tripId) ?? null;
+  const plan = planTrip(proposals, { trip, stops, places, today });
+  const newProposals = proposals.filter(({ existing }) => !existing);
+  const replaceProposals = (
+    replaced: BookingProposal[],
+    getReplacement: (proposal: BookingProposal) => BookingProposal | null,
+  ): void =>
+    form.setValues({
+      proposals: bookingForm.proposals.flatMap(proposal =>
+        replaced.includes(proposal) ? (getReplacement(proposal) ?? []) : proposal,
+      ),
+    });
   return (
     <>
-      <Notice
-        tone={isRecognized ? 'accent' : 'warning'}
-        icon={isRecognized ? Sparkles : undefined}
-        message={isRecognized ? t('found', { count: proposals.length }) : t('notFound')}
-        action={{ label: t('editText'), onPress: () => onChange({ proposals: [] }) }}
-      />
-      {proposals.length > 1 && (
+      {newProposals.length > 0 && (
         <Panel>
-          <ChipField
-            label={t('proposals')}
-            options={proposals.map(({ form }, index) => ({
-              value: String(index),
-              label: `${index + 1}. ${form.title}`,
-            }))}
-            value={String(selectedIndex)}
-            onChange={index => onChange({ selectedIndex: Number(index) })}
-          />
-          <PillButton
-            variant="text"
-            label={t('leaveOut')}
-            onPress={() =>
-              onChange({
-                proposals: proposals.filter((_, index) => index !== selectedIndex),
-                selectedIndex: 0,
-              })
+          <SelectField
+            label={t('trip')}
+            options={[
+              ...sortTrips(trips, today).map(({ id, data }) => ({
+                value: id,
+                label: data.name,
+                caption: formatDateRange(data.startDate, data.endDate),
+              })),
+              { value: NEW_TRIP, label: t('newTrip') },
+            ]}
+            value={trip?.id ?? NEW_TRIP}
+            onChange={id =>
+              replaceProposals(newProposals, proposal => ({
+                ...proposal,
+                tripId: id === NEW_TRIP ? null : id,
+              }))
             }
           />
+          {!trip && (
+            <TextField
+              label={t('fields:trip.name')}
+              help={formatDateRange(plan.startDate, plan.endDate)}
+              value={tripName ?? plan.name}
+              onChange={name => form.setValues({ tripName: name })}
+            />
+          )}
+          {plan.missingStops.map(stop => {
+            const key = getStopKey(stop);
+            return (
+              <SwitchRow
+                key={key}
+                title={t('addStop', { name: stop.name })}
+                caption={formatDateRange(stop.arrive, stop.depart, 'short')}
+                value={!skippedStopKeys.includes(key)}
+                onChange={isAdded =>
+                  form.setValues({
+                    skippedStopKeys: isAdded
+                      ? skippedStopKeys.filter(other => other !== key)
+                      : [...skippedStopKeys, key],
+                  })
+                }
+              />
+            );
+          })}
         </Panel>
       )}
-      <UncertainFieldsNotice proposal={selected} />
-      <CardFields
-        key={`${selectedIndex}/${proposals.length}`}
-        range={trip.data}
-        stops={stops}
-        values={selected.form}
-        getError={field => issues.filter(issue => issue.field === field).map(describeIssue)[0]}
-        onChange={patch =>
-          onChange({
-            proposals: proposals.map((proposal, index) =>
-              index === selectedIndex ? editProposal(proposal, patch) : proposal,
-            ),
-          })
-        }
-      />
+      {proposals.map(proposal => (
+        <ProposalTicket
+          key={proposal.id}
+          proposal={proposal}
+          range={plan}
+          stops={sortStops(stops)}
+          places={places}
+          isEdited={proposal.id === editedId}
+          showsErrors={form.failedSaveCount > 0}
+          onToggleEditing={() => setEditedId(proposal.id === editedId ? null : proposal.id)}
+          onChange={replacement => replaceProposals([proposal], () => replacement)}
+        />
+      ))}
     </>
   );
 }

@@ -27,6 +27,7 @@ import type { ColorName } from '../../theme/palettes';
 import { sizes, spacing, type TextVariant } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { getCardIcon } from '../records/cardIcons';
+import { useValueColor } from '../records/UncertainFieldsContext';
 import { useCardFormatters } from './useCardFormatters';
 import { useIsCompact } from './useIsCompact';
 
@@ -89,6 +90,7 @@ interface EndpointProps extends CardSpanProps {
 function StayEndpoint({ card, endpoint, align, isDetailed }: EndpointProps): ReactNode {
   const { formatDate, formatTime } = useFormatters();
   const { getEndpointLabel } = useCardFormatters();
+  const getColor = useValueColor();
   const localDateTime = getLocalEndpoint(card, endpoint);
   const time = getTimePart(localDateTime);
   return (
@@ -96,11 +98,16 @@ function StayEndpoint({ card, endpoint, align, isDetailed }: EndpointProps): Rea
       align={align}
       lines={[
         ['help', getEndpointLabel(card, endpoint)],
-        [isDetailed ? 'title' : 'heading', localDateTime && formatDate(localDateTime, 'short')],
+        [
+          isDetailed ? 'title' : 'heading',
+          localDateTime && formatDate(localDateTime, 'short'),
+          getColor(`${endpoint}Date`),
+        ],
         [
           'caption',
           localDateTime &&
             `${formatDate(localDateTime, 'weekdayOnly')} ${time ? formatTime(time) : ''}`.trim(),
+          getColor(`${endpoint}Time`),
         ],
       ]}
     />
@@ -112,6 +119,8 @@ function RouteEndpoint({ card, endpoint, align, isDetailed }: EndpointProps): Re
   const { formatDate, formatTime } = useFormatters();
   const { getEndpointLabel, formatDayOffset } = useCardFormatters();
   const isCompact = useIsCompact();
+  const getColor = useValueColor();
+  const placeColor = getColor(LOCATION_FIELDS[endpoint], `${LOCATION_FIELDS[endpoint]}Code`);
   const name = card[LOCATION_FIELDS[endpoint]];
   const code = card[`${LOCATION_FIELDS[endpoint]}Code`];
   const localDateTime = getLocalEndpoint(card, endpoint);
@@ -123,11 +132,15 @@ function RouteEndpoint({ card, endpoint, align, isDetailed }: EndpointProps): Re
     <TextStack
       align={align}
       lines={[
-        [isDetailed && !isCompact ? 'display' : 'keyFigure', code],
+        [isDetailed && !isCompact ? 'display' : 'keyFigure', code, placeColor],
         ['help', code ? name !== code && name : getEndpointLabel(card, endpoint)],
-        [code ? 'code' : 'heading', time && formatTime(time)],
-        ['label', !code && name],
-        ['caption', localDateTime && formatDate(localDateTime, 'weekday')],
+        [code ? 'code' : 'heading', time && formatTime(time), getColor(`${endpoint}Time`)],
+        ['label', !code && name, placeColor],
+        [
+          'caption',
+          localDateTime && formatDate(localDateTime, 'weekday'),
+          getColor(`${endpoint}Date`),
+        ],
         ['badge', endpoint === 'end' && isJourney(card) && formatDayOffset(card), 'warningText'],
         [
           'help',

@@ -6,13 +6,18 @@ import {
   type DocumentInput,
 } from '@stopfolio/core/documents/saveDocument';
 import type { TravelDocument } from '@stopfolio/core/records/recordTypes';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BirthDateField } from '../../components/BirthDateField';
 import { ChipField } from '../../components/ChipField';
+import { CountryField } from '../../components/CountryField';
 import { DateField } from '../../components/DateField';
 import { EditorScreen } from '../../components/EditorScreen';
+import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { SelectField } from '../../components/SelectField';
+import { SwitchRow } from '../../components/SwitchRow';
 import { TextField } from '../../components/TextField';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useRecords } from '../../hooks/useStoreQuery';
@@ -22,6 +27,7 @@ import { useNotificationPermission } from '../notifications/useNotificationPermi
 import { PlainFieldInputs } from '../records/PlainFieldInputs';
 import { DOCUMENT_ICONS } from './documentIcons';
 import { MaskedNumber } from './MaskedNumber';
+import { usePassportReading } from './usePassportReading';
 
 export interface DocumentFormProps {
   draftKey: string;
@@ -58,6 +64,7 @@ export function DocumentForm({
     },
   });
   const { values, bindField, setValues } = form;
+  const passportStatus = usePassportReading(form, document?.data.pages ?? []);
 
   function changeKind(kind: DocumentKind): void {
     const hasOwnTitle =
@@ -85,7 +92,31 @@ export function DocumentForm({
         <PlainFieldInputs type="document" section="heading" bindField={bindField} />
       </Panel>
       <AttachmentsField subject="document" {...bindField('pages')} />
+      {passportStatus && (
+        <Notice tone="accent" icon={ScanLine} message={t(`editor.passport.${passportStatus}`)} />
+      )}
       <Panel>
+        {values.kind !== 'receipt' && (
+          <TextField
+            label={t('fields:document.holder')}
+            autoCapitalize="words"
+            {...bindField('holder')}
+          />
+        )}
+        {values.kind === 'passport' && (
+          <>
+            <CountryField
+              label={t('fields:document.nationality')}
+              {...bindField('nationality')}
+              onClear={() => setValues({ nationality: null })}
+            />
+            <BirthDateField
+              label={t('fields:document.birthDate')}
+              {...bindField('birthDate')}
+              onClear={() => setValues({ birthDate: null })}
+            />
+          </>
+        )}
         {values.number && !isNumberRevealed ? (
           <MaskedNumber revealedNumber={null} onPress={() => setIsNumberRevealed(true)} />
         ) : (
@@ -132,6 +163,13 @@ export function DocumentForm({
             setValues({ tripId: tripId === ALL_TRIPS ? null : tripId });
           }}
         />
+        {document?.data.expiresOn ? (
+          <SwitchRow
+            title={t('fields:document.replaced')}
+            description={t('editor.replacedHelp')}
+            {...bindField('replaced')}
+          />
+        ) : null}
       </Panel>
     </EditorScreen>
   );

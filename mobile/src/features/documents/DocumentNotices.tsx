@@ -1,4 +1,5 @@
-import { listPassportWarnings } from '@stopfolio/core/documents/documentExpiry';
+import { listDocumentWarnings } from '@stopfolio/core/documents/documentExpiry';
+import { setDocumentReplaced } from '@stopfolio/core/documents/saveDocument';
 import type { TravelDocument, Trip } from '@stopfolio/core/records/recordTypes';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
@@ -6,7 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/Column';
 import { Notice } from '../../components/Notice';
+import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
+import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme/tokens';
 import { useNotificationPermission } from '../notifications/useNotificationPermission';
 
@@ -17,10 +21,18 @@ export interface DocumentNoticesProps {
 }
 
 export function DocumentNotices({ trip, documents, today }: DocumentNoticesProps): ReactNode {
-  const { t } = useTranslation('documents');
+  const { t } = useTranslation(['documents', 'common']);
   const { formatDate } = useFormatters();
   const { permission, grantAction } = useNotificationPermission();
-  const warnings = trip ? listPassportWarnings(trip, documents, today) : [];
+  const { store } = useServices();
+  const setReplaced = useAction(async (documentId: string, replaced: boolean) => {
+    await setDocumentReplaced(store, documentId, replaced);
+    if (replaced) {
+      const action = { label: t('common:undo'), onPress: () => setReplaced(documentId, false) };
+      showSnackbar({ text: t('tripWarning.replaced'), action });
+    }
+  });
+  const warnings = trip ? listDocumentWarnings(trip, documents, today) : [];
   const offersReminders =
     permission === 'undetermined' && documents.some(({ data }) => (data.expiresOn ?? '') > today);
   if (warnings.length === 0 && !offersReminders) {
@@ -28,12 +40,20 @@ export function DocumentNotices({ trip, documents, today }: DocumentNoticesProps
   }
   return (
     <Column gap="sm" style={styles.notices}>
-      {warnings.map(({ passport, expiresOn, reason }) => (
+      {warnings.map(({ document, expiresOn, reason, hasSuccessor }) => (
         <Notice
-          key={passport.id}
+          key={document.id}
+          action={
+            hasSuccessor
+              ? {
+                  label: t('tripWarning.markReplaced'),
+                  onPress: () => setReplaced(document.id, true),
+                }
+              : undefined
+          }
           tone="warning"
-          message={t(`passportWarning.${reason}`, {
-            title: passport.data.title,
+          message={t(`tripWarning.${reason}`, {
+            title: document.data.title,
             date: formatDate(expiresOn),
           })}
         />

@@ -21,6 +21,7 @@ export function DocumentRow({ document, today }: DocumentRowProps): ReactNode {
   const { kind, title, pages } = document.data;
   const captionParts = [
     t(`kinds.${kind}`),
+    document.data.holder,
     pages.length > 0 && t('list.fileCount', { count: pages.length }),
   ];
   return (

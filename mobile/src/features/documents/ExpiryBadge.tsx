@@ -12,7 +12,12 @@ export interface ExpiryBadgeProps {
   today: string;
 }
 
-const STATUS_TONES = { valid: 'neutral', expiring: 'warning', expired: 'danger' } as const;
+const STATUS_TONES = {
+  valid: 'neutral',
+  replaced: 'neutral',
+  expiring: 'warning',
+  expired: 'danger',
+} as const;
 
 export function ExpiryBadge({ document, today }: ExpiryBadgeProps): ReactNode {
   const { t } = useTranslation('documents');
@@ -26,7 +31,7 @@ export function ExpiryBadge({ document, today }: ExpiryBadgeProps): ReactNode {
     <Row>
       <StatusBadge
         tone={STATUS_TONES[status]}
-        icon={status === 'valid' ? undefined : CircleAlert}
+        icon={STATUS_TONES[status] === 'neutral' ? undefined : CircleAlert}
         label={t(`expiry.${status}`, { count: remainingDayCount, date: formatDate(expiresOn) })}
       />
     </Row>

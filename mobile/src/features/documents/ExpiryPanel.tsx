@@ -40,7 +40,9 @@ export function ExpiryPanel({ document }: ExpiryPanelProps): ReactNode {
             {expiry.status !== 'valid' && <ExpiryBadge document={document} today={today} />}
           </Row>
         </FieldFrame>
-        {expiry.status !== 'expired' && <ReminderNotice document={document} />}
+        {expiry.status !== 'expired' && !document.data.replaced && (
+          <ReminderNotice document={document} />
+        )}
       </Panel>
     )
   );

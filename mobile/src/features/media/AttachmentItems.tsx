@@ -1,4 +1,5 @@
 import {
+  findOriginalFormat,
   isImageAttachment,
   UNKNOWN_MIME_TYPE,
   type Attachment,
@@ -15,6 +16,7 @@ import { Row } from '../../components/Row';
 import { useFormatters } from '../../hooks/useFormatters';
 import { sizes, spacing } from '../../theme/tokens';
 import { ImageViewerModal } from './ImageViewerModal';
+import { OriginalViewerModal } from './OriginalViewerModal';
 import { PdfViewerModal } from './PdfViewerModal';
 import { Thumbnail } from './Thumbnail';
 
@@ -23,7 +25,7 @@ export interface AttachmentItemsProps {
   onRemove?: (attachment: Attachment) => void;
 }
 
-/** Photos as thumbnails and PDFs as rows. A press opens the full-screen viewer. */
+/** Photos as thumbnails and other files as rows. A press opens the full-screen viewer. */
 export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps): ReactNode {
   const { t } = useTranslation('media');
   const { formatByteCount } = useFormatters();
@@ -32,10 +34,14 @@ export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps)
     return null;
   }
   const images = attachments.filter(isImageAttachment);
-  const pdfs = attachments.filter(({ mimeType }) => mimeType === 'application/pdf');
+  const files = attachments.filter(
+    file => file.mimeType === 'application/pdf' || findOriginalFormat(file),
+  );
   const unknownFiles = attachments.filter(({ mimeType }) => mimeType === UNKNOWN_MIME_TYPE);
   const openedImage = images.find(({ mediaId }) => mediaId === openedMediaId);
-  const openedPdf = pdfs.find(({ mediaId }) => mediaId === openedMediaId);
+  const openedFile = files.find(({ mediaId }) => mediaId === openedMediaId);
+  const openedFormat = openedFile && findOriginalFormat(openedFile);
+  const closeViewer = (): void => setOpenedMediaId(undefined);
 
   const renderRemoveButton = (attachment: Attachment, name: string): ReactNode =>
     onRemove && (
@@ -66,18 +72,23 @@ export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps)
           })}
         </Row>
       )}
-      {pdfs.map(pdf => {
-        const name = pdf.name || t('attachment.pdf');
+      {files.map(file => {
+        const format = findOriginalFormat(file);
+        const name = format ? t('original.title') : file.name || t('attachment.pdf');
         return (
           <ListRow
-            key={pdf.mediaId}
+            key={file.mediaId}
             icon={FileText}
             title={name}
-            caption={formatByteCount(pdf.byteCount)}
+            caption={
+              format
+                ? file.name || t(`original.formats.${format}`)
+                : formatByteCount(file.byteCount)
+            }
             aria-label={t('attachment.open', { name })}
             trailing={onRemove && null}
-            action={renderRemoveButton(pdf, name)}
-            onPress={() => setOpenedMediaId(pdf.mediaId)}
+            action={renderRemoveButton(file, name)}
+            onPress={() => setOpenedMediaId(file.mediaId)}
           />
         );
       })}
@@ -97,9 +108,16 @@ export function AttachmentItems({ attachments, onRemove }: AttachmentItemsProps)
       {openedImage && (
         <ImageViewerModal images={images} image={openedImage} onChange={setOpenedMediaId} />
       )}
-      {openedPdf && (
-        <PdfViewerModal attachment={openedPdf} onClose={() => setOpenedMediaId(undefined)} />
-      )}
+      {openedFile &&
+        (openedFormat ? (
+          <OriginalViewerModal
+            attachment={openedFile}
+            format={openedFormat}
+            onClose={closeViewer}
+          />
+        ) : (
+          <PdfViewerModal attachment={openedFile} onClose={closeViewer} />
+        ))}
     </Column>
   );
 }

@@ -6,7 +6,7 @@ import { i18n } from '../../i18n/i18n';
 
 const MAX_SHOWN_ERROR_COUNT = 3;
 
-export function describeFileError({ name }: IncomingFile, error: unknown): string {
+export function describeFileError({ name }: Pick<IncomingFile, 'name'>, error: unknown): string {
   const message = createErrorMessages('media').describeError(error);
   return name ? i18n.t('media:fileError', { name, message }) : message;
 }

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { LabeledValue } from '../../components/LabeledValue';
 import { getFieldLabel } from '../../i18n/getFieldLabel';
 import type { TextVariant } from '../../theme/tokens';
+import { useValueColor } from './UncertainFieldsContext';
 
 interface Presentation {
   variant?: TextVariant;
@@ -34,8 +35,10 @@ export function PlainFieldValue<Type extends RecordType>({
   field: { name, kind, value, isCopyable },
   variant = PRESENTATIONS[kind].variant,
 }: PlainFieldValueProps<Type>): ReactNode {
+  const getColor = useValueColor();
   return (
     <LabeledValue
+      color={getColor(name)}
       variant={variant}
       label={getFieldLabel(type, name, data)}
       value={value}

@@ -10,6 +10,7 @@ import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { StatusBadge } from '../../components/StatusBadge';
 import { useProAccess } from '../pro/useProAccess';
+import { CalendarExportRow } from './CalendarExportRow';
 import { ReportPreview, type ReportFormat } from './reports/ReportPreview';
 
 const FORMAT_ICONS = { text: MessageSquareText, itinerary: Printer, expenses: ReceiptText };
@@ -45,6 +46,7 @@ export function ReportSection({ trip, hasExpenses }: ReportSectionProps): ReactN
             }
           />
         ))}
+        <CalendarExportRow trip={trip} />
       </Panel>
       {openFormat && (
         <ReportPreview trip={trip} format={openFormat} onClose={() => setOpenFormat(null)} />

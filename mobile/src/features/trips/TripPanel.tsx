@@ -17,7 +17,7 @@ import { useAppNavigation } from '../../routes/useAppNavigation';
 import { sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { OfflineReadiness } from './OfflineReadiness';
-import { PassportWarningBadge } from '../documents/PassportWarningBadge';
+import { DocumentWarningBadge } from '../documents/DocumentWarningBadge';
 import { RouteCover } from '../maps/RouteCover';
 import { MediaImage } from '../media/MediaImage';
 import { useStops } from '../stops/useStops';
@@ -68,7 +68,7 @@ export function TripPanel({ trip, phase }: TripPanelProps): ReactNode {
         ) : null}
         <Row wraps gap="xs">
           {phase !== 'past' && nextStop && <CurrentWeatherBadge stop={nextStop} />}
-          {phase !== 'past' && <PassportWarningBadge trip={trip} />}
+          {phase !== 'past' && <DocumentWarningBadge trip={trip} />}
           {trip.data.copiedAt ? <StatusBadge label={t('import.copyLabel')} tone="neutral" /> : null}
           <ConflictBadge recordId={trip.id} />
           <OfflineReadiness tripId={trip.id} />

@@ -1,7 +1,7 @@
 export const cards = {
   add: 'Add card',
   addOnDay: 'Add a card on {{date}}',
-  paste: 'Paste',
+  addBooking: 'Add booking',
   grouping: { label: 'Group cards by', type: 'Type', day: 'Day' },
   filter: { label: 'Show cards of type', all: 'All' },
   empty: {

@@ -26,10 +26,13 @@ export const documents = {
     expiring_zero: 'Expires today',
     expiring_one: 'Expires tomorrow',
     expiring_other: 'Expires in {{count}} days',
+    replaced: 'Replaced',
     valid: 'Valid until {{date}}',
   },
-  passportWarning: {
-    badge: 'Check passport',
+  tripWarning: {
+    badges: { passport: 'Check passport', visa: 'Check visa', insurance: 'Check insurance' },
+    markReplaced: 'Mark as replaced',
+    replaced: 'Marked as replaced',
     beforeTripEnd: '“{{title}}” is only valid until {{date}}, before this trip ends.',
     withinSixMonths:
       '“{{title}}” expires on {{date}}, less than six months after this trip ends. Many countries ask for six months.',
@@ -37,6 +40,11 @@ export const documents = {
   editor: {
     newTitle: 'New document',
     editTitle: 'Edit document',
+    passport: {
+      reading: 'Reading the passport on this device…',
+      filled: 'Empty fields were filled in from the picture. Check the spelling of the name.',
+    },
+    replacedHelp: 'It stays here, with no warnings or reminders.',
     numberHelp: 'Hidden until you tap it.',
     allTrips: 'All trips',
     noExpiry: 'None',

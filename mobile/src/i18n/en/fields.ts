@@ -72,6 +72,7 @@ export const fields = {
     nationality: 'Nationality',
     birthDate: 'Date of birth',
     expiresOn: 'Expiry date',
+    replaced: 'Replaced by a newer one',
     reminderDaysBefore: 'Reminder',
     recognizedText: 'Receipt text',
   },

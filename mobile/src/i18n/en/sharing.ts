@@ -49,6 +49,7 @@ export const sharing = {
       title: 'Expense report PDF',
       description: 'Every expense, with numbered receipts.',
     },
+    calendar: { title: 'Calendar file', description: 'Every dated card, for any calendar app.' },
     pro: 'Pro',
     sendText: 'Share text',
     copyText: 'Copy text',

@@ -67,14 +67,14 @@ interface CardEditorProps {
 function CardEditor({ trip, stops, card, sourceCardId, initialData }: CardEditorProps): ReactNode {
   const { t } = useTranslation('cards');
   const navigation = useAppNavigation();
-  const { questionSheet, submitCards } = useSubmitCards(trip);
+  const { questionSheet, submitCards } = useSubmitCards();
   const [initialValues] = useState(() => createCardForm(initialData, stops));
   const form = useEditorForm({
     draftKey: card ? `card:${card.id}` : `card:new:${sourceCardId ?? trip.id}`,
     initialValues,
     base: card,
     errorNamespace: 'cards',
-    save: (values, base) => submitCards([{ form: values, base, sourceCardId }]),
+    save: (values, base) => submitCards(trip, [{ form: values, base, sourceCardId }]),
     onSaved: ([savedCard]) => {
       navigation.goBack();
       if (savedCard && !card) {

@@ -13,6 +13,7 @@ import { RecordPlaceholder } from '../../components/RecordPlaceholder';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useCaptureFlow } from '../../features/capture/useCaptureFlow';
 import { TicketViewer } from '../../features/cards/ticket/TicketViewer';
+import { useAttachedBarcodes } from '../../features/cards/ticket/useAttachedBarcodes';
 import { useFlightStatusFinder } from '../../features/flights/useFlightStatusFinder';
 import { ImportProgress } from '../../features/media/ImportProgress';
 import { useIncomingFiles } from '../../features/media/useIncomingFiles';
@@ -34,6 +35,7 @@ function CardTickets({ card }: { card: Card }): ReactNode {
   const { store } = useServices();
   const navigation = useAppNavigation();
   const status = useFlightStatusFinder()(card.data);
+  const ticketCard = useAttachedBarcodes(applyFlightStatus(card, status));
   const capture = useCaptureFlow({
     subject: 'photo',
     allowsPdf: true,
@@ -65,11 +67,7 @@ function CardTickets({ card }: { card: Card }): ReactNode {
   );
   return (
     <>
-      <TicketViewer
-        card={applyFlightStatus(card, status)}
-        emptyState={emptyState}
-        onClose={navigation.goBack}
-      />
+      <TicketViewer card={ticketCard} emptyState={emptyState} onClose={navigation.goBack} />
       {capture.overlay}
     </>
   );

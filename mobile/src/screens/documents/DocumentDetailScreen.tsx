@@ -1,4 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { findCountry } from '@stopfolio/core/foundation/regions/regions';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -6,6 +7,8 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LabeledValue } from '../../components/LabeledValue';
+import { useFormatters } from '../../hooks/useFormatters';
 import { subscribeToAppState } from '../../services/appState';
 import { IconButton } from '../../components/IconButton';
 import { Panel } from '../../components/Panel';
@@ -27,15 +30,16 @@ export interface DocumentDetailScreenProps {
 }
 
 export function DocumentDetailScreen({ documentId }: DocumentDetailScreenProps): ReactNode {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation(['documents', 'common', 'fields']);
   const navigation = useAppNavigation();
+  const { formatDate } = useFormatters();
   const deleteWithUndo = useDeleteWithUndo();
   const document = useRecord('document', documentId);
   const trip = useRecord('trip', document?.data.tripId);
   if (!document) {
     return <RecordPlaceholder isMissing={document === null} />;
   }
-  const { tripId, kind, title, pages, number } = document.data;
+  const { tripId, kind, title, pages, number, holder, nationality, birthDate } = document.data;
   const openEditor = (): void => navigation.navigate('DocumentEditor', { documentId });
 
   return (
@@ -59,6 +63,15 @@ export function DocumentDetailScreen({ documentId }: DocumentDetailScreenProps):
               onPress={openEditor}
             />
           )}
+          <LabeledValue label={t('fields:document.holder')} value={holder} />
+          <LabeledValue
+            label={t('fields:document.nationality')}
+            value={findCountry(nationality)?.name ?? ''}
+          />
+          <LabeledValue
+            label={t('fields:document.birthDate')}
+            value={birthDate ? formatDate(birthDate) : ''}
+          />
           {number ? <DocumentNumber number={number} /> : null}
         </Panel>
         <ExpiryPanel document={document} />

@@ -4,9 +4,11 @@ import {
   type AttachmentOwner,
 } from '@stopfolio/core/documents/attachToRecord';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
+import { wrapBytes } from '@stopfolio/core/media/wrapBytes';
 import { sortTrips } from '@stopfolio/core/records/tripProgress';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,6 +17,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { LoadingState } from '../../components/LoadingState';
 import { Panel } from '../../components/Panel';
+import { queueBookingFiles } from '../../features/bookings/bookingFileStore';
 import { RecordRow } from '../../features/records/RecordRow';
 import { Screen } from '../../components/Screen';
 import { SelectField } from '../../components/SelectField';
@@ -43,7 +46,7 @@ export function FileDestinationScreen({
   const { t } = useTranslation(['media', 'common']);
   const { formatDate } = useFormatters();
   const navigation = useAppNavigation();
-  const { store } = useServices();
+  const { store, adapters } = useServices();
   const storedAttachments = useIncomingBatch(batchId);
   const attachments = storedAttachments ?? [];
   const addToOpenForm = openFormReceivers.get(batchId ?? '');
@@ -67,6 +70,15 @@ export function FileDestinationScreen({
     showSnackbar({ text: t(`incoming.added.${owner.type}`) });
   });
 
+  const addBooking = useAction(async () => {
+    for (const { mediaId, name } of attachments) {
+      queueBookingFiles([
+        wrapBytes(name, (await adapters.mediaFiles.readFile(mediaId)) ?? new Uint8Array()),
+      ]);
+    }
+    navigation.replace('AddBooking', openTripId ? { tripId: openTripId } : {});
+  });
+
   const header = (
     <Column gap="md" style={styles.header}>
       <AttachmentList attachments={attachments} />
@@ -81,6 +93,12 @@ export function FileDestinationScreen({
             }}
           />
         )}
+        <ListRow
+          icon={TicketPlus}
+          title={t('incoming.addBooking')}
+          description={t('incoming.addBookingHelp')}
+          onPress={addBooking}
+        />
         <ListRow
           icon={FilePlus}
           title={t('incoming.newDocument')}

@@ -1,5 +1,5 @@
 import { createEventBuffer } from '@stopfolio/core/foundation/async/createEventBuffer';
-import { createMemoryFile } from '../../../../dev/fakes/createMemoryFile';
+import { wrapBytes } from '@stopfolio/core/media/wrapBytes';
 import { createFakeImageCapturer } from '../../../../dev/fakes/fakeMedia';
 import { FakeNotificationScheduler } from '@stopfolio/dev/fakes/FakeNotificationScheduler';
 import { createPdf, createTaggedPhoto } from '@stopfolio/dev/media/mediaFixtures';
@@ -9,8 +9,7 @@ import { createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const pressText = async text => fireEvent.press(await screen.findByText(text));
-const createTicketFile = async () =>
-  createMemoryFile('ticket.pdf', await createPdf([{ text: 'Ticket' }]));
+const createTicketFile = async () => wrapBytes('ticket.pdf', await createPdf([{ text: 'Ticket' }]));
 
 describe('a file opened by the system', () => {
   function createFileOpener() {
@@ -48,7 +47,7 @@ describe('a file opened by the system', () => {
 
   test('a trip file goes to Import', async () => {
     const { openFile, adapters } = createFileOpener();
-    openFile(createMemoryFile('Japan.STOPFOLIO', new Uint8Array(40)));
+    openFile(wrapBytes('Japan.STOPFOLIO', new Uint8Array(40)));
     await renderApp({ adapters });
     expect(await screen.findByText(/Can.t read this trip file/)).toBeOnTheScreen();
   });
@@ -62,7 +61,7 @@ test.each([
 ])(
   'the system scanner %s',
   async (_name, needsConsent, allowsGoogleScanner, canRun, expectedLabel) => {
-    const page = createMemoryFile('', await createTaggedPhoto());
+    const page = wrapBytes('', await createTaggedPhoto());
     const scanPages = () =>
       canRun ? Promise.resolve([page]) : Promise.reject(new Error('no scanner'));
     const { settings } = await renderApp({

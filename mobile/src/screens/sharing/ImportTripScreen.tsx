@@ -18,17 +18,17 @@ import { useTripImport } from '../../features/sharing/useTripImport';
 
 export function ImportTripScreen(): ReactNode {
   const { t } = useTranslation('sharing');
-  const { pickTripFile } = useServices().adapters;
+  const { pickFiles } = useServices().adapters;
   const { describeError } = useErrorMessages('sharing');
   const { state, progress, startAction } = useTripImport();
   const chooseFile = useAction(async () => {
-    const file = await pickTripFile?.();
+    const [file] = (await pickFiles?.({ allowsMultiple: false })) ?? [];
     if (file) {
       setImportFile(file);
     }
   });
   const createChooseAction = (label: string): PillButtonProps | undefined =>
-    pickTripFile ? { label, onPress: chooseFile } : undefined;
+    pickFiles ? { label, onPress: chooseFile } : undefined;
 
   if (state.status === 'ready') {
     const updatesCopy = state.preview.update !== null;
@@ -72,7 +72,7 @@ export function ImportTripScreen(): ReactNode {
           <EmptyState
             icon={FileInput}
             title={t('import.empty')}
-            message={t(pickTripFile ? 'import.pickHint' : 'import.systemHint')}
+            message={t(pickFiles ? 'import.pickHint' : 'import.systemHint')}
             action={createChooseAction(t('import.choose'))}
           />
         )}

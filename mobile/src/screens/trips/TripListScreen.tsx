@@ -18,6 +18,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { VirtualList } from '../../components/VirtualList';
+import { AddBookingButton } from '../../features/bookings/AddBookingButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -72,6 +73,7 @@ export function TripListScreen(): ReactNode {
             message={t('empty.message')}
             action={{ ...createAction, icon: Plus }}
           />
+          <AddBookingButton />
           <ImportTripButton />
         </ScrollContent>
       )}
@@ -114,7 +116,12 @@ function TripGrid({ trips, today }: { trips: Trip[]; today: string }): ReactNode
           ))}
         </>
       }
-      ListFooterComponent={<ImportTripButton />}
+      ListFooterComponent={
+        <>
+          <AddBookingButton />
+          <ImportTripButton />
+        </>
+      }
       ListFooterComponentStyle={styles.footer}
       renderItem={({ item: { phase, startsPhase, cells } }) => (
         <Column gap="sm" style={styles.row}>

@@ -4,6 +4,7 @@ import {
   type ZipEntry,
   type ZipSource,
 } from '../../../foundation/zip/readZip';
+import { wrapBytes } from '../../../media/wrapBytes';
 
 export interface PassArchive {
   entries: ZipEntry[];
@@ -14,11 +15,11 @@ export interface PassArchive {
   readEntry(entry: ZipEntry): Promise<Uint8Array>;
 }
 
-export async function openPassArchive(bytes: Uint8Array): Promise<PassArchive> {
-  const source: ZipSource = {
-    byteCount: bytes.length,
-    readBytes: async (offset, length) => bytes.subarray(offset, offset + length),
-  };
+export function openPassArchive(bytes: Uint8Array): Promise<PassArchive> {
+  return readPassArchive(wrapBytes('', bytes));
+}
+
+export async function readPassArchive(source: ZipSource): Promise<PassArchive> {
   const entries = (await listZipEntries(source)).filter(
     ({ name }) => !name.startsWith('__MACOSX/'),
   );

@@ -15,16 +15,16 @@ export interface CardSubmission {
   /** The caller renders this. */
   questionSheet: ReactNode;
   /** Offers to extend the trip for a card outside it. Resolves to null when the user cancels. */
-  submitCards: (inputs: CardInput[]) => Promise<Card[] | null>;
+  submitCards: (trip: Trip, inputs: CardInput[]) => Promise<Card[] | null>;
 }
 
-export function useSubmitCards(trip: Trip): CardSubmission {
+export function useSubmitCards(): CardSubmission {
   const { t } = useTranslation('cards');
   const { store } = useServices();
   const { formatDate, formatDateRange } = useFormatters();
   const { questionSheet, askQuestion } = useQuestion();
 
-  async function submitCards(inputs: CardInput[]): Promise<Card[] | null> {
+  async function submitCards(trip: Trip, inputs: CardInput[]): Promise<Card[] | null> {
     try {
       return await saveCards(store, trip.id, inputs);
     } catch (error) {

@@ -2,7 +2,6 @@ import { CARD_TYPES, type CardType } from '@stopfolio/core/records/cardDeclarati
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import type { Itinerary } from '@stopfolio/core/timeline/cardEvents';
 import { getTripProgress } from '@stopfolio/core/records/tripProgress';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Plus from 'lucide-react-native/icons/plus';
 import Tickets from 'lucide-react-native/icons/tickets';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -19,7 +18,6 @@ import { VirtualList } from '../../../components/VirtualList';
 import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
 import { useAppNavigation } from '../../../routes/useAppNavigation';
 import { spacing } from '../../../theme/tokens';
-import { useProAccess } from '../../pro/useProAccess';
 import { NowAndNext } from '../agenda/NowAndNext';
 import { useTripToday } from '../useTripToday';
 import { buildCardListItems, findTodayIndex } from './buildCardListItems';
@@ -47,7 +45,6 @@ export function CardList({
   const today = useTripToday(itinerary);
   const { cardGrouping } = useSettings();
   const updateSettings = useUpdateSettings();
-  const { runWithAccess } = useProAccess('smartPaste');
   const [pickedType, setPickedType] = useState<CardType | null>(null);
   const types = CARD_TYPES.filter(type => itinerary.cards.some(card => card.data.type === type));
   const typeFilter =
@@ -68,12 +65,11 @@ export function CardList({
         ...(startsToday && { date: today }),
       }),
   };
-  const pasteButton = (
+  const bookingButton = (
     <PillButton
       variant="outlined"
-      icon={ClipboardPaste}
-      label={t('paste')}
-      onPress={() => runWithAccess(() => navigation.navigate('SmartPaste', { tripId: trip.id }))}
+      label={t('addBooking')}
+      onPress={() => navigation.navigate('AddBooking', { tripId: trip.id })}
     />
   );
 
@@ -85,7 +81,7 @@ export function CardList({
           title={t('empty.title')}
           message={t('empty.message')}
           action={{ ...addAction, icon: Plus }}>
-          {pasteButton}
+          {bookingButton}
         </EmptyState>
       </ScrollContent>
     );
@@ -101,7 +97,7 @@ export function CardList({
             onChange={value => updateSettings({ cardGrouping: value })}
           />
         </Column>
-        {pasteButton}
+        {bookingButton}
       </Row>
       <VirtualList
         key={cardGrouping}

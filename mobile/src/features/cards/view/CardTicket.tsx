@@ -22,6 +22,7 @@ import { sizes } from '../../../theme/tokens';
 import { CancelledBadge } from '../../records/CancelledBadge';
 import { getCardIcon, getCardTone } from '../../records/cardIcons';
 import { PlainFieldValue } from '../../records/PlainFieldValue';
+import { useValueColor } from '../../records/UncertainFieldsContext';
 import { CardSpan, hasSpan } from '../CardSpan';
 import { BoardingCells } from '../ticket/BoardingCells';
 import { TicketPanel } from '../ticket/TicketPanel';
@@ -39,6 +40,7 @@ export interface CardTicketProps {
 /** What is asked for at a counter: the title, the times, the seat and the confirmation number. */
 export function CardTicket({ card }: CardTicketProps): ReactNode {
   const { t } = useTranslation(['cards', 'fields']);
+  const getColor = useValueColor();
   const { width, fontScale } = useWindowDimensions();
   const maxLargeCodeLength = Math.min(width, sizes.sheetWidth) / LARGE_CODE_WIDTH_PER_CHARACTER;
   const trip = useRecord('trip', card.tripId);
@@ -69,7 +71,12 @@ export function CardTicket({ card }: CardTicketProps): ReactNode {
       <Row gap="md">
         <IconTile icon={getCardIcon(card)} tone={getCardTone(card)} />
         <Column fills gap="xxs">
-          <FittedText variant="heading" role="heading" aria-level={2} selectable>
+          <FittedText
+            variant="heading"
+            role="heading"
+            aria-level={2}
+            color={getColor('title')}
+            selectable>
             {card.title}
           </FittedText>
           {caption ? (
@@ -97,18 +104,24 @@ export function CardTicket({ card }: CardTicketProps): ReactNode {
 function CardPeriod({ card }: CardTicketProps): ReactNode {
   const { formatDate, formatTime } = useFormatters();
   const { formatPeriod } = useCardFormatters();
+  const color = useValueColor()('startDate', 'startTime', 'endDate', 'endTime');
   const times = [card.startAt, card.endAt].map(getTimePart).filter(time => time !== null);
   if (card.startAt && getTimePart(card.startAt) && !getDayOffset(card)) {
     return (
       <LabeledValue
         variant="keyFigure"
+        color={color}
         label={formatDate(card.startAt, 'full')}
         value={times.map(formatTime).join(' – ')}
       />
     );
   }
   const period = formatPeriod(card);
-  return period ? <AppText variant="section">{period}</AppText> : null;
+  return period ? (
+    <AppText variant="section" color={color}>
+      {period}
+    </AppText>
+  ) : null;
 }
 
 /** Each name, with its seat where there are several. */

@@ -1,0 +1,3 @@
+export function countCachedModels(page) {
+  return page.evaluate(async () => (await (await caches.open('recognition')).keys()).length);
+}
