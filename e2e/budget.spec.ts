@@ -143,7 +143,13 @@ test("the computer Paywall previews every feature and restores the phone's purch
 
   const account = await createAccountFixture(serverOrigin);
   const report = {
-    proofs: [createFakeProof({ purchaseId: account.email, expiresAt: '2099-01-01T12:00:00.000Z' })],
+    proofs: [
+      createFakeProof({
+        id: account.email,
+        paidAt: Date.now(),
+        expiresAt: Date.UTC(2099, 0, 1, 12),
+      }),
+    ],
   };
   await account.agent.put('/account/entitlement').send(report).expect(204);
   await pressButton(page, 'Restore purchase');

@@ -182,6 +182,24 @@ test('the route crosses the Pacific online, offline and in the saved map, which 
   await expect(offlinePage.getByRole('img', { name: 'Route maps preview' })).toBeVisible();
 });
 
+test('offline, the saved route map also fills the screen, and is marked once it is outdated', async ({
+  openDevice,
+}) => {
+  const device = await openDevice({ isPro: true, seedStorage: seedTrip({ stops: PACIFIC_STOPS }) });
+  const { page } = device;
+  await waitForStreetMap(page);
+  await pressButton(page, 'Save offline map');
+  await expect(getVisibleText(page, 'Offline map saved')).toBeVisible();
+  await device.goOffline();
+  await pressButton(page, /Tokyo, Japan/);
+  await fillField(page, 'Place', 'Osaka');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Open full map');
+  const fullMap = page.getByRole('dialog');
+  await expect(getSnapshot(fullMap)).toBeVisible();
+  await expect(fullMap).toContainText(/changed/);
+});
+
 test('without Pro the stops are listed, no tile is requested and the map opens the Paywall', async ({
   openDevice,
 }) => {

@@ -112,3 +112,19 @@ test('a computer shows the selected day’s map, and the Day view opens on today
   await openTab(midTripPage, 'Cards');
   await expect(midTripPage.getByRole('heading', { name: /^Today/ })).toBeInViewport();
 });
+
+test('Tab goes through the days of a mid-trip Timeline in order', async ({ openDevice }) => {
+  const page = await openPlan(openDevice, { now: '2027-06-06T08:00:00Z' });
+  await page.getByRole('button', { name: /^Tour 6/ }).focus();
+  for (const [key, lastTitle, expectedDays] of [
+    ['Shift+Tab', 'Tour 3', '543'],
+    ['Tab', 'Tour 8', '45678'],
+  ]) {
+    let text = '';
+    for (let pressCount = 0; pressCount < 40 && !text.includes(lastTitle); pressCount++) {
+      await page.keyboard.press(key, { delay: 100 });
+      text += await page.evaluate(() => document.activeElement.textContent.slice(0, 6));
+    }
+    expect(text.match(/(?<=Tour )\d/g).join('')).toBe(expectedDays);
+  }
+});

@@ -134,7 +134,7 @@ test('a trip file passed back and forth updates both copies', async ({ openDevic
   await editFlight(owner, page => pickTime(page, 'Departure time', '07:00'));
 
   await sendFile(owner, friend);
-  await expect(getVisibleText(friend.page, /Depart.*07:00 \(was /)).toBeVisible();
+  await expect(getVisibleText(friend.page, /Start: .*07:00 \(was /)).toBeVisible();
   await friend.page.screenshot({ path: test.info().outputPath('update.png') });
   await finishImport(friend, 'Update my copy');
   await sendFile(friend, owner);

@@ -160,3 +160,24 @@ test('every phrasebook clip plays offline, decodes and is not silent', async ({ 
     ).toBeGreaterThan(0.03);
   }
 });
+
+test('the phrasebook says when it lacks the local language', async ({ openDevice }) => {
+  const { page } = await openDevice({
+    async seedStorage(store) {
+      const { id: tripId } = await createTripFixture(store);
+      const stop = {
+        tripId,
+        order: 0,
+        name: 'Kyiv',
+        countryCode: 'UA',
+        arrive: '2027-06-01',
+        depart: '2027-06-10',
+      };
+      await store.runTransaction(transaction => transaction.createRecord('stop', stop));
+      return `/trips/${tripId}/phrasebook`;
+    },
+  });
+  await expect(getVisibleText(page, 'doesn’t have the local language of Ukraine')).toBeVisible();
+  await pickOption(page, 'Language', 'Polish');
+  await expect(page.getByTestId('phrases-pl').first()).toBeVisible();
+});

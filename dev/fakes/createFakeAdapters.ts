@@ -45,7 +45,11 @@ export async function createFakeAdapters(
     imageCapturer: createFakeImageCapturer(),
     imageProcessor: createFakeImageProcessor(),
     textRecognizer: { recognizeText: async () => [] },
-    documentDecoder: { decodePdf: async () => ({ pages: [] }), decodeBarcodes: async () => [] },
+    documentDecoder: {
+      decodePdf: async () => ({ pages: [] }),
+      renderPdf: async () => [],
+      decodeBarcodes: async () => [],
+    },
     PdfViewer: () => null,
     subscribeToIncomingFiles: () => () => {},
     pickFiles: null,

@@ -16,11 +16,13 @@ import { acquireTabLock } from './acquireTabLock';
 import { handleBackOnFirstEntry } from './handleBackOnFirstEntry';
 import { handleLayerKeys } from './handleLayerKeys';
 import './page.css';
+import { orderListCells } from './orderListCells';
 
 export async function renderApp(
   createAdapters: () => PlatformAdapters,
   overlay?: ReactNode,
 ): Promise<void> {
+  document.addEventListener('keydown', orderListCells, { capture: true });
   const root = createRoot(document.getElementById('root')!);
   const showMessage = (props: BlockingMessageProps): void =>
     root.render(

@@ -26,6 +26,7 @@ const expenseArbitrary = fc
     hasRate: fc.boolean(),
     payerId: fc.option(travelerArbitrary),
     splitAmong: fc.array(travelerArbitrary),
+    splitMethod: fc.constant('equal'),
     category: fc.constantFrom(...EXPENSE_CATEGORIES),
     date: fc.constantFrom('2027-06-01', '2027-06-02'),
   })

@@ -8,17 +8,17 @@ import { addTraveler, renameTraveler, setTravelerArchived } from './travelers';
 
 describe('splitting', () => {
   it.each([
-    [31, 'EUR', '70.00', ['2334', '2333', '2333'], ['46.66', '-23.33', '-23.33']],
-    [33, 'JPY', '1,000', ['334', '333', '333'], ['666', '-333', '-333']],
-    [34, 'OMR', '7.255', ['2419', '2418', '2418'], ['4.836', '-2.418', '-2.418']],
+    ['EUR', '70.00', ['2334', '2333', '2333'], ['46.66', '-23.33', '-23.33']],
+    ['JPY', '1,000', ['334', '333', '333'], ['666', '-333', '-333']],
+    ['OMR', '7.255', ['2419', '2418', '2418'], ['4.836', '-2.418', '-2.418']],
   ])(
-    'case %i: gives the payer the remainder of %s %s',
-    async (_caseNumber, currency, amount, expectedMinorUnits, expectedBalances) => {
+    'gives the payer the remainder of %s %s',
+    async (currency, amount, expectedMinorUnits, expectedBalances) => {
       const fixture = await createBudgetFixture(currency, ['A', 'B', 'C']);
       const { data } = await fixture.saveExpense({ amount });
       const value = convertExpense(data, currency, []);
-      const shares = calculateShares(value, currency, data.payerId, data.splitAmong);
-      expect([...shares.values()].map(String)).toEqual(expectedMinorUnits);
+      const shares = calculateShares(value, currency, data);
+      expect(shares.map(([, share]) => String(share))).toEqual(expectedMinorUnits);
       expect(await fixture.listBalances()).toEqual(expectedBalances);
     },
   );

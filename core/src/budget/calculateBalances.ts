@@ -8,7 +8,7 @@ import {
 import { addToSum, sumAmounts } from './amountSums';
 import { convertExpense, findFixedRate } from './convertExpense';
 import type { Budget } from './loadBudget';
-import { splitAmount } from './splitAmount';
+import { calculateShares, isShared } from './splitAmount';
 import { listActiveTravelers } from './travelers';
 
 export interface TravelerBalance {
@@ -46,21 +46,19 @@ export function calculateBalances(budget: Budget): BalanceSheet {
   }
 
   for (const { data: expense } of expenses) {
-    if (expense.payerId === null) {
+    if (!isShared(expense)) {
       continue;
     }
     const currency = ledgers.has(expense.homeCurrency) ? expense.homeCurrency : homeCurrency;
     const ledger = ledgers.get(currency) ?? homeLedger;
     const value = convertExpense(expense, currency, fixedRates);
     if (value) {
-      const { share, debtorIds } = splitAmount(
-        value,
-        currency,
-        expense.payerId,
-        expense.splitAmong,
-      );
-      addToSum(ledger, expense.payerId, share * BigInt(debtorIds.length));
-      debtorIds.forEach(debtorId => addToSum(ledger, debtorId, -share));
+      let lentAmount = 0n;
+      for (const [debtorId, share] of calculateShares(value, currency, expense).slice(1)) {
+        lentAmount += share;
+        addToSum(ledger, debtorId, -share);
+      }
+      addToSum(ledger, expense.payerId, lentAmount);
     } else {
       isComplete = false;
     }

@@ -1,8 +1,9 @@
+import { parseDecimal, serializeDecimal } from '../foundation/money/exactDecimal';
 import type { Attachment } from '../records/attachment';
 import { getRateTable } from '../rates/rateCache';
 import type { RateTable } from '../rates/rateTable';
 import { findStopCurrency } from '../rates/tripCurrencies';
-import type { Expense, Stop, Trip } from '../records/recordTypes';
+import type { Expense, RecordData, Stop, Trip } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
 import { findStopOnDate } from '../trips/stopOrder';
 import type { ExpenseCategory } from '../records/budgetDeclarations';
@@ -10,7 +11,10 @@ import { loadBudget, type Budget } from './loadBudget';
 import { listActiveTravelers } from './travelers';
 
 /** The expense form's values. Amounts are unsigned text, as typed. */
-export interface ExpenseDraft {
+export interface ExpenseDraft extends Pick<
+  RecordData<'expense'>,
+  'splitMethod' | 'splitParts' | 'items' | 'cardId'
+> {
   isRefund: boolean;
   amount: string;
   currency: string;
@@ -65,6 +69,10 @@ export function createExpenseDraft({ stops, budget }: ExpenseContext, date: stri
     chargedHomeAmount: '',
     payerId: latestPayerId ?? travelerIds[0] ?? null,
     splitAmong: travelerIds,
+    splitMethod: 'equal',
+    splitParts: [],
+    items: [],
+    cardId: null,
     category: 'food',
     date,
     merchant: '',
@@ -88,6 +96,14 @@ export function convertExpenseToDraft(
     chargedHomeAmount: data.homeCurrency === homeCurrency ? removeSign(data.chargedHomeAmount) : '',
     payerId: data.payerId,
     splitAmong: data.splitAmong,
+    splitMethod: data.splitMethod,
+    splitParts: data.splitParts.map(part =>
+      data.splitMethod === 'amounts'
+        ? part
+        : { ...part, value: serializeDecimal(parseDecimal(part.value)) },
+    ),
+    items: data.items,
+    cardId: data.cardId,
     category: data.category,
     date: data.date,
     merchant: data.merchant,

@@ -3,6 +3,7 @@ import { createBudgetFixture } from '../../../dev/testing/budgetFixtures';
 import { buildExpenseCsv } from '../exchange/csv/buildExpenseCsv';
 import { calculateDailyAverage, calculateTotals } from './calculateTotals';
 import { convertExpenseToDraft } from './expenseDraft';
+import { recordPayment } from './settlement';
 
 async function getTotal(fixture) {
   return calculateTotals(await fixture.loadBudget()).total;
@@ -164,4 +165,21 @@ describe('CSV export', () => {
       { amount: '50000', currency: 'VND', rate: '', homeAmount: '', 'B share': '' },
     ]);
   });
+});
+
+test('the CSV gives the balances of Settle, and the total without repayments', async () => {
+  const fixture = await createBudgetFixture('EUR', ['A', 'B', 'C']);
+  const [a, b, c] = fixture.travelerIds;
+  await fixture.saveExpense({ amount: '60', payerId: a, splitAmong: [b, c] });
+  await fixture.saveExpense({ amount: '30', payerId: b });
+  const [trip] = await fixture.store.listRecords('trip');
+  await recordPayment(fixture.store, trip, { payerId: c, payeeId: a, amount: '40' });
+  const rows = await exportRows(fixture);
+  const sumRows = getAmount => rows.reduce((sum, row) => sum + getAmount(row), 0);
+  expect(sumRows(row => Number(row.homeAmount))).toBe(90);
+  expect(
+    ['A', 'B', 'C'].map(name =>
+      sumRows(row => (row.payer === name ? Number(row.homeAmount) : 0) - row[`${name} share`]),
+    ),
+  ).toEqual((await fixture.listBalances()).map(Number));
 });

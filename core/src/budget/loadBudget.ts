@@ -6,6 +6,7 @@ import type {
   Trip,
 } from '../records/recordTypes';
 import type { RecordStore } from '../storage/RecordStore';
+import { numberEqualNames } from './travelers';
 
 export type FixedRate = StoredRecord<'fixedRate'>;
 
@@ -31,8 +32,10 @@ export async function loadBudget(store: RecordStore, trip: Trip): Promise<Budget
   ]);
   return {
     homeCurrency: trip.data.homeCurrency,
-    travelers: sortByKey(travelers, ({ data }) => data.name).sort(
-      (left, right) => left.data.order - right.data.order,
+    travelers: numberEqualNames(
+      sortByKey(travelers, ({ data }) => data.name).sort(
+        (left, right) => left.data.order - right.data.order,
+      ),
     ),
     expenses: sortByKey(expenses, ({ data }) => data.date + (data.createdAt ?? '')).reverse(),
     payments: sortByKey(payments, ({ data, updatedAt }) => data.date + updatedAt).reverse(),

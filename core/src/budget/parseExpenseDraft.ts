@@ -5,6 +5,7 @@ import { findMissingFields, type ValidationIssue } from '../foundation/validatio
 import type { ExpenseValue } from './convertExpense';
 import { removeSign, type ExpenseContext, type ExpenseDraft } from './expenseDraft';
 import { parseAmountField, parseOptionalAmountField } from './parseAmountField';
+import { parseSplitDraft } from './parseSplitDraft';
 
 export interface ParsedExpenseDraft {
   /** With issues, unreadable fields are null and an unreadable amount is 0: fit for a preview. */
@@ -32,8 +33,9 @@ export function parseExpenseDraft(
   const hasQuote = isForeign && rateQuote.trim() !== '';
   const typedRate = hasQuote ? parseQuoteInput(rateQuote, currency, homeCurrency) : null;
 
-  const issues = [total, tax, tip, charged].flatMap(field => field.issues);
-  issues.push(...findMissingFields(draft, ['currency', 'date']), ...findSplitIssues(draft));
+  const split = parseSplitDraft(draft, total.amount ?? '0');
+  const issues = [total, tax, tip, charged, split].flatMap(field => field.issues);
+  issues.push(...findMissingFields(draft, ['currency', 'date']));
   if (hasQuote && typedRate === null) {
     const message = `rateQuote must be a positive rate of ${currency} and ${homeCurrency}`;
     issues.push({ field: 'rateQuote', code: 'rateInvalid', message });
@@ -56,6 +58,7 @@ export function parseExpenseDraft(
     data: {
       ...fields,
       ...conversion,
+      ...split.data,
       tripId: trip.id,
       amount,
       tax: applySign(tax.amount),
@@ -71,16 +74,4 @@ function keepFormerConversion(stored: ExpenseValue, amount: string): Conversion 
     rateToHome: stored.rateToHome,
     chargedHomeAmount: Number(stored.amount) === Number(amount) ? stored.chargedHomeAmount : null,
   };
-}
-
-function findSplitIssues({ payerId, splitAmong }: ExpenseDraft): ValidationIssue[] {
-  if (payerId !== null && splitAmong.length === 0) {
-    const message = `splitAmong must not be empty when payerId (${payerId}) is set`;
-    return [{ field: 'splitAmong', code: 'splitEmpty', message }];
-  }
-  if (payerId === null && splitAmong.length > 0) {
-    const message = `payerId must be set when splitAmong has entries (${splitAmong.length})`;
-    return [{ field: 'payerId', code: 'payerMissing', message }];
-  }
-  return [];
 }

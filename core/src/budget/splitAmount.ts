@@ -1,36 +1,76 @@
-import { roundToMinorUnits, type ExactDecimal } from '../foundation/money/exactDecimal';
+import {
+  multiplyDecimal,
+  roundToMinorUnits,
+  type ExactDecimal,
+} from '../foundation/money/exactDecimal';
+import type { RecordData } from '../records/recordTypes';
+import { addToSum, sumAmounts } from './amountSums';
 
-export interface EqualSplit {
-  /** The minor units that each of `debtorIds` owes the payer. */
-  share: bigint;
-  debtorIds: string[];
-}
+export type Split = Pick<
+  RecordData<'expense'>,
+  'splitAmong' | 'splitMethod' | 'splitParts' | 'items'
+> & { payerId: string };
 
-/** Divides the unrounded `value` among `participantIds`, each counted once. */
-export function splitAmount(
-  value: ExactDecimal,
-  currency: string,
-  payerId: string,
-  participantIds: string[],
-): EqualSplit {
-  const debtorIds = participantIds.filter(
-    (id, index) => id !== payerId && participantIds.indexOf(id) === index,
-  );
-  const participantCount = debtorIds.length + Number(participantIds.includes(payerId));
-  return { share: roundToMinorUnits(value, currency, Math.max(participantCount, 1)), debtorIds };
+/** `decimalSchema` stores at most 20 fraction digits, so every weight is whole at this scale. */
+const WEIGHT_SCALE = 20;
+
+export function isShared<Data extends { payerId: string | null }>(
+  expense: Data,
+): expense is Data & { payerId: string } {
+  return expense.payerId !== null;
 }
 
 /**
- * Each traveler's share in minor units. The payer takes the rounding remainder, even when not
- * among `participantIds`, so the shares add up to the rounded value.
+ * Each traveler's share of the unrounded `value`, in minor units, the payer's first. The payer takes
+ * the rounding remainder, even without a part, so the shares add up to the rounded value.
  */
 export function calculateShares(
   value: ExactDecimal,
   currency: string,
-  payerId: string,
+  split: Split,
+): [travelerId: string, share: bigint][] {
+  const participantIds = split.splitAmong.filter((id, index, ids) => ids.indexOf(id) === index);
+  const weights = listWeights(split, participantIds);
+  const weightSum = sumAmounts(weights);
+  const equalShare = roundToMinorUnits(value, currency, participantIds.length || 1);
+  const payerShare: [string, bigint] = [split.payerId, roundToMinorUnits(value, currency)];
+  const shares = [payerShare];
+  participantIds.forEach((id, index) => {
+    if (id !== split.payerId) {
+      const share =
+        weightSum > 0n
+          ? roundToMinorUnits(multiplyDecimal(value, String(weights[index])), currency, weightSum)
+          : equalShare;
+      payerShare[1] -= share;
+      shares.push([id, share]);
+    }
+  });
+  return shares;
+}
+
+/** Only the ratios count, so tax, tip, discounts and conversion are shared in proportion. */
+function listWeights(
+  { splitMethod, splitParts, items }: Split,
   participantIds: string[],
-): Map<string, bigint> {
-  const { share, debtorIds } = splitAmount(value, currency, payerId, participantIds);
-  const payerShare = roundToMinorUnits(value, currency) - share * BigInt(debtorIds.length);
-  return new Map([[payerId, payerShare], ...debtorIds.map(id => [id, share] as const)]);
+): bigint[] {
+  if (splitMethod === 'equal') {
+    return [];
+  }
+  if (splitMethod !== 'items') {
+    return participantIds.map(id =>
+      parseWeight(splitParts.find(part => part.travelerId === id)?.value ?? '0'),
+    );
+  }
+  const sums = new Map<string, bigint>();
+  for (const { amount, travelerIds } of items) {
+    const assignedIds = participantIds.filter(id => travelerIds.includes(id));
+    const ownerIds = assignedIds.length > 0 ? assignedIds : participantIds;
+    ownerIds.forEach(id => addToSum(sums, id, parseWeight(amount) / BigInt(ownerIds.length)));
+  }
+  return participantIds.map(id => sums.get(id) ?? 0n);
+}
+
+function parseWeight(text: string): bigint {
+  const [integerDigits, fractionDigits = ''] = text.replace('-', '').split('.');
+  return BigInt(integerDigits + fractionDigits.padEnd(WEIGHT_SCALE, '0'));
 }

@@ -33,7 +33,7 @@ export function renameTraveler(
     const travelers = await store.listRecords('traveler', traveler.data.tripId);
     assertUsableName(
       name,
-      listActiveTravelers(travelers).filter(({ id }) => id !== traveler.id),
+      travelers.filter(({ id }) => id !== traveler.id),
     );
     return transaction.updateRecord('traveler', traveler.id, { name });
   });
@@ -48,6 +48,16 @@ export function setTravelerArchived(
   return store.runTransaction(transaction =>
     transaction.updateRecord('traveler', travelerId, { archived }),
   );
+}
+
+/** Two devices can each add one name, so the later of two equal names is numbered. */
+export function numberEqualNames(travelers: Traveler[]): Traveler[] {
+  const names = travelers.map(({ data }) => normalizeName(data.name));
+  return travelers.map((traveler, index) => {
+    const earlierCount = names.slice(0, index).filter(name => name === names[index]).length;
+    const name = `${traveler.data.name} (${earlierCount + 1})`;
+    return earlierCount > 0 ? { ...traveler, data: { ...traveler.data, name } } : traveler;
+  });
 }
 
 function assertUsableName(name: string, otherTravelers: Traveler[]): void {

@@ -8,7 +8,7 @@ export interface GalleryPhoto {
   isCover: boolean;
 }
 
-/** The trip's own photos, newest first, then its cards' photos by day. Each file appears once. */
+/** The photos of a trip and its cards, each once, by date taken or else by card day or date added. */
 export async function listGalleryPhotos(
   store: RecordStore,
   tripId: string,
@@ -21,22 +21,41 @@ export async function listGalleryPhotos(
   const coverPhotoId = trip?.data.coverPhotoId;
   const photosByMediaId = new Map<string, GalleryPhoto>();
   function addPhoto(image: Attachment, owner: GalleryPhoto['owner']): void {
-    if (isImageAttachment(image) && !photosByMediaId.has(image.mediaId)) {
+    if (
+      isImageAttachment(image) &&
+      !photosByMediaId.has(image.mediaId) &&
+      (image.mediaId === coverPhotoId || !isTicket(image, owner))
+    ) {
       photosByMediaId.set(image.mediaId, { image, owner, isCover: image.mediaId === coverPhotoId });
     }
   }
 
-  photos.sort((left, right) => Date.parse(right.updatedAt) - Date.parse(left.updatedAt));
   photos.forEach(photo => addPhoto(photo.data.image, photo));
-  cards
-    .filter(card => card.data.attachments.length > 0)
-    .sort(
-      (left, right) =>
-        (left.data.dayDate ?? '').localeCompare(right.data.dayDate ?? '') ||
-        left.id.localeCompare(right.id),
-    )
-    .forEach(card => card.data.attachments.forEach(image => addPhoto(image, card)));
-  return [...photosByMediaId.values()];
+  cards.forEach(card => card.data.attachments.forEach(image => addPhoto(image, card)));
+  return [...photosByMediaId.values()].sort((left, right) =>
+    getSortKey(left).localeCompare(getSortKey(right)),
+  );
+}
+
+function getSortKey({ image, owner }: GalleryPhoto): string {
+  return `${image.takenAt ?? ((owner.type === 'card' && owner.data.dayDate) || owner.updatedAt)} ${owner.id}`;
+}
+
+/** On a flight every picture counts as a ticket, and on other transport one that no camera took. */
+function isTicket(
+  { mediaId, isBooking, takenAt }: Attachment,
+  owner: GalleryPhoto['owner'],
+): boolean {
+  if (owner.type !== 'card') {
+    return false;
+  }
+  const { type, travelers } = owner.data;
+  return (
+    isBooking ||
+    type === 'flight' ||
+    (type === 'transport' && !takenAt) ||
+    travelers.some(({ ticketId }) => ticketId === mediaId)
+  );
 }
 
 export function addTripPhoto(

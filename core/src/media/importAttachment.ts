@@ -8,6 +8,7 @@ import { LIMITS } from '../foundation/limits';
 import type { Attachment } from '../records/attachment';
 import { detectFormat, isImageFormat } from './fileFormats';
 import type { Quadrilateral } from '../foundation/geometry';
+import { findDateTaken } from './findDateTaken';
 import { MediaError } from './MediaError';
 import { calculateCropSize } from './perspective';
 import { calculateStoredSize, calculateThumbnailSize } from './storedSizes';
@@ -58,9 +59,10 @@ export async function importImage(
   bytes: Uint8Array,
   name: string,
 ): Promise<Attachment> {
+  const takenAt = findDateTaken(bytes);
   const image = await decodeValidImage(imageProcessor, bytes);
   try {
-    return await storeImage(mediaFiles, image, name, null);
+    return { ...(await storeImage(mediaFiles, image, name, null)), ...(takenAt && { takenAt }) };
   } finally {
     image.releaseImage();
   }

@@ -62,3 +62,11 @@ test.each([
 ])('the query %j finds %j in Vietnamese', async (query, expectedIds) => {
   expect(filterPhrases(await loadPhrases('vi'), query).map(({ id }) => id)).toEqual(expectedIds);
 });
+
+test.each([
+  ['bathroom', 'toilet'],
+  ['taxi', 'to_address'],
+  ['Thanks', 'thank_you'],
+])('a search for "%s" finds %s', async (query, expectedId) => {
+  expect(filterPhrases(await loadPhrases('ja'), query).map(({ id }) => id)).toContain(expectedId);
+});

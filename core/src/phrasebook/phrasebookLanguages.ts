@@ -1,3 +1,4 @@
+import { findCountry, type Country } from '../foundation/regions/regions';
 import type { Stop } from '../records/recordTypes';
 import { findCurrentOrNextStop, sortStops } from '../trips/stopOrder';
 
@@ -10,7 +11,11 @@ export const LANGUAGE_DETAILS = {
   cs: { nativeName: 'Čeština', countryCodes: 'CZ' },
   de: { nativeName: 'Deutsch', countryCodes: 'AT CH DE LI' },
   el: { nativeName: 'Ελληνικά', countryCodes: 'CY GR' },
-  en: { nativeName: 'English', countryCodes: 'AU CA GB IE NZ SG US ZA' },
+  en: {
+    nativeName: 'English',
+    countryCodes:
+      'AG AU BB BM BS BZ CA FJ GB GD GG GH GI GY IE IM JE JM KY LC MT NG NZ SG TT US ZA',
+  },
   es: {
     nativeName: 'Español',
     countryCodes: 'AR BO CL CO CR CU DO EC ES GQ GT HN MX NI PA PE PR PY SV UY VE',
@@ -42,8 +47,13 @@ export const PHRASEBOOK_LANGUAGES = Object.keys(LANGUAGE_DETAILS) as PhrasebookL
 
 /** The language of the current or next stop; English where the phrasebook has none for it. */
 export function chooseLanguage(stops: Stop[], today: string): PhrasebookLanguage {
+  return findCountryLanguage(findVisitedCountry(stops, today)?.code) ?? 'en';
+}
+
+/** The country of the current or next stop, or after the trip, of the last. */
+export function findVisitedCountry(stops: Stop[], today: string): Country | undefined {
   const stop = findCurrentOrNextStop(stops, today) ?? sortStops(stops).at(-1);
-  return findCountryLanguage(stop?.data.countryCode) ?? 'en';
+  return findCountry(stop?.data.countryCode);
 }
 
 export function findCountryLanguage(

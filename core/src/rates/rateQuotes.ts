@@ -26,9 +26,14 @@ export function getQuotedPair(fromCurrency: string, toCurrency: string): Currenc
 }
 
 /** Turns `rate`, in `toCurrency` per `fromCurrency`, into the rounded quote of their pair. */
-export function convertRateToQuote(rate: string, fromCurrency: string, toCurrency: string): string {
+export function convertRateToQuote(
+  rate: string,
+  fromCurrency: string,
+  toCurrency: string,
+  digitCount = QUOTE_SIGNIFICANT_DIGIT_COUNT,
+): string {
   const quote = orientRate(parseDecimal(rate), fromCurrency, toCurrency);
-  return serializeDecimal(roundToSignificantDigits(quote, QUOTE_SIGNIFICANT_DIGIT_COUNT));
+  return serializeDecimal(roundToSignificantDigits(quote, digitCount));
 }
 
 /**

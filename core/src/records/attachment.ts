@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { allowNull, idSchema, shortTextSchema } from './fieldSchemas';
+import { allowNull, idSchema, localDateTimeSchema, shortTextSchema } from './fieldSchemas';
 
 /** Stands for a type that only a newer release can open. */
 export const UNKNOWN_MIME_TYPE = 'application/octet-stream';
@@ -31,6 +31,9 @@ export const attachmentSchema = z.looseObject({
   height: allowNull(z.int().positive()),
   /** Media id of a small JPEG for lists and grids. */
   thumbnailId: allowNull(idSchema),
+  takenAt: localDateTimeSchema.optional(),
+  /** A booking was read from it. */
+  isBooking: z.boolean().optional(),
 });
 
 export const attachmentListSchema = z.array(attachmentSchema).default([]);

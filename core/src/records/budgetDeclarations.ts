@@ -25,6 +25,10 @@ export const EXPENSE_CATEGORIES = [
 
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
+export const SPLIT_METHODS = ['equal', 'amounts', 'shares', 'percentages', 'items'] as const;
+
+export type SplitMethod = (typeof SPLIT_METHODS)[number];
+
 export const travelerDeclaration = declareRecord(
   {
     tripId: idSchema,
@@ -54,6 +58,21 @@ export const expenseDeclaration = declareRecord(
     /** Null for a personal expense, which counts in the total and in nobody's balance. */
     payerId: allowNull(idSchema),
     splitAmong: z.array(idSchema).default([]),
+    splitMethod: z.enum(SPLIT_METHODS).default('equal').catch('shares'),
+    /** Each participant's unsigned amount, number of shares or percentage. */
+    splitParts: z.array(z.looseObject({ travelerId: idSchema, value: decimalSchema })).default([]),
+    /** Unsigned lines of the bill. One without travelers is shared by all participants. */
+    items: z
+      .array(
+        z.looseObject({
+          name: shortTextSchema,
+          amount: decimalSchema,
+          travelerIds: z.array(idSchema),
+        }),
+      )
+      .default([]),
+    /** The card whose price this is. */
+    cardId: allowNull(idSchema),
     category: z.enum(EXPENSE_CATEGORIES).default('other').catch('other'),
     date: calendarDateSchema,
     merchant: shortTextSchema,
@@ -71,6 +90,7 @@ export const expenseDeclaration = declareRecord(
       payerId: 'traveler',
       splitAmong: 'traveler',
       receiptDocId: 'document',
+      cardId: 'card',
     },
     mergeGroups: {
       amounts: [
@@ -82,7 +102,7 @@ export const expenseDeclaration = declareRecord(
         'tax',
         'tip',
       ],
-      split: ['payerId', 'splitAmong'],
+      split: ['payerId', 'splitAmong', 'splitMethod', 'splitParts', 'items'],
     },
     keyedLists: { attachments: getAttachmentKey },
     getTitle: expense => expense.merchant || `${expense.amount} ${expense.currency}`,

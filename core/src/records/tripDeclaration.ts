@@ -3,6 +3,7 @@ import {
   allowNull,
   calendarDateSchema,
   currencyCodeSchema,
+  decimalSchema,
   idSchema,
   nameSchema,
 } from './fieldSchemas';
@@ -14,6 +15,9 @@ export const tripDeclaration = declareRecord(
     startDate: calendarDateSchema,
     endDate: calendarDateSchema,
     homeCurrency: currencyCodeSchema,
+    spendingTarget: allowNull(decimalSchema),
+    /** The home currency when `spendingTarget` was set. */
+    targetCurrency: allowNull(currencyCodeSchema),
     /** Media id of the cover image. */
     coverPhotoId: allowNull(idSchema),
     createdAt: allowNull(z.iso.datetime()),
@@ -25,7 +29,7 @@ export const tripDeclaration = declareRecord(
   {
     audience: 'allRecipients',
     references: {},
-    mergeGroups: { dates: ['startDate', 'endDate'] },
+    mergeGroups: { dates: ['startDate', 'endDate'], target: ['spendingTarget', 'targetCurrency'] },
     keyedLists: { dismissedChecks: key => key },
     getTitle: trip => trip.name,
     listSearchTexts: trip => [trip.name],

@@ -1,4 +1,4 @@
-import type { RecordInput, RecordType } from '../records/recordTypes';
+import type { AnyRecord, RecordInput, RecordType } from '../records/recordTypes';
 import { listTripEnvelopes } from '../storage/envelopeQueries';
 import { findRecords } from '../storage/recordQueries';
 import { getOwningTripId } from '../records/recordData';
@@ -15,13 +15,17 @@ export interface TypedRecordKey {
 
 /**
  * Tombstones a record. A trip takes its live children along; they all get one `updatedAt`, later
- * than any other in the trip, which tells them apart from children deleted earlier.
+ * than any other in the trip, which tells them apart from children deleted earlier. An expense and
+ * its scanned receipt go together; the result lists the one that went along.
  */
-export function deleteRecord(store: RecordStore, key: TypedRecordKey): Promise<void> {
+export function deleteRecord(store: RecordStore, key: TypedRecordKey): Promise<AnyRecord[]> {
   return store.runTransaction(async transaction => {
     if (key.type !== 'trip') {
-      await transaction.setDeleted(key, true);
-      return;
+      const linkedRecords = await listLinkedRecords(store, key, false);
+      await Promise.all(
+        [key, ...linkedRecords].map(record => transaction.setDeleted(record, true)),
+      );
+      return linkedRecords;
     }
     const records = await listTripEnvelopes(store, key.id);
     const latestMs = records.reduce(
@@ -38,7 +42,25 @@ export function deleteRecord(store: RecordStore, key: TypedRecordKey): Promise<v
         stamps: { ...getStamps(record), deletedWithTrip: true },
       });
     }
+    return [];
   });
+}
+
+/** The receipt of an expense, or the expense of a receipt. */
+async function listLinkedRecords(
+  store: RecordStore,
+  { type, id }: TypedRecordKey,
+  deleted: boolean,
+): Promise<AnyRecord[]> {
+  const [record] = await findRecords(store, { types: [type], id });
+  if (record?.type === 'expense' && record.data.receiptDocId) {
+    return findRecords(store, { types: ['document'], id: record.data.receiptDocId, deleted });
+  }
+  const expenses =
+    type === 'document'
+      ? await findRecords(store, { types: ['expense'], filledField: 'receiptDocId', deleted })
+      : [];
+  return expenses.filter(expense => expense.type === 'expense' && expense.data.receiptDocId === id);
 }
 
 /**
@@ -63,8 +85,10 @@ export function restoreRecord(
         transaction.createRecord('trip', replacementTrip, tripId);
       }
     }
-    if ((await transaction.getEnvelope(record)).deleted) {
-      await transaction.setDeleted(record, false);
+    for (const key of [record, ...(await listLinkedRecords(store, record, true))]) {
+      if ((await transaction.getEnvelope(key)).deleted) {
+        await transaction.setDeleted(key, false);
+      }
     }
     await mergeConflicts(transaction);
   });

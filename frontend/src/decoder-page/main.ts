@@ -6,10 +6,11 @@ import type {
 import { decodeImageBarcodes } from '../adapters/documents/decodeImageBarcodes';
 import { decodePdf } from '../adapters/documents/decodePdf';
 import { readBarcodes } from '../adapters/documents/readBarcodes';
+import { renderPdf } from '../adapters/documents/renderPdf';
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
-const DECODERS = { decodePdf, decodeBarcodes: decodeImageBarcodes };
+const DECODERS = { decodePdf, renderPdf, decodeBarcodes: decodeImageBarcodes };
 
 function sendMessage(message: DecoderMessage): void {
   ReactNativeWebView.postMessage(JSON.stringify(message));

@@ -15,6 +15,7 @@ let pageKey = 0;
 /** Hermes has no WebAssembly or canvas, so the browser's decoders run in a hidden web view. */
 export const phoneDocumentDecoder: DocumentDecoder = {
   decodePdf: bytes => mutex.runExclusive(() => runInPage('decodePdf', bytes)),
+  renderPdf: bytes => mutex.runExclusive(() => runInPage('renderPdf', bytes)),
   decodeBarcodes: bytes => mutex.runExclusive(() => runInPage('decodeBarcodes', bytes)),
 };
 

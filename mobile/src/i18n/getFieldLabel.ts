@@ -6,6 +6,7 @@ const CHOICE_TABLES: Record<string, string> = {
   'card.transportMode': 'cards:modes',
   'document.kind': 'documents:kinds',
   'expense.category': 'budget:categories',
+  'expense.splitMethod': 'budget:split.methods',
 };
 
 /**

@@ -49,7 +49,7 @@ export type RootRouteParams = {
 
   Account: undefined;
 
-  Paywall: { feature?: ProFeature };
+  Paywall: { feature?: ProFeature; example?: 'itinerary' | 'expenses' };
 
   Shortcut: { shortcut: string };
 };

@@ -1,9 +1,9 @@
 import type { CardData, CardEndpoint } from '../../cards/cardTimes';
 import type { MoneyFormatter } from '../../foundation/money/createMoneyFormatter';
-import type { MediaDependencies } from '../../media/importAttachment';
 import type { ExpenseCategory } from '../../records/budgetDeclarations';
 import type { RecordStore } from '../../storage/RecordStore';
 import type { CardEvent } from '../../timeline/cardEvents';
+import type { PrintDependencies } from './receiptImages';
 
 type ItineraryTextKey =
   | 'localTimes'
@@ -37,7 +37,6 @@ type ExpenseTextKey =
   | 'receiptsNote'
   | 'receiptNumber'
   | 'receiptPage'
-  | 'receiptPdf'
   | 'receiptMissing';
 
 export interface ReportLabels {
@@ -69,7 +68,7 @@ export interface ReportFormatters {
 
 export interface ReportContext {
   store: RecordStore;
-  media: MediaDependencies;
+  media: PrintDependencies;
   labels: ReportLabels;
   formatters: ReportFormatters;
   /** `YYYY-MM-DD`, for the footer. */

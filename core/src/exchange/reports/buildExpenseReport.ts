@@ -1,17 +1,35 @@
-import { fromByteArray } from 'base64-js';
 import { calculateTotals } from '../../budget/calculateTotals';
 import { getHomeAmount } from '../../budget/convertExpense';
 import { loadBudget, type Budget } from '../../budget/loadBudget';
 import { joinCaptionParts } from '../../foundation/text/joinCaptionParts';
+import { isDateWithin, type DateRange } from '../../foundation/time/calendarDates';
+import type { ExpenseCategory } from '../../records/budgetDeclarations';
 import type { Expense, Trip } from '../../records/recordTypes';
-import { listReceiptAttachments, loadPrintImage } from './receiptImages';
+import { listReceiptAttachments, loadPrintPages } from './receiptImages';
 import type { Report, ReportFigure, ReportSection, ReportTable } from './Report';
 import type { ReportContext } from './ReportContext';
 
+/** An expense must match every property that is present. */
+export interface ExpenseFilter extends Partial<DateRange> {
+  payerId?: string;
+  category?: ExpenseCategory;
+}
+
 /** Lists a trip's expenses by date, with their receipts under the same numbers. */
-export async function buildExpenseReport(context: ReportContext, trip: Trip): Promise<Report> {
+export async function buildExpenseReport(
+  context: ReportContext,
+  trip: Trip,
+  filter: ExpenseFilter = {},
+): Promise<Report> {
   const { store, labels, formatters, today } = context;
   const budget = await loadBudget(store, trip);
+  const { payerId, category, startDate, endDate } = filter;
+  budget.expenses = budget.expenses.filter(
+    ({ data }) =>
+      data.payerId === (payerId ?? data.payerId) &&
+      data.category === (category ?? data.category) &&
+      isDateWithin(data.date, startDate ?? data.date, endDate ?? data.date),
+  );
   const expenses = [...budget.expenses].reverse();
   const totals = calculateTotals(budget);
   const total = formatters.formatMoney(totals.total, budget.homeCurrency);
@@ -51,7 +69,9 @@ export async function buildExpenseReport(context: ReportContext, trip: Trip): Pr
   return {
     title: labels.getText('expenseTitle', { name: trip.data.name }),
     subtitle: joinCaptionParts(
-      formatters.formatDateRange(trip.data.startDate, trip.data.endDate),
+      formatters.formatDateRange(startDate ?? trip.data.startDate, endDate ?? trip.data.endDate),
+      budget.travelers.find(({ id }) => id === payerId)?.data.name,
+      category && labels.getCategoryLabel(category),
       labels.getExpenseCountLabel(expenses.length),
       total,
     ),
@@ -106,18 +126,17 @@ async function buildReceiptFigures(
   for (const [index, expense] of expenses.entries()) {
     const { merchant, amount, currency } = expense.data;
     const attachments = await listReceiptAttachments(store, expense);
-    for (const [pageIndex, { mediaId, mimeType }] of attachments.entries()) {
-      const isPdf = mimeType === 'application/pdf';
-      const jpegBytes = isPdf ? null : await loadPrintImage(media, mediaId);
+    const pages = (await Promise.all(attachments.map(file => loadPrintPages(media, file)))).flat();
+    for (const [pageIndex, page] of pages.entries()) {
       figures.push({
-        imageUri: jpegBytes && `data:image/jpeg;base64,${fromByteArray(jpegBytes)}`,
+        imageUri: page && `data:image/jpeg;base64,${page}`,
         caption: joinCaptionParts(
           labels.getText('receiptNumber', { number: index + 1 }),
           merchant,
           formatters.formatMoney(amount, currency),
-          attachments.length > 1 &&
-            labels.getText('receiptPage', { page: pageIndex + 1, count: attachments.length }),
-          !jpegBytes && labels.getText(isPdf ? 'receiptPdf' : 'receiptMissing'),
+          pages.length > 1 &&
+            labels.getText('receiptPage', { page: pageIndex + 1, count: pages.length }),
+          !page && labels.getText('receiptMissing'),
         ),
       });
     }

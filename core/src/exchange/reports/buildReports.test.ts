@@ -238,14 +238,42 @@ describe('an expense report', () => {
       byteCount: 3,
     }));
     await context.media.mediaFiles.writeFile(attachments[0].mediaId, Uint8Array.of(1, 2, 3));
+    await context.media.mediaFiles.writeFile(attachments[2].mediaId, Uint8Array.of(4));
+    context.media.documentDecoder = { renderPdf: async () => ['AAAA', 'BBBB'] };
     await budget.saveExpense({ merchant: 'Café', amount: '12', attachments });
     expect((await buildExpenseReport(context, budget.trip)).sections[2].figures).toEqual([
       {
         imageUri: 'data:image/jpeg;base64,AQID',
-        caption: 'receiptNumber 1 · Café · 12 EUR · receiptPage 1 3',
+        caption: 'receiptNumber 1 · Café · 12 EUR · receiptPage 1 4',
       },
-      { imageUri: null, caption: expect.stringMatching(/receiptPage 2 3 · receiptMissing$/) },
-      { imageUri: null, caption: expect.stringMatching(/receiptPage 3 3 · receiptPdf$/) },
+      { imageUri: null, caption: expect.stringMatching(/receiptPage 2 4 · receiptMissing$/) },
+      {
+        imageUri: 'data:image/jpeg;base64,AAAA',
+        caption: expect.stringMatching(/receiptPage 3 4$/),
+      },
+      {
+        imageUri: 'data:image/jpeg;base64,BBBB',
+        caption: expect.stringMatching(/receiptPage 4 4$/),
+      },
     ]);
+  });
+
+  test('is limited by payer, dates and category', async () => {
+    const budget = await createBudgetFixture('EUR', ['A', 'B']);
+    const [payerId, otherId] = budget.travelerIds;
+    const expense = { amount: '12', payerId, category: 'transport', date: '2027-06-02' };
+    for (const patch of [{}, { payerId: otherId }, { category: 'food' }, { date: '2027-06-04' }]) {
+      await budget.saveExpense({ ...expense, ...patch });
+    }
+    const [trip] = await budget.store.listRecords('trip');
+    const filter = {
+      payerId,
+      category: 'transport',
+      startDate: '2027-06-01',
+      endDate: '2027-06-03',
+    };
+    const { table } = (await buildExpenseReport(createContext(budget.store), trip, filter))
+      .sections[0];
+    expect([table.rows.length, table.totalRow.at(-1)]).toEqual([1, '12 EUR']);
   });
 });

@@ -1,3 +1,6 @@
+import { fromByteArray } from 'base64-js';
+import type { DocumentDecoder } from '../../foundation/adapters/DocumentDecoder';
+import type { ImageProcessor } from '../../foundation/adapters/ImageProcessor';
 import type { Attachment } from '../../records/attachment';
 import { scaleSize } from '../../foundation/geometry';
 import type { MediaDependencies } from '../../media/importAttachment';
@@ -18,13 +21,28 @@ export async function listReceiptAttachments(
   return [...new Map(attachments.map(attachment => [attachment.mediaId, attachment])).values()];
 }
 
-/** A JPEG sized for print, or null when the device lacks the image. */
-export async function loadPrintImage(
-  { mediaFiles, imageProcessor }: MediaDependencies,
-  mediaId: string,
-): Promise<Uint8Array | null> {
+export interface PrintDependencies extends MediaDependencies {
+  documentDecoder: Pick<DocumentDecoder, 'renderPdf'>;
+}
+
+/** Each page as a JPEG in Base64, sized for print. A file that is absent or damaged gives one null. */
+export async function loadPrintPages(
+  { mediaFiles, imageProcessor, documentDecoder }: PrintDependencies,
+  { mediaId, mimeType }: Attachment,
+): Promise<(string | null)[]> {
   const bytes = await mediaFiles.readFile(mediaId);
-  const image = bytes && (await imageProcessor.decodeImage(bytes));
+  if (bytes && mimeType === 'application/pdf') {
+    return documentDecoder.renderPdf(bytes).catch(() => [null]);
+  }
+  const jpeg = bytes && (await scaleForPrint(imageProcessor, bytes));
+  return [jpeg && fromByteArray(jpeg)];
+}
+
+async function scaleForPrint(
+  imageProcessor: ImageProcessor,
+  bytes: Uint8Array,
+): Promise<Uint8Array | null> {
+  const image = await imageProcessor.decodeImage(bytes);
   try {
     return (
       image &&

@@ -27,7 +27,10 @@ export async function storeOriginals(
       ...ticketsByTravelerId.values(),
     ]),
   )) {
-    attachments.set(original, await storeOriginal(dependencies, original));
+    attachments.set(original, {
+      ...(await storeOriginal(dependencies, original)),
+      isBooking: true,
+    });
   }
   return cards.map(({ form, originals, ticketsByTravelerId, ...card }) => ({
     ...card,

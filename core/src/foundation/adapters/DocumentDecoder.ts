@@ -23,5 +23,7 @@ export type DecodedPdf = { pages: DecodedPage[] } | { defect: PdfDefect | 'tooMa
 /** Barcodes are listed from top to bottom. */
 export interface DocumentDecoder {
   decodePdf(bytes: Uint8Array): Promise<DecodedPdf>;
+  /** Every page as a JPEG in Base64. Rejects for a file that cannot be opened. */
+  renderPdf(bytes: Uint8Array): Promise<string[]>;
   decodeBarcodes(imageBytes: Uint8Array): Promise<DecodedBarcode[]>;
 }

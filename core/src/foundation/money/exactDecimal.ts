@@ -86,7 +86,11 @@ export function roundToSignificantDigits(value: ExactDecimal, digitCount: number
  * `value ÷ divisor` in minor units of `currency`. Rounds half away from zero, so a refund mirrors
  * the expense that it reverses.
  */
-export function roundToMinorUnits(value: ExactDecimal, currency: string, divisor = 1): bigint {
+export function roundToMinorUnits(
+  value: ExactDecimal,
+  currency: string,
+  divisor: number | bigint = 1,
+): bigint {
   return roundQuotient(value, BigInt(divisor), getMinorDigitCount(currency));
 }
 

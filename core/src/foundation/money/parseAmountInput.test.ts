@@ -47,6 +47,15 @@ describe('parseAmountInput', () => {
     ['−€40', 'EUR', '-40.00'],
     ['€ -40', 'EUR', '-40.00'],
     ['-0', 'EUR', '0.00'],
+    ['12€50', 'EUR', '12.50'],
+    ['12 euros', 'EUR', '12.00'],
+    ['12,--', 'EUR', '12.00'],
+    ['125:-', 'SEK', '125.00'],
+    ['Rs. 500/-', 'INR', '500.00'],
+    ['S/ 25.00', 'PEN', '25.00'],
+    ['S/.25', 'PEN', '25.00'],
+    ['RMB 100', 'CNY', '100.00'],
+    ['50.000 VNĐ', 'VND', '50000'],
   ])('reads %j in %s as %s', (text, currency, amount) => {
     expect(parseAmountInput(text, currency)).toEqual({ amount });
   });

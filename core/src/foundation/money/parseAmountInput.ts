@@ -5,9 +5,12 @@ import { normalizeNumberText, readNumber } from './numberReadings';
 
 export const MAX_NUMBER_TEXT_LENGTH = 60;
 const AMOUNT_LIMIT = 1e12;
-/** Sign, currency mark, sign, number, the dash of `12.-`, currency mark. */
-const AMOUNT_PATTERN =
-  /^([+-]?) ?([\p{Sc}\p{L}]{0,4})((?:\. )?) ?([+-]?)([\d.,](?:[\d., ]*[\d.,])?)(-?) ?([\p{Sc}\p{L}]{1,4}\.?)?$/u;
+const MARK = String.raw`[\p{Sc}\p{L}][\p{Sc}\p{L}\p{M}]{0,7}\/?`;
+/** Sign, currency mark, sign, number, the dash of `12.-`, `125:-` or `500/-`, currency mark. */
+const AMOUNT_PATTERN = new RegExp(
+  String.raw`^([+-]?) ?(?:(${MARK})(?:\. )?)? ?([+-]?)([\d.,](?:[\d., ]*?[\d.,])??)(?:[.,:/](?:--?|=))? ?(?:(${MARK})\.?)?$`,
+  'u',
+);
 /** A sign with a country's letters, as in `RD$` or `$US`. A lone K, L or M is a multiplier. */
 const QUALIFIED_SIGN_PATTERN = /^(?:[A-JN-Z]|[A-Z]{2,3})?(\p{Sc})(?:[A-Z]{2,3})?$/u;
 
@@ -30,13 +33,12 @@ export function parseAmountInput(text: string, currency: string): AmountParseRes
   if (normalizedText === '') {
     return { errorCode: 'required' };
   }
-  // The point of `Rs.500` ends the abbreviation and is no decimal separator.
-  const [, outerSign, prefix = '', , innerSign, numberText = '', dash, suffix = ''] =
-    AMOUNT_PATTERN.exec(normalizedText.replace(/(\p{L})\.(?=\d)/u, '$1 ')) ?? [];
-  const { fractional, integral } = readNumber(dash ? numberText.slice(0, -1) : numberText);
+  const [, outerSign, prefix = '', innerSign, numberText = '', suffix = ''] =
+    splitAmountText(normalizedText);
+  const { fractional, integral } = readNumber(numberText);
   const value =
     getMinorDigitCount(currency) === 3 ? (fractional ?? integral) : (integral ?? fractional);
-  if (!value || (outerSign && innerSign) || (dash && /\d$/.test(numberText))) {
+  if (!value || (outerSign && innerSign)) {
     return { errorCode: 'amountInvalid' };
   }
   const markErrorCode = checkCurrencyMark(prefix, currency) ?? checkCurrencyMark(suffix, currency);
@@ -54,8 +56,31 @@ export function parseAmountInput(text: string, currency: string): AmountParseRes
   return { amount: serializeAmount(parseDecimal(isNegative ? `-${value}` : value), currency) };
 }
 
-function checkCurrencyMark(text: string, currency: string): AmountErrorCode | undefined {
-  const mark = text.replace('.', '');
+/** The currency that the mark in `text` names: the first of `likelyCurrencies` that it can. */
+export function findTypedCurrency(text: string, likelyCurrencies: string[]): string | undefined {
+  const [, , prefix, , , suffix] = splitAmountText(
+    normalizeNumberText(text.slice(0, MAX_NUMBER_TEXT_LENGTH)),
+  );
+  const mark = prefix ?? suffix ?? '';
+  const { currencies = [] } = findMarkMeaning(mark) ?? {};
+  // One letter may begin a longer mark, and a word such as `kr` names no single currency.
+  const isConclusive = /\p{Sc}/u.test(mark) || (currencies.length === 1 && !/^[a-z]$/i.test(mark));
+  return (
+    likelyCurrencies.find(currency => canDenoteCurrency(mark, currency)) ??
+    (isConclusive ? currencies[0] : undefined)
+  );
+}
+
+function splitAmountText(normalizedText: string): (string | undefined)[] {
+  const text = normalizedText
+    // The point of `Rs.500` ends the abbreviation and is no decimal separator.
+    .replace(/([\p{L}/])\.(?=\d)/u, '$1 ')
+    // The sign of `12€50` stands for the decimal separator.
+    .replace(/^([+-]?\d[\d ]*?) ?(\p{Sc}) ?(\d\d)$/u, '$1.$3$2');
+  return AMOUNT_PATTERN.exec(text) ?? [];
+}
+
+function checkCurrencyMark(mark: string, currency: string): AmountErrorCode | undefined {
   const sign = QUALIFIED_SIGN_PATTERN.exec(mark)?.[1];
   const knownMark = [mark, sign].find(candidate => candidate && findMarkMeaning(candidate));
   if (knownMark) {

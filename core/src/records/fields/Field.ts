@@ -20,6 +20,8 @@ export type FieldKind =
   | 'attachments'
   | 'contacts'
   | 'travelers'
+  | 'splitParts'
+  | 'items'
   | 'internal';
 
 /** A plain field: the form, the view and the reports show every field of a section, in table order. */

@@ -6,6 +6,7 @@ const readBarcodes: BarcodeReader = async image =>
 
 export const browserDocumentDecoder: DocumentDecoder = {
   decodePdf: async bytes => (await import('./decodePdf')).decodePdf(bytes, readBarcodes),
+  renderPdf: async bytes => (await import('./renderPdf')).renderPdf(bytes),
   decodeBarcodes: async bytes =>
     (await import('./decodeImageBarcodes')).decodeImageBarcodes(bytes, readBarcodes),
 };

@@ -5,7 +5,8 @@ import { LIMITS } from '@stopfolio/core/foundation/limits';
 import { Util, type PageViewport, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { getPdfDefect, openPdfDocument } from '../media/pdf/openPdf';
 import type { BarcodeReader } from './readBarcodes';
-import { readCanvasPixels, runWithCanvas } from './runWithCanvas';
+import { encodeCanvas, fitPageViewport, runWithRenderedPage } from './renderPdf';
+import { readCanvasPixels } from './runWithCanvas';
 
 type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
 type TextItem = Extract<TextContent['items'][number], { str: string }>;
@@ -14,7 +15,6 @@ type TextItem = Extract<TextContent['items'][number], { str: string }>;
 const PAGE_LONG_SIDE_PX = 2400;
 /** A scan can carry a header or a footer as text. */
 const MAX_SCAN_CHARACTER_COUNT = 150;
-const SCAN_QUALITY = 0.9;
 
 export async function decodePdf(
   bytes: Uint8Array,
@@ -63,26 +63,18 @@ async function decodePages(
 }
 
 async function decodePage(page: PDFPageProxy, readBarcodes: BarcodeReader): Promise<DecodedPage> {
-  const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: PAGE_LONG_SIDE_PX / Math.max(width, height) });
+  const viewport = fitPageViewport(page, PAGE_LONG_SIDE_PX);
   const boxes = (await readTextItems(page)).map(item => createTextBox(item, viewport));
   // A font without a character map yields symbols, which do not count as text.
   const characterCount = boxes.flatMap(box => box.text.match(/[\p{L}\p{N}]/gu) ?? []).length;
   const isScan = characterCount <= MAX_SCAN_CHARACTER_COUNT;
   const needsImage = isScan && page.pageNumber <= LIMITS.importScanCount;
-  return runWithCanvas(viewport, async context => {
-    const { canvas } = context;
-    // The display intent waits for animation frames, which a hidden page never gets.
-    await page.render({ canvas, viewport, intent: 'print' }).promise;
-    page.cleanup();
-    const image = needsImage ? canvas.toDataURL('image/jpeg', SCAN_QUALITY).split(',')[1] : null;
-    return {
-      boxes,
-      isScan,
-      barcodes: await readBarcodes(readCanvasPixels(context)),
-      image: image ?? null,
-    };
-  });
+  return runWithRenderedPage(page, viewport, async context => ({
+    boxes,
+    isScan,
+    image: needsImage ? encodeCanvas(context) : null,
+    barcodes: await readBarcodes(readCanvasPixels(context)),
+  }));
 }
 
 /** `getTextContent` iterates a stream asynchronously, which Safari does not support. */

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useContext, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { TabBarHeightContext, useContentPadding } from '../../hooks/useBottomInset';
 import { spacing } from '../../theme/tokens';
 
@@ -19,10 +19,16 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={ItemSeparator}
+      CellRendererComponent={Platform.OS === 'web' ? IndexedCell : undefined}
       contentContainerStyle={useContentPadding()}
       {...props}
     />
   );
+}
+
+/** The computer app orders recycled cells by this index for the Tab key. */
+function IndexedCell({ index, ...viewProps }: ViewProps & { index: number }): ReactNode {
+  return <View {...viewProps} {...{ dataSet: { cellIndex: index } }} />;
 }
 
 function ItemSeparator(): ReactNode {

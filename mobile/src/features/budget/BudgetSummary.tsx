@@ -20,6 +20,7 @@ import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { CATEGORY_ICONS } from './categoryIcons';
+import { SpendingTarget } from './SpendingTarget';
 import { useCsvExport, useScanAction } from './useBudgetActions';
 
 export interface BudgetSummaryProps {
@@ -88,6 +89,7 @@ export function BudgetSummary({
             </Column>
           </Row>
         ))}
+        <SpendingTarget trip={trip} budget={budget} total={totals.total} />
       </Panel>
       {unconvertedExpense && (
         <Notice

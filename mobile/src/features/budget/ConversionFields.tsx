@@ -1,3 +1,4 @@
+import { changeConversion } from '@stopfolio/core/budget/changeConversion';
 import { findEffectiveRate, getHomeAmount } from '@stopfolio/core/budget/convertExpense';
 import { getQuotedPair } from '@stopfolio/core/rates/rateQuotes';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
@@ -51,6 +52,9 @@ export function ConversionFields({ form, context, preview }: ExpenseFieldGroupPr
             label={t('editor.rate', { ...getQuotedPair(currency, homeCurrency) })}
             help={t('editor.rateHelp')}
             {...form.bindField('rateQuote')}
+            onChange={text =>
+              form.setValues(changeConversion(form.values, { rateQuote: text }, context))
+            }
           />
           <AmountField
             label={t('editor.charged', { homeCurrency })}

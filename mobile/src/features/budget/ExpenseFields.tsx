@@ -1,3 +1,4 @@
+import { changeConversion } from '@stopfolio/core/budget/changeConversion';
 import { parseExpenseDraft } from '@stopfolio/core/budget/parseExpenseDraft';
 import { listTripCurrencies } from '@stopfolio/core/rates/tripCurrencies';
 import type { Expense } from '@stopfolio/core/records/recordTypes';
@@ -56,6 +57,7 @@ export function ExpenseFields({
               help={Number(preview.amount) ? formatMoney(preview.amount, values.currency) : ''}
               autoFocus={autoFocus}
               {...form.bindField('amount')}
+              onChange={amount => form.setValues(changeConversion(values, { amount }, context))}
             />,
           )}
           {decorateField(
@@ -64,12 +66,7 @@ export function ExpenseFields({
               label={t('fields:expense.currency')}
               suggestedCodes={listTripCurrencies(context.trip, context.stops)}
               {...form.bindField('currency')}
-              onChange={currency =>
-                form.setValues({
-                  currency,
-                  rateQuote: currency === values.currency ? values.rateQuote : '',
-                })
-              }
+              onChange={currency => form.setValues(changeConversion(values, { currency }, context))}
             />,
           )}
         </FieldRow>

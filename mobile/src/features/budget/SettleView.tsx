@@ -1,23 +1,35 @@
+import { listPaymentDoubts } from '@stopfolio/core/budget/amountDoubts';
 import { calculateBalances } from '@stopfolio/core/budget/calculateBalances';
 import { removeSign } from '@stopfolio/core/budget/expenseDraft';
 import type { Budget } from '@stopfolio/core/budget/loadBudget';
-import { calculateSettlement, type Transfer } from '@stopfolio/core/budget/settlement';
+import {
+  calculateSettlement,
+  recordPayment,
+  type Transfer,
+} from '@stopfolio/core/budget/settlement';
+import { listUnsplitExpenses } from '@stopfolio/core/budget/unsplitExpenses';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ShareIcon from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { Section } from '../../components/Section';
+import { useAction } from '../../hooks/useAction';
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
+import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { useServices } from '../../services/useServices';
+import { AmountSheet } from './AmountSheet';
 import { isolateName } from './isolateName';
 import { PaymentList } from './PaymentList';
-import { PaymentSheet } from './PaymentSheet';
+import { UnsplitNotice } from './UnsplitNotice';
 import { useTravelerNames } from './useBudget';
 import { WrappingRow } from './WrappingRow';
 
@@ -34,6 +46,12 @@ export function SettleView({ trip, budget, onOpenTravelers }: SettleViewProps): 
   const [paidTransfer, setPaidTransfer] = useState<Transfer | null>(null);
   const { balances, isComplete } = useMemo(() => calculateBalances(budget), [budget]);
   const { homeCurrency } = budget;
+  const { store, adapters } = useServices();
+  const shareText = useAction(async (text: string) => {
+    if ((await adapters.fileSharer.shareText(text)) === 'copied') {
+      showSnackbar({ text: t('settle.copied') });
+    }
+  });
   if (balances.length < 2 && budget.payments.length === 0) {
     return (
       <EmptyState
@@ -44,16 +62,36 @@ export function SettleView({ trip, budget, onOpenTravelers }: SettleViewProps): 
       />
     );
   }
-  const transfers = calculateSettlement(balances, homeCurrency);
+  const transfers = calculateSettlement(balances, homeCurrency, budget.payments);
+  const unsplitCount = listUnsplitExpenses(budget).length;
   const getNames = ({ payerId, payeeId }: Transfer): { payer: string; payee: string } => ({
     payer: isolateName(getTravelerName(payerId)),
     payee: isolateName(getTravelerName(payeeId)),
   });
+  const summary = [
+    trip.data.name,
+    ...transfers.map(
+      transfer =>
+        `${t('settle.owes', getNames(transfer))} ${formatMoney(transfer.amount, homeCurrency)}`,
+    ),
+    ...(isComplete ? [] : [t('settle.incomplete')]),
+  ].join('\n');
   return (
     <>
-      <Section title={t('settle.transfers')}>
+      <Section
+        title={t('settle.transfers')}
+        trailing={
+          transfers.length > 0 && (
+            <IconButton
+              icon={ShareIcon}
+              label={t('settle.share')}
+              onPress={() => shareText(summary)}
+            />
+          )
+        }>
+        {unsplitCount > 0 && <UnsplitNotice budget={budget} count={unsplitCount} />}
         {!isComplete && <Notice tone="warning" message={t('settle.incomplete')} />}
-        {isComplete && transfers.length === 0 && (
+        {isComplete && transfers.length + unsplitCount === 0 && (
           <Panel isList>
             <ListRow
               icon={CircleCheck}
@@ -114,10 +152,16 @@ export function SettleView({ trip, budget, onOpenTravelers }: SettleViewProps): 
       </Section>
       {budget.payments.length > 0 && <PaymentList payments={budget.payments} getNames={getNames} />}
       {paidTransfer && (
-        <PaymentSheet
+        <AmountSheet
           title={t('settle.paid', getNames(paidTransfer))}
-          trip={trip}
-          transfer={paidTransfer}
+          label={t('settle.paidAmount', { currency: homeCurrency })}
+          help={t('settle.paidAmountHelp')}
+          saveLabel={t('settle.recordPayment')}
+          initialAmount={paidTransfer.amount}
+          listDoubts={(text, locale) =>
+            listPaymentDoubts(text, paidTransfer.amount, homeCurrency, locale)
+          }
+          saveAmount={amount => recordPayment(store, trip, { ...paidTransfer, amount })}
           onClose={() => setPaidTransfer(null)}
         />
       )}

@@ -3,6 +3,8 @@ import {
   roundToMinorUnits,
   serializeMinorUnits,
 } from '@stopfolio/core/foundation/money/exactDecimal';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
@@ -13,10 +15,12 @@ import { FilterChip } from '../../components/FilterChip';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
+import { PillButton } from '../../components/PillButton';
 import { Row } from '../../components/Row';
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import type { ExpenseFieldGroupProps } from './expenseForm';
 import { TravelersSheet } from './TravelersSheet';
+import { UnequalSplitFields } from './UnequalSplitFields';
 
 export interface SplitFieldsProps extends ExpenseFieldGroupProps {
   /** A stored expense keeps a traveler who is removed from the trip. */
@@ -29,6 +33,10 @@ export function SplitFields({ form, context, preview, isStored }: SplitFieldsPro
   const { homeCurrency, travelers, fixedRates } = context.budget;
   const { payerId, splitAmong, isRefund } = form.values;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [showsMethods, setShowsMethods] = useState(false);
+  if (!showsMethods && preview.splitMethod !== 'equal') {
+    setShowsMethods(true);
+  }
   const [initialIds] = useState([payerId, ...splitAmong]);
   // The sheet reports after a database write, by when the closure's values may be outdated.
   const latestValues = useRef(form.values);
@@ -45,7 +53,12 @@ export function SplitFields({ form, context, preview, isStored }: SplitFieldsPro
       return t('editor.personal');
     }
     const value = convertExpense(preview, homeCurrency, fixedRates);
-    if (!value || value.coefficient === 0n || splitAmong.length < 2) {
+    if (
+      !value ||
+      value.coefficient === 0n ||
+      splitAmong.length < 2 ||
+      preview.splitMethod !== 'equal'
+    ) {
       return undefined;
     }
     const share = roundToMinorUnits(value, homeCurrency, splitAmong.length);
@@ -111,8 +124,27 @@ export function SplitFields({ form, context, preview, isStored }: SplitFieldsPro
                 label={t('travelers.add')}
                 onPress={() => setIsSheetOpen(true)}
               />
+              {splitAmong.length > 1 && !showsMethods && (
+                <IconButton
+                  icon={SlidersHorizontal}
+                  tone="neutral"
+                  label={t('split.unequally')}
+                  onPress={() => setShowsMethods(true)}
+                />
+              )}
             </Row>
           </FieldFrame>
+          {splitAmong.length > 1 && !showsMethods && form.values.items.length > 1 && (
+            <PillButton
+              variant="tinted"
+              icon={ListChecks}
+              label={t('split.byItem')}
+              onPress={() => form.setValues({ splitMethod: 'items' })}
+            />
+          )}
+          {splitAmong.length > 1 && showsMethods && (
+            <UnequalSplitFields form={form} context={context} preview={preview} />
+          )}
         </Panel>
       )}
       {isSheetOpen && (

@@ -28,6 +28,7 @@ export function useCsvExport(trip: Trip, budget: Budget): () => void {
       getShareColumnTitle: name => t('csv.share', { name }),
       getCategoryName: category => t(`categories.${category}`),
       getTravelerName,
+      repaymentLabel: t('csv.repayment'),
     });
     const file = createTextFile(buildFileName(trip.data.name, 'csv'), 'text/csv', csv);
     if ((await fileSharer.shareFile(file)) === 'downloaded') {

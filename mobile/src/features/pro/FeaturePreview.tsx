@@ -16,7 +16,7 @@ import {
 } from './illustrations';
 import { RouteIllustration } from './RouteIllustration';
 
-const ILLUSTRATIONS: Record<ProFeature, () => ReactNode> = {
+const ILLUSTRATIONS: Record<ProFeature, (props: { showsExpenses?: boolean }) => ReactNode> = {
   receiptScan: ReceiptIllustration,
   smartPaste: PasteIllustration,
   flightStatus: FlightIllustration,
@@ -25,7 +25,13 @@ const ILLUSTRATIONS: Record<ProFeature, () => ReactNode> = {
   pdfExport: PdfIllustration,
 };
 
-export function FeaturePreview({ feature }: { feature: ProFeature }): ReactNode {
+export function FeaturePreview({
+  feature,
+  showsExpenses,
+}: {
+  feature: ProFeature;
+  showsExpenses?: boolean;
+}): ReactNode {
   const { t } = useTranslation('pro');
   const { colors } = useTheme();
   const Illustration = ILLUSTRATIONS[feature];
@@ -42,7 +48,7 @@ export function FeaturePreview({ feature }: { feature: ProFeature }): ReactNode 
             {t('example')}
           </AppText>
           <Column gap="sm" justify="center" style={styles.illustration}>
-            <Illustration />
+            <Illustration showsExpenses={showsExpenses} />
           </Column>
         </View>
       }>

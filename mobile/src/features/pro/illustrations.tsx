@@ -105,8 +105,10 @@ export function WidgetIllustration(): ReactNode {
   );
 }
 
-export function PdfIllustration(): ReactNode {
-  const { t } = useTranslation('pro', { keyPrefix: 'previews.pdf' });
+export function PdfIllustration({ showsExpenses }: { showsExpenses?: boolean }): ReactNode {
+  const { t } = useTranslation('pro', {
+    keyPrefix: showsExpenses ? 'previews.expenses' : 'previews.pdf',
+  });
   return (
     <Panel style={styles.page}>
       <Row justify="space-between">
@@ -114,13 +116,13 @@ export function PdfIllustration(): ReactNode {
         <Icon glyph={FileText} />
       </Row>
       <AppText variant="label" color="accentText">
-        {t('firstDay')}
+        {t('firstHeading')}
       </AppText>
-      <AppText variant="caption">{t('firstDayText')}</AppText>
+      <AppText variant="caption">{t('firstText')}</AppText>
       <AppText variant="label" color="accentText">
-        {t('secondDay')}
+        {t('secondHeading')}
       </AppText>
-      <AppText variant="caption">{t('secondDayText')}</AppText>
+      <AppText variant="caption">{t('secondText')}</AppText>
     </Panel>
   );
 }

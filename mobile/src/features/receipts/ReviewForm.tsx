@@ -1,3 +1,4 @@
+import { listExpenseDoubts } from '@stopfolio/core/budget/amountDoubts';
 import {
   removeSign,
   type ExpenseContext,
@@ -21,6 +22,7 @@ import { useEditorForm } from '../../hooks/useEditorForm';
 import { useServices } from '../../services/useServices';
 import { ExpenseFields } from '../budget/ExpenseFields';
 import { ExpenseKindSwitch } from '../budget/ExpenseKindSwitch';
+import { useAmountQuestion } from '../budget/useAmountQuestion';
 import { DuplicateNotice } from './DuplicateNotice';
 import { FieldHighlight } from './FieldHighlight';
 import { listReceiptMarks, listUncheckedFields } from './receiptMarks';
@@ -42,12 +44,17 @@ export function ReviewForm({ scan, context, onFinished }: ReviewFormProps): Reac
   const formatMoney = useMoneyFormatter();
   const today = useToday();
   const [initialValues] = useState(() => createReceiptDraft(scan.receipt, context, today));
+  const { questionSheet, confirmAmounts } = useAmountQuestion();
   const form = useEditorForm<ExpenseDraft, Expense>({
     draftKey: REVIEW_DRAFT_PREFIX + scan.id,
     initialValues,
     errorNamespace: 'budget',
-    save: draft =>
-      saveReceiptExpense(store, adapters, { scan, draft, context, defaultTitle: t('receipt') }),
+    save: async draft =>
+      (await confirmAmounts(locale =>
+        listExpenseDoubts(draft, context.budget.homeCurrency, locale),
+      ))
+        ? saveReceiptExpense(store, adapters, { scan, draft, context, defaultTitle: t('receipt') })
+        : null,
     onSaved({ data }) {
       showSnackbar({
         text: t('review.saved', { amount: formatMoney(data.amount, data.currency) }),
@@ -92,6 +99,7 @@ export function ReviewForm({ scan, context, onFinished }: ReviewFormProps): Reac
         />
         {!initialValues.isRefund && kindSwitch}
       </ReviewLayout>
+      {questionSheet}
     </EditorScreen>
   );
 }

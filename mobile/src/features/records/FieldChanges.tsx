@@ -1,4 +1,5 @@
 import { isJsonEqual } from '@stopfolio/core/foundation/isJsonEqual';
+import { DERIVED_CARD_FIELDS } from '@stopfolio/core/records/cardDeclaration';
 import { findField } from '@stopfolio/core/records/fields/listFields';
 import type { RecordType } from '@stopfolio/core/records/recordTypes';
 import type { ReactNode } from 'react';
@@ -19,11 +20,19 @@ export function FieldChanges({ type, before, after }: FieldChangesProps): ReactN
   const formatValue = useFieldFormatter();
   return Object.keys(after).map(field => {
     const label = !isJsonEqual(before[field], after[field]) && getFieldLabel(type, field, after);
-    if (!label) {
+    // These follow from other fields unless they are chosen.
+    const isDerived =
+      type === 'card' &&
+      (DERIVED_CARD_FIELDS.some(name => name === field && !after[field]) ||
+        (field === 'dayDate' && after.startAt));
+    if (!label || isDerived) {
       return null;
     }
     const kind = findField(type, field)?.kind ?? 'text';
-    const [oldValue, newValue] = [before[field], after[field]].map(value =>
+    const [oldValue, newValue] = [
+      omitSharedItems(before[field], after[field]),
+      omitSharedItems(after[field], before[field]),
+    ].map(value =>
       kind === 'choice' && value
         ? getChoiceLabel(type, field, String(value))
         : formatValue(kind, value),
@@ -36,4 +45,10 @@ export function FieldChanges({ type, before, after }: FieldChangesProps): ReactN
       </AppText>
     );
   });
+}
+
+function omitSharedItems(value: unknown, otherValue: unknown): unknown {
+  return Array.isArray(value) && Array.isArray(otherValue)
+    ? value.filter(item => !otherValue.some(otherItem => isJsonEqual(item, otherItem)))
+    : value;
 }

@@ -43,6 +43,12 @@ export function useFieldFormatter(): (kind: FieldKind, value: unknown) => string
         return (value as RecordData<'card'>['travelers'])
           .map(({ name, seat }) => `${name} ${seat}`.trim())
           .join(', ');
+      case 'splitParts':
+        return (value as RecordData<'expense'>['splitParts']).map(part => part.value).join(' : ');
+      case 'items':
+        return (value as RecordData<'expense'>['items'])
+          .map(({ name, amount }) => `${name} ${amount}`.trim())
+          .join(', ');
       case 'reference':
       case 'internal':
         return '';

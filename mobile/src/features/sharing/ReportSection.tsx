@@ -42,7 +42,9 @@ export function ReportSection({ trip, hasExpenses }: ReportSectionProps): ReactN
               )
             }
             onPress={() =>
-              format === 'text' ? setOpenFormat(format) : runWithAccess(() => setOpenFormat(format))
+              format === 'text'
+                ? setOpenFormat(format)
+                : runWithAccess(() => setOpenFormat(format), format)
             }
           />
         ))}

@@ -39,7 +39,7 @@ export function StopEntry({
   const listedIdeas = expandedStopId === id ? ideas : ideas.slice(0, FOLDED_IDEA_COUNT);
   return (
     <TimelineEntry marker="stop">
-      <Column gap="xs">
+      <Column gap="sm">
         <Row align="flex-start">
           <Column fills gap="xxs">
             <FittedText variant="heading" role="heading" aria-level={2}>

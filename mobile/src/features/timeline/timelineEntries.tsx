@@ -68,7 +68,7 @@ export function DayEntry({ tripId, day, checks, isToday, map }: DayEntryProps): 
         {map && (
           <IconButton
             icon={MapIcon}
-            tone={map.isSelected ? 'accent' : undefined}
+            tone={map.isSelected ? 'accent' : 'plain'}
             label={t('timeline:map.show', { date: formatDate(day.date, 'weekday') })}
             onPress={map.onSelect}
           />

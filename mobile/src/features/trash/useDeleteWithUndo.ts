@@ -17,10 +17,13 @@ export function useDeleteWithUndo(): (
   const { store } = useServices();
   const undoDelete = useAction((record: TypedRecordKey) => restoreRecord(store, record));
   return useAction(async (record: TypedRecordKey, onDeleted?: () => void) => {
-    await deleteRecord(store, record);
+    const linkedRecords = await deleteRecord(store, record);
     onDeleted?.();
     showSnackbar({
-      text: t('deletedMessage', { kind: t(`recordTypes.${record.type}`) }),
+      text:
+        linkedRecords.length > 0
+          ? t('deletedWithReceipt')
+          : t('deletedMessage', { kind: t(`recordTypes.${record.type}`) }),
       action: { label: t('undo'), onPress: () => undoDelete(record) },
     });
   });

@@ -16,6 +16,7 @@ import { useToday } from '../../hooks/useCurrentTime';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { sizes, spacing } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { OpenDebtBadge } from '../budget/OpenDebtBadge';
 import { OfflineReadiness } from './OfflineReadiness';
 import { DocumentWarningBadge } from '../documents/DocumentWarningBadge';
 import { RouteCover } from '../maps/RouteCover';
@@ -70,6 +71,7 @@ export function TripPanel({ trip, phase }: TripPanelProps): ReactNode {
           {phase !== 'past' && nextStop && <CurrentWeatherBadge stop={nextStop} />}
           {phase !== 'past' && <DocumentWarningBadge trip={trip} />}
           {trip.data.copiedAt ? <StatusBadge label={t('import.copyLabel')} tone="neutral" /> : null}
+          {phase === 'past' && <OpenDebtBadge trip={trip} />}
           <ConflictBadge recordId={trip.id} />
           <OfflineReadiness tripId={trip.id} />
         </Row>

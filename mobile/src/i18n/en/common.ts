@@ -22,10 +22,11 @@ export const common = {
   undo: 'Undo',
   deletedMessage: '{{kind}} deleted',
   cannotOpenLink: 'No app on this device can open that.',
+  deletedWithReceipt: 'Expense and receipt deleted',
   fieldChanges: {
-    added: '{{label}}: {{newValue}}',
+    added: '{{label}}: {{newValue}} (new)',
     replaced: '{{label}}: {{newValue}} (was {{oldValue}})',
-    removed: '{{label}}: removed',
+    removed: '{{label}}: {{oldValue}} (removed)',
     changed: '{{label}}: changed',
   },
   fieldValues: {

@@ -7,6 +7,7 @@ export const fields = {
     startDate: 'Start date',
     endDate: 'End date',
     homeCurrency: 'Home currency',
+    spendingTarget: 'Spending target',
     coverPhotoId: 'Cover photo',
   },
   stop: {
@@ -84,6 +85,9 @@ export const fields = {
     chargedHomeAmount: 'Amount charged',
     payerId: 'Paid by',
     splitAmong: 'Split among',
+    splitMethod: 'Split by',
+    splitParts: 'Parts',
+    items: 'Items',
     category: 'Category',
     date: 'Date',
     merchant: 'Merchant',

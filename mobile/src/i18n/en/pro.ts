@@ -13,7 +13,7 @@ export const pro = {
     smartPaste: {
       title: 'Smart Paste',
       description:
-        'Paste a booking confirmation and get a finished card. It’s read on your device.',
+        'Add a booking’s email, PDF or screenshot and get a finished card. It’s read on your device.',
     },
     flightStatus: {
       title: 'Flight status',
@@ -30,7 +30,8 @@ export const pro = {
     },
     pdfExport: {
       title: 'PDF export',
-      description: 'A tidy day-by-day itinerary to print, or to send to family and embassies.',
+      description:
+        'A day-by-day itinerary for family and embassies, and an expense report with every receipt.',
     },
   },
   previews: {
@@ -69,12 +70,19 @@ export const pro = {
       nextCard: 'Flight to Lisbon',
       countdown: 'Leaves in 2:14',
     },
+    expenses: {
+      title: 'Iberia: expenses',
+      firstHeading: 'Total €203.40',
+      firstText: '1  Café Aurora   €23.40\n2  Casa do Rio  €180.00',
+      secondHeading: 'Receipts',
+      secondText: 'No. 1 and No. 2 attached',
+    },
     pdf: {
       title: 'Iberia, June 3–12',
-      firstDay: 'Day 1 · Lisbon',
-      firstDayText: '08:15  Flight LHR – LIS\n15:00  Casa do Rio',
-      secondDay: 'Day 5 · Porto',
-      secondDayText: '09:39  Train, coach 4',
+      firstHeading: 'Day 1 · Lisbon',
+      firstText: '08:15  Flight LHR – LIS\n15:00  Casa do Rio',
+      secondHeading: 'Day 5 · Porto',
+      secondText: '09:39  Train, coach 4',
     },
   },
   plans: {
@@ -95,6 +103,14 @@ export const pro = {
     terms:
       'Payment is charged to your App Store or Google Play account. The subscription renews at the same price unless you cancel in your store account at least 24 hours before the period ends. If Pro ends, everything you saved stays readable.',
     unavailable: 'The store can’t be reached, so prices aren’t available. Check your connection.',
+  },
+  terms: {
+    title: 'Terms of use',
+    license:
+      'You may use Stopfolio on your own devices. The standard license terms of the store where you got it also apply, and that store handles refunds.',
+    data: 'What you put in Stopfolio is yours, and you can export it at any time. Keep a backup, or turn on sync.',
+    accuracy:
+      'Stopfolio is provided as it is, as far as the law allows. Check what it reads from bookings and receipts, and its times, rates, translations and emergency numbers, before you rely on them.',
   },
   restore: 'Restore purchase',
   privacy: 'Privacy',

@@ -56,6 +56,7 @@ export const sharing = {
     sendPdf: 'Share PDF',
     printPdf: 'Print or save as PDF',
     preview: 'Preview',
+    filter: { title: 'Limit the report', dates: 'Dates', any: 'Any', apply: 'Show report' },
   },
   report: {
     footer: 'Made with Stopfolio on {{date}}.',
@@ -90,8 +91,7 @@ export const sharing = {
     receiptsNote: 'Each receipt has the number of its expense.',
     receiptNumber: 'No. {{number}}',
     receiptPage: '{{page}} of {{count}}',
-    receiptPdf: 'PDF kept in the app',
-    receiptMissing: 'Image not on this device',
+    receiptMissing: 'Not available on this device',
   },
   backup: {
     title: 'Export all my data',

@@ -55,6 +55,8 @@ export const utilities = {
     showAll: 'Show all phrases',
     showLarge: 'Show in large type: {{meaning}}',
     play: 'Play',
+    languageMissing:
+      'The phrasebook doesn’t have the local language of {{country}}, so it shows English. You can choose another below.',
     playbackFailed: 'That phrase couldn’t be played. Try again.',
     disclaimer:
       'Translations are written by AI and the voices are synthetic. For a serious allergy, also carry a card checked by a native speaker.',

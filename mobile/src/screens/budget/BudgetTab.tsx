@@ -9,6 +9,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { Row } from '../../components/Row';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SegmentedSwitch } from '../../components/SegmentedSwitch';
+import { UnbudgetedCardsNotice } from '../../features/budget/UnbudgetedCardsNotice';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { PendingScans } from '../../features/receipts/PendingScans';
@@ -37,7 +38,12 @@ export function BudgetTab({ trip }: BudgetTabProps): ReactNode {
       {budget.expenses.length + budget.payments.length === 0 ? (
         <EmptyBudget
           trip={trip}
-          header={<PendingScans tripId={trip.id} />}
+          header={
+            <>
+              <PendingScans tripId={trip.id} />
+              <UnbudgetedCardsNotice trip={trip} budget={budget} />
+            </>
+          }
           onOpenTravelers={openTravelers}
         />
       ) : (
@@ -81,6 +87,7 @@ function BudgetPanes(props: BudgetPanesProps): ReactNode {
       ) : (
         <>
           <PendingScans tripId={trip.id} />
+          <UnbudgetedCardsNotice trip={trip} budget={budget} />
           <BudgetSummary {...props} totals={totals} />
         </>
       )}

@@ -1,3 +1,4 @@
+import { listExpenseDoubts } from '@stopfolio/core/budget/amountDoubts';
 import {
   convertExpenseToDraft,
   createExpenseDraft,
@@ -6,16 +7,19 @@ import {
   type ExpenseDraft,
 } from '@stopfolio/core/budget/expenseDraft';
 import { saveExpense } from '@stopfolio/core/budget/saveExpense';
+import { isImageAttachment } from '@stopfolio/core/records/attachment';
 import type { Expense, Trip } from '@stopfolio/core/records/recordTypes';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditorScreen } from '../../components/EditorScreen';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { RecordPlaceholder } from '../../components/RecordPlaceholder';
+import { useAmountQuestion } from '../../features/budget/useAmountQuestion';
+import { ImageViewerModal } from '../../features/media/ImageViewerModal';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useDeleteWithUndo } from '../../features/trash/useDeleteWithUndo';
 import { useEditorForm } from '../../hooks/useEditorForm';
@@ -64,6 +68,10 @@ function ExpenseEditor({ context, expense }: ExpenseEditorProps): ReactNode {
   const today = useToday();
   const deleteWithUndo = useDeleteWithUndo();
   const receipt = useRecord('document', expense?.data.receiptDocId);
+  const receiptImages = receipt?.data.pages.filter(isImageAttachment) ?? [];
+  const [openedMediaId, setOpenedMediaId] = useState<string>();
+  const openedImage = receiptImages.find(({ mediaId }) => mediaId === openedMediaId);
+  const { questionSheet, confirmAmounts } = useAmountQuestion();
   const form = useEditorForm<ExpenseDraft, Expense>({
     draftKey: `expense:${expense?.id ?? `new:${context.trip.id}`}`,
     initialValues: expense
@@ -71,8 +79,12 @@ function ExpenseEditor({ context, expense }: ExpenseEditorProps): ReactNode {
       : createExpenseDraft(context, getDefaultExpenseDate(context.trip, today)),
     base: expense,
     errorNamespace: 'budget',
-    save: (draft, base) =>
-      store.runTransaction(transaction => saveExpense(transaction, draft, context, base)),
+    save: async (draft, base) =>
+      (await confirmAmounts(locale =>
+        listExpenseDoubts(draft, context.budget.homeCurrency, locale),
+      ))
+        ? store.runTransaction(transaction => saveExpense(transaction, draft, context, base))
+        : null,
     onSaved: () => navigation.goBack(),
   });
 
@@ -104,11 +116,19 @@ function ExpenseEditor({ context, expense }: ExpenseEditorProps): ReactNode {
             icon={ReceiptText}
             title={t('editor.openReceipt')}
             caption={receipt.data.title}
-            onPress={() => navigation.navigate('DocumentDetail', { documentId: receipt.id })}
+            onPress={() =>
+              receiptImages[0]
+                ? setOpenedMediaId(receiptImages[0].mediaId)
+                : navigation.navigate('DocumentDetail', { documentId: receipt.id })
+            }
           />
         </Panel>
       )}
       <AttachmentsField {...form.bindField('attachments')} />
+      {openedImage && (
+        <ImageViewerModal images={receiptImages} image={openedImage} onChange={setOpenedMediaId} />
+      )}
+      {questionSheet}
     </EditorScreen>
   );
 }

@@ -2,8 +2,11 @@ import { filterPhrases } from '@stopfolio/core/phrasebook/filterPhrases';
 import { loadPhrases } from '@stopfolio/core/phrasebook/loadPhrases';
 import {
   chooseLanguage,
+  findCountryLanguage,
+  findVisitedCountry,
   LANGUAGE_DETAILS,
   PHRASEBOOK_LANGUAGES,
+  type PhrasebookLanguage,
 } from '@stopfolio/core/phrasebook/phrasebookLanguages';
 import { PHRASE_CATEGORIES, type PhraseCategory } from '@stopfolio/core/phrasebook/phraseIds';
 import { useQuery } from '@tanstack/react-query';
@@ -14,6 +17,7 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { FieldRow } from '../../components/FieldRow';
 import { LoadingState } from '../../components/LoadingState';
+import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -34,7 +38,10 @@ function Phrasebook({ stops }: UtilityProps): ReactNode {
   const { t } = useTranslation('utilities');
   const { audioPlayer } = useServices().adapters;
   useEffect(() => () => audioPlayer.stopClip(), [audioPlayer]);
-  const [language, setLanguage] = useState(chooseLanguage(stops, useToday()));
+  const today = useToday();
+  const [chosenLanguage, setLanguage] = useState<PhrasebookLanguage>();
+  const language = chosenLanguage ?? chooseLanguage(stops, today);
+  const country = findVisitedCountry(stops, today);
   const [topic, setTopic] = useState<PhraseCategory | 'all'>('all');
   const [query, setQuery] = useState('');
   const { data: phrases } = useQuery({
@@ -64,6 +71,12 @@ function Phrasebook({ stops }: UtilityProps): ReactNode {
   return (
     <Screen title={t('phrasebook.title')} subtitle={t('phrasebook.subtitle')}>
       <ScrollContent>
+        {country && !chosenLanguage && !findCountryLanguage(country.code) && (
+          <Notice
+            tone="warning"
+            message={t('phrasebook.languageMissing', { country: country.name })}
+          />
+        )}
         <FieldRow>
           <SelectField
             label={t('phrasebook.language')}

@@ -59,3 +59,13 @@ test('after a lapse the expenses stay readable and scanning opens the Paywall', 
   await pressButton('Scan receipt');
   expect(await screen.findByLabelText('Receipt scanner preview')).toBeOnTheScreen();
 });
+
+test('buying Pro from "Scan receipt" goes on to the scanner', async () => {
+  await renderApp({
+    seedStorage: async store => `/trips/${(await createTripFixture(store)).id}/budget`,
+  });
+  await pressButton('Scan receipt');
+  await screen.findByRole('button', { name: 'Terms of use' });
+  await pressButton('Buy for €19.99 a year');
+  expect(await screen.findByRole('heading', { name: /^Scan/ })).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { PRO_FEATURES, type ProFeature } from '@stopfolio/core/pro/proAccess';
+import { PRO_FEATURES } from '@stopfolio/core/pro/proAccess';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,8 @@ import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { TermsButton } from '../../features/pro/TermsButton';
+import type { RootRouteParams } from '../../routes/RootRouteParams';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { FEATURE_ICONS } from '../../features/pro/featureIcons';
@@ -17,11 +19,9 @@ import { ProStatusRow } from '../../features/pro/ProStatusRow';
 import { PurchaseControls } from '../../features/pro/PurchaseControls';
 import { useHasProAccess } from '../../features/pro/useProAccess';
 
-export interface PaywallScreenProps {
-  feature?: ProFeature;
-}
+export type PaywallScreenProps = RootRouteParams['Paywall'];
 
-export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
+export function PaywallScreen({ feature, example }: PaywallScreenProps): ReactNode {
   const { t } = useTranslation(['pro', 'common']);
   const navigation = useAppNavigation();
   const { billing } = useServices().pro;
@@ -76,7 +76,7 @@ export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
             <ProStatusRow />
           </Panel>
         )}
-        <FeaturePreview feature={previewedFeature} />
+        <FeaturePreview feature={previewedFeature} showsExpenses={example === 'expenses'} />
         <ChipField
           label={t('featureList')}
           options={PRO_FEATURES.map(value => ({
@@ -90,6 +90,7 @@ export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
         {canPurchase && product && (
           <PlanList products={products} selectedId={product.id} onSelect={setSelectedId} />
         )}
+        <TermsButton />
       </ScrollContent>
     </Screen>
   );

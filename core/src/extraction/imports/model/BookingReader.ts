@@ -10,7 +10,7 @@ import type { FoundBooking, SourceFile } from './FoundBooking';
 
 /** `PlatformAdapters` satisfies it. */
 export interface ImportAdapters {
-  documentDecoder: DocumentDecoder;
+  documentDecoder: Omit<DocumentDecoder, 'renderPdf'>;
   imageProcessor: ImageProcessor;
   textRecognizer: TextRecognizer;
   /** Holds an image while it is recognized. Nothing stays in it. */

@@ -4,7 +4,7 @@ import { validatePdf } from '../../../media/validateMedia';
 import { ImportError, rethrowAs } from '../model/ImportError';
 
 export async function decodeValidPdf(
-  decoder: DocumentDecoder,
+  decoder: Pick<DocumentDecoder, 'decodePdf'>,
   bytes: Uint8Array,
 ): Promise<DecodedPage[]> {
   validatePdf(bytes);

@@ -43,6 +43,11 @@ export function createReceiptDraft(
     tax: removeSign(receipt.tax),
     tip: removeSign(receipt.tip),
     category: receipt.category,
+    items: receipt.items.map(({ name, amount, quantity }) => ({
+      name: Number.isInteger(quantity) && quantity > 1 ? `${quantity} × ${name}` : name,
+      amount,
+      travelerIds: [],
+    })),
   };
 }
 

@@ -11,7 +11,13 @@ import { useCardFormatters } from '../useCardFormatters';
 import { useFreeCancellation } from '../useFreeCancellation';
 
 /** The price, the end of free cancellation and the link of a card, which need not be saved. */
-export function BookingTerms({ card }: { card: CardData }): ReactNode {
+export function BookingTerms({
+  card,
+  priceAction,
+}: {
+  card: CardData;
+  priceAction?: ReactNode;
+}): ReactNode {
   const { t } = useTranslation(['cards', 'fields']);
   const { formatDateTime } = useCardFormatters();
   const formatMoney = useMoneyFormatter();
@@ -30,6 +36,7 @@ export function BookingTerms({ card }: { card: CardData }): ReactNode {
           value={priceCurrency ? formatMoney(price, priceCurrency) : price}
         />
       ) : null}
+      {price ? priceAction : null}
       {cancellation && (
         <Row wraps justify="space-between">
           <LabeledValue

@@ -19,6 +19,7 @@ import { Row } from '../../../components/Row';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { getFieldLabel } from '../../../i18n/getFieldLabel';
 import { sizes, spacing } from '../../../theme/tokens';
+import { CardExpenseButton } from '../../budget/CardExpenseButton';
 import { FlightStatusPanel } from '../../flights/FlightStatusPanel';
 import { useFlightStatusFinder } from '../../flights/useFlightStatusFinder';
 import { CardMap } from '../../maps/CardMap';
@@ -62,7 +63,7 @@ export function CardView({ card }: CardViewProps): ReactNode {
           <CardMap card={card} />
         </Panel>
       )}
-      <BookingTerms card={data} />
+      <BookingTerms card={data} priceAction={<CardExpenseButton card={card} />} />
       {noteFields.length > 0 && (
         <Panel>
           {noteFields.map(({ name, value }) => (

@@ -1,11 +1,14 @@
 import { buildFileName } from '@stopfolio/core/exchange/outgoingFiles';
-import { buildExpenseReport } from '@stopfolio/core/exchange/reports/buildExpenseReport';
+import {
+  buildExpenseReport,
+  type ExpenseFilter,
+} from '@stopfolio/core/exchange/reports/buildExpenseReport';
 import { buildItineraryReport } from '@stopfolio/core/exchange/reports/buildItineraryReport';
 import { renderReportHtml } from '@stopfolio/core/exchange/reports/renderReportHtml';
 import { renderReportText } from '@stopfolio/core/exchange/reports/renderReportText';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -18,6 +21,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { useServices } from '../../../services/useServices';
 import { radius, spacing } from '../../../theme/tokens';
 import { useExportAction } from '../useExportAction';
+import { ExpenseFilterButton } from './ExpenseFilterButton';
 import { useReportContext } from './useReportContext';
 
 export type ReportFormat = 'text' | 'itinerary' | 'expenses';
@@ -38,15 +42,16 @@ export function ReportPreview({ trip, format, onClose }: ReportPreviewProps): Re
   const { t, i18n } = useTranslation('sharing');
   const { fileSharer, pdfWriter, HtmlPreview } = useServices().adapters;
   const reportContext = useReportContext();
+  const [filter, setFilter] = useState<ExpenseFilter>({});
   const isText = format === 'text';
   const { data: { title = '', content = '' } = {} } = useQuery({
-    queryKey: ['report', trip.id, format],
+    queryKey: ['report', trip.id, format, filter],
     gcTime: 0,
     staleTime: Infinity,
     throwOnError: true,
     async queryFn() {
       const report = await (format === 'expenses'
-        ? buildExpenseReport(reportContext, trip)
+        ? buildExpenseReport(reportContext, trip, filter)
         : buildItineraryReport(reportContext, trip, { hasMap: !isText }));
       return {
         title: report.title,
@@ -65,6 +70,11 @@ export function ReportPreview({ trip, format, onClose }: ReportPreviewProps): Re
         title={t(`formats.${format}.title`)}
         subtitle={trip.data.name}
         onClose={onClose}
+        actions={
+          format === 'expenses' && (
+            <ExpenseFilterButton trip={trip} filter={filter} onChange={setFilter} />
+          )
+        }
         footer={
           content ? (
             <PillButton
