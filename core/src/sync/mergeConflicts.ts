@@ -23,10 +23,9 @@ export function groupConflicts(conflicts: Conflict[]): [Conflict, ...Conflict[]]
   return [...groups.values()];
 }
 
-/** A conflict without stamps gets one that no record lists, so its every difference is lost. */
+/** A conflict of release 1.0.0 gets a stamp that no record lists, so its every difference is lost. */
 export function readLoser(conflict: Conflict): Loser | undefined {
-  const { updatedAt, stamps } = conflict.data;
-  const versionId = (stamps && conflict.data.versionId) ?? conflict.id;
+  const { updatedAt, versionId = conflict.id } = conflict.data;
   const stamped = readStampedData({ ...conflict.data, versionId });
   return stamped && { ...stamped, updatedAt, versionId, conflict };
 }

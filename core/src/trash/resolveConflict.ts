@@ -44,7 +44,12 @@ export async function restoreConflict(
   details: ConflictDetails,
   lostValues = listNewestValues(details),
 ): Promise<UndoResolution | null> {
-  const { loser, winner, conflicts } = details;
+  const { loser, winner } = details;
+  // A discarded value can also be waiting in another conflict.
+  const restoredStamps = lostValues.flatMap(({ history }) => history);
+  const keepsWaiting = (await listConflicts(store, loser.id))
+    .flatMap(waiting => waiting.lostValues.flatMap(({ history }) => history))
+    .some(stamp => restoredStamps.includes(stamp));
   const replacedValues = await store.runTransaction(async transaction => {
     const tripId = getOwningTripId(winner ?? loser);
     await (tripId && restoreTrip(store, transaction, tripId));
@@ -53,7 +58,6 @@ export async function restoreConflict(
     }
     return swapValues(transaction, loser, lostValues, { keepsWaiting: false });
   });
-  const keepsWaiting = conflicts.some(({ deleted }) => !deleted);
   const undoRestore: UndoResolution = () =>
     store.runTransaction(async transaction => {
       await swapValues(transaction, loser, replacedValues, { keepsWaiting });
