@@ -191,7 +191,7 @@ test('offline, the saved route map also fills the screen, and is marked once it 
   await pressButton(page, 'Save offline map');
   await expect(getVisibleText(page, 'Offline map saved')).toBeVisible();
   await device.goOffline();
-  await pressButton(page, /Tokyo, Japan/);
+  await pressButton(page, /^(2 )?Tokyo/);
   await fillField(page, 'Place', 'Osaka');
   await pressButton(page, 'Save');
   await pressButton(page, 'Open full map');

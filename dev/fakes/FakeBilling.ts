@@ -4,9 +4,11 @@ import type {
   Billing,
   BillingProduct,
   Entitlement,
+  PurchaseProof,
   PurchaseResult,
 } from '@stopfolio/core/foundation/adapters/Billing';
 import { addMonths } from 'date-fns/addMonths';
+import { createFakeProof } from './fakePurchaseProofs';
 
 export const STORE_BEHAVIORS = ['grant', 'refuse', 'cancel', 'pending', 'unreachable'] as const;
 
@@ -63,6 +65,19 @@ export class FakeBilling implements Billing {
     const expiresAt = await this.keyValueStore.getItem(EXPIRY_KEY);
     const checkedAt = new Date(this.clock.getTimeMs()).toISOString();
     return { pro: expiresAt !== null && expiresAt > checkedAt, expiresAt, checkedAt };
+  }
+
+  async listProofs(): Promise<PurchaseProof[]> {
+    const { pro, expiresAt } = await this.getEntitlement();
+    return pro && expiresAt
+      ? [
+          createFakeProof({
+            id: expiresAt,
+            paidAt: this.clock.getTimeMs(),
+            expiresAt: Date.parse(expiresAt),
+          }),
+        ]
+      : [];
   }
 
   private assertReachable(): void {

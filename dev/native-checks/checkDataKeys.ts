@@ -37,7 +37,8 @@ export function checkDataKeys(sources: NativeSources): string[] {
     ...compareSets(
       'Swift billing keys',
       listKeys(/StoreBillingService/, SWIFT_DICTIONARY_KEY),
-      listExpectedKeys(BILLING_TYPES),
+      // A JWS holds its own signature.
+      listExpectedKeys(BILLING_TYPES).filter(key => key !== 'signature'),
     ),
     ...compareSets(
       'Kotlin billing keys',

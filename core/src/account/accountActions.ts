@@ -12,6 +12,7 @@ import {
   type PasswordChange,
   type PasswordConfirmation,
   type Recovery,
+  type Registration,
 } from './accountSchemas';
 import type { AccountSession, StoredSession } from './AccountSession';
 
@@ -34,7 +35,7 @@ export interface JoinOptions {
 /** Resolves to the recovery code, which the server does not show again. */
 export async function registerAccount(
   clients: AccountClients,
-  input: Credentials & JoinOptions,
+  input: Registration & JoinOptions,
 ): Promise<string> {
   const body = parseAccountInput(registrationSchema, input);
   return readRecoveryCode(await joinAccount(clients, '/auth/register', body, input));

@@ -1,7 +1,9 @@
+import { createStoreFixture } from '@stopfolio/dev/testing/storeFixtures';
 import { FakeBilling } from '../../../dev/fakes/FakeBilling';
 import { FakeClock } from '../../../dev/fakes/FakeClock';
 import { InMemoryKeyValueStore } from '../../../dev/fakes/InMemoryKeyValueStore';
 import { STORAGE_KEYS } from '../foundation/adapters/KeyValueStore';
+import { addAccountEntitlement } from './addAccountEntitlement';
 import { openEntitlementStore } from './EntitlementStore';
 import { hasProAccess } from './proAccess';
 
@@ -10,7 +12,7 @@ async function createFixture() {
   const dependencies = {
     billing: new FakeBilling(clock, new InMemoryKeyValueStore()),
     keyValueStore: new InMemoryKeyValueStore(),
-    reportEntitlement: jest.fn().mockResolvedValue(undefined),
+    reportPurchases: jest.fn().mockResolvedValue(undefined),
   };
   const store = await openEntitlementStore(dependencies);
   const hasAccess = () => hasProAccess(store.getEntitlement(), clock.timeMs);
@@ -18,10 +20,11 @@ async function createFixture() {
 }
 
 test('a purchase unlocks Pro until its expiry and is reported to the account', async () => {
-  const { store, clock, hasAccess, reportEntitlement } = await createFixture();
+  const { store, clock, hasAccess, reportPurchases } = await createFixture();
   expect(hasAccess()).toBe(false);
   expect(await store.purchaseProduct('pro.monthly')).toBe('purchased');
-  expect(reportEntitlement).toHaveBeenCalledWith(expect.objectContaining({ pro: true }));
+  await new Promise(setImmediate);
+  expect(reportPurchases).toHaveBeenCalledWith([expect.objectContaining({ store: 'appStore' })]);
   clock.timeMs = Date.parse(store.getEntitlement().expiresAt) - 1;
   expect(hasAccess()).toBe(true);
   clock.timeMs += 1;
@@ -36,7 +39,7 @@ test('a failed check or restore keeps the stored entitlement, also across a rest
   await restartedStore.checkEntitlement();
   await expect(restartedStore.restorePurchases()).rejects.toThrow('unreachable');
   expect(restartedStore.getEntitlement()).toEqual(fixture.store.getEntitlement());
-  expect(fixture.reportEntitlement).toHaveBeenCalledTimes(1);
+  expect(fixture.reportPurchases).toHaveBeenCalledTimes(1);
 });
 
 test('a successful check applies a lapse', async () => {
@@ -62,9 +65,9 @@ test('a check that began before a purchase cannot undo it', async () => {
 });
 
 test('a purchase succeeds when the disk is full and the account is unreachable', async () => {
-  const { store, keyValueStore, reportEntitlement, hasAccess } = await createFixture();
+  const { store, keyValueStore, reportPurchases, hasAccess } = await createFixture();
   jest.spyOn(keyValueStore, 'setItem').mockRejectedValue(new Error('ENOSPC'));
-  reportEntitlement.mockRejectedValue(new Error('unreachable'));
+  reportPurchases.mockRejectedValue(new Error('unreachable'));
   expect(await store.purchaseProduct('pro.yearly')).toBe('purchased');
   expect(hasAccess()).toBe(true);
 });
@@ -81,3 +84,19 @@ test.each(['{"pro":', '{"pro":"yes"}'])(
     expect(store.getEntitlement().pro).toBe(true);
   },
 );
+
+test('a phone takes a grant of its account, also offline, until it leaves the account', async () => {
+  const { store, clock } = await createStoreFixture();
+  const grant = { pro: true, expiresAt: null, checkedAt: '2027-05-01T10:00:00.000Z' };
+  const account = { isTrusted: jest.fn(() => true), fetchEntitlement: jest.fn(async () => grant) };
+  const billing = addAccountEntitlement(
+    new FakeBilling(clock, new InMemoryKeyValueStore()),
+    store,
+    account,
+  );
+  expect(await billing.getEntitlement()).toEqual(grant);
+  account.fetchEntitlement.mockRejectedValue(new Error('offline'));
+  expect(await billing.restore()).toEqual(grant);
+  account.isTrusted.mockReturnValue(false);
+  expect(await billing.getEntitlement()).toMatchObject({ pro: false });
+});

@@ -1,13 +1,18 @@
 import { STORAGE_KEYS, type KeyValueStore } from '../foundation/adapters/KeyValueStore';
-import type { Billing, Entitlement, PurchaseResult } from '../foundation/adapters/Billing';
+import type {
+  Billing,
+  Entitlement,
+  PurchaseProof,
+  PurchaseResult,
+} from '../foundation/adapters/Billing';
 import { ListenerSet } from '../foundation/async/ListenerSet';
 import { entitlementSchema } from './proAccess';
 
 export interface EntitlementDependencies {
   billing: Billing;
   keyValueStore: KeyValueStore;
-  /** Sends a store's answer to the account, where the user's computers read it. */
-  reportEntitlement(entitlement: Entitlement): Promise<void>;
+  /** Sends a store's proofs to the account, which then gives Pro to the user's other devices. */
+  reportPurchases(proofs: PurchaseProof[]): Promise<void>;
 }
 
 /** The last entitlement that `Billing` confirmed. Only a successful answer replaces it. */
@@ -66,7 +71,10 @@ export class EntitlementStore {
     const { billing, keyValueStore } = this.dependencies;
     this.publishEntitlement(entitlement);
     if (billing.hasStore) {
-      this.dependencies.reportEntitlement(entitlement).catch(() => undefined);
+      billing
+        .listProofs()
+        .then(proofs => this.dependencies.reportPurchases(proofs))
+        .catch(() => undefined);
     }
     await keyValueStore
       .setItem(STORAGE_KEYS.entitlement, JSON.stringify(entitlement))

@@ -1,8 +1,7 @@
 import type { Billing, Entitlement } from '@stopfolio/core/foundation/adapters/Billing';
+import { PRO_PRODUCT_IDS } from '@stopfolio/core/pro/purchases';
+import { Platform } from 'react-native';
 import NativeStoreBilling, { type StorePurchase } from '../specs/NativeStoreBilling';
-
-/** The same in App Store Connect and the Play Console, in the Paywall's order. */
-const PRO_PRODUCT_IDS = ['app.stopfolio.pro.yearly', 'app.stopfolio.pro.monthly'];
 
 export function createPhoneBilling(): Billing {
   const getEntitlement = async (): Promise<Entitlement> =>
@@ -11,6 +10,13 @@ export function createPhoneBilling(): Billing {
   return {
     hasStore: true,
     getEntitlement,
+    async listProofs() {
+      const store = Platform.OS === 'ios' ? 'appStore' : 'googlePlay';
+      return (await NativeStoreBilling.getPurchases())
+        .filter(({ productId, isPending }) => PRO_PRODUCT_IDS.includes(productId) && !isPending)
+        .map(({ signedData, signature }) => ({ store, signedData, signature }));
+    },
+
     async getProducts() {
       const products = await NativeStoreBilling.getProducts(PRO_PRODUCT_IDS);
       return PRO_PRODUCT_IDS.flatMap(id => products.filter(product => product.id === id));

@@ -12,6 +12,10 @@ export type StorePurchase = {
   productId: string;
   /** The Play purchase token or the StoreKit transaction id. */
   token: string;
+  /** StoreKit's transaction as a JWS, or Play's purchase JSON. */
+  signedData: string;
+  /** Absent on iOS, where `signedData` holds it. */
+  signature?: string;
   isPending: boolean;
   isAcknowledged: boolean;
   /** Absent on Android, where the client is not told. */

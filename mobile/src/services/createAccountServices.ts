@@ -1,5 +1,5 @@
 import { openAccountSession, type AccountSession } from '@stopfolio/core/account/AccountSession';
-import type { Entitlement } from '@stopfolio/core/foundation/adapters/Billing';
+import type { Entitlement, PurchaseProof } from '@stopfolio/core/foundation/adapters/Billing';
 import { entitlementSchema } from '@stopfolio/core/pro/proAccess';
 import { SyncEngine } from '@stopfolio/core/sync/SyncEngine';
 import type { BaseServices } from './BaseServices';
@@ -14,7 +14,7 @@ export interface AccountServices {
   /** Rejects while signed out. */
   fetchEntitlement(): Promise<Entitlement>;
   /** Does nothing while signed out. */
-  reportEntitlement(entitlement: Entitlement): Promise<void>;
+  reportPurchases(proofs: PurchaseProof[]): Promise<void>;
   /** Called before the device is erased. Resolves once sync can write nothing more. */
   stopSync(): Promise<void>;
 }
@@ -49,9 +49,9 @@ export async function createAccountServices({
       }
       return entitlementSchema.parse(await apiClient.requestJson(ENTITLEMENT_REQUEST));
     },
-    async reportEntitlement(body) {
+    async reportPurchases(proofs) {
       if (isSignedIn()) {
-        await apiClient.requestJson({ ...ENTITLEMENT_REQUEST, method: 'PUT', body });
+        await apiClient.requestJson({ ...ENTITLEMENT_REQUEST, method: 'PUT', body: { proofs } });
       }
     },
     // Sync has stopped before signOut writes anything, so a full disk must not prevent the erase.

@@ -1,4 +1,5 @@
 import type { Billing } from '@stopfolio/core/foundation/adapters/Billing';
+import { addAccountEntitlement } from '@stopfolio/core/pro/addAccountEntitlement';
 import { openEntitlementStore, type EntitlementStore } from '@stopfolio/core/pro/EntitlementStore';
 import type { AccountServices } from './createAccountServices';
 import type { BaseServices } from './BaseServices';
@@ -9,14 +10,20 @@ export interface ProServices {
 }
 
 export async function createProServices(
-  { adapters }: BaseServices,
+  { adapters, store, apiClient }: BaseServices,
   account: AccountServices,
 ): Promise<ProServices> {
   const billing = adapters.createBilling(() => account.fetchEntitlement());
+  const entitlementSource = {
+    isTrusted: () =>
+      account.session.getState().status !== 'guest' &&
+      apiClient.getServerOrigin() === adapters.device.defaultServerOrigin,
+    fetchEntitlement: () => account.fetchEntitlement(),
+  };
   const entitlementStore = await openEntitlementStore({
-    billing,
+    billing: billing.hasStore ? addAccountEntitlement(billing, store, entitlementSource) : billing,
     keyValueStore: adapters.keyValueStore,
-    reportEntitlement: entitlement => account.reportEntitlement(entitlement),
+    reportPurchases: proofs => account.reportPurchases(proofs),
   });
   // Without a store, Pro belongs to the account and ends with signing out of it.
   let previousStatus = account.session.getState().status;

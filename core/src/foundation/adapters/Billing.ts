@@ -37,4 +37,6 @@ export interface Billing {
   purchase(productId: string): Promise<PurchaseResult>;
   restore(): Promise<Entitlement>;
   getEntitlement(): Promise<Entitlement>;
+  /** Of the subscriptions that the store lists now. */
+  listProofs(): Promise<PurchaseProof[]>;
 }

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { PillButton } from '../../components/PillButton';
 import { SegmentedSwitch } from '../../components/SegmentedSwitch';
 import { TextField } from '../../components/TextField';
+import { useCapabilities } from '../../hooks/useCapabilities';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { FormSheet } from './FormSheet';
 import { PasswordField } from './PasswordField';
@@ -26,14 +27,17 @@ export function SignInSheet({ onClose }: SignInSheetProps): ReactNode {
   const [mode, setMode] = useState<keyof typeof JOIN_ACTIONS>(email ? 'signIn' : 'register');
   const { joinAccount, finishJoining, questionSheet } = useJoinAccount();
   const [recoveryCode, setRecoveryCode] = useState<string>();
+  const requiresInvitation = useCapabilities('sync')?.requiresInvitation;
   const form = useEditorForm({
     draftKey: null,
     errorNamespace: 'account',
-    initialValues: { email, password: '', recoveryCode: '', newPassword: '' },
+    initialValues: { email, password: '', recoveryCode: '', newPassword: '', invitationCode: '' },
     save: values =>
       joinAccount<string | void>(options => JOIN_ACTIONS[mode](clients, { ...values, ...options })),
     onSaved: newCode => (newCode ? setRecoveryCode(newCode) : closeSheet()),
   });
+
+  const invitationField = form.bindField('invitationCode');
 
   function closeSheet(): void {
     onClose();
@@ -92,6 +96,15 @@ export function SignInSheet({ onClose }: SignInSheetProps): ReactNode {
           {...form.bindField('password')}
         />
       )}
+      {mode === 'register' &&
+      (requiresInvitation || invitationField.error || invitationField.value) ? (
+        <TextField
+          isCode
+          label={t('fields.invitationCode')}
+          autoCapitalize="none"
+          {...invitationField}
+        />
+      ) : null}
       {mode === 'signIn' && (
         <PillButton
           variant="text"

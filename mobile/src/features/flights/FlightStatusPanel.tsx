@@ -22,6 +22,7 @@ import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { Row } from '../../components/Row';
 import { StatusBadge } from '../../components/StatusBadge';
+import { useIsOffered } from '../../hooks/useCapabilities';
 import { useAgeFormatter, useFormatters } from '../../hooks/useFormatters';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { useLocalValue } from '../../hooks/useStoreQuery';
@@ -46,6 +47,9 @@ export function FlightStatusPanel({ flight }: FlightStatusPanelProps): ReactNode
   } = useMutation({
     mutationFn: (flightQuery: FlightQuery) => checkFlightStatus(store, apiClient, flightQuery),
   });
+  if (!useIsOffered('flightStatus')) {
+    return null;
+  }
   return (
     <Panel>
       <Row justify="space-between">

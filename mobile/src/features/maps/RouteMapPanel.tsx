@@ -76,16 +76,16 @@ export function RouteMapPanel({ trip, route, snapshot }: RouteMapPanelProps): Re
       </MapFrame>
       <Row>
         <Column fills>
-          {streetMap === null ? (
+          {streetMap === null && (
             <AppText variant="help">{showsSnapshot ? savedText : t('route.outline')}</AppText>
-          ) : (
+          )}
+          {streetMap && (
             <PillButton
               variant="tinted"
               icon={Download}
               label={t('route.save')}
-              disabled={!streetMap}
               isBusy={saving.isPending}
-              onPress={() => streetMap && runWithAccess(() => saving.mutate(streetMap.renderer))}
+              onPress={() => runWithAccess(() => saving.mutate(streetMap.renderer))}
             />
           )}
         </Column>

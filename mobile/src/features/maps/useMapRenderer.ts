@@ -1,5 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import type { MapRenderer } from '../../adapters/MapRenderer';
+import { useIsOffered } from '../../hooks/useCapabilities';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSettings } from '../../hooks/useSettings';
 import { getAllowedMapRenderer } from '../../services/getAllowedMapRenderer';
@@ -18,7 +20,9 @@ export function useMapRenderer(): MapRenderer | null {
 export function useStreetMap(): StreetMap | null | undefined {
   const { apiClient } = useServices();
   const allowedRenderer = useMapRenderer();
-  const renderer = useIsOnline() ? allowedRenderer : null;
+  // A phone's map comes from its system.
+  const hasTiles = useIsOffered('mapTiles') || Platform.OS !== 'web';
+  const renderer = useIsOnline() && hasTiles ? allowedRenderer : null;
   const { data: attribution, isError } = useQuery({
     queryKey: ['mapAttribution'],
     queryFn: renderer ? () => renderer.fetchAttribution(apiClient) : skipToken,

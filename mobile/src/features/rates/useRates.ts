@@ -1,5 +1,5 @@
 import { RATE_CACHE_KEY, type RateCache } from '@stopfolio/core/rates/rateCache';
-import type { RateTable } from '@stopfolio/core/rates/rateTable';
+import { findRateDate, type RateTable } from '@stopfolio/core/rates/rateTable';
 import { getLocalDateTime } from '@stopfolio/core/foundation/time/calendarDates';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -17,8 +17,8 @@ export function useRateRefresh(): UseMutationResult<void, Error, void> {
   return useMutation(createRateRefreshMutation(useServices()));
 }
 
-/** "Rates as of <date>", in the device's time zone. */
-export function useRateDateText(table: RateTable | undefined): string {
+/** "Rates as of <date>": the day of publication or, where that is unknown, of the download. */
+export function useRateDateText(table: RateTable | undefined, currencies?: string[]): string {
   const { t } = useTranslation('utilities');
   const { clock } = useServices().adapters;
   const { formatDate } = useFormatters();
@@ -26,5 +26,5 @@ export function useRateDateText(table: RateTable | undefined): string {
     return t('rates.none');
   }
   const fetchedAt = getLocalDateTime(Date.parse(table.fetchedAt), clock.getTimeZone());
-  return t('rates.asOf', { date: formatDate(fetchedAt) });
+  return t('rates.asOf', { date: formatDate(findRateDate(table, currencies) ?? fetchedAt) });
 }

@@ -12,6 +12,7 @@ import { Linking, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/Column';
 import { Row } from '../../components/Row';
+import { useIsOffered } from '../../hooks/useCapabilities';
 import { useAgeFormatter, useFormatters } from '../../hooks/useFormatters';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useCurrentTime';
@@ -28,7 +29,7 @@ export function StopForecast({ stop }: StopForecastProps): ReactNode {
   const { formatDate } = useFormatters();
   const today = useToday();
   const coverage = getForecastCoverage(stop, today);
-  if (coverage.state === 'past') {
+  if (!useIsOffered('weather') || coverage.state === 'past') {
     return null;
   }
   return (

@@ -9,6 +9,7 @@ import {
 } from '@stopfolio/core/weather/forecastCache';
 import { useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { useIsOffered } from '../../hooks/useCapabilities';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTime';
 import { useLocalValue } from '../../hooks/useStoreQuery';
 import { useServices } from '../../services/useServices';
@@ -35,7 +36,7 @@ export function useForecast(coordinates: Coordinates): ForecastState {
   const { error } = useQuery({
     queryKey: ['forecast', key],
     queryFn: () => refreshForecast(store, apiClient, coordinates),
-    enabled: !blocker && forecast !== undefined && !isFresh,
+    enabled: useIsOffered('weather') && !blocker && forecast !== undefined && !isFresh,
     refetchInterval: query => !isServiceAbsent(query.state.error) && RETRY_INTERVAL_MS,
   });
   return { forecast, failure: blocker ?? (error && classifyError(error)), isFresh };

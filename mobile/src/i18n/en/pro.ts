@@ -21,7 +21,7 @@ export const pro = {
     },
     routeMap: {
       title: 'Route maps',
-      description: 'See your whole route on one map, and save it for when there’s no signal.',
+      description: 'See your whole route on one map, also when there’s no signal.',
     },
     widgets: {
       title: 'Widgets',
@@ -112,6 +112,7 @@ export const pro = {
     accuracy:
       'Stopfolio is provided as it is, as far as the law allows. Check what it reads from bookings and receipts, and its times, rates, translations and emergency numbers, before you rely on them.',
   },
+  includedByServer: 'Every account on this server has Pro. Sign in to use it.',
   restore: 'Restore purchase',
   privacy: 'Privacy',
   continue: 'Continue',
@@ -131,7 +132,7 @@ export const pro = {
     activeUntil: 'Valid through {{date}}',
     manage: 'Change or cancel it in your App Store or Google Play account.',
     free: 'Get Pro',
-    freeDescription: 'Receipt scanner, Smart Paste, flight status and more.',
+    freeDescription: 'Receipt scanner, Smart Paste, PDF export and more.',
     lapsed: 'Pro has ended',
     lapsedDescription: 'Everything you saved stays readable.',
   },

@@ -24,7 +24,11 @@ export const utilities = {
     swap: 'Swap currencies',
     result: '{{amount}} is about',
     commonAmounts: 'At a glance',
-    noTable: 'Conversion is off until exchange rates have been downloaded once.',
+    noTable:
+      'Conversion is off until exchange rates have been downloaded once, or you type a rate.',
+    rate: '{{quoteCurrency}} per {{baseCurrency}}',
+    rateHelp: 'Your own rate, such as the one at the exchange office.',
+    rateInvalid: 'Enter a rate above zero, such as 1.08.',
     download: 'Download rates',
     noRate: 'The latest rates don’t cover {{fromCurrency}} to {{toCurrency}}.',
   },

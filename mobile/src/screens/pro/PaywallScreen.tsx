@@ -9,6 +9,7 @@ import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TermsButton } from '../../features/pro/TermsButton';
+import { useCapabilities, useIsOffered } from '../../hooks/useCapabilities';
 import type { RootRouteParams } from '../../routes/RootRouteParams';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
@@ -24,12 +25,20 @@ export type PaywallScreenProps = RootRouteParams['Paywall'];
 export function PaywallScreen({ feature, example }: PaywallScreenProps): ReactNode {
   const { t } = useTranslation(['pro', 'common']);
   const navigation = useAppNavigation();
-  const { billing } = useServices().pro;
+  const {
+    pro: { billing },
+    apiClient,
+    adapters,
+  } = useServices();
+  const includesPro =
+    useCapabilities('sync')?.includesPro &&
+    apiClient.getServerOrigin() === adapters.device.defaultServerOrigin;
   const hasAccess = useHasProAccess();
   // `feature` comes from the URL, so it may be any text.
-  const [previewedFeature, setPreviewedFeature] = useState(
-    PRO_FEATURES.find(candidate => candidate === feature) ?? PRO_FEATURES[0],
-  );
+  const [chosenFeature, setPreviewedFeature] = useState(feature);
+  const hasFlightStatus = useIsOffered('flightStatus');
+  const features = PRO_FEATURES.filter(name => name !== 'flightStatus' || hasFlightStatus);
+  const previewedFeature = features.find(name => name === chosenFeature) ?? PRO_FEATURES[0];
   const [selectedId, setSelectedId] = useState<string>();
   const canPurchase = billing.hasStore && !hasAccess;
   const {
@@ -76,10 +85,11 @@ export function PaywallScreen({ feature, example }: PaywallScreenProps): ReactNo
             <ProStatusRow />
           </Panel>
         )}
+        {includesPro && !hasAccess && <Notice tone="accent" message={t('includedByServer')} />}
         <FeaturePreview feature={previewedFeature} showsExpenses={example === 'expenses'} />
         <ChipField
           label={t('featureList')}
-          options={PRO_FEATURES.map(value => ({
+          options={features.map(value => ({
             value,
             label: t(`features.${value}.title`),
             icon: FEATURE_ICONS[value],

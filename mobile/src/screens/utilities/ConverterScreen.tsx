@@ -1,4 +1,5 @@
 import { parseOptionalAmountField } from '@stopfolio/core/budget/parseAmountField';
+import { getQuotedPair, parseQuoteInput } from '@stopfolio/core/rates/rateQuotes';
 import { findRate } from '@stopfolio/core/rates/rateTable';
 import { chooseForeignCurrency, listTripCurrencies } from '@stopfolio/core/rates/tripCurrencies';
 import { convertAmount, listCommonAmounts } from '@stopfolio/core/utilities/currencyConverter';
@@ -16,10 +17,14 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
+import { useLookupBlocker } from '../../features/maps/useLookupBlocker';
+import { useIsOffered } from '../../hooks/useCapabilities';
 import { useMoneyFormatter } from '../../hooks/useMoneyFormatter';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
+import { useLocalValue } from '../../hooks/useStoreQuery';
+import { useServices } from '../../services/useServices';
 import { typography } from '../../theme/tokens';
 import { useRateFormatter } from '../../features/rates/useRateFormatter';
 import { useRateCache, useRateDateText, useRateRefresh } from '../../features/rates/useRates';
@@ -36,14 +41,27 @@ function Converter({ trip, stops }: UtilityProps): ReactNode {
   const formatRate = useRateFormatter();
   const { describeIssue } = useErrorMessages('budget');
   const cache = useRateCache();
-  const rateDateText = useRateDateText(cache?.table);
+  const isOffered = useIsOffered('rates');
+  const isBlocked = useLookupBlocker('rates') === 'blocked';
+  const { store } = useServices();
   const refresh = useRateRefresh();
   const refreshRates = useAction(() => refresh.mutateAsync(), 'utilities');
   const [amountText, setAmountText] = useState('');
   const [fromCurrency, setFromCurrency] = useState(chooseForeignCurrency(trip, stops, useToday()));
   const [toCurrency, setToCurrency] = useState(trip.data.homeCurrency);
   const suggestedCodes = listTripCurrencies(trip, stops);
-  const rate = cache ? findRate(cache.table, fromCurrency, toCurrency) : null;
+  const rateDateText = useRateDateText(cache?.table, [fromCurrency, toCurrency]);
+  const pair = getQuotedPair(fromCurrency, toCurrency);
+  const quoteKey = `rates.typed/${pair.baseCurrency}/${pair.quoteCurrency}`;
+  const storedQuote = useLocalValue<string>(quoteKey);
+  const [typedQuotes, setTypedQuotes] = useState<Record<string, string>>({});
+  const quote = typedQuotes[quoteKey] ?? storedQuote ?? '';
+  const changeQuote = useAction((text: string) => {
+    setTypedQuotes({ ...typedQuotes, [quoteKey]: text });
+    return store.setLocalValue(quoteKey, text);
+  });
+  const tableRate = cache ? findRate(cache.table, fromCurrency, toCurrency) : null;
+  const rate = tableRate ?? parseQuoteInput(quote, fromCurrency, toCurrency);
   const { amount, issues } = parseOptionalAmountField('amount', amountText, fromCurrency);
 
   function swapCurrencies(): void {
@@ -57,8 +75,18 @@ function Converter({ trip, stops }: UtilityProps): ReactNode {
         {cache === null && (
           <Notice
             tone="warning"
-            message={t('converter.noTable')}
-            action={{ label: t('converter.download'), onPress: refreshRates }}
+            message={t(
+              isBlocked
+                ? 'errors.blocked'
+                : isOffered
+                  ? 'converter.noTable'
+                  : 'errors.provider_not_configured',
+            )}
+            action={
+              isOffered && !isBlocked
+                ? { label: t('converter.download'), onPress: refreshRates }
+                : undefined
+            }
           />
         )}
         <Panel>
@@ -90,10 +118,19 @@ function Converter({ trip, stops }: UtilityProps): ReactNode {
               />
             </Column>
           </Row>
+          {cache !== undefined && tableRate === null && (
+            <AmountField
+              label={t('converter.rate', { ...pair })}
+              help={t('converter.rateHelp')}
+              value={quote}
+              error={quote.trim() && !rate ? t('converter.rateInvalid') : undefined}
+              onChange={changeQuote}
+            />
+          )}
           <AmountField
             label={t('converter.amount')}
             placeholder="0"
-            readOnly={cache === null}
+            readOnly={cache === null && rate === null}
             value={amountText}
             error={issues.map(describeIssue)[0]}
             onChange={setAmountText}
