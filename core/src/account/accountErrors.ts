@@ -8,6 +8,7 @@ const FIELD_ERRORS = new Map<string | undefined, Pick<ValidationIssue, 'field' |
   ['invalid_credentials', { field: 'password', code: 'invalidCredentials' }],
   ['invalid_recovery_code', { field: 'recoveryCode', code: 'invalidRecoveryCode' }],
   ['wrong_password', { field: 'password', code: 'wrongPassword' }],
+  ['invalid_invitation_code', { field: 'invitationCode', code: 'invalidInvitationCode' }],
 ]);
 
 /** The device holds another account's records, and the user has not agreed to upload them. */

@@ -8,7 +8,7 @@ import { formatStamp, getHistory, setHistories } from '../records/stamps';
 import type { RecordStore } from '../storage/RecordStore';
 import type { Transaction } from '../storage/Transaction';
 import { deleteEmptyConflict, mergeConflicts, readLoser } from '../sync/mergeConflicts';
-import type { ConflictDetails, LostValue } from './conflicts';
+import { listConflicts, type ConflictDetails, type LostValue } from './conflicts';
 import { restoreTrip } from './deleteRecord';
 
 export type UndoResolution = () => Promise<void>;

@@ -106,3 +106,8 @@ test('an unreachable store rejects instead of reporting a lapse', async () => {
   nativeModule.getPurchases.mockRejectedValue(new Error('disconnected'));
   await expect(billing.getEntitlement()).rejects.toThrow('disconnected');
 });
+
+test('proves only the paid Pro purchases', async () => {
+  setPurchases({ signedData: 'jws' }, { isPending: true }, { productId: 'other' });
+  expect(await billing.listProofs()).toEqual([{ store: 'appStore', signedData: 'jws' }]);
+});
