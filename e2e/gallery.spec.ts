@@ -7,14 +7,16 @@ import { expect, test } from './support/fixtures';
 
 const createPhoto = color => createBlankImage(400, 300, color).jpeg().toBuffer();
 
-test('the gallery shows card photos and added ones, with swipe, zoom and "Set as cover"', async ({
+test('the gallery shows card photos and added ones but no ticket, with swipe, zoom and "Set as cover"', async ({
   openDevice,
 }) => {
   const { page } = await openDevice({
     async seedStorage(store, mediaFiles) {
       const trip = await createTripFixture(store);
+      const photo = await seedImage(mediaFiles, 'berth.jpg', await createPhoto('teal'));
       await seedTrainCard(store, trip.id, [
-        await seedImage(mediaFiles, 'berth.jpg', await createPhoto('teal')),
+        { ...photo, takenAt: '2099-06-02T21:30' },
+        await seedImage(mediaFiles, 'ticket.jpg', await createPhoto('white')),
       ]);
       return `/trips/${trip.id}/gallery`;
     },

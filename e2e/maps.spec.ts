@@ -137,16 +137,16 @@ test('place search fills in a stop’s position, country and time zone, and a st
 
   await device.goOffline();
   await pressButton(page, 'Add stop');
-  await fillField(page, 'Place', 'Wonosari');
+  await fillField(page, 'Place', 'Wonosobo');
   await expect(getVisibleText(page, 'Place search is unavailable offline')).toBeVisible();
   await pickDate(page, 'Leave', getDateAfter(7));
   await pickOption(page, 'Country', 'Indonesia');
   await pressButton(page, 'Save');
-  await expect(page.getByRole('button', { name: /^2 Wonosari/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^2 Wonosobo/ })).toBeVisible();
 
   await device.goOnline();
-  await expect(page.getByRole('group', { name: 'Forecast for Wonosari' })).toBeVisible();
-  await pressButton(page, /^2 Wonosari/);
+  await expect(page.getByRole('group', { name: 'Forecast for Wonosobo' })).toBeVisible();
+  await pressButton(page, /^2 Wonosobo/);
   await expect(page.getByRole('button', { name: /^Time zone: Jakarta/ })).toBeVisible();
 });
 

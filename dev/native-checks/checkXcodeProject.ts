@@ -7,7 +7,7 @@ import {
   XCODE_PROJECT,
   type NativeSources,
 } from './nativeSources';
-import { compareSets, listMissing } from './problems';
+import { listMissing } from './problems';
 import { parseXcodeProject, type XcodeTarget } from './xcodeProject';
 
 export function checkXcodeProject(sources: NativeSources): string[] {
@@ -60,6 +60,9 @@ function checkTarget(
   const infoText = getSource(sources, `mobile/ios/${name}/Info.plist`);
   const { UIAppFonts = [] } = plist.parse(infoText) as { UIAppFonts?: string[] };
   const code = [...memberPaths, ...settingPaths].map(path => sources.get(path)).join('\n');
+  const fontNames = memberPaths
+    .filter(path => path.endsWith('.ttf'))
+    .map(path => posix.basename(path));
   const assetNames = listCaptures(
     listPaths(sources, new RegExp(`^mobile/ios/${name}/`)).join('\n'),
     /\/(\w+)\.\w+set\//g,
@@ -70,11 +73,8 @@ function checkTarget(
       memberPaths,
       path => `${path} is not in target ${name}`,
     ),
-    ...compareSets(
-      `UIAppFonts of ${name}`,
-      UIAppFonts,
-      memberPaths.filter(path => path.endsWith('.ttf')).map(path => posix.basename(path)),
-    ),
+    ...listMissing(fontNames, UIAppFonts, font => `UIAppFonts of ${name} lacks ${font}`),
+    ...listMissing(UIAppFonts, fontNames, font => `UIAppFonts of ${name} names the absent ${font}`),
     ...listMissing(
       listCaptures(code, /Font\.custom\("([^"]+)"/g).map(font => `${font}.ttf`),
       UIAppFonts,

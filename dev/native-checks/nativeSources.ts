@@ -15,7 +15,7 @@ const SOURCE_PATHS = [
   'mobile/app.json',
   'mobile/package.json',
   'mobile/index.ts',
-  'mobile/platform/specs',
+  'mobile/platform',
   'mobile/src',
   'core/src/foundation/adapters',
   'core/src/widgets',

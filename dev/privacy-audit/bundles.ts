@@ -8,6 +8,9 @@ const URL_HOST = /\b(?:https?|wss?):(?:\\?\/){2}(?:[\w.:%-]+@)?((?:[a-z0-9-]+\.)
 /** A string that begins with a host and no scheme, as in `'https://' + 'example.com/collect'`. */
 const BARE_HOST = /["'`](?:\/\/|\.)?((?:[a-z0-9-]+\.)+(?:com|net|org|io))[/:"'`]/g;
 
+/** No package's name begins with a dot. Such a directory holds data that the build generates. */
+const PACKAGE_NAME = /^.*node_modules\/(?!\.)((?:@[^/\n]+\/)?[^/\n]+)/gm;
+
 export interface BundleContents {
   packages: string[];
   hosts: string[];
@@ -29,7 +32,7 @@ export function readBundle(directory: string): BundleContents {
     );
   }
   return {
-    packages: listCaptures(sourcePaths.join('\n'), /^.*node_modules\/((?:@[^/\n]+\/)?[^/\n]+)/gm),
+    packages: listCaptures(sourcePaths.join('\n'), PACKAGE_NAME),
     hosts: paths
       .filter(path => /\.(m?js|html|css|json|svg|webmanifest)$/.test(path))
       .flatMap(path => listHosts(readCode(path))),

@@ -4,7 +4,7 @@ import {
   DEVICE_TIME_ZONES,
 } from '../../../dev/testing/cardFixtures';
 import { getInstantMs } from '../foundation/time/localDateTimes';
-import { buildAgenda, canHaveAgenda, listLeadingRows } from './buildAgenda';
+import { buildAgenda, canHaveAgenda, listHeaderRows, listLeadingRows } from './buildAgenda';
 
 const RANGE = { startDate: '2027-06-01', endDate: '2027-06-10' };
 
@@ -177,6 +177,15 @@ test('tonight is at the stop, on a device that is still set to home time', () =>
   expect(describeRows('04T22:00', cards, { stops, timeZone: 'America/Los_Angeles' })).toEqual([
     'tonight New',
   ]);
+});
+
+test('the header of the card list has one row for each status', () => {
+  const cards = ['A', 'B'].flatMap(name => [
+    createCard('other', `Tour ${name}`, '05T09:00'),
+    createCard('hotel', `Room ${name}`, '05', '08'),
+  ]);
+  const rows = listHeaderRows(buildAgendaAt('05T08:00', cards).rows);
+  expect(rows.map(({ event }) => event.card.data.title)).toEqual(['Tour A', 'Room A']);
 });
 
 test('a long day is shortened between two times, and keeps its journeys', () => {

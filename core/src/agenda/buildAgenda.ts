@@ -81,6 +81,13 @@ export function listLeadingRows(rows: AgendaRow[], laterCount: number): AgendaRo
   );
 }
 
+/** The rows shown above a list of all cards, which must stay in sight: the first of each status. */
+export function listHeaderRows(rows: AgendaRow[]): AgendaRow[] {
+  return listLeadingRows(rows, 0).filter(
+    (row, _, leadingRows) => row === leadingRows.find(({ status }) => status === row.status),
+  );
+}
+
 function findLeadingJourney(
   rows: AgendaRow[],
   appointments: Appointment[],

@@ -67,7 +67,7 @@ export async function saveCards(
       const schedule = resolveSchedule(form, stops, context);
       const isOutsideTrip = schedule.dayDate !== null && !findDayInTrip(schedule, range);
       const keepsDate = base && source && getStartDate(source) === form.startDate;
-      assertNoIssues(findCardIssues(form, stops, context));
+      assertNoIssues(findCardIssues(form, stops, context, schedule));
       if (isOutsideTrip && resolution === 'extendTrip') {
         range = await extendTrip(transaction, tripId, range, schedule);
       } else if (isOutsideTrip && !resolution && !keepsDate) {
@@ -92,11 +92,9 @@ export function findCardIssues(
   form: CardForm,
   stops: Stop[],
   context?: FormContext,
+  schedule = resolveSchedule(form, stops, context),
 ): ValidationIssue[] {
-  return [
-    ...findBookingIssues(form),
-    ...findTimeIssues(form, resolveSchedule(form, stops, context)),
-  ];
+  return [...findBookingIssues(form), ...findTimeIssues(form, schedule)];
 }
 
 /** Keeps the card's dates and chosen zones. The rest is derived in the target trip. */

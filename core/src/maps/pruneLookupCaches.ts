@@ -16,7 +16,8 @@ import {
 } from './mapSnapshots';
 import { UNMATCHED_STOP_KEY_PREFIX } from './stopLocations';
 
-const VALUE_KEY_PREFIXES = [
+const KEY_PREFIXES = [
+  SNAPSHOT_KEY_PREFIX,
   GEOCODE_FAILURE_KEY_PREFIX,
   UNMATCHED_STOP_KEY_PREFIX,
   FORECAST_KEY_PREFIX,
@@ -33,31 +34,31 @@ export async function pruneLookupCaches(
   store: RecordStore,
   snapshotFiles: FileStore,
 ): Promise<void> {
+  const unusedKeys = await findUnusedKeys(store);
   const unusedFileIds = await store.runTransaction(async transaction => {
     const fileIds = new Set(await snapshotFiles.listFileIds());
-    const snapshots = await store.listLocalValues<MapSnapshot>(SNAPSHOT_KEY_PREFIX);
-    const valueMaps = await Promise.all(
-      VALUE_KEY_PREFIXES.map(prefix => store.listLocalValues(prefix)),
-    );
-    const valueKeys = valueMaps.flatMap(values => [...values.keys()]);
-    if (snapshots.size + valueKeys.length === 0) {
-      return fileIds;
-    }
-    const records = await findRecords(store, { types: ['trip', 'stop', 'card'] });
-    const neededKeys = new Set(records.flatMap(listCacheKeys));
-    valueKeys
-      .filter(key => !neededKeys.has(key))
-      .forEach(key => transaction.setLocalValue(key, null));
-    for (const [key, { fileId }] of snapshots) {
-      if (neededKeys.has(key) && fileIds.has(fileId)) {
-        fileIds.delete(fileId);
-      } else {
-        transaction.setLocalValue(key, null);
+    for (const [key, { fileId }] of await store.listLocalValues<MapSnapshot>(SNAPSHOT_KEY_PREFIX)) {
+      if (!unusedKeys.has(key) && !fileIds.delete(fileId)) {
+        unusedKeys.add(key);
       }
     }
+    unusedKeys.forEach(key => transaction.setLocalValue(key, null));
     return fileIds;
   });
   await Promise.all([...unusedFileIds].map(fileId => snapshotFiles.deleteFile(fileId)));
+}
+
+/** Reads one trip at a time, so that the screens' queries and writes run in between. */
+async function findUnusedKeys(store: RecordStore): Promise<Set<string>> {
+  const valueMaps = await Promise.all(KEY_PREFIXES.map(prefix => store.listLocalValues(prefix)));
+  const keys = new Set(valueMaps.flatMap(values => [...values.keys()]));
+  for (const { id: tripId } of await findRecords(store, { types: ['trip'] })) {
+    if (keys.size > 0) {
+      const records = await findRecords(store, { types: ['trip', 'stop', 'card'], tripId });
+      records.flatMap(listCacheKeys).forEach(key => key && keys.delete(key));
+    }
+  }
+  return keys;
 }
 
 function listCacheKeys(record: AnyRecord): (string | null)[] {

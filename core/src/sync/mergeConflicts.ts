@@ -23,9 +23,14 @@ export function groupConflicts(conflicts: Conflict[]): [Conflict, ...Conflict[]]
   return [...groups.values()];
 }
 
-/** A conflict of release 1.0.0 gets a stamp that no record lists, so its every difference is lost. */
+/**
+ * A loser without stamps is a first version if the server named its `versionId`. Any other is from
+ * release 1.0.0, and gets a stamp that no record lists, so that its every difference is lost.
+ */
 export function readLoser(conflict: Conflict): Loser | undefined {
-  const { updatedAt, versionId = conflict.id } = conflict.data;
+  const { updatedAt, stamps } = conflict.data;
+  const isIdentified = stamps !== undefined || isDerivedId(conflict.id);
+  const versionId = (isIdentified && conflict.data.versionId) || conflict.id;
   const stamped = readStampedData({ ...conflict.data, versionId });
   return stamped && { ...stamped, updatedAt, versionId, conflict };
 }

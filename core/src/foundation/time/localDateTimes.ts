@@ -1,6 +1,10 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+const MAX_CACHED_INSTANT_COUNT = 10_000;
+/** An offset costs an `Intl` call, and each reader of a trip converts the same times. */
+const instantCache = new Map<string, number | null>();
+
 // A local date-time is wall-clock text: `YYYY-MM-DDTHH:mm`, or `YYYY-MM-DD` with no known time.
 
 export function getDatePart(localDateTime: string | null): string | null {
@@ -34,7 +38,17 @@ export function getInstantMs(localDateTime: string | null, timeZone: string): nu
   if (!localDateTime || !getTimePart(localDateTime)) {
     return null;
   }
-  const wallClockMs = getWallClockMs(localDateTime);
+  const key = localDateTime + timeZone;
+  if (!instantCache.has(key)) {
+    if (instantCache.size >= MAX_CACHED_INSTANT_COUNT) {
+      instantCache.clear();
+    }
+    instantCache.set(key, convertWallClock(getWallClockMs(localDateTime), timeZone));
+  }
+  return instantCache.get(key) ?? null;
+}
+
+function convertWallClock(wallClockMs: number, timeZone: string): number | null {
   const getOffsetMs = (timeMs: number): number =>
     tzOffset(timeZone, new Date(timeMs)) * millisecondsInMinute;
   const earlierOffsetMs = getOffsetMs(wallClockMs - millisecondsInDay);

@@ -32,17 +32,13 @@ export interface CalendarEvent {
 type Property = [name: string, parameters: Record<string, unknown>, type: string, value: unknown];
 type Component = [name: string, properties: Property[], children: Component[]];
 
-/** A line that neither begins a property nor continues one: a line break that was not escaped. */
-const STRAY_LINE_PATTERN =
-  /\n(?![ \t]|(?:BEGIN|END|UID|URL|GEO|DT[A-Z]+|TZ[A-Z]+|SUMMARY|DESCRIPTION|LOCATION|STATUS|SEQUENCE|DURATION|ORGANIZER|ATTENDEE|ATTACH|CATEGORIES|CLASS|CREATED|CONTACT|COMMENT|TRANSP|PRIORITY|METHOD|VERSION|PRODID|CALSCALE|RRULE|RDATE|EXDATE|RESOURCES|ACTION|TRIGGER|REPEAT|NAME|COLOR|IMAGE|CONFERENCE|LAST-MODIFIED|RECURRENCE-ID|RELATED-TO|X-[\w-]+)[:;])/g;
+const TEXT_PROPERTY_PATTERN = /^(?:SUMMARY|DESCRIPTION|LOCATION|COMMENT|X-[\w-]+)[:;]/;
+const PROPERTY_PATTERN =
+  /^(?:BEGIN|END|UID|URL|GEO|DT[A-Z]+|TZ[A-Z]+|SUMMARY|DESCRIPTION|LOCATION|STATUS|SEQUENCE|DURATION|ORGANIZER|ATTENDEE|ATTACH|CATEGORIES|CLASS|CREATED|CONTACT|COMMENT|TRANSP|PRIORITY|METHOD|VERSION|PRODID|CALSCALE|RRULE|RDATE|EXDATE|RESOURCES|ACTION|TRIGGER|REPEAT|NAME|COLOR|IMAGE|CONFERENCE|LAST-MODIFIED|RECURRENCE-ID|RELATED-TO|X-[\w-]+)[:;]/;
 
 /** The latest revision of each event. */
 export function parseCalendar(text: string): CalendarEvent[] {
-  const lines = text
-    .split(/[\r\n]+/)
-    .map(line => (/^(?:BEGIN|END|DT[A-Z]+)[:;]/.test(line) ? line.trimEnd() : line));
-  const parsed = ICAL.parse(lines.join('\n').trim().replace(STRAY_LINE_PATTERN, '\\n')) as
-    Component | Component[];
+  const parsed = ICAL.parse(listContentLines(text).join('\n')) as Component | Component[];
   const calendars = (typeof parsed[0] === 'string' ? [parsed] : parsed) as Component[];
   const revisions = calendars.flatMap(([, calendarProperties, children]) =>
     children
@@ -67,6 +63,27 @@ export function parseCalendar(text: string): CalendarEvent[] {
         getSequence(properties) >= (latestSequences.get(getValue(properties, 'uid')) ?? 0),
     )
     .map(({ properties, method }) => parseEvent(properties, method));
+}
+
+/**
+ * One unfolded line per property. Any other line follows a line break that was not escaped, if it
+ * comes after a text, and is otherwise a property of the sender's own, which is dropped.
+ */
+function listContentLines(text: string): string[] {
+  const properties: [string, ...string[]][] = [];
+  for (const line of text
+    .trim()
+    .split(/[\r\n]+/)
+    .join('\n')
+    .replace(/\n[ \t]/g, '')
+    .split('\n')) {
+    if (PROPERTY_PATTERN.test(line)) {
+      properties.push([line.trimEnd()]);
+    } else if (TEXT_PROPERTY_PATTERN.test(properties.at(-1)?.[0] ?? '')) {
+      properties.at(-1)?.push(line);
+    }
+  }
+  return properties.map(lines => lines.join('\\n'));
 }
 
 function findProperty(properties: Property[], name: string): Property | undefined {

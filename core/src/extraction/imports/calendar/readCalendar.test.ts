@@ -20,6 +20,10 @@ test.each([
     'the zone of the sender',
     ['DTSTART;TZID=/example.org/2027/Asia/Tokyo:20270615T164500', 'DURATION:PT3H10M'],
   ],
+  [
+    'properties of the sender’s own',
+    ['DTSTART:20270615T074500Z', 'FILENAME:segment_2', 'DTEND:20270615T105500Z', 'OWNER:desk'],
+  ],
   ['floating times', ['DTSTART:20270615T084500', 'DTEND;TZID=Custom:20270615T125500']],
 ])('shows a flight in its airports’ times, given %s', async (_name, lines) => {
   expect(await readTestForms(buildCalendar([[FLIGHT, ...lines]]))).toMatchObject([

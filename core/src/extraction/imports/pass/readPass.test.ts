@@ -25,7 +25,13 @@ test.each([
         seats: [{ seatRow: '31', seatNumber: 'K' }],
       },
     },
-    { flightNumber: 'NH203', startDate: '2027-06-16', startTime: '00:30', gate: 'B7', travelers: [{ seat: '31K' }] },
+    {
+      flightNumber: 'NH203',
+      startDate: '2027-06-16',
+      startTime: '00:30',
+      gate: 'B7',
+      travelers: [{ seat: '31K' }],
+    },
   ],
   [
     'a flight that shows only its boarding time',

@@ -78,7 +78,7 @@ export function findReceiptCurrency(
     addPrintedScore(currency, markScore);
   }
   const hasFraction = totals.some(({ value }) => value % UNIT !== 0);
-  const [best, ...rivals] = [...scores]
+  const [best, ...alternatives] = [...scores]
     .filter(([currency]) => !hasFraction || getMinorDigitCount(currency) > 0)
     .sort(([, first], [, second]) => second - first);
   if (!best) {
@@ -86,13 +86,13 @@ export function findReceiptCurrency(
   }
   const [value, score] = best;
   const printedScore = printedScores.get(value) ?? 0;
-  const isRuledOut = ([alternative, rivalScore]: [string, number]): boolean =>
-    score - rivalScore >= MIN_CERTAIN_MARGIN ||
+  const isRuledOut = ([alternative, alternativeScore]: [string, number]): boolean =>
+    score - alternativeScore >= MIN_CERTAIN_MARGIN ||
     printedScore - (printedScores.get(alternative) ?? 0) >= MIN_CERTAIN_MARGIN;
   const source = marks.find(mark => mark.isDistinct && mark.currencies.includes(value));
   return {
     value,
-    isCertain: printedScore >= MIN_CERTAIN_PRINTED_SCORE && rivals.every(isRuledOut),
+    isCertain: printedScore >= MIN_CERTAIN_PRINTED_SCORE && alternatives.every(isRuledOut),
     corners: source && getSpanCorners(source.row, source),
   };
 }

@@ -55,12 +55,13 @@ export function findMerchant(
   if (!best) {
     return null;
   }
-  const isUnrivaled =
+  const hasClearMargin =
     score >= MIN_PREFERRED_SCORE && score - (runnerUp?.score ?? MIN_SCORE) >= MIN_CERTAIN_MARGIN;
   return {
     value: best.name,
     isCertain:
-      (score >= MIN_CONVINCING_SCORE || isUnrivaled) && best.confidence >= MIN_CERTAIN_CONFIDENCE,
+      (score >= MIN_CONVINCING_SCORE || hasClearMargin) &&
+      best.confidence >= MIN_CERTAIN_CONFIDENCE,
     corners: getLineCorners(best),
   };
 }

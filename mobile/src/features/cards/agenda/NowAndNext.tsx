@@ -1,6 +1,6 @@
-import { listLeadingRows } from '@stopfolio/core/agenda/buildAgenda';
+import { listHeaderRows, listLeadingRows } from '@stopfolio/core/agenda/buildAgenda';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Column } from '../../../components/Column';
@@ -22,7 +22,12 @@ export interface NowAndNextProps {
 }
 
 /** The next journey as a ticket, then the day's other bookings in the order they are needed. */
-export function NowAndNext({ trip, layout, style, onOpenCard }: NowAndNextProps): ReactNode {
+export const NowAndNext = memo(function NowAndNext({
+  trip,
+  layout,
+  style,
+  onOpenCard,
+}: NowAndNextProps): ReactNode {
   const { t } = useTranslation('cards');
   const navigation = useAppNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -32,7 +37,8 @@ export function NowAndNext({ trip, layout, style, onOpenCard }: NowAndNextProps)
   }
   const journey = layout === 'rows' ? null : agenda.journey;
   const rows = agenda.rows.filter(row => row !== journey);
-  const shownRows = isExpanded ? rows : listLeadingRows(rows, layout === 'rows' ? 0 : 2);
+  const leadingRows = layout === 'rows' ? listHeaderRows(rows) : listLeadingRows(rows, 2);
+  const shownRows = isExpanded ? rows : leadingRows;
   const isSideBySide = layout === 'sideBySide';
   const itemProps = {
     today: agenda.today,
@@ -67,6 +73,6 @@ export function NowAndNext({ trip, layout, style, onOpenCard }: NowAndNextProps)
       {isSideBySide && !(journey && rows.length > 0) && <Column fills />}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({ panes: { flexDirection: 'row', alignItems: 'flex-start' } });
