@@ -25,6 +25,9 @@ test.each([
   ],
   ['Beach: towel, hat\nSocks: 5', ['Beach/towel', 'Beach/hat', 'Socks: 5']],
   ['Socks,5,Hat', ['Socks × 5', 'Hat']],
+  ['Japan 2027\t\n\t\nItem\tQty\nShirts\t5.0\nSocks\t３\nTotal\t8', ['Shirts × 5', 'Socks × 3']],
+  ['```tsv\nItem\tQty\n"Shirts\nwith collar"\t5\n```', ['Shirts with collar × 5']],
+  ['## Beach\n| Item | Qty |\n| Towel | 2 |', ['Beach/Towel × 2']],
   ['Clothes', ['Clothes']],
   ['-5 °C sleeping bag', ['-5 °C sleeping bag']],
 ])('reads %j', (text, expectedItems) => {

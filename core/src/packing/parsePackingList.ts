@@ -21,6 +21,8 @@ const COLUMN_PATTERNS = {
   packed: /^(?:packed|done|tick(?:ed)?|check(?:ed)?|status|gepackt)$/,
   category: /^(?:category|type|group|section|kategorie|categorie|categoria)$/,
 };
+const TOTAL_PATTERN = /^(?:(?:grand |sub)?total|summe|gesamt):?$/i;
+const QUOTED_CELL_PATTERN = /(?<=^|[\t,;])"(?:[^"]|""){1,1000}"(?=[\t,;]|$)/gm;
 const TABLE_DELIMITERS = ['\t', '|', ';', ','];
 
 type ColumnIndexes = Record<keyof typeof COLUMN_PATTERNS, number>;
@@ -29,7 +31,7 @@ type ColumnIndexes = Record<keyof typeof COLUMN_PATTERNS, number>;
 export function parsePackingList(text: string, context: ListContext): PackingEntry[] {
   const knownKeys = new Set(context.knownCategories.map(normalizeSearchText).filter(Boolean));
   const isKnownCategory = (name: string): boolean => knownKeys.has(normalizeSearchText(name));
-  const lines = splitPastedLines(text).filter(line => /[^\s|:=_-]/.test(line));
+  const lines = listContentLines(text, isKnownCategory);
   let { category } = context;
   let columnCategories: string[] = [];
   let table: { delimiter: string; indexes: ColumnIndexes } | undefined;
@@ -75,6 +77,21 @@ export function parsePackingList(text: string, context: ListContext): PackingEnt
   });
 }
 
+/** Leaves out rules, code fences and the title above a table. A quoted cell stays on one line. */
+function listContentLines(text: string, isKnownCategory: (name: string) => boolean): string[] {
+  const lines = splitPastedLines(text.replace(QUOTED_CELL_PATTERN, cleanText)).filter(
+    line => /[^\s|:=_-]/.test(line) && !/^\s*```\w*\s*$/.test(line),
+  );
+  const headerIndex = lines.findIndex(findTableHeader);
+  return lines.filter(
+    (line, index) =>
+      index >= headerIndex ||
+      splitListMarker(line).hasMarker ||
+      /^#+ [^:]+$|[:：]\s*$/.test(line) ||
+      isKnownCategory(line),
+  );
+}
+
 function cleanText(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
@@ -94,10 +111,11 @@ function isQuantity(text: string): boolean {
 }
 
 function appendQuantity(name: string, quantity: string): string {
-  if (!name || !quantity || quantity === '1') {
+  const count = Number(quantity.normalize('NFKC'));
+  if (!name || !quantity || count === 1) {
     return name;
   }
-  return /^\d+$/.test(quantity) ? `${name} × ${quantity}` : `${name}, ${quantity}`;
+  return Number.isInteger(count) ? `${name} × ${count}` : `${name}, ${quantity}`;
 }
 
 /** A part that is only a quantity belongs to the name before it. */
@@ -127,7 +145,7 @@ function findTableHeader(line: string): { delimiter: string; indexes: ColumnInde
 function readTableRow(cells: string[], indexes: ColumnIndexes, category: string): PackingEntry {
   const getCell = (role: keyof ColumnIndexes): string => cells[indexes[role]] ?? '';
   return {
-    name: appendQuantity(getCell('name'), getCell('quantity')),
+    name: appendQuantity(getCell('name').replace(TOTAL_PATTERN, ''), getCell('quantity')),
     category: getCell('category') || category,
     packed: TICKED_PATTERN.test(getCell('packed')) || getCell('packed') === '1',
   };

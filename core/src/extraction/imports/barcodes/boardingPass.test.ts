@@ -34,6 +34,7 @@ test.each([
   [366, '', '2029-01-01', '2028-12-31'],
   [60, '', '2028-02-01', '2028-02-29'],
   [1, '>50B0 W3365BTP ', '2027-05-20', '2024-01-01'],
+  [249, '>50B0 W6325BTP ', '2027-05-20', '2027-09-06'],
 ])(
   'dates day %i with conditional fields %j on %s',
   (dayOfYear, conditionalFields, referenceDate, expectedDate) => {

@@ -45,7 +45,7 @@ export function readBoardingPass(barcode: Barcode, referenceDate: string): Found
     if (!flightNumber || Number(day) > 366) {
       return [];
     }
-    const startDate = findNearestDate(Number(day), issueDate ?? referenceDate);
+    const startDate = findFlightDate(Number(day), referenceDate, issueDate);
     const fields = {
       ...createFields({ confirmation, originCode, destinationCode, flightNumber }),
       ...createFields({ startDate }, CONFIDENCE.labelled),
@@ -74,7 +74,13 @@ function findIssueDate(conditionalFields: string, referenceDate: string): string
   );
 }
 
-function findNearestDate(dayOfYear: number, referenceDate: string): string | undefined {
+/** A flight follows its pass's `issueDate`, or precedes it by a day across the date line. */
+function findFlightDate(
+  dayOfYear: number,
+  importDate: string,
+  issueDate?: string,
+): string | undefined {
+  const referenceDate = issueDate ?? importDate;
   const referenceYear = Number(referenceDate.slice(0, 4));
   const getDistance = (date: string): number => {
     const dayCount = countDaysBetween(referenceDate, date);
@@ -84,5 +90,6 @@ function findNearestDate(dayOfYear: number, referenceDate: string): string | und
     .flatMap(year =>
       [addCalendarDays(`${year}-01-01`, dayOfYear - 1)].filter(date => date.startsWith(`${year}`)),
     )
+    .filter(date => !issueDate || countDaysBetween(issueDate, date) >= -1)
     .sort((left, right) => getDistance(left) - getDistance(right))[0];
 }
