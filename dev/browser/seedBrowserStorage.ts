@@ -10,6 +10,9 @@ import { createInMemoryDatabase } from '../testing/InMemoryDatabase';
 
 export const WEB_DIRECTORY = join(__dirname, '../../frontend/dist');
 
+/** A DevTools protocol message of over 100 MB closes the browser. */
+const TRANSFER_STATEMENT_COUNT = 10_000;
+
 /** Writes the starting data, and may return the path to open, such as `/trips/<id>/budget`. */
 export type SeedFunction = (store: RecordStore, mediaFiles: FileStore) => Promise<string | void>;
 
@@ -42,11 +45,18 @@ export async function seedBrowserStorage(
   );
   await page.goto(`${origin}/seed`);
   await page.addScriptTag({ path: require.resolve('comlink/dist/umd/comlink.js') });
+  const batchesHandle = await page.evaluateHandle((): SqlStatement[][] => []);
+  for (let index = 0; index < statements.length; index += TRANSFER_STATEMENT_COUNT) {
+    await batchesHandle.evaluate(
+      (batches, json) => batches.push(JSON.parse(json)),
+      JSON.stringify(statements.slice(index, index + TRANSFER_STATEMENT_COUNT)),
+    );
+  }
   await page.evaluate(
-    async ({ workerName, statementsJson, files, items }) => {
+    async ({ workerName, batches, files, items }) => {
       Object.entries(items).forEach(([key, value]) => localStorage.setItem(key, value));
       const worker = new Worker(`/assets/${workerName}`, { type: 'module' });
-      await Comlink.wrap<SqlDatabase>(worker).executeBatch(JSON.parse(statementsJson));
+      await Comlink.wrap<SqlDatabase>(worker).executeBatch(batches.flat());
       worker.terminate();
       const directory = await (
         await navigator.storage.getDirectory()
@@ -63,7 +73,7 @@ export async function seedBrowserStorage(
       workerName: readdirSync(join(WEB_DIRECTORY, 'assets')).find(name =>
         /^database\.worker.*\.js$/.test(name),
       ),
-      statementsJson: JSON.stringify(statements),
+      batches: batchesHandle,
       files: [...mediaFiles.files].map(([fileId, bytes]) => ({
         fileId,
         base64: Buffer.from(bytes).toString('base64'),
