@@ -55,7 +55,12 @@ export const settings = {
       },
       {
         title: 'Receipt reading on a computer',
-        description: 'PP-OCRv4 by PaddlePaddle, Apache 2.0, run by ONNX Runtime, MIT.',
+        description:
+          'PP-OCRv4 by PaddlePaddle, Apache 2.0, run by ONNX Runtime, MIT. Tesseract and its language data, Apache 2.0.',
+      },
+      {
+        title: 'Tickets and bookings',
+        description: 'ZXing-C++, Apache 2.0; bwip-js, MIT; postal-mime, MIT-0; ical.js, MPL 2.0.',
       },
       {
         title: 'Phrasebook',
