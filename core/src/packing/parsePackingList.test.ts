@@ -28,6 +28,9 @@ test.each([
   ['Japan 2027\t\n\t\nItem\tQty\nShirts\t5.0\nSocks\t３\nTotal\t8', ['Shirts × 5', 'Socks × 3']],
   ['```tsv\nItem\tQty\n"Shirts\nwith collar"\t5\n```', ['Shirts with collar × 5']],
   ['## Beach\n| Item | Qty |\n| Towel | 2 |', ['Beach/Towel × 2']],
+  ['Passport\nCharger\nItem\tQty\nSocks\t3', ['Passport', 'Charger', 'Socks × 3']],
+  ['Hat\t2\nItem\tQty\nSocks\t3', ['Hat × 2', 'Socks × 3']],
+  ['Hat\t\nMap\t\nPen\t\nItem\tQty\nSocks\t3', ['Hat', 'Map', 'Pen', 'Socks × 3']],
   ['Clothes', ['Clothes']],
   ['-5 °C sleeping bag', ['-5 °C sleeping bag']],
 ])('reads %j', (text, expectedItems) => {

@@ -23,6 +23,7 @@ const COLUMN_PATTERNS = {
 };
 const TOTAL_PATTERN = /^(?:(?:grand |sub)?total|summe|gesamt):?$/i;
 const QUOTED_CELL_PATTERN = /(?<=^|[\t,;])"(?:[^"]|""){1,1000}"(?=[\t,;]|$)/gm;
+const MAX_TITLE_ROW_COUNT = 2;
 const TABLE_DELIMITERS = ['\t', '|', ';', ','];
 
 type ColumnIndexes = Record<keyof typeof COLUMN_PATTERNS, number>;
@@ -77,19 +78,24 @@ export function parsePackingList(text: string, context: ListContext): PackingEnt
   });
 }
 
-/** Leaves out rules, code fences and the title above a table. A quoted cell stays on one line. */
+/** Leaves out rules, code fences and a table's title rows. A quoted cell stays on one line. */
 function listContentLines(text: string, isKnownCategory: (name: string) => boolean): string[] {
   const lines = splitPastedLines(text.replace(QUOTED_CELL_PATTERN, cleanText)).filter(
     line => /[^\s|:=_-]/.test(line) && !/^\s*```\w*\s*$/.test(line),
   );
   const headerIndex = lines.findIndex(findTableHeader);
-  return lines.filter(
-    (line, index) =>
-      index >= headerIndex ||
-      splitListMarker(line).hasMarker ||
-      /^#+ [^:]+$|[:：]\s*$/.test(line) ||
-      isKnownCategory(line),
-  );
+  const delimiter = findTableHeader(lines[headerIndex] ?? '')?.delimiter;
+  if (!delimiter || headerIndex > MAX_TITLE_ROW_COUNT) {
+    return lines;
+  }
+  const isTitle = (line: string): boolean =>
+    /^# .+: \S/.test(line) ||
+    (line.includes(delimiter) &&
+      !splitListMarker(line).hasMarker &&
+      !splitCells(line, delimiter).some(
+        cell => isQuantity(cell) || cell.endsWith(':') || isKnownCategory(cell),
+      ));
+  return lines.filter((line, index) => index >= headerIndex || !isTitle(line));
 }
 
 function cleanText(text: string): string {

@@ -70,6 +70,12 @@ test('a retimed flight updates its own leg and keeps the user’s edits', async 
   ]);
 });
 
+test('a retimed confirmation of the same size as the first is attached too', async () => {
+  await saveFiles(CONFIRMATION);
+  expect(await saveFiles(CONFIRMATION.replace('08:45', '07:00'))).toEqual(['updated']);
+  expect((await readCards())[0].attachments).toHaveLength(2);
+});
+
 test('a cancellation keeps the card, and the old confirmation does not revive it', async () => {
   await saveFiles(CONFIRMATION);
   expect(await saveFiles(buildFlightText('Your booking has been cancelled'))).toEqual([

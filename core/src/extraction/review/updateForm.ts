@@ -2,7 +2,7 @@ import { addTraveler } from '../../cards/bookingForm';
 import { changeStartDate, resolveSchedule, type CardForm } from '../../cards/cardForm';
 import type { PlaceSource } from '../../cities/PlaceDirectory';
 import { isJsonEqual } from '../../foundation/isJsonEqual';
-import { findOriginalFormat } from '../../records/attachment';
+import { findOriginalFormat, type Attachment } from '../../records/attachment';
 import type { CardTraveler } from '../../records/cardTraveler';
 import type { BookingField } from '../bookings/Booking';
 import type { IncomingBooking } from './BookingProposal';
@@ -37,17 +37,15 @@ export function updateForm(
     booking.status === 'cancelled'
       ? { ...known, cancelled: true }
       : updateFields(known, booking, places);
-  const attachments = booking.form.attachments.filter(
-    file =>
-      form.travelers.some(({ ticketId }) => ticketId === file.mediaId) ||
-      !(
-        known.attachments.some(
-          other => other.mimeType === file.mimeType && other.byteCount === file.byteCount,
-        ) ||
-        // A text that tells nothing new is not worth keeping.
-        (findOriginalFormat(file) && isJsonEqual(form, known))
-      ),
-  );
+  const isUnchanged = isJsonEqual(form, known);
+  // A file that changes nothing is left out if it is a text, or seems to be attached already.
+  const isRedundant = (file: Attachment): boolean =>
+    isUnchanged &&
+    (findOriginalFormat(file) !== undefined ||
+      known.attachments.some(
+        other => other.mimeType === file.mimeType && other.byteCount === file.byteCount,
+      ));
+  const attachments = booking.form.attachments.filter(file => !isRedundant(file));
   return { ...form, attachments: [...known.attachments, ...attachments] };
 }
 
