@@ -5,7 +5,6 @@ import { REPOSITORY_ROOT } from '../phone-bundles/bundlePaths';
 export const ANDROID_MAIN = 'mobile/android/app/src/main';
 export const ANDROID_MANIFEST = `${ANDROID_MAIN}/AndroidManifest.xml`;
 export const APP_GRADLE = 'mobile/android/app/build.gradle';
-export const INFO_PLIST = 'mobile/ios/Stopfolio/Info.plist';
 export const XCODE_PROJECT = 'mobile/ios/Stopfolio.xcodeproj/project.pbxproj';
 
 const SOURCE_PATHS = [

@@ -1,5 +1,5 @@
 import { HttpStatus } from '@nestjs/common';
-import { normalizeTypedText } from '@stopfolio/core/account/accountSchemas';
+import { normalizeTypedText } from '@stopfolio/core/foundation/text/normalizeTypedText';
 import { ApiException } from '../common/api-exception';
 import { hashToken } from './secrets';
 

@@ -1,17 +1,10 @@
 import * as z from 'zod';
+import { normalizeTypedText } from '../foundation/text/normalizeTypedText';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_SECRET_LENGTH = 1000;
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s@\p{C}]+@[^\s@.,\p{C}]+(\.[^\s@.,\p{C}]+)+$/u;
-
-/** Folds full-width forms and removes the invisible characters that pasted text carries. */
-export function normalizeTypedText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .trim();
-}
 
 /** Crockford's Base32 decoding: case and separators are ignored, O is 0, and I and L are 1. */
 export function normalizeRecoveryCode(code: string): string {

@@ -1,5 +1,5 @@
 import { ValidationError } from '../foundation/validation/ValidationError';
-import { normalizeTypedText } from './accountSchemas';
+import { normalizeTypedText } from '../foundation/text/normalizeTypedText';
 
 // React Native's URL class does not validate, so the address is matched here.
 const ADDRESS_PATTERN =

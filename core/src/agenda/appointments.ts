@@ -1,5 +1,11 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { getDayOffset, isContinuous, isJourney, type CardData } from '../cards/cardTimes';
+import {
+  getDayOffset,
+  isContinuous,
+  isJourney,
+  isScheduledJourney,
+  type CardData,
+} from '../cards/cardTimes';
 import { addCalendarDays, isDateWithin, type DateRange } from '../foundation/time/calendarDates';
 import { getDueMs, getInstantMs } from '../foundation/time/localDateTimes';
 import { NIGHT_END_TIME, type AgendaRow, type AgendaStatus, type TripTime } from './AgendaRow';
@@ -20,11 +26,6 @@ export interface Appointment extends DueEvent {
 
 export function isOvernightStay(card: CardData): boolean {
   return card.type === 'hotel' && getDayOffset(card) !== 0;
-}
-
-/** A journey with a ticket and a timetable, unlike a taxi ride. */
-export function isScheduledJourney(card: CardData): boolean {
-  return card.type === 'flight' || (isJourney(card) && card.transportMode !== 'taxi');
 }
 
 export function listAppointments(

@@ -1,15 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { getStartDate, type CardData } from '../cards/cardTimes';
+import { getStartDate, isScheduledJourney, type CardData } from '../cards/cardTimes';
 import { addCalendarDays, isDateWithin, type DateRange } from '../foundation/time/calendarDates';
 import type { Itinerary } from '../timeline/cardEvents';
 import { getTripDateTime } from '../timeline/tripClock';
 import type { AgendaRow } from './AgendaRow';
-import {
-  isScheduledJourney,
-  listAppointmentRows,
-  listAppointments,
-  type Appointment,
-} from './appointments';
+import { listAppointmentRows, listAppointments, type Appointment } from './appointments';
 import { listDueEvents } from './listDueEvents';
 import { listCheckOutRows, listTonightRows } from './stayRows';
 

@@ -1,13 +1,8 @@
-import { isJourney, isStayOnNight } from '../cards/cardTimes';
+import { isJourney, isScheduledJourney, isStayOnNight } from '../cards/cardTimes';
 import { addCalendarDays } from '../foundation/time/calendarDates';
 import { getDatePart, getDueMs, getInstantMs } from '../foundation/time/localDateTimes';
 import { NIGHT_END_TIME, type AgendaRow, type TripTime } from './AgendaRow';
-import {
-  isOvernightStay,
-  isScheduledJourney,
-  MIN_CURRENT_MS,
-  type Appointment,
-} from './appointments';
+import { isOvernightStay, MIN_CURRENT_MS, type Appointment } from './appointments';
 import type { DueEvent } from './listDueEvents';
 
 /** The stays that end today, until an hour after check-out or, without a time, the journey out. */

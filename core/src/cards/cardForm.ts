@@ -120,7 +120,7 @@ export function resolveSchedule(
   { places, otherCards = [], source }: FormContext = { places: NO_PLACES },
 ): CardSchedule {
   const card = { ...form, ...readFormSchedule(form), ...getPinAfterEdit(source, form.address) };
-  return deriveSchedules([card, ...otherCards], stops, places)[0] as CardSchedule;
+  return deriveSchedules([card, ...otherCards], stops, places, 1)[0] as CardSchedule;
 }
 
 /** The form's dates, times and choices, without anything that can be derived. */

@@ -34,6 +34,11 @@ export function isJourney(card: Pick<CardData, 'type' | 'transportMode'>): boole
   return card.type === 'flight' || (card.type === 'transport' && card.transportMode !== 'car');
 }
 
+/** A journey with a ticket and a timetable, unlike a taxi ride, which stays within one place. */
+export function isScheduledJourney(card: Pick<CardData, 'type' | 'transportMode'>): boolean {
+  return card.type === 'flight' || (isJourney(card) && card.transportMode !== 'taxi');
+}
+
 export function getStartDate(card: Pick<CardTimes, 'startAt' | 'dayDate'>): string | null {
   return getDatePart(card.startAt) ?? card.dayDate;
 }

@@ -1,3 +1,4 @@
+import { normalizeTypedText } from '../foundation/text/normalizeTypedText';
 import type { CardData } from './cardTimes';
 
 /** Code points of the digit zero in Arabic, Persian, Devanagari and Thai. */
@@ -14,9 +15,7 @@ const MIN_SUBSCRIBER_DIGIT_COUNT = 7;
  * is inferred: a home number saved during a trip abroad would be misdialled.
  */
 export function buildPhoneUrl(text: string): string | null {
-  const normalizedText = text
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
+  const normalizedText = normalizeTypedText(text)
     .replace(/\p{Nd}/gu, convertDigit)
     .replace(VANITY_NUMBER_PATTERN, number => number.replace(/[A-Z]/g, convertKeypadLetter))
     .replace(/\+[ (]*/g, '+')

@@ -1,4 +1,5 @@
 import type { Coordinates } from '../foundation/coordinates';
+import { normalizeTypedText } from '../foundation/text/normalizeTypedText';
 
 const NUMBER = String.raw`\d{1,3}(?:[.,]\d+)?`;
 const ANGLE = String.raw`(-?)(${NUMBER}) ?(?:° ?(?:(${NUMBER}) ?' ?(?:(${NUMBER}) ?(?:"|''))?)?)? ?`;
@@ -8,10 +9,7 @@ const PRECISION_PATTERN = /\.\d|°|\d,\d.*\d,\d/;
 
 /** Reads a latitude and longitude as map apps copy them: `35.01, 135.77` or `35°00'41"N 135°46'05"E`. */
 export function parseCoordinates(text: string): Coordinates | null {
-  const cleanText = text
-    .replace(/º/g, '°')
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
+  const cleanText = normalizeTypedText(text.replace(/º/g, '°'))
     .replace(/[−–]/g, '-')
     .replace(/[′’]/g, "'")
     .replace(/[“”]/g, '"')

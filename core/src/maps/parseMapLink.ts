@@ -1,4 +1,5 @@
 import type { Coordinates } from '../foundation/coordinates';
+import { normalizeTypedText } from '../foundation/text/normalizeTypedText';
 import { parseCoordinates } from './parseCoordinates';
 
 const LINK_PATTERN = /\b(?:[a-z]+:\/\/|geo:|www\.|maps\.|[a-z.]+\.[a-z]{2,3}\/)\S+/i;
@@ -31,12 +32,12 @@ const POSITION_PATTERNS = [
 
 /** A link is never sent to place search. */
 export function containsLink(text: string): boolean {
-  return LINK_PATTERN.test(cleanText(text));
+  return LINK_PATTERN.test(normalizeTypedText(text));
 }
 
 /** The position in a link from a map app. Null for a short link, which holds none. */
 export function parseMapLink(text: string): Coordinates | null {
-  const link = (LINK_PATTERN.exec(cleanText(text))?.[0] ?? '')
+  const link = (LINK_PATTERN.exec(normalizeTypedText(text))?.[0] ?? '')
     .replace(/[.,)>]+$/, '')
     .replaceAll('&amp;', '&')
     .replaceAll('+', ' ')
@@ -51,8 +52,4 @@ export function parseMapLink(text: string): Coordinates | null {
     }
   }
   return parseCoordinates(/(?:\/place\/|[?&]q=)([^/&]*)/.exec(link)?.[1] ?? '');
-}
-
-function cleanText(text: string): string {
-  return text.normalize('NFKC').replace(/\p{Cf}/gu, '');
 }

@@ -1,6 +1,7 @@
 import type { ApiClient, ApiRequest } from '../api/ApiClient';
 import { LIMITS } from '../foundation/limits';
 import { calculateDistanceKm, roundCoordinates, type Coordinates } from '../foundation/coordinates';
+import { normalizeTypedText } from '../foundation/text/normalizeTypedText';
 import { placeListSchema, type Place } from './place';
 
 /** The bundled suggestions that keep their positions when the server's results arrive. */
@@ -54,10 +55,7 @@ async function requestPlaces(apiClient: ApiClient, query: ApiRequest['query']): 
 
 /** Joins pasted lines with commas and removes invisible characters. */
 function cleanQuery(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .trim()
+  return normalizeTypedText(text)
     .replace(/,?[^\S\r\n]*[\r\n]\s*/g, ', ')
     .replace(/\s+/g, ' ')
     .slice(0, LIMITS.shortTextLength);

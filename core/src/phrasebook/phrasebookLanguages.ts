@@ -1,6 +1,6 @@
 import { findCountry, type Country } from '../foundation/regions/regions';
 import type { Stop } from '../records/recordTypes';
-import { findCurrentOrNextStop, sortStops } from '../trips/stopOrder';
+import { findVisitedStop } from '../trips/stopOrder';
 
 /** Each country is listed once, under the language that serves a visitor best. */
 export const LANGUAGE_DETAILS = {
@@ -50,9 +50,8 @@ export function chooseLanguage(stops: Stop[], today: string): PhrasebookLanguage
   return findCountryLanguage(findVisitedCountry(stops, today)?.code) ?? 'en';
 }
 
-/** The country of the current or next stop, or after the trip, of the last. */
 export function findVisitedCountry(stops: Stop[], today: string): Country | undefined {
-  const stop = findCurrentOrNextStop(stops, today) ?? sortStops(stops).at(-1);
+  const stop = findVisitedStop(stops, today);
   return findCountry(stop?.data.countryCode);
 }
 

@@ -1,4 +1,4 @@
-import { getDeclaration, isRecordType, type RecordEnvelope } from './recordTypes';
+import { getDeclaration, isRecordType, type AnyRecord, type RecordEnvelope } from './recordTypes';
 
 /** Returns undefined when this release does not know `type` or `data` does not fit its schema. */
 export function parseRecordData(type: string, data: unknown): Record<string, unknown> | undefined {
@@ -29,4 +29,11 @@ export function listMediaIds(
     return listMediaIds(loserType, parseRecordData(loserType, validData.data));
   }
   return getDeclaration(type).listMediaIds?.(validData) ?? [];
+}
+
+/** `version` with its data as readers see it. The caller knows that the data is valid. */
+export function parseRecord<Result = AnyRecord>(
+  version: Pick<RecordEnvelope, 'type' | 'versionId'> & { data: unknown },
+): Result {
+  return { ...version, data: parseRecordData(version.type, version.data) } as Result;
 }

@@ -18,15 +18,15 @@ import {
   type VersionContent,
 } from '../records/merge/mergeVersions';
 import { keepUnknownValues } from '../records/merge/unknownValues';
-import { parseRecordData } from '../records/recordData';
+import { parseRecord } from '../records/recordData';
 import {
   getDeclaration,
   type RecordData,
   type RecordEnvelope,
   type RecordInput,
+  type RecordKey,
   type RecordType,
   type StoredRecord,
-  type RecordKey,
 } from '../records/recordTypes';
 import { getStamps, setHistories } from '../records/stamps';
 import { WriteBatch } from './WriteBatch';
@@ -83,7 +83,7 @@ export class Transaction extends WriteBatch {
     if (!stored) {
       const identity = createVersionIdentity(this.timeMs, [base]);
       const content = opened && stampEdit(opened, editedData, getEditStamp(identity));
-      return readRecord(
+      return parseRecord(
         this.writeFirstVersion({ type, id, data: editedData, ...identity, ...content }),
       );
     }
@@ -92,7 +92,7 @@ export class Transaction extends WriteBatch {
     const editBase = opened
       ? { ...opened, data: keepUnknownValues(type, current.data, opened.data) }
       : inferBase(current, data);
-    return readRecord(await this.writeEdit(stored, editBase, data));
+    return parseRecord(await this.writeEdit(stored, editBase, data));
   }
 
   /**
@@ -120,7 +120,7 @@ export class Transaction extends WriteBatch {
     const current = requireStampedData(stored);
     const identity = createVersionIdentity(this.timeMs, [stored]);
     const { data, stamps } = stampEdit(current, applyPatch(current, patch), getEditStamp(identity));
-    return readRecord(await this.writeVersion(stored, { ...identity, data, stamps }));
+    return parseRecord(await this.writeVersion(stored, { ...identity, data, stamps }));
   }
 
   /** Tombstones or restores one record. */
@@ -195,8 +195,4 @@ export class Transaction extends WriteBatch {
 
 function applyPatch({ type, data }: StampedData, patch: object): StampedData['data'] {
   return keepUnknownValues(type, data, validateData(type, { ...data, ...patch }));
-}
-
-function readRecord<Type extends RecordType>(record: RecordEnvelope): StoredRecord<Type> {
-  return { ...record, data: parseRecordData(record.type, record.data) } as StoredRecord<Type>;
 }

@@ -2,7 +2,7 @@ import { isJsonEqual } from '../foundation/isJsonEqual';
 import { isDerivedId } from '../records/derivedVersions';
 import { listLostUnits, readStampedData, type StampedData } from '../records/merge/mergeVersions';
 import { getUnitFields, isBlankValue, isOrderUnit, splitUnits } from '../records/merge/units';
-import { parseRecordData } from '../records/recordData';
+import { parseRecord, parseRecordData } from '../records/recordData';
 import type { AnyRecord, Conflict } from '../records/recordTypes';
 import { getHistory } from '../records/stamps';
 import { findEnvelope } from '../storage/envelopeQueries';
@@ -120,8 +120,8 @@ async function describeGroup(
   }
   return {
     conflicts: losers.map(({ conflict }) => conflict),
-    loser: readRecord({ ...losers[0].conflict.data, versionId: losers[0].versionId }),
-    winner: stored && !stored.deleted ? readRecord(stored) : null,
+    loser: parseRecord({ ...losers[0].conflict.data, versionId: losers[0].versionId }),
+    winner: stored && !stored.deleted ? parseRecord(stored) : null,
     lostValues: [...lostValues.values()],
   };
 }
@@ -130,10 +130,6 @@ function listFilledUnits({ type, data }: StampedData): string[] {
   return [...splitUnits(type, data)]
     .filter(([key, value]) => !isOrderUnit(type, key) && !isBlankValue(value))
     .map(([key]) => key);
-}
-
-function readRecord(version: { type: string; versionId: string; data: unknown }): AnyRecord {
-  return { ...version, data: parseRecordData(version.type, version.data) } as AnyRecord;
 }
 
 function compareNewestFirst(left: { updatedAt: string }, right: { updatedAt: string }): number {

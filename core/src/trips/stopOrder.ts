@@ -25,6 +25,11 @@ export function findCurrentOrNextStop(stops: Stop[], date: string): Stop | undef
   return findStopOnDate(stops, date) ?? sortStops(stops).find(stop => stop.data.arrive > date);
 }
 
+/** The current or next stop or, after the trip, the last. */
+export function findVisitedStop(stops: Stop[], date: string): Stop | undefined {
+  return findCurrentOrNextStop(stops, date) ?? sortStops(stops).at(-1);
+}
+
 export function compareStopDates(left: StopDates, right: StopDates): number {
   return countDaysBetween(right.arrive, left.arrive) || countDaysBetween(right.depart, left.depart);
 }

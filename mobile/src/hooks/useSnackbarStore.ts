@@ -1,5 +1,6 @@
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { create } from 'zustand';
+import { i18n } from '../i18n/i18n';
 
 const PLAIN_DURATION_MS = 5000;
 const ACTION_DURATION_MS = 10_000;
@@ -21,6 +22,10 @@ export const useSnackbarStore = create<SnackbarState>(() => ({ message: null, ho
 /** Replaces the current message; null dismisses it. */
 export function showSnackbar(message: SnackbarMessage | null): void {
   useSnackbarStore.setState({ message });
+}
+
+export function showUndoSnackbar(text: string, onUndo: () => void): void {
+  showSnackbar({ text, action: { label: i18n.t('common:undo'), onPress: onUndo } });
 }
 
 /** Registers a view that can show the message, and returns it while that view is the top one. */

@@ -5,7 +5,7 @@ import {
   getLocalEndpoint,
   getStartDate,
   hasTwoPlaces,
-  isJourney,
+  isScheduledJourney,
   type CardTimes,
   type ZoneNames,
 } from '../cardTimes';
@@ -26,24 +26,25 @@ export type CardSchedule = CardTimes & CardChoices & Required<ZoneNames>;
 /**
  * Derives the stop, the zones and the end date of each of a trip's cards from its places, the stops
  * and the journeys around it. The results are in the order of `cards`, and depend neither on that
- * order nor on the device.
+ * order nor on the device. Cards after the first `resultCount` serve only as context.
  */
 export function deriveSchedules(
   cards: ScheduleSource[],
   stops: Stop[],
   places: PlaceSource,
+  resultCount = cards.length,
 ): CardSchedule[] {
   const sources = cards.map(card => selectUserInput(card, stops));
   const geography = new TripGeography(stops, sources, places);
   const legs = buildLegs(
-    sources.filter(card => isLeg(card) && !card.cancelled),
+    sources.filter(card => isScheduledJourney(card) && !card.cancelled),
     geography,
   );
   const legsByCard = new Map(legs.map(leg => [leg.card, leg]));
 
-  return sources.map(card => {
+  return sources.slice(0, resultCount).map(card => {
     const chosenStop = geography.stops.find(({ stopId }) => stopId === card.stopId) ?? null;
-    let { start, end } = isLeg(card)
+    let { start, end } = isScheduledJourney(card)
       ? (legsByCard.get(card) ?? buildLegs([card], geography)[0] ?? locateJourney(card, geography))
       : locateBooking(card, chosenStop, legs, geography);
     if (!start && !end && card.type !== 'flight') {
@@ -51,7 +52,9 @@ export function deriveSchedules(
     }
     const startTimeZone = start?.timeZone ?? null;
     const endTimeZone = end?.timeZone ?? null;
-    const dayStop = isLeg(card) ? geography.listStopsOn(getStartDate(card))[0] : undefined;
+    const dayStop = isScheduledJourney(card)
+      ? geography.listStopsOn(getStartDate(card))[0]
+      : undefined;
     return {
       type: card.type,
       dayDate: card.dayDate,
@@ -80,11 +83,6 @@ function selectUserInput(card: ScheduleSource, stops: Stop[]): ScheduleSource {
     provisionalEndAt,
     endAt: provisionalEndAt ?? card.endAt,
   };
-}
-
-/** A taxi stays within one place, so it says nothing about where the day leads. */
-function isLeg(card: ScheduleSource): boolean {
-  return card.type === 'flight' || (isJourney(card) && card.transportMode !== 'taxi');
 }
 
 /** Locates a card that is no leg by its own places, else by where the traveller is at its time. */

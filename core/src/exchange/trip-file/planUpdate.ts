@@ -1,6 +1,6 @@
 import { requireStampedData } from '../../records/merge/editedVersions';
 import { mergeForeignVersion } from '../../records/merge/mergeVersions';
-import { parseRecordData } from '../../records/recordData';
+import { parseRecord, parseRecordData } from '../../records/recordData';
 import { getDeclaration, isRecordType, type AnyRecord } from '../../records/recordTypes';
 import { getDeletionTimeMs, getNewestStampTimeMs, getStamps } from '../../records/stamps';
 import { getVersionIdsByRecordId, listTripEnvelopes } from '../../storage/envelopeQueries';
@@ -49,25 +49,25 @@ export async function planUpdate(
     const other = requireStampedData(version);
     const result = stored?.type === version.type && mergeForeignVersion(stored, other);
     if (stored && result) {
-      const record = readRecord({ ...stored, data: result.data });
+      const record = parseRecord({ ...stored, data: result.data });
       updates.push(
         stored.deleted
           ? { kind: 'added', record, version }
-          : { kind: 'changed', record, version, previous: readRecord(stored) },
+          : { kind: 'changed', record, version, previous: parseRecord(stored) },
       );
     } else if (
       // A file never changes a record outside its trip, such as a passport for all trips.
       !usedIds.has(version.id) &&
       getNewestStampTimeMs(other.stamps) > (purgeTimesMs.get(version.id) ?? -1)
     ) {
-      updates.push({ kind: 'added', record: readRecord(version), version });
+      updates.push({ kind: 'added', record: parseRecord(version), version });
     }
     storedRecords.delete(version.id);
   }
   for (const stored of storedRecords.values()) {
     const deletedAtMs = Date.parse(deletions[getDeletionKey(stored.id)] ?? '');
     if (isDeletable(stored) && getNewestStampTimeMs(getStamps(stored)) <= deletedAtMs) {
-      updates.push({ kind: 'deleted', record: readRecord(stored), deletedAtMs });
+      updates.push({ kind: 'deleted', record: parseRecord(stored), deletedAtMs });
     }
   }
   return { tripId: trip.id, isTripDeleted: trip.deleted, updates };
@@ -80,8 +80,4 @@ function isDeletable({ type, data, deleted }: FileRecord): boolean {
     getDeclaration(type).audience !== 'ownerOnly' &&
     parseRecordData(type, data) !== undefined
   );
-}
-
-function readRecord(record: FileRecord): AnyRecord {
-  return { ...record, data: parseRecordData(record.type, record.data) } as AnyRecord;
 }

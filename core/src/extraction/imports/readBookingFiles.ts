@@ -1,4 +1,3 @@
-import { loadCityDirectory } from '../../cities/loadCityDirectory';
 import type { IncomingFile } from '../../foundation/adapters/IncomingFile';
 import { LIMITS } from '../../foundation/limits';
 import { consumeFile } from '../../media/importAttachment';
@@ -68,10 +67,9 @@ export async function readBookingFiles(
 }
 
 export async function loadReaderContext(options: ImportOptions): Promise<BaseContext> {
-  const [extractionContext, cities] = await Promise.all([
+  const [extractionContext] = await Promise.all([
     loadExtractionContext(options.referenceDate, options.stopNames),
-    loadCityDirectory(),
     options.adapters.loadTextDecoding?.(),
   ]);
-  return { ...options, ...extractionContext, cities };
+  return { ...options, ...extractionContext };
 }

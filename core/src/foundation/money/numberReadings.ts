@@ -1,3 +1,5 @@
+import { normalizeTypedText } from '../text/normalizeTypedText';
+
 /** Code points of the digit zero: Arabic-Indic, Persian, Devanagari, Bengali and Thai. */
 const ZERO_CODE_POINTS = [0x0660, 0x06f0, 0x0966, 0x09e6, 0x0e50];
 const NATIVE_DIGIT_PATTERN = /[٠-٩۰-۹०-९০-৯๐-๙]/g;
@@ -14,9 +16,7 @@ export interface NumberReadings {
 
 /** Maps digits, separators and dashes of any script to ASCII and drops invisible characters. */
 export function normalizeNumberText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
+  return normalizeTypedText(text)
     .replace(NATIVE_DIGIT_PATTERN, convertNativeDigit)
     .replaceAll('٫', '.')
     .replaceAll('،', ',')

@@ -1,4 +1,5 @@
 import { normalizeSearchText } from '../text/normalizeSearchText';
+import { normalizeTypedText } from '../text/normalizeTypedText';
 import { buildCalendarDate } from './calendarDates';
 import { createMonthIndex } from './monthNames';
 
@@ -25,10 +26,7 @@ export function parseDateInput(
   text: string,
   { earliestDate, isMonthFirst }: DateInputContext,
 ): string | undefined {
-  const cleanText = text
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
-    .toLowerCase();
+  const cleanText = normalizeTypedText(text).toLowerCase();
   const numbers = (cleanText.match(/\d+/g) ?? []).map(Number);
   const [word, ...otherWords] = (cleanText.match(/\p{L}+/gu) ?? []).filter(
     token => !IGNORED_WORD_PATTERN.test(token),

@@ -1,5 +1,5 @@
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
-import { isJourney, type CardData } from '../../cards/cardTimes';
+import { isScheduledJourney, type CardData } from '../../cards/cardTimes';
 import { normalizeSearchText } from '../../foundation/text/normalizeSearchText';
 import { addCalendarDays } from '../../foundation/time/calendarDates';
 import { getInstantMs, getTimePart } from '../../foundation/time/localDateTimes';
@@ -20,7 +20,7 @@ export function checkJourneys(startEvents: CardEvent[]): PlanCheck[] {
     if (data.type === 'hotel') {
       previousCards.clear();
     }
-    if (!isJourney(data) || data.transportMode === 'taxi') {
+    if (!isScheduledJourney(data)) {
       return [];
     }
     const previousCard = previousCards.get(data.type);

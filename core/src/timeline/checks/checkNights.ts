@@ -1,4 +1,4 @@
-import { getStartDate, isJourney, type CardData } from '../../cards/cardTimes';
+import { getStartDate, isScheduledJourney, type CardData } from '../../cards/cardTimes';
 import { addCalendarDays, countDaysBetween } from '../../foundation/time/calendarDates';
 import { getDatePart, getTimePart } from '../../foundation/time/localDateTimes';
 import type { Itinerary } from '../cardEvents';
@@ -36,7 +36,7 @@ export function findCoveredNights(card: CardData): { date: string; endDate: stri
   if (date && card.type === 'hotel') {
     return { date, endDate: endDate ?? addCalendarDays(date, 1) };
   }
-  if (!date || !isJourney(card) || card.transportMode === 'taxi') {
+  if (!date || !isScheduledJourney(card)) {
     return null;
   }
   const time = getTimePart(card.startAt) ?? NIGHT_END_TIME;

@@ -21,15 +21,6 @@ export interface Engine {
 /** Each reader holds its own copy of the model. */
 const MAX_PARALLELISM = 4;
 
-/**
- * Detection is one large inference, so it gets threads. Lines are many small ones, which threads
- * barely speed up, so they are spread over single-threaded workers.
- */
-function getParallelism(): { detectorThreadCount: number; readerCount: number } {
-  const coreCount = Math.min(MAX_PARALLELISM, navigator.hardwareConcurrency);
-  return { detectorThreadCount: coreCount, readerCount: coreCount };
-}
-
 export async function startEngine(): Promise<Engine> {
   await cacheEngineAssets([]);
   const [runtime, detectionModel, readingModel] = await Promise.all([
@@ -37,7 +28,9 @@ export async function startEngine(): Promise<Engine> {
     readEngineAsset('detectionModel'),
     readEngineAsset('readingModel'),
   ]);
-  const { detectorThreadCount, readerCount } = getParallelism();
+  // Detection is one large inference, so it gets threads. Lines are many small ones, which threads
+  // barely speed up, so they are spread over single-threaded workers.
+  const coreCount = Math.min(MAX_PARALLELISM, navigator.hardwareConcurrency);
   const workers: Worker[] = [];
   const startWorker = (): Remote<RecognitionWorkerApi> => {
     const worker = new Worker(new URL('./recognition.worker.ts', import.meta.url), {
@@ -48,7 +41,7 @@ export async function startEngine(): Promise<Engine> {
   };
   const stopEngine = (): void => workers.forEach(worker => worker.terminate());
   const pageWorker = startWorker();
-  const readerWorkers = Array.from({ length: readerCount }, startWorker);
+  const readerWorkers = Array.from({ length: coreCount }, startWorker);
 
   /** A call to a worker whose script failed would never settle. */
   function watchWorkers<Result>(task: Promise<Result>): Promise<Result> {
@@ -63,7 +56,7 @@ export async function startEngine(): Promise<Engine> {
   const readerOptions = { model: readingModel, runtime, threadCount: 1 };
   const sessions = Promise.all([
     Promise.all(readerWorkers.map(worker => worker.createReader(readerOptions, dictionary))),
-    pageWorker.loadDetector({ model: detectionModel, runtime, threadCount: detectorThreadCount }),
+    pageWorker.loadDetector({ model: detectionModel, runtime, threadCount: coreCount }),
   ]).then(async ([readers, createRecognizer]) => {
     const ports = await Promise.all(readers.map(reader => reader[createEndpoint]()));
     return { readers, recognizer: await createRecognizer(transfer(ports, ports)) };

@@ -18,7 +18,7 @@ import { ListRow } from '../../components/ListRow';
 import { ModalSheet } from '../../components/ModalSheet';
 import { PillButton } from '../../components/PillButton';
 import { TextField } from '../../components/TextField';
-import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { showUndoSnackbar } from '../../hooks/useSnackbarStore';
 import { useAction } from '../../hooks/useAction';
 import { useErrorMessages } from '../../hooks/useErrorMessages';
 import { useServices } from '../../services/useServices';
@@ -51,10 +51,7 @@ export function TravelersSheet({
   const removeTraveler = useAction(async ({ id, data }: Traveler) => {
     await setTravelerArchived(store, id, true);
     onRemoved?.(id);
-    showSnackbar({
-      text: t('travelers.removed', { name: data.name }),
-      action: { label: t('common:undo'), onPress: () => restoreTraveler(id) },
-    });
+    showUndoSnackbar(t('travelers.removed', { name: data.name }), () => restoreTraveler(id));
   });
 
   /** Clears the field before the write, so that the next name can be typed at once. */

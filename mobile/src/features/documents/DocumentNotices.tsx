@@ -9,7 +9,7 @@ import { Column } from '../../components/Column';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { showUndoSnackbar } from '../../hooks/useSnackbarStore';
 import { useServices } from '../../services/useServices';
 import { spacing } from '../../theme/tokens';
 import { useNotificationPermission } from '../notifications/useNotificationPermission';
@@ -21,15 +21,14 @@ export interface DocumentNoticesProps {
 }
 
 export function DocumentNotices({ trip, documents, today }: DocumentNoticesProps): ReactNode {
-  const { t } = useTranslation(['documents', 'common']);
+  const { t } = useTranslation('documents');
   const { formatDate } = useFormatters();
   const { permission, grantAction } = useNotificationPermission();
   const { store } = useServices();
   const setReplaced = useAction(async (documentId: string, replaced: boolean) => {
     await setDocumentReplaced(store, documentId, replaced);
     if (replaced) {
-      const action = { label: t('common:undo'), onPress: () => setReplaced(documentId, false) };
-      showSnackbar({ text: t('tripWarning.replaced'), action });
+      showUndoSnackbar(t('tripWarning.replaced'), () => setReplaced(documentId, false));
     }
   });
   const warnings = trip ? listDocumentWarnings(trip, documents, today) : [];

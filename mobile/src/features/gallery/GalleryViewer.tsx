@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { PillButton } from '../../components/PillButton';
-import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { showUndoSnackbar } from '../../hooks/useSnackbarStore';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
@@ -37,10 +37,9 @@ export function GalleryViewer({
   const deletePhoto = useAction(async (photo: Photo) => {
     await setPhotoDeleted(store, photo, isCover, true);
     onChange(undefined);
-    showSnackbar({
-      text: t('common:deletedMessage', { kind: t('common:recordTypes.photo') }),
-      action: { label: t('common:undo'), onPress: () => restorePhoto(photo) },
-    });
+    showUndoSnackbar(t('common:deletedMessage', { kind: t('common:recordTypes.photo') }), () =>
+      restorePhoto(photo),
+    );
   });
 
   function openCard(): void {

@@ -6,14 +6,14 @@ import {
   type ReceiptScan,
 } from '@stopfolio/core/extraction/receipts/scans/receiptScans';
 import { useTranslation } from 'react-i18next';
-import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { showUndoSnackbar } from '../../hooks/useSnackbarStore';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../services/useServices';
 
 type ScanActions = Record<'handleCancel' | 'handleRetry' | 'handleDiscard', () => void>;
 
 export function useScanActions(scan: ReceiptScan, onDiscarded?: () => void): ScanActions {
-  const { t } = useTranslation(['receipts', 'common']);
+  const { t } = useTranslation('receipts');
   const { store } = useServices();
   const handleUndo = useAction(() => storeScan(store, scan));
   return {
@@ -22,10 +22,7 @@ export function useScanActions(scan: ReceiptScan, onDiscarded?: () => void): Sca
     handleDiscard: useAction(async () => {
       await removeScan(store, scan);
       onDiscarded?.();
-      showSnackbar({
-        text: t('actions.discarded'),
-        action: { label: t('common:undo'), onPress: handleUndo },
-      });
+      showUndoSnackbar(t('actions.discarded'), handleUndo);
     }),
   };
 }

@@ -8,7 +8,7 @@ import { ModalSheet } from '../../components/ModalSheet';
 import { MAX_UNSEARCHED_OPTION_COUNT, OptionList } from '../../components/OptionList';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { showUndoSnackbar } from '../../hooks/useSnackbarStore';
 import { useServices } from '../../services/useServices';
 
 export interface IdeaDaySheetProps {
@@ -20,7 +20,7 @@ export interface IdeaDaySheetProps {
 
 /** Puts an idea on one of its stop's days. */
 export function IdeaDaySheet({ idea, stop, days, onClose }: IdeaDaySheetProps): ReactNode {
-  const { t } = useTranslation(['timeline', 'common']);
+  const { t } = useTranslation('timeline');
   const { store } = useServices();
   const { formatDate } = useFormatters();
   const options = days
@@ -34,10 +34,9 @@ export function IdeaDaySheet({ idea, stop, days, onClose }: IdeaDaySheetProps): 
     await setIdeaDate(store, idea.id, date);
     if (date) {
       onClose();
-      showSnackbar({
-        text: t('ideas.planned', { date: formatDate(date, 'weekday') }),
-        action: { label: t('common:undo'), onPress: () => setDate(null) },
-      });
+      showUndoSnackbar(t('ideas.planned', { date: formatDate(date, 'weekday') }), () =>
+        setDate(null),
+      );
     }
   });
   return (

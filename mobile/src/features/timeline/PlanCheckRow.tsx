@@ -16,7 +16,7 @@ import { Row } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { useAction } from '../../hooks/useAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { showUndoSnackbar } from '../../hooks/useSnackbarStore';
 import { useAppNavigation } from '../../routes/useAppNavigation';
 import { useServices } from '../../services/useServices';
 import { sizes, spacing } from '../../theme/tokens';
@@ -32,15 +32,14 @@ const ICONS = {
 
 /** Pressing it opens the editor that can fix it. */
 export function PlanCheckRow({ tripId, check }: { tripId: string; check: PlanCheck }): ReactNode {
-  const { t } = useTranslation(['timeline', 'common']);
+  const { t } = useTranslation('timeline');
   const { store } = useServices();
   const navigation = useAppNavigation();
   const text = useCheckText(check);
   const setDismissed = useAction(async (isDismissed: boolean) => {
     await setCheckDismissed(store, tripId, check.key, isDismissed);
     if (isDismissed) {
-      const action = { label: t('common:undo'), onPress: () => setDismissed(false) };
-      showSnackbar({ text: t('checks.dismissed'), action });
+      showUndoSnackbar(t('checks.dismissed'), () => setDismissed(false));
     }
   });
   const openEditor = (): void =>

@@ -10,7 +10,7 @@ import { AppText } from '../../components/AppText';
 import { ModalSheet } from '../../components/ModalSheet';
 import { PillButton } from '../../components/PillButton';
 import { useAction } from '../../hooks/useAction';
-import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { showSnackbar, showUndoSnackbar } from '../../hooks/useSnackbarStore';
 import { useServices } from '../../services/useServices';
 import { getRecordTitle } from '../records/RecordRow';
 import { VersionComparison } from './VersionComparison';
@@ -22,18 +22,12 @@ export interface ComparisonSheetProps {
 
 export function ComparisonSheet({ details, onClose }: ComparisonSheetProps): ReactNode {
   const { t } = useTranslation('trash', { keyPrefix: 'conflicts' });
-  const { t: tCommon } = useTranslation();
   const { store } = useServices();
   const { winner, loser, conflicts } = details;
   const isWaiting = conflicts.some(({ deleted }) => !deleted);
   const runUndo = useAction((undoResolution: UndoResolution) => undoResolution());
   const offerUndo = (text: string, undoResolution: UndoResolution | null): void =>
-    showSnackbar({
-      text,
-      action: undoResolution
-        ? { label: tCommon('undo'), onPress: () => runUndo(undoResolution) }
-        : undefined,
-    });
+    undoResolution ? showUndoSnackbar(text, () => runUndo(undoResolution)) : showSnackbar({ text });
   const keepCurrent = useAction(async () => {
     onClose();
     offerUndo(t('kept'), await dismissConflict(store, details));

@@ -4,7 +4,7 @@ import {
   type TypedRecordKey,
 } from '@stopfolio/core/trash/deleteRecord';
 import { useTranslation } from 'react-i18next';
-import { showSnackbar } from '../../hooks/useSnackbarStore';
+import { showUndoSnackbar } from '../../hooks/useSnackbarStore';
 import { useServices } from '../../services/useServices';
 import { useAction } from '../../hooks/useAction';
 
@@ -19,12 +19,11 @@ export function useDeleteWithUndo(): (
   return useAction(async (record: TypedRecordKey, onDeleted?: () => void) => {
     const linkedRecords = await deleteRecord(store, record);
     onDeleted?.();
-    showSnackbar({
-      text:
-        linkedRecords.length > 0
-          ? t('deletedWithReceipt')
-          : t('deletedMessage', { kind: t(`recordTypes.${record.type}`) }),
-      action: { label: t('undo'), onPress: () => undoDelete(record) },
-    });
+    showUndoSnackbar(
+      linkedRecords.length > 0
+        ? t('deletedWithReceipt')
+        : t('deletedMessage', { kind: t(`recordTypes.${record.type}`) }),
+      () => undoDelete(record),
+    );
   });
 }

@@ -3,7 +3,7 @@ import { chooseLanguage } from '@stopfolio/core/phrasebook/phrasebookLanguages';
 import { findRate } from '@stopfolio/core/rates/rateTable';
 import { chooseForeignCurrency } from '@stopfolio/core/rates/tripCurrencies';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
-import { findCurrentOrNextStop } from '@stopfolio/core/trips/stopOrder';
+import { findVisitedStop } from '@stopfolio/core/trips/stopOrder';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Clock from 'lucide-react-native/icons/clock';
 import Languages from 'lucide-react-native/icons/languages';
@@ -37,7 +37,7 @@ export function TripUtilitiesScreen({ trip }: TripUtilitiesScreenProps): ReactNo
   const stops = useStops(trip.id);
   const table = useRateCache()?.table;
   const rateDateText = useRateDateText(table);
-  const stop = stops && (findCurrentOrNextStop(stops, today) ?? stops.at(-1));
+  const stop = stops && findVisitedStop(stops, today);
   const reading = useClockReading(stop?.data.timeZone);
   if (!stops) {
     return <LoadingState />;

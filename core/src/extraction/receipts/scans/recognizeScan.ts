@@ -1,7 +1,6 @@
-import type { Stop } from '../../../records/recordTypes';
 import type { RecordStore } from '../../../storage/RecordStore';
 import { getToday } from '../../../foundation/time/calendarDates';
-import { findCurrentOrNextStop, sortStops } from '../../../trips/stopOrder';
+import { findVisitedStop, sortStops } from '../../../trips/stopOrder';
 import type {
   RecognitionRequest,
   TextRecognizer,
@@ -43,14 +42,10 @@ async function readScan(
     countryCode =>
       textRecognizer.recognizeText({ ...request, fileId: scan.image.mediaId, countryCode }),
     {
-      countryCode: findNearestStop(stops, today)?.data.countryCode ?? null,
+      countryCode: findVisitedStop(stops, today)?.data.countryCode ?? null,
       stops: sortStops(stops).map(({ data }) => data),
       tripDates: trip?.data ?? null,
       today,
     },
   );
-}
-
-function findNearestStop(stops: Stop[], today: string): Stop | undefined {
-  return findCurrentOrNextStop(stops, today) ?? sortStops(stops).at(-1);
 }

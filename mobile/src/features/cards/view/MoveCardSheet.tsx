@@ -8,7 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { ListRow } from '../../../components/ListRow';
 import { ModalSheet } from '../../../components/ModalSheet';
 import { runAfterSheetCloses } from '../../../components/ModalSheet/runAfterSheetCloses';
-import { showSnackbar } from '../../../hooks/useSnackbarStore';
+import { showUndoSnackbar } from '../../../hooks/useSnackbarStore';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useAction } from '../../../hooks/useAction';
 import { useToday } from '../../../hooks/useCurrentTime';
@@ -22,7 +22,7 @@ export interface MoveCardSheetProps {
 }
 
 export function MoveCardSheet({ card, onMoved, onClose }: MoveCardSheetProps): ReactNode {
-  const { t } = useTranslation(['cards', 'common']);
+  const { t } = useTranslation('cards');
   const { store } = useServices();
   const { formatDateRange } = useFormatters();
   const today = useToday();
@@ -31,10 +31,7 @@ export function MoveCardSheet({ card, onMoved, onClose }: MoveCardSheetProps): R
   const moveToTrip = useAction(async (trip: Trip) => {
     await moveCard(store, card, trip.id);
     onMoved?.();
-    showSnackbar({
-      text: t('view.moved', { name: trip.data.name }),
-      action: { label: t('common:undo'), onPress: undoMove },
-    });
+    showUndoSnackbar(t('view.moved', { name: trip.data.name }), undoMove);
   });
   return (
     <ModalSheet title={t('view.move')} onClose={onClose}>
