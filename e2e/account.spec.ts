@@ -1,9 +1,17 @@
 import { EMERGENCY_INFO_ID } from '@stopfolio/core/records/emergencyInfoDeclaration';
+import { nodeCipher } from '@stopfolio/dev/fakes/nodeCipher';
+import { createCredentials } from '@stopfolio/dev/sync/apiFixtures';
 import { seedImage, seedTrainCard } from '../dev/media/seedMedia';
 import { createAccountFixture } from '../dev/sync/apiFixtures';
 import { createTripFixture } from '../dev/testing/storeFixtures';
-import { fillCredentials, signIn, submitSignIn, waitUntilSynced } from './support/account';
-import { doubleTapButton, getVisibleText, pressButton } from './support/actions';
+import {
+  fillCredentials,
+  saveRecoveryCode,
+  signIn,
+  submitSignIn,
+  waitUntilSynced,
+} from './support/account';
+import { doubleTapButton, downloadFile, getVisibleText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const expectText = (page, text) => expect(getVisibleText(page, text)).toBeVisible();
@@ -21,13 +29,13 @@ test('the next user of a device chooses deliberately, and can erase and sign in'
   serverOrigin,
 }) => {
   const { page } = await openDevice({ seedStorage });
-  await signIn(page, await createAccountFixture(serverOrigin));
+  await signIn(page, await createAccountFixture(serverOrigin, nodeCipher));
   await pressButton(page, /^Account/);
   await pressButton(page, 'Sign out');
   await expectText(page, 'They stay in your account either way');
   await pressButton(page, 'Sign out and keep them');
 
-  const nextAccount = await createAccountFixture(serverOrigin);
+  const nextAccount = await createAccountFixture(serverOrigin, nodeCipher);
   await pressButton(page, 'Turn on sync');
   await page.getByText('I have an account').click();
   await fillCredentials(page, { ...nextAccount, password: 'a wrong password' });
@@ -49,12 +57,12 @@ test('after the account is deleted elsewhere, sync stays paused and signing out 
   openDevice,
   serverOrigin,
 }) => {
-  const account = await createAccountFixture(serverOrigin);
+  const account = await createAccountFixture(serverOrigin, nodeCipher);
   const device = await openDevice({ seedStorage });
   const { page } = device;
   await signIn(page, account);
   await pressButton(page, /^Account/);
-  await account.agent.delete('/account').send({ password: account.password });
+  await account.agent.delete('/account').send({ authKey: account.authKey });
   await pressButton(page, 'Sign out');
   await expectText(page, 'This may be the last copy');
   await expect(page.getByText('either way')).toHaveCount(0);
@@ -66,12 +74,38 @@ test('after the account is deleted elsewhere, sync stays paused and signing out 
   await expect(page.getByLabel('Email', { exact: true })).toHaveValue(account.email);
 });
 
+test('the recovery code outlasts a tap outside and a reload, and can be saved and printed', async ({
+  openDevice,
+}) => {
+  const { page } = await openDevice();
+  await page.addInitScript(
+    () => (window.print = () => (top.printedText = document.body.innerText)),
+  );
+  await page.goto('/settings');
+  await pressButton(page, 'Turn on sync');
+  await fillCredentials(page, createCredentials());
+  await pressButton(page, 'Create account');
+  const [file] = Object.values(await downloadFile(page, 'Save as a file'));
+  await page.mouse.click(10, 10);
+  await page.keyboard.press('Escape');
+  await pressButton(page, 'Print');
+  const printedText = await (await page.waitForFunction(() => window.printedText)).jsonValue();
+
+  await page.reload();
+  await pressButton(page, 'Show code');
+  const recoveryCode = await saveRecoveryCode(page);
+  expect(file.toString()).toContain(recoveryCode);
+  expect(printedText).toContain(recoveryCode);
+  await expect(page.getByText('You haven’t saved your recovery code')).toHaveCount(0);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(recoveryCode);
+});
+
 test('"Sync now" retries an upload that hangs', async ({ openDevice, serverOrigin }) => {
   const { page } = await openDevice({ seedStorage, serviceWorkers: 'block' });
   const uploadPattern = /\/media\/[\w-]{36}$/;
   let uploadCount = 0;
   await page.route(uploadPattern, route => uploadCount++ > 0 && route.continue());
-  await submitSignIn(page, await createAccountFixture(serverOrigin));
+  await submitSignIn(page, await createAccountFixture(serverOrigin, nodeCipher));
   await expect.poll(() => uploadCount).toBe(1);
   await pressButton(page, 'Sync now');
   await waitUntilSynced(page);

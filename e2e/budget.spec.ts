@@ -1,4 +1,5 @@
 import { createFakeProof } from '@stopfolio/dev/fakes/fakePurchaseProofs';
+import { nodeCipher } from '@stopfolio/dev/fakes/nodeCipher';
 import { readFile } from 'node:fs/promises';
 import { createAccountFixture } from '../dev/sync/apiFixtures';
 import { createTripFixture } from '../dev/testing/storeFixtures';
@@ -141,7 +142,7 @@ test("the computer Paywall previews every feature and restores the phone's purch
   }
   await expect(getVisibleText(page, /^Buy Pro in Stopfolio on your phone/)).toBeVisible();
 
-  const account = await createAccountFixture(serverOrigin);
+  const account = await createAccountFixture(serverOrigin, nodeCipher);
   const report = {
     proofs: [
       createFakeProof({

@@ -1,5 +1,6 @@
 import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import { EMERGENCY_INFO_ID } from '@stopfolio/core/records/emergencyInfoDeclaration';
+import { nodeCipher } from '@stopfolio/dev/fakes/nodeCipher';
 import { randomUUID } from 'node:crypto';
 import { createPdf } from '../dev/media/mediaFixtures';
 import { createFakeProof } from '../dev/fakes/fakePurchaseProofs';
@@ -125,7 +126,7 @@ test('a dead session blocks nothing, and the recovery code resumes sync', async 
   await fillField(page, 'Recovery code', recoveryCode.toLowerCase());
   await page.getByLabel('New password').fill('a new password');
   await pressButton(page, 'Reset password');
-  expect(await saveRecoveryCode(page)).not.toBe(recoveryCode);
+  expect(await saveRecoveryCode(page)).toBe(recoveryCode);
   await waitUntilSynced(page);
 });
 
@@ -133,7 +134,7 @@ test('switching accounts asks first, brings Pro, and can erase or delete', async
   openDevice,
   serverOrigin,
 }) => {
-  const proAccount = await createAccountFixture(serverOrigin);
+  const proAccount = await createAccountFixture(serverOrigin, nodeCipher);
   const proof = createFakeProof({
     id: proAccount.email,
     paidAt: Date.now(),

@@ -5,6 +5,7 @@ import type { LookupProviders } from './lookups/lookup-providers';
 import type { MediaStorage } from './media/media.storage';
 import type { EntitlementRepository } from './pro/entitlement.repository';
 import type { PurchaseVerifiers } from './pro/purchase-verifier';
+import { ChangeChannel } from './sync/change.channel';
 import type { SyncRepository } from './sync/sync.repository';
 
 // Abstract classes serve as both the contract and the injection token.
@@ -20,8 +21,6 @@ export abstract class ServerConfig {
   abstract readonly rateLimitFactor: number;
   /** The number of reverse proxies whose X-Forwarded-For entries are trusted. */
   abstract readonly trustedProxyCount: number;
-  /** scrypt's parameter N for new password hashes. */
-  abstract readonly passwordHashCost: number;
   /** Without it, anyone can register. */
   abstract readonly invitationCode?: string;
   /** Gives every account Pro. */
@@ -36,6 +35,7 @@ export abstract class Persistence {
   abstract readonly sessionRepository: SessionRepository;
   abstract readonly entitlementRepository: EntitlementRepository;
   abstract readonly syncRepository: SyncRepository;
+  abstract readonly changeChannel: ChangeChannel;
   abstract readonly mediaStorage: MediaStorage;
   /** Rejects when the database or the media storage is unavailable. */
   abstract checkHealth(): Promise<void>;

@@ -17,6 +17,7 @@ import { MediaModule } from './media/media.module';
 import { MediaStorage } from './media/media.storage';
 import { EntitlementRepository } from './pro/entitlement.repository';
 import { ProModule } from './pro/pro.module';
+import { ChangeChannel } from './sync/change.channel';
 import { SyncModule } from './sync/sync.module';
 import { SyncRepository } from './sync/sync.repository';
 
@@ -42,6 +43,7 @@ export class AppModule implements OnApplicationShutdown {
       { provide: SessionRepository, useValue: persistence.sessionRepository },
       { provide: EntitlementRepository, useValue: persistence.entitlementRepository },
       { provide: SyncRepository, useValue: persistence.syncRepository },
+      { provide: ChangeChannel, useValue: persistence.changeChannel },
       { provide: MediaStorage, useValue: persistence.mediaStorage },
     ];
     const imports = [LookupsModule.register(lookupProviders)];

@@ -1,4 +1,9 @@
-import { createAccountFixture, createRecordFixture } from '@stopfolio/dev/sync/apiFixtures';
+import {
+  createAccountFixture,
+  createDataFixture,
+  createRecordFixture,
+  createRegistrationFixture,
+} from '@stopfolio/dev/sync/apiFixtures';
 import { createTestDatabase, runSql } from '@stopfolio/dev/sync/createTestDatabase';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -123,14 +128,14 @@ describe('the production entry point', () => {
       database.databaseUrl,
       'ALTER TABLE records ADD CHECK (false); ALTER TABLE accounts ADD CHECK (false) NOT VALID',
     );
-    const records = [createRecordFixture({ data: { title: 'confidential' } })];
+    const records = [createRecordFixture({ data: createDataFixture('confidential') })];
     const { text } = await account.agent
       .post('/sync/push?q=confidential')
       .send({ records })
       .expect(500);
     await account.agent
       .post('/auth/register')
-      .send({ email: 'confidential@example.com', password: 'confidential' })
+      .send({ ...(await createRegistrationFixture()), email: 'confidential@example.com' })
       .expect(500);
     await account.agent.post('/auth/login').type('json').send('{confidential').expect(400);
     server.child.kill('SIGTERM');

@@ -37,6 +37,7 @@ export async function createFakeAdapters(
         clipboardText = text;
       },
     },
+    loadCipher: async () => (await import('./nodeCipher')).cheapCipher,
     appCache: COMPLETE_APP_CACHE,
     requestPersistentStorage: async () => true,
     deleteTemporaryFiles: async () => {},

@@ -1,4 +1,4 @@
-import { signIn } from '@stopfolio/core/account/accountActions';
+import { signIn } from '@stopfolio/core/account/joinAccount';
 import { AppText } from '@stopfolio/mobile/src/components/AppText';
 import { ChipField } from '@stopfolio/mobile/src/components/ChipField';
 import { Notice } from '@stopfolio/mobile/src/components/Notice';

@@ -1,8 +1,9 @@
 import { ApiClient } from '@stopfolio/core/api/ApiClient';
 import { isPurposeAllowed, settingsSchema, type Settings } from '@stopfolio/core/settings/settings';
+import { KEY_ID_HEADER } from '@stopfolio/core/sync/protocol';
 import type { StubServer } from './StubServer';
 
-/** The app's real client, as a guest with `settings`, whose backend is `server`. */
+/** The app's real client, signed in and with `settings`, whose backend is `server`. */
 export function createStubApiClient(
   server: StubServer,
   settings: Partial<Settings> = {},
@@ -10,7 +11,11 @@ export function createStubApiClient(
   return new ApiClient({
     getServerOrigin: () => server.origin,
     isPurposeAllowed: purpose => isPurposeAllowed(settingsSchema.parse(settings), purpose),
-    getAccessToken: () => null,
+    getSession: () => ({
+      getHeaders: () => ({ Authorization: 'Bearer token', [KEY_ID_HEADER]: 'key' }),
+      renewAccessToken: async () => false,
+      requireSignIn: async () => {},
+    }),
     recordActivity: () => undefined,
   });
 }

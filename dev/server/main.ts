@@ -4,7 +4,9 @@ import { AuthService } from '@stopfolio/backend/src/auth/auth.service';
 import { createApplication } from '@stopfolio/backend/src/create-application';
 import express from 'express';
 import { join } from 'node:path';
+import { nodeCipher } from '../fakes/nodeCipher';
 import { createFakeProviders } from '../providers/createFakeProviders';
+import { createRegistration } from './createRegistration';
 import { createSwitchRouter } from './createSwitchRouter';
 import { DEV_CONFIG } from './devConfig';
 import { createInMemoryPersistence } from './memory/createInMemoryPersistence';
@@ -37,7 +39,7 @@ async function runDevServer(): Promise<void> {
   );
   await application
     .get(AuthService)
-    .registerAccount(TEST_LOGIN)
+    .registerAccount(await createRegistration(nodeCipher, TEST_LOGIN))
     .catch(error => {
       if (error.status !== HttpStatus.CONFLICT) {
         throw error;

@@ -1,23 +1,28 @@
-import { registerAccount, signIn } from '@stopfolio/core/account/accountActions';
 import type { Credentials } from '@stopfolio/core/account/accountSchemas';
 import { openAccountSession, type AccountSession } from '@stopfolio/core/account/AccountSession';
+import { registerAccount, signIn } from '@stopfolio/core/account/joinAccount';
 import { ApiClient, type ApiRequest } from '@stopfolio/core/api/ApiClient';
+import type { CipherLoader } from '@stopfolio/core/foundation/adapters/Cipher';
 import type { RecordEnvelope } from '@stopfolio/core/records/recordTypes';
 import { queryEnvelopes } from '@stopfolio/core/storage/recordRows';
 import { openRecordStore } from '@stopfolio/core/storage/RecordStore';
 import { downloadMedia } from '@stopfolio/core/sync/downloadMedia';
+import { replacePlaintext } from '@stopfolio/core/sync/replacePlaintext';
 import type { SyncContext } from '@stopfolio/core/sync/SyncContext';
 import { syncRecords } from '@stopfolio/core/sync/syncRecords';
 import { uploadMedia } from '@stopfolio/core/sync/uploadMedia';
+import { encodeRecords } from '@stopfolio/core/sync/wireCodec';
 import { FakeClock } from '../fakes/FakeClock';
 import { InMemoryFileStore } from '../fakes/InMemoryFileStore';
 import { InMemoryKeyValueStore } from '../fakes/InMemoryKeyValueStore';
+import { cheapCipher } from '../fakes/nodeCipher';
 import { createInMemoryDatabase, type InMemoryDatabase } from '../testing/InMemoryDatabase';
 import { createCredentials } from './apiFixtures';
 
 /** What survives a restart of the app. */
 interface DeviceStorage {
   origin: string;
+  loadCipher: CipherLoader;
   clock: FakeClock;
   database: InMemoryDatabase;
   fileStore: InMemoryFileStore;
@@ -40,8 +45,7 @@ export async function startDevice(storage: DeviceStorage): Promise<TestDevice> {
   const api: ApiClient = new ApiClient({
     getServerOrigin,
     isPurposeAllowed: () => true,
-    getAccessToken: () => account.getAccessToken(),
-    renewAccessToken: () => account.renewAccessToken(),
+    getSession: () => account,
     recordActivity: () => undefined,
   });
   const { secretStore } = storage;
@@ -54,9 +58,10 @@ export async function startDevice(storage: DeviceStorage): Promise<TestDevice> {
   return { ...storage, store, api, account, signal: new AbortController().signal };
 }
 
-export async function createDevice(origin: string): Promise<TestDevice> {
+export async function createDevice(origin: string, cipher = cheapCipher): Promise<TestDevice> {
   return startDevice({
     origin,
+    loadCipher: async () => cipher,
     clock: new FakeClock(),
     database: await createInMemoryDatabase(),
     fileStore: new InMemoryFileStore(),
@@ -85,8 +90,26 @@ export async function syncDevices(...devices: TestDevice[]): Promise<void> {
   for (const device of devices) {
     await syncRecords(device);
     await uploadMedia(device);
+    await replacePlaintext(device);
     await downloadMedia(device);
   }
+}
+
+/** Sends `records` to the account as another device would, without storing them on this one. */
+export async function pushForeignRecords(
+  device: TestDevice,
+  records: Omit<RecordEnvelope, 'changedAt'>[],
+): Promise<void> {
+  const body = {
+    records: await encodeRecords(
+      device,
+      records.map(({ data, stamps, ...envelope }) => ({
+        envelope,
+        contentJson: JSON.stringify({ data, stamps }),
+      })),
+    ),
+  };
+  await device.api.requestJson({ purpose: 'sync', method: 'POST', path: '/sync/push', body });
 }
 
 /** The same device behind a faulty network. */

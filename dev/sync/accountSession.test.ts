@@ -2,9 +2,8 @@ import {
   changePassword,
   confirmAccountExists,
   deleteAccount,
-  registerAccount,
-  signIn,
 } from '@stopfolio/core/account/accountActions';
+import { registerAccount, signIn } from '@stopfolio/core/account/joinAccount';
 import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import { EMERGENCY_INFO_ID } from '@stopfolio/core/records/emergencyInfoDeclaration';
 import { readSyncBacklog } from '@stopfolio/core/sync/syncBacklog';
@@ -12,7 +11,7 @@ import { SyncEngine } from '@stopfolio/core/sync/SyncEngine';
 import supertest from 'supertest';
 import { SWITCHES_PATH } from '../server/serverSwitches';
 import { createInMemoryDatabase } from '../testing/InMemoryDatabase';
-import { createCredentials } from './apiFixtures';
+import { createAgent, createCredentials } from './apiFixtures';
 import { addCard } from './cardFixtures';
 import { setUpTestServer } from './startTestServer';
 import {
@@ -98,6 +97,7 @@ test('registering again on a server that lost the account uploads everything', a
 test("one account's records go to another only with consent", async () => {
   await addCard(phone);
   await phone.account.signOut();
+  await phone.account.endedSessions.revokeSessions();
   phone = await startDevice(phone);
   expect([phone.account.getState().status, phone.secretStore.items.size]).toEqual(['guest', 0]);
   const other = createCredentials();
@@ -154,7 +154,22 @@ test('an account is confirmed only while the server answers for it', async () =>
 test('tokens serve neither another server nor a reinstalled app', async () => {
   const moved = await startDevice({ ...phone, origin: 'https://other.example' });
   const reinstalled = await startDevice({ ...phone, database: await createInMemoryDatabase() });
-  expect([moved, reinstalled].map(({ account }) => account.getAccessToken())).toEqual([null, null]);
+  expect([moved, reinstalled].map(({ account }) => account.getHeaders())).toEqual([{}, {}]);
+});
+
+test('a session that ends offline is revoked later, and its key is deleted at once', async () => {
+  const { accessToken, keyId, accountKey } = phone.account.requireSession();
+  const agent = createAgent(server.origin, accessToken, keyId);
+  await setSwitches({ isOffline: true });
+  await phone.account.signOut();
+  await phone.account.endedSessions.revokeSessions();
+  expect([...phone.secretStore.items].join()).not.toContain(accountKey);
+
+  await setSwitches({});
+  await agent.get('/sync/pull').expect(200);
+  await (await startDevice(phone)).account.endedSessions.revokeSessions();
+  await agent.get('/sync/pull').expect(401);
+  expect(phone.secretStore.items.size).toBe(0);
 });
 
 test('a response that arrives after sign-out is not stored', async () => {

@@ -1,10 +1,23 @@
-import type { Credentials, TokensWithRecoveryCode } from '@stopfolio/core/account/accountSchemas';
-import type { PullResponse, PushedRecord, PushResponse } from '@stopfolio/core/sync/protocol';
+import { hashToken } from '@stopfolio/backend/src/auth/secrets';
+import type { RegistrationRequest, Tokens } from '@stopfolio/core/account/accountProtocol';
+import type { Credentials } from '@stopfolio/core/account/accountSchemas';
+import { BASE64_CIPHERTEXT_PREFIX, CIPHERTEXT_PREFIX } from '@stopfolio/core/sync/ciphertext';
+import {
+  KEY_ID_HEADER,
+  type PullResponse,
+  type PushedRecord,
+  type PushResponse,
+} from '@stopfolio/core/sync/protocol';
 import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
+import { cheapCipher } from '../fakes/nodeCipher';
+import { createRegistration } from '../server/createRegistration';
 
-export interface AccountFixture extends Credentials, TokensWithRecoveryCode {
+export interface AccountFixture extends Credentials, RegistrationRequest, Tokens {
   accountId: string;
+  keyId: string;
+  /** That of the password. */
+  authKey: string;
   /** Sends the account's access token. */
   agent: supertest.Agent;
   pushRecords(records: unknown[], checkpoint?: number): Promise<PushResponse>;
@@ -16,17 +29,38 @@ export function createCredentials(): Credentials {
   return { email: `${randomUUID()}@example.com`, password: 'correct horse battery' };
 }
 
-export function createAgent(origin: string, accessToken: string): supertest.Agent {
-  return supertest.agent(origin).auth(accessToken, { type: 'bearer' });
+export function createAgent(origin: string, accessToken: string, keyId: string): supertest.Agent {
+  return supertest.agent(origin).auth(accessToken, { type: 'bearer' }).set(KEY_ID_HEADER, keyId);
 }
 
-export async function createAccountFixture(origin: string): Promise<AccountFixture> {
+/** Passes the server's check of the format. No device can decrypt it. */
+export function createCiphertextFixture(content: string | Buffer): Buffer {
+  return Buffer.concat([CIPHERTEXT_PREFIX, Buffer.from(content)]);
+}
+
+export function createDataFixture(text: string): string {
+  return BASE64_CIPHERTEXT_PREFIX + text;
+}
+
+export function createRegistrationFixture(): Promise<RegistrationRequest> {
+  return createRegistration(cheapCipher, createCredentials());
+}
+
+export async function createAccountFixture(
+  origin: string,
+  cipher = cheapCipher,
+): Promise<AccountFixture> {
   const credentials = createCredentials();
-  const { body } = await supertest(origin).post('/auth/register').send(credentials).expect(201);
-  const agent = createAgent(origin, body.accessToken);
+  const registration = await createRegistration(cipher, credentials);
+  const { body } = await supertest(origin).post('/auth/register').send(registration).expect(201);
+  const keyId = hashToken(registration.keyProof);
+  const agent = createAgent(origin, body.accessToken, keyId);
   return {
     ...credentials,
-    ...(body as TokensWithRecoveryCode),
+    ...registration,
+    ...(body as Tokens),
+    keyId,
+    authKey: registration.passwordCredential.authKey,
     accountId: JSON.parse(Buffer.from(body.accessToken.split('.')[1], 'base64url').toString()).sub,
     agent,
     pushRecords: async (records, checkpoint = 0) =>
@@ -46,7 +80,7 @@ export function createRecordFixture(overrides: Partial<PushedRecord> = {}): Push
     ancestors: [],
     revision: 0,
     deleted: false,
-    data: { title: 'Hotel Sol' },
+    data: createDataFixture('Hotel Sol'),
     ...overrides,
   };
 }

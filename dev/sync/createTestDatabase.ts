@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'pg';
@@ -30,4 +30,13 @@ export async function createTestDatabase(): Promise<TestDatabase> {
       await rm(mediaDirectory, { recursive: true, force: true });
     },
   };
+}
+
+/** `directory` has the `database.sql` and the `media` that an earlier release wrote. */
+export async function restoreFixture(
+  { databaseUrl, mediaDirectory }: Omit<TestDatabase, 'dropDatabase'>,
+  directory: string,
+): Promise<void> {
+  await runSql(databaseUrl, await readFile(join(directory, 'database.sql'), 'utf8'));
+  await cp(join(directory, 'media'), mediaDirectory, { recursive: true });
 }

@@ -12,10 +12,15 @@ import { deleteRecord } from '@stopfolio/core/trash/deleteRecord';
 import { listTrash } from '@stopfolio/core/trash/listTrash';
 import { dismissConflict, restoreConflict } from '@stopfolio/core/trash/resolveConflict';
 import { createTripFixture } from '../testing/storeFixtures';
-import { createAgent, createEditFixture } from './apiFixtures';
+import { createEditFixture } from './apiFixtures';
 import { addCard, addFile, editCard } from './cardFixtures';
 import { DAY_MS, setUpTestServer } from './startTestServer';
-import { createSignedInDevices, listEnvelopes, syncDevices } from './TestDevice';
+import {
+  createSignedInDevices,
+  listEnvelopes,
+  pushForeignRecords,
+  syncDevices,
+} from './TestDevice';
 
 const server = setUpTestServer('memory');
 let phone;
@@ -207,9 +212,9 @@ describe.each(['phone', 'tablet'])('when the %s reconnects first', firstDeviceNa
   test('a losing version of release 1.0.0 is compared field by field', async () => {
     await editCard(tablet, card.id, { notes: 'New release' });
     await syncDevices(tablet);
-    await createAgent(server.origin, phone.account.getAccessToken())
-      .post('/sync/push')
-      .send({ records: [createEditFixture(card, { data: { ...card.data, seat: '9F' } })] });
+    await pushForeignRecords(phone, [
+      createEditFixture(card, { data: { ...card.data, seat: '9F' } }),
+    ]);
     await syncBoth();
     expect(await listDifferences(phone)).toEqual([
       { field: 'notes', loserValue: '', winnerValue: 'New release' },

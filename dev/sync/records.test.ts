@@ -5,10 +5,16 @@ import { syncRecords } from '@stopfolio/core/sync/syncRecords';
 import { deleteRecord } from '@stopfolio/core/trash/deleteRecord';
 import { randomUUID } from 'node:crypto';
 import { createTripFixture } from '../testing/storeFixtures';
-import { createAgent, createRecordFixture } from './apiFixtures';
+import { createRecordFixture } from './apiFixtures';
 import { addCard, editCard } from './cardFixtures';
 import { DAY_MS, setUpTestServer } from './startTestServer';
-import { createSignedInDevices, interceptRequests, listEnvelopes, syncDevices } from './TestDevice';
+import {
+  createSignedInDevices,
+  interceptRequests,
+  listEnvelopes,
+  pushForeignRecords,
+  syncDevices,
+} from './TestDevice';
 
 const server = setUpTestServer('memory');
 let phone;
@@ -89,9 +95,7 @@ test('a conflict record that a restored server derives again replaces the earlie
   await syncDevices(phone, tablet);
   await restoreBackup();
   server.clock.timeMs += DAY_MS;
-  await createAgent(server.origin, phone.account.getAccessToken())
-    .post('/sync/push')
-    .send({ records: [winner] });
+  await pushForeignRecords(phone, [winner]);
   await syncDevices(phone, tablet);
   expect(await listEnvelopes(tablet)).toEqual(await listEnvelopes(phone));
 });
@@ -168,12 +172,10 @@ test.each(['9999999999999', 'damaged'])(
 
 test('keeps the fields and counts the records of a newer release', async () => {
   const data = { tripId: randomUUID(), type: 'other', title: 'Known', loyaltyTier: 'gold' };
-  const records = [{ data }, { type: 'visaRule' }, { data: { ...data, title: 7 } }].map(
+  const records = [{ data }, { type: 'visaRule', data: {} }, { data: { ...data, title: 7 } }].map(
     createRecordFixture,
   );
-  await createAgent(server.origin, phone.account.getAccessToken())
-    .post('/sync/push')
-    .send({ records });
+  await pushForeignRecords(phone, records);
   await syncDevices(phone);
   await editCard(phone, records[0].id, { title: 'Edited' });
   await syncDevices(phone, tablet);

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
 import { spawnDevServer } from '../server/spawnDevServer';
-import { createAccountFixture, createAgent, createRecordFixture } from './apiFixtures';
+import {
+  createAccountFixture,
+  createAgent,
+  createCiphertextFixture,
+  createRecordFixture,
+} from './apiFixtures';
 import { createTestDatabase, runSql } from './createTestDatabase';
 
 let database;
@@ -32,7 +37,7 @@ afterAll(async () => {
 test('killing a server during a push loses nothing acknowledged, and its peer takes over', async () => {
   const account = await createAccountFixture(servers[0].origin);
   const [acknowledged, interrupted] = [createRecords(), createRecords()];
-  const [mediaId, bytes] = [randomUUID(), Buffer.from('ticket')];
+  const [mediaId, bytes] = [randomUUID(), createCiphertextFixture('ticket')];
   const { checkpoint } = await account.pushRecords(acknowledged);
   await account.putMedia(mediaId, bytes).expect(200);
 
@@ -46,7 +51,7 @@ test('killing a server during a push loses nothing acknowledged, and its peer ta
   await blocker.end();
   expect(await pushResult).toBe('ECONNRESET');
 
-  const peer = createAgent(servers[1].origin, account.accessToken);
+  const peer = createAgent(servers[1].origin, account.accessToken, account.keyId);
   const pullRecords = async () =>
     (await peer.get('/sync/pull').query({ checkpoint }).expect(200)).body.records;
   expect(await pullRecords()).toMatchObject(acknowledged);

@@ -6,7 +6,12 @@ import { FakeClock } from '../fakes/FakeClock';
 import { createFakeProviders } from '../providers/createFakeProviders';
 import { createSwitchRouter } from '../server/createSwitchRouter';
 import { DEV_CONFIG } from '../server/devConfig';
-import { createTestStorage, type StorageKind, type TestStorage } from './testStorage';
+import {
+  createTestStorage,
+  type StorageFixture,
+  type StorageKind,
+  type TestStorage,
+} from './testStorage';
 
 export const DAY_MS = 24 * 60 * 60_000;
 
@@ -19,7 +24,7 @@ export interface TestServer extends TestStorage {
 
 /** The real application in this process, on a free loopback port, with a clock that tests set. */
 export async function startTestServer(
-  storageKind: StorageKind,
+  storageKind: StorageKind | StorageFixture,
   config: Partial<ServerConfig> = {},
   lookupProviders = createFakeProviders(),
 ): Promise<TestServer> {

@@ -3,7 +3,7 @@ import { openPersistence } from '@stopfolio/backend/src/database/open-persistenc
 import * as schema from '@stopfolio/backend/src/database/schema';
 import { createInMemoryPersistence } from '../server/memory/createInMemoryPersistence';
 import type { InMemoryTables } from '../server/memory/InMemoryTables';
-import { createTestDatabase, runSql } from './createTestDatabase';
+import { createTestDatabase, restoreFixture, runSql } from './createTestDatabase';
 import { inspect } from 'node:util';
 
 export const STORAGE_KINDS = ['memory', 'PostgreSQL'] as const;
@@ -22,8 +22,15 @@ export interface TestStorage {
 // `accounts` sorts first, so it is restored before the tables that refer to it.
 const TABLE_NAMES = Object.keys(schema).sort();
 
-export async function createTestStorage(kind: StorageKind): Promise<TestStorage> {
-  return kind === 'memory' ? createMemoryStorage() : createPostgresStorage();
+/** PostgreSQL, filled by `restoreFixture`. */
+export interface StorageFixture {
+  directory: string;
+}
+
+export async function createTestStorage(kind: StorageKind | StorageFixture): Promise<TestStorage> {
+  return kind === 'memory'
+    ? createMemoryStorage()
+    : createPostgresStorage(kind === 'PostgreSQL' ? null : kind);
 }
 
 function createMemoryStorage(): TestStorage {
@@ -42,8 +49,11 @@ function createMemoryStorage(): TestStorage {
   };
 }
 
-async function createPostgresStorage(): Promise<TestStorage> {
+async function createPostgresStorage(fixture: StorageFixture | null): Promise<TestStorage> {
   const { databaseUrl, mediaDirectory, dropDatabase } = await createTestDatabase();
+  if (fixture) {
+    await restoreFixture({ databaseUrl, mediaDirectory }, fixture.directory);
+  }
   let backupCount = 0;
   return {
     persistence: await openPersistence(databaseUrl, mediaDirectory),

@@ -10,7 +10,7 @@ export async function fillCredentials(page: Page, { email, password }: Credentia
 
 /** Reads the code from its sheet, and closes the sheet. */
 export async function saveRecoveryCode(page: Page) {
-  const recoveryCode = await page.getByText(/^\w{4}(-\w{4}){4}$/).innerText();
+  const recoveryCode = await page.getByText(/^\w{4}(-\w{4}){5}$/).innerText();
   await pressButton(page, 'I’ve saved it');
   return recoveryCode;
 }

@@ -33,6 +33,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     snapshotFiles: phoneSnapshotFiles,
     keyValueStore: createPhoneKeyValueStore(),
     secretStore: createPhoneSecretStore(),
+    loadCipher: async () => (await import('./cipher/phoneCipher')).phoneCipher,
     appCache: COMPLETE_APP_CACHE,
     requestPersistentStorage: async () => true,
     deleteTemporaryFiles,

@@ -1,9 +1,9 @@
-import { Body, Controller, Delete, HttpCode, HttpStatus, Post, Put } from '@nestjs/common';
-import { ApiBearerAuth, ApiOkResponse, ApiOperation, ApiTags } from '@nestjs/swagger';
+import { Body, Controller, Delete, HttpCode, HttpStatus, Put } from '@nestjs/common';
+import { ApiBearerAuth, ApiOperation, ApiTags } from '@nestjs/swagger';
 import { CurrentPrincipal, type Principal } from '../auth/principal';
 import { LimitPerAccount, PASSWORD_ATTEMPTS_PER_MINUTE } from '../auth/rate-limit.guard';
 import { AccountService } from './account.service';
-import { PasswordChangeDto, PasswordConfirmationDto, RecoveryCodeDto } from './dto/account.dto';
+import { KeyChangeDto, ProofDto } from './dto/account.dto';
 
 @ApiTags('account')
 @ApiBearerAuth()
@@ -12,25 +12,11 @@ import { PasswordChangeDto, PasswordConfirmationDto, RecoveryCodeDto } from './d
 export class AccountController {
   constructor(private readonly accountService: AccountService) {}
 
-  @Put('password')
+  @Put('keys')
   @HttpCode(HttpStatus.NO_CONTENT)
-  @ApiOperation({ summary: 'Changes the password and revokes every other session' })
-  changePassword(
-    @CurrentPrincipal() principal: Principal,
-    @Body() body: PasswordChangeDto,
-  ): Promise<void> {
-    return this.accountService.changePassword(principal, body);
-  }
-
-  @Post('recovery-code')
-  @HttpCode(HttpStatus.OK)
-  @ApiOperation({ summary: 'Replaces the recovery code' })
-  @ApiOkResponse({ type: RecoveryCodeDto })
-  async replaceRecoveryCode(
-    @CurrentPrincipal() { accountId }: Principal,
-    @Body() { password }: PasswordConfirmationDto,
-  ): Promise<RecoveryCodeDto> {
-    return { recoveryCode: await this.accountService.replaceRecoveryCode(accountId, password) };
+  @ApiOperation({ summary: 'Replaces credentials. A new password revokes every other session.' })
+  replaceKeys(@CurrentPrincipal() principal: Principal, @Body() body: KeyChangeDto): Promise<void> {
+    return this.accountService.replaceKeys(principal, body);
   }
 
   @Delete()
@@ -38,8 +24,8 @@ export class AccountController {
   @ApiOperation({ summary: 'Deletes the account with its records, files, sessions and logs' })
   deleteAccount(
     @CurrentPrincipal() { accountId }: Principal,
-    @Body() { password }: PasswordConfirmationDto,
+    @Body() { authKey }: ProofDto,
   ): Promise<void> {
-    return this.accountService.deleteAccount(accountId, password);
+    return this.accountService.deleteAccount(accountId, authKey);
   }
 }

@@ -1,54 +1,64 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
-import type { PasswordChange } from '@stopfolio/core/account/accountSchemas';
-import { ServerConfig } from '../app.dependencies';
-import type { Principal } from '../auth/principal';
+import type { KeyChange } from '@stopfolio/core/account/accountProtocol';
 import {
-  generateRecoveryCode,
-  hashPassword,
-  hashRecoveryCode,
-  verifyPassword,
-} from '../auth/secrets';
+  createInvalidTokenException,
+  createKeyMismatchException,
+  type Principal,
+} from '../auth/principal';
+import { hashToken } from '../auth/secrets';
 import { ApiException } from '../common/api-exception';
 import { AccountDeletionService } from './account-deletion.service';
-import { AccountRepository, type Account } from './account.repository';
+import { AccountRepository } from './account.repository';
+import { convertCredentials } from './convert-credentials';
 
 @Injectable()
 export class AccountService {
   constructor(
     private readonly accountRepository: AccountRepository,
     private readonly deletionService: AccountDeletionService,
-    private readonly config: ServerConfig,
   ) {}
 
-  async changePassword({ accountId, sessionId }: Principal, change: PasswordChange): Promise<void> {
-    const account = await this.confirmPassword(accountId, change.password);
-    const passwordHash = await hashPassword(change.newPassword, this.config.passwordHashCost);
-    if (!(await this.accountRepository.replaceSecrets(account, { passwordHash }, sessionId))) {
+  /** Safe to repeat. The first call for an account from before encryption sets its key. */
+  async replaceKeys(principal: Principal, change: KeyChange): Promise<void> {
+    const account = await this.accountRepository.findAccount(principal.accountId);
+    if (!account) {
+      throw createInvalidTokenException();
+    }
+    const secrets = convertCredentials(change, account);
+    const isUpgrade = account.keyId === null;
+    if (
+      isUpgrade
+        ? !change.passwordCredential || !change.recoveryCredential
+        : account.keyId !== secrets.keyId
+    ) {
+      throw createKeyMismatchException();
+    }
+    const proofHash = hashToken(change.authKey);
+    const isPasswordKept = secrets.passwordHash === account.passwordHash;
+    if (proofHash !== account.passwordHash && proofHash !== account.recoveryCodeHash) {
+      const isRetry =
+        change.passwordCredential &&
+        isPasswordKept &&
+        secrets.recoveryCodeHash === account.recoveryCodeHash;
+      if (isRetry) {
+        return;
+      }
       throw createWrongPasswordException();
+    }
+    const keepsSessions =
+      proofHash === account.passwordHash && (isUpgrade || !change.passwordCredential);
+    const keptSessionId = keepsSessions ? undefined : principal.sessionId;
+    if (!(await this.accountRepository.replaceSecrets(account, secrets, keptSessionId))) {
+      await this.replaceKeys(principal, change);
     }
   }
 
-  async replaceRecoveryCode(accountId: string, password: string): Promise<string> {
-    const account = await this.confirmPassword(accountId, password);
-    const recoveryCode = generateRecoveryCode();
-    const recoveryCodeHash = hashRecoveryCode(recoveryCode);
-    if (!(await this.accountRepository.replaceSecrets(account, { recoveryCodeHash }))) {
-      throw createWrongPasswordException();
-    }
-    return recoveryCode;
-  }
-
-  async deleteAccount(accountId: string, password: string): Promise<void> {
-    await this.confirmPassword(accountId, password);
-    await this.deletionService.deleteAccount(accountId);
-  }
-
-  private async confirmPassword(accountId: string, password: string): Promise<Account> {
+  async deleteAccount(accountId: string, authKey: string): Promise<void> {
     const account = await this.accountRepository.findAccount(accountId);
-    if (!account || !(await verifyPassword(password, account.passwordHash))) {
+    if (account?.passwordHash !== hashToken(authKey)) {
       throw createWrongPasswordException();
     }
-    return account;
+    await this.deletionService.deleteAccount(accountId);
   }
 }
 
@@ -57,6 +67,6 @@ function createWrongPasswordException(): ApiException {
   return new ApiException(
     HttpStatus.FORBIDDEN,
     'wrong_password',
-    "password is not the account's current password",
+    "authKey is not that of the account's current password",
   );
 }

@@ -1,8 +1,10 @@
 import { Logger } from '@nestjs/common';
 import { createFakeProof } from '@stopfolio/dev/fakes/fakePurchaseProofs';
+import { generateAuthKey } from '@stopfolio/dev/server/createRegistration';
 import {
   createAccountFixture,
   createAgent,
+  createCiphertextFixture,
   createRecordFixture,
 } from '@stopfolio/dev/sync/apiFixtures';
 import { DAY_MS, setUpTestServer } from '@stopfolio/dev/sync/startTestServer';
@@ -15,45 +17,57 @@ describe.each(STORAGE_KINDS)('account on %s', storageKind => {
   let account;
   let secondDevice;
 
-  const postLogin = password =>
-    supertest(server.origin).post('/auth/login').send({ email: account.email, password });
+  const postLogin = (authKey, route = 'login') =>
+    supertest(server.origin).post(`/auth/${route}`).send({ email: account.email, authKey });
+  const credential = { authKey: generateAuthKey(), wrappedKey: 'bmV3' };
+  const putKeys = fields =>
+    account.agent
+      .put('/account/keys')
+      .send({ keyProof: account.keyProof, authKey: account.authKey, ...fields });
 
   beforeEach(async () => {
     account = await createAccountFixture(server.origin);
-    secondDevice = createAgent(server.origin, (await postLogin(account.password)).body.accessToken);
+    secondDevice = createAgent(
+      server.origin,
+      (await postLogin(account.authKey)).body.accessToken,
+      account.keyId,
+    );
   });
 
   test('changing the password signs out the other devices only', async () => {
-    const putPassword = password =>
-      account.agent.put('/account/password').send({ password, newPassword: 'a new password' });
-    await putPassword('wrong').expect(403, /wrong_password/);
-    await putPassword(account.password).expect(204);
+    const change = { passwordCredential: credential };
+    await putKeys({ ...change, authKey: generateAuthKey() }).expect(403, /wrong_password/);
+    await putKeys({ ...change, keyProof: generateAuthKey() }).expect(409, /key_mismatch/);
+    await putKeys(change).expect(204);
+    await putKeys(change).expect(204);
     await account.agent.get('/sync/pull').expect(200);
     await secondDevice.get('/sync/pull').expect(401);
-    await postLogin(account.password).expect(401);
-    await postLogin('a new password').expect(200);
+    await postLogin(account.authKey).expect(401);
+    await postLogin(credential.authKey).expect(200, /"password":"bmV3"/);
+  });
+
+  test('of two simultaneous new passwords, one is stored whole', async () => {
+    const credentials = [credential, { authKey: generateAuthKey(), wrappedKey: 'dHdv' }];
+    const responses = await Promise.all(
+      credentials.map(passwordCredential => putKeys({ passwordCredential })),
+    );
+    expect(responses.map(({ status }) => status).sort()).toEqual([204, 403]);
+    const { authKey, wrappedKey } = credentials[responses.findIndex(({ ok }) => ok)];
+    expect((await postLogin(authKey)).body.wrappedKeys.password).toBe(wrappedKey);
   });
 
   test('a new recovery code invalidates the old one', async () => {
-    const { email, password } = account;
-    const { body } = await account.agent
-      .post('/account/recovery-code')
-      .send({ password })
-      .expect(200);
+    await putKeys({ recoveryCredential: credential }).expect(204);
     await secondDevice.get('/sync/pull').expect(200);
-    const postRecovery = recoveryCode =>
-      supertest(server.origin)
-        .post('/auth/recover')
-        .send({ email, recoveryCode, newPassword: password });
-    await postRecovery(account.recoveryCode).expect(401);
-    await postRecovery(body.recoveryCode).expect(200);
+    await postLogin(account.recoveryCredential.authKey, 'recover').expect(401);
+    await postLogin(credential.authKey, 'recover').expect(200);
   });
 
   test('deleting the account leaves no row or file of it, and keeps other accounts', async () => {
     const other = await createAccountFixture(server.origin);
     for (const owner of [account, other]) {
       await owner.pushRecords([createRecordFixture(), createRecordFixture({ deleted: true })]);
-      await owner.putMedia(randomUUID(), Buffer.from('ticket')).expect(200);
+      await owner.putMedia(randomUUID(), createCiphertextFixture('ticket')).expect(200);
       const proof = createFakeProof({
         id: randomUUID(),
         paidAt: 1,
@@ -66,8 +80,8 @@ describe.each(STORAGE_KINDS)('account on %s', storageKind => {
       await server.persistence.entitlementRepository.saveGrant(owner.accountId, null);
     }
     await account.pushRecords(Array.from({ length: 1000 }, () => createRecordFixture()));
-    await account.agent.delete('/account').send({ password: 'wrong' }).expect(403);
-    await account.agent.delete('/account').send({ password: account.password }).expect(204);
+    await account.agent.delete('/account').send({ authKey: generateAuthKey() }).expect(403);
+    await account.agent.delete('/account').send({ authKey: account.authKey }).expect(204);
     expect(await server.dumpDatabase()).not.toContain(account.accountId);
     expect(await server.persistence.mediaStorage.listAccountIds()).toEqual([other.accountId]);
     await secondDevice.get('/sync/pull').expect(401);
@@ -76,11 +90,11 @@ describe.each(STORAGE_KINDS)('account on %s', storageKind => {
 
   test('files that cannot be deleted with their account are removed later', async () => {
     const { mediaStorage } = server.persistence;
-    await account.putMedia(randomUUID(), Buffer.from('ticket')).expect(200);
+    await account.putMedia(randomUUID(), createCiphertextFixture('ticket')).expect(200);
     jest.spyOn(Logger, 'error').mockImplementation();
     jest.spyOn(mediaStorage, 'deleteAccountFiles').mockRejectedValue({ code: 'EROFS' });
-    await account.agent.delete('/account').send({ password: account.password }).expect(204);
-    await postLogin(account.password).expect(401);
+    await account.agent.delete('/account').send({ authKey: account.authKey }).expect(204);
+    await postLogin(account.authKey).expect(401);
     await server.runMaintenance();
     expect(await mediaStorage.listAccountIds()).toContain(account.accountId);
 

@@ -10,9 +10,8 @@ const DELETION_BATCH_SIZE = 1000;
 export class PostgresAccountRepository implements AccountRepository {
   constructor(private readonly database: Database) {}
 
-  async createAccount(account: Account): Promise<boolean> {
-    const { rowCount } = await this.database.insert(accounts).values(account).onConflictDoNothing();
-    return rowCount === 1;
+  async createAccount(account: Account): Promise<void> {
+    await this.database.insert(accounts).values(account).onConflictDoNothing();
   }
 
   findAccount(accountId: string): Promise<Account | null> {
@@ -25,7 +24,7 @@ export class PostgresAccountRepository implements AccountRepository {
 
   replaceSecrets(
     expected: Account,
-    secrets: Partial<AccountSecrets>,
+    secrets: AccountSecrets,
     keptSessionId?: string,
   ): Promise<boolean> {
     return runTransaction(this.database, async transaction => {
@@ -39,11 +38,10 @@ export class PostgresAccountRepository implements AccountRepository {
             eq(accounts.recoveryCodeHash, expected.recoveryCodeHash),
           ),
         );
-      if (rowCount === 1 && secrets.passwordHash) {
-        const isRevoked = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
+      if (rowCount === 1 && keptSessionId) {
         await transaction
           .delete(sessions)
-          .where(and(eq(sessions.accountId, expected.id), isRevoked));
+          .where(and(eq(sessions.accountId, expected.id), ne(sessions.id, keptSessionId)));
       }
       return rowCount === 1;
     });

@@ -4,12 +4,11 @@ import { AllowGuests } from './allow-guests.decorator';
 import { AttemptLimiter } from './attempt-limiter';
 import { AuthService } from './auth.service';
 import {
-  CredentialsDto,
-  RecoveryDto,
   RefreshTokenDto,
   RegistrationDto,
+  SignInRequestDto,
+  SignInResponseDto,
   TokensDto,
-  TokensWithRecoveryCodeDto,
 } from './dto/auth.dto';
 import { LimitPasswordAttempts } from './rate-limit.guard';
 
@@ -25,11 +24,8 @@ export class AuthController {
   @Post('register')
   @LimitPasswordAttempts()
   @ApiOperation({ summary: 'Creates an account and its first session' })
-  @ApiCreatedResponse({ type: TokensWithRecoveryCodeDto })
-  registerAccount(
-    @Body() body: RegistrationDto,
-    @Ip() address: string,
-  ): Promise<TokensWithRecoveryCodeDto> {
+  @ApiCreatedResponse({ type: TokensDto })
+  registerAccount(@Body() body: RegistrationDto, @Ip() address: string): Promise<TokensDto> {
     return this.attemptLimiter.limitRegistration(address, () =>
       this.authService.registerAccount(body),
     );
@@ -38,9 +34,9 @@ export class AuthController {
   @Post('login')
   @HttpCode(HttpStatus.OK)
   @LimitPasswordAttempts()
-  @ApiOperation({ summary: 'Opens a session' })
-  @ApiOkResponse({ type: TokensDto })
-  signIn(@Body() body: CredentialsDto, @Ip() address: string): Promise<TokensDto> {
+  @ApiOperation({ summary: "Opens a session with the password's key. A refusal has a salt." })
+  @ApiOkResponse({ type: SignInResponseDto })
+  signIn(@Body() body: SignInRequestDto, @Ip() address: string): Promise<SignInResponseDto> {
     return this.attemptLimiter.limitSignIn(body.email, address, () =>
       this.authService.signIn(body),
     );
@@ -64,9 +60,9 @@ export class AuthController {
   @Post('recover')
   @HttpCode(HttpStatus.OK)
   @LimitPasswordAttempts()
-  @ApiOperation({ summary: 'Resets the password, replaces the code and revokes every session' })
-  @ApiOkResponse({ type: TokensWithRecoveryCodeDto })
-  recoverAccount(@Body() body: RecoveryDto): Promise<TokensWithRecoveryCodeDto> {
+  @ApiOperation({ summary: "Opens a session with the recovery code's key" })
+  @ApiOkResponse({ type: SignInResponseDto })
+  recoverAccount(@Body() body: SignInRequestDto): Promise<SignInResponseDto> {
     return this.authService.recoverAccount(body);
   }
 }

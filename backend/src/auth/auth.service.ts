@@ -2,26 +2,19 @@ import { HttpStatus, Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { days } from '@nestjs/throttler';
 import type {
-  Credentials,
-  Recovery,
-  Registration,
+  RegistrationRequest,
+  SignInRequest,
+  SignInResponse,
   Tokens,
-  TokensWithRecoveryCode,
-} from '@stopfolio/core/account/accountSchemas';
+} from '@stopfolio/core/account/accountProtocol';
 import { randomUUID } from 'node:crypto';
 import { AccountRepository, type Account } from '../account/account.repository';
+import { convertCredentials } from '../account/convert-credentials';
 import { ServerClock, ServerConfig } from '../app.dependencies';
 import { ApiException } from '../common/api-exception';
 import { assertInvitationCode } from './invitation-code';
 import type { AccessTokenClaims } from './principal';
-import {
-  generateRecoveryCode,
-  generateRefreshToken,
-  hashPassword,
-  hashRecoveryCode,
-  hashToken,
-  verifyPassword,
-} from './secrets';
+import { deriveDecoySalt, generateRefreshToken, hashToken } from './secrets';
 import { SessionRepository, type Session } from './session.repository';
 
 /** Counted from the session's last refresh, so it outlasts a year between trips. */
@@ -37,33 +30,27 @@ export class AuthService {
     private readonly clock: ServerClock,
   ) {}
 
-  async registerAccount({
-    email,
-    password,
-    invitationCode,
-  }: Registration): Promise<TokensWithRecoveryCode> {
+  /** Safe to repeat: the same credentials open another session. */
+  async registerAccount({ email, invitationCode, ...keys }: RegistrationRequest): Promise<Tokens> {
     assertInvitationCode(this.config.invitationCode, invitationCode);
-    const recoveryCode = generateRecoveryCode();
-    const account = {
-      id: randomUUID(),
-      email,
-      passwordHash: await hashPassword(password, this.config.passwordHashCost),
-      recoveryCodeHash: hashRecoveryCode(recoveryCode),
-    };
-    if (!(await this.accountRepository.createAccount(account))) {
+    const secrets = convertCredentials(keys);
+    await this.accountRepository.createAccount({ id: randomUUID(), email, ...secrets });
+    const account = await this.accountRepository.findAccountByEmail(email);
+    if (
+      account?.keyId !== secrets.keyId ||
+      account.passwordHash !== secrets.passwordHash ||
+      account.recoveryCodeHash !== secrets.recoveryCodeHash
+    ) {
       throw new ApiException(HttpStatus.CONFLICT, 'email_taken', 'email already has an account');
     }
-    return { ...(await this.openSession(account)), recoveryCode };
+    return this.openSession(account);
   }
 
-  async signIn({ email, password }: Credentials): Promise<Tokens> {
+  async signIn({ email, authKey }: SignInRequest): Promise<SignInResponse> {
     const account = await this.accountRepository.findAccountByEmail(email);
-    if (!account) {
-      // An unknown address takes as long to refuse as a wrong password.
-      await hashPassword(password, this.config.passwordHashCost);
-    }
-    if (!account || !(await verifyPassword(password, account.passwordHash))) {
-      throw createCredentialsException();
+    if (account?.passwordHash !== hashToken(authKey)) {
+      const decoySalt = deriveDecoySalt(this.config.jwtSecret, email);
+      throw createCredentialsException({ salt: account?.legacySalt ?? decoySalt });
     }
     return this.openSession(account);
   }
@@ -91,27 +78,19 @@ export class AuthService {
   }
 
   /** Needs no limit per account, because a recovery code is too long to guess. */
-  async recoverAccount(recovery: Recovery): Promise<TokensWithRecoveryCode> {
-    const recoveryCode = generateRecoveryCode();
-    const secrets = {
-      passwordHash: await hashPassword(recovery.newPassword, this.config.passwordHashCost),
-      recoveryCodeHash: hashRecoveryCode(recoveryCode),
-    };
-    const account = await this.accountRepository.findAccountByEmail(recovery.email);
-    if (
-      account?.recoveryCodeHash !== hashRecoveryCode(recovery.recoveryCode) ||
-      !(await this.accountRepository.replaceSecrets(account, secrets))
-    ) {
+  async recoverAccount({ email, authKey }: SignInRequest): Promise<SignInResponse> {
+    const account = await this.accountRepository.findAccountByEmail(email);
+    if (account?.recoveryCodeHash !== hashToken(authKey)) {
       throw new ApiException(
         HttpStatus.UNAUTHORIZED,
         'invalid_recovery_code',
-        'email and recoveryCode do not match an account',
+        'email and authKey do not match an account',
       );
     }
-    return { ...(await this.openSession({ ...account, ...secrets })), recoveryCode };
+    return this.openSession(account);
   }
 
-  private async openSession(account: Account): Promise<Tokens> {
+  private async openSession(account: Account): Promise<SignInResponse> {
     const refreshToken = generateRefreshToken();
     const session = {
       id: randomUUID(),
@@ -120,9 +99,16 @@ export class AuthService {
       expiresAt: this.clock.getTimeMs() + SESSION_LIFETIME_MS,
     };
     if (!(await this.sessionRepository.createSession(session, account.passwordHash))) {
-      throw createCredentialsException();
+      throw createCredentialsException({
+        salt: deriveDecoySalt(this.config.jwtSecret, account.email),
+      });
     }
-    return { accessToken: this.signAccessToken(session), refreshToken };
+    const { passwordWrappedKey: password, recoveryWrappedKey: recoveryCode } = account;
+    return {
+      accessToken: this.signAccessToken(session),
+      refreshToken,
+      wrappedKeys: password && recoveryCode ? { password, recoveryCode } : null,
+    };
   }
 
   private signAccessToken({ id, accountId }: Session): string {
@@ -130,10 +116,12 @@ export class AuthService {
   }
 }
 
-function createCredentialsException(): ApiException {
+/** With the salt, a device can prove the password of an account from before encryption. */
+function createCredentialsException(details: { salt: string }): ApiException {
   return new ApiException(
     HttpStatus.UNAUTHORIZED,
     'invalid_credentials',
-    'email and password do not match an account',
+    'email and authKey do not match an account',
+    details,
   );
 }

@@ -32,8 +32,13 @@ export class PostgresSessionRepository implements SessionRepository {
     });
   }
 
-  async hasSession(sessionId: string): Promise<boolean> {
-    return (await this.database.$count(sessions, eq(sessions.id, sessionId))) > 0;
+  async findSessionAccount(sessionId: string): Promise<{ keyId: string | null } | null> {
+    const [account] = await this.database
+      .select({ keyId: accounts.keyId })
+      .from(sessions)
+      .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+      .where(eq(sessions.id, sessionId));
+    return account ?? null;
   }
 
   async extendSession(

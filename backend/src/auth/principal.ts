@@ -34,3 +34,11 @@ export function createInvalidTokenException(): ApiException {
     'the access token is missing, expired or revoked',
   );
 }
+
+export function createKeyMismatchException(): ApiException {
+  return new ApiException(
+    HttpStatus.CONFLICT,
+    'key_mismatch',
+    "the device's key is not the account's: sign in again",
+  );
+}

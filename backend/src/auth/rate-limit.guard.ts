@@ -22,7 +22,8 @@ export function createRateLimits(clock: ServerClock): ThrottlerModuleOptions {
   };
 }
 
-export const PASSWORD_ATTEMPTS_PER_MINUTE = 10;
+/** A device tries a refused password twice: once as for an account from before encryption. */
+export const PASSWORD_ATTEMPTS_PER_MINUTE = 20;
 
 /** For guests' routes that check a secret. */
 export const LimitPasswordAttempts = (): MethodDecorator =>

@@ -1,7 +1,15 @@
+import { KEY_ID_HEADER } from '@stopfolio/core/sync/protocol';
+import type { Request } from 'express';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { ApiException } from '../common/api-exception';
 import { AllowGuests } from './allow-guests.decorator';
-import { createInvalidTokenException, findPrincipal } from './principal';
+import {
+  createInvalidTokenException,
+  createKeyMismatchException,
+  findPrincipal,
+} from './principal';
+import { AccountKeyRequirement } from './require-account-key.decorator';
 import { RevokedSessions } from './revoked-sessions';
 import { SessionRepository } from './session.repository';
 
@@ -19,12 +27,30 @@ export class SessionGuard implements CanActivate {
       return true;
     }
     const principal = findPrincipal(context);
-    if (principal && (await this.sessionRepository.hasSession(principal.sessionId))) {
+    const account =
+      principal && (await this.sessionRepository.findSessionAccount(principal.sessionId));
+    if (account) {
+      if (this.reflector.get(AccountKeyRequirement, context.getClass())) {
+        assertKeyId(context.switchToHttp().getRequest<Request>().get(KEY_ID_HEADER), account.keyId);
+      }
       return true;
     }
     if (principal) {
       this.revokedSessions.set(principal.sessionId, true);
     }
     throw createInvalidTokenException();
+  }
+}
+
+function assertKeyId(keyId: string | undefined, expectedKeyId: string | null): void {
+  if (!keyId) {
+    throw new ApiException(
+      426,
+      'upgrade_required',
+      `the ${KEY_ID_HEADER} header is missing: update the app`,
+    );
+  }
+  if (keyId !== expectedKeyId) {
+    throw createKeyMismatchException();
   }
 }

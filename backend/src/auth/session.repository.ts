@@ -15,7 +15,8 @@ export abstract class SessionRepository {
    * the session that has gone unused the longest is revoked.
    */
   abstract createSession(session: Session, passwordHash: string): Promise<boolean>;
-  abstract hasSession(sessionId: string): Promise<boolean>;
+  /** Resolves to null for a revoked session. */
+  abstract findSessionAccount(sessionId: string): Promise<{ keyId: string | null } | null>;
   /** Moves the expiry of a session that is still valid at `timeMs`; otherwise resolves to null. */
   abstract extendSession(
     refreshTokenHash: string,

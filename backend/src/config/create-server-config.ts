@@ -1,6 +1,5 @@
 import { join } from 'node:path';
 import type { ServerConfig } from '../app.dependencies';
-import { PASSWORD_HASH_COST } from '../auth/secrets';
 import { AppStoreVerifier } from '../pro/app-store.verifier';
 import { GooglePlayVerifier } from '../pro/google-play.verifier';
 import type { ServerEnvironment } from './environment';
@@ -18,7 +17,6 @@ export function createServerConfig(environment: ServerEnvironment): ServerConfig
     accountByteLimit: environment.accountByteLimit,
     rateLimitFactor: environment.RATE_LIMIT_FACTOR,
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
-    passwordHashCost: PASSWORD_HASH_COST,
     invitationCode: environment.INVITATION_CODE,
     includesPro: environment.PRO_FOR_ALL_ACCOUNTS,
     purchaseVerifiers: {

@@ -3,6 +3,7 @@ import type { Persistence } from '../app.dependencies';
 import { PostgresSessionRepository } from '../auth/postgres-session.repository';
 import { openDirectoryMediaStorage } from '../media/directory-media.storage';
 import { PostgresEntitlementRepository } from '../pro/postgres-entitlement.repository';
+import { PostgresChangeChannel } from '../sync/postgres-change.channel';
 import { PostgresSyncRepository } from '../sync/postgres-sync.repository';
 import { closeDatabase, connectDatabase } from './connect-database';
 
@@ -13,15 +14,21 @@ export async function openPersistence(
 ): Promise<Persistence> {
   const mediaStorage = await openDirectoryMediaStorage(mediaDirectory);
   const database = await connectDatabase(databaseUrl, timeoutMs);
+  const changeChannel = new PostgresChangeChannel(database);
+  await changeChannel.openConnection();
   return {
     accountRepository: new PostgresAccountRepository(database),
     sessionRepository: new PostgresSessionRepository(database),
     entitlementRepository: new PostgresEntitlementRepository(database),
     syncRepository: new PostgresSyncRepository(database),
+    changeChannel,
     mediaStorage,
     checkHealth: async () => {
       await Promise.all([database.$client.query('SELECT 1'), mediaStorage.assertWritable()]);
     },
-    closeConnections: () => closeDatabase(database),
+    closeConnections: () => {
+      changeChannel.closeConnection();
+      return closeDatabase(database);
+    },
   };
 }

@@ -13,6 +13,11 @@ export const accounts = pgTable('accounts', {
   email: text().notNull().unique(),
   passwordHash: text().notNull(),
   recoveryCodeHash: text().notNull(),
+  // An account from before encryption has only `legacySalt`, and every other only the three keys.
+  legacySalt: text(),
+  keyId: text(),
+  passwordWrappedKey: text(),
+  recoveryWrappedKey: text(),
   checkpoint: createIntegerColumn().notNull().default(0),
   purgedThrough: createIntegerColumn().notNull().default(0),
   byteCount: createIntegerColumn().notNull().default(0),
@@ -66,6 +71,7 @@ export const media = pgTable(
     fileName: uuid().notNull(),
     byteCount: createIntegerColumn().notNull(),
     uploadedAt: createIntegerColumn().notNull(),
+    isEncrypted: boolean().notNull().default(false),
   },
   table => [primaryKey({ columns: [table.accountId, table.id] })],
 );
@@ -88,6 +94,7 @@ export const records = pgTable(
     deleted: boolean().notNull(),
     type: text().notNull(),
     json: text().notNull(),
+    isEncrypted: boolean().notNull().default(false),
   },
   // Each query can use only one of these indexes. Otherwise the planner, which has no statistics
   // for a new account, may scan all of the account's rows for every key.
@@ -99,5 +106,8 @@ export const records = pgTable(
     index('tombstones_by_change')
       .on(table.accountId, table.changedAt)
       .where(sql`deleted`),
+    index('plaintext_by_account')
+      .on(table.accountId)
+      .where(sql`NOT is_encrypted`),
   ],
 );

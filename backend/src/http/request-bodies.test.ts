@@ -1,4 +1,9 @@
-import { createAccountFixture, createRecordFixture } from '@stopfolio/dev/sync/apiFixtures';
+import { KEY_ID_HEADER } from '@stopfolio/core/sync/protocol';
+import {
+  createAccountFixture,
+  createDataFixture,
+  createRecordFixture,
+} from '@stopfolio/dev/sync/apiFixtures';
 import { setUpTestServer } from '@stopfolio/dev/sync/startTestServer';
 import { once } from 'node:events';
 import { request } from 'node:http';
@@ -64,6 +69,7 @@ test('unfinished bodies are bounded per account, and cost other accounts nothing
   const headers = {
     Authorization: `Bearer ${account.accessToken}`,
     'Content-Type': 'application/json',
+    [KEY_ID_HEADER]: account.keyId,
   };
   const pushes = Array.from({ length: 5 }, () =>
     request(`${server.origin}/sync/push`, { method: 'POST', headers }).on('error', () => undefined),
@@ -72,7 +78,7 @@ test('unfinished bodies are bounded per account, and cost other accounts nothing
   const [response] = await Promise.any(pushes.map(push => once(push, 'response')));
   expect(response.statusCode).toBe(503);
   const other = await createAccountFixture(server.origin);
-  await other.pushRecords([createRecordFixture({ data: { notes: 'x'.repeat(900_000) } })]);
+  await other.pushRecords([createRecordFixture({ data: createDataFixture('x'.repeat(900_000)) })]);
   pushes.forEach(push => push.destroy());
   while (!(await account.agent.get('/sync/pull')).ok) {
     // The reservations end when the server sees the connections close.

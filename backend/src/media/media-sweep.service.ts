@@ -12,8 +12,8 @@ const GRACE_PERIOD_MS = days(1);
 const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
 
 /**
- * Deletes the files that nothing refers to. Record data is opaque, so any occurrence of a media id
- * in a record, tombstone or conflict counts as a reference, whichever release wrote it.
+ * Deletes the files that nothing refers to. Any readable occurrence of a media id in a record,
+ * tombstone or conflict is a reference: in `mediaIds`, or in the `data` of one not yet encrypted.
  */
 @Injectable()
 export class MediaSweepService {

@@ -23,6 +23,7 @@ import type { Request, Response } from 'express';
 import { pipeline } from 'node:stream/promises';
 import { CurrentPrincipal, type Principal } from '../auth/principal';
 import { LimitPerAccount } from '../auth/rate-limit.guard';
+import { RequireAccountKey } from '../auth/require-account-key.decorator';
 import { AcceptBody } from '../http/body.interceptor';
 import { readBodyChunks } from '../http/request-body';
 import { MediaIdListDto, MediaParametersDto, StoredMediaDto } from './dto/media.dto';
@@ -41,6 +42,7 @@ const DOWNLOAD_HEADERS = {
 @ApiTags('media')
 @ApiBearerAuth()
 @Controller('media')
+@RequireAccountKey()
 @LimitPerAccount(3000)
 export class MediaController {
   constructor(private readonly mediaService: MediaService) {}
@@ -48,7 +50,7 @@ export class MediaController {
   @Post('missing')
   @LimitPerAccount(600)
   @HttpCode(HttpStatus.OK)
-  @ApiOperation({ summary: 'Returns those of the given ids that have no stored file' })
+  @ApiOperation({ summary: 'Returns those of the given ids that have no encrypted file' })
   @ApiOkResponse({ type: MediaIdListDto })
   async findMissingMedia(
     @CurrentPrincipal() { accountId }: Principal,

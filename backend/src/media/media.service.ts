@@ -1,5 +1,11 @@
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { LIMITS } from '@stopfolio/core/foundation/limits';
+import {
+  CIPHERTEXT_PREFIX,
+  hasCiphertextPrefix,
+  OVERHEAD_BYTE_COUNT,
+} from '@stopfolio/core/sync/ciphertext';
+import type { PlaintextReport } from '@stopfolio/core/sync/protocol';
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { ServerClock, ServerConfig } from '../app.dependencies';
@@ -37,7 +43,13 @@ export class MediaService {
     await this.repository.runTransaction(accountId, transaction =>
       this.checkCapacity(transaction, id, upload.byteCount),
     );
-    const row = { id, fileName: randomUUID(), byteCount: 0, uploadedAt: this.clock.getTimeMs() };
+    const row = {
+      id,
+      fileName: randomUUID(),
+      byteCount: 0,
+      uploadedAt: this.clock.getTimeMs(),
+      isEncrypted: true,
+    };
     let unusedFileName: string | undefined = row.fileName;
     try {
       await this.uploadSlots.runUpload(accountId, upload.byteCount, () =>
@@ -76,15 +88,33 @@ export class MediaService {
     return { stream, byteCount: row.byteCount };
   }
 
+  /** A file that is stored only as plaintext counts as missing. */
   async findMissingMediaIds(accountId: string, mediaIds: string[]): Promise<string[]> {
-    const storedIds = new Set<string>();
-    for (const { id, fileName } of await this.listMedia(accountId, mediaIds)) {
-      // After a restore, the database may name a file that the media directory lacks.
+    const rows = (await this.listMedia(accountId, mediaIds)).filter(row => row.isEncrypted);
+    const storedIds = new Set(await this.listStoredIds(accountId, rows));
+    return mediaIds.filter(mediaId => !storedIds.has(mediaId.toLowerCase()));
+  }
+
+  async reportPlaintext(accountId: string): Promise<PlaintextReport> {
+    const { recordCount, rows } = await this.repository.runTransaction(
+      accountId,
+      async transaction => ({
+        recordCount: await transaction.countPlaintextRecords(),
+        rows: (await transaction.listMedia()).filter(row => !row.isEncrypted),
+      }),
+    );
+    return { recordCount, mediaIds: await this.listStoredIds(accountId, rows) };
+  }
+
+  /** After a restore, the database may name a file that the media directory lacks. */
+  private async listStoredIds(accountId: string, rows: MediaRow[]): Promise<string[]> {
+    const storedIds: string[] = [];
+    for (const { id, fileName } of rows) {
       if ((await this.storage.getWriteTimeMs(accountId, fileName)) !== null) {
-        storedIds.add(id);
+        storedIds.push(id);
       }
     }
-    return mediaIds.filter(mediaId => !storedIds.has(mediaId.toLowerCase()));
+    return storedIds;
   }
 
   private listMedia(accountId: string, mediaIds: string[]): Promise<MediaRow[]> {
@@ -102,7 +132,9 @@ export class MediaService {
     const [replaced] = await transaction.listMedia([mediaId]);
     const { accountByteLimit } = this.config;
     const addedByteCount = getChargedByteCount({ byteCount }) - getChargedByteCount(replaced);
-    if (transaction.state.byteCount + addedByteCount > accountByteLimit) {
+    const encryptsReplaced =
+      replaced?.isEncrypted === false && byteCount <= replaced.byteCount + OVERHEAD_BYTE_COUNT;
+    if (!encryptsReplaced && transaction.state.byteCount + addedByteCount > accountByteLimit) {
       throw new ApiException(
         HttpStatus.PAYLOAD_TOO_LARGE,
         'account_full',
@@ -117,18 +149,31 @@ async function* countChunks(
   chunks: AsyncIterable<Uint8Array>,
   counter: { byteCount: number },
 ): AsyncIterable<Uint8Array> {
+  let prefix = Buffer.alloc(0);
   for await (const chunk of chunks) {
+    if (prefix.length < CIPHERTEXT_PREFIX.length) {
+      prefix = Buffer.concat([prefix, chunk.subarray(0, CIPHERTEXT_PREFIX.length)]);
+      assertCiphertext(prefix.length < CIPHERTEXT_PREFIX.length || hasCiphertextPrefix(prefix));
+    }
     counter.byteCount += chunk.byteLength;
     assertMediaSize(counter.byteCount);
     yield chunk;
   }
-  if (counter.byteCount === 0) {
-    throw new ApiException(HttpStatus.BAD_REQUEST, 'media_empty', 'the request body is empty');
+  assertCiphertext(hasCiphertextPrefix(prefix));
+}
+
+function assertCiphertext(isCiphertext: boolean): void {
+  if (!isCiphertext) {
+    throw new ApiException(
+      HttpStatus.BAD_REQUEST,
+      'media_not_encrypted',
+      'the request body must be ciphertext',
+    );
   }
 }
 
 function assertMediaSize(byteCount: number): void {
-  if (byteCount > LIMITS.mediaByteCount) {
+  if (byteCount > LIMITS.mediaByteCount + OVERHEAD_BYTE_COUNT) {
     throw new ApiException(
       HttpStatus.PAYLOAD_TOO_LARGE,
       'media_too_large',

@@ -1,6 +1,9 @@
 import { LIMITS } from '@stopfolio/core/foundation/limits';
+import { CIPHERTEXT_PREFIX, OVERHEAD_BYTE_COUNT } from '@stopfolio/core/sync/ciphertext';
+import { KEY_ID_HEADER } from '@stopfolio/core/sync/protocol';
 import {
   createAccountFixture,
+  createCiphertextFixture,
   createEditFixture,
   createRecordFixture,
 } from '@stopfolio/dev/sync/apiFixtures';
@@ -11,8 +14,11 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 
 describe.each(STORAGE_KINDS)('media on %s', storageKind => {
-  const server = setUpTestServer(storageKind, { accountByteLimit: LIMITS.mediaByteCount + 1000 });
-  const bytes = randomBytes(5000);
+  const server = setUpTestServer(storageKind, { accountByteLimit: LIMITS.mediaByteCount + 5000 });
+  const createBytes = byteCount =>
+    createCiphertextFixture(randomBytes(byteCount - CIPHERTEXT_PREFIX.length));
+  const maxByteCount = LIMITS.mediaByteCount + OVERHEAD_BYTE_COUNT;
+  const bytes = createBytes(5000);
   let account;
   let mediaId;
 
@@ -22,7 +28,7 @@ describe.each(STORAGE_KINDS)('media on %s', storageKind => {
   const openChunkedUpload = () =>
     request(`${server.origin}/media/${mediaId}`, {
       method: 'PUT',
-      headers: { Authorization: `Bearer ${account.accessToken}` },
+      headers: { Authorization: `Bearer ${account.accessToken}`, [KEY_ID_HEADER]: account.keyId },
     });
 
   beforeEach(async () => {
@@ -43,10 +49,15 @@ describe.each(STORAGE_KINDS)('media on %s', storageKind => {
   test.each(['html', 'json', 'svg'])(
     'serves an upload of type %s as an inert download',
     async type => {
-      const text = '<script>alert(1)</script>';
-      await account.agent.put(`/media/${mediaId}`).type(type).send(text).expect(200);
+      const file = createCiphertextFixture('<script>alert(1)</script>');
+      await account.agent
+        .put(`/media/${mediaId}`)
+        .type(type)
+        .serialize(body => body)
+        .send(file)
+        .expect(200);
       const { headers, body } = await account.agent.get(`/media/${mediaId}`);
-      expect(body.toString()).toBe(text);
+      expect(body).toEqual(file);
       expect(headers).toMatchObject({
         'content-type': 'application/octet-stream',
         'content-disposition': 'attachment',
@@ -62,7 +73,7 @@ describe.each(STORAGE_KINDS)('media on %s', storageKind => {
     await account.putMedia(mediaId, bytes);
     await other.agent.get(`/media/${mediaId}`).expect(404);
     expect(await findMissingIds([mediaId], other)).toEqual([mediaId]);
-    await other.putMedia(mediaId, Buffer.from('other')).expect(200);
+    await other.putMedia(mediaId, createCiphertextFixture('other')).expect(200);
     expect((await account.agent.get(`/media/${mediaId}`)).body).toEqual(bytes);
   });
 
@@ -74,9 +85,10 @@ describe.each(STORAGE_KINDS)('media on %s', storageKind => {
     },
   );
 
-  test('takes a file of 25 MB, and refuses an empty one or one over the account limit', async () => {
+  test('takes a file of 25 MB, and refuses an empty one, plaintext or one over the account limit', async () => {
     await account.putMedia(mediaId, Buffer.alloc(0)).expect(400);
-    await account.putMedia(mediaId, Buffer.alloc(LIMITS.mediaByteCount)).expect(200);
+    await account.putMedia(mediaId, Buffer.alloc(100, '%PDF')).expect(400, /media_not_encrypted/);
+    await account.putMedia(mediaId, createBytes(maxByteCount)).expect(200);
     await account.putMedia(randomUUID(), bytes).expect(413, /account_full/);
     expect(await listFileNames()).toHaveLength(1);
   });
@@ -84,9 +96,9 @@ describe.each(STORAGE_KINDS)('media on %s', storageKind => {
   test.each([true, false])('refuses a file over 25 MB (length declared: %s)', async isDeclared => {
     const upload = openChunkedUpload();
     if (isDeclared) {
-      upload.setHeader('Content-Length', LIMITS.mediaByteCount + 1);
+      upload.setHeader('Content-Length', maxByteCount + 1);
     }
-    upload.write(Buffer.alloc(LIMITS.mediaByteCount + 1));
+    upload.write(createBytes(maxByteCount + 1));
     const [[response]] = await Promise.all([
       once(upload, 'response'),
       once(upload.end(), 'finish'),
@@ -110,7 +122,7 @@ describe.each(STORAGE_KINDS)('media on %s', storageKind => {
     await account.putMedia(mediaId, bytes);
     const [writeCall, deleteCall] = ['writeFile', 'deleteFile'].map(waitForCall);
     const upload = openChunkedUpload().on('error', () => undefined);
-    upload.write('partial');
+    upload.write(createCiphertextFixture('partial'));
     await writeCall;
     upload.destroy();
     await (
@@ -121,19 +133,19 @@ describe.each(STORAGE_KINDS)('media on %s', storageKind => {
   });
 
   test('a file counts as whole disk blocks', async () => {
-    await account.putMedia(mediaId, Buffer.alloc(LIMITS.mediaByteCount - 4096)).expect(200);
-    await account.putMedia(randomUUID(), Buffer.alloc(1)).expect(200);
-    await account.putMedia(randomUUID(), Buffer.alloc(1)).expect(413, /account_full/);
+    await account.putMedia(mediaId, createBytes(LIMITS.mediaByteCount)).expect(200);
+    await account.putMedia(randomUUID(), createBytes(7)).expect(200);
+    await account.putMedia(randomUUID(), createBytes(7)).expect(413, /account_full/);
   });
 
   test("bounds an account's unfinished uploads", async () => {
     const uploads = Array.from({ length: 17 }, () =>
       openChunkedUpload()
-        .setHeader('Content-Length', 2)
+        .setHeader('Content-Length', CIPHERTEXT_PREFIX.length + 1)
         .on('error', () => undefined),
     );
     const responses = uploads.map(upload => once(upload, 'response'));
-    uploads.forEach(upload => upload.write('a'));
+    uploads.forEach(upload => upload.write(CIPHERTEXT_PREFIX));
     expect(await Promise.race(responses)).toMatchObject([{ statusCode: 429 }]);
     uploads.forEach(upload => upload.end('b'));
     const statuses = (await Promise.all(responses)).map(([{ statusCode }]) => statusCode);
@@ -174,9 +186,9 @@ describe.each(STORAGE_KINDS)('media on %s', storageKind => {
 
     const base = createRecordFixture();
     await account.pushRecords([
-      createRecordFixture({ deleted: true, data: { mediaId: tombstoneId } }),
-      createEditFixture(base, { data: { mediaId: conflictId } }),
-      createEditFixture(base, { data: { unknownField: [{ file: liveId }] } }, 2000),
+      createRecordFixture({ deleted: true, mediaIds: [tombstoneId] }),
+      createEditFixture(base, { mediaIds: [conflictId] }),
+      createEditFixture(base, { mediaIds: [liveId] }, 2000),
     ]);
     server.clock.timeMs += 2 * DAY_MS;
     await server.runMaintenance();

@@ -173,10 +173,10 @@ describe.each(STORAGE_KINDS)('Pro on %s', storageKind => {
   });
 
   test('only the device that presented a purchase can report its lapse', async () => {
-    const { email, password } = account;
-    const { body } = await account.agent.post('/auth/login').send({ email, password });
+    const { email, authKey } = account;
+    const { body } = await account.agent.post('/auth/login').send({ email, authKey });
     await reportProofs(account.agent, createGoogleProof());
-    await reportProofs(createAgent(server.origin, body.accessToken)).expect(204);
+    await reportProofs(createAgent(server.origin, body.accessToken, account.keyId)).expect(204);
     expect(await hasPro()).toBe(true);
     await reportProofs(account.agent).expect(204);
     expect(await hasPro()).toBe(false);

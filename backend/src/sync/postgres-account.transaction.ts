@@ -1,7 +1,7 @@
 import type { RecordKey } from '@stopfolio/core/records/recordTypes';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { QueryRunner } from '../database/connect-database';
-import { checkpoints, media } from '../database/schema';
+import { checkpoints, media, records } from '../database/schema';
 import type {
   AccountSyncState,
   AccountTransaction,
@@ -75,7 +75,8 @@ export class PostgresAccountTransaction implements AccountTransaction {
     return this.writeRecords(
       rows,
       sql`ON CONFLICT (id, account_id, type) DO UPDATE
-        SET changed_at = excluded.changed_at, deleted = excluded.deleted, json = excluded.json`,
+        SET changed_at = excluded.changed_at, deleted = excluded.deleted, json = excluded.json,
+          is_encrypted = excluded.is_encrypted`,
     );
   }
 
@@ -94,6 +95,13 @@ export class PostgresAccountTransaction implements AccountTransaction {
       ) AS candidates`);
     const [page] = rows;
     return { joinedJson: page?.json ?? '', nextCursor: page?.cursor ? Number(page.cursor) : null };
+  }
+
+  countPlaintextRecords(): Promise<number> {
+    return this.runner.$count(
+      records,
+      and(eq(records.accountId, this.accountId), sql`NOT is_encrypted`),
+    );
   }
 
   async deleteTombstones(maxChangedAt: number): Promise<PurgeResult | null> {
@@ -131,12 +139,13 @@ export class PostgresAccountTransaction implements AccountTransaction {
     }
     const listValues = (column: keyof RecordRow): unknown[] => rows.map(row => row[column]);
     await this.runner.execute(sql`
-      INSERT INTO records (account_id, id, type, changed_at, deleted, json)
+      INSERT INTO records (account_id, id, type, changed_at, deleted, is_encrypted, json)
       SELECT ${this.accountId},
         unnest(${bindArray('uuid', listValues('id'))}),
         unnest(${bindArray('text', listValues('type'))}),
         unnest(${bindArray('bigint', listValues('changedAt'))}),
         unnest(${bindArray('boolean', listValues('deleted'))}),
+        unnest(${bindArray('boolean', listValues('isEncrypted'))}),
         unnest(${bindArray('text', listValues('json'))})
       ${conflictClause}`);
   }

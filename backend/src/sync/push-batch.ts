@@ -16,8 +16,9 @@ import {
 } from './record-versions';
 import { LOG_ENTRY_BYTE_COUNT, type AccountTransaction, type RecordRow } from './sync.repository';
 
-// These bound the server's memory when small pushed records name large stored ones.
+/** Bounds the server's memory when small pushed records name large stored ones. */
 const MAX_LOADED_BYTE_COUNT = 2 * LIMITS.syncRequestByteCount;
+/** Only records from before encryption can reach it. */
 const MAX_LOADED_VALUE_COUNT = 3 * LIMITS.syncRequestValueCount;
 /** Lets a full account still delete records. */
 const DELETION_EXTRA_BYTE_COUNT = LIMITS.syncRequestByteCount;
@@ -54,7 +55,10 @@ export class PushBatch {
 
   applyVersion(version: Version): Rejection | null {
     const isLogged = this.loggedVersionIds.has(version.versionId);
-    if ((!isLogged || this.isNewRevision(version)) && !this.fitsAccount(version)) {
+    const addsData = !isLogged || this.isNewRevision(version);
+    // A full account must not keep its plaintext for want of room.
+    const isPlaintext = this.storedVersions.get(version.key)?.isEncrypted === false;
+    if (addsData && !(isPlaintext && this.replacesStored(version)) && !this.fitsAccount(version)) {
       return {
         reason: 'account_full',
         message: `the account would exceed its limit (${this.accountByteLimit} bytes)`,
@@ -125,9 +129,19 @@ export class PushBatch {
     );
   }
 
-  private isNewRevision({ key, versionId, record }: Version): boolean {
+  /** Ciphertext also replaces the plaintext of the same revision. */
+  private isNewRevision({ key, versionId, record, isEncrypted }: Version): boolean {
     const stored = this.storedVersions.get(key);
-    return stored?.versionId === versionId && record.revision > stored.record.revision;
+    if (stored?.versionId !== versionId) {
+      return false;
+    }
+    const lead = record.revision - stored.record.revision;
+    return lead > 0 || (lead === 0 && isEncrypted && !stored.isEncrypted);
+  }
+
+  private replacesStored(version: Version): boolean {
+    const stored = this.storedVersions.get(version.key);
+    return this.isNewRevision(version) || (stored !== undefined && isLaterVersion(version, stored));
   }
 
   private fitsAccount({ record, ancestors, byteCount }: Version): boolean {
@@ -178,14 +192,21 @@ export class PushBatch {
   private storeVersion(version: Version): void {
     const { state } = this.transaction;
     const stored = assignChangedAt(version, issueTimestamp(state, this.timeMs));
-    const { changedAt, json, byteCount } = stored;
+    const { changedAt, json, byteCount, isEncrypted } = stored;
     const replaced = this.storedVersions.get(version.key);
     state.byteCount += byteCount - (replaced?.byteCount ?? 0);
     state.needsMediaSweep ||= replaced !== undefined;
     this.storedVersions.set(version.key, stored);
     const { type, id } = getRecordKey(version);
     const rows = this.loadedKeys.has(version.key) ? this.replacedRows : this.insertedRows;
-    rows.set(version.key, { type, id, changedAt, deleted: version.record.deleted, json });
+    rows.set(version.key, {
+      type,
+      id,
+      changedAt,
+      deleted: version.record.deleted,
+      isEncrypted,
+      json,
+    });
   }
 }
 

@@ -1,9 +1,10 @@
 import { LIMITS } from '@stopfolio/core/foundation/limits';
 import { deriveConflict, isDerivedId } from '@stopfolio/core/records/derivedVersions';
-import { exceedsDepth } from '@stopfolio/core/records/exceedsDepth';
 import { idSchema } from '@stopfolio/core/records/fieldSchemas';
 import {
   formatRecordKey,
+  isCiphertext,
+  loserHeaderSchema,
   pushedRecordSchema,
   type PushedRecord,
   type RejectionReason,
@@ -14,7 +15,8 @@ import { OVERSIZED_ITEM } from '../http/request-body';
 
 /** A conflict record wraps a record of up to the full limit, and is pushed back when dismissed. */
 const CONFLICT_OVERHEAD_BYTE_COUNT = 4096;
-const MAX_DATA_DEPTH = 64;
+/** The loser of a conflict can itself be a conflict. */
+const MAX_CONFLICT_DEPTH = 16;
 
 const compiledRecordSchema = z.compile(pushedRecordSchema);
 const compiledIdSchema = z.compile(idSchema);
@@ -25,6 +27,8 @@ export interface Version {
   versionId: string;
   ancestors: string[];
   record: PushedRecord;
+  /** False for a record from before encryption, and for a conflict that is derived from one. */
+  isEncrypted: boolean;
   json: string;
   byteCount: number;
 }
@@ -44,9 +48,18 @@ function createVersion(record: PushedRecord, json = JSON.stringify(record)): Ver
     versionId: record.versionId.toLowerCase(),
     ancestors: record.ancestors.map(versionId => versionId.toLowerCase()),
     record,
+    isEncrypted: hasCiphertext(record),
     json,
     byteCount: Buffer.byteLength(json),
   };
+}
+
+function hasCiphertext({ type, data }: Pick<PushedRecord, 'type' | 'data'>, depth = 0): boolean {
+  if (type !== 'conflict') {
+    return isCiphertext(data);
+  }
+  const loser = loserHeaderSchema.safeParse(data).data;
+  return loser !== undefined && depth < MAX_CONFLICT_DEPTH && hasCiphertext(loser, depth + 1);
 }
 
 export function parseStoredVersion(json: string): StoredVersion {
@@ -55,11 +68,11 @@ export function parseStoredVersion(json: string): StoredVersion {
 }
 
 export function assignChangedAt(version: Version, changedAt: number): StoredVersion {
-  const { key, versionId, ancestors, record } = version;
+  const { key, versionId, ancestors, record, isEncrypted } = version;
   const suffix = `,"changedAt":${changedAt}`;
   const json = `${version.json.slice(0, -1)}${suffix}}`;
   const byteCount = version.byteCount + suffix.length;
-  return { key, versionId, ancestors, record, json, byteCount, changedAt };
+  return { key, versionId, ancestors, record, isEncrypted, json, byteCount, changedAt };
 }
 
 export function parseVersion(input: unknown): Version | Rejection {
@@ -69,24 +82,26 @@ export function parseVersion(input: unknown): Version | Rejection {
       message: `the record exceeds the limit (${LIMITS.recordValueCount} JSON values)`,
     };
   }
-  // The record's schema would build an issue for each invalid ancestor.
-  const { ancestors } = Object(input);
-  if (Array.isArray(ancestors) && ancestors.some(id => !compiledIdSchema.safeParse(id).success)) {
-    return { reason: 'invalid_record', message: 'ancestors: each must be a UUID' };
+  // The record's schema would build an issue for each invalid id.
+  for (const field of ['ancestors', 'mediaIds']) {
+    const ids = Object(input)[field];
+    if (Array.isArray(ids) && ids.some(id => !compiledIdSchema.safeParse(id).success)) {
+      return { reason: 'invalid_record', message: `${field}: each must be a UUID` };
+    }
   }
   const { data: record, error } = compiledRecordSchema.safeParse(input);
   if (!record) {
     return { reason: 'invalid_record', message: describeIssues(error) };
   }
-  if (exceedsDepth(record.data, MAX_DATA_DEPTH) || exceedsDepth(record.stamps, MAX_DATA_DEPTH)) {
-    return { reason: 'invalid_record', message: `data is nested over ${MAX_DATA_DEPTH} levels` };
+  if (!hasCiphertext(record)) {
+    return { reason: 'invalid_record', message: 'data: must be ciphertext' };
   }
   const version = createVersion(record);
   const overheadByteCount = record.type === 'conflict' ? CONFLICT_OVERHEAD_BYTE_COUNT : 0;
-  if (version.byteCount > LIMITS.recordByteCount + overheadByteCount) {
+  if (version.byteCount > LIMITS.encryptedRecordByteCount + overheadByteCount) {
     return {
       reason: 'record_too_large',
-      message: `record size (${version.byteCount} bytes) exceeds the limit (${LIMITS.recordByteCount} bytes)`,
+      message: `record size (${version.byteCount} bytes) exceeds the limit (${LIMITS.encryptedRecordByteCount} bytes)`,
     };
   }
   return version;

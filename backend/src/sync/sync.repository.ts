@@ -16,6 +16,7 @@ export interface AccountSyncState {
 export interface RecordRow extends RecordKey {
   changedAt: number;
   deleted: boolean;
+  isEncrypted: boolean;
   /** The record as sent to clients. JSON escapes line breaks, NUL and lone surrogates. */
   json: string;
 }
@@ -43,6 +44,7 @@ export interface MediaRow {
   fileName: string;
   byteCount: number;
   uploadedAt: number;
+  isEncrypted: boolean;
 }
 
 /** One account's data, in a transaction that holds its row lock. All ids are in lower case. */
@@ -58,6 +60,7 @@ export interface AccountTransaction {
   insertRecords(rows: RecordRow[]): Promise<void>;
   replaceRecords(rows: RecordRow[]): Promise<void>;
   readRecordPage(since: number, limits: PageLimits): Promise<RecordPage>;
+  countPlaintextRecords(): Promise<number>;
   /** Deletes the oldest first, and may leave some for the next call. Null when no tombstone is that old. */
   deleteTombstones(maxChangedAt: number): Promise<PurgeResult | null>;
   /** All of the account's media, or only those of `mediaIds`. */

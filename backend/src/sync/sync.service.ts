@@ -6,6 +6,7 @@ import * as z from 'zod';
 import { ServerClock, ServerConfig } from '../app.dependencies';
 import { ApiException } from '../common/api-exception';
 import { issueTimestamp } from './change-timestamps';
+import { ChangeChannel } from './change.channel';
 import { PushBatch } from './push-batch';
 import { parseVersion, type Rejection, type StoredVersion, type Version } from './record-versions';
 import {
@@ -27,6 +28,7 @@ const reportedKeySchema = z.object({ type: z.string(), id: z.string() });
 export class SyncService {
   constructor(
     private readonly repository: SyncRepository,
+    private readonly channel: ChangeChannel,
     private readonly config: ServerConfig,
     private readonly clock: ServerClock,
   ) {}
@@ -64,21 +66,26 @@ export class SyncService {
     });
   }
 
-  pullRecords(accountId: string, since: number, checkpoint: number): Promise<string> {
+  pullRecords(
+    accountId: string,
+    since: number,
+    checkpoint: number,
+  ): Promise<{ json: string; hasChanges: boolean }> {
     return this.runTransaction(accountId, async transaction => {
       await assertCheckpoint(transaction, checkpoint);
       await this.purgeTombstones(transaction);
       const { state } = transaction;
-      const { joinedJson, nextCursor } =
-        since < state.checkpoint
-          ? await transaction.readRecordPage(since, PAGE_LIMITS)
-          : { joinedJson: '', nextCursor: null };
-      return serializeResponse<PullResponse>(joinedJson, {
+      const hasChanges = since < state.checkpoint;
+      const { joinedJson, nextCursor } = hasChanges
+        ? await transaction.readRecordPage(since, PAGE_LIMITS)
+        : { joinedJson: '', nextCursor: null };
+      const json = serializeResponse<PullResponse>(joinedJson, {
         cursor: nextCursor ?? state.checkpoint,
         hasMore: nextCursor !== null,
         purgedThrough: state.purgedThrough,
         checkpoint: state.checkpoint,
       });
+      return { json, hasChanges };
     });
   }
 
@@ -92,18 +99,28 @@ export class SyncService {
     }
   }
 
-  /** Counts the checkpoint that the transaction logs. */
-  private runTransaction<Result>(
+  /** Counts the checkpoint that the transaction logs, and publishes the change. */
+  private async runTransaction<Result>(
     accountId: string,
     action: (transaction: AccountTransaction) => Promise<Result>,
   ): Promise<Result> {
-    return this.repository.runTransaction(accountId, async transaction => {
-      const { state } = transaction;
-      const { checkpoint } = state;
-      const result = await action(transaction);
-      state.byteCount += state.checkpoint === checkpoint ? 0 : LOG_ENTRY_BYTE_COUNT;
-      return result;
-    });
+    const { result, hasChanged } = await this.repository.runTransaction(
+      accountId,
+      async transaction => {
+        const { state } = transaction;
+        const { checkpoint } = state;
+        const outcome = {
+          result: await action(transaction),
+          hasChanged: state.checkpoint !== checkpoint,
+        };
+        state.byteCount += outcome.hasChanged ? LOG_ENTRY_BYTE_COUNT : 0;
+        return outcome;
+      },
+    );
+    if (hasChanged) {
+      this.channel.publishChange(accountId);
+    }
+    return result;
   }
 
   /** Resolves to whether it purged any. */

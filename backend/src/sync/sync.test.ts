@@ -1,5 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   createAccountFixture,
+  createAgent,
+  createDataFixture,
   createEditFixture,
   createRecordFixture,
 } from '@stopfolio/dev/sync/apiFixtures';
@@ -62,8 +65,8 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
     test.each([true, false])(
       'keeps the earlier edit as a conflict (arrives first: %s)',
       async arrivesFirst => {
-        const loser = createEditFixture(base, { data: { title: 'Earlier' } });
-        const winner = createEditFixture(base, { data: { title: 'Later' } }, 2000);
+        const loser = createEditFixture(base, { data: createDataFixture('Earlier') });
+        const winner = createEditFixture(base, { data: createDataFixture('Later') }, 2000);
         await account.pushRecords([arrivesFirst ? loser : winner]);
         await account.pushRecords([arrivesFirst ? winner : loser]);
         const { records } = await account.pullRecords();
@@ -77,12 +80,7 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
 
     test('a merge wins the tie with the version that it extends', async () => {
       const edit = createEditFixture(base, { versionId: 'ffffffff-0000-4000-8000-000000000000' });
-      const stamps = { opaque: ['to the server'] };
-      const merge = createEditFixture(
-        edit,
-        { versionId: deriveVersionId([edit.versionId]), stamps },
-        0,
-      );
+      const merge = createEditFixture(edit, { versionId: deriveVersionId([edit.versionId]) }, 0);
       await account.pushRecords([edit]);
       expect((await account.pushRecords([merge])).records).toMatchObject([merge]);
     });
@@ -90,18 +88,14 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
     test.each([0, 31])('a merge does not restore a record deleted %i days ago', async dayCount => {
       await account.pushRecords([createEditFixture(base, { deleted: true })]);
       server.clock.timeMs += dayCount * DAY_MS;
-      const merge = createEditFixture(
-        base,
-        { versionId: deriveVersionId([base.versionId]), stamps: {} },
-        2000,
-      );
+      const merge = createEditFixture(base, { versionId: deriveVersionId([base.versionId]) }, 2000);
       const { body } = await account.agent
         .post('/auth/refresh')
         .send({ refreshToken: account.refreshToken });
       account.agent.auth(body.accessToken, { type: 'bearer' });
       const { records } = await account.pushRecords([merge]);
       expect(records.filter(({ deleted }) => !deleted)).toMatchObject([
-        { type: 'conflict', data: { versionId: merge.versionId, stamps: {} } },
+        { type: 'conflict', data: { versionId: merge.versionId } },
       ]);
     });
 
@@ -113,7 +107,7 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
     });
 
     test("a greater revision replaces its version but never a user's edit", async () => {
-      const located = { ...base, revision: 1, data: { lat: 38.7 } };
+      const located = { ...base, revision: 1, data: createDataFixture('Located') };
       await account.pushRecords([base]);
       expect((await account.pushRecords([located])).records).toMatchObject([located]);
       const edit = createEditFixture(base);
@@ -125,12 +119,49 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
 
     test('simultaneous pushes of one record keep every version', async () => {
       const edits = [1, 2, 3, 4, 5, 6].map(index =>
-        createEditFixture(base, { data: { index } }, index),
+        createEditFixture(base, { data: createDataFixture(String(index)) }, index),
       );
       await Promise.all(edits.map(edit => account.pushRecords([edit])));
       const { records } = await account.pullRecords();
       expect(records.filter(record => record.type === 'card')).toMatchObject([edits[5]]);
       expect(new Set(records.map(record => record.changedAt)).size).toBe(6);
+    });
+  });
+
+  describe('a waiting pull', () => {
+    const startPull = async (waitMs, { agent } = account) => {
+      const response = agent
+        .get('/sync/pull')
+        .query({ waitMs })
+        .then(result => result);
+      await sleep(100);
+      return { response };
+    };
+
+    test("returns its own account's change, while more pulls wait than the pool has connections", async () => {
+      const other = await createAccountFixture(server.origin);
+      const otherPull = await startPull(2500, other);
+      const pulls = await Promise.all(Array.from({ length: 15 }, () => startPull(25_000)));
+      const spy = jest.spyOn(server.persistence.syncRepository, 'runTransaction');
+      await account.pushRecords([base]);
+      expect((await otherPull.response).body.records).toEqual([]);
+      // By the other account's timeout, every pull has been woken and has read again.
+      expect(spy.mock.calls.length).toBeGreaterThan(pulls.length);
+      spy.mockRestore();
+      for (const { response } of pulls) {
+        expect((await response).body.records).toMatchObject([base]);
+      }
+    });
+
+    test('returns nothing to a session that was revoked meanwhile', async () => {
+      const { email, authKey, refreshToken, keyId } = account;
+      const { body } = await account.agent.post('/auth/login').send({ email, authKey });
+      const { response } = await startPull(25_000);
+      await account.agent.post('/auth/logout').send({ refreshToken });
+      await createAgent(server.origin, body.accessToken, keyId)
+        .post('/sync/push')
+        .send({ records: [base] });
+      expect((await response).status).toBe(401);
     });
   });
 
@@ -180,7 +211,7 @@ describe.each(STORAGE_KINDS)('sync on %s', storageKind => {
       const { checkpoint } = await account.pushRecords([base]);
       expect((await other.pullRecords()).records).toEqual([]);
       await other.agent.get('/sync/pull').query({ checkpoint }).expect(410);
-      const sameIds = { ...base, data: { title: 'Mine' } };
+      const sameIds = { ...base, data: createDataFixture('Mine') };
       expect((await other.pushRecords([sameIds])).records).toMatchObject([sameIds]);
       await other.pushRecords([createEditFixture(base, { deleted: true })]);
       expect((await account.pullRecords()).records).toMatchObject([base]);

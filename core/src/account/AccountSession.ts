@@ -1,18 +1,33 @@
+import { toByteArray } from 'base64-js';
 import * as z from 'zod';
-import { STORAGE_KEYS, type SecretStore } from '../foundation/adapters/KeyValueStore';
-import type { ApiClient } from '../api/ApiClient';
+import { STORAGE_KEYS } from '../foundation/adapters/KeyValueStore';
+import type { ApiSession } from '../api/ApiClient';
 import { ApiError } from '../api/ApiError';
 import { ListenerSet } from '../foundation/async/ListenerSet';
 import { hasAnyEnvelope } from '../storage/envelopeQueries';
 import type { RecordStore } from '../storage/RecordStore';
+import { KEY_ID_HEADER } from '../sync/protocol';
+import type { AccountKeySource } from '../sync/SyncContext';
 import { resetSync } from '../sync/syncPosition';
-import { tokensSchema } from './accountSchemas';
+import { keyStateSchema } from './accountKeys';
+import { tokensSchema } from './accountProtocol';
+import { EndedSessions, type EndedSessionsDependencies } from './EndedSessions';
 import { purgeEmergencyInfo } from './purgeEmergencyInfo';
+import { readSecret } from './readSecret';
 
 const OWNER_KEY = 'account.owner';
 const UNAUTHORIZED = 401;
 
-const storedSessionSchema = tokensSchema.extend({ origin: z.string(), email: z.string() });
+const storedSessionSchema = tokensSchema.extend({
+  ...keyStateSchema.shape,
+  origin: z.string(),
+  email: z.string(),
+  keyId: z.string(),
+  /** The account's recovery code, until the user confirms having saved it. */
+  unsavedRecoveryCode: z.string().optional(),
+  /** A request to replace the recovery code got no answer, so it may or may not have changed. */
+  isRecoveryCodeUncertain: z.boolean().optional(),
+});
 
 export type StoredSession = z.output<typeof storedSessionSchema>;
 
@@ -23,19 +38,23 @@ interface DataOwner {
   hasSignedOut: boolean;
 }
 
-export type AccountState =
-  { status: 'guest' } | { status: 'signedIn' | 'signInRequired'; email: string };
+type SecretNotices = Pick<
+  StoredSession,
+  'isPasswordExposed' | 'unsavedRecoveryCode' | 'isRecoveryCodeUncertain'
+>;
 
-export interface AccountSessionDependencies {
+export type AccountState =
+  | { status: 'guest' }
+  | { status: 'signInRequired'; email: string }
+  | ({ status: 'signedIn'; email: string } & SecretNotices);
+
+export interface AccountSessionDependencies extends EndedSessionsDependencies {
   store: RecordStore;
-  secretStore: SecretStore;
-  getServerOrigin(): string | null;
-  /** A getter, because the client in turn takes its token from the session. */
-  getApi(): Pick<ApiClient, 'requestJson'>;
 }
 
-/** Holds this device's tokens. Nothing local depends on them. */
-export class AccountSession {
+/** Holds this device's tokens and account key. Nothing local depends on them. */
+export class AccountSession implements ApiSession, AccountKeySource {
+  readonly endedSessions: EndedSessions;
   private state: AccountState;
   private renewal: Promise<boolean> | null = null;
   private readonly listeners = new ListenerSet<void, void | Promise<void>>();
@@ -45,6 +64,7 @@ export class AccountSession {
     private owner: DataOwner | null,
     private session: StoredSession | null,
   ) {
+    this.endedSessions = new EndedSessions(dependencies);
     this.state = this.deriveState();
   }
 
@@ -58,8 +78,49 @@ export class AccountSession {
     return this.dependencies.getServerOrigin() ?? '';
   }
 
-  getAccessToken(): string | null {
-    return this.getUsableSession()?.accessToken ?? null;
+  getHeaders(): Record<string, string> {
+    const session = this.getUsableSession();
+    return session
+      ? { Authorization: `Bearer ${session.accessToken}`, [KEY_ID_HEADER]: session.keyId }
+      : {};
+  }
+
+  /** While signed out, throws as the server would. */
+  requireSession(): StoredSession {
+    const session = this.getUsableSession();
+    if (!session) {
+      const response = { status: UNAUTHORIZED, code: 'invalid_token' };
+      throw new ApiError('rejected', 'the device has no session', response);
+    }
+    return session;
+  }
+
+  getAccountKey(): Uint8Array {
+    return toByteArray(this.requireSession().accountKey);
+  }
+
+  acceptsPlaintext(): boolean {
+    return this.getUsableSession()?.acceptsPlaintext ?? false;
+  }
+
+  refusePlaintext(): Promise<void> {
+    return this.updateSession({ acceptsPlaintext: false });
+  }
+
+  /** Has no effect while signed out. */
+  async updateSession(patch: Partial<StoredSession>): Promise<void> {
+    const session = this.getUsableSession();
+    if (session) {
+      await this.saveSession({ ...session, ...patch });
+      void this.publishState();
+    }
+  }
+
+  async requireSignIn(): Promise<void> {
+    this.session = null;
+    // Not awaited: sync's listener waits for the request that has called this.
+    void this.publishState();
+    await this.endedSessions.endStoredSession();
   }
 
   /** Resolves to false when the user must sign in again. Concurrent calls share one request. */
@@ -84,6 +145,7 @@ export class AccountSession {
     const owner = { origin: session.origin, email: session.email, hasSignedOut: false };
     this.session = null;
     await this.publishState();
+    await this.endedSessions.endStoredSession();
     const { store } = this.dependencies;
     await store.runTransaction(async transaction => {
       if (this.owner && this.owner.email !== session.email) {
@@ -97,16 +159,13 @@ export class AccountSession {
     await this.publishState();
   }
 
-  /** Works offline, in which case the server's session is left to expire. Keeps local data. */
+  /** Works offline, in which case the server's session is revoked later. Keeps local data. */
   async signOut(): Promise<void> {
-    const session = this.getUsableSession();
-    if (session) {
-      this.sendRefreshToken('/auth/logout', session).catch(() => undefined);
-    }
     this.session = null;
     this.owner &&= { ...this.owner, hasSignedOut: true };
     await this.publishState();
-    await this.dependencies.secretStore.removeItem(STORAGE_KEYS.session);
+    await this.endedSessions.endStoredSession();
+    await this.dependencies.secretStore.removeItem(STORAGE_KEYS.pendingKeys);
     await this.dependencies.store.setLocalValue(OWNER_KEY, this.owner);
   }
 
@@ -129,31 +188,31 @@ export class AccountSession {
     if (!session) {
       return false;
     }
+    const { refreshToken } = session;
+    const isCurrent = (): boolean => this.session?.refreshToken === refreshToken;
     try {
-      const tokens = tokensSchema.parse(await this.sendRefreshToken('/auth/refresh', session));
-      if (this.session !== session) {
+      const response = await this.dependencies
+        .getApi()
+        .requestJson({
+          purpose: 'sync',
+          method: 'POST',
+          path: '/auth/refresh',
+          body: { refreshToken },
+        });
+      if (!isCurrent()) {
         return false;
       }
-      await this.saveSession({ ...session, ...tokens });
+      await this.updateSession(tokensSchema.parse(response));
       return true;
     } catch (error) {
       if (!(error instanceof ApiError) || error.status !== UNAUTHORIZED) {
         throw error;
       }
-      if (this.session === session) {
-        this.session = null;
-        // Not awaited: sync's listener waits for the request that is waiting for this renewal.
-        void this.publishState();
-        await this.dependencies.secretStore.removeItem(STORAGE_KEYS.session);
+      if (isCurrent()) {
+        await this.requireSignIn();
       }
       return false;
     }
-  }
-
-  private sendRefreshToken(path: string, { refreshToken }: StoredSession): Promise<unknown> {
-    return this.dependencies
-      .getApi()
-      .requestJson({ purpose: 'sync', method: 'POST', path, body: { refreshToken } });
   }
 
   private saveSession(session: StoredSession): Promise<void> {
@@ -165,9 +224,17 @@ export class AccountSession {
     if (!this.owner || this.owner.hasSignedOut) {
       return { status: 'guest' };
     }
+    const session = this.getUsableSession();
+    if (!session) {
+      return { status: 'signInRequired', email: this.owner.email };
+    }
+    const { email, isPasswordExposed, unsavedRecoveryCode, isRecoveryCodeUncertain } = session;
     return {
-      status: this.getUsableSession() ? 'signedIn' : 'signInRequired',
-      email: this.owner.email,
+      status: 'signedIn',
+      email,
+      isPasswordExposed,
+      unsavedRecoveryCode,
+      isRecoveryCodeUncertain,
     };
   }
 
@@ -177,16 +244,13 @@ export class AccountSession {
   }
 }
 
-/** Needs no network. Unreadable tokens lead to `signInRequired`, never to a failed start. */
+/** Needs no network. A session that is unreadable or has no key leads to `signInRequired`. */
 export async function openAccountSession(
   dependencies: AccountSessionDependencies,
 ): Promise<AccountSession> {
   const owner = await dependencies.store.getLocalValue<DataOwner>(OWNER_KEY);
   const session =
     owner &&
-    (await dependencies.secretStore
-      .getItem(STORAGE_KEYS.session)
-      .then(text => storedSessionSchema.parse(JSON.parse(text ?? '')))
-      .catch(() => null));
+    (await readSecret(dependencies.secretStore, STORAGE_KEYS.session, storedSessionSchema));
   return new AccountSession(dependencies, owner, session);
 }

@@ -1,76 +1,64 @@
-import type { ApiClient, ApiRequest } from '../api/ApiClient';
-import { OtherOwnerError, parseAccountInput, throwAsFieldError } from './accountErrors';
+import { ApiError } from '../api/ApiError';
+import { putKeys, type AccountClients } from './AccountClients';
+import { parseAccountInput, throwAsFieldError } from './accountErrors';
 import {
-  loginSchema,
+  createCredential,
+  deriveKeyProof,
+  generateRecoveryCode,
+  stretchPassword,
+  stretchRecoveryCode,
+} from './accountKeys';
+import type { KeyChange } from './accountProtocol';
+import {
   passwordChangeSchema,
   passwordConfirmationSchema,
-  recoveryCodeSchema,
-  recoverySchema,
-  registrationSchema,
-  tokensSchema,
-  type Credentials,
   type PasswordChange,
   type PasswordConfirmation,
-  type Recovery,
-  type Registration,
 } from './accountSchemas';
-import type { AccountSession, StoredSession } from './AccountSession';
 
 const CONFIRMATION_TIMEOUT_MS = 3000;
+const FIRST_SERVER_ERROR_STATUS = 500;
 
-// Each action rejects with `ValidationError` for a fault in a field, and otherwise with `ApiError`.
-
-export interface AccountClients {
-  api: Pick<ApiClient, 'requestJson'>;
-  account: AccountSession;
-}
-
-export interface JoinOptions {
-  /** The user's consent to upload another account's records. See `OtherOwnerError`. */
-  mergesLocalData?: boolean;
-  /** Receives the session instead of this device, for a caller that erases the device first. */
-  deferSession?(session: StoredSession): void;
-}
-
-/** Resolves to the recovery code, which the server does not show again. */
-export async function registerAccount(
-  clients: AccountClients,
-  input: Registration & JoinOptions,
-): Promise<string> {
-  const body = parseAccountInput(registrationSchema, input);
-  return readRecoveryCode(await joinAccount(clients, '/auth/register', body, input));
-}
-
-export async function signIn(
-  clients: AccountClients,
-  input: Credentials & JoinOptions,
-): Promise<void> {
-  await joinAccount(clients, '/auth/login', parseAccountInput(loginSchema, input), input);
-}
-
-/** Signs in with a new password. Resolves to the recovery code that replaces the used one. */
-export async function recoverAccount(
-  clients: AccountClients,
-  input: Recovery & JoinOptions,
-): Promise<string> {
-  const body = parseAccountInput(recoverySchema, input);
-  return readRecoveryCode(await joinAccount(clients, '/auth/recover', body, input));
-}
+// The actions of a signed-in account. They reject as those of joinAccount.ts do.
 
 export async function changePassword(
   clients: AccountClients,
   input: PasswordChange,
 ): Promise<void> {
-  const body = parseAccountInput(passwordChangeSchema, input);
-  await sendForm(clients, 'PUT', '/account/password', body);
+  const { password, newPassword } = parseAccountInput(passwordChangeSchema, input);
+  const session = clients.account.requireSession();
+  const proofs = await deriveProofs(clients, password);
+  const newKeys = await stretchPassword(await clients.loadCipher(), session.email, newPassword);
+  const isPasswordExposed = session.isPasswordExposed && newKeys.authKey === proofs.authKey;
+  const passwordCredential = await createCredential(newKeys, { ...session, isPasswordExposed });
+  await putKeys(clients, { ...proofs, passwordCredential }).catch(throwAsFieldError);
+  await clients.account.updateSession({ isPasswordExposed });
 }
 
 export async function replaceRecoveryCode(
   clients: AccountClients,
   input: PasswordConfirmation,
 ): Promise<string> {
-  const body = parseAccountInput(passwordConfirmationSchema, input);
-  return readRecoveryCode(await sendForm(clients, 'POST', '/account/recovery-code', body));
+  const { password } = parseAccountInput(passwordConfirmationSchema, input);
+  const { account } = clients;
+  const session = account.requireSession();
+  const proofs = await deriveProofs(clients, password);
+  const cipher = await clients.loadCipher();
+  const recoveryCode = await generateRecoveryCode(cipher);
+  const recoveryKeys = await stretchRecoveryCode(cipher, session.email, recoveryCode);
+  const recoveryCredential = await createCredential(recoveryKeys, session);
+  await account.updateSession({ isRecoveryCodeUncertain: true });
+  await putKeys(clients, { ...proofs, recoveryCredential }).catch(async error => {
+    if (hadNoEffect(error)) {
+      await account.updateSession({ isRecoveryCodeUncertain: session.isRecoveryCodeUncertain });
+    }
+    throwAsFieldError(error);
+  });
+  await account.updateSession({
+    isRecoveryCodeUncertain: false,
+    unsavedRecoveryCode: recoveryCode,
+  });
+  return recoveryCode;
 }
 
 /** Deletes everything on the server and signs out. Local data stays. */
@@ -78,8 +66,11 @@ export async function deleteAccount(
   clients: AccountClients,
   input: PasswordConfirmation,
 ): Promise<void> {
-  const body = parseAccountInput(passwordConfirmationSchema, input);
-  await sendForm(clients, 'DELETE', '/account', body);
+  const { password } = parseAccountInput(passwordConfirmationSchema, input);
+  const { authKey } = await deriveProofs(clients, password);
+  await clients.api
+    .requestJson({ purpose: 'sync', method: 'DELETE', path: '/account', body: { authKey } })
+    .catch(throwAsFieldError);
   await clients.account.signOut();
 }
 
@@ -100,34 +91,20 @@ export async function confirmAccountExists({ api, account }: AccountClients): Pr
     );
 }
 
-async function joinAccount(
-  clients: AccountClients,
-  path: string,
-  body: { email: string },
-  { mergesLocalData, deferSession }: JoinOptions,
-): Promise<unknown> {
-  const { account } = clients;
-  const ownerEmail =
-    mergesLocalData || deferSession ? null : await account.findOtherOwner(body.email);
-  if (ownerEmail) {
-    throw new OtherOwnerError(ownerEmail);
-  }
-  const origin = account.getServerOrigin();
-  const response = await sendForm(clients, 'POST', path, body);
-  const session = { ...tokensSchema.parse(response), origin, email: body.email };
-  await (deferSession ? deferSession(session) : account.startSession(session));
-  return response;
+async function deriveProofs(
+  { account, loadCipher }: AccountClients,
+  password: string,
+): Promise<Pick<KeyChange, 'authKey' | 'keyProof'>> {
+  const { email, accountKey } = account.requireSession();
+  const cipher = await loadCipher();
+  const { authKey } = await stretchPassword(cipher, email, password);
+  return { authKey, keyProof: await deriveKeyProof(cipher, accountKey) };
 }
 
-function sendForm(
-  { api }: AccountClients,
-  method: ApiRequest['method'],
-  path: string,
-  body: object,
-): Promise<unknown> {
-  return api.requestJson({ purpose: 'sync', method, path, body }).catch(throwAsFieldError);
-}
-
-function readRecoveryCode(response: unknown): string {
-  return recoveryCodeSchema.parse(response).recoveryCode;
+function hadNoEffect(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    error.kind !== 'unreachable' &&
+    (error.status ?? 0) < FIRST_SERVER_ERROR_STATUS
+  );
 }

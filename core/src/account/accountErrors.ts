@@ -20,6 +20,18 @@ export class OtherOwnerError extends Error {
   }
 }
 
+/** The secret may be right, so this is never reported as a wrong password. */
+export class AccountKeyError extends Error {
+  override readonly name = 'AccountKeyError';
+
+  constructor(
+    readonly code: 'derivationFailed' | 'damagedKey',
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
 function classifyIssue(issue: z.core.$ZodIssue): Pick<ValidationIssue, 'code' | 'values'> {
   if (issue.code === 'too_small') {
     const limit = Number(issue.minimum);

@@ -41,16 +41,9 @@ export const passwordChangeSchema = z.object({
   password: secretSchema,
   newPassword: newPasswordSchema,
 });
-export const refreshTokenSchema = z.object({ refreshToken: secretSchema });
-
-export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
-export const recoveryCodeSchema = z.object({ recoveryCode: z.string() });
-export const tokensWithRecoveryCodeSchema = tokensSchema.extend(recoveryCodeSchema.shape);
 
 export type Credentials = z.output<typeof loginSchema>;
 export type Registration = z.output<typeof registrationSchema>;
 export type Recovery = z.output<typeof recoverySchema>;
 export type PasswordConfirmation = z.output<typeof passwordConfirmationSchema>;
 export type PasswordChange = z.output<typeof passwordChangeSchema>;
-export type Tokens = z.output<typeof tokensSchema>;
-export type TokensWithRecoveryCode = z.output<typeof tokensWithRecoveryCodeSchema>;

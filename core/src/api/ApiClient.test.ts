@@ -23,7 +23,6 @@ const createClient = options =>
   new ApiClient({
     getServerOrigin: () => origin,
     isPurposeAllowed: () => true,
-    getAccessToken: () => null,
     recordActivity() {},
     ...options,
   });

@@ -8,6 +8,9 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 /** An absolute path with no scheme, host, dot segment or query. */
 const PATH_PATTERN = /^\/([a-z]+)(\/[\w-]+(\.[a-z]+)?)*$/;
 
+/** Only these carry the session, so that no look-up names an account. */
+const SESSION_PATH_PATTERN = /^\/(account|sync|media)\b/;
+
 export interface ApiRequest {
   purpose: RequestPurpose;
   path: string;
@@ -15,6 +18,8 @@ export interface ApiRequest {
   query?: Record<string, string | number | undefined>;
   /** A `Uint8Array` is sent as raw bytes, any other object as JSON. A string is JSON text. */
   body?: object | string;
+  /** Takes the place of the device's session, during a sign-in. */
+  accessToken?: string;
   timeoutMs?: number;
   signal?: GenericAbortSignal;
 }
@@ -25,12 +30,19 @@ export interface NetworkActivity {
   receivedByteCount: number;
 }
 
+export interface ApiSession {
+  /** Empty while signed out. */
+  getHeaders(): Record<string, string>;
+  /** Called when the server refuses the access token. Resolving to true repeats the request once. */
+  renewAccessToken(): Promise<boolean>;
+  /** Called when the server's account has another key than this device. */
+  requireSignIn(): Promise<void>;
+}
+
 export interface ApiClientOptions {
   getServerOrigin(): string | null;
   isPurposeAllowed(purpose: RequestPurpose): boolean;
-  getAccessToken(): string | null;
-  /** Called when the server refuses the access token. Resolving to true repeats the request once. */
-  renewAccessToken?(): Promise<boolean>;
+  getSession?(): ApiSession;
   recordActivity(activity: NetworkActivity): void;
 }
 
@@ -75,14 +87,20 @@ export class ApiClient {
     request: ApiRequest,
     responseType: 'text' | 'arraybuffer',
   ): Promise<AxiosResponse<Data>> {
+    const { accessToken, path } = request;
+    if (accessToken) {
+      return this.sendRequest(request, responseType, { Authorization: `Bearer ${accessToken}` });
+    }
+    const session = SESSION_PATH_PATTERN.test(path) ? this.options.getSession?.() : undefined;
     try {
-      return await this.sendRequest<Data>(request, responseType);
+      return await this.sendRequest<Data>(request, responseType, session?.getHeaders());
     } catch (error) {
-      const isTokenRefused = error instanceof ApiError && error.code === 'invalid_token';
-      // Renewal is itself a request to /auth, and must not wait for itself.
-      const canRenew = isTokenRefused && !request.path.startsWith('/auth/');
-      if (canRenew && (await this.options.renewAccessToken?.())) {
-        return this.sendRequest<Data>(request, responseType);
+      const code = error instanceof ApiError && error.code;
+      if (code === 'invalid_token' && (await session?.renewAccessToken())) {
+        return this.sendRequest<Data>(request, responseType, session?.getHeaders());
+      }
+      if (code === 'key_mismatch') {
+        await session?.requireSignIn();
       }
       throw error;
     }
@@ -91,10 +109,10 @@ export class ApiClient {
   private async sendRequest<Data extends string | ArrayBuffer>(
     request: ApiRequest,
     responseType: 'text' | 'arraybuffer',
+    sessionHeaders?: Record<string, string>,
   ): Promise<AxiosResponse<Data>> {
     const { purpose, path, body } = request;
     const url = this.resolveUrl(request);
-    const accessToken = this.options.getAccessToken();
     const data = body && serializeBody(body);
     const sentByteCount = url.length + countBytes(data ?? '');
     const { signal, reportProgress, stopMonitoring } = this.stallMonitor.monitorRequest(request);
@@ -105,7 +123,7 @@ export class ApiClient {
         method: request.method ?? 'GET',
         data,
         headers: {
-          ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+          ...sessionHeaders,
           ...(data && {
             'Content-Type':
               typeof data === 'string' ? 'application/json' : 'application/octet-stream',
@@ -133,9 +151,11 @@ export class ApiClient {
       receivedByteCount: countBytes(response.data),
     });
     if (response.status >= 300) {
+      const errorBody = readErrorBody(response.data);
       throw new ApiError('rejected', `${path} answered status (${response.status})`, {
         status: response.status,
-        code: readErrorCode(response.data),
+        code: typeof errorBody.code === 'string' ? errorBody.code : undefined,
+        body: errorBody,
       });
     }
     return response;
@@ -177,8 +197,6 @@ function parseJson(text: string): unknown {
   }
 }
 
-function readErrorCode(data: string | ArrayBuffer): string | undefined {
-  const body = parseJson(typeof data === 'string' ? data : strFromU8(new Uint8Array(data)));
-  const code = (body as { code?: unknown } | null | undefined)?.code;
-  return typeof code === 'string' ? code : undefined;
+function readErrorBody(data: string | ArrayBuffer): Record<string, unknown> {
+  return Object(parseJson(typeof data === 'string' ? data : strFromU8(new Uint8Array(data))));
 }

@@ -12,11 +12,17 @@ export class ApiError extends Error {
   readonly status: number | undefined;
   /** The `code` of the server's error body, such as `provider_not_configured`. */
   readonly code: string | undefined;
+  readonly body: Record<string, unknown>;
 
-  constructor(kind: ApiFailureKind, message: string, response?: { status: number; code?: string }) {
+  constructor(
+    kind: ApiFailureKind,
+    message: string,
+    response?: { status: number; code?: string; body?: Record<string, unknown> },
+  ) {
     super(message);
     this.kind = kind;
     this.status = response?.status;
     this.code = response?.code;
+    this.body = response?.body ?? {};
   }
 }

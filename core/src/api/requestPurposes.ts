@@ -1,3 +1,4 @@
+/** Each has a switch. Only the computer app downloads its receipt scanner. */
 export const REQUEST_PURPOSES = [
   'sync',
   'placeSearch',
@@ -5,9 +6,11 @@ export const REQUEST_PURPOSES = [
   'weather',
   'rates',
   'flightStatus',
+  'scanner',
 ] as const;
 
-export type RequestPurpose = (typeof REQUEST_PURPOSES)[number];
+/** Only "Stay offline" stops `signOut`, which ends a session and sends nothing else. */
+export type RequestPurpose = (typeof REQUEST_PURPOSES)[number] | 'signOut';
 
 /** The first path segments that each purpose may request, so a switch cannot be bypassed. */
 export const PURPOSE_PATH_SEGMENTS: Record<RequestPurpose, string[]> = {
@@ -17,6 +20,8 @@ export const PURPOSE_PATH_SEGMENTS: Record<RequestPurpose, string[]> = {
   weather: ['weather', 'capabilities'],
   rates: ['rates', 'capabilities'],
   flightStatus: ['flights', 'capabilities'],
+  scanner: [],
+  signOut: ['auth'],
 };
 
 /** Matches the paths that the backend answers itself, as opposed to the computer app's screens. */

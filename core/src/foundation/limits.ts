@@ -26,6 +26,8 @@ export const LIMITS = {
   syncRequestByteCount: 5 * MEGABYTE,
   syncRequestValueCount: 200_000,
   recordByteCount: MEGABYTE,
+  /** Allows for Base64 and the list of media ids. */
+  encryptedRecordByteCount: 2 * MEGABYTE,
   /** JSON values. More than the ancestors that fit in `recordByteCount`. */
   recordValueCount: 50_000,
   accountByteCount: 5 * GIGABYTE,

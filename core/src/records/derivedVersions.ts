@@ -12,6 +12,7 @@ interface LosingVersion {
   versionId: string;
   data: unknown;
   stamps?: unknown;
+  mediaIds?: string[];
 }
 
 interface ConflictVersion extends Omit<LosingVersion, 'stamps'> {
@@ -23,7 +24,7 @@ interface ConflictVersion extends Omit<LosingVersion, 'stamps'> {
 
 /** The server and every device derive the same record from a loser, so there is never a second. */
 export function deriveConflict(loser: LosingVersion): ConflictVersion {
-  const { type, id, updatedAt, versionId, data, stamps } = loser;
+  const { type, id, updatedAt, versionId, data, stamps, mediaIds } = loser;
   return {
     type: 'conflict',
     id: deriveUuid(versionId.toLowerCase(), CONFLICT_ID_NAMESPACE),
@@ -32,6 +33,7 @@ export function deriveConflict(loser: LosingVersion): ConflictVersion {
     ancestors: [],
     revision: 0,
     deleted: false,
+    ...(mediaIds && { mediaIds }),
     data: { type, id, updatedAt, versionId, data, stamps },
   };
 }

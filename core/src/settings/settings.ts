@@ -24,5 +24,5 @@ export const settingsSchema = z.object({
 export type Settings = z.output<typeof settingsSchema>;
 
 export function isPurposeAllowed(settings: Settings, purpose: RequestPurpose): boolean {
-  return !settings.staysOffline && !settings.disabledPurposes.includes(purpose);
+  return !settings.staysOffline && settings.disabledPurposes.every(other => other !== purpose);
 }

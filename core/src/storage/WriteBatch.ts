@@ -9,6 +9,7 @@ import {
   buildStoreStatements,
   queryEnvelope,
   queryRecords,
+  type StoreOptions,
 } from './recordRows';
 
 const MAX_ANCESTOR_COUNT = 50;
@@ -61,8 +62,8 @@ export class WriteBatch {
   }
 
   /** Stores a record from the server unchanged, outside the outbox. */
-  storeRemoteRecord(record: RecordEnvelope, { isNew = false } = {}): void {
-    this.stageRecord(record, parseRecordData(record.type, record.data), isNew);
+  storeRemoteRecord(record: RecordEnvelope, options?: StoreOptions): void {
+    this.stageRecord(record, parseRecordData(record.type, record.data), options);
   }
 
   /** Stores a record unchanged, as from a file, and queues it for sync. */
@@ -137,7 +138,7 @@ export class WriteBatch {
     return record;
   }
 
-  private addOutboxEntry(record: RecordKey): void {
+  addOutboxEntry(record: RecordKey): void {
     this.statements.push({
       sql: 'INSERT OR REPLACE INTO outbox (type, id) VALUES (?, ?)',
       parameters: [record.type, record.id],
@@ -148,10 +149,10 @@ export class WriteBatch {
   private stageRecord(
     record: RecordEnvelope,
     validData: Record<string, unknown> | undefined,
-    isNew = false,
+    options?: StoreOptions,
   ): void {
     this.pendingRecords.set(`${record.type}/${record.id}`, record);
-    this.statements.push(...buildStoreStatements(record, validData, isNew));
+    this.statements.push(...buildStoreStatements(record, validData, options));
     this.change.recordTypes.add(record.type);
   }
 }

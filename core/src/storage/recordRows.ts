@@ -71,14 +71,26 @@ export async function queryRecords(
   );
 }
 
+export interface StoreOptions {
+  /** Asserts that no row has the record's key. */
+  isNew?: boolean;
+  /** Files that the record refers to, in addition to those that its declaration lists. */
+  mediaIds?: string[];
+}
+
+/** A reference lasts while its id occurs in the data, which keeps the files of a newer release. */
+const DELETE_STALE_REFERENCES_SQL = `DELETE FROM media_references WHERE type = ? AND id = ? AND NOT (
+  SELECT instr(data, media_id) FROM records
+  WHERE type = media_references.type AND id = media_references.id)`;
+
 /**
  * Statements that store `record` with its search text and media references. A record without
- * `validData` is stored whole and synced, but not displayed. `isNew` asserts that no row has its key.
+ * `validData` is stored whole and synced, but not displayed.
  */
 export function buildStoreStatements(
   record: RecordEnvelope,
   validData: Record<string, unknown> | undefined,
-  isNew: boolean,
+  { isNew, mediaIds = [] }: StoreOptions = {},
 ): SqlStatement[] {
   const { type, id } = record;
   const tripId = getOwningTripId(record);
@@ -105,8 +117,8 @@ export function buildStoreStatements(
         record.stamps ? JSON.stringify(record.stamps) : null,
       ],
     },
-    ...(isNew ? [] : [buildDeleteStatement('media_references', record)]),
-    ...listMediaIds(type, validData).map(mediaId => ({
+    ...(isNew ? [] : [{ sql: DELETE_STALE_REFERENCES_SQL, parameters: [type, id] }]),
+    ...[...new Set([...listMediaIds(type, validData), ...mediaIds])].map(mediaId => ({
       sql: 'INSERT OR REPLACE INTO media_references VALUES (?, ?, ?, ?)',
       parameters: [type, id, mediaId, tripId],
     })),

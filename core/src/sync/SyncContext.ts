@@ -1,3 +1,4 @@
+import type { CipherLoader } from '../foundation/adapters/Cipher';
 import type { FileStore } from '../foundation/adapters/FileStore';
 import type { KeyValueStore } from '../foundation/adapters/KeyValueStore';
 import type { ApiClient, ApiRequest } from '../api/ApiClient';
@@ -7,7 +8,17 @@ import type { Transaction } from '../storage/Transaction';
 /** A full page of records on a slow mobile connection. */
 const RECORD_TIMEOUT_MS = 120_000;
 
+export interface AccountKeySource {
+  /** Throws while signed out. */
+  getAccountKey(): Uint8Array;
+  /** True from the sign-in to an account that predates encryption until `refusePlaintext`. */
+  acceptsPlaintext(): boolean;
+  refusePlaintext(): Promise<void>;
+}
+
 export interface SyncDependencies {
+  account: AccountKeySource;
+  loadCipher: CipherLoader;
   store: RecordStore;
   api: Pick<ApiClient, 'requestJson' | 'requestBytes'>;
   fileStore: FileStore;

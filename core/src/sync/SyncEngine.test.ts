@@ -1,5 +1,6 @@
 import { InMemoryFileStore } from '@stopfolio/dev/fakes/InMemoryFileStore';
 import { InMemoryKeyValueStore } from '@stopfolio/dev/fakes/InMemoryKeyValueStore';
+import { nodeCipher } from '@stopfolio/dev/fakes/nodeCipher';
 import { createStoreFixture, createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
 import { ApiError } from '../api/ApiError';
 import { SyncEngine } from './SyncEngine';
@@ -22,6 +23,7 @@ let engine;
 let stopSyncing;
 let requests;
 let requestError;
+let holdsRequests;
 
 const takeRequestPaths = () => requests.splice(0).map(request => request.path);
 
@@ -30,7 +32,15 @@ beforeEach(async () => {
   jest.useFakeTimers();
   requests = [];
   requestError = null;
-  const requestJson = ({ path }) => {
+  holdsRequests = true;
+  const requestJson = ({ path, query, signal }) => {
+    if (query?.waitMs) {
+      requests.push({ path: 'wait', timeMs: Date.now() });
+      return new Promise((resolve, reject) => {
+        const timer = setTimeout(resolve, holdsRequests ? query.waitMs : 0, RESPONSES[path]);
+        signal.addEventListener('abort', () => reject(clearTimeout(timer)));
+      });
+    }
     requests.push({ path, timeMs: Date.now() });
     return requestError ? Promise.reject(requestError) : Promise.resolve(RESPONSES[path]);
   };
@@ -39,11 +49,17 @@ beforeEach(async () => {
     api: { requestJson },
     fileStore: new InMemoryFileStore(),
     keyValueStore: new InMemoryKeyValueStore(),
-    account: { getState: () => ({ status: 'signedIn' }), subscribeToState: () => () => {} },
+    account: {
+      getState: () => ({ status: 'signedIn' }),
+      subscribeToState: () => () => {},
+      getAccountKey: () => new Uint8Array(32),
+      acceptsPlaintext: () => false,
+    },
+    loadCipher: async () => nodeCipher,
   });
   stopSyncing = engine.startSyncing();
   await jest.advanceTimersByTimeAsync(0);
-  expect(takeRequestPaths()).toEqual(['/sync/pull']);
+  expect(takeRequestPaths()).toEqual(['/sync/pull', 'wait']);
 });
 
 afterEach(async () => {
@@ -56,12 +72,20 @@ test('a burst of writes shares one cycle', async () => {
   await createTripFixture(store);
   await createTripFixture(store);
   await jest.advanceTimersByTimeAsync(5000);
-  expect(takeRequestPaths()).toEqual(['/sync/push', '/sync/pull']);
+  expect(takeRequestPaths()).toEqual(['/sync/push', '/sync/pull', 'wait']);
 });
 
-test('polls in the foreground only, and syncs on return', async () => {
+test('falls back to a poll every 30 seconds when the server holds no request', async () => {
+  holdsRequests = false;
+  await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+  takeRequestPaths();
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
-  expect(takeRequestPaths()).toHaveLength(2);
+  expect(takeRequestPaths()).toEqual(['/sync/pull', 'wait', '/sync/pull', 'wait']);
+});
+
+test('waits for changes in the foreground only, and syncs on return', async () => {
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+  expect(takeRequestPaths()).toEqual(['wait', 'wait']);
   engine.setForeground(false);
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
   takeRequestPaths();
@@ -69,7 +93,7 @@ test('polls in the foreground only, and syncs on return', async () => {
   expect(takeRequestPaths()).toEqual([]);
   engine.setForeground(true);
   await jest.advanceTimersByTimeAsync(0);
-  expect(takeRequestPaths()).toEqual(['/sync/pull']);
+  expect(takeRequestPaths()).toEqual(['/sync/pull', 'wait']);
 });
 
 test('retries back off from 2 seconds to 15 minutes, and a reconnect skips the wait', async () => {

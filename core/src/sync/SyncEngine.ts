@@ -1,8 +1,7 @@
 import { ZodError } from 'zod';
 import { ApiError } from '../api/ApiError';
 import { ListenerSet } from '../foundation/async/ListenerSet';
-import { clearRejections } from './syncBacklog';
-import type { SyncDependencies } from './SyncContext';
+import type { AccountKeySource, SyncDependencies } from './SyncContext';
 import { SyncRunner } from './SyncRunner';
 
 export type SyncFailure = 'blocked' | 'unreachable' | 'serverError' | 'storageError';
@@ -13,7 +12,7 @@ export interface SyncActivity {
   failure: SyncFailure | null;
 }
 
-interface SignInState {
+interface SignInState extends AccountKeySource {
   getState(): { status: string };
   subscribeToState(listener: () => void): () => void;
 }
@@ -53,9 +52,9 @@ export class SyncEngine {
     await this.runner?.runAllTasks();
   }
 
-  /** Like `syncNow`, and also offers again what the server has refused. */
+  /** Like `syncNow`, and also repeats what the server has refused or sent damaged. */
   async retryAll(): Promise<void> {
-    await clearRejections(this.dependencies.store);
+    this.runner?.clearRejections();
     await this.syncNow();
   }
 

@@ -1,17 +1,17 @@
+import { calculatePollDelayMs } from '../foundation/async/calculateRetryDelayMs';
 import type { StoreChange } from '../storage/Transaction';
 import { downloadMedia } from './downloadMedia';
 import { hasClearedMediaStates } from './mediaStates';
 import { RetryingTask } from '../foundation/async/RetryingTask';
-import { LAST_SYNC_TIME_KEY } from './syncPosition';
-import { runSyncTransaction, type SyncContext, type SyncDependencies } from './SyncContext';
-import { syncRecords } from './syncRecords';
+import { RecordSyncTask } from './RecordSyncTask';
+import { replacePlaintext } from './replacePlaintext';
+import type { SyncContext, SyncDependencies } from './SyncContext';
 import { uploadMedia } from './uploadMedia';
 
 declare const AbortController: new () => { signal: SyncContext['signal']; abort(): void };
 
 /** Lets a burst of writes, such as ticking off a packing list, share one request. */
 const WRITE_DELAY_MS = 500;
-const POLL_INTERVAL_MS = 30_000;
 
 export interface SyncRunnerCallbacks {
   isInForeground(): boolean;
@@ -22,6 +22,7 @@ export interface SyncRunnerCallbacks {
 export class SyncRunner {
   readonly recordTask: RetryingTask;
   readonly mediaTasks: RetryingTask[];
+  private readonly recordSync: RecordSyncTask;
   private readonly abortController = new AbortController();
   private readonly unsubscribe: () => void;
 
@@ -30,25 +31,24 @@ export class SyncRunner {
     { isInForeground, onStateChange }: SyncRunnerCallbacks,
   ) {
     const context = { ...dependencies, signal: this.abortController.signal };
-    const schedulePoll = (task: RetryingTask): void => {
-      if (isInForeground()) {
-        task.scheduleRun(POLL_INTERVAL_MS);
-      }
+    /** `transferFiles` resolves to whether it waits for another device, and is then repeated. */
+    const createMediaTask = (transferFiles: () => Promise<boolean>): RetryingTask => {
+      let pollCount = 0;
+      const task: RetryingTask = new RetryingTask(async () => {
+        if (!(await transferFiles())) {
+          pollCount = 0;
+        } else if (isInForeground()) {
+          task.scheduleRun(calculatePollDelayMs(pollCount++));
+        }
+      }, onStateChange);
+      return task;
     };
-    this.recordTask = new RetryingTask(async () => {
-      await syncRecords(context);
-      await runSyncTransaction(context, transaction =>
-        transaction.setLocalValue(LAST_SYNC_TIME_KEY, transaction.timeMs),
-      );
-      schedulePoll(this.recordTask);
-    }, onStateChange);
-    const downloadTask: RetryingTask = new RetryingTask(async () => {
-      const unavailableCount = await downloadMedia(context);
-      if (unavailableCount > 0) {
-        schedulePoll(downloadTask);
-      }
-    }, onStateChange);
-    this.mediaTasks = [new RetryingTask(() => uploadMedia(context), onStateChange), downloadTask];
+    this.recordSync = new RecordSyncTask(context, isInForeground, onStateChange);
+    this.recordTask = this.recordSync.task;
+    this.mediaTasks = [
+      createMediaTask(() => uploadMedia(context).then(() => replacePlaintext(context))),
+      createMediaTask(async () => (await downloadMedia(context)) > 0),
+    ];
     this.unsubscribe = dependencies.store.subscribeToChanges(change => this.handleChange(change));
   }
 
@@ -56,6 +56,11 @@ export class SyncRunner {
   async runAllTasks(): Promise<void> {
     await this.recordTask.runNow();
     await Promise.all(this.mediaTasks.map(task => task.runNow()));
+  }
+
+  /** Takes effect in the next run. */
+  clearRejections(): void {
+    this.recordSync.clearsRejections = true;
   }
 
   /** Aborts the requests in flight. Once it resolves, nothing more is written. */

@@ -22,7 +22,7 @@ export function getSyncStatus(conditions: SyncConditions, backlog: SyncBacklog):
     (conditions.isSyncing && 'syncing') ||
     conditions.failure ||
     ((transferCount > 0 || backlog.lastSyncTimeMs === null) && 'waiting') ||
-    (backlog.rejectedCount > 0 && 'incomplete') ||
+    (backlog.rejectedCount + backlog.damagedCount > 0 && 'incomplete') ||
     'upToDate'
   );
 }

@@ -2,10 +2,10 @@ import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
 import { readStampedData } from '../records/merge/mergeVersions';
 import type { RecordEnvelope, RecordKey } from '../records/recordTypes';
 import type { Transaction } from '../storage/Transaction';
-import { formatRecordKey, type ServerRecord } from './protocol';
+import { formatRecordKey } from './protocol';
 import { splitIntoChunks } from './splitIntoChunks';
-import { optionalStampsSchema } from '../records/stamps';
 import { markTripReturned } from './returnedTrips';
+import type { IncomingRecord } from './wireCodec';
 
 const IDS_PER_QUERY = 500;
 
@@ -48,11 +48,11 @@ export async function queryLocalVersions(
   return versions;
 }
 
-function isSameVersion(local: LocalVersion, record: ServerRecord): boolean {
+function isSameVersion(local: LocalVersion, record: RecordEnvelope): boolean {
   return local.versionId === record.versionId && local.revision === record.revision;
 }
 
-function overridesDeletion(record: ServerRecord, local: LocalVersion): boolean {
+function overridesDeletion(record: RecordEnvelope, local: LocalVersion): boolean {
   return local.deleted === 1 && !record.deleted && !record.ancestors.includes(local.versionId);
 }
 
@@ -68,7 +68,7 @@ async function keepDeletedEdits(transaction: Transaction, version: RecordEnvelop
 /** Stores the server's records, except those with a local change that is still in the outbox. */
 export async function storeServerRecords(
   transaction: Transaction,
-  records: ServerRecord[],
+  records: IncomingRecord[],
   localVersions: LocalVersions,
 ): Promise<void> {
   for (const record of records) {
@@ -77,15 +77,16 @@ export async function storeServerRecords(
     // server derives a conflict record from another revision.
     const isStored = local?.changedAt === record.changedAt && isSameVersion(local, record);
     if (!isStored && local?.outboxSequence == null) {
-      const stamps = record.stamps && optionalStampsSchema.parse(record.stamps);
-      const version = { ...record, stamps };
       if (local && overridesDeletion(record, local)) {
-        await keepDeletedEdits(transaction, version);
+        await keepDeletedEdits(transaction, record);
         if (record.type === 'trip') {
           markTripReturned(transaction, record.id);
         }
       }
-      transaction.storeRemoteRecord(version, { isNew: !local });
+      transaction.storeRemoteRecord(record, { isNew: !local, mediaIds: record.mediaIds });
+    }
+    if (record.isPlaintext && local?.outboxSequence == null) {
+      transaction.addOutboxEntry(record);
     }
   }
 }

@@ -4,7 +4,7 @@ import type { StoreChange, Transaction } from '../storage/Transaction';
 const KEY_PREFIX = 'sync.media.';
 
 /** What the server last said about a file. A file without a state has yet to be offered to it. */
-export type MediaState = 'stored' | 'account_full' | 'refused';
+export type MediaState = 'stored' | 'account_full' | 'refused' | 'damaged';
 
 const CLEAR_CONDITIONS = {
   all: '1',

@@ -1,5 +1,7 @@
 import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
 import { LIMITS } from '../foundation/limits';
+import type { SyncContext } from './SyncContext';
+import { encodeRecords, type OutgoingRecord } from './wireCodec';
 
 /** Far below the request limit, so that a batch also completes on a slow connection. */
 const BATCH_BYTE_COUNT = LIMITS.recordByteCount;
@@ -7,14 +9,16 @@ const BATCH_BYTE_COUNT = LIMITS.recordByteCount;
 const PENDING_ROWS_SQL =
   'FROM outbox CROSS JOIN records USING (type, id) WHERE rejection_reason IS NULL';
 
-/** Splices the stored JSON into the wire format. No other column holds a character to escape. */
-const RECORD_JSON_SQL = `printf(
-  '{"type":"%s","id":"%s","updatedAt":"%s","versionId":"%s","ancestors":%s,"revision":%d,"deleted":%s,"data":%s%s}',
-  type, id, updated_at, version_id, ancestors, revision, CASE WHEN deleted THEN ? ELSE ? END, data,
-  ifnull(',"stamps":' || stamps, ''))`;
+/** No column holds a character to escape. One joined value leaves SQLite faster than many cells. */
+const ENVELOPE_JSON_SQL = `printf(
+  '{"type":"%s","id":"%s","updatedAt":"%s","versionId":"%s","ancestors":%s,"revision":%d,"deleted":%s%s}',
+  type, id, updated_at, version_id, ancestors, revision, CASE WHEN deleted THEN ? ELSE ? END,
+  ifnull((SELECT ',"mediaIds":["' || group_concat(media_id, '","') || '"]' FROM media_references
+    WHERE type = records.type AND id = records.id), ''))`;
+const CONTENT_JSON_SQL = `printf('{"data":%s%s}', data, ifnull(',"stamps":' || stamps, ''))`;
 
 export interface OutboxBatch {
-  /** A JSON array of the records. */
+  /** A JSON array of the encrypted records. */
   recordsJson: string;
   /** The outbox entry of each record, in the order of the array. */
   sequences: number[];
@@ -26,10 +30,11 @@ export async function hasPendingRecords(database: SqlDatabase): Promise<boolean>
 
 /** The oldest pending records after `previousBatch`, or null when there are none. */
 export async function readOutboxBatch(
-  database: SqlDatabase,
+  context: SyncContext,
   maxRecordCount: number,
   previousBatch?: OutboxBatch,
 ): Promise<OutboxBatch | null> {
+  const { database } = context.store;
   const previousSequence = previousBatch?.sequences.at(-1) ?? 0;
   const rowsSql = `${PENDING_ROWS_SQL} AND sequence > ${previousSequence}
     ORDER BY sequence LIMIT ${maxRecordCount}`;
@@ -39,14 +44,24 @@ export async function readOutboxBatch(
        AS byte_count ${rowsSql})`,
   );
   if (maxRecordCount > 1 && size && size.byteCount > BATCH_BYTE_COUNT) {
-    return readOutboxBatch(database, Math.ceil(maxRecordCount / 2), previousBatch);
+    return readOutboxBatch(context, Math.ceil(maxRecordCount / 2), previousBatch);
   }
-  const [row] = await database.queryRows<{ records: string | null; sequences: string | null }>(
-    `SELECT group_concat(record) AS records, group_concat(sequence) AS sequences
-     FROM (SELECT ${RECORD_JSON_SQL} AS record, sequence ${rowsSql})`,
+  const [row] = await database.queryRows<Record<'envelopes' | 'contents' | 'sequences', string>>(
+    `SELECT group_concat(envelope) AS envelopes, group_concat(content, char(10)) AS contents,
+       group_concat(sequence) AS sequences
+     FROM (SELECT ${ENVELOPE_JSON_SQL} AS envelope, ${CONTENT_JSON_SQL} AS content, sequence
+       ${rowsSql})`,
     [String(true), String(false)],
   );
-  return row?.records
-    ? { recordsJson: `[${row.records}]`, sequences: JSON.parse(`[${row.sequences}]`) }
-    : null;
+  if (!row?.envelopes) {
+    return null;
+  }
+  const envelopes: OutgoingRecord['envelope'][] = JSON.parse(`[${row.envelopes}]`);
+  const records = row.contents
+    .split('\n')
+    .map((contentJson, index) => ({ envelope: envelopes[index]!, contentJson }));
+  return {
+    recordsJson: JSON.stringify(await encodeRecords(context, records)),
+    sequences: JSON.parse(`[${row.sequences}]`),
+  };
 }

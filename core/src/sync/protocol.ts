@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../foundation/limits';
 import { idSchema } from '../records/fieldSchemas';
+import { BASE64_CIPHERTEXT_PREFIX } from './ciphertext';
 
 export const MEDIA_QUERY_ID_COUNT = 1000;
 
@@ -9,13 +10,15 @@ export type RejectionReason = 'invalid_record' | 'record_too_large' | 'account_f
 /** Integer milliseconds, issued by the server and strictly increasing within an account. */
 export const timestampSchema = z.int().nonnegative();
 
-// Unlike z.record, this does not copy the object, so every key survives.
-const opaqueObjectSchema = z
-  .unknown()
-  .refine(value => typeof value === 'object' && value !== null && !Array.isArray(value), {
-    error: 'must be a JSON object',
-  })
-  .meta({ type: 'object' }) as z.ZodType<Record<string, unknown>>;
+/** Names the account key in every sync and media request. */
+export const KEY_ID_HEADER = 'Stopfolio-Key-Id';
+
+/** How long a pull may wait for a change. It is below the stall timeout, and that of proxies. */
+export const MAX_PULL_WAIT_MS = 25_000;
+
+export function isCiphertext(data: unknown): data is string {
+  return typeof data === 'string' && data.startsWith(BASE64_CIPHERTEXT_PREFIX);
+}
 
 const recordKeySchema = z.object({ type: z.string().regex(/^[A-Za-z][\w-]{0,63}$/), id: idSchema });
 
@@ -25,11 +28,23 @@ export const pushedRecordSchema = recordKeySchema.extend({
   ancestors: z.array(idSchema),
   revision: z.int().nonnegative(),
   deleted: z.boolean(),
-  data: opaqueObjectSchema,
-  stamps: opaqueObjectSchema.optional(),
+  mediaIds: z.array(idSchema).optional().describe('The files that the record refers to'),
+  data: z
+    .unknown()
+    .describe('Base64 ciphertext. For a conflict: {type, id, updatedAt, versionId, data}'),
 });
 
-const serverRecordSchema = pushedRecordSchema.extend({ changedAt: timestampSchema });
+/** Without `versionId` if release 1.0.0 wrote the conflict. */
+export const loserHeaderSchema = pushedRecordSchema
+  .pick({ type: true, id: true, updatedAt: true, data: true })
+  .extend({ versionId: idSchema.optional() })
+  .strict();
+
+/** A record from before encryption has an object as `data`, and may have `stamps` beside it. */
+const serverRecordSchema = pushedRecordSchema.extend({
+  stamps: z.unknown().optional(),
+  changedAt: timestampSchema,
+});
 
 export const pushRequestSchema = z.object({
   // Records are validated one by one, so that an invalid one does not block the others.
@@ -66,8 +81,14 @@ export const pullResponseSchema = z.object({
 });
 
 export const mediaIdListSchema = z.object({ ids: z.array(idSchema).max(MEDIA_QUERY_ID_COUNT) });
+export const plaintextReportSchema = z.object({
+  recordCount: z.int(),
+  mediaIds: z.array(idSchema),
+});
+
 export const storedMediaSchema = z.object({ byteCount: z.int() });
 
+export type PlaintextReport = z.output<typeof plaintextReportSchema>;
 export type PushedRecord = z.output<typeof pushedRecordSchema>;
 export type ServerRecord = z.output<typeof serverRecordSchema>;
 export type PushRequest = z.output<typeof pushRequestSchema>;

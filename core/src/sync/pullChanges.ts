@@ -1,5 +1,6 @@
 import type { SqlDatabase } from '../foundation/adapters/SqlDatabase';
 import type { RecordKey } from '../records/recordTypes';
+import { updateDamagedKeys } from './damagedRecords';
 import { queryLocalVersions, storeServerRecords } from './localVersions';
 import { mergeConflicts } from './mergeConflicts';
 import { formatRecordKey, pullResponseSchema, type PullResponse } from './protocol';
@@ -12,6 +13,7 @@ import {
   savePosition,
   type SyncPosition,
 } from './syncPosition';
+import { decodeRecords } from './wireCodec';
 
 /** Each page is downloaded while the one before it is being stored. */
 export async function pullChanges(context: SyncContext): Promise<void> {
@@ -25,24 +27,29 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   await applyPage(context, position, page);
 }
 
-async function fetchPage(
+/** With `waitMs`, the server holds the request for up to that long, until there is a change. */
+export async function fetchPage(
   context: SyncContext,
   { cursor, checkpoint }: SyncPosition,
+  waitMs?: number,
 ): Promise<PullResponse> {
   const request = buildSyncRequest(context, {
     path: '/sync/pull',
-    query: { since: cursor, checkpoint },
+    query: { since: cursor, checkpoint, waitMs },
   });
   return pullResponseSchema.parse(await context.api.requestJson(request));
 }
 
-async function applyPage(
+/** `position` is that from which the page was fetched. */
+export async function applyPage(
   context: SyncContext,
   position: SyncPosition,
-  { records, ...nextPosition }: PullResponse,
+  { records: serverRecords, ...nextPosition }: PullResponse,
 ): Promise<SyncPosition> {
   const { database } = context.store;
   const { purgedThrough } = nextPosition;
+  const incoming = await decodeRecords(context, serverRecords);
+  const { records } = incoming;
   await runSyncTransaction(context, async transaction => {
     const versions = await queryLocalVersions(database, records);
     if (purgedThrough > Math.max(position.cursor, position.purgedThrough)) {
@@ -57,6 +64,7 @@ async function applyPage(
         .forEach(key => transaction.purgeRecord(key));
     }
     await mergeConflicts(transaction);
+    await updateDamagedKeys(context.store, transaction, incoming);
     savePosition(transaction, nextPosition);
   });
   await saveCursorCopy(context, nextPosition);

@@ -1,5 +1,6 @@
 import { ApiError } from '../api/ApiError';
 import { LIMITS } from '../foundation/limits';
+import { updateDamagedKeys } from './damagedRecords';
 import { queryLocalVersions, storeServerRecords } from './localVersions';
 import { clearMediaStates } from './mediaStates';
 import { mergeConflicts } from './mergeConflicts';
@@ -14,6 +15,7 @@ import { runDuringRequest } from './runDuringRequest';
 import { settleOutboxEntries } from './settleOutboxEntries';
 import { buildSyncRequest, runSyncTransaction, type SyncContext } from './SyncContext';
 import { loadPosition, saveCursorCopy, savePosition, type SyncPosition } from './syncPosition';
+import { decodeRecords } from './wireCodec';
 
 const PAYLOAD_TOO_LARGE = 413;
 
@@ -25,10 +27,9 @@ interface Exchange {
 
 /** While the server handles one batch, the previous response is applied and the next batch read. */
 export async function pushOutbox(context: SyncContext): Promise<void> {
-  const { database } = context.store;
   let maxRecordCount: number = LIMITS.syncRequestRecordCount;
   let position = await loadPosition(context);
-  let batch = await readOutboxBatch(database, maxRecordCount);
+  let batch = await readOutboxBatch(context, maxRecordCount);
   let previous: Exchange | null = null;
   while (batch) {
     const sentBatch: OutboxBatch = batch;
@@ -36,7 +37,7 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
       sendBatch(context, batch, position),
       async () => {
         await (previous && applyResponse(context, previous));
-        return readOutboxBatch(database, maxRecordCount, sentBatch);
+        return readOutboxBatch(context, maxRecordCount, sentBatch);
       },
     );
     if (response) {
@@ -46,7 +47,7 @@ export async function pushOutbox(context: SyncContext): Promise<void> {
     } else {
       maxRecordCount = Math.ceil(batch.sequences.length / 2);
       previous = null;
-      batch = await readOutboxBatch(database, maxRecordCount);
+      batch = await readOutboxBatch(context, maxRecordCount);
     }
   }
   await (previous && applyResponse(context, previous));
@@ -95,7 +96,9 @@ async function applyResponse(
   context: SyncContext,
   { batch, response, position }: Exchange,
 ): Promise<void> {
-  const { records, purged } = response;
+  const { purged } = response;
+  const incoming = await decodeRecords(context, response.records);
+  const { records } = incoming;
   await runSyncTransaction(context, async transaction => {
     const versions = await queryLocalVersions(context.store.database, [...records, ...purged]);
     // The server may have swept a file while no record there referred to it.
@@ -111,6 +114,7 @@ async function applyResponse(
       .filter(key => versions.get(formatRecordKey(key))?.outboxSequence === null)
       .forEach(key => transaction.purgeRecord(key));
     await mergeConflicts(transaction);
+    await updateDamagedKeys(context.store, transaction, incoming);
     savePosition(transaction, position);
   });
   await saveCursorCopy(context, position);

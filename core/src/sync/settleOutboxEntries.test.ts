@@ -1,5 +1,4 @@
 import { createStoreFixture, createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
-import { readOutboxBatch } from './outboxBatch';
 import { settleOutboxEntries } from './settleOutboxEntries';
 
 test('stamps confirmed records, and keeps rejected ones and those edited since sending', async () => {
@@ -8,7 +7,9 @@ test('stamps confirmed records, and keeps rejected ones and those edited since s
   while (ids.length < 6) {
     ids.push((await createTripFixture(store)).id);
   }
-  const { sequences } = await readOutboxBatch(database, ids.length);
+  const sequences = (await database.queryRows('SELECT sequence FROM outbox ORDER BY 1')).map(
+    row => row.sequence,
+  );
   await store.runTransaction(transaction =>
     transaction.updateRecord('trip', ids[1], { name: 'Edited' }),
   );

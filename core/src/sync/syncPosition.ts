@@ -1,6 +1,7 @@
 import { STORAGE_KEYS } from '../foundation/adapters/KeyValueStore';
 import type { RecordStore } from '../storage/RecordStore';
 import type { Transaction } from '../storage/Transaction';
+import { clearDamagedKeys } from './damagedRecords';
 import { clearMediaStates } from './mediaStates';
 import type { SyncContext } from './SyncContext';
 
@@ -58,6 +59,7 @@ export function enqueueAllRecords(transaction: Transaction): void {
 export function resetSync(transaction: Transaction): void {
   enqueueAllRecords(transaction);
   clearMediaStates(transaction, 'all');
+  clearDamagedKeys(transaction);
   savePosition(transaction, INITIAL_POSITION);
   transaction.setLocalValue(LAST_SYNC_TIME_KEY, null);
 }

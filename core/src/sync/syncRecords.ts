@@ -1,10 +1,11 @@
 import { ApiError } from '../api/ApiError';
 import { hasPendingRecords } from './outboxBatch';
-import { pullChanges } from './pullChanges';
+import type { PullResponse } from './protocol';
+import { applyPage, pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 import { restoreReturnedTrips } from './returnedTrips';
 import { runSyncTransaction, type SyncContext } from './SyncContext';
-import { resetSync } from './syncPosition';
+import { resetSync, type SyncPosition } from './syncPosition';
 
 const GONE = 410;
 
@@ -22,12 +23,29 @@ export async function syncRecords(context: SyncContext): Promise<void> {
   }
 }
 
+/** Takes the place of a cycle when a waiting pull has already fetched `page` from `position`. */
+export async function syncFetchedPage(
+  context: SyncContext,
+  position: SyncPosition,
+  page: PullResponse,
+): Promise<void> {
+  await applyPage(context, position, page);
+  if (page.hasMore || (await finishPull(context))) {
+    await syncRecords(context);
+  }
+}
+
 async function exchangeRecords(context: SyncContext): Promise<void> {
   do {
     await pushOutbox(context);
     await pullChanges(context);
-    await runSyncTransaction(context, transaction =>
-      restoreReturnedTrips(context.store, transaction),
-    );
-  } while (await hasPendingRecords(context.store.database));
+  } while (await finishPull(context));
+}
+
+/** Resolves to whether there are records to push. */
+async function finishPull(context: SyncContext): Promise<boolean> {
+  await runSyncTransaction(context, transaction =>
+    restoreReturnedTrips(context.store, transaction),
+  );
+  return hasPendingRecords(context.store.database);
 }

@@ -8,6 +8,7 @@ import {
   type SyncContext,
   type SyncDependencies,
 } from './SyncContext';
+import { encodeFile } from './wireCodec';
 
 const AUDIT_TIME_KEY = 'sync.auditedAtMs';
 const AUDIT_INTERVAL_MS = 24 * 60 * 60_000;
@@ -67,11 +68,12 @@ export async function uploadMedia(context: SyncContext): Promise<void> {
   );
 }
 
-async function uploadFile(
+export async function uploadFile(
   context: SyncContext,
   mediaId: string,
-  body: Uint8Array,
+  bytes: Uint8Array,
 ): Promise<MediaState> {
+  const body = await encodeFile(context, mediaId, bytes);
   const request = buildSyncRequest(context, {
     method: 'PUT',
     path: `/media/${mediaId}`,

@@ -5,6 +5,7 @@ import { createBrowserTextRecognizer } from '@stopfolio/frontend/src/adapters/re
 import { fromByteArray, toByteArray } from 'base64-js';
 
 const textRecognizer = createBrowserTextRecognizer();
+textRecognizer.setDownloadPolicy?.({ isAllowed: () => true, recordDownload: () => {} });
 
 const PAGE_METHODS = {
   ...browserDocumentDecoder,

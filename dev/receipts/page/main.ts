@@ -15,6 +15,7 @@ declare global {
 }
 
 const textRecognizer = createBrowserTextRecognizer();
+textRecognizer.setDownloadPolicy?.({ isAllowed: () => true, recordDownload: () => {} });
 const mediaFiles = createBrowserFileStore('media');
 const media = { mediaFiles, imageProcessor: { decodeImage: decodeInWorker } };
 

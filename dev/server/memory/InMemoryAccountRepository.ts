@@ -10,13 +10,11 @@ export class InMemoryAccountRepository implements AccountRepository {
 
   constructor(private readonly tables: InMemoryTables) {}
 
-  async createAccount(account: Account): Promise<boolean> {
-    if (this.selectByEmail(account.email)) {
-      return false;
+  async createAccount(account: Account): Promise<void> {
+    if (!this.selectByEmail(account.email)) {
+      const sync = createSyncTables();
+      this.tables.set(account.id, { account, sessions: [], purchases: new Map(), sync });
     }
-    const sync = createSyncTables();
-    this.tables.set(account.id, { account, sessions: [], purchases: new Map(), sync });
-    return true;
   }
 
   async findAccount(accountId: string): Promise<Account | null> {
@@ -29,7 +27,7 @@ export class InMemoryAccountRepository implements AccountRepository {
 
   async replaceSecrets(
     expected: Account,
-    secrets: Partial<AccountSecrets>,
+    secrets: AccountSecrets,
     keptSessionId?: string,
   ): Promise<boolean> {
     const entry = this.tables.get(expected.id);
@@ -37,7 +35,7 @@ export class InMemoryAccountRepository implements AccountRepository {
       return false;
     }
     entry.account = { ...expected, ...secrets };
-    if (secrets.passwordHash) {
+    if (keptSessionId) {
       entry.sessions = entry.sessions.filter(session => session.id === keptSessionId);
     }
     return true;

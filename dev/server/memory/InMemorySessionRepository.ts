@@ -18,8 +18,11 @@ export class InMemorySessionRepository implements SessionRepository {
     return true;
   }
 
-  async hasSession(sessionId: string): Promise<boolean> {
-    return this.listSessions().some(session => session.id === sessionId);
+  async findSessionAccount(sessionId: string): Promise<{ keyId: string | null } | null> {
+    const entries = [...this.tables.values()];
+    return (
+      entries.find(({ sessions }) => sessions.some(({ id }) => id === sessionId))?.account ?? null
+    );
   }
 
   async extendSession(

@@ -75,6 +75,7 @@ function createTransaction(tables: SyncTables): AccountTransaction {
         nextCursor: rows.length < candidates.length ? (rows.at(-1)?.changedAt ?? null) : null,
       };
     },
+    countPlaintextRecords: async () => [...records.values()].filter(row => !row.isEncrypted).length,
     deleteTombstones: async maxChangedAt => {
       const rows = listTombstones(tables, maxChangedAt);
       rows.forEach(row => records.delete(formatRecordKey(row)));

@@ -1,4 +1,5 @@
 import type { Persistence } from '@stopfolio/backend/src/app.dependencies';
+import { ListenerSet } from '@stopfolio/core/foundation/async/ListenerSet';
 import { InMemoryAccountRepository } from './InMemoryAccountRepository';
 import { InMemoryEntitlementRepository } from './InMemoryEntitlementRepository';
 import { InMemoryMediaStorage } from './InMemoryMediaStorage';
@@ -7,7 +8,12 @@ import { InMemorySyncRepository } from './InMemorySyncRepository';
 import type { InMemoryTables } from './InMemoryTables';
 
 export function createInMemoryPersistence(tables: InMemoryTables = new Map()): Persistence {
+  const listeners = new ListenerSet<string | null>();
   return {
+    changeChannel: {
+      addListener: listeners.addListener,
+      publishChange: accountId => listeners.emitEvent(accountId),
+    },
     accountRepository: new InMemoryAccountRepository(tables),
     sessionRepository: new InMemorySessionRepository(tables),
     entitlementRepository: new InMemoryEntitlementRepository(tables),

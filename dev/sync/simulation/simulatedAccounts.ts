@@ -1,12 +1,14 @@
 import { ApiException } from '@stopfolio/backend/src/common/api-exception';
 import { SyncService } from '@stopfolio/backend/src/sync/sync.service';
+import { generateAccountKey } from '@stopfolio/core/account/accountKeys';
 import type { ApiRequest } from '@stopfolio/core/api/ApiClient';
 import { ApiError } from '@stopfolio/core/api/ApiError';
 import { pushRequestSchema } from '@stopfolio/core/sync/protocol';
 import { syncRecords } from '@stopfolio/core/sync/syncRecords';
+import { cheapCipher } from '../../fakes/nodeCipher';
 import { DEV_CONFIG } from '../../server/devConfig';
 import { FakeClock } from '../../fakes/FakeClock';
-import { InMemorySyncRepository } from '../../server/memory/InMemorySyncRepository';
+import { createInMemoryPersistence } from '../../server/memory/createInMemoryPersistence';
 import { createSyncTables, type AccountTables } from '../../server/memory/InMemoryTables';
 import type { TestServer } from '../startTestServer';
 import { createDevice, createSignedInDevices, interceptRequests, syncDevices } from '../TestDevice';
@@ -34,8 +36,10 @@ export async function createHttpAccount(server: TestServer): Promise<SimulatedAc
 export async function createInProcessAccount(): Promise<SimulatedAccount> {
   const serverClock = new FakeClock();
   const tables = { sync: createSyncTables() } as AccountTables;
-  const repository = new InMemorySyncRepository(new Map([[ACCOUNT_ID, tables]]));
-  const service = new SyncService(repository, DEV_CONFIG, serverClock);
+  const { syncRepository, changeChannel } = createInMemoryPersistence(
+    new Map([[ACCOUNT_ID, tables]]),
+  );
+  const service = new SyncService(syncRepository, changeChannel, DEV_CONFIG, serverClock);
   let requestCount = 0;
 
   async function handleRequest<Body>({ path, query, body }: ApiRequest): Promise<Body> {
@@ -46,7 +50,9 @@ export async function createInProcessAccount(): Promise<SimulatedAccount> {
       return JSON.parse(
         await (path === '/sync/push'
           ? service.pushRecords(ACCOUNT_ID, pushRequestSchema.parse(JSON.parse(String(body))))
-          : service.pullRecords(ACCOUNT_ID, Number(query?.since), Number(query?.checkpoint))),
+          : service
+              .pullRecords(ACCOUNT_ID, Number(query?.since), Number(query?.checkpoint))
+              .then(page => page.json)),
       );
     } catch (error) {
       throw error instanceof ApiException
@@ -56,7 +62,14 @@ export async function createInProcessAccount(): Promise<SimulatedAccount> {
   }
 
   const devices = await Promise.all(Array.from({ length: DEVICE_COUNT }, () => createDevice('')));
-  for (const { database } of devices) {
+  const session = {
+    ...{ origin: '', email: '', keyId: '', accessToken: '', refreshToken: '' },
+    accountKey: await generateAccountKey(cheapCipher),
+    acceptsPlaintext: false,
+    isPasswordExposed: false,
+  };
+  for (const { database, account } of devices) {
+    await account.startSession(session);
     // Emulated lock and journal files would take a third of the time.
     await database.queryRows('PRAGMA locking_mode = EXCLUSIVE');
     await database.queryRows('PRAGMA journal_mode = MEMORY');

@@ -35,6 +35,7 @@ export function createBrowserAdapters(): PlatformAdapters {
     snapshotFiles: createBrowserFileStore('snapshots'),
     keyValueStore: browserKeyValueStore,
     secretStore: browserKeyValueStore,
+    loadCipher: async () => (await import('./cipher/browserCipher')).browserCipher,
     appCache: createBrowserAppCache(),
     requestPersistentStorage: () => navigator.storage.persist(),
     deleteTemporaryFiles: () => deleteDirectory(TEMPORARY_DIRECTORY_NAME),

@@ -1,6 +1,7 @@
 import type { AppCache } from '@stopfolio/core/foundation/adapters/AppCache';
 import type { AudioPlayer } from '@stopfolio/core/foundation/adapters/AudioPlayer';
 import type { Billing, Entitlement } from '@stopfolio/core/foundation/adapters/Billing';
+import type { CipherLoader } from '@stopfolio/core/foundation/adapters/Cipher';
 import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
 import type { Connectivity } from '@stopfolio/core/foundation/adapters/Connectivity';
 import type { DeviceProfile } from '@stopfolio/core/foundation/adapters/DeviceProfile';
@@ -36,6 +37,7 @@ export interface PlatformAdapters {
   snapshotFiles: FileStore;
   keyValueStore: KeyValueStore;
   secretStore: SecretStore;
+  loadCipher: CipherLoader;
   appCache: AppCache;
   /** Asks the system never to evict the app's data, and resolves to whether it agreed. */
   requestPersistentStorage(): Promise<boolean>;

@@ -1,4 +1,6 @@
+import { AccountKeyError } from '@stopfolio/core/account/accountErrors';
 import { ApiError } from '@stopfolio/core/api/ApiError';
+import { MissingModelError } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import {
   ValidationError,
   type ValidationIssue,
@@ -20,6 +22,12 @@ export function createErrorMessages(namespace: TranslationNamespace = 'common'):
   function describeError(error: unknown): string {
     if (error instanceof ValidationError) {
       return [...new Set(error.issues.map(describeIssue))].join(' ');
+    }
+    if (error instanceof AccountKeyError) {
+      return translateCode(error.code, t('errors.unexpected'));
+    }
+    if (error instanceof MissingModelError) {
+      return t('errors.noScanner');
     }
     if (error instanceof ApiError) {
       return translateCode(error.code ?? error.kind, t(`errors.${error.kind}`));

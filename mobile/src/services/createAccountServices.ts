@@ -9,8 +9,6 @@ const ENTITLEMENT_REQUEST = { purpose: 'sync', path: '/account/entitlement' } as
 export interface AccountServices {
   session: AccountSession;
   syncEngine: SyncEngine;
-  getAccessToken(): string | null;
-  renewAccessToken(): Promise<boolean>;
   /** Rejects while signed out. */
   fetchEntitlement(): Promise<Entitlement>;
   /** Does nothing while signed out. */
@@ -20,7 +18,7 @@ export interface AccountServices {
 }
 
 export async function createAccountServices({
-  adapters: { secretStore, keyValueStore, mediaFiles },
+  adapters: { secretStore, keyValueStore, mediaFiles, loadCipher },
   store,
   apiClient,
 }: BaseServices): Promise<AccountServices> {
@@ -39,10 +37,9 @@ export async function createAccountServices({
       api: apiClient,
       fileStore: mediaFiles,
       account: session,
+      loadCipher,
       abortStalledRequests: () => apiClient.abortStalledRequests(),
     }),
-    getAccessToken: () => session.getAccessToken(),
-    renewAccessToken: () => session.renewAccessToken(),
     async fetchEntitlement() {
       if (!isSignedIn()) {
         throw new Error('fetchEntitlement requires a signed-in account');

@@ -33,9 +33,12 @@ export async function createServices(adapters: PlatformAdapters): Promise<AppSer
   const apiClient = new ApiClient({
     getServerOrigin: () => settings.getState().serverOrigin ?? adapters.device.defaultServerOrigin,
     isPurposeAllowed: purpose => isPurposeAllowed(settings.getState(), purpose),
-    getAccessToken: () => account.getAccessToken(),
-    renewAccessToken: () => account.renewAccessToken(),
+    getSession: () => account.session,
     recordActivity: activity => networkLog.recordActivity(activity),
+  });
+  adapters.textRecognizer.setDownloadPolicy?.({
+    isAllowed: () => isPurposeAllowed(settings.getState(), 'scanner'),
+    recordDownload: sizes => networkLog.recordActivity({ purpose: 'scanner', ...sizes }),
   });
   const baseServices = { adapters, store, settings, apiClient };
   const account: AccountServices = await createAccountServices(baseServices);

@@ -1,10 +1,5 @@
-import {
-  passwordChangeSchema,
-  passwordConfirmationSchema,
-  recoveryCodeSchema,
-} from '@stopfolio/core/account/accountSchemas';
+import { keyChangeSchema, proofSchema } from '@stopfolio/core/account/accountProtocol';
 import { createZodDto } from 'nestjs-zod';
 
-export class PasswordChangeDto extends createZodDto(passwordChangeSchema) {}
-export class PasswordConfirmationDto extends createZodDto(passwordConfirmationSchema) {}
-export class RecoveryCodeDto extends createZodDto(recoveryCodeSchema) {}
+export class KeyChangeDto extends createZodDto(keyChangeSchema) {}
+export class ProofDto extends createZodDto(proofSchema) {}

@@ -1,16 +1,14 @@
 import {
-  loginSchema,
-  recoverySchema,
   refreshTokenSchema,
-  registrationSchema,
+  registrationRequestSchema,
+  signInRequestSchema,
+  signInResponseSchema,
   tokensSchema,
-  tokensWithRecoveryCodeSchema,
-} from '@stopfolio/core/account/accountSchemas';
+} from '@stopfolio/core/account/accountProtocol';
 import { createZodDto } from 'nestjs-zod';
 
-export class RegistrationDto extends createZodDto(registrationSchema) {}
-export class CredentialsDto extends createZodDto(loginSchema) {}
-export class RecoveryDto extends createZodDto(recoverySchema) {}
+export class RegistrationDto extends createZodDto(registrationRequestSchema) {}
+export class SignInRequestDto extends createZodDto(signInRequestSchema) {}
+export class SignInResponseDto extends createZodDto(signInResponseSchema) {}
 export class RefreshTokenDto extends createZodDto(refreshTokenSchema) {}
 export class TokensDto extends createZodDto(tokensSchema) {}
-export class TokensWithRecoveryCodeDto extends createZodDto(tokensWithRecoveryCodeSchema) {}

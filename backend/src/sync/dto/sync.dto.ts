@@ -1,5 +1,6 @@
 import { LIMITS } from '@stopfolio/core/foundation/limits';
 import {
+  MAX_PULL_WAIT_MS,
   pullResponseSchema,
   pushedRecordSchema,
   pushRequestSchema,
@@ -11,7 +12,17 @@ import * as z from 'zod';
 const timestampParameterSchema = z.coerce.number().int().nonnegative().default(0);
 
 export class PullQueryDto extends createZodDto(
-  z.object({ since: timestampParameterSchema, checkpoint: timestampParameterSchema }),
+  z.object({
+    since: timestampParameterSchema,
+    checkpoint: timestampParameterSchema,
+    waitMs: z.coerce
+      .number()
+      .int()
+      .min(0)
+      .max(MAX_PULL_WAIT_MS)
+      .default(0)
+      .describe('With no change to return, how long to wait for one'),
+  }),
 ) {}
 export class PullResponseDto extends createZodDto(pullResponseSchema) {}
 export class PushRequestDto extends createZodDto(pushRequestSchema) {}

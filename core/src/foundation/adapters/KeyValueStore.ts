@@ -6,7 +6,7 @@ export interface KeyValueStore {
   clearItems(): Promise<void>;
 }
 
-/** Holds tokens: the Keychain or Keystore on phones. */
+/** Holds tokens and the account key: the Keychain or Keystore on phones. */
 export type SecretStore = KeyValueStore;
 
 export const STORAGE_KEYS = {
@@ -14,4 +14,6 @@ export const STORAGE_KEYS = {
   entitlement: 'stopfolio.entitlement',
   syncCursor: 'stopfolio.syncCursor',
   session: 'stopfolio.session',
+  pendingKeys: 'stopfolio.pendingKeys',
+  endedSessions: 'stopfolio.endedSessions',
 } as const;

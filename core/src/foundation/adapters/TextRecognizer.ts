@@ -27,7 +27,19 @@ export interface StoredImage extends Size {
   fileId: string;
 }
 
+export interface DownloadPolicy {
+  isAllowed(): boolean;
+  recordDownload(sizes: { sentByteCount: number; receivedByteCount: number }): void;
+}
+
+/** The engine is not on this device, and cannot be downloaded now. */
+export class MissingModelError extends Error {
+  override readonly name = 'MissingModelError';
+}
+
 export interface TextRecognizer {
+  /** Nothing is downloaded before this call. Absent where the app has the models. */
+  setDownloadPolicy?(policy: DownloadPolicy): void;
   /** Stores what a scan in these countries needs offline. Absent where the app has the models. */
   cacheModels?(countryCodes: string[]): Promise<void>;
   /** Loads the engine ahead of a likely scan. */

@@ -8,3 +8,8 @@ export function calculateRetryDelayMs(retryIndex: number): number {
   const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryIndex, MAX_RETRY_DELAY_MS);
   return delayMs * (1 - JITTER_FRACTION * Math.random());
 }
+
+/** For something that is expected soon: from 1 second, doubling up to 30. */
+export function calculatePollDelayMs(pollCount: number): number {
+  return Math.min(1000 * 2 ** pollCount, 30_000);
+}

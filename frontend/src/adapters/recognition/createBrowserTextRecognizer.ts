@@ -1,4 +1,5 @@
 import type {
+  DownloadPolicy,
   RecognitionRequest,
   StoredImage,
   TextRecognizer,
@@ -25,6 +26,7 @@ export function createBrowserTextRecognizer(): TextRecognizer {
   let engine: Engine | null = null;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let lastTask: Promise<unknown> = Promise.resolve();
+  let downloadPolicy: DownloadPolicy | undefined;
   let pendingPageCount = 0;
   let earlyRecognition: EarlyRecognition | null = null;
 
@@ -41,7 +43,7 @@ export function createBrowserTextRecognizer(): TextRecognizer {
   ): Promise<Result> {
     const result = lastTask.then(async () => {
       clearTimeout(idleTimer);
-      engine ??= await (await import('./startEngine')).startEngine();
+      engine ??= await (await import('./startEngine')).startEngine(downloadPolicy);
       return task(engine).catch(error => {
         // A WebAssembly instance is unusable after a fault.
         if (!controls?.signal.aborted) {
@@ -84,9 +86,13 @@ export function createBrowserTextRecognizer(): TextRecognizer {
   }
 
   return {
+    setDownloadPolicy(policy) {
+      downloadPolicy = policy;
+    },
     cacheModels: async countryCodes =>
       (await import('./engineAssets')).cacheEngineAssets(
         countryCodes.flatMap(countryCode => findScriptModel(countryCode)?.language ?? []),
+        downloadPolicy,
       ),
     preloadEngine: () => runWithEngine(null, async () => {}),
     beginRecognition(bytes, storedImage) {

@@ -1,3 +1,7 @@
+import {
+  MissingModelError,
+  type DownloadPolicy,
+} from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import runtimeBinaryUrl from 'onnxruntime-web/ort-wasm-simd-threaded.wasm?url';
 import ara from 'virtual:recognition/ara.traineddata?url';
 import detectionModelUrl from 'virtual:recognition/detection.onnx?url';
@@ -28,7 +32,10 @@ type AssetName = keyof typeof ASSET_URLS;
 const resolveUrl = (url: string): string => new URL(url, location.href).href;
 
 /** Downloads the missing files from the app's own origin and removes those of earlier releases. */
-export async function cacheEngineAssets(languages: Language[]): Promise<void> {
+export async function cacheEngineAssets(
+  languages: Language[],
+  policy: DownloadPolicy | undefined,
+): Promise<void> {
   const names: AssetName[] = ['runtime', 'detectionModel', 'readingModel'];
   if (languages.length > 0) {
     names.push('scriptRuntime', ...new Set(languages));
@@ -40,7 +47,16 @@ export async function cacheEngineAssets(languages: Language[]): Promise<void> {
     const missingUrls = names
       .map(name => resolveUrl(ASSET_URLS[name]))
       .filter(url => !cachedUrls.includes(url));
-    await Promise.all(missingUrls.map(url => cache.add(url)));
+    for (const url of missingUrls) {
+      if (!policy?.isAllowed()) {
+        throw new MissingModelError(`the download of url (${url}) is switched off`);
+      }
+      await cache.add(url).catch((error: Error) => {
+        throw error instanceof TypeError ? new MissingModelError(error.message) : error;
+      });
+      const file = await (await cache.match(url))?.blob();
+      policy.recordDownload({ sentByteCount: url.length, receivedByteCount: file?.size ?? 0 });
+    }
     await Promise.all(
       cachedUrls.filter(url => !currentUrls.includes(url)).map(url => cache.delete(url)),
     );

@@ -1,3 +1,4 @@
+import type { DownloadPolicy } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import { createEndpoint, proxy, transfer, wrap, type Remote } from 'comlink';
 import dictionary from 'virtual:recognition/dictionary?raw';
 import { cacheEngineAssets, findEngineAsset, readEngineAsset } from './engineAssets';
@@ -21,8 +22,8 @@ export interface Engine {
 /** Each reader holds its own copy of the model. */
 const MAX_PARALLELISM = 4;
 
-export async function startEngine(): Promise<Engine> {
-  await cacheEngineAssets([]);
+export async function startEngine(policy: DownloadPolicy | undefined): Promise<Engine> {
+  await cacheEngineAssets([], policy);
   const [runtime, detectionModel, readingModel] = await Promise.all([
     readEngineAsset('runtime'),
     readEngineAsset('detectionModel'),

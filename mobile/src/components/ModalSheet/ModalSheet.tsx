@@ -17,7 +17,8 @@ import { SheetSnackbar } from './SheetSnackbar';
 
 export interface ModalSheetProps {
   title: string;
-  onClose: () => void;
+  /** Without it, the sheet has no Close button, and ignores Back and a tap outside. */
+  onClose?: () => void;
   /** Stays visible under the scrolling content. */
   footer?: ReactNode;
   /** The sheet takes a fixed height and leaves scrolling to a list among `children`. */
@@ -40,13 +41,13 @@ export function ModalSheet({
   // A `Pressable` would take the sheet's first focus.
   const backdropProps =
     Platform.OS === 'web'
-      ? { onClick: (event: PressEvent) => acceptPress(event) && onClose() }
-      : { onStartShouldSetResponder: () => true, onResponderRelease: () => onClose() };
+      ? { onClick: (event: PressEvent) => acceptPress(event) && onClose?.() }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: () => onClose?.() };
   return (
     <ModalLayer
       label={title}
       animationType={Platform.OS === 'android' ? 'fade' : 'none'}
-      onClose={onClose}>
+      onClose={() => onClose?.()}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop, paddingTop: insets.top }]}>
@@ -70,7 +71,9 @@ export function ModalSheet({
             </AppText>
             {/* Reversed, so that the first focus lands on Close. */}
             <Row style={styles.buttons}>
-              <IconButton icon={X} tone="neutral" label={t('close')} onPress={onClose} />
+              {onClose && (
+                <IconButton icon={X} tone="neutral" label={t('close')} onPress={onClose} />
+              )}
               <EmergencyButton />
             </Row>
           </Row>

@@ -5,15 +5,13 @@ import { Notice } from '../../components/Notice';
 import { PillButton, type PillButtonProps } from '../../components/PillButton';
 import { FormSubmitContext } from '../../components/TextField';
 import type { EditorFormState } from '../../hooks/useEditorForm';
-import { RecoveryCodeView } from './RecoveryCodeView';
+import { useRecoveryCodeSheet, type RecoveryCodeSheetOptions } from './useRecoveryCodeSheet';
 
-export interface FormSheetProps {
+/** Once `recoveryCode` is set, it replaces the form. */
+export interface FormSheetProps extends RecoveryCodeSheetOptions {
   title: string;
   form: EditorFormState;
   submitButton: Pick<PillButtonProps, 'label' | 'variant'>;
-  /** Once set, it replaces the form. */
-  recoveryCode?: string;
-  onClose: () => void;
   children: ReactNode;
 }
 
@@ -21,20 +19,13 @@ export function FormSheet({
   title,
   form,
   submitButton,
-  recoveryCode,
-  onClose,
   children,
+  ...sheetOptions
 }: FormSheetProps): ReactNode {
   const { t } = useTranslation(['account', 'common']);
-  if (recoveryCode) {
-    return (
-      <ModalSheet
-        title={t('recoveryCode.title')}
-        onClose={onClose}
-        footer={<PillButton label={t('recoveryCode.done')} onPress={onClose} />}>
-        <RecoveryCodeView recoveryCode={recoveryCode} />
-      </ModalSheet>
-    );
+  const recoveryCodeSheet = useRecoveryCodeSheet(sheetOptions);
+  if (recoveryCodeSheet) {
+    return recoveryCodeSheet;
   }
   // These forms are short enough that a field's own error is in view.
   const errorMessage =
@@ -42,8 +33,8 @@ export function FormSheet({
   return (
     <ModalSheet
       title={title}
-      // Closing during the request would lose the recovery code in its response.
-      onClose={() => !form.isSaving && onClose()}
+      // The request's result may be a recovery code to show.
+      onClose={() => !form.isSaving && sheetOptions.onClose()}
       footer={
         <>
           {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}

@@ -1,4 +1,9 @@
-import { recoverAccount, registerAccount, signIn } from '@stopfolio/core/account/accountActions';
+import {
+  recoverAccount,
+  registerAccount,
+  signIn,
+  type JoinResult,
+} from '@stopfolio/core/account/joinAccount';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -7,6 +12,7 @@ import { SegmentedSwitch } from '../../components/SegmentedSwitch';
 import { TextField } from '../../components/TextField';
 import { useCapabilities } from '../../hooks/useCapabilities';
 import { useEditorForm } from '../../hooks/useEditorForm';
+import { showSnackbar } from '../../hooks/useSnackbarStore';
 import { FormSheet } from './FormSheet';
 import { PasswordField } from './PasswordField';
 import { useAccountClients, useAccountState } from './useAccount';
@@ -26,15 +32,22 @@ export function SignInSheet({ onClose }: SignInSheetProps): ReactNode {
   const email = state.status === 'guest' ? '' : state.email;
   const [mode, setMode] = useState<keyof typeof JOIN_ACTIONS>(email ? 'signIn' : 'register');
   const { joinAccount, finishJoining, questionSheet } = useJoinAccount();
-  const [recoveryCode, setRecoveryCode] = useState<string>();
+  const [result, setResult] = useState<JoinResult>();
   const requiresInvitation = useCapabilities('sync')?.requiresInvitation;
   const form = useEditorForm({
     draftKey: null,
     errorNamespace: 'account',
     initialValues: { email, password: '', recoveryCode: '', newPassword: '', invitationCode: '' },
-    save: values =>
-      joinAccount<string | void>(options => JOIN_ACTIONS[mode](clients, { ...values, ...options })),
-    onSaved: newCode => (newCode ? setRecoveryCode(newCode) : closeSheet()),
+    save: values => joinAccount(options => JOIN_ACTIONS[mode](clients, { ...values, ...options })),
+    onSaved(joinResult) {
+      if (joinResult.recoveryCode) {
+        return setResult(joinResult);
+      }
+      closeSheet();
+      if (joinResult.upgradedBy === 'otherDevice') {
+        showSnackbar({ text: t('recoveryCode.upgradedElsewhere') });
+      }
+    },
   });
 
   const invitationField = form.bindField('invitationCode');
@@ -52,9 +65,10 @@ export function SignInSheet({ onClose }: SignInSheetProps): ReactNode {
 
   return (
     <FormSheet
+      recoveryCode={result?.recoveryCode}
+      isUpgrade={result?.upgradedBy === 'thisDevice'}
       title={t(`join.${mode}.title`)}
       form={form}
-      recoveryCode={recoveryCode}
       onClose={closeSheet}
       submitButton={{ label: t(`join.${mode}.submit`) }}>
       {mode !== 'recover' && (

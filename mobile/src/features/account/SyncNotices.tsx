@@ -9,7 +9,12 @@ export function SyncNotices(): ReactNode {
   const { t } = useTranslation(['account', 'trash']);
   const navigation = useAppNavigation();
   const conflictCount = useConflicts()?.length ?? 0;
-  const { rejectedCount = 0, unreadableRecordCount = 0, isAccountFull } = useSyncBacklog() ?? {};
+  const {
+    rejectedCount = 0,
+    damagedCount = 0,
+    unreadableRecordCount = 0,
+    isAccountFull,
+  } = useSyncBacklog() ?? {};
   return (
     <>
       {conflictCount > 0 && (
@@ -27,6 +32,9 @@ export function SyncNotices(): ReactNode {
           tone="warning"
           message={t(isAccountFull ? 'accountFull' : 'rejected', { count: rejectedCount })}
         />
+      )}
+      {damagedCount > 0 && (
+        <Notice tone="warning" message={t('damaged', { count: damagedCount })} />
       )}
       {unreadableRecordCount > 0 && (
         <Notice message={t('unreadable', { count: unreadableRecordCount })} />

@@ -9,6 +9,7 @@ import { Panel } from '../../components/Panel';
 import { PillButton } from '../../components/PillButton';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../services/useServices';
+import { SecretNotices } from './SecretNotices';
 import { ServerAddressRow } from './ServerAddressRow';
 import { SignInSheet } from './SignInSheet';
 import { SyncNotices } from './SyncNotices';
@@ -60,6 +61,7 @@ export function SyncPanel({ onOpenAccount }: SyncPanelProps): ReactNode {
         )}
         {state.status === 'signedIn' && (
           <>
+            <SecretNotices />
             <SyncNotices />
             <PillButton variant="tinted" label={t('syncNow')} onPress={syncNow} />
           </>

@@ -1,4 +1,4 @@
-import type { AccountClients } from '@stopfolio/core/account/accountActions';
+import type { AccountClients } from '@stopfolio/core/account/AccountClients';
 import type { AccountState } from '@stopfolio/core/account/AccountSession';
 import { RECORD_TYPES } from '@stopfolio/core/records/recordTypes';
 import { readSyncBacklog, type SyncBacklog } from '@stopfolio/core/sync/syncBacklog';
@@ -18,8 +18,9 @@ export function useAccountState(): AccountState {
 }
 
 export function useAccountClients(): AccountClients {
-  const { apiClient, account } = useServices();
-  return { api: apiClient, account: account.session };
+  const { apiClient, account, adapters } = useServices();
+  const { secretStore, loadCipher } = adapters;
+  return { api: apiClient, account: account.session, secretStore, loadCipher };
 }
 
 export function useSyncBacklog(): SyncBacklog | undefined {

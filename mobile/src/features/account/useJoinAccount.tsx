@@ -1,6 +1,6 @@
-import type { JoinOptions } from '@stopfolio/core/account/accountActions';
 import { OtherOwnerError } from '@stopfolio/core/account/accountErrors';
 import type { StoredSession } from '@stopfolio/core/account/AccountSession';
+import type { JoinOptions } from '@stopfolio/core/account/joinAccount';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQuestion } from '../../components/Question';
@@ -54,7 +54,7 @@ export function useJoinAccount(): JoinAccount {
       const { serverOrigin } = settings.getState();
       eraseDevice(async services => {
         await services.settings.updateSettings({ serverOrigin });
-        await services.account.session.startSession(session);
+        await services.account.session.startSession({ ...session, unsavedRecoveryCode: undefined });
       });
     }
   }

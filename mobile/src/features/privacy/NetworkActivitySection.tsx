@@ -2,6 +2,7 @@ import { NETWORK_LOG_KEY, type NetworkLogEntry } from '@stopfolio/core/api/Netwo
 import { getLocalDateTime } from '@stopfolio/core/foundation/time/calendarDates';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
@@ -20,7 +21,9 @@ export function NetworkActivitySection(): ReactNode {
   const entries = useLocalValue<NetworkLogEntry[]>(NETWORK_LOG_KEY);
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_ENTRY_COUNT);
   return (
-    <Section title={t('activity.title')} note={t('activity.note')}>
+    <Section
+      title={t('activity.title')}
+      note={t(Platform.OS === 'web' ? 'activity.browserNote' : 'activity.note')}>
       <Panel isList={Boolean(entries)}>
         {entries === null && <AppText color="textSecondary">{t('activity.empty')}</AppText>}
         {entries

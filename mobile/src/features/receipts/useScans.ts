@@ -7,7 +7,8 @@ import { useStore } from 'zustand';
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { scanProgressStore } from '../../services/scanProgressStore';
 
-export type ScanPhase = 'waiting' | 'reading' | 'canceled' | 'failed' | 'noReceipt' | 'ready';
+export type ScanPhase =
+  'waiting' | 'reading' | 'canceled' | 'failed' | 'noScanner' | 'noReceipt' | 'ready';
 
 export function useTripScans(tripId: string): ReceiptScan[] | undefined {
   return useStoreQuery({

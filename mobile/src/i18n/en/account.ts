@@ -43,6 +43,10 @@ export const account = {
     'The server didn’t accept {{count}} item. It may be too large, and stays on this device.',
   rejected_other:
     'The server didn’t accept {{count, number}} items. They may be too large, and stay on this device.',
+  damaged_one:
+    '{{count}} item on the server is damaged or was altered, so it was skipped. Nothing on this device was replaced.',
+  damaged_other:
+    '{{count, number}} items on the server are damaged or were altered, so they were skipped. Nothing on this device was replaced.',
   unreadable_one: '{{count}} item comes from a newer Stopfolio. Update the app to see it.',
   unreadable_other:
     '{{count, number}} items come from a newer Stopfolio. Update the app to see them.',
@@ -71,7 +75,7 @@ export const account = {
       title: 'Turn on sync',
       tab: 'I’m new',
       message:
-        'The trips on this device will be uploaded. Whoever runs the server can read what you sync.',
+        'The trips on this device will be uploaded, encrypted so that only you can read them.',
       submit: 'Create account',
     },
     signIn: {
@@ -97,8 +101,20 @@ export const account = {
   recoveryCode: {
     title: 'Save your recovery code',
     message:
-      'We never send you email, so this code is the only way back in if you forget your password. Keep it in a password manager or on paper. It won’t be shown again.',
+      'If you forget your password, this code is the only way to unlock what you sync. Nobody can reset it for you. Keep it in a password manager or on paper.',
+    upgraded: 'Your account is now end-to-end encrypted. This code replaces your old one.',
+    upgradedElsewhere:
+      'Another device has just encrypted your account. Save the recovery code shown there.',
+    unsaved: 'You haven’t saved your recovery code yet.',
+    uncertain:
+      'Your last request for a new recovery code wasn’t answered, so your old code may no longer work.',
+    show: 'Show code',
     copy: 'Copy code',
+    save: 'Save as a file',
+    print: 'Print',
+    fileTitle: 'Stopfolio recovery code',
+    fileNote:
+      'If you forget your password, choose “Forgot your password?” and enter this code. It stays valid until you get a new one. Keep it private: with your email address, it unlocks your account.',
     done: 'I’ve saved it',
   },
   changePassword: {
@@ -106,6 +122,8 @@ export const account = {
     message: 'Your other devices will be asked to sign in again.',
     submit: 'Change password',
     done: 'Password changed',
+    suggestion:
+      'Earlier versions of Stopfolio sent your password to the server. Choose a new one, which never leaves your devices.',
   },
   replaceRecoveryCode: {
     title: 'New recovery code',
@@ -153,13 +171,21 @@ export const account = {
     emailTaken: 'This address already has an account. Sign in instead.',
     invalidCredentials: 'That email and password don’t match.',
     invalidRecoveryCode: 'That code doesn’t match this email address.',
+    recoveryCodeLength: 'A code has six groups of four characters, or five if it’s an older one.',
+    derivationFailed:
+      'This device couldn’t prepare your encryption key. Close other apps, then try again.',
+    damagedKey:
+      'The key that the server sent is damaged. Reset your password with your recovery code.',
     invalidInvitationCode: 'Enter the invitation code from whoever runs this server.',
     wrongPassword: 'That isn’t your current password.',
     invalidServerAddress: 'Enter an address like trips.example.com.',
-    insecureServerAddress: 'Use an https:// address, so that your password travels encrypted.',
+    insecureServerAddress: 'Use an https:// address, so that the connection is secure.',
     too_many_requests: 'Too many attempts. Wait a while, then try again.',
     unreachable: 'Can’t reach the server. Check your connection and try again.',
     not_found: 'There’s no Stopfolio server at this address. Check it in Settings.',
     invalid_token: 'Sign in again first.',
+    key_mismatch: 'Sign in again first.',
+    invalid_request:
+      'This server needs an update before it can work with this version of Stopfolio.',
   },
 };

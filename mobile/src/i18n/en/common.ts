@@ -134,6 +134,8 @@ export const common = {
     amountTooPrecise: 'That’s more decimals than {{currency}} has.',
     amountTooLarge: 'That’s too large. The limit is 12 digits.',
     amountCurrencyMismatch: 'That amount isn’t in {{currency}}. Check the currency.',
+    noScanner:
+      'Reading a picture needs a connection once, with “Receipt scanner” on under Privacy.',
     storageFull:
       'This device is out of space, so nothing was saved. Free some space and try again.',
     unexpected: 'That didn’t work, and nothing was changed. Please try again.',

@@ -3,7 +3,7 @@ export const privacy = {
   promise: {
     title: 'No tracking. No ads.',
     message:
-      'Stopfolio has no advertising, analytics or crash reporting, and never asks for your location. Receipts and pasted bookings are read on this device. Your trips stay here unless you turn on sync or share them.',
+      'Stopfolio has no advertising, analytics or crash reporting, and never asks for your location. Receipts, bookings and passports are read on this device, and sync is end-to-end encrypted. Place names and addresses are looked up through your server, unless you switch that off below.',
   },
   stayOffline: {
     title: 'Stay offline',
@@ -12,16 +12,17 @@ export const privacy = {
   },
   purposesTitle: 'What is sent',
   purposesNote:
-    'These go only to your Stopfolio server. Like any server it sees your internet address, and your sign-in if you have one. It keeps no record of who looked up what.',
+    'These go only to your Stopfolio server. Like any server it sees your internet address. Only sync carries your sign-in.',
   purposes: {
     sync: {
       title: 'Sync',
       description:
-        'Only when you sign in: your email, trips, documents, photos and Emergency Card. Whoever runs the server can read them.',
+        'Only when you sign in: your trips, documents, photos and Emergency Card, encrypted on this device. The server sees your email, any Pro purchase, and each item’s kind, size and edit times.',
     },
     placeSearch: {
       title: 'Place search',
-      description: 'The place or address you enter, and the rough area of its stop.',
+      description:
+        'The places you search for, the names of your stops, and each card’s address with the rough area of its stop.',
     },
     mapTiles: { title: 'Map images', description: 'The map area around your stops and addresses.' },
     weather: { title: 'Weather', description: 'Each stop’s position, rounded to about 1 km.' },
@@ -34,10 +35,18 @@ export const privacy = {
       title: 'Flight status',
       description: 'The flight number and date, when you tap “Check status”.',
     },
+    scanner: {
+      title: 'Receipt scanner',
+      description:
+        'Downloads the scanner once, and the alphabets that your stops need, such as Thai or Greek.',
+    },
+    signOut: { title: 'Signing out' },
   },
   activity: {
     title: 'Recent network activity',
     note: 'This list is kept only on this device.',
+    browserNote:
+      'This list is kept only on this device. Your browser also downloads the app itself and its updates, which Stopfolio can’t switch off.',
     empty: 'Nothing has been sent or received.',
     showAll: 'Show all',
     size: '{{sent}} sent · {{received}} received',

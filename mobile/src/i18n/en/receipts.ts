@@ -34,6 +34,7 @@ export const receipts = {
     reading: 'Reading your receipt…',
     canceled: 'Scan canceled',
     failed: "Couldn't read this picture",
+    noScanner: 'The scanner isn’t downloaded yet',
     noReceipt: "This doesn't look like a receipt",
     ready: 'Ready to review',
   },
@@ -41,8 +42,9 @@ export const receipts = {
     waiting: 'Your picture is saved. It will be read after the earlier ones.',
     reading: 'Your picture is saved. You can leave and review it later.',
     canceled: 'Your picture is saved. Scan it again or type the expense in.',
-    failed:
-      'Your picture is saved. Try again, or type the expense in. On a computer, the scanner needs a connection once to set itself up.',
+    failed: 'Your picture is saved. Try again, or type the expense in.',
+    noScanner:
+      'Your picture is saved. The scanner needs a connection once, with “Receipt scanner” on under Privacy.',
     noReceipt: 'No total was found. Retake it flat and in good light, or type the expense in.',
   },
   actions: {

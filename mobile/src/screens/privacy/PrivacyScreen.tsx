@@ -16,11 +16,16 @@ import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { DeviceDataSection } from '../../features/privacy/DeviceDataSection';
 import { NetworkActivitySection } from '../../features/privacy/NetworkActivitySection';
 import { PlatformServicesSection } from '../../features/privacy/PlatformServicesSection';
+import { useServices } from '../../services/useServices';
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation('privacy');
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
+  const { textRecognizer } = useServices().adapters;
+  const purposes = REQUEST_PURPOSES.filter(
+    purpose => purpose !== 'scanner' || textRecognizer.cacheModels,
+  );
 
   /** Turning one purpose on while staying offline enables that purpose alone. */
   function setPurposeAllowed(changedPurpose: RequestPurpose, isAllowed: boolean): void {
@@ -51,7 +56,7 @@ export function PrivacyScreen(): ReactNode {
         </Panel>
         <Section title={t('purposesTitle')} note={t('purposesNote')}>
           <Panel isList>
-            {REQUEST_PURPOSES.map(purpose => (
+            {purposes.map(purpose => (
               <SwitchRow
                 key={purpose}
                 title={t(`purposes.${purpose}.title`)}

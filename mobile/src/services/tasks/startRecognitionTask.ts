@@ -6,6 +6,7 @@ import {
 } from '@stopfolio/core/extraction/receipts/scans/receiptScans';
 import { recognizeScan } from '@stopfolio/core/extraction/receipts/scans/recognizeScan';
 import type { TaskScope } from '@stopfolio/core/foundation/async/TaskScope';
+import { isPurposeAllowed } from '@stopfolio/core/settings/settings';
 import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
 import { createErrorMessages } from '../../i18n/createErrorMessages';
 import type { AppServices } from '../createServices';
@@ -40,7 +41,6 @@ export function startRecognitionTask(
   );
 }
 
-/** Which scripts are fetched tells the server where a trip goes, so "Stay offline" stops that. */
 function cacheModelsWhenOnline(scope: TaskScope, { store, settings, adapters }: AppServices): void {
   const {
     connectivity,
@@ -50,13 +50,15 @@ function cacheModelsWhenOnline(scope: TaskScope, { store, settings, adapters }: 
     return;
   }
   const countries = watchStore(scope, store, { recordTypes: ['stop'], read: listStopCountries });
-  const getCountryCodes = (): string[] =>
-    settings.getState().staysOffline ? [] : (countries.getResult() ?? []);
+  const getCountryCodes = (): string[] => countries.getResult() ?? [];
   scope.watchValues(
     [connectivity.subscribeToChanges, settings.subscribe, countries.subscribeToResults],
-    () => [connectivity.isOnline(), getCountryCodes().join()],
-    ([isOnline], childScope) => {
-      if (isOnline) {
+    () => [
+      connectivity.isOnline() && isPurposeAllowed(settings.getState(), 'scanner'),
+      getCountryCodes().join(),
+    ],
+    ([canDownload], childScope) => {
+      if (canDownload) {
         const timer = setTimeout(
           () => cacheModels(getCountryCodes()).catch(() => undefined),
           MODEL_CACHE_DELAY_MS,

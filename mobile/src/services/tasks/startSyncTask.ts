@@ -1,3 +1,4 @@
+import type { RequestPurpose } from '@stopfolio/core/api/requestPurposes';
 import type { TaskScope } from '@stopfolio/core/foundation/async/TaskScope';
 import { isPurposeAllowed } from '@stopfolio/core/settings/settings';
 import { reindexUnreadableRecords } from '@stopfolio/core/sync/syncBacklog';
@@ -6,7 +7,7 @@ import type { AppServices } from '../createServices';
 
 export function startSyncTask(
   scope: TaskScope,
-  { store, settings, account: { syncEngine }, adapters: { connectivity } }: AppServices,
+  { store, settings, account: { syncEngine, session }, adapters: { connectivity } }: AppServices,
 ): void {
   // After a failure the records stay counted in sync status, and the next start tries again.
   reindexUnreadableRecords(store).catch(() => undefined);
@@ -16,9 +17,12 @@ export function startSyncTask(
     () => [isAppInForeground()],
     ([isInForeground]) => syncEngine.setForeground(isInForeground),
   );
-  scope.watchValues(
-    [connectivity.subscribeToChanges, settings.subscribe],
-    () => [connectivity.isOnline() && isPurposeAllowed(settings.getState(), 'sync')],
-    ([canSync]) => canSync && syncEngine.syncNow(),
-  );
+  const runWhenAllowed = (purpose: RequestPurpose, sendRequests: () => Promise<void>): void =>
+    scope.watchValues(
+      [connectivity.subscribeToChanges, settings.subscribe],
+      () => [connectivity.isOnline() && isPurposeAllowed(settings.getState(), purpose)],
+      ([isAllowed]) => isAllowed && sendRequests(),
+    );
+  runWhenAllowed('sync', () => syncEngine.syncNow());
+  runWhenAllowed('signOut', () => session.endedSessions.revokeSessions());
 }

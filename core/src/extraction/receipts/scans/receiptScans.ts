@@ -15,7 +15,7 @@ export interface ReceiptScan {
   originalImage?: Attachment;
   layout?: PrintLayout | null;
   addedAtMs: number;
-  status: 'queued' | 'canceled' | 'failed' | 'recognized';
+  status: 'queued' | 'canceled' | 'failed' | 'noScanner' | 'recognized';
   /** Recognitions begun since it was queued. More than one means that the app was killed. */
   attemptCount: number;
   receipt: ParsedReceipt | null;

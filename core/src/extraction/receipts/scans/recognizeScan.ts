@@ -1,9 +1,10 @@
 import type { RecordStore } from '../../../storage/RecordStore';
 import { getToday } from '../../../foundation/time/calendarDates';
 import { findVisitedStop, sortStops } from '../../../trips/stopOrder';
-import type {
-  RecognitionRequest,
-  TextRecognizer,
+import {
+  MissingModelError,
+  type RecognitionRequest,
+  type TextRecognizer,
 } from '../../../foundation/adapters/TextRecognizer';
 import type { ReceiptReading } from './readReceipt';
 import { updateScan, type ReceiptScan } from './receiptScans';
@@ -16,16 +17,24 @@ export interface ScanJob extends Pick<RecognitionRequest, 'files' | 'signal' | '
 /** Keeps an image that crashes the engine from crashing the app at every start. */
 const MAX_ATTEMPT_COUNT = 3;
 
-/** Moves a queued scan to `recognized` or `failed`. An aborted job leaves it as it is. */
+/** Moves a queued scan to `recognized` or to a failure. An aborted job leaves it as it is. */
 export async function recognizeScan(scan: ReceiptScan, job: ScanJob): Promise<void> {
   const attemptCount = scan.attemptCount + 1;
   await updateScan(job.store, scan, { attemptCount });
-  const reading =
-    attemptCount > MAX_ATTEMPT_COUNT ? null : await readScan(scan, job).catch(() => null);
+  const result =
+    attemptCount > MAX_ATTEMPT_COUNT
+      ? describeFailure()
+      : await readScan(scan, job).then(
+          reading => ({ ...reading, status: 'recognized' as const }),
+          describeFailure,
+        );
   if (!job.signal.aborted) {
-    const patch = reading ?? { receipt: null };
-    await updateScan(job.store, scan, { ...patch, status: reading ? 'recognized' : 'failed' });
+    await updateScan(job.store, scan, result);
   }
+}
+
+function describeFailure(error?: unknown): Pick<ReceiptScan, 'receipt' | 'status'> {
+  return { receipt: null, status: error instanceof MissingModelError ? 'noScanner' : 'failed' };
 }
 
 async function readScan(
