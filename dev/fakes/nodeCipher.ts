@@ -8,7 +8,11 @@ import crypto from 'node:crypto';
 export const nodeCipher = createOpenSslCipher({
   randomBytes: crypto.randomBytes,
   createHash: crypto.createHash,
-  hkdfSync: crypto.hkdfSync,
+  // RFC 5869 for one block of output. Node's `hkdfSync` takes four times as long.
+  createKeyDeriver(key) {
+    const extractedKey = crypto.createHmac('sha256', '').update(key).digest();
+    return context => crypto.createHmac('sha256', extractedKey).update(`${context}\x01`).digest();
+  },
   scrypt: crypto.scrypt,
   createCipheriv: crypto.createCipheriv,
   createDecipheriv: crypto.createDecipheriv,
@@ -22,7 +26,8 @@ export const nodeCipher = createOpenSslCipher({
       hashLength: tagLength,
       outputType: 'binary',
     }).then(key => callback(null, key), callback),
-  parseBytes: (text, encoding) => Buffer.from(text, encoding),
+  concatenateBytes: chunks => Buffer.concat(chunks),
+  parseBase64: text => Buffer.from(text, 'base64'),
   formatBytes: (bytes, encoding) =>
     Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString(encoding),
 });

@@ -100,15 +100,11 @@ export async function pushForeignRecords(
   device: TestDevice,
   records: Omit<RecordEnvelope, 'changedAt'>[],
 ): Promise<void> {
-  const body = {
-    records: await encodeRecords(
-      device,
-      records.map(({ data, stamps, ...envelope }) => ({
-        envelope,
-        contentJson: JSON.stringify({ data, stamps }),
-      })),
-    ),
-  };
+  const outgoingRecords = records.map(({ data, stamps, ...envelope }) => ({
+    envelope,
+    contentJson: JSON.stringify({ data, stamps }),
+  }));
+  const body = `{"records":${await encodeRecords(device, outgoingRecords)}}`;
   await device.api.requestJson({ purpose: 'sync', method: 'POST', path: '/sync/push', body });
 }
 

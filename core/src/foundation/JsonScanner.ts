@@ -6,6 +6,9 @@ const [QUOTE, BACKSLASH, COMMA, OPEN_BRACKET, CLOSE_BRACKET, OPEN_BRACE, CLOSE_B
 /** That of `{}` in `{"records":[{}]}`. */
 const ITEM_DEPTH = 3;
 
+/** After this many plain bytes of a string, a native search finds its end faster than the loop. */
+const LONG_RUN_LENGTH = 40;
+
 export interface ByteRange {
   start: number;
   end: number;
@@ -33,12 +36,22 @@ export class JsonScanner {
   scanChunk(chunk: Uint8Array): void {
     let { depth, isInString, valueCount } = this;
     let index = Number(this.isEscaped);
+    let [quoteIndex, backslashIndex, runLength] = [-1, -1, 0];
     for (; index < chunk.length; index++) {
       const byte = chunk[index];
       if (byte === QUOTE) {
         isInString = !isInString;
+        runLength = 0;
       } else if (isInString) {
-        index += byte === BACKSLASH ? 1 : 0;
+        if (byte === BACKSLASH) {
+          index++;
+          runLength = 0;
+        } else if (++runLength > LONG_RUN_LENGTH) {
+          quoteIndex = quoteIndex > index ? quoteIndex : findByte(chunk, QUOTE, index);
+          backslashIndex =
+            backslashIndex > index ? backslashIndex : findByte(chunk, BACKSLASH, index);
+          index = Math.min(quoteIndex, backslashIndex) - 1;
+        }
       } else if (byte === COMMA) {
         valueCount++;
       } else if (byte === OPEN_BRACE || byte === OPEN_BRACKET) {
@@ -61,6 +74,11 @@ export class JsonScanner {
     this.valueCount = valueCount;
     this.byteCount += chunk.length;
   }
+}
+
+function findByte(chunk: Uint8Array, byte: number, startIndex: number): number {
+  const index = chunk.indexOf(byte, startIndex);
+  return index < 0 ? chunk.length : index;
 }
 
 export function countJsonValues(texts: string[]): number {

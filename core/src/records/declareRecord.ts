@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { collectDefaults, createDataParser } from './defaultValues';
 
 /**
  * Who receives a record in a trip file: every recipient, those given the packing list, those given
@@ -34,6 +35,10 @@ export interface RecordDeclaration<
   Input = unknown,
 > extends RecordTraits<Data> {
   schema: z.ZodType<Data, Input>;
+  /** Has every field, as undefined if it has no default. A released one never changes, because stored JSON omits it. */
+  defaults: Record<string, unknown>;
+  /** Like `schema.safeParse(data).data`, for stored JSON. */
+  parseData(data: unknown): Data | undefined;
 }
 
 type DataOf<Shape extends z.ZodRawShape> = z.output<z.ZodObject<Shape>>;
@@ -48,5 +53,11 @@ export function declareRecord<Shape extends z.ZodRawShape>(
   traits: RecordTraits<DataOf<Shape>>,
 ): RecordDeclaration<DataOf<Shape>, InputOf<Shape>> {
   const schema: z.ZodType = z.looseObject(shape);
-  return { ...traits, schema: schema as z.ZodType<DataOf<Shape>, InputOf<Shape>> };
+  const defaults = collectDefaults(shape);
+  return {
+    ...traits,
+    schema: schema as z.ZodType<DataOf<Shape>, InputOf<Shape>>,
+    defaults,
+    parseData: createDataParser<DataOf<Shape>>(shape, defaults),
+  };
 }

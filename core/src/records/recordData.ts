@@ -1,8 +1,21 @@
+import { isJsonEqual } from '../foundation/isJsonEqual';
 import { getDeclaration, isRecordType, type AnyRecord, type RecordEnvelope } from './recordTypes';
 
 /** Returns undefined when this release does not know `type` or `data` does not fit its schema. */
 export function parseRecordData(type: string, data: unknown): Record<string, unknown> | undefined {
-  return isRecordType(type) ? getDeclaration(type).schema.safeParse(data).data : undefined;
+  return isRecordType(type) ? getDeclaration(type).parseData(data) : undefined;
+}
+
+/** Stored and synced JSON has no defaults: they are most of a card, and ciphertext does not compress. */
+export function omitDefaults(type: string, data: Record<string, unknown>): Record<string, unknown> {
+  const defaults = isRecordType(type) ? getDeclaration(type).defaults : {};
+  return Object.fromEntries(
+    Object.entries(data).filter(([name, value]) => !isJsonEqual(value, defaults[name])),
+  );
+}
+
+export function restoreDefaults(type: string, data: unknown): Record<string, unknown> {
+  return { ...(isRecordType(type) ? getDeclaration(type).defaults : {}), ...(data as object) };
 }
 
 /** The trip that a record belongs to; for a trip, its own id. */

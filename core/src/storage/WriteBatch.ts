@@ -57,6 +57,7 @@ export class WriteBatch {
       revision: 0,
       changedAt: null,
     };
+    this.statements.push(...buildDereferenceStatements(stored));
     this.importRecord(record);
     return record;
   }

@@ -14,10 +14,11 @@ export async function listTripIdsNeedingRates(
     `SELECT id FROM records AS trip WHERE type = 'trip' AND deleted = 0 AND instr(data, ?) > 0
       AND EXISTS (SELECT 1 FROM records WHERE trip_id = trip.id AND deleted = 0
         AND type IN ('expense', 'settlementPayment')
-        AND (instr(data, ?) > 0 OR instr(data, CASE type WHEN 'expense' THEN ? ELSE ? END) = 0))`,
+        AND (instr(data, ?) = 0 OR instr(data, CASE type WHEN 'expense' THEN ? ELSE ? END) = 0))`,
     [
       serializeField<'trip'>('homeCurrency', homeCurrency),
-      serializeField<'expense'>('rateToHome', null),
+      // The start of any rate.
+      serializeField<'expense'>('rateToHome', '').slice(0, -1),
       serializeField<'expense'>('homeCurrency', homeCurrency),
       serializeField<'settlementPayment'>('currency', homeCurrency),
     ],
@@ -28,7 +29,7 @@ export async function listTripIdsNeedingRates(
 /** The result cannot occur inside a string value, where JSON escapes every quotation mark. */
 function serializeField<Type extends RecordType>(
   field: keyof RecordData<Type> & string,
-  value: string | null,
+  value: string,
 ): string {
   return `${JSON.stringify(field)}:${JSON.stringify(value)}`;
 }

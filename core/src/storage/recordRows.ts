@@ -1,5 +1,11 @@
 import type { SqlDatabase, SqlStatement } from '../foundation/adapters/SqlDatabase';
-import { getOwningTripId, listMediaIds } from '../records/recordData';
+import {
+  getOwningTripId,
+  listMediaIds,
+  omitDefaults,
+  parseRecordData,
+  restoreDefaults,
+} from '../records/recordData';
 import {
   getDeclaration,
   isRecordType,
@@ -41,7 +47,7 @@ export async function queryEnvelopes(
     ancestors: JSON.parse(row.ancestors),
     revision: row.revision,
     deleted: row.deleted === 1,
-    data: JSON.parse(row.data),
+    data: restoreDefaults(row.type, JSON.parse(row.data)),
     ...(row.stamps ? { stamps: JSON.parse(row.stamps) } : {}),
     changedAt: row.changed_at,
   }));
@@ -65,17 +71,19 @@ export async function queryRecords(
     `WHERE readable = 1 AND (${condition})`,
     parameters,
   )) as AnyRecord[];
-  return records.map(
-    record =>
-      ({ ...record, data: getDeclaration(record.type).schema.parse(record.data) }) as AnyRecord,
-  );
+  return records.flatMap(record => {
+    const data = parseRecordData(record.type, record.data);
+    return data ? ({ ...record, data } as AnyRecord) : [];
+  });
 }
 
 export interface StoreOptions {
   /** Asserts that no row has the record's key. */
   isNew?: boolean;
-  /** Files that the record refers to, in addition to those that its declaration lists. */
+  /** Replaces the files that the record refers to, in addition to those of its declaration. */
   mediaIds?: string[];
+  /** The record's `data` as JSON text, if the caller has it. */
+  dataJson?: string;
 }
 
 /** A reference lasts while its id occurs in the data, which keeps the files of a newer release. */
@@ -90,7 +98,7 @@ const DELETE_STALE_REFERENCES_SQL = `DELETE FROM media_references WHERE type = ?
 export function buildStoreStatements(
   record: RecordEnvelope,
   validData: Record<string, unknown> | undefined,
-  { isNew, mediaIds = [] }: StoreOptions = {},
+  { isNew, mediaIds, dataJson }: StoreOptions = {},
 ): SqlStatement[] {
   const { type, id } = record;
   const tripId = getOwningTripId(record);
@@ -98,6 +106,9 @@ export function buildStoreStatements(
     validData && !record.deleted && isRecordType(type)
       ? getDeclaration(type).listSearchTexts?.(validData)
       : undefined;
+  const deleteReferences = mediaIds
+    ? buildDeleteStatement('media_references', record)
+    : { sql: DELETE_STALE_REFERENCES_SQL, parameters: [type, id] };
   return [
     {
       sql: 'INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
@@ -113,16 +124,24 @@ export function buildStoreStatements(
         record.revision,
         JSON.stringify(record.ancestors),
         searchTexts?.filter(Boolean).map(normalizeSearchText).join(' ') ?? null,
-        JSON.stringify(record.data),
+        dataJson ?? JSON.stringify(omitDefaults(type, record.data)),
         record.stamps ? JSON.stringify(record.stamps) : null,
       ],
     },
-    ...(isNew ? [] : [{ sql: DELETE_STALE_REFERENCES_SQL, parameters: [type, id] }]),
-    ...[...new Set([...listMediaIds(type, validData), ...mediaIds])].map(mediaId => ({
+    ...(isNew ? [] : [deleteReferences]),
+    ...[...new Set([...listMediaIds(type, validData), ...(mediaIds ?? [])])].map(mediaId => ({
       sql: 'INSERT OR REPLACE INTO media_references VALUES (?, ?, ?, ?)',
       parameters: [type, id, mediaId, tripId],
     })),
   ];
+}
+
+/** Removes the references that this release can derive from `record`, and so leaves any others. */
+export function buildDereferenceStatements({ type, id, data }: RecordEnvelope): SqlStatement[] {
+  return listMediaIds(type, parseRecordData(type, data)).map(mediaId => ({
+    sql: 'DELETE FROM media_references WHERE type = ? AND id = ? AND media_id = ?',
+    parameters: [type, id, mediaId],
+  }));
 }
 
 export function buildPurgeStatements(key: RecordKey): SqlStatement[] {

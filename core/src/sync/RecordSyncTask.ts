@@ -1,7 +1,7 @@
 import { calculatePollDelayMs } from '../foundation/async/calculateRetryDelayMs';
 import { RetryingTask } from '../foundation/async/RetryingTask';
-import { MAX_PULL_WAIT_MS, type PullResponse } from './protocol';
-import { fetchPage } from './pullChanges';
+import { MAX_PULL_WAIT_MS } from './protocol';
+import { fetchPage, type DecodedPage } from './pullChanges';
 import { clearRejections } from './syncBacklog';
 import { runSyncTransaction, type SyncContext } from './SyncContext';
 import { LAST_SYNC_TIME_KEY, loadPosition, type SyncPosition } from './syncPosition';
@@ -15,7 +15,7 @@ export class RecordSyncTask {
   /** Set to have the next cycle start with `clearRejections`, which must not overlap a pull. */
   clearsRejections = false;
   private waitController = new AbortController();
-  private fetched: { position: SyncPosition; page: PullResponse } | null = null;
+  private fetched: { position: SyncPosition; page: DecodedPage } | null = null;
   private failedWaitCount = 0;
 
   constructor(

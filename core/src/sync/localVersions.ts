@@ -83,7 +83,8 @@ export async function storeServerRecords(
           markTripReturned(transaction, record.id);
         }
       }
-      transaction.storeRemoteRecord(record, { isNew: !local, mediaIds: record.mediaIds });
+      const { mediaIds = [], dataJson } = record;
+      transaction.storeRemoteRecord(record, { isNew: !local, mediaIds, dataJson });
     }
     if (record.isPlaintext && local?.outboxSequence == null) {
       transaction.addOutboxEntry(record);

@@ -61,7 +61,7 @@ export async function readOutboxBatch(
     .split('\n')
     .map((contentJson, index) => ({ envelope: envelopes[index]!, contentJson }));
   return {
-    recordsJson: JSON.stringify(await encodeRecords(context, records)),
+    recordsJson: await encodeRecords(context, records),
     sequences: JSON.parse(`[${row.sequences}]`),
   };
 }

@@ -3,7 +3,7 @@ import type { RecordKey } from '../records/recordTypes';
 import { updateDamagedKeys } from './damagedRecords';
 import { queryLocalVersions, storeServerRecords } from './localVersions';
 import { mergeConflicts } from './mergeConflicts';
-import { formatRecordKey, pullResponseSchema, type PullResponse } from './protocol';
+import { formatRecordKey, pullResponseSchema } from './protocol';
 import { runDuringRequest } from './runDuringRequest';
 import { buildSyncRequest, runSyncTransaction, type SyncContext } from './SyncContext';
 import {
@@ -13,9 +13,11 @@ import {
   savePosition,
   type SyncPosition,
 } from './syncPosition';
-import { decodeRecords } from './wireCodec';
+import { decodeRecords, type IncomingRecords } from './wireCodec';
 
-/** Each page is downloaded while the one before it is being stored. */
+export type DecodedPage = SyncPosition & { incoming: IncomingRecords };
+
+/** Each page is downloaded and decrypted while the one before it is being stored. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   let position = await loadPosition(context);
   let page = await fetchPage(context, position);
@@ -32,23 +34,23 @@ export async function fetchPage(
   context: SyncContext,
   { cursor, checkpoint }: SyncPosition,
   waitMs?: number,
-): Promise<PullResponse> {
+): Promise<DecodedPage> {
   const request = buildSyncRequest(context, {
     path: '/sync/pull',
     query: { since: cursor, checkpoint, waitMs },
   });
-  return pullResponseSchema.parse(await context.api.requestJson(request));
+  const { records, ...position } = pullResponseSchema.parse(await context.api.requestJson(request));
+  return { ...position, incoming: await decodeRecords(context, records) };
 }
 
 /** `position` is that from which the page was fetched. */
 export async function applyPage(
   context: SyncContext,
   position: SyncPosition,
-  { records: serverRecords, ...nextPosition }: PullResponse,
+  { incoming, ...nextPosition }: DecodedPage,
 ): Promise<SyncPosition> {
   const { database } = context.store;
   const { purgedThrough } = nextPosition;
-  const incoming = await decodeRecords(context, serverRecords);
   const { records } = incoming;
   await runSyncTransaction(context, async transaction => {
     const versions = await queryLocalVersions(database, records);

@@ -1,7 +1,6 @@
 import { ApiError } from '../api/ApiError';
 import { hasPendingRecords } from './outboxBatch';
-import type { PullResponse } from './protocol';
-import { applyPage, pullChanges } from './pullChanges';
+import { applyPage, pullChanges, type DecodedPage } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 import { restoreReturnedTrips } from './returnedTrips';
 import { runSyncTransaction, type SyncContext } from './SyncContext';
@@ -27,7 +26,7 @@ export async function syncRecords(context: SyncContext): Promise<void> {
 export async function syncFetchedPage(
   context: SyncContext,
   position: SyncPosition,
-  page: PullResponse,
+  page: DecodedPage,
 ): Promise<void> {
   await applyPage(context, position, page);
   if (page.hasMore || (await finishPull(context))) {

@@ -1,3 +1,4 @@
+import { restoreDefaults } from '../records/recordData';
 import type { RecordEnvelope } from '../records/recordTypes';
 import { optionalStampsSchema } from '../records/stamps';
 import {
@@ -24,6 +25,7 @@ export interface OutgoingRecord {
 export interface IncomingRecord extends RecordEnvelope {
   /** The files that the record's writer knew of. A newer release may know more than this one. */
   mediaIds?: string[];
+  dataJson?: string;
   /** The server holds it unencrypted, and needs it back as ciphertext. */
   isPlaintext?: boolean;
 }
@@ -34,10 +36,11 @@ export interface IncomingRecords {
   damagedKeys: string[];
 }
 
+/** Resolves to a JSON array of `PushedRecord`. */
 export async function encodeRecords(
   context: SyncContext,
   records: OutgoingRecord[],
-): Promise<PushedRecord[]> {
+): Promise<string> {
   const { cipher, key } = await loadEncryption(context);
   const items = records.map(({ envelope, contentJson }) => {
     if (envelope.type !== 'conflict') {
@@ -47,10 +50,14 @@ export async function encodeRecords(
     return { headers, context: formatContext(headers.at(-1)!), text: JSON.stringify(content) };
   });
   const ciphertexts = await cipher.encryptTexts(key, items);
-  return records.map(({ envelope }, index) => ({
-    ...envelope,
-    ...wrapLoser(items[index]!.headers, { data: BASE64_CIPHERTEXT_PREFIX + ciphertexts[index] }),
-  })) as PushedRecord[];
+  return JSON.stringify(
+    records.map(({ envelope }, index) => ({
+      ...envelope,
+      data: wrapLoser(items[index]!.headers, {
+        data: BASE64_CIPHERTEXT_PREFIX + ciphertexts[index],
+      }).data,
+    })),
+  );
 }
 
 export async function decodeRecords(
@@ -75,8 +82,14 @@ export async function decodeRecords(
     const { headers, isPlaintext } = items[index]!;
     const text = texts[index];
     if (text) {
-      const mediaIds = record.mediaIds?.filter(id => text.includes(id));
-      result.records.push(buildRecord(record, wrapLoser(headers, JSON.parse(text)), mediaIds));
+      const content = JSON.parse(text);
+      content.data = restoreDefaults(String((headers.at(-1) ?? record).type), content.data);
+      const incoming = buildRecord(record, wrapLoser(headers, content));
+      incoming.mediaIds = record.mediaIds?.filter(id => text.includes(id));
+      if (headers.length === 0 && Object.keys(content).length === 1) {
+        incoming.dataJson = text.slice(text.indexOf(':') + 1, -1);
+      }
+      result.records.push(incoming);
     } else if (isPlaintext && context.account.acceptsPlaintext()) {
       result.records.push({ ...buildRecord(record, record), isPlaintext });
     } else {
@@ -130,7 +143,7 @@ function wrapLoser(headers: Fields[], content: Fields): Fields {
   return headers.reduceRight((inner, header) => ({ data: { ...header, ...inner } }), content);
 }
 
-function buildRecord(record: ServerRecord, content: Fields, mediaIds?: string[]): IncomingRecord {
+function buildRecord(record: ServerRecord, content: Fields): IncomingRecord {
   const { type, id, updatedAt, versionId, ancestors, revision, deleted, changedAt } = record;
   return {
     type,
@@ -143,6 +156,5 @@ function buildRecord(record: ServerRecord, content: Fields, mediaIds?: string[])
     changedAt,
     data: content.data as Fields,
     stamps: content.stamps ? optionalStampsSchema.parse(content.stamps) : undefined,
-    mediaIds,
   };
 }

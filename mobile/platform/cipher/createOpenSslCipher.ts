@@ -5,10 +5,8 @@ import {
   type Cipher,
   type ScryptCost,
 } from '@stopfolio/core/foundation/adapters/Cipher';
-import { concatenateBytes } from '@stopfolio/core/foundation/concatenateBytes';
 
 const ALGORITHM = 'aes-256-gcm';
-const NO_SALT = new Uint8Array();
 
 type KeyCallback = (error: Error | null, key?: Uint8Array) => void;
 
@@ -21,8 +19,8 @@ interface Argon2Parameters {
   passes: number;
 }
 
-interface CipherStream {
-  update(bytes: Uint8Array): Uint8Array;
+interface CipherStream<Input = Uint8Array> {
+  update(data: Input): Uint8Array;
   /** Returns no bytes in GCM, and throws when the tag does not match. */
   final(): unknown;
 }
@@ -31,13 +29,8 @@ interface CipherStream {
 export interface OpenSslBinding {
   randomBytes(byteCount: number): Uint8Array;
   createHash(algorithm: string): { update(text: string): { digest(): Uint8Array } };
-  hkdfSync(
-    digest: string,
-    key: Uint8Array,
-    salt: Uint8Array,
-    info: string,
-    byteCount: number,
-  ): ArrayBuffer | Uint8Array;
+  /** HKDF-SHA-256 of `key` with no salt, as a function of its info. */
+  createKeyDeriver(key: Uint8Array): (context: string) => Uint8Array;
   argon2(algorithm: string, parameters: Argon2Parameters, callback: KeyCallback): void;
   scrypt(
     secret: string,
@@ -50,35 +43,32 @@ export interface OpenSslBinding {
     algorithm: typeof ALGORITHM,
     key: Uint8Array,
     nonce: Uint8Array,
-  ): CipherStream & { getAuthTag(): Uint8Array };
+  ): CipherStream<Uint8Array | string> & { getAuthTag(): Uint8Array };
   createDecipheriv(
     algorithm: typeof ALGORITHM,
     key: Uint8Array,
     nonce: Uint8Array,
   ): CipherStream & { setAuthTag(tag: Uint8Array): unknown };
-  parseBytes(text: string, encoding: 'utf8' | 'base64'): Uint8Array;
+  concatenateBytes(chunks: Uint8Array[]): Uint8Array;
+  parseBase64(text: string): Uint8Array;
   formatBytes(bytes: Uint8Array, encoding: 'utf8' | 'base64'): string;
 }
 
 export function createOpenSslCipher(binding: OpenSslBinding): Cipher {
-  const deriveKey = (key: Uint8Array, context: string): Uint8Array =>
-    new Uint8Array(binding.hkdfSync('sha256', key, NO_SALT, context, KEY_BYTE_COUNT));
-
-  function encryptBytes(key: Uint8Array, context: string, bytes: Uint8Array): Uint8Array {
-    const nonce = binding.randomBytes(NONCE_BYTE_COUNT);
-    const stream = binding.createCipheriv(ALGORITHM, deriveKey(key, context), nonce);
-    const ciphertext = stream.update(bytes);
+  function encryptData(key: Uint8Array, nonce: Uint8Array, data: Uint8Array | string): Uint8Array {
+    const stream = binding.createCipheriv(ALGORITHM, key, nonce);
+    const ciphertext = stream.update(data);
     stream.final();
-    return concatenateBytes([nonce, ciphertext, stream.getAuthTag()]);
+    return binding.concatenateBytes([nonce, ciphertext, stream.getAuthTag()]);
   }
 
-  function decryptBytes(key: Uint8Array, context: string, bytes: Uint8Array): Uint8Array | null {
+  function decryptBytes(key: Uint8Array, bytes: Uint8Array): Uint8Array | null {
     const tagOffset = bytes.length - TAG_BYTE_COUNT;
     if (tagOffset < NONCE_BYTE_COUNT) {
       return null;
     }
     const nonce = bytes.subarray(0, NONCE_BYTE_COUNT);
-    const stream = binding.createDecipheriv(ALGORITHM, deriveKey(key, context), nonce);
+    const stream = binding.createDecipheriv(ALGORITHM, key, nonce);
     stream.setAuthTag(bytes.subarray(tagOffset));
     const plaintext = stream.update(bytes.subarray(NONCE_BYTE_COUNT, tagOffset));
     try {
@@ -86,12 +76,12 @@ export function createOpenSslCipher(binding: OpenSslBinding): Cipher {
     } catch {
       return null;
     }
-    return new Uint8Array(plaintext.buffer, plaintext.byteOffset, plaintext.length);
+    return plaintext;
   }
 
   function parseBase64(text: string): Uint8Array {
     try {
-      return binding.parseBytes(text, 'base64');
+      return binding.parseBase64(text);
     } catch {
       return new Uint8Array();
     }
@@ -126,18 +116,32 @@ export function createOpenSslCipher(binding: OpenSslBinding): Cipher {
           callback,
         ),
       ),
-    deriveKey: async (key, context) => deriveKey(key, context),
-    encryptBytes: async (key, context, bytes) => encryptBytes(key, context, bytes),
-    decryptBytes: async (key, context, bytes) => decryptBytes(key, context, bytes),
-    encryptTexts: async (key, items) =>
-      items.map(({ context, text }) =>
-        binding.formatBytes(encryptBytes(key, context, binding.parseBytes(text, 'utf8')), 'base64'),
+    deriveKey: async (key, context) => new Uint8Array(binding.createKeyDeriver(key)(context)),
+    encryptBytes: async (key, context, bytes) =>
+      encryptData(
+        binding.createKeyDeriver(key)(context),
+        binding.randomBytes(NONCE_BYTE_COUNT),
+        bytes,
       ),
-    decryptTexts: async (key, items) =>
-      items.map(({ context, text }) => {
-        const bytes = decryptBytes(key, context, parseBase64(text));
+    async decryptBytes(key, context, bytes) {
+      const plaintext = decryptBytes(binding.createKeyDeriver(key)(context), bytes);
+      return plaintext && new Uint8Array(plaintext.buffer, plaintext.byteOffset, plaintext.length);
+    },
+    async encryptTexts(key, items) {
+      const deriveKey = binding.createKeyDeriver(key);
+      const nonces = binding.randomBytes(items.length * NONCE_BYTE_COUNT);
+      return items.map(({ context, text }, index) => {
+        const nonce = nonces.subarray(index * NONCE_BYTE_COUNT, (index + 1) * NONCE_BYTE_COUNT);
+        return binding.formatBytes(encryptData(deriveKey(context), nonce, text), 'base64');
+      });
+    },
+    async decryptTexts(key, items) {
+      const deriveKey = binding.createKeyDeriver(key);
+      return items.map(({ context, text }) => {
+        const bytes = decryptBytes(deriveKey(context), parseBase64(text));
         return bytes && binding.formatBytes(bytes, 'utf8');
-      }),
+      });
+    },
   };
 }
 
