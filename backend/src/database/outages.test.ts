@@ -3,7 +3,7 @@ import { createFakeProviders } from '@stopfolio/dev/providers/createFakeProvider
 import { DatabaseProxy } from '@stopfolio/dev/server/DatabaseProxy';
 import { DEV_CONFIG } from '@stopfolio/dev/server/devConfig';
 import { createAccountFixture, createRecordFixture } from '@stopfolio/dev/sync/apiFixtures';
-import { createTestDatabase } from '@stopfolio/dev/sync/createTestDatabase';
+import { createTestDatabase, runSql } from '@stopfolio/dev/sync/createTestDatabase';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { request } from 'node:http';
@@ -63,6 +63,22 @@ test('connections lost at BEGIN do not drain the pool', async () => {
   proxy.fault = null;
   await repeatInParallel(() => account.pushRecords([createRecordFixture()]));
   expect((await account.pullRecords()).records).toHaveLength(REQUEST_COUNT);
+});
+
+test("another process's changes are reported, also after the listening connection was lost", async () => {
+  const peer = await openPersistence(database.databaseUrl, database.mediaDirectory);
+  const waitForReport = () => new Promise(resolve => peer.changeChannel.addListener(resolve));
+  const reconnection = waitForReport();
+  await runSql(
+    database.databaseUrl,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND query LIKE 'LISTEN%'`,
+  );
+  expect(await reconnection).toBeNull();
+  const report = waitForReport();
+  await account.pushRecords([createRecordFixture()]);
+  expect(await report).toBe(account.accountId);
+  await peer.closeConnections();
 });
 
 test('a database that stops answering causes timeouts, then recovery', async () => {

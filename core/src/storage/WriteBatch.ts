@@ -5,6 +5,7 @@ import { parseRecordData } from '../records/recordData';
 import type { Conflict, RecordEnvelope, RecordKey } from '../records/recordTypes';
 import { getStamps } from '../records/stamps';
 import {
+  buildDereferenceStatements,
   buildPurgeStatements,
   buildStoreStatements,
   queryEnvelope,
