@@ -42,6 +42,7 @@ const untranspiledPackages = [
   '@shopify',
   '@notifee',
   '@kayahr',
+  '@formatjs',
   'lucide-react-native',
   'd3-',
   'internmap',

@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: '.',
+  projects: [
+    { name: 'chromium', testIgnore: ['phones/*', 'engines/*'] },
+    { name: 'phones', testDir: 'phones' },
+  ],
   outputDir: 'test-results',
   timeout: 240_000,
   expect: { timeout: 20_000 },

@@ -1,6 +1,7 @@
 import { changePassword } from '@stopfolio/core/account/accountActions';
 import { recoverAccount, signIn } from '@stopfolio/core/account/joinAccount';
 import { STORAGE_KEYS } from '@stopfolio/core/foundation/adapters/KeyValueStore';
+import { restoreDefaults } from '@stopfolio/core/records/recordData';
 import { hasCiphertextPrefix } from '@stopfolio/core/sync/ciphertext';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';

@@ -5,6 +5,7 @@ import { createPhoneAudioPlayer } from './audio/createPhoneAudioPlayer';
 import { createPhoneConnectivity } from './base/createPhoneConnectivity';
 import { createPhoneDatabase } from './base/createPhoneDatabase';
 import { createPhoneSecretStore } from './base/createPhoneSecretStore';
+import { phoneBinaryTransport } from './base/phoneBinaryTransport';
 import {
   createPhoneKeyValueStore,
   phoneClipboard,
@@ -41,6 +42,7 @@ export function createPhoneAdapters(): PlatformAdapters {
     clock: phoneClock,
     device,
     connectivity: createPhoneConnectivity(device.defaultServerOrigin),
+    binaryTransport: phoneBinaryTransport,
     clipboard: phoneClipboard,
     openSystemSettings: () => Linking.openSettings(),
 

@@ -1,5 +1,9 @@
 import axios, { type AxiosResponse, type GenericAbortSignal } from 'axios';
 import { strFromU8, strToU8 } from 'fflate';
+import {
+  ARRAY_BUFFER_TRANSPORT,
+  type BinaryTransport,
+} from '../foundation/adapters/BinaryTransport';
 import { ApiError } from './ApiError';
 import { PURPOSE_PATH_SEGMENTS, type RequestPurpose } from './requestPurposes';
 import { StallMonitor } from './StallMonitor';
@@ -43,6 +47,7 @@ export interface ApiClientOptions {
   getServerOrigin(): string | null;
   isPurposeAllowed(purpose: RequestPurpose): boolean;
   getSession?(): ApiSession;
+  binaryTransport?: BinaryTransport;
   recordActivity(activity: NetworkActivity): void;
 }
 
@@ -76,16 +81,16 @@ export class ApiClient {
   }
 
   async requestBytes(request: ApiRequest): Promise<Uint8Array> {
-    const { data, headers } = await this.sendWithRenewal<ArrayBuffer>(request, 'arraybuffer');
+    const { data, headers } = await this.sendWithRenewal<Uint8Array>(request, 'bytes');
     if (String(headers['content-type']).startsWith('text/html')) {
       throw new ApiError('unreachable', `${request.path} answered with a captive portal's page`);
     }
-    return new Uint8Array(data);
+    return data;
   }
 
-  private async sendWithRenewal<Data extends string | ArrayBuffer>(
+  private async sendWithRenewal<Data extends string | Uint8Array>(
     request: ApiRequest,
-    responseType: 'text' | 'arraybuffer',
+    responseType: 'text' | 'bytes',
   ): Promise<AxiosResponse<Data>> {
     const { accessToken, path } = request;
     if (accessToken) {
@@ -106,14 +111,16 @@ export class ApiClient {
     }
   }
 
-  private async sendRequest<Data extends string | ArrayBuffer>(
+  private async sendRequest<Data extends string | Uint8Array>(
     request: ApiRequest,
-    responseType: 'text' | 'arraybuffer',
+    responseType: 'text' | 'bytes',
     sessionHeaders?: Record<string, string>,
   ): Promise<AxiosResponse<Data>> {
     const { purpose, path, body } = request;
     const url = this.resolveUrl(request);
-    const data = body && serializeBody(body);
+    const { binaryTransport = ARRAY_BUFFER_TRANSPORT } = this.options;
+    const data =
+      typeof body === 'object' && !(body instanceof Uint8Array) ? JSON.stringify(body) : body;
     const sentByteCount = url.length + countBytes(data ?? '');
     const { signal, reportProgress, stopMonitoring } = this.stallMonitor.monitorRequest(request);
     let response: AxiosResponse<Data>;
@@ -121,7 +128,7 @@ export class ApiClient {
       response = await axios.request<Data>({
         url,
         method: request.method ?? 'GET',
-        data,
+        data: typeof data === 'object' ? binaryTransport.encodeBody(data) : data,
         headers: {
           ...sessionHeaders,
           ...(data && {
@@ -129,7 +136,7 @@ export class ApiClient {
               typeof data === 'string' ? 'application/json' : 'application/octet-stream',
           }),
         },
-        responseType,
+        responseType: responseType === 'text' ? responseType : binaryTransport.responseType,
         transformRequest: [],
         transformResponse: [],
         timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
@@ -139,6 +146,9 @@ export class ApiClient {
         maxRedirects: 0,
         validateStatus: null,
       });
+      if (responseType === 'bytes') {
+        response.data = (await binaryTransport.decodeResponse(response.data)) as Data;
+      }
     } catch (error) {
       this.options.recordActivity({ purpose, sentByteCount, receivedByteCount: 0 });
       throw new ApiError('unreachable', `${path} got no response: ${String(error)}`);
@@ -177,15 +187,7 @@ export class ApiClient {
   }
 }
 
-function serializeBody(body: object | string): string | ArrayBuffer {
-  if (body instanceof Uint8Array) {
-    // axios sends a view's whole backing buffer, so the bytes are copied to an exact one.
-    return new Uint8Array(body).buffer;
-  }
-  return typeof body === 'string' ? body : JSON.stringify(body);
-}
-
-function countBytes(data: string | ArrayBuffer): number {
+function countBytes(data: string | Uint8Array): number {
   return typeof data === 'string' ? strToU8(data).length : data.byteLength;
 }
 
@@ -197,6 +199,6 @@ function parseJson(text: string): unknown {
   }
 }
 
-function readErrorBody(data: string | ArrayBuffer): Record<string, unknown> {
-  return Object(parseJson(typeof data === 'string' ? data : strFromU8(new Uint8Array(data))));
+function readErrorBody(data: string | Uint8Array): Record<string, unknown> {
+  return Object(parseJson(typeof data === 'string' ? data : strFromU8(data)));
 }

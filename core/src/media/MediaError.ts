@@ -3,6 +3,7 @@ import { ValidationError } from '../foundation/validation/ValidationError';
 
 export type MediaErrorCode =
   | 'emptyFile'
+  | 'unloadedPhoto'
   | 'fileTooLarge'
   | 'tooManyPixels'
   | 'unsupportedFormat'

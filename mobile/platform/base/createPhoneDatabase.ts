@@ -1,5 +1,10 @@
-import type { SqlDatabase, SqlValue } from '@stopfolio/core/foundation/adapters/SqlDatabase';
+import type {
+  SqlDatabase,
+  SqlStatement,
+  SqlValue,
+} from '@stopfolio/core/foundation/adapters/SqlDatabase';
 import SQLite from 'react-native-sqlite-storage';
+import { joinInserts } from './joinInserts';
 
 /** On iOS, `Library` is part of the user's own backup; the default location is not. */
 const DATABASE_LOCATION = { name: 'stopfolio.db', location: 'Library' } as const;
@@ -9,10 +14,18 @@ type Callbacks<Result> = [
   onFailure: (reason: { message: string } | string) => void,
 ];
 
-/** The library's published types omit `sqlBatch` and misstate the callback of `executeSql`. */
+/** The library's published types misstate these callbacks. */
 interface Connection {
   executeSql(sql: string, parameters: SqlValue[], ...callbacks: Callbacks<SQLite.ResultSet>): void;
-  sqlBatch(statements: [string, SqlValue[]][], ...callbacks: Callbacks<void>): void;
+  transaction(
+    addStatements: (transaction: OpenTransaction) => void,
+    onFailure: Callbacks<void>[1],
+    onSuccess: () => void,
+  ): void;
+}
+
+interface OpenTransaction {
+  executeSql(sql: string, parameters: SqlValue[], ...callbacks: Callbacks<void>): void;
 }
 
 /** The library's own promise mode resolves `openDatabase` even when opening fails. */
@@ -23,6 +36,29 @@ function callLibrary<Result = void>(
     callDriver(resolve, reason =>
       reject(new Error(typeof reason === 'string' ? reason : reason.message)),
     ),
+  );
+}
+
+/**
+ * Sends each statement only after the previous one has succeeded. The driver's batch goes on after
+ * an error, and since a full disk ends the transaction, it would commit the rest one by one.
+ */
+function executeInTurn(connection: Connection, statements: SqlStatement[]): Promise<void> {
+  // The driver's own error would be that of its needless ROLLBACK.
+  let statementError: { message: string } | string | undefined;
+  function executeNext(transaction: OpenTransaction, index = 0): void {
+    const statement = statements[index];
+    if (statement) {
+      transaction.executeSql(
+        statement.sql,
+        statement.parameters ?? [],
+        () => executeNext(transaction, index + 1),
+        error => void (statementError = error),
+      );
+    }
+  }
+  return callLibrary((onSuccess, onFailure) =>
+    connection.transaction(executeNext, error => onFailure(statementError ?? error), onSuccess),
   );
 }
 
@@ -49,12 +85,7 @@ export function createPhoneDatabase(): SqlDatabase {
     },
     async executeBatch(statements) {
       const openConnection = await getConnection();
-      await callLibrary((...callbacks) =>
-        openConnection.sqlBatch(
-          statements.map(({ sql, parameters = [] }) => [sql, parameters]),
-          ...callbacks,
-        ),
-      );
+      await executeInTurn(openConnection, joinInserts(statements));
     },
     deleteDatabase() {
       connection = undefined;

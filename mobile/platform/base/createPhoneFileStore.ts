@@ -1,6 +1,7 @@
 import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import RNFS from 'react-native-fs';
+import NativeChecksum from '../specs/NativeChecksum';
 
 const PARTIAL_SUFFIX = '.partial';
 
@@ -15,6 +16,7 @@ export function createPhoneFileStore(
 
   return {
     hasFile,
+    calculateCrc32: bytes => NativeChecksum.calculateCrc32(fromByteArray(bytes)),
     async writeFile(fileId, bytes) {
       const path = getPath(fileId);
       await RNFS.mkdir(getDirectory(), { NSURLIsExcludedFromBackupKey: !isBackedUp });

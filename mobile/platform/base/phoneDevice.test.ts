@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
+import { SqliteModule } from '@stopfolio/dev/phone-boot/modules/SqliteModule';
+import { loadSqlite } from '@stopfolio/dev/testing/InMemoryDatabase';
 import { createTripFixture } from '../../../dev/testing/storeFixtures';
 import { openRecordStore } from '@stopfolio/core/storage/RecordStore';
-import { installSqliteModule } from '../../../dev/testing/installSqliteModule';
 import { NativeModules } from 'react-native';
 import RNFS from 'react-native-fs';
 import * as Keychain from 'react-native-keychain';
@@ -49,11 +50,13 @@ jest.mock('react-native-fs', () => {
 
 test('the database migrates, commits, rolls a failed batch back and is deleted', async () => {
   jest.spyOn(console, 'log').mockImplementation();
-  await installSqliteModule();
+  NativeModules.SQLite = new SqliteModule(await loadSqlite(), 'android');
   const database = createPhoneDatabase();
-  NativeModules.SQLite.open.mockImplementationOnce((_options, _onSuccess, onFailure) =>
-    setTimeout(() => onFailure('cannot open')),
-  );
+  jest
+    .spyOn(NativeModules.SQLite, 'open')
+    .mockImplementationOnce((_options, _onSuccess, onFailure) =>
+      setTimeout(() => onFailure('cannot open')),
+    );
   await expect(openRecordStore(database, phoneClock)).rejects.toThrow(Error);
 
   const store = await openRecordStore(database, phoneClock);
@@ -65,6 +68,24 @@ test('the database migrates, commits, rolls a failed batch back and is deleted',
     ]),
   ).rejects.toThrow('no such table');
   expect(await store.listRecords('trip')).toEqual([trip]);
+
+  // The large record fills the disk, which ends the transaction. The small ones after it would fit.
+  NativeModules.SQLite.limitGrowth(2);
+  await expect(
+    store.runTransaction(transaction =>
+      ['x'.repeat(90_000), '', ''].forEach(notes =>
+        transaction.createRecord('card', { tripId: trip.id, type: 'other', title: 'Card', notes }),
+      ),
+    ),
+  ).rejects.toThrow('disk is full');
+  expect(await store.listRecords('card')).toEqual([]);
+
+  const keys = Array.from({ length: 600 }, (_, index) => String(index));
+  NativeModules.SQLite.limitGrowth(1000);
+  await store.runTransaction(transaction =>
+    keys.forEach(key => transaction.setLocalValue(key, key)),
+  );
+  expect(await store.listLocalValues('')).toEqual(new Map(keys.map(key => [key, key])));
 
   await database.deleteDatabase();
   expect(await (await openRecordStore(database, phoneClock)).listRecords('trip')).toEqual([]);

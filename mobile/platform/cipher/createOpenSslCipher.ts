@@ -19,8 +19,9 @@ interface Argon2Parameters {
   passes: number;
 }
 
-interface CipherStream<Input = Uint8Array> {
-  update(data: Input): Uint8Array;
+interface CipherStream {
+  update(data: Uint8Array): Uint8Array;
+  update(text: string, encoding: 'utf8'): Uint8Array;
   /** Returns no bytes in GCM, and throws when the tag does not match. */
   final(): unknown;
 }
@@ -43,7 +44,7 @@ export interface OpenSslBinding {
     algorithm: typeof ALGORITHM,
     key: Uint8Array,
     nonce: Uint8Array,
-  ): CipherStream<Uint8Array | string> & { getAuthTag(): Uint8Array };
+  ): CipherStream & { getAuthTag(): Uint8Array };
   createDecipheriv(
     algorithm: typeof ALGORITHM,
     key: Uint8Array,
@@ -57,7 +58,7 @@ export interface OpenSslBinding {
 export function createOpenSslCipher(binding: OpenSslBinding): Cipher {
   function encryptData(key: Uint8Array, nonce: Uint8Array, data: Uint8Array | string): Uint8Array {
     const stream = binding.createCipheriv(ALGORITHM, key, nonce);
-    const ciphertext = stream.update(data);
+    const ciphertext = typeof data === 'string' ? stream.update(data, 'utf8') : stream.update(data);
     stream.final();
     return binding.concatenateBytes([nonce, ciphertext, stream.getAuthTag()]);
   }

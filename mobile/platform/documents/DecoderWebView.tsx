@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { fromByteArray } from 'react-native-quick-base64';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';

@@ -1,5 +1,5 @@
 import type { SnapshotRequest } from '@stopfolio/core/maps/mapSnapshots';
-import { toByteArray } from 'base64-js';
+import { toByteArray } from 'react-native-quick-base64';
 import { useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import type MapView from 'react-native-maps';

@@ -10,10 +10,15 @@ import { convertFileUrlToPath, createTemporaryPath, openTemporaryFile } from './
 /** Native code reports a share as a URL of this scheme, with `uri` or `text` parameters. */
 const SHARE_SCHEME = 'share';
 
+const urls = createEventBuffer<string | null | undefined>();
+
+/** Call it at each mount of the app: on Android, Back ends the activity but not the runtime. */
+export function reportLaunchUrl(): void {
+  void Linking.getInitialURL().then(urls.emitEvent);
+}
+
 /** Reports the files that other apps open in this one or share to it, at cold and at warm start. */
 export function observeOpenedFiles(): PlatformAdapters['subscribeToIncomingFiles'] {
-  const urls = createEventBuffer<string | null | undefined>();
-  void Linking.getInitialURL().then(urls.emitEvent);
   Linking.addEventListener('url', ({ url }) => urls.emitEvent(url));
   return ({ onFiles, onError }) =>
     urls.setListener(url => {

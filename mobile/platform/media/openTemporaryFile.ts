@@ -1,5 +1,5 @@
 import type { IncomingFile } from '@stopfolio/core/foundation/adapters/IncomingFile';
-import { toByteArray } from 'base64-js';
+import { toByteArray } from 'react-native-quick-base64';
 import RNFS from 'react-native-fs';
 import { v4 as createUuid } from 'uuid';
 import { deletePath } from '../base/createPhoneFileStore';

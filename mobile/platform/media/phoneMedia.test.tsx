@@ -1,3 +1,4 @@
+import { consumeFile } from '@stopfolio/core/media/importAttachment';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import DocumentScanner from 'react-native-document-scanner-plugin';
@@ -7,7 +8,7 @@ import {
   useCameraPermission,
   VisionCamera,
 } from 'react-native-vision-camera';
-import { observeOpenedFiles } from './observeOpenedFiles';
+import { observeOpenedFiles, reportLaunchUrl } from './observeOpenedFiles';
 import { createPhoneImageCapturer, LazyPdfViewer } from './phoneMedia';
 
 const mockFiles = new Map();
@@ -23,6 +24,7 @@ jest.mock('react-native-fs', () => {
     stat: async path => ({ size: mockFiles.get(path).length }),
     read: async (path, length, offset) =>
       Buffer.from(mockFiles.get(path)).toString('base64', offset, offset + length),
+    readDir: async () => [...mockFiles.keys()].map(path => ({ path, name: path.split('/').pop() })),
     exists: async path => mockFiles.has(path),
     unlink: async path => mockFiles.delete(path),
   };
@@ -59,6 +61,27 @@ describe('the photo library', () => {
     expect(file).toMatchObject({ name: 'IMG_1.jpg', byteCount: 6 });
     expect(await consumeText(file)).toBe('pixels');
     expect(mockFiles.size).toBe(0);
+  });
+
+  test('on iOS, names a photo that could not be loaded and gives the others', async () => {
+    mockFiles.set('/tmp/b.jpg', 'pixels');
+    launchImageLibrary.mockResolvedValueOnce({
+      assets: [{ uri: 'file:///tmp/a.jpg' }, { uri: 'file:///tmp/b.jpg' }],
+    });
+    const [unloaded, loaded] = await pickImages({ allowsMultiple: true });
+    expect(unloaded.name).toBe('Photo 1');
+    await expect(consumeFile(unloaded)).rejects.toMatchObject({ code: 'unloadedPhoto' });
+    expect(await consumeText(loaded)).toBe('pixels');
+  });
+
+  test('on Android, deletes the copy that the library does not report', async () => {
+    const paths = ['/cache/rn_image_picker_lib_temp_1.jpg', '/cache/incoming-1'];
+    [...paths, '/cache/rn_image_picker_lib_temp_2.jpg'].forEach(path =>
+      mockFiles.set(path, 'pixels'),
+    );
+    launchImageLibrary.mockResolvedValueOnce({ assets: [{ uri: `file://${paths[0]}` }] });
+    await pickImages({ allowsMultiple: true });
+    expect([...mockFiles.keys()]).toEqual(paths);
   });
 
   test('gives nothing when cancelled', async () => {
@@ -153,6 +176,7 @@ describe('the system’s file open', () => {
       encodeURI('file:///app/Documents/Inbox/Hội An.pdf'),
     );
     const subscribeToIncomingFiles = observeOpenedFiles();
+    reportLaunchUrl();
     const listener = createListener();
     await act(async () => {});
     await act(async () => subscribeToIncomingFiles(listener)());

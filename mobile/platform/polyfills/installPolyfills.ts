@@ -5,5 +5,6 @@ import '@formatjs/intl-locale/polyfill';
 import '@formatjs/intl-pluralrules/polyfill-force';
 import '@formatjs/intl-pluralrules/locale-data/en';
 import './installOffsetFormat';
-import '@formatjs/intl-datetimeformat/locale-data/en';
-import '@formatjs/intl-datetimeformat/add-all-tz';
+import '@formatjs/intl-datetimeformat/locale-data/en.js';
+import '@formatjs/intl-datetimeformat/add-all-tz.js';
+import './installGregorianCalendar';

@@ -3,7 +3,7 @@ import {
   type FileSharer,
   type ShareOutcome,
 } from '@stopfolio/core/foundation/adapters/FileSharer';
-import { fromByteArray } from 'base64-js';
+import { fromByteArray } from 'react-native-quick-base64';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import Share, { type ShareOptions } from 'react-native-share';

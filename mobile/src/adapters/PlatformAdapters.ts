@@ -1,6 +1,7 @@
 import type { AppCache } from '@stopfolio/core/foundation/adapters/AppCache';
 import type { AudioPlayer } from '@stopfolio/core/foundation/adapters/AudioPlayer';
 import type { Billing, Entitlement } from '@stopfolio/core/foundation/adapters/Billing';
+import type { BinaryTransport } from '@stopfolio/core/foundation/adapters/BinaryTransport';
 import type { CipherLoader } from '@stopfolio/core/foundation/adapters/Cipher';
 import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
 import type { Connectivity } from '@stopfolio/core/foundation/adapters/Connectivity';
@@ -47,6 +48,8 @@ export interface PlatformAdapters {
   clock: Clock;
   device: DeviceProfile;
   connectivity: Connectivity;
+  /** Absent in a browser, where an `ArrayBuffer` is the fast form. */
+  binaryTransport?: BinaryTransport;
   clipboard: TextClipboard;
   /** Opens the app's permissions. Null in a browser, where a page cannot. */
   openSystemSettings: (() => Promise<void>) | null;

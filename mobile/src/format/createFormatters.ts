@@ -26,9 +26,22 @@ export interface Formatters {
 export function createFormatters(locale: string): Formatters {
   const dateFormats: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
+  // Hermes ignores the locale's hour cycle under `timeStyle`.
+  const hourCycle = /-hc-(h12|h23)/.exec(locale)?.[1];
+  const styles: Record<DateStyle, Intl.DateTimeFormatOptions> = hourCycle
+    ? {
+        ...DATE_STYLES,
+        time: {
+          hour: hourCycle === 'h12' ? 'numeric' : '2-digit',
+          minute: '2-digit',
+          hourCycle: hourCycle as 'h12' | 'h23',
+        },
+      }
+    : DATE_STYLES;
+
   function formatDate(localDateTime: string, style: DateStyle = 'medium'): string {
     dateFormats[style] ??= new Intl.DateTimeFormat(locale, {
-      ...DATE_STYLES[style],
+      ...styles[style],
       calendar: 'gregory',
       timeZone: 'UTC',
     });

@@ -33,6 +33,7 @@ export async function createServices(adapters: PlatformAdapters): Promise<AppSer
   const apiClient = new ApiClient({
     getServerOrigin: () => settings.getState().serverOrigin ?? adapters.device.defaultServerOrigin,
     isPurposeAllowed: purpose => isPurposeAllowed(settings.getState(), purpose),
+    binaryTransport: adapters.binaryTransport,
     getSession: () => account.session,
     recordActivity: activity => networkLog.recordActivity(activity),
   });

@@ -72,7 +72,7 @@ export function createTripFile(
     name: buildFileName(title, TRIP_FILE_EXTENSION),
     mimeType: TRIP_FILE_MIME_TYPE,
     async writeContent(appendBytes) {
-      const writer = new ZipWriter(appendBytes);
+      const writer = new ZipWriter(appendBytes, mediaFiles);
       let unpackedByteCount = 0;
       const addEntry: ZipWriter['addEntry'] = (name, bytes, encoding) => {
         unpackedByteCount += bytes.length;

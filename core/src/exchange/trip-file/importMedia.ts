@@ -1,7 +1,7 @@
-import CRC32 from 'crc-32';
 import { v4 as createUuid } from 'uuid';
 import type { FileStore } from '../../foundation/adapters/FileStore';
 import { LIMITS } from '../../foundation/limits';
+import { calculateCrc32 } from '../../foundation/zip/calculateCrc32';
 import { detectFormat, isImageFormat } from '../../media/fileFormats';
 import { MediaError } from '../../media/MediaError';
 import { validateImage, validatePdf } from '../../media/validateMedia';
@@ -37,8 +37,11 @@ export async function importMedia(
   const entries = [...mediaEntries].filter(([mediaId]) => referencedIds.has(mediaId));
   for (const [index, [mediaId, entry]] of entries.entries()) {
     const storedBytes = await mediaFiles.readFile(mediaId);
-    if (storedBytes?.length !== entry.size || CRC32.buf(storedBytes) >>> 0 !== entry.checksum) {
-      const bytes = await readZipEntry(file, entry).catch(ignoreDamage);
+    if (
+      storedBytes?.length !== entry.size ||
+      (await calculateCrc32(storedBytes, mediaFiles)) !== entry.checksum
+    ) {
+      const bytes = await readZipEntry(file, entry, mediaFiles).catch(ignoreDamage);
       if (bytes && isValidMedia(bytes, originalIds.has(mediaId))) {
         const fileId = storedBytes ? createUuid() : mediaId;
         mediaImport.writtenIds.push(fileId);

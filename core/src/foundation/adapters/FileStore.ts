@@ -1,5 +1,10 @@
+export interface ChecksumProvider {
+  /** Native code, for an engine without a JIT. */
+  calculateCrc32?(bytes: Uint8Array): Promise<number>;
+}
+
 /** Immutable files addressed by UUID. No path is ever stored: iOS moves the app's directory. */
-export interface FileStore {
+export interface FileStore extends ChecksumProvider {
   /** Atomic: a reader sees the whole file or none. */
   writeFile(fileId: string, bytes: Uint8Array): Promise<void>;
   /** Resolves to null when the file is absent. */

@@ -1,6 +1,7 @@
-import CRC32 from 'crc-32';
 import { Inflate, strFromU8 } from 'fflate';
+import type { ChecksumProvider } from '../adapters/FileStore';
 import type { IncomingFile } from '../adapters/IncomingFile';
+import { calculateCrc32 } from './calculateCrc32';
 import { assertWellFormed, ZipError } from './ZipError';
 import {
   DEFLATE_METHOD,
@@ -62,7 +63,11 @@ export async function listZipEntries(file: ZipSource): Promise<ZipEntry[]> {
 }
 
 /** Holds `entry.size` bytes in memory, so the caller must check that size first. */
-export async function readZipEntry(file: ZipSource, entry: ZipEntry): Promise<Uint8Array> {
+export async function readZipEntry(
+  file: ZipSource,
+  entry: ZipEntry,
+  platform?: ChecksumProvider,
+): Promise<Uint8Array> {
   const { name, method, size, compressedSize, headerOffset } = entry;
   assertWellFormed(
     method === STORED_METHOD || method === DEFLATE_METHOD,
@@ -82,7 +87,7 @@ export async function readZipEntry(file: ZipSource, entry: ZipEntry): Promise<Ui
   );
   const content = method === DEFLATE_METHOD ? inflateEntry(data, entry) : data;
   assertWellFormed(
-    content.length === size && CRC32.buf(content) >>> 0 === entry.checksum,
+    content.length === size && (await calculateCrc32(content, platform)) === entry.checksum,
     `entry (${name}) does not match its checksum`,
   );
   return content;

@@ -1,4 +1,5 @@
 export const media = {
+  pickedPhoto: 'Photo {{number}}',
   field: {
     camera: 'Camera',
     scan: 'Scan',
@@ -122,6 +123,8 @@ export const media = {
   moreFileErrors_one: '{{count}} more file wasn’t added.',
   moreFileErrors_other: '{{count}} more files weren’t added.',
   errors: {
+    unloadedPhoto:
+      'Your phone couldn’t load this photo. If it’s stored in the cloud, try again online.',
     emptyFile: 'This file is empty.',
     fileTooLarge: 'This file is too large. The limit is {{megabyteLimit}} MB.',
     tooManyPixels: 'This picture is too large. The limit is {{megapixelLimit}} megapixels.',

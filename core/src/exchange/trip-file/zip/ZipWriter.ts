@@ -1,6 +1,7 @@
-import CRC32 from 'crc-32';
 import { deflateSync, Zip, type ZipInputFile } from 'fflate';
 import type { AppendBytes } from '../../../foundation/adapters/FileSharer';
+import type { ChecksumProvider } from '../../../foundation/adapters/FileStore';
+import { calculateCrc32 } from '../../../foundation/zip/calculateCrc32';
 import { DEFLATE_METHOD, STORED_METHOD } from '../../../foundation/zip/zipRecords';
 
 /** The format's first day. The manifest has the time of the export. */
@@ -19,7 +20,10 @@ export class ZipWriter {
   private buffer = new Uint8Array(BUFFER_BYTE_COUNT);
   private bufferOffset = 0;
 
-  constructor(private readonly appendBytes: AppendBytes) {}
+  constructor(
+    private readonly appendBytes: AppendBytes,
+    private readonly platform?: ChecksumProvider,
+  ) {}
 
   async addEntry(
     name: string,
@@ -32,7 +36,7 @@ export class ZipWriter {
       filename: name,
       mtime: ENTRY_TIME,
       size: content.length,
-      crc: CRC32.buf(content) >>> 0,
+      crc: await calculateCrc32(content, this.platform),
       compression: isDeflated ? DEFLATE_METHOD : STORED_METHOD,
     };
     const data = isDeflated ? deflateSync(content, { level: 3 }) : content;

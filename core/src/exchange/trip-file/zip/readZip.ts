@@ -9,8 +9,10 @@ export function listZipEntries(file: zip.ZipSource): Promise<ZipEntry[]> {
   return zip.listZipEntries(file).catch(throwTripFileError);
 }
 
-export function readZipEntry(file: zip.ZipSource, entry: ZipEntry): Promise<Uint8Array> {
-  return zip.readZipEntry(file, entry).catch(throwTripFileError);
+export function readZipEntry(
+  ...parameters: Parameters<typeof zip.readZipEntry>
+): Promise<Uint8Array> {
+  return zip.readZipEntry(...parameters).catch(throwTripFileError);
 }
 
 function throwTripFileError(error: unknown): never {

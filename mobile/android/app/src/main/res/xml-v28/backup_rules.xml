@@ -2,5 +2,7 @@
 <full-backup-content>
     <include domain="database" path="stopfolio.db" requireFlags="clientSideEncryption" />
     <include domain="database" path="stopfolio.db" requireFlags="deviceToDeviceTransfer" />
+    <include domain="database" path="stopfolio.db-wal" requireFlags="clientSideEncryption" />
+    <include domain="database" path="stopfolio.db-wal" requireFlags="deviceToDeviceTransfer" />
     <include domain="file" path="media" requireFlags="deviceToDeviceTransfer" />
 </full-backup-content>
