@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import compat from 'eslint-plugin-compat';
 import i18next from 'eslint-plugin-i18next';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
@@ -86,6 +87,13 @@ export default typescript.config(
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   { files: ['{mobile,frontend,dev}/**/*.{ts,tsx}'], ...reactHooks.configs['recommended-latest'] },
+  // The supported browsers are the `browserslist` of frontend/package.json.
+  {
+    files: ['frontend/src/**'],
+    ignores: TEST_FILES,
+    ...compat.configs['flat/recommended'],
+    settings: { lintAllEsApis: true },
+  },
   { files: ['mobile/src/**/*.tsx'], ignores: TEST_FILES, ...i18next.configs['flat/recommended'] },
   {
     files: APP_FILES,
@@ -106,6 +114,8 @@ export default typescript.config(
           property,
           message: NETWORK_MESSAGE,
         })),
+        { property: 'createWritable', message: 'Safari 18 lacks it. Use writePrivateFile.' },
+        { property: 'getTextContent', message: 'It fails in Safari. Use readTextItems.' },
         { property: 'toSorted', message: 'Hermes has no Array.prototype.toSorted.' },
       ],
     },

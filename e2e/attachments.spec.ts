@@ -1,3 +1,4 @@
+import { unzipSync } from 'fflate';
 import {
   createBlankImage,
   createJapanesePdf,
@@ -12,7 +13,7 @@ import { createTripFixture } from '../dev/testing/storeFixtures';
 import { toBuffer } from 'bwip-js';
 import { readFileSync } from 'node:fs';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
-import { fillField, getVisibleText, pressButton } from './support/actions';
+import { downloadFile, fillField, getVisibleText, pressButton } from './support/actions';
 import { pickFiles, readStoredMedia, transferFiles } from './support/files';
 import { expect, test } from './support/fixtures';
 
@@ -192,4 +193,32 @@ test('a PDF dropped outside a form asks where it goes, and is kept until it is s
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
   await expect(page.getByText('waiting to be added')).toHaveCount(0);
+});
+
+test('without the APIs that Safari lacks, a PDF is stored, opened and exported exactly', async ({
+  openDevice,
+}) => {
+  let tripPath;
+  const { page, context } = await openDevice({
+    seedStorage: async store => (tripPath = `/trips/${(await createTripFixture(store)).id}`),
+  });
+  await context.addInitScript(() => {
+    delete FileSystemFileHandle.prototype.createWritable;
+    delete ReadableStream.prototype[Symbol.asyncIterator];
+    Object.defineProperty(navigator, 'language', { value: 'C' });
+  });
+  const pdf = await createPdf([{ text: 'Coach 14' }]);
+  await page.goto(`${tripPath}/cards`);
+  await pressButton(page, 'Add card');
+  await fillField(page, 'Title', 'Night train');
+  await pickFiles(page, 'PDF', { 'ticket.pdf': pdf });
+  await pressButton(page, 'Open ticket.pdf');
+  await expect(page.getByRole('group', { name: 'Page 1' })).toHaveText('Coach 14');
+  await page.keyboard.press('Escape');
+  await pressButton(page, 'Save');
+  await expect(page.getByRole('tablist')).toBeVisible();
+  await page.goto(`${tripPath}/share`);
+  const [tripFile] = Object.values(await downloadFile(page, 'Download trip file'));
+  expect(Object.values(unzipSync(new Uint8Array(tripFile)))).toContainEqual(new Uint8Array(pdf));
+  expect(tripFile.length).toBeLessThan(pdf.length + 5000);
 });

@@ -1,9 +1,11 @@
+import { createCredentials } from '@stopfolio/dev/sync/apiFixtures';
 import { cpSync, readdirSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 import { WEB_DIRECTORY } from '../dev/browser/seedBrowserStorage';
 import { spawnDevServer } from '../dev/server/spawnDevServer';
 import { createTripFixture } from '../dev/testing/storeFixtures';
-import { getVisibleText } from './support/actions';
+import { fillCredentials, saveRecoveryCode } from './support/account';
+import { getVisibleText, pressButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('"Ready offline" waits for the app itself, whose failed download is repeated', async ({
@@ -60,4 +62,18 @@ test('the app opens after a first start that was interrupted while it created it
   ).toPass();
   await page.goto('/');
   await expect(getVisibleText(page, 'No trips yet')).toBeVisible();
+});
+
+test('a trip that the browser may delete says so until sync is on', async ({ openDevice }) => {
+  const { page } = await openDevice({
+    hasEvictableStorage: true,
+    seedStorage: async store => void (await createTripFixture(store)),
+  });
+  await expect(getVisibleText(page, 'This browser may delete it')).toBeVisible({ timeout: 60_000 });
+  await expect(getVisibleText(page, 'Install Stopfolio from the address bar')).toBeVisible();
+  await pressButton(page, 'Turn on sync');
+  await fillCredentials(page, createCredentials());
+  await pressButton(page, 'Create account');
+  await saveRecoveryCode(page);
+  await expect(getVisibleText(page, 'Ready offline')).toBeVisible();
 });

@@ -3,7 +3,8 @@ import { defineConfig } from '@playwright/test';
 export default defineConfig({
   testDir: '.',
   projects: [
-    { name: 'chromium', testIgnore: ['phones/*', 'engines/*'] },
+    { name: 'chromium', testIgnore: ['phones/*', 'firefox/*'] },
+    { name: 'firefox', testDir: 'firefox' },
     { name: 'phones', testDir: 'phones' },
   ],
   outputDir: 'test-results',

@@ -22,6 +22,8 @@ export interface DeviceOptions extends BrowserContextOptions {
   settings?: Partial<Settings>;
   seedStorage?: SeedFunction;
   browserArguments?: string[];
+  /** Leaves storage as a new profile has it. By default it is persistent, as in an installed app. */
+  hasEvictableStorage?: boolean;
 }
 
 /** One Chromium profile that runs the production build. Its storage survives `restartBrowser`. */
@@ -111,6 +113,7 @@ export class BrowserDevice {
       settings,
       seedStorage,
       browserArguments = [],
+      hasEvictableStorage,
       ...contextOptions
     } = this.options;
     const { executablePath, args = [] } = getLaunchOptions();
@@ -142,5 +145,12 @@ export class BrowserDevice {
       );
     }
     this.page = this.context.pages()[0] ?? (await this.context.newPage());
+    if (!hasEvictableStorage) {
+      const session = await this.context.browser()!.newBrowserCDPSession();
+      await session.send('Browser.setPermission', {
+        permission: { name: 'persistent-storage' },
+        setting: 'granted',
+      });
+    }
   }
 }

@@ -21,6 +21,7 @@ export interface ViewNode {
 /** Stands in for Fabric. It keeps the committed views, and gives each a fixed size. */
 export class ViewTree {
   private rootViews: ViewNode[] = [];
+  private eventPriority = 0;
   private handleEvent?: (instanceHandle: unknown, type: string, payload: object) => void;
 
   createUiManager({ globals }: NativeHost): object {
@@ -55,7 +56,7 @@ export class ViewTree {
       registerEventHandler: (handleEvent: ViewTree['handleEvent']) =>
         (this.handleEvent = handleEvent),
       unstable_DiscreteEventPriority: DISCRETE_EVENT_PRIORITY,
-      unstable_getCurrentEventPriority: () => 0,
+      unstable_getCurrentEventPriority: () => this.eventPriority,
     });
   }
 
@@ -95,7 +96,9 @@ export class ViewTree {
   }
 
   dispatchEvent({ family }: ViewNode, type: string, payload: object): void {
+    this.eventPriority = DISCRETE_EVENT_PRIORITY;
     this.handleEvent?.(family.instanceHandle, type, { target: family.tag, ...payload });
+    this.eventPriority = 0;
   }
 
   private reportLayouts(): void {

@@ -9,6 +9,7 @@ export function handleBackOnFirstEntry(): void {
   if (!('navigation' in window)) {
     return;
   }
+  // eslint-disable-next-line compat/compat -- Its absence is handled.
   const getEntryIndex = (): number => navigation.currentEntry?.index ?? 0;
   let firstEntryIndex = getEntryIndex();
   let isReturning = false;

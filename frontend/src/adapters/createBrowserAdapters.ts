@@ -9,6 +9,7 @@ import {
 } from './base/browserDevice';
 import { createBrowserAppCache } from './base/createBrowserAppCache';
 import { createBrowserFileStore } from './base/createBrowserFileStore';
+import { detectBrowser } from './base/detectBrowser';
 import { deleteDirectory, TEMPORARY_DIRECTORY_NAME } from './base/privateFileSystem';
 import { createBrowserBilling } from './billing/createBrowserBilling';
 import { browserDisplayController } from './display/browserDisplayController';
@@ -38,6 +39,8 @@ export function createBrowserAdapters(): PlatformAdapters {
     loadCipher: async () => (await import('./cipher/browserCipher')).browserCipher,
     appCache: createBrowserAppCache(),
     requestPersistentStorage: () => navigator.storage.persist(),
+    findEvictingBrowser: async () =>
+      (await navigator.storage.persisted()) ? null : detectBrowser(),
     deleteTemporaryFiles: () => deleteDirectory(TEMPORARY_DIRECTORY_NAME),
 
     clock: browserClock,

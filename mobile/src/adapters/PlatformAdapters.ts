@@ -29,6 +29,8 @@ import type { ImageCapturer } from './ImageCapturer';
 import type { MapRenderer } from './MapRenderer';
 import type { PdfViewerProps } from './PdfViewer';
 
+export type BrowserKind = 'chromium' | 'firefox' | 'safari' | 'mobileSafari';
+
 /** Everything that differs between a phone and a browser. An entry point passes it to `App`. */
 export interface PlatformAdapters {
   database: SqlDatabase;
@@ -40,8 +42,10 @@ export interface PlatformAdapters {
   secretStore: SecretStore;
   loadCipher: CipherLoader;
   appCache: AppCache;
-  /** Asks the system never to evict the app's data, and resolves to whether it agreed. */
+  /** Asks the system never to evict the app's data. Firefox settles it only when the user answers. */
   requestPersistentStorage(): Promise<boolean>;
+  /** Resolves to the browser's kind while it may evict the app's data. Absent on phones. */
+  findEvictingBrowser?(): Promise<BrowserKind | null>;
   /** Removes what pickers, scanners and exports left in the app's temporary directories. */
   deleteTemporaryFiles(): Promise<void>;
 

@@ -4,6 +4,7 @@ import type { DeviceProfile } from '@stopfolio/core/foundation/adapters/DevicePr
 import type { KeyValueStore } from '@stopfolio/core/foundation/adapters/KeyValueStore';
 import type { SqlDatabase } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 import { wrap } from 'comlink';
+import { parseBrowserLocale } from './parseBrowserLocale';
 
 export const browserKeyValueStore: KeyValueStore = {
   getItem: async key => localStorage.getItem(key),
@@ -32,11 +33,10 @@ export function createBrowserDatabase(): SqlDatabase {
 }
 
 export function readBrowserProfile(): DeviceProfile {
-  // Chromium on Linux can append a modifier, as in `en-US@posix`, which Intl rejects.
-  const locale = navigator.language.replace(/@.*/, '');
+  const locale = parseBrowserLocale(navigator.language);
   return {
-    locale,
-    countryCode: new Intl.Locale(locale).maximize().region ?? null,
+    locale: locale.toString(),
+    countryCode: locale.maximize().region ?? null,
     defaultServerOrigin: location.origin,
     canChangeServer: false,
   };

@@ -1,10 +1,17 @@
 import type { FileStore } from '@stopfolio/core/foundation/adapters/FileStore';
-import { deleteDirectory, ignoreNotFound, openDirectory } from './privateFileSystem';
+import {
+  deleteDirectory,
+  ignoreNotFound,
+  openDirectory,
+  TEMPORARY_DIRECTORY_NAME,
+  type MovableFileHandle,
+} from './privateFileSystem';
+import { writePrivateFile } from './writePrivateFile';
 
 export function createBrowserFileStore(directoryName: string): FileStore {
   const objectUrls = new Map<string, string>();
 
-  /** A writable stream commits on close. Until then the entry is empty, which counts as absent. */
+  /** An empty file is what an earlier release left of an interrupted write, and counts as absent. */
   async function findFile(fileId: string): Promise<File | null> {
     const directory = await openDirectory(directoryName);
     const file = await directory
@@ -21,12 +28,14 @@ export function createBrowserFileStore(directoryName: string): FileStore {
 
   return {
     async writeFile(fileId, bytes) {
-      const handle = await (
-        await openDirectory(directoryName)
-      ).getFileHandle(fileId, { create: true });
-      const stream = await handle.createWritable();
-      await stream.write(bytes as Uint8Array<ArrayBuffer>);
-      await stream.close();
+      const handle = await writePrivateFile(
+        TEMPORARY_DIRECTORY_NAME,
+        crypto.randomUUID(),
+        appendBytes => appendBytes(bytes),
+      );
+      const directory = await openDirectory(directoryName);
+      await directory.removeEntry(fileId).catch(ignoreNotFound);
+      await (handle as MovableFileHandle).move(directory, fileId);
       revokeObjectUrl(fileId);
     },
     async readFile(fileId) {

@@ -5,7 +5,7 @@ import initSqlite, {
 } from '@sqlite.org/sqlite-wasm';
 import type { SqlDatabase, SqlStatement } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 import { expose } from 'comlink';
-import { openDirectory } from './privateFileSystem';
+import { openDirectory, type WorkerFileHandle } from './privateFileSystem';
 
 const DIRECTORY_NAME = 'database';
 const FILE_NAME = '/stopfolio.db';
@@ -13,10 +13,6 @@ const FILE_NAME = '/stopfolio.db';
 const POOL_CAPACITY = 3;
 const RELEASE_TIMEOUT_MS = 10_000;
 const RELEASE_POLL_INTERVAL_MS = 20;
-
-type WorkerFileHandle = FileSystemFileHandle & {
-  createSyncAccessHandle(): Promise<{ close(): void }>;
-};
 
 /**
  * A closed tab's worker can hold its file handles a little longer than its lock. The library removes

@@ -20,5 +20,6 @@ export const browserDisplayController: DisplayController = {
 
 /** Resolves to null in a browser without wake locks, or one that refuses to save the battery. */
 async function requestWakeLock(): Promise<WakeLockSentinel | null> {
+  // eslint-disable-next-line compat/compat -- The screen then dims as usual.
   return 'wakeLock' in navigator ? navigator.wakeLock.request('screen').catch(() => null) : null;
 }

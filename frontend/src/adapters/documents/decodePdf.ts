@@ -4,12 +4,10 @@ import type { Point } from '@stopfolio/core/foundation/geometry';
 import { LIMITS } from '@stopfolio/core/foundation/limits';
 import { Util, type PageViewport, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { getPdfDefect, openPdfDocument } from '../media/pdf/openPdf';
+import { readTextItems, type TextItem } from '../media/pdf/readTextItems';
 import type { BarcodeReader } from './readBarcodes';
 import { encodeCanvas, fitPageViewport, runWithRenderedPage } from './renderPdf';
 import { readCanvasPixels } from './runWithCanvas';
-
-type TextContent = Awaited<ReturnType<PDFPageProxy['getTextContent']>>;
-type TextItem = Extract<TextContent['items'][number], { str: string }>;
 
 /** About 200 dpi on A4, which resolves the densest rail tickets. */
 const PAGE_LONG_SIDE_PX = 2400;
@@ -75,16 +73,6 @@ async function decodePage(page: PDFPageProxy, readBarcodes: BarcodeReader): Prom
     image: needsImage ? encodeCanvas(context) : null,
     barcodes: await readBarcodes(readCanvasPixels(context)),
   }));
-}
-
-/** `getTextContent` iterates a stream asynchronously, which Safari does not support. */
-async function readTextItems(page: PDFPageProxy): Promise<TextItem[]> {
-  const reader = (page.streamTextContent() as ReadableStream<TextContent>).getReader();
-  const items: TextContent['items'] = [];
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-    items.push(...chunk.value.items);
-  }
-  return items.filter((item): item is TextItem => 'str' in item && item.str.trim() !== '');
 }
 
 function createTextBox(item: TextItem, viewport: PageViewport): TextBox {

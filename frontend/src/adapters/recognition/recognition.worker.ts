@@ -27,7 +27,7 @@ function createSession({
   });
 }
 
-/** The thread count is fixed per worker, so each worker takes one of the two roles. */
+/** The thread count is fixed per worker, so only a single-threaded one can take both roles. */
 const workerApi = {
   /** Resolves to a function that takes the readers' ports, so that all the models load at once. */
   async loadDetector(options: SessionOptions) {

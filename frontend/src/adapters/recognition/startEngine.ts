@@ -1,12 +1,14 @@
 import type { DownloadPolicy } from '@stopfolio/core/foundation/adapters/TextRecognizer';
 import { createEndpoint, proxy, transfer, wrap, type Remote } from 'comlink';
 import dictionary from 'virtual:recognition/dictionary?raw';
+import { detectBrowser } from '../base/detectBrowser';
 import { cacheEngineAssets, findEngineAsset, readEngineAsset } from './engineAssets';
 import type { RecognizedPage } from './PageRecognizer';
 import type { LineBox, ReadingControls } from './readInParallel';
 import type { RecognitionWorkerApi } from './recognition.worker';
 import { readScriptLines } from './scripts/readScriptLines';
 import type { Language, ScriptModel } from './scripts/scriptModels';
+import { selectCoreCount } from './selectCoreCount';
 
 export interface Engine {
   recognizePage(bytes: Uint8Array, controls: ReadingControls): Promise<RecognizedPage>;
@@ -19,9 +21,6 @@ export interface Engine {
   stopEngine(): void;
 }
 
-/** Each reader holds its own copy of the model. */
-const MAX_PARALLELISM = 4;
-
 export async function startEngine(policy: DownloadPolicy | undefined): Promise<Engine> {
   await cacheEngineAssets([], policy);
   const [runtime, detectionModel, readingModel] = await Promise.all([
@@ -31,7 +30,7 @@ export async function startEngine(policy: DownloadPolicy | undefined): Promise<E
   ]);
   // Detection is one large inference, so it gets threads. Lines are many small ones, which threads
   // barely speed up, so they are spread over single-threaded workers.
-  const coreCount = Math.min(MAX_PARALLELISM, navigator.hardwareConcurrency);
+  const coreCount = selectCoreCount(detectBrowser(), navigator.hardwareConcurrency);
   const workers: Worker[] = [];
   const startWorker = (): Remote<RecognitionWorkerApi> => {
     const worker = new Worker(new URL('./recognition.worker.ts', import.meta.url), {
@@ -42,7 +41,8 @@ export async function startEngine(policy: DownloadPolicy | undefined): Promise<E
   };
   const stopEngine = (): void => workers.forEach(worker => worker.terminate());
   const pageWorker = startWorker();
-  const readerWorkers = Array.from({ length: coreCount }, startWorker);
+  const readerWorkers =
+    coreCount > 1 ? Array.from({ length: coreCount }, startWorker) : [pageWorker];
 
   /** A call to a worker whose script failed would never settle. */
   function watchWorkers<Result>(task: Promise<Result>): Promise<Result> {

@@ -1,10 +1,8 @@
 import { confirmAccountExists } from '@stopfolio/core/account/accountActions';
-import { useQuery } from '@tanstack/react-query';
 import Eraser from 'lucide-react-native/icons/eraser';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
 import { useQuestion } from '../../components/Question';
@@ -12,17 +10,14 @@ import { useServices } from '../../services/useServices';
 import { EraseWarnings } from '../account/EraseWarnings';
 import { useAccountClients, useAccountState } from '../account/useAccount';
 import { ExportAllDataRow } from '../sharing/ExportAllDataRow';
+import { EvictionNotice } from '../trips/EvictionNotice';
 
 export function DeviceDataSection(): ReactNode {
   const { t } = useTranslation('privacy');
-  const { adapters, eraseDevice } = useServices();
+  const { eraseDevice } = useServices();
   const clients = useAccountClients();
   const { status } = useAccountState();
   const { questionSheet, askQuestion } = useQuestion();
-  const { data: isStoragePersistent } = useQuery({
-    queryKey: ['persistentStorage'],
-    queryFn: () => adapters.requestPersistentStorage(),
-  });
 
   async function confirmErase(): Promise<void> {
     const isConfirmed = await confirmAccountExists(clients);
@@ -40,7 +35,7 @@ export function DeviceDataSection(): ReactNode {
 
   return (
     <Section title={t('device.title')} note={t('device.note')}>
-      {isStoragePersistent === false && <Notice tone="warning" message={t('device.evictable')} />}
+      <EvictionNotice />
       <Panel isList>
         <ExportAllDataRow />
         <ListRow

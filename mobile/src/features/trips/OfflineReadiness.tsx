@@ -1,4 +1,5 @@
 import { readOfflineReadiness } from '@stopfolio/core/sync/offlineReadiness';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -9,6 +10,7 @@ import { useStoreQuery } from '../../hooks/useStoreQuery';
 import { useServices } from '../../services/useServices';
 import { useMissingMapCount } from '../maps/useMissingMapCount';
 import { SYNC_DEPENDENCIES, useAccountState } from '../account/useAccount';
+import { useEvictingBrowser } from './useEvictingBrowser';
 
 export interface OfflineReadinessProps {
   tripId: string;
@@ -26,13 +28,14 @@ export function OfflineReadiness({ tripId }: OfflineReadinessProps): ReactNode {
     () => syncEngine.getActivity().failure,
   );
   const { status } = useAccountState();
+  const evictingBrowser = useEvictingBrowser();
   const missingMapCount = useMissingMapCount(tripId);
   const readiness = useStoreQuery({
     ...SYNC_DEPENDENCIES,
     key: ['offlineReadiness'],
     read: store => readOfflineReadiness({ store, fileStore: mediaFiles }),
   })?.[tripId];
-  if (!readiness || missingMapCount === undefined) {
+  if (!readiness || missingMapCount === undefined || evictingBrowser === undefined) {
     return null;
   }
   const { fileCount, storedFileCount, isPullIncomplete } = readiness;
@@ -50,6 +53,9 @@ export function OfflineReadiness({ tripId }: OfflineReadinessProps): ReactNode {
   }
   if (!isAppCached) {
     return <StatusBadge tone="warning" icon={CloudDownload} label={t('readiness.app')} />;
+  }
+  if (evictingBrowser) {
+    return <StatusBadge tone="warning" icon={CircleAlert} label={t('readiness.evictable')} />;
   }
   if (missingMapCount > 0) {
     return (

@@ -50,7 +50,18 @@ export const account = {
   unreadable_one: '{{count}} item comes from a newer Stopfolio. Update the app to see it.',
   unreadable_other:
     '{{count, number}} items come from a newer Stopfolio. Update the app to see them.',
+  eviction: {
+    chromium:
+      'This browser may delete your trips when space runs low. Install Stopfolio from the address bar, or turn on sync.',
+    firefox:
+      'Firefox may delete your trips when space runs low. Allow persistent storage when it asks, or turn on sync.',
+    safari:
+      'Safari deletes your trips after 7 days without a visit. Turn on sync, or choose File → Add to Dock and import a trip file there.',
+    mobileSafari:
+      'Safari deletes your trips after 7 days without a visit. Turn on sync, or choose Share → Add to Home Screen and import a trip file there.',
+  },
   readiness: {
+    evictable: 'This browser may delete it',
     ready: 'Ready offline',
     files: '{{storedFileCount}} of {{fileCount}} files offline',
     pulling: 'Not fully synced',

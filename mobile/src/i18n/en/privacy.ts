@@ -78,8 +78,6 @@ export const privacy = {
   device: {
     title: 'This device',
     note: 'Your data is protected by this device’s own encryption and screen lock.',
-    evictable:
-      'This browser may clear Stopfolio’s data when space runs low. Install the app from the address bar, turn on sync, or export a copy.',
   },
   erase: {
     title: 'Erase this device',

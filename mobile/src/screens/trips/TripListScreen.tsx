@@ -19,6 +19,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { VirtualList } from '../../components/VirtualList';
 import { AddBookingButton } from '../../features/bookings/AddBookingButton';
+import { EvictionNotice } from '../../features/trips/EvictionNotice';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useCurrentTime';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -118,6 +119,7 @@ function TripGrid({ trips, today }: { trips: Trip[]; today: string }): ReactNode
       }
       ListFooterComponent={
         <>
+          <EvictionNotice />
           <AddBookingButton />
           <ImportTripButton />
         </>

@@ -2,6 +2,7 @@ import { shadows } from '@stopfolio/mobile/src/theme/tokens';
 import { RenderingCancelledException, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { readTextItems } from './readTextItems';
 
 /** Safari's limit. */
 const MAX_CANVAS_PIXEL_COUNT = 16_000_000;
@@ -42,10 +43,10 @@ export function PdfPage({ page, width, height, isNearViewport, onError }: PdfPag
     });
     canvas.style.cssText = 'display: block; width: 100%; height: 100%';
     const renderTask = page.render({ canvas, viewport });
-    Promise.all([page.getTextContent(), renderTask.promise]).then(
-      ([{ items }]) => {
+    Promise.all([readTextItems(page), renderTask.promise]).then(
+      ([items]) => {
         // Screen readers read a canvas's fallback content.
-        canvas.textContent = items.map(item => ('str' in item ? item.str : '')).join(' ');
+        canvas.textContent = items.map(item => item.str).join(' ');
         container.replaceChildren(canvas);
         setRenderedWidth(width);
       },
