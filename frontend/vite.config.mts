@@ -4,6 +4,7 @@ import { CONTENT_SECURITY_POLICY } from '../core/src/api/webSecurityHeaders.ts';
 import { createOfflineAppPlugins } from './vite/offlineApp.mts';
 import { createReactNativeWebPlugins } from './vite/reactNativeWeb.mts';
 import { createRecognitionModelsPlugin } from './vite/recognitionModels.mts';
+import { createStartupChunkPlugin } from './vite/startupChunk.mts';
 
 /** Repeats the server's policy in the page, so that it holds behind a proxy that drops headers. */
 const contentSecurityPolicyPlugin: Plugin = {
@@ -21,6 +22,7 @@ export default defineConfig({
     createReactNativeWebPlugins(),
     react(),
     createRecognitionModelsPlugin(),
+    createStartupChunkPlugin(),
     contentSecurityPolicyPlugin,
     createOfflineAppPlugins(),
   ],
@@ -31,5 +33,6 @@ export default defineConfig({
     chunkSizeWarningLimit: 2000,
     rolldownOptions: { checks: { bundlerTimings: false } },
   },
+  worker: { rolldownOptions: { checks: { bundlerTimings: false } } },
   logLevel: 'warn',
 });

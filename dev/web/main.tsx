@@ -1,11 +1,11 @@
 import { COMPLETE_APP_CACHE } from '@stopfolio/core/foundation/adapters/AppCache';
 import { createBrowserAdapters } from '@stopfolio/frontend/src/adapters/createBrowserAdapters';
-import { renderApp } from '@stopfolio/frontend/src/renderApp';
 import { addDevAdapters } from '../panel/addDevAdapters';
 import { DevPanel } from '../panel/DevPanel';
 
 // The development server has no service worker to wait for.
-void renderApp(
-  () => addDevAdapters({ ...createBrowserAdapters(), appCache: COMPLETE_APP_CACHE }),
-  <DevPanel />,
-);
+void startApp(async () => ({
+  createAdapters: database =>
+    addDevAdapters({ ...createBrowserAdapters(database), appCache: COMPLETE_APP_CACHE }),
+  overlay: <DevPanel />,
+}));

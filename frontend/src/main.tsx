@@ -1,6 +1,5 @@
-import { createBrowserAdapters } from './adapters/createBrowserAdapters';
-import { registerServiceWorker } from './registerServiceWorker';
-import { renderApp } from './renderApp';
+import { startApp } from './startApp';
 
-void renderApp(createBrowserAdapters);
-registerServiceWorker();
+void startApp(async () => ({
+  createAdapters: (await import('./adapters/createBrowserAdapters')).createBrowserAdapters,
+})).then(async () => (await import('./registerServiceWorker')).registerServiceWorker());

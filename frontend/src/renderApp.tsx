@@ -1,3 +1,4 @@
+import type { SqlDatabase } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 import type { PlatformAdapters } from '@stopfolio/mobile/src/adapters/PlatformAdapters';
 import { App } from '@stopfolio/mobile/src/App';
 import {
@@ -12,45 +13,53 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
-import { acquireTabLock } from './acquireTabLock';
 import { handleBackOnFirstEntry } from './handleBackOnFirstEntry';
 import { handleLayerKeys } from './handleLayerKeys';
-import './page.css';
 import { orderListCells } from './orderListCells';
 
-export async function renderApp(
-  createAdapters: () => PlatformAdapters,
-  overlay?: ReactNode,
-): Promise<void> {
-  document.addEventListener('keydown', orderListCells, { capture: true });
-  const root = createRoot(document.getElementById('root')!);
-  const showMessage = (props: BlockingMessageProps): void =>
-    root.render(
-      <ThemeProvider>
-        <BlockingMessage {...props} />
-      </ThemeProvider>,
-    );
-  if (!window.isSecureContext) {
-    return showMessage({
-      icon: Lock,
-      title: i18n.t('insecureAddress.title'),
-      message: i18n.t('insecureAddress.message'),
-    });
-  }
-  void ROOT_ROUTES.TripList.component.preloadModule();
-  void ROOT_ROUTES.TripDetail.component.preloadModule();
-  await acquireTabLock(requestHandover =>
-    showMessage({
-      icon: AppWindow,
-      title: i18n.t('otherTab.title'),
-      message: i18n.t('otherTab.message'),
-      action: { label: i18n.t('otherTab.action'), onPress: requestHandover },
-    }),
+/** Leaves the first screen's render uncontended. */
+const PRELOAD_DELAY_MS = 300;
+
+export interface AppOptions {
+  createAdapters: (database: SqlDatabase) => PlatformAdapters;
+  overlay?: ReactNode;
+}
+
+const root = createRoot(document.getElementById('root')!);
+
+function showMessage(props: BlockingMessageProps): void {
+  root.render(
+    <ThemeProvider>
+      <BlockingMessage {...props} />
+    </ThemeProvider>,
   );
+}
+
+export function showInsecureAddress(): void {
+  showMessage({
+    icon: Lock,
+    title: i18n.t('insecureAddress.title'),
+    message: i18n.t('insecureAddress.message'),
+  });
+}
+
+export function showOtherTab(requestHandover: () => void): void {
+  showMessage({
+    icon: AppWindow,
+    title: i18n.t('otherTab.title'),
+    message: i18n.t('otherTab.message'),
+    action: { label: i18n.t('otherTab.action'), onPress: requestHandover },
+  });
+}
+
+export function renderApp(database: SqlDatabase, { createAdapters, overlay }: AppOptions): void {
+  void ROOT_ROUTES.TripList.component.preloadModule();
+  setTimeout(ROOT_ROUTES.TripDetail.component.preloadModule, PRELOAD_DELAY_MS);
+  document.addEventListener('keydown', orderListCells, { capture: true });
   handleLayerKeys();
   handleBackOnFirstEntry();
   root.render(
-    <App adapters={createAdapters()}>
+    <App adapters={createAdapters(database)}>
       <PageTheme />
       {overlay}
     </App>,

@@ -1,10 +1,10 @@
+import type { SqlDatabase } from '@stopfolio/core/foundation/adapters/SqlDatabase';
 import type { PlatformAdapters } from '@stopfolio/mobile/src/adapters/PlatformAdapters';
 import { createBrowserAudioPlayer } from './audio/createBrowserAudioPlayer';
 import {
   browserClock,
   browserConnectivity,
   browserKeyValueStore,
-  createBrowserDatabase,
   readBrowserProfile,
 } from './base/browserDevice';
 import { createBrowserAppCache } from './base/createBrowserAppCache';
@@ -29,9 +29,9 @@ import { browserFileSharer } from './sharing/browserFileSharer';
 import { BrowserHtmlPreview } from './sharing/BrowserHtmlPreview';
 import { browserPdfWriter } from './sharing/browserPdfWriter';
 
-export function createBrowserAdapters(): PlatformAdapters {
+export function createBrowserAdapters(database: SqlDatabase): PlatformAdapters {
   return {
-    database: createBrowserDatabase(),
+    database,
     mediaFiles: createBrowserFileStore('media'),
     snapshotFiles: createBrowserFileStore('snapshots'),
     keyValueStore: browserKeyValueStore,

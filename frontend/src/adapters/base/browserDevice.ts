@@ -2,8 +2,6 @@ import type { Clock } from '@stopfolio/core/foundation/adapters/Clock';
 import type { Connectivity } from '@stopfolio/core/foundation/adapters/Connectivity';
 import type { DeviceProfile } from '@stopfolio/core/foundation/adapters/DeviceProfile';
 import type { KeyValueStore } from '@stopfolio/core/foundation/adapters/KeyValueStore';
-import type { SqlDatabase } from '@stopfolio/core/foundation/adapters/SqlDatabase';
-import { wrap } from 'comlink';
 import { parseBrowserLocale } from './parseBrowserLocale';
 
 export const browserKeyValueStore: KeyValueStore = {
@@ -26,11 +24,6 @@ export const browserClock: Clock = {
   getTimeMs: () => Date.now(),
   getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
 };
-
-export function createBrowserDatabase(): SqlDatabase {
-  const worker = new Worker(new URL('./database.worker.ts', import.meta.url), { type: 'module' });
-  return wrap<SqlDatabase>(worker) as SqlDatabase;
-}
 
 export function readBrowserProfile(): DeviceProfile {
   const locale = parseBrowserLocale(navigator.language);

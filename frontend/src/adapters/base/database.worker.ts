@@ -90,6 +90,11 @@ function executeStatements(database: Database, statements: SqlStatement[]): void
   }
 }
 
+// The first call repeats a failed attempt, and reports it.
+getConnection()
+  .then(database => database.selectValue('SELECT count(*) FROM sqlite_master'))
+  .catch(() => undefined);
+
 expose({
   async queryRows<Row>(sql: string, parameters: (string | number)[] = []) {
     return (await getConnection()).selectObjects(

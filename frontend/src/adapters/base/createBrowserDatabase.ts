@@ -1,0 +1,20 @@
+import type { SqlDatabase } from '@stopfolio/core/foundation/adapters/SqlDatabase';
+import { wrap } from 'comlink';
+
+export function createBrowserDatabase(): SqlDatabase {
+  const worker = new Worker(new URL('./database.worker.ts', import.meta.url), { type: 'module' });
+  const remote = wrap<SqlDatabase>(worker) as SqlDatabase;
+  // A call to a worker whose script failed would never settle.
+  const workerStart = new Promise((resolve, reject) => {
+    worker.onerror = event => reject(new Error(`the database worker failed: ${event.message}`));
+    worker.addEventListener('message', resolve, { once: true });
+  });
+  const watchCall = <Result>(call: Promise<Result>): Promise<Result> =>
+    Promise.all([call, workerStart]).then(([result]) => result);
+  /* eslint-disable no-restricted-syntax -- This is the adapter itself. */
+  return {
+    queryRows: (sql, parameters) => watchCall(remote.queryRows(sql, parameters)),
+    executeBatch: statements => watchCall(remote.executeBatch(statements)),
+    deleteDatabase: () => watchCall(remote.deleteDatabase()),
+  };
+}
