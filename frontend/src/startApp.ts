@@ -8,16 +8,17 @@ import './page.css';
  * waits for everything that it imports.
  */
 export async function startApp(loadOptions: () => Promise<AppOptions>): Promise<void> {
-  const database =
-    window.isSecureContext &&
-    acquireTabLock(async requestHandover =>
-      (await import('./renderApp')).showOtherTab(requestHandover),
-    ).then(createBrowserDatabase);
-  if (!database) {
-    return (await import('./renderApp')).showInsecureAddress();
+  // The build puts that code in a deferred script, which has run by this event.
+  const pageLoad = new Promise(resolve => document.addEventListener('DOMContentLoaded', resolve));
+  const loadApp = (): Promise<typeof import('./renderApp')> =>
+    pageLoad.then(() => import('./renderApp'));
+  if (!window.isSecureContext) {
+    return (await loadApp()).showInsecureAddress();
   }
-  // A busy main thread would delay the worker's start.
-  const openedDatabase = await database;
-  const [{ renderApp }, options] = await Promise.all([import('./renderApp'), loadOptions()]);
-  renderApp(openedDatabase, options);
+  await acquireTabLock(async requestHandover => (await loadApp()).showOtherTab(requestHandover));
+  const database = createBrowserDatabase();
+  // The first use of Intl loads its data, which takes as long as the rest of the code does.
+  new Intl.DateTimeFormat().format();
+  const { renderApp } = await loadApp();
+  renderApp(database, await loadOptions());
 }

@@ -1,4 +1,5 @@
-import type { Plugin } from 'vite';
+import type { Plugin, Rolldown } from 'vite';
+import { convertToClassicScript } from './chunks/convertToClassicScript.ts';
 
 const CHUNK_NAME = 'startup';
 const ENTRY_PATTERN = /\/frontend\/index\.html$/;
@@ -10,8 +11,10 @@ const STARTUP_PATTERN =
 export function createStartupChunkPlugin(): Plugin {
   let entryIds = new Set<string>();
   let startupIds = new Set<string>();
+  let scriptFileName = '';
   return {
     name: 'startup-chunk',
+    apply: 'build',
     config: () => ({
       build: {
         rolldownOptions: {
@@ -37,13 +40,31 @@ export function createStartupChunkPlugin(): Plugin {
       entryIds = collectImports(ENTRY_PATTERN);
       startupIds = collectImports(STARTUP_PATTERN);
     },
-    transformIndexHtml: (_html, { bundle = {} }) =>
-      Object.values(bundle)
-        .filter(({ name }) => name === CHUNK_NAME)
-        .map(({ fileName }) => ({
-          tag: 'link',
-          attrs: { rel: 'modulepreload', href: `/${fileName}` },
-          injectTo: 'head',
-        })),
+    generateBundle: {
+      // Vite fills in the preload lists of dynamic imports in this same phase.
+      order: 'post',
+      handler(_options, bundle) {
+        const chunk = findChunk(bundle);
+        const { script, module } = convertToClassicScript(chunk.code);
+        chunk.code = module;
+        this.emitFile({ type: 'asset', fileName: scriptFileName, source: script });
+      },
+    },
+    transformIndexHtml(_html, { bundle = {} }) {
+      const chunk = findChunk(bundle);
+      scriptFileName = chunk.fileName.replace(/\.js$/, '.classic.js');
+      const links = [chunk.fileName, ...chunk.imports].map(fileName => ({
+        rel: 'modulepreload',
+        href: `/${fileName}`,
+      }));
+      return [
+        { tag: 'script', attrs: { defer: true, src: `/${scriptFileName}` }, injectTo: 'body' },
+        ...links.map(attrs => ({ tag: 'link', attrs, injectTo: 'head' as const })),
+      ];
+    },
   };
+}
+
+function findChunk(bundle: Rolldown.OutputBundle): Rolldown.OutputChunk {
+  return Object.values(bundle).find(({ name }) => name === CHUNK_NAME) as Rolldown.OutputChunk;
 }

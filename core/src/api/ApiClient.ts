@@ -1,5 +1,4 @@
 import axios, { type AxiosResponse, type GenericAbortSignal } from 'axios';
-import { strFromU8, strToU8 } from 'fflate';
 import {
   ARRAY_BUFFER_TRANSPORT,
   type BinaryTransport,
@@ -8,7 +7,11 @@ import { ApiError } from './ApiError';
 import { PURPOSE_PATH_SEGMENTS, type RequestPurpose } from './requestPurposes';
 import { StallMonitor } from './StallMonitor';
 
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+
 const DEFAULT_TIMEOUT_MS = 20_000;
+/** The server's error bodies are short, and their codes are ASCII. */
+const MAX_ERROR_BYTE_COUNT = 2000;
 /** An absolute path with no scheme, host, dot segment or query. */
 const PATH_PATTERN = /^\/([a-z]+)(\/[\w-]+(\.[a-z]+)?)*$/;
 
@@ -188,7 +191,7 @@ export class ApiClient {
 }
 
 function countBytes(data: string | Uint8Array): number {
-  return typeof data === 'string' ? strToU8(data).length : data.byteLength;
+  return typeof data === 'string' ? new TextEncoder().encode(data).length : data.byteLength;
 }
 
 function parseJson(text: string): unknown {
@@ -200,5 +203,11 @@ function parseJson(text: string): unknown {
 }
 
 function readErrorBody(data: string | Uint8Array): Record<string, unknown> {
-  return Object(parseJson(typeof data === 'string' ? data : strFromU8(data)));
+  return Object(
+    parseJson(
+      typeof data === 'string'
+        ? data
+        : String.fromCharCode(...data.subarray(0, MAX_ERROR_BYTE_COUNT)),
+    ),
+  );
 }

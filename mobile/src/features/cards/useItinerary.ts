@@ -4,13 +4,15 @@ import { loadItinerary, loadResolvedCard } from '@stopfolio/core/timeline/loadIt
 import { useStoreQuery } from '../../hooks/useStoreQuery';
 
 /** The trip's stops, and its cards with their derived stop, day and zones. */
-export function useItinerary(trip: Trip): Itinerary | undefined {
-  return useStoreQuery({
-    key: ['itinerary', trip.id],
+export function useItinerary(trip: Trip | undefined): Itinerary | undefined {
+  const itinerary = useStoreQuery({
+    key: ['itinerary', trip?.id],
     recordTypes: ['trip', 'stop', 'card'],
     // `trip` may predate the change that causes this read.
-    read: async store => loadItinerary(store, (await store.getRecord('trip', trip.id)) ?? trip),
+    read: async store =>
+      trip ? loadItinerary(store, (await store.getRecord('trip', trip.id)) ?? trip) : null,
   });
+  return itinerary ?? undefined;
 }
 
 /** One card of `useItinerary`. Undefined while loading; null when it is absent or deleted. */

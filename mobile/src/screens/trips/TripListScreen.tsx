@@ -2,7 +2,7 @@ import Luggage from 'lucide-react-native/icons/luggage';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { canHaveAgenda } from '@stopfolio/core/agenda/buildAgenda';
@@ -19,6 +19,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Section } from '../../components/Section';
 import { VirtualList } from '../../components/VirtualList';
 import { AddBookingButton } from '../../features/bookings/AddBookingButton';
+import { useItinerary } from '../../features/cards/useItinerary';
 import { EvictionNotice } from '../../features/trips/EvictionNotice';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useCurrentTime';
@@ -95,19 +96,22 @@ function TripGrid({ trips, today }: { trips: Trip[]; today: string }): ReactNode
     () => buildTripListRows(trips, today, isWide ? WIDE_COLUMN_COUNT : 1),
     [trips, today, isWide],
   );
+  const agendaTrips = sortTrips(
+    trips.filter(trip => canHaveAgenda(trip.data, today)),
+    today,
+  );
+  // The agenda is needed first, and would push down any panel that was drawn before it.
+  const isAgendaLoaded = useDeferredValue(useItinerary(agendaTrips[0]) !== undefined);
   const Line = isWide ? Row : Column;
   return (
     <VirtualList
-      data={rows}
+      data={isAgendaLoaded || agendaTrips.length === 0 ? rows : []}
       keyExtractor={row => row.key}
       getItemType={row => row.phase}
       ListHeaderComponent={
         <>
           <ReturnedTripNotices />
-          {sortTrips(
-            trips.filter(trip => canHaveAgenda(trip.data, today)),
-            today,
-          ).map(trip => (
+          {agendaTrips.map(trip => (
             <NowAndNext
               key={trip.id}
               trip={trip}
