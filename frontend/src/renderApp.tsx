@@ -12,7 +12,7 @@ import { useTheme } from '@stopfolio/mobile/src/theme/useTheme';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, type ReactNode } from 'react';
-import { createRoot } from 'react-dom/client';
+import { createRoot, type Root } from 'react-dom/client';
 import { handleBackOnFirstEntry } from './handleBackOnFirstEntry';
 import { handleLayerKeys } from './handleLayerKeys';
 import { orderListCells } from './orderListCells';
@@ -25,10 +25,15 @@ export interface AppOptions {
   overlay?: ReactNode;
 }
 
-const root = createRoot(document.getElementById('root')!);
+let root: Root | undefined;
+
+function renderPage(content: ReactNode): void {
+  root ??= createRoot(document.getElementById('root')!);
+  root.render(content);
+}
 
 function showMessage(props: BlockingMessageProps): void {
-  root.render(
+  renderPage(
     <ThemeProvider>
       <BlockingMessage {...props} />
     </ThemeProvider>,
@@ -55,10 +60,12 @@ export function showOtherTab(requestHandover: () => void): void {
 export function renderApp(database: SqlDatabase, { createAdapters, overlay }: AppOptions): void {
   void ROOT_ROUTES.TripList.component.preloadModule();
   setTimeout(ROOT_ROUTES.TripDetail.component.preloadModule, PRELOAD_DELAY_MS);
+  // Intl loads its data at its first use, which the wait for the database can hide.
+  setTimeout(() => new Intl.DateTimeFormat().format());
   document.addEventListener('keydown', orderListCells, { capture: true });
   handleLayerKeys();
   handleBackOnFirstEntry();
-  root.render(
+  renderPage(
     <App adapters={createAdapters(database)}>
       <PageTheme />
       {overlay}

@@ -10,15 +10,15 @@ import './page.css';
 export async function startApp(loadOptions: () => Promise<AppOptions>): Promise<void> {
   // The build puts that code in a deferred script, which has run by this event.
   const pageLoad = new Promise(resolve => document.addEventListener('DOMContentLoaded', resolve));
+  // React runs first, by itself. Inside the large script it would make Chromium parse that again.
   const loadApp = (): Promise<typeof import('./renderApp')> =>
-    pageLoad.then(() => import('./renderApp'));
+    pageLoad.then(() => import('react-dom/client')).then(() => import('./renderApp'));
   if (!window.isSecureContext) {
     return (await loadApp()).showInsecureAddress();
   }
-  await acquireTabLock(async requestHandover => (await loadApp()).showOtherTab(requestHandover));
   const database = createBrowserDatabase();
-  // The first use of Intl loads its data, which takes as long as the rest of the code does.
-  new Intl.DateTimeFormat().format();
+  await acquireTabLock(async requestHandover => (await loadApp()).showOtherTab(requestHandover));
+  database.openEarly();
   const { renderApp } = await loadApp();
   renderApp(database, await loadOptions());
 }

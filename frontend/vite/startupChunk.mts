@@ -1,17 +1,17 @@
 import type { Plugin, Rolldown } from 'vite';
 import { convertToClassicScript } from './chunks/convertToClassicScript.ts';
 
-const CHUNK_NAME = 'startup';
+/** These capture a stack as they load, which makes V8 parse the whole enclosing script again. */
+const VENDOR_PATTERN = /\/node_modules\/(react|react-dom|scheduler|async-mutex)\//;
 const ENTRY_PATTERN = /\/frontend\/index\.html$/;
 /** With their static imports, these are all the code of the first screen. */
 const STARTUP_PATTERN =
   /\/(renderApp|createBrowserAdapters|registerServiceWorker|TripListScreen)\.tsx?$/;
 
-/** Puts the first screen's code in one file, which the page loads beside its small entry script. */
+/** Puts the first screen's code in two files, which the page loads beside its small entry script. */
 export function createStartupChunkPlugin(): Plugin {
   let entryIds = new Set<string>();
   let startupIds = new Set<string>();
-  let scriptFileName = '';
   return {
     name: 'startup-chunk',
     apply: 'build',
@@ -22,7 +22,8 @@ export function createStartupChunkPlugin(): Plugin {
             codeSplitting: {
               groups: [
                 { name: 'entry', test: id => entryIds.has(id) },
-                { name: CHUNK_NAME, test: id => startupIds.has(id) },
+                { name: 'vendor', test: id => startupIds.has(id) && VENDOR_PATTERN.test(id) },
+                { name: 'startup', test: id => startupIds.has(id) },
               ],
             },
           },
@@ -44,27 +45,38 @@ export function createStartupChunkPlugin(): Plugin {
       // Vite fills in the preload lists of dynamic imports in this same phase.
       order: 'post',
       handler(_options, bundle) {
-        const chunk = findChunk(bundle);
-        const { script, module } = convertToClassicScript(chunk.code);
-        chunk.code = module;
-        this.emitFile({ type: 'asset', fileName: scriptFileName, source: script });
+        for (const chunk of listChunks(bundle)) {
+          const { script, module } = convertToClassicScript(chunk.code, `evaluate_${chunk.name}`);
+          chunk.code = module;
+          this.emitFile({ type: 'asset', fileName: getScriptName(chunk), source: script });
+        }
       },
     },
     transformIndexHtml(_html, { bundle = {} }) {
-      const chunk = findChunk(bundle);
-      scriptFileName = chunk.fileName.replace(/\.js$/, '.classic.js');
-      const links = [chunk.fileName, ...chunk.imports].map(fileName => ({
-        rel: 'modulepreload',
-        href: `/${fileName}`,
-      }));
+      const chunks = listChunks(bundle);
+      const moduleNames = new Set(
+        chunks.flatMap(({ fileName, imports }) => [fileName, ...imports]),
+      );
       return [
-        { tag: 'script', attrs: { defer: true, src: `/${scriptFileName}` }, injectTo: 'body' },
-        ...links.map(attrs => ({ tag: 'link', attrs, injectTo: 'head' as const })),
-      ];
+        ...chunks.map(chunk => ({
+          tag: 'script',
+          attrs: { defer: true, src: `/${getScriptName(chunk)}` },
+        })),
+        ...[...moduleNames].map(name => ({
+          tag: 'link',
+          attrs: { rel: 'modulepreload', href: `/${name}` },
+        })),
+      ].map(tag => ({ ...tag, injectTo: 'body' }));
     },
   };
 }
 
-function findChunk(bundle: Rolldown.OutputBundle): Rolldown.OutputChunk {
-  return Object.values(bundle).find(({ name }) => name === CHUNK_NAME) as Rolldown.OutputChunk;
+function listChunks(bundle: Rolldown.OutputBundle): Rolldown.OutputChunk[] {
+  return Object.values(bundle).filter(
+    (file): file is Rolldown.OutputChunk => file.name === 'vendor' || file.name === 'startup',
+  );
+}
+
+function getScriptName({ fileName }: Rolldown.OutputChunk): string {
+  return fileName.replace(/\.js$/, '.classic.js');
 }

@@ -8,6 +8,8 @@ import { listAppointmentRows, listAppointments, type Appointment } from './appoi
 import { listDueEvents } from './listDueEvents';
 import { listCheckOutRows, listTonightRows } from './stayRows';
 
+const MAX_SIMULTANEOUS_ROW_COUNT = 3;
+
 /** A day of notice or of lateness, and a day between the device's date and the traveler's. */
 const MARGIN_DAY_COUNT = 2;
 /** How long after a trip's last day a stay, a cruise or a long train ride is still looked for. */
@@ -63,17 +65,26 @@ export function buildAgenda(
   return { today, rows, journey: findLeadingJourney(rows, appointments, nowMs) };
 }
 
-/** The rows shown before "Show more": all but the later ones after the first `laterCount`. */
+/** The rows shown before "Show more": up to three at a time, and of the later ones the first `laterCount`. */
 export function listLeadingRows(rows: AgendaRow[], laterCount: number): AgendaRow[] {
   const laterRows = rows.filter(({ status }) => status === 'later').slice(0, laterCount);
   const lastTimeMs = laterRows.at(-1)?.event.timeMs ?? undefined;
-  return rows.filter(
-    row =>
-      row.status !== 'later' ||
-      laterRows.includes(row) ||
-      row.event.timeMs === lastTimeMs ||
-      isScheduledJourney(row.event.card.data),
-  );
+  return rows
+    .filter(
+      row =>
+        row.status !== 'later' ||
+        laterRows.includes(row) ||
+        row.event.timeMs === lastTimeMs ||
+        isScheduledJourney(row.event.card.data),
+    )
+    .filter(
+      ({ status, event }, index, leadingRows) =>
+        event.timeMs === null ||
+        leadingRows
+          .slice(0, index)
+          .filter(other => other.status === status && other.event.timeMs === event.timeMs).length <
+          MAX_SIMULTANEOUS_ROW_COUNT,
+    );
 }
 
 /** The rows shown above a list of all cards, which must stay in sight: the first of each status. */

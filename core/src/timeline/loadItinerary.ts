@@ -24,10 +24,14 @@ export async function loadItinerary(store: RecordStore, trip: Trip): Promise<Iti
 }
 
 /** One card of `loadItinerary`. Resolves to null when the card is absent or deleted. */
-export async function loadResolvedCard(store: RecordStore, cardId: string): Promise<Card | null> {
+export async function loadResolvedCard(
+  store: RecordStore,
+  cardId: string,
+  readItinerary = (trip: Trip): Promise<Itinerary | null> => loadItinerary(store, trip),
+): Promise<Card | null> {
   const card = await store.getRecord('card', cardId);
   const trip = card && (await store.getRecord('trip', card.data.tripId));
-  const itinerary = trip && (await loadItinerary(store, trip));
+  const itinerary = trip && (await readItinerary(trip));
   return itinerary?.cards.find(({ id }) => id === cardId) ?? card;
 }
 

@@ -6,6 +6,7 @@ const toUrl = code => JSON.stringify(`data:text/javascript;base64,${btoa(code)}`
 test('keeps imports, import.meta and exports that are assigned later', () => {
   const { script, module } = convertToClassicScript(
     `import{sep as s}from"node:path/posix";var late;const scheme=import.meta.url.slice(0,4),init=()=>{late=s+1};export{late as a,scheme,init};`,
+    'evaluateChunk',
   );
   const program = `await import('node:vm').then(vm => vm.runInThisContext(${JSON.stringify(script)}));
     const chunk = await import(${toUrl(module)});
@@ -16,5 +17,7 @@ test('keeps imports, import.meta and exports that are assigned later', () => {
 });
 
 test('refuses an export whose changes it cannot follow', () => {
-  expect(() => convertToClassicScript('let a=0;a++;export{a};')).toThrow('export (a)');
+  expect(() => convertToClassicScript('let a=0;a++;export{a};', 'evaluateChunk')).toThrow(
+    'export (a)',
+  );
 });

@@ -1,7 +1,5 @@
 import { parseSync, traverse, type types } from '@babel/core';
 
-const FUNCTION_NAME = 'evaluateClassicChunk';
-
 type Edit = Pick<types.Node, 'start' | 'end'> & { text: string };
 
 /**
@@ -9,7 +7,10 @@ type Edit = Pick<types.Node, 'start' | 'end'> & { text: string };
  * code and has the same exports. Chromium keeps compiled code for a classic script that a service
  * worker has stored, but compiles a module again at every start.
  */
-export function convertToClassicScript(code: string): { script: string; module: string } {
+export function convertToClassicScript(
+  code: string,
+  functionName: string,
+): { script: string; module: string } {
   const edits: Edit[] = [];
   const declarations: string[] = [];
   const exportedNames = new Set<string>();
@@ -62,7 +63,7 @@ export function convertToClassicScript(code: string): { script: string; module: 
     );
   const names = [...exportedNames];
   return {
-    script: `function ${FUNCTION_NAME}(${[...parameters.keys()]}){"use strict";${body}\n;return[${names}]}`,
-    module: `var[${names}]=${FUNCTION_NAME}(${[...parameters.values()]});${declarations.join('')}`,
+    script: `function ${functionName}(${[...parameters.keys()]}){"use strict";${body}\n;return[${names}]}`,
+    module: `var[${names}]=${functionName}(${[...parameters.values()]});${declarations.join('')}`,
   };
 }

@@ -1,6 +1,6 @@
 import type { RecordType, StoredRecord } from '@stopfolio/core/records/recordTypes';
 import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type FetchQueryOptions } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { StoreDependencies } from '../services/createQueryClient';
 import { useServices } from '../services/useServices';
@@ -14,24 +14,29 @@ export interface StoreQuery<Result> extends StoreDependencies {
   keepsPreviousResult?: boolean;
 }
 
+/** For `useQuery`, or for `fetchQuery` in a read that builds on this one. */
+export function buildQueryOptions<Result>(
+  store: RecordStore,
+  { key, read, recordTypes, localKeyPrefixes }: StoreQuery<Result>,
+): FetchQueryOptions<Result> {
+  return {
+    queryKey: ['store', ...key],
+    queryFn: () => read(store),
+    meta: { recordTypes, localKeyPrefixes },
+    staleTime: Infinity,
+  };
+}
+
 /**
  * Reads the local database, and reads again when a dependency changes. Returns undefined while
  * loading. A failed read reaches the screen's error boundary.
  */
-export function useStoreQuery<Result>({
-  key,
-  read,
-  keepsPreviousResult,
-  ...dependencies
-}: StoreQuery<Result>): Result | undefined {
+export function useStoreQuery<Result>(query: StoreQuery<Result>): Result | undefined {
   const { store } = useServices();
   return useQuery({
-    queryKey: ['store', ...key],
-    queryFn: () => read(store),
-    meta: { ...dependencies },
-    staleTime: Infinity,
+    ...buildQueryOptions(store, query),
     throwOnError: true,
-    placeholderData: keepsPreviousResult ? keepPreviousData : undefined,
+    placeholderData: query.keepsPreviousResult ? keepPreviousData : undefined,
   }).data;
 }
 

@@ -1,7 +1,7 @@
 import type { RecordType } from '@stopfolio/core/records/recordTypes';
 import type { RecordStore } from '@stopfolio/core/storage/RecordStore';
 import type { StoreChange } from '@stopfolio/core/storage/Transaction';
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 
 /** The `meta` of a query that reads the local database. */
 export interface StoreDependencies {
@@ -20,6 +20,8 @@ export function isAffectedBy(
 }
 
 export function createQueryClient(store: RecordStore): QueryClient {
+  // The default timer lets a frame pass between a read and its render.
+  notifyManager.setScheduler(callback => void Promise.resolve().then(callback));
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },

@@ -41,7 +41,7 @@ async function waitForReleasedFiles(
 
 async function openPool(): Promise<SAHPoolUtil> {
   const [sqlite] = await Promise.all([
-    initSqlite(),
+    sqliteStart,
     openDirectory(DIRECTORY_NAME).then(directory =>
       waitForReleasedFiles(directory, performance.now() + RELEASE_TIMEOUT_MS),
     ),
@@ -61,6 +61,9 @@ Object.assign(globalThis, {
     disable: { vfs: { kvvfs: true, opfs: true, 'opfs-vfs': true, 'opfs-wl': true } },
   },
 });
+
+// This touches no storage, so it need not wait for the tab's lock.
+const sqliteStart = initSqlite();
 
 let pool: Promise<SAHPoolUtil> | undefined;
 let connection: Database | undefined;
@@ -89,11 +92,6 @@ function executeStatements(database: Database, statements: SqlStatement[]): void
     preparedStatements.forEach(statement => statement.finalize());
   }
 }
-
-// The first call repeats a failed attempt, and reports it.
-getConnection()
-  .then(database => database.selectValue('SELECT count(*) FROM sqlite_master'))
-  .catch(() => undefined);
 
 expose({
   async queryRows<Row>(sql: string, parameters: (string | number)[] = []) {

@@ -1,25 +1,33 @@
 import type { Card, Trip } from '@stopfolio/core/records/recordTypes';
 import type { Itinerary } from '@stopfolio/core/timeline/cardEvents';
 import { loadItinerary, loadResolvedCard } from '@stopfolio/core/timeline/loadItinerary';
-import { useStoreQuery } from '../../hooks/useStoreQuery';
+import { buildQueryOptions, useStoreQuery, type StoreQuery } from '../../hooks/useStoreQuery';
+import { useServices } from '../../services/useServices';
 
-/** The trip's stops, and its cards with their derived stop, day and zones. */
-export function useItinerary(trip: Trip | undefined): Itinerary | undefined {
-  const itinerary = useStoreQuery({
+function describeItineraryQuery(trip: Trip | null | undefined): StoreQuery<Itinerary | null> {
+  return {
     key: ['itinerary', trip?.id],
     recordTypes: ['trip', 'stop', 'card'],
     // `trip` may predate the change that causes this read.
     read: async store =>
       trip ? loadItinerary(store, (await store.getRecord('trip', trip.id)) ?? trip) : null,
-  });
-  return itinerary ?? undefined;
+  };
+}
+
+/** The trip's stops, and its cards with their derived stop, day and zones. */
+export function useItinerary(trip: Trip | undefined): Itinerary | undefined {
+  return useStoreQuery(describeItineraryQuery(trip)) ?? undefined;
 }
 
 /** One card of `useItinerary`. Undefined while loading; null when it is absent or deleted. */
 export function useResolvedCard(cardId: string): Card | null | undefined {
+  const { queryClient } = useServices();
   return useStoreQuery({
     key: ['resolvedCard', cardId],
     recordTypes: ['trip', 'stop', 'card'],
-    read: store => loadResolvedCard(store, cardId),
+    read: store =>
+      loadResolvedCard(store, cardId, trip =>
+        queryClient.fetchQuery(buildQueryOptions(store, describeItineraryQuery(trip))),
+      ),
   });
 }

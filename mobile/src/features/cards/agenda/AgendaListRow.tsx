@@ -1,10 +1,11 @@
 import type { AgendaRow } from '@stopfolio/core/agenda/AgendaRow';
 import { applyFlightStatus } from '@stopfolio/core/flights/lastFlightStatus';
+import { isJsonEqual } from '@stopfolio/core/foundation/isJsonEqual';
 import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionParts';
 import { getDatePart, getTimePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import { listFilledFields } from '@stopfolio/core/records/fields/listFields';
 import { joinSeats } from '@stopfolio/core/tickets/listTickets';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
@@ -23,7 +24,13 @@ import { ShowTicketButton } from '../ticket/ShowTicketButton';
 import { useCardFormatters } from '../useCardFormatters';
 import { AgendaLabel, type AgendaItemProps } from './AgendaLabel';
 
-export function AgendaListRow({ row, today, onOpenCard }: AgendaItemProps): ReactNode {
+/** Any edit rebuilds the agenda, but few change a given row. */
+export const AgendaListRow = memo(
+  AgendaRowContent,
+  (previous, next) => previous.onOpenCard === next.onOpenCard && isJsonEqual(previous, next),
+);
+
+function AgendaRowContent({ row, today, onOpenCard }: AgendaItemProps): ReactNode {
   const hasLargeText = useHasLargeText();
   const caption = useCaption(row, today);
   const { card } = row.event;

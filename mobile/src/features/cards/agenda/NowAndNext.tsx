@@ -1,6 +1,6 @@
 import { listHeaderRows, listLeadingRows } from '@stopfolio/core/agenda/buildAgenda';
 import type { Trip } from '@stopfolio/core/records/recordTypes';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Column } from '../../../components/Column';
@@ -32,6 +32,10 @@ export const NowAndNext = memo(function NowAndNext({
   const navigation = useAppNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const agenda = useAgenda(useItinerary(trip));
+  const openDetail = useCallback(
+    (cardId: string) => navigation.navigate('CardDetail', { cardId }),
+    [navigation],
+  );
   if (!agenda?.rows.length) {
     return null;
   }
@@ -42,7 +46,7 @@ export const NowAndNext = memo(function NowAndNext({
   const isSideBySide = layout === 'sideBySide';
   const itemProps = {
     today: agenda.today,
-    onOpenCard: onOpenCard ?? ((cardId: string) => navigation.navigate('CardDetail', { cardId })),
+    onOpenCard: onOpenCard ?? openDetail,
   };
   return (
     <Column

@@ -17,7 +17,7 @@ import { joinCaptionParts } from '@stopfolio/core/foundation/text/joinCaptionPar
 import type { Stop } from '@stopfolio/core/records/recordTypes';
 import { getDatePart } from '@stopfolio/core/foundation/time/localDateTimes';
 import type { DateRange } from '@stopfolio/core/foundation/time/calendarDates';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../../components/DateField';
 import { FieldRow } from '../../../components/FieldRow';
@@ -45,10 +45,15 @@ export function ScheduleFields({ range, stops, ...formProps }: ScheduleFieldsPro
   const { formatDateRange } = useFormatters();
   const places = usePlaceDirectory();
   const tripCards = useContext(TripCardsContext);
-  if (!places) {
+  const { values } = formProps;
+  // It derives the whole trip's schedule.
+  const schedule = useMemo(
+    () => places && resolveSchedule(values, stops, { ...tripCards, places }),
+    [values, stops, tripCards, places],
+  );
+  if (!places || !schedule) {
     return <LoadingState />;
   }
-  const schedule = resolveSchedule(formProps.values, stops, { ...tripCards, places });
   const endpointProps = { ...formProps, range, schedule, places };
   const stopField = stops.length > 0 && (
     <SelectField
