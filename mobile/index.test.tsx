@@ -1,16 +1,17 @@
 import '@stopfolio/dev/testing/mockPhoneLibraries';
 import { openRecordStore } from '@stopfolio/core/storage/RecordStore';
 import { FakeClock } from '@stopfolio/dev/fakes/FakeClock';
-import { installSqliteModule } from '@stopfolio/dev/testing/installSqliteModule';
+import { SqliteModule } from '@stopfolio/dev/phone-boot/modules/SqliteModule';
+import { loadSqlite } from '@stopfolio/dev/testing/InMemoryDatabase';
 import { createTripFixture } from '@stopfolio/dev/testing/storeFixtures';
 import { render, screen, waitFor } from '@testing-library/react-native';
-import { AppRegistry, Linking } from 'react-native';
+import { AppRegistry, Linking, NativeModules } from 'react-native';
 import { createPhoneDatabase } from './platform/base/createPhoneDatabase';
 import NativeStoreBilling from './platform/specs/NativeStoreBilling';
 import NativeTripWidgets from './platform/specs/NativeTripWidgets';
 
 test('the production entry point opens a shortcut, checks the store and feeds the widgets', async () => {
-  await installSqliteModule();
+  NativeModules.SQLite = new SqliteModule(await loadSqlite(), 'ios');
   const store = await openRecordStore(createPhoneDatabase(), new FakeClock());
   const { id: tripId } = await createTripFixture(store, {
     startDate: '2099-06-01',

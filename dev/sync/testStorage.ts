@@ -3,7 +3,12 @@ import { openPersistence } from '@stopfolio/backend/src/database/open-persistenc
 import * as schema from '@stopfolio/backend/src/database/schema';
 import { createInMemoryPersistence } from '../server/memory/createInMemoryPersistence';
 import type { InMemoryTables } from '../server/memory/InMemoryTables';
-import { createTestDatabase, restoreFixture, runSql } from './createTestDatabase';
+import {
+  createTestDatabase,
+  restoreFixture,
+  runSql,
+  type TestDatabase,
+} from './createTestDatabase';
 import { inspect } from 'node:util';
 
 export const STORAGE_KINDS = ['memory', 'PostgreSQL'] as const;
@@ -12,6 +17,8 @@ export type StorageKind = (typeof STORAGE_KINDS)[number];
 
 export interface TestStorage {
   persistence: Persistence;
+  /** Only PostgreSQL storage has one. */
+  database?: TestDatabase;
   /** Resolves to the function that restores the database to its present state. */
   createBackup(): Promise<() => Promise<void>>;
   /** Everything in the database, as text. */
@@ -50,12 +57,14 @@ function createMemoryStorage(): TestStorage {
 }
 
 async function createPostgresStorage(fixture: StorageFixture | null): Promise<TestStorage> {
-  const { databaseUrl, mediaDirectory, dropDatabase } = await createTestDatabase();
+  const database = await createTestDatabase();
+  const { databaseUrl, mediaDirectory, dropDatabase } = database;
   if (fixture) {
-    await restoreFixture({ databaseUrl, mediaDirectory }, fixture.directory);
+    await restoreFixture(database, fixture.directory);
   }
   let backupCount = 0;
   return {
+    database,
     persistence: await openPersistence(databaseUrl, mediaDirectory),
     createBackup: async () => {
       const prefix = `backup_${backupCount++}_`;

@@ -1,5 +1,6 @@
 import { COMPLETE_APP_CACHE } from '@stopfolio/core/foundation/adapters/AppCache';
 import { createBrowserAdapters } from '@stopfolio/frontend/src/adapters/createBrowserAdapters';
+import { startApp } from '@stopfolio/frontend/src/startApp';
 import { addDevAdapters } from '../panel/addDevAdapters';
 import { DevPanel } from '../panel/DevPanel';
 

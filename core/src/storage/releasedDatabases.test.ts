@@ -11,14 +11,16 @@ import { restoreConflict } from '../trash/resolveConflict';
 const readFixture = name => readFileSync(join(__dirname, '../../../dev/fixtures/databases', name));
 const indexById = records => Object.fromEntries(records.map(record => [record.id, record]));
 
-test.each(['1.0.0'])('a database written by release %s opens whole', async release => {
+test.each(['1.0.0', '2.0.0'])('a database written by release %s opens whole', async release => {
   const expected = JSON.parse(readFixture(`${release}.generated.json`));
   const database = await createInMemoryDatabase(new Uint8Array(readFixture(`${release}.sqlite`)));
   const store = await openRecordStore(database, new FakeClock());
 
   expect(indexById(await queryRecords(database, '1'))).toMatchObject(indexById(expected.records));
   expect(Object.fromEntries(await store.listLocalValues(''))).toMatchObject(expected.localValues);
-  expect(await database.queryRows('SELECT 1 FROM outbox')).toHaveLength(expected.records.length);
+  expect(await database.queryRows('SELECT 1 FROM outbox')).toHaveLength(
+    expected.outboxCount ?? expected.records.length,
+  );
   const references = await database.queryRows('SELECT DISTINCT media_id FROM media_references');
   expect(references.map(row => row.media_id).sort()).toEqual(expected.mediaIds);
   expect(await searchRecords(store, ['orlem'], { groupLimit: 5 })).toContainEqual(

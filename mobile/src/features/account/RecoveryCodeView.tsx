@@ -85,6 +85,7 @@ export function RecoveryCodeView({ recoveryCode, isUpgrade }: RecoveryCodeViewPr
 
 const styles = StyleSheet.create({
   box: { borderRadius: radius.panel, paddingVertical: spacing.xl, paddingHorizontal: spacing.sm },
-  code: { fontSize: typography.heading.fontSize },
+  // Three groups of the code fit on a line, and four do not.
+  code: { fontSize: typography.heading.fontSize, maxWidth: 11 * typography.heading.fontSize },
   actions: { flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -1,4 +1,5 @@
 import { foldText } from '../../printed/foldText';
+import { formatPersonName } from '../../printed/formatPersonName';
 import type { Mention } from '../model/assignRoles';
 import { readLabel } from '../text/readLabel';
 import {
@@ -36,7 +37,7 @@ export function findTravelerNames(source: TokenizedText): Mention[] {
   for (let index = 0; index < tokens.length && namesByKey.size < MAX_NAME_COUNT; index++) {
     const span = !isNamePart(tokens[index - 1]) && readName(tokens, index);
     if (span && isTraveler(tokens, span, previous)) {
-      const value = formatName(getSpanText(source, span));
+      const value = formatPersonName(getSpanText(source, span));
       const key = foldText(value).split(/[ ,]+/).sort().join();
       namesByKey.set(key, namesByKey.get(key) ?? { ...span, value, confidence: 1 });
       [previous, index] = [span, span.lastIndex];
@@ -120,9 +121,4 @@ function isTraveler(tokens: Token[], span: Span, previous: Span | undefined): bo
     !isGreeting &&
     (hasHonorific || continuesList || NUMBERED_LABEL_PATTERN.test(before))
   );
-}
-
-/** Reservation systems print "SURNAME/GIVEN", with the honorific joined to it. */
-function formatName(text: string): string {
-  return text.replace(/^(.+?) ?\/ ?(.+?)(?:MRS?|MSTR)?$/i, '$2 $1').replace(/\t+/, ' ');
 }

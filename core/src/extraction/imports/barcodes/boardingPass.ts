@@ -2,6 +2,7 @@ import { toByteArray } from 'base64-js';
 import { strFromU8 } from 'fflate';
 import { addCalendarDays, countDaysBetween } from '../../../foundation/time/calendarDates';
 import type { Barcode } from '../../../records/cardTraveler';
+import { formatPersonName } from '../../printed/formatPersonName';
 import {
   CONFIDENCE,
   createFields,
@@ -9,7 +10,6 @@ import {
   createTravelers,
   type FoundBooking,
 } from '../model/FoundBooking';
-import { formatPersonName } from '../values/formatPersonName';
 import { formatFlightNumber } from '../values/routes';
 
 // The bar coded boarding pass of IATA Resolution 792. Its fields have fixed widths, so each one is

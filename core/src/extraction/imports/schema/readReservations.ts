@@ -6,6 +6,7 @@ import {
   type BookingFields,
   type BookingKind,
 } from '../../bookings/Booking';
+import { formatPersonName } from '../../printed/formatPersonName';
 import { createBarcode } from '../barcodes/ticketBarcodes';
 import type { ReaderContext } from '../model/BookingReader';
 import {
@@ -16,7 +17,6 @@ import {
   type FoundTraveler,
 } from '../model/FoundBooking';
 import { assertBookingCount } from '../model/ImportError';
-import { formatPersonName } from '../values/formatPersonName';
 import { formatSeat } from '../values/formatSeat';
 import { getObject, getText, listObjects, type JsonObject } from '../values/looseJson';
 import { createCoordinates, type Place } from '../values/placeZones';

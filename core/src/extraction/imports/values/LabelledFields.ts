@@ -1,9 +1,9 @@
 import { BOOKING_FAMILIES, type BookingFields, type BookingKind } from '../../bookings/Booking';
+import { formatPersonName } from '../../printed/formatPersonName';
 import type { ReaderContext } from '../model/BookingReader';
 import { CONFIDENCE, createFields } from '../model/FoundBooking';
 import { listConcepts } from './concepts';
 import { chooseFieldRole, findFieldRole, type FieldRole } from './fieldRoles';
-import { formatPersonName } from './formatPersonName';
 import { createPriceFields } from './prices';
 import { findAirportCode, formatFlightNumber } from './routes';
 import { combineTimestamps, listTimestamps, type Side, type Timestamp } from './timestamps';
