@@ -86,6 +86,18 @@ function listResortNames(entry: GazetteerEntry): string[] {
   return names?.split(', ').filter(name => keys.includes(normalizeSearchText(name))) ?? [];
 }
 
+/** GeoNames lists some towns under a name that travelers do not use, such as Gaillimh for Galway. */
+function selectDisplayName(entry: GazetteerEntry, entries: GazetteerEntry[]): string {
+  const { name, countryCode } = entry.place;
+  const isUnused = (resortName: string): boolean =>
+    !entries.some(
+      ({ place }) =>
+        place.countryCode === countryCode &&
+        normalizeSearchText(place.name).includes(normalizeSearchText(resortName)),
+    );
+  return listResortNames(entry).find(isUnused) ?? name;
+}
+
 function isWellKnown(row: GeoNamesRow, entry: GazetteerEntry, hasAirport: boolean): boolean {
   return (
     row.featureCode === 'PPLC' ||
@@ -173,7 +185,7 @@ async function writeCityTable(): Promise<void> {
       entry.prominence * 10,
     ];
     return [
-      name,
+      selectDisplayName(entry, entries),
       ...numbers.map(value => Math.round(value).toString(36)),
       ...listAirportCodes(entry),
     ].join('|');

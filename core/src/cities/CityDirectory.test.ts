@@ -30,6 +30,10 @@ test.each(['', 'Qqqq', 'Lond', 'Tokyo, Portugal'])('%j names no city', async tex
   expect((await loadCityDirectory()).listByText(text)).toEqual([]);
 });
 
+test.each(['Galway', 'Killarney'])('%s is shown under that name', async name => {
+  expect((await loadCityDirectory()).listByText(name)[0]).toMatchObject({ name });
+});
+
 test('a city has its position, size and airports', async () => {
   expect((await loadCityDirectory()).searchCities('toky', 1)).toMatchObject([
     { name: 'Tokyo', lat: 35.69, lon: 139.69, airportCodes: ['HND', 'NRT'] },

@@ -127,7 +127,7 @@ function RouteEndpoint({ card, endpoint, align, isDetailed }: EndpointProps): Re
   const time = getTimePart(localDateTime);
   const isZoneMissing = isDetailed && listEndsWithoutZone(card).includes(endpoint);
   const timeZone =
-    isDetailed && card.startTimeZone !== card.endTimeZone && card[`${endpoint}TimeZone`];
+    isDetailed && time && card.startTimeZone !== card.endTimeZone && card[`${endpoint}TimeZone`];
   return (
     <TextStack
       align={align}
