@@ -58,6 +58,8 @@ test.each([
   server.setResponse(FORECAST);
   const cachedForecast = await refreshForecast(store, apiClient, SAPPORO.data);
   server.setResponse(body, status);
+  expect(await refreshForecast(store, apiClient, SAPPORO.data)).toEqual(cachedForecast);
+  store.clock.timeMs += 30 * 60_000;
   await expect(refreshForecast(store, apiClient, SAPPORO.data)).rejects.toThrow();
   expect(await store.getLocalValue(getForecastKey(SAPPORO.data))).toEqual(cachedForecast);
 });

@@ -23,18 +23,26 @@ export function isForecastFresh(forecast: CachedForecast | null, timeMs: number)
   return forecast !== null && Math.abs(timeMs - forecast.fetchedAtMs) < FORECAST_TTL_MS;
 }
 
-/** Sends only the rounded position. On failure it rejects and keeps the cached forecast. */
+/**
+ * Sends the rounded position, unless the cached forecast is fresh. On failure it rejects and keeps
+ * the cached forecast.
+ */
 export async function refreshForecast(
   store: RecordStore,
   apiClient: ApiClient,
   coordinates: Coordinates,
 ): Promise<CachedForecast> {
+  const key = getForecastKey(coordinates);
+  const cachedForecast = await store.getLocalValue<CachedForecast>(key);
+  if (cachedForecast && isForecastFresh(cachedForecast, store.clock.getTimeMs())) {
+    return cachedForecast;
+  }
   const response = await apiClient.requestJson({
     purpose: 'weather',
     path: '/weather',
     query: { ...getForecastPosition(coordinates) },
   });
   const forecast = { ...forecastSchema.parse(response), fetchedAtMs: store.clock.getTimeMs() };
-  await store.setLocalValue(getForecastKey(coordinates), forecast);
+  await store.setLocalValue(key, forecast);
   return forecast;
 }
