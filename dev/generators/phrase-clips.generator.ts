@@ -1,4 +1,4 @@
-// Writes the phrasebook's clips. docs/budget.md lists the programs that it needs.
+// Writes the phrasebook's clips. docs/phrasebook.md lists the programs that it needs.
 import { loadPhrases } from '@stopfolio/core/phrasebook/loadPhrases';
 import { PHRASEBOOK_LANGUAGES } from '@stopfolio/core/phrasebook/phrasebookLanguages';
 import { execFileSync } from 'node:child_process';
