@@ -27,8 +27,6 @@ export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
 export const SPLIT_METHODS = ['equal', 'amounts', 'shares', 'percentages', 'items'] as const;
 
-export type SplitMethod = (typeof SPLIT_METHODS)[number];
-
 export const travelerDeclaration = declareRecord(
   {
     tripId: idSchema,
