@@ -191,14 +191,12 @@ export class AccountSession implements ApiSession, AccountKeySource {
     const { refreshToken } = session;
     const isCurrent = (): boolean => this.session?.refreshToken === refreshToken;
     try {
-      const response = await this.dependencies
-        .getApi()
-        .requestJson({
-          purpose: 'sync',
-          method: 'POST',
-          path: '/auth/refresh',
-          body: { refreshToken },
-        });
+      const response = await this.dependencies.getApi().requestJson({
+        purpose: 'sync',
+        method: 'POST',
+        path: '/auth/refresh',
+        body: { refreshToken },
+      });
       if (!isCurrent()) {
         return false;
       }
