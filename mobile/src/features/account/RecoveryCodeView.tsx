@@ -65,7 +65,7 @@ export function RecoveryCodeView({ recoveryCode, isUpgrade }: RecoveryCodeViewPr
           onPress={() => copyText(recoveryCode)}
         />
       </Column>
-      <Row style={styles.actions}>
+      <Row wraps justify="center">
         <PillButton
           variant="text"
           icon={Download}
@@ -87,5 +87,4 @@ const styles = StyleSheet.create({
   box: { borderRadius: radius.panel, paddingVertical: spacing.xl, paddingHorizontal: spacing.sm },
   // Three groups of the code fit on a line, and four do not.
   code: { fontSize: typography.heading.fontSize, maxWidth: 11 * typography.heading.fontSize },
-  actions: { flexWrap: 'wrap', justifyContent: 'center' },
 });
